@@ -1,0 +1,3 @@
+"""Accounts and sign-in."""
+
+AUTH_USER_MODEL = "accounts.User"

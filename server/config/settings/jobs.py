@@ -1,0 +1,27 @@
+"""Celery and Channels, both on Redis."""
+
+from config.env import env
+
+REDIS_URL = env.str("REDIS_URL")
+REDIS_PREFIX = env.str("REDIS_PREFIX", default="chalkline")
+
+CELERY_BROKER_URL = REDIS_URL
+# With Redis down, an enqueue fails at once. Periodic tasks pick up the rows left pending.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "global_keyprefix": f"{REDIS_PREFIX}:"}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_ACKS_LATE = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets close.
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 15}],
+            "prefix": REDIS_PREFIX,
+        },
+    },
+}

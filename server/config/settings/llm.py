@@ -1,0 +1,1 @@
+"""The operator's Chat Completions endpoints."""
