@@ -1,0 +1,37 @@
+"""The return value of a command handler."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from typing import Any
+
+from chalkline.coach.cards.base import Card
+
+
+@dataclass(frozen=True)
+class FollowUp:
+    """A chip under a reply. It shows `label`, and a tap sends `text` as a message."""
+
+    label: str
+    text: str
+
+
+@dataclass
+class Reply:
+    sentences: list[str] = field(default_factory=list)
+    cards: list[Card] = field(default_factory=list)
+    # The entries that the handler created, changed or deleted, in their API representation.
+    entries: list[dict[str, Any]] = field(default_factory=list)
+    # Shown below the cards.
+    closing_sentences: list[str] = field(default_factory=list)
+    follow_ups: list[FollowUp] = field(default_factory=list)
+
+
+def merge_replies(replies: Iterable[Reply]) -> Reply:
+    merged = Reply()
+    for reply in replies:
+        merged.sentences += reply.sentences
+        merged.cards += reply.cards
+        merged.entries += reply.entries
+        merged.closing_sentences += reply.closing_sentences
+        merged.follow_ups += reply.follow_ups
+    return merged
