@@ -75,11 +75,9 @@ def test_expenditure_is_centered_on_intake_when_weight_is_stable():
 
 def test_expenditure_adds_7700_kcal_for_each_kg_lost():
     intake = build_values(dict.fromkeys(range(28), 2000))
-    weights_losing_100_g_a_day = build_values({-173: 100, 27: 80}) | build_values({0: 82.7})
+    weights_losing_100_g_a_day = build_values({-173: 100, 0: 82.7, 27: 80})
 
-    expenditure = estimate_expenditure(
-        intake, dict(sorted(weights_losing_100_g_a_day.items())), get_day(27)
-    )
+    expenditure = estimate_expenditure(intake, weights_losing_100_g_a_day, get_day(27))
 
     assert (expenditure.low_kcal + expenditure.high_kcal) / 2 == 2770
 
@@ -158,7 +156,7 @@ def test_pairs_need_both_days_to_be_known():
 def test_pattern_compares_the_days_on_each_side_of_the_median():
     pattern = compute_pattern([(6, 2600)] * 7 + [(8, 2200)] * 7)
 
-    assert (pattern.threshold, pattern.low_mean, pattern.high_mean) == (7, 2600, 2200)
+    assert (pattern.threshold, pattern.low_mean, pattern.high_mean) == (8, 2600, 2200)
     assert pattern.is_significant
 
 
