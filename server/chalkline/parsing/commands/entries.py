@@ -1,0 +1,65 @@
+from datetime import time
+from typing import Literal
+
+from pydantic import Field
+
+from chalkline.core.units import WeightUnit
+from chalkline.parsing.commands.base import CommandModel, LogCommand
+
+SetType = Literal["working", "warmup", "drop", "failure"]
+DailyAggregation = Literal["sum", "last", "avg"]
+
+
+class SetValues(CommandModel):
+    """One performed set. It needs `reps`, `duration_sec` or `distance_m`."""
+
+    reps: int | None = Field(default=None, description="Repetitions. Omit for cardio and holds.")
+    load: float = Field(
+        default=0, description="Per hand for dumbbells; the added load on a body-weight exercise."
+    )
+    load_unit: WeightUnit | None = Field(default=None, description="Omit for the profile's unit.")
+    rpe: float | None = Field(default=None, description="Rating of perceived exertion, 1 to 10.")
+    duration_sec: int | None = Field(default=None, description="Duration in seconds.")
+    distance_m: float | None = Field(default=None, description="Distance in metres.")
+    set_type: SetType = Field(default="working", description="`failure` is a set taken to failure.")
+
+
+class LogWorkout(LogCommand):
+    """Log the sets of one strength or cardio exercise that the user has performed."""
+
+    exercise: str = Field(description="The everyday name, such as `bench press` or `running`.")
+    sets: list[SetValues] = Field(min_length=1, description="One item a set: 3x5 is three items.")
+
+
+class LogWeight(LogCommand):
+    """Log the user's body weight."""
+
+    value: float = Field(description="The weight as stated, unconverted. Give stones as pounds.")
+    unit: WeightUnit | None = Field(default=None, description="Omit for the profile's unit.")
+
+
+class LogSleep(LogCommand):
+    """Log a night's sleep or a nap. It belongs to the date on which the user woke."""
+
+    hours: float = Field(description="Time asleep, in decimal hours.")
+    start_time: time | None = Field(default=None, description="Local time of falling asleep.")
+    end_time: time | None = Field(default=None, description="Local time of waking.")
+
+
+class LogHabit(LogCommand):
+    """Mark a habit, such as meditation or stretching, as done or missed."""
+
+    habit_key: str = Field(description="The habit's lowercase name, such as `meditation`.")
+    done: bool = Field(default=True, description="False only when explicitly marked as missed.")
+
+
+class LogMetric(LogCommand):
+    """Log any other measurement, such as steps, waist or mood. A new metric is defined on use."""
+
+    metric_key: str = Field(description="A snake_case key. Reuse the user's key where one exists.")
+    value: float = Field(description="The number as stated.")
+    unit: str = Field(default="", description="Such as `cm` or `%`. Empty for counts and scores.")
+    label: str = Field(default="", description="The display name of a new metric.")
+    aggregation: DailyAggregation = Field(
+        default="last", description="How several values of a new metric combine in one day."
+    )

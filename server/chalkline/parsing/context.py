@@ -1,0 +1,38 @@
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+from datetime import date, datetime
+
+from chalkline.core.units import WeightUnit
+from chalkline.parsing.commands.entries import DailyAggregation
+
+
+@dataclass(frozen=True)
+class MetricDefinition:
+    key: str
+    label: str
+    unit: str = ""
+    aggregation: DailyAggregation = "last"
+
+
+@dataclass(frozen=True)
+class ParseContext:
+    """What the parser knows about a message's author.
+
+    Attributes:
+        now: When the message was written, in the user's time zone.
+        exercise_names: The exercises that the user has logged.
+        exercise_aliases: Names that the user has corrected, each mapped to its replacement.
+        food_names: The lowercase names of the user's own foods.
+    """
+
+    now: datetime
+    units: WeightUnit = "kg"
+    exercise_names: frozenset[str] = frozenset()
+    exercise_aliases: Mapping[str, str] = field(default_factory=dict)
+    habit_keys: frozenset[str] = frozenset()
+    custom_metrics: tuple[MetricDefinition, ...] = ()
+    food_names: frozenset[str] = frozenset()
+
+    @property
+    def today(self) -> date:
+        return self.now.date()
