@@ -1,0 +1,64 @@
+import { createUuid } from './createUuid';
+import { FakeAppStateService } from './FakeAppStateService';
+import { createFakeAudioRecorder } from './fakeAudioRecorder';
+import { FakeBarcodeCamera } from './FakeBarcodeCamera';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeLiveActivityService } from './FakeLiveActivityService';
+import { FakeNetworkService } from './FakeNetworkService';
+import { FakePermissionService } from './FakePermissionService';
+import { FakePushService } from './FakePushService';
+import { createFetchUploader } from './fetchUploader';
+import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
+import type { LocalFile } from '../../src/services/fileStore';
+import type { Services } from '../../src/services/Services';
+
+export interface FakeServices extends Services {
+  appState: FakeAppStateService;
+  liveActivity: FakeLiveActivityService;
+  network: FakeNetworkService;
+  permissions: FakePermissionService;
+  push: FakePushService;
+}
+
+async function buildFile(name: string, mimeType: string): Promise<LocalFile> {
+  return { id: createUuid(), uri: `file:///${name}`, name, mimeType, sizeBytes: 1_024 };
+}
+
+/** Builds in-memory services. A test observes a stateless one with `jest.spyOn`. */
+export function createFakeServices(): FakeServices {
+  const permissions = new FakePermissionService();
+
+  return {
+    apiUrl: 'http://localhost/api/v1',
+    appearance: { applyTheme() {} },
+    appState: new FakeAppStateService(),
+    audioPlayer: { async play() {} },
+    audioRecorder: createFakeAudioRecorder(() => buildFile('voice.m4a', 'audio/mp4')),
+    BarcodeCamera: FakeBarcodeCamera,
+    crashReporter: { captureError() {} },
+    createUuid,
+    DateTimePicker: FakeDateTimePicker,
+    documentPicker: { pickDocument: () => buildFile('workouts.csv', 'text/csv') },
+    fileSharing: { async downloadAndShare() {} },
+    fileStore: { async deleteFile() {} },
+    haptics: { play() {} },
+    keepAwake: { activate: () => () => {} },
+    liveActivity: new FakeLiveActivityService(),
+    mediaPicker: {
+      pickPhoto: () => buildFile('photo.jpg', 'image/jpeg'),
+      pickVideo: () => buildFile('video.mp4', 'video/mp4'),
+    },
+    network: new FakeNetworkService(),
+    async openSystemSettings() {},
+    permissions,
+    push: new FakePushService(permissions),
+    speechRecognizer: { transcribe: async () => null },
+    speechSynthesizer: { async speak() {} },
+    storage: createMemoryStorage(),
+    tokenStorage: createMemoryTokenStorage(),
+    uploader: createFetchUploader(
+      async ({ name, mimeType }) => new Blob([name], { type: mimeType }),
+    ),
+    VideoPlayer: () => null,
+  };
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+
+import { appearance } from './appearance';
+import { appState } from './appState';
+import { audioPlayer } from './audioPlayer';
+import { audioRecorder } from './audioRecorder';
+import { BarcodeCamera } from './BarcodeCamera';
+import { createCrashReporter } from './crashReporter';
+import { DateTimePicker } from './DateTimePicker';
+import { createDocumentPicker } from './documentPicker';
+import { fileSharing } from './fileSharing';
+import { fileStore, persistFile } from './fileStore';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { liveActivity } from './liveActivity';
+import { createMediaPicker } from './mediaPicker';
+import { createNetworkService } from './network';
+import { createPermissionService } from './permissions';
+import { createPushService } from './push';
+import type { Services } from './Services';
+import { speechRecognizer } from './speechRecognizer';
+import { speechSynthesizer } from './speechSynthesizer';
+import { storage } from './storage';
+import { tokenStorage } from './tokenStorage';
+import { uploader } from './uploader';
+import { VideoPlayer } from './VideoPlayer';
+
+/** Builds the phone's services, for the API at `apiUrl`. */
+export function createServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): Services {
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
+  const network = createNetworkService();
+  const push = createPushService();
+
+  return {
+    apiUrl,
+    appearance,
+    appState,
+    audioPlayer,
+    audioRecorder,
+    BarcodeCamera,
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, network),
+    createUuid: randomUUID,
+    DateTimePicker,
+    documentPicker: createDocumentPicker(persistFile),
+    fileSharing,
+    fileStore,
+    haptics,
+    keepAwake,
+    liveActivity,
+    mediaPicker: createMediaPicker(persistFile),
+    network,
+    openSystemSettings: () => Linking.openSettings(),
+    permissions: createPermissionService(push),
+    push,
+    speechRecognizer,
+    speechSynthesizer,
+    storage,
+    tokenStorage,
+    uploader,
+    VideoPlayer,
+  };
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import type { PermissionName } from './permissions';
+import type { PermissionStatus } from './permissionStatus';
+import { useServices } from './ServicesContext';
+
+interface Permission {
+  status: PermissionStatus;
+  request: () => Promise<PermissionStatus>;
+}
+
+/** Tracks the permission `name`, including changes made in system settings. */
+export function usePermission(name: PermissionName): Permission {
+  const { appState, permissions } = useServices();
+  const [status, setStatus] = useState<PermissionStatus>('undetermined');
+
+  useEffect(() => {
+    const refreshStatus = () => void permissions.getStatus(name).then(setStatus);
+    refreshStatus();
+    const unsubscribers = [appState.subscribe(refreshStatus), permissions.subscribe(refreshStatus)];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [appState, name, permissions]);
+
+  return { status, request: () => permissions.request(name) };
+}
