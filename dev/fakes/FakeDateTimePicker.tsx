@@ -8,8 +8,8 @@ export function FakeDateTimePicker({ mode, value, onChange, label }: DateTimePic
   const parts = { date: format(value, 'yyyy-MM-dd'), time: format(value, 'HH:mm') };
 
   function handleChangeText(text: string) {
-    const { date, time } = { ...parts, [mode]: text };
-    const nextValue = parseISO(`${date}T${time}`);
+    const nextParts = { ...parts, [mode]: text };
+    const nextValue = parseISO(`${nextParts.date}T${nextParts.time}`);
     if (text.length === parts[mode].length && isValid(nextValue)) onChange(nextValue);
   }
 
