@@ -1,0 +1,45 @@
+import type { ColorName } from '../../theme';
+import { Column } from '../layout/Flex';
+import { Text } from '../Text';
+
+const SIZE_VARIANTS = { medium: 'metricValue', large: 'title', display: 'metricDisplay' } as const;
+
+interface MetricValueProps {
+  /** The number, already formatted for the locale. */
+  value: string;
+  unit?: string;
+  size?: keyof typeof SIZE_VARIANTS;
+  color?: ColorName;
+  /** A caption below the number. */
+  label?: string;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function MetricValue({
+  value,
+  unit,
+  size = 'medium',
+  color,
+  label,
+  align,
+}: MetricValueProps) {
+  return (
+    <Column gap="xxs">
+      <Text
+        variant={SIZE_VARIANTS[size]}
+        color={color}
+        align={align}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {value}
+        {unit ? <Text variant="unit" color="textSecondary">{` ${unit}`}</Text> : null}
+      </Text>
+      {label ? (
+        <Text variant="caption" color="textSecondary" align={align}>
+          {label}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { createThemedStyles, durationsMs } from '../../theme';
+
+/** Dims the app behind an overlay. A tap on it, or Android's back button, calls `onDismiss`. */
+export function Backdrop({ onDismiss }: { onDismiss: () => void }) {
+  const styles = useStyles();
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  // With the keyboard open, a tap outside means "hide the keyboard", and must not drop typed text.
+  const handlePress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss());
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(durationsMs.short)}
+      exiting={FadeOut.duration(durationsMs.short)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={handlePress} style={styles.scrim} />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,43 @@
+import type { PropsWithChildren } from 'react';
+import { useState } from 'react';
+
+import { SummaryThemeProvider } from '../../theme';
+import type { Confirm, ConfirmRequest } from './ConfirmDialog';
+import { ConfirmContext, ConfirmDialog } from './ConfirmDialog';
+import { PortalHost } from './Portal';
+import type { ToastOptions } from './Toast';
+import { Toast, ToastContext } from './Toast';
+
+/**
+ * Hosts sheets, dialogs and toasts in the root view. A screen with a native modal presentation
+ * would cover them on iOS, so the navigator inside must push every screen.
+ */
+export function OverlayProvider({ children }: PropsWithChildren) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest | null>(null);
+
+  const requestConfirmation: Confirm = (options) =>
+    new Promise((resolve) => {
+      const onAnswer = (isConfirmed: boolean) => {
+        setConfirmRequest(null);
+        resolve(isConfirmed);
+      };
+      setConfirmRequest({ ...options, onAnswer });
+    });
+
+  return (
+    <ToastContext value={setToast}>
+      <ConfirmContext value={requestConfirmation}>
+        <PortalHost>
+          {children}
+          {confirmRequest && <ConfirmDialog {...confirmRequest} />}
+        </PortalHost>
+        {toast && (
+          <SummaryThemeProvider>
+            <Toast toast={toast} onDismiss={() => setToast(null)} />
+          </SummaryThemeProvider>
+        )}
+      </ConfirmContext>
+    </ToastContext>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radius, sizes, spacing } from '../../theme';
+import { Touchable } from '../buttons/Touchable';
+import { Text } from '../Text';
+import type { SelectionProps } from './option';
+
+const SEGMENT_INSET = 3;
+
+interface SegmentedControlProps<Value extends string> extends SelectionProps<Value> {
+  accessibilityLabel: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colors.surfaceInset },
+  target: { flex: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radius.field - SEGMENT_INSET,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,35 @@
+import { auth } from './auth';
+import { billing } from './billing';
+import { charts } from './charts';
+import { chat } from './chat';
+import { common } from './common';
+import { errors } from './errors';
+import { foods } from './foods';
+import { importExport } from './importExport';
+import { logbook } from './logbook';
+import { navigation } from './navigation';
+import { onboarding } from './onboarding';
+import { progress } from './progress';
+import { reminders } from './reminders';
+import { settings } from './settings';
+import { training } from './training';
+import { widgets } from './widgets';
+
+export const en = {
+  auth,
+  billing,
+  charts,
+  chat,
+  common,
+  errors,
+  foods,
+  importExport,
+  logbook,
+  navigation,
+  onboarding,
+  progress,
+  reminders,
+  settings,
+  training,
+  widgets,
+};
