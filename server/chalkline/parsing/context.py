@@ -23,6 +23,7 @@ class ParseContext:
         exercise_names: The exercises that the user has logged.
         exercise_aliases: Names that the user has corrected, each mapped to its replacement.
         food_names: The lowercase names of the user's own foods.
+        food_words: Every word of the food catalog's names.
     """
 
     now: datetime
@@ -32,6 +33,7 @@ class ParseContext:
     habit_keys: frozenset[str] = frozenset()
     custom_metrics: tuple[MetricDefinition, ...] = ()
     food_names: frozenset[str] = frozenset()
+    food_words: frozenset[str] = frozenset()
 
     @property
     def today(self) -> date:

@@ -1,0 +1,94 @@
+"""Finds exercise names in running text."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import lru_cache
+
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.exercise_words import ExerciseWord
+from chalkline.parsing.exercises import (
+    MODIFIERS,
+    TOKENIZER,
+    Exercise,
+    match_exercise,
+    match_variation,
+)
+from chalkline.parsing.phrases import compile_phrases
+
+_NAME_GAP = re.compile(r"[ (),-]*|(?: (?:on|with|w/|using|the|a))+ ")
+_CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
+
+
+@dataclass(frozen=True)
+class ExerciseMention:
+    name: str
+    start: int
+    end: int
+
+
+def find_exercise_mentions(text: str, context: ParseContext) -> list[ExerciseMention]:
+    """Return the exercises named in normalized `text`, in order, under the user's own names."""
+    common_mentions = [
+        ExerciseMention(exercise.name, words[0].start, words[-1].end)
+        for words in _group_adjacent_words(text)
+        if (exercise := _match_words(words))
+    ]
+    own_pattern = _compile_own_names(context.exercise_names.union(context.exercise_aliases))
+    own_mentions = [
+        ExerciseMention(match[1], *match.span()) for match in own_pattern.finditer(text)
+    ]
+    mentions: list[ExerciseMention] = []
+    for mention in sorted(common_mentions + own_mentions, key=lambda item: (item.start, -item.end)):
+        if not mentions or mention.start >= mentions[-1].end:
+            aliases = context.exercise_aliases
+            name = aliases.get(text[mention.start : mention.end]) or aliases.get(mention.name)
+            mentions.append(ExerciseMention(name or mention.name, mention.start, mention.end))
+    return mentions
+
+
+@lru_cache(maxsize=256)
+def _compile_own_names(names: frozenset[str]) -> re.Pattern[str]:
+    return compile_phrases(names, suffix="s?")
+
+
+def _group_adjacent_words(text: str) -> Iterator[list[ExerciseWord]]:
+    group: list[ExerciseWord] = []
+    for word in TOKENIZER.split_words(text):
+        if not word.tokens:
+            continue
+        if group and not _continues_name(group[-1], word, text[group[-1].end : word.start]):
+            yield group
+            group = []
+        group.append(word)
+    if group:
+        yield group
+
+
+def _continues_name(previous: ExerciseWord, word: ExerciseWord, gap: str) -> bool:
+    if _CONJUNCTION.fullmatch(gap):
+        return previous.tokens == ("clean",) and word.tokens in (("jerk",), ("press",))
+    if gap.strip() not in ("", "-") and not MODIFIERS.issuperset(word.tokens):
+        return gap.strip() == "("
+    return _NAME_GAP.fullmatch(gap) is not None
+
+
+def _match_words(words: list[ExerciseWord]) -> Exercise | None:
+    """Match `words`, first removing from either end any that are not part of the name."""
+    # After a name, "bw" and "bar" are loads: "dips bw x 8", "bench bar x 10".
+    if len(words) > 1 and words[-1].tokens == ("bodyweight",):
+        words.pop()
+    if exercise := match_exercise(_list_tokens(words)):
+        return exercise
+    spans = [(start, end) for start in range(3) for end in range(len(words), len(words) - 3, -1)]
+    for start, end in sorted(spans, key=lambda span: span[0] - span[1]):
+        tokens = _list_tokens(words[start:end]) if start < end else []
+        base_tokens = [token for token in tokens if token not in MODIFIERS]
+        if match_exercise(tokens) or match_exercise(base_tokens):
+            words[:] = words[start:end]
+            break
+    return match_variation(_list_tokens(words))
+
+
+def _list_tokens(words: list[ExerciseWord]) -> list[str]:
+    return [token for word in words for token in word.tokens]

@@ -1,0 +1,126 @@
+"""The common exercises, and the resolution of any spelling to a canonical name."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from functools import lru_cache
+from typing import Literal, cast, get_args
+
+from chalkline.parsing.exercise_words import ExerciseTokenizer
+from chalkline.parsing.vocabulary import read_rows, read_words, split_cell
+
+LoadType = Literal["external", "bodyweight", "assisted", "timed", "cardio"]
+Equipment = Literal[
+    "barbell", "dumbbell", "kettlebell", "machine", "cable", "band", "bar", "bodyweight", "other"
+]
+
+
+@dataclass(frozen=True)
+class Exercise:
+    """A common exercise. `muscles` starts with the primary one; `bar` is a pull-up or dip bar."""
+
+    name: str
+    aliases: tuple[str, ...]
+    load_type: LoadType
+    equipment: Equipment
+    muscles: tuple[str, ...]
+    is_compound: bool
+
+
+_EXERCISES = tuple(
+    Exercise(
+        name=row["name"],
+        aliases=split_cell(row["aliases"]),
+        load_type=cast(LoadType, row["load_type"]),
+        equipment=cast(Equipment, row["equipment"]),
+        muscles=split_cell(row["muscles"]),
+        is_compound=row["mechanic"] == "compound",
+    )
+    for row in read_rows("exercises.csv")
+)
+_EXERCISES_BY_PHRASE = {
+    phrase: exercise for exercise in _EXERCISES for phrase in (exercise.name, *exercise.aliases)
+}
+MODIFIERS = read_words("exercise_modifiers.txt")
+TOKENIZER = ExerciseTokenizer([*_EXERCISES_BY_PHRASE, *MODIFIERS])
+_EQUIPMENT_WORDS = MODIFIERS.intersection(get_args(Equipment))
+_IGNORED_WORDS = frozenset({"and", "the", "weighted"})
+
+
+def _tokenize_name(name: str) -> list[str]:
+    tokens = [
+        token
+        for word in TOKENIZER.split_words(name)
+        for token in word.tokens or (name[word.start : word.end],)
+    ]
+    return [token for token in tokens if token not in _IGNORED_WORDS]
+
+
+# Word order is ignored, so "Bench Press (Dumbbell)" and "db bench press" share a key.
+_EXERCISES_BY_TOKENS = {
+    frozenset(_tokenize_name(phrase)): exercise for phrase, exercise in _EXERCISES_BY_PHRASE.items()
+}
+
+
+def list_exercises() -> tuple[Exercise, ...]:
+    return _EXERCISES
+
+
+def match_exercise(tokens: Sequence[str]) -> Exercise | None:
+    """Return the exercise that `tokens` name exactly, with or without its usual equipment."""
+    key = frozenset(tokens)
+    if key in _EXERCISES_BY_TOKENS:
+        return _EXERCISES_BY_TOKENS[key]
+    for token in tokens:
+        exercise = _EXERCISES_BY_TOKENS.get(key - {token})
+        if exercise and exercise.equipment == token:
+            return exercise
+    return None
+
+
+def match_variation(tokens: Sequence[str]) -> Exercise | None:
+    """Return the exercise within `tokens`, with the remaining tokens prefixed to its name."""
+    if exercise := match_exercise(tokens):
+        return exercise
+    token_set = frozenset(tokens)
+    keys = [key for key in _EXERCISES_BY_TOKENS if key <= token_set and not key <= MODIFIERS]
+    if not keys:
+        return None
+    key = max(keys, key=lambda key: _rank_base(key, tokens))
+    base = _EXERCISES_BY_TOKENS[key]
+    implied_tokens = key | {base.equipment, *base.name.split()}
+    modifiers = [token for token in dict.fromkeys(tokens) if token not in implied_tokens]
+    equipment = next((token for token in modifiers if token in _EQUIPMENT_WORDS), None)
+    base_name = base.name.removeprefix(f"{base.equipment} ") if equipment else base.name
+    return replace(
+        base,
+        name=" ".join([*modifiers, base_name]),
+        aliases=(),
+        load_type="assisted" if "assisted" in modifiers else base.load_type,
+        equipment=cast(Equipment, equipment or base.equipment),
+    )
+
+
+def _rank_base(key: frozenset[str], tokens: Sequence[str]) -> tuple[int, int, int]:
+    # The head noun comes last: "incline bench row" is a row.
+    head_index = max(map(tokens.index, key - MODIFIERS))
+    return head_index, len(key), len(key & _EQUIPMENT_WORDS)
+
+
+@lru_cache(maxsize=4096)
+def resolve_exercise_name(text: str) -> str:
+    """Return the canonical name for `text`, or `text` in lowercase if it is no common exercise."""
+    name = " ".join(text.lower().split())
+    has_number = any(word.strip("()").isdigit() for word in name.split())
+    exercise = None if has_number else match_exercise(_tokenize_name(name))
+    return exercise.name if exercise else name
+
+
+@lru_cache(maxsize=4096)
+def get_exercise(name: str) -> Exercise | None:
+    """Return the exercise called `name`. A variation has the attributes of its base exercise."""
+    return match_variation(_tokenize_name(name.lower()))
+
+
+def get_load_type(name: str) -> LoadType:
+    exercise = get_exercise(name)
+    return exercise.load_type if exercise else "external"
