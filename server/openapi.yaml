@@ -2,7 +2,274 @@ openapi: 3.0.3
 info:
   title: Chalkline API
   version: '1'
-paths: {}
+paths:
+  /auth/code:
+    post:
+      operationId: requestLoginCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginEmailRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/verify:
+    post:
+      operationId: verifyLoginCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /custom-metrics:
+    get:
+      operationId: listCustomMetrics
+      tags:
+      - customMetrics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomMetricPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: saveCustomMetric
+      description: Create the metric with this `key`, or update it.
+      tags:
+      - customMetrics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomMetricRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomMetric'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /entries:
+    get:
+      operationId: pullEntries
+      parameters:
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          default: 1000
+      - in: query
+        name: since
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - entries
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EntryChanges'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /entries/sync:
+    post:
+      operationId: syncEntries
+      tags:
+      - entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryBatchRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /exercises/rename:
+    post:
+      operationId: renameExercise
+      description: Rename an exercise, or merge it into the one that already has the
+        new name.
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExerciseRenameRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RenamedExercise'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans:
+    get:
+      operationId: listSubscriptionPlans
+      tags:
+      - plans
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubscriptionPlanPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /profile:
+    get:
+      operationId: getProfile
+      description: Return the profile, or 404 before onboarding.
+      tags:
+      - profile
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateProfile
+      description: Change the given fields. The first call completes onboarding.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileChangesRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /records:
+    get:
+      operationId: listPersonalRecords
+      tags:
+      - records
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PersonalRecordPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /usage:
+    get:
+      operationId: getUsage
+      tags:
+      - usage
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Usage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   responses:
     Error:
@@ -12,6 +279,244 @@ components:
           schema:
             $ref: '#/components/schemas/ErrorBody'
   schemas:
+    CustomEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - custom
+          type: string
+          x-spec-enum-id: c91149fd5c15f470
+        measurement:
+          $ref: '#/components/schemas/Measurement'
+      required:
+      - changedAt
+      - deleted
+      - id
+      - kind
+      - localDate
+      - measurement
+      - note
+      - occurredAt
+      - source
+      - updatedAt
+    CustomEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - custom
+          type: string
+          x-spec-enum-id: c91149fd5c15f470
+        measurement:
+          $ref: '#/components/schemas/MeasurementRequest'
+      required:
+      - id
+      - kind
+      - measurement
+      - occurredAt
+      - updatedAt
+    CustomMetric:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+          maxLength: 100
+        unit:
+          type: string
+          default: ''
+          maxLength: 100
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          type: string
+          x-spec-enum-id: 40ebf2afe14dc4b8
+          default: last
+      required:
+      - aggregation
+      - key
+      - label
+      - unit
+    CustomMetricPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomMetric'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    CustomMetricRequest:
+      type: object
+      properties:
+        key:
+          type: string
+          minLength: 1
+        label:
+          type: string
+          minLength: 1
+          maxLength: 100
+        unit:
+          type: string
+          default: ''
+          maxLength: 100
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          type: string
+          x-spec-enum-id: 40ebf2afe14dc4b8
+          default: last
+      required:
+      - key
+      - label
+    DailyLimits:
+      type: object
+      properties:
+        messages:
+          type: integer
+        uploadBytes:
+          type: integer
+      required:
+      - messages
+      - uploadBytes
+    Entitlements:
+      type: object
+      properties:
+        analysisDays:
+          type: integer
+        earlyAccess:
+          type: boolean
+        video:
+          type: boolean
+        voiceReplies:
+          type: boolean
+        proModel:
+          type: boolean
+      required:
+      - analysisDays
+      - earlyAccess
+      - proModel
+      - video
+      - voiceReplies
+    Entry:
+      oneOf:
+      - $ref: '#/components/schemas/WorkoutEntry'
+      - $ref: '#/components/schemas/MealEntry'
+      - $ref: '#/components/schemas/WeightEntry'
+      - $ref: '#/components/schemas/SleepEntry'
+      - $ref: '#/components/schemas/HabitEntry'
+      - $ref: '#/components/schemas/CustomEntry'
+    EntryBatchRequest:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryRequest'
+          maxItems: 500
+      required:
+      - entries
+    EntryChanges:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+        nextSince:
+          type: string
+          format: date-time
+        hasMore:
+          type: boolean
+      required:
+      - entries
+      - hasMore
+      - nextSince
+    EntryRequest:
+      oneOf:
+      - $ref: '#/components/schemas/WorkoutEntryRequest'
+      - $ref: '#/components/schemas/MealEntryRequest'
+      - $ref: '#/components/schemas/WeightEntryRequest'
+      - $ref: '#/components/schemas/SleepEntryRequest'
+      - $ref: '#/components/schemas/HabitEntryRequest'
+      - $ref: '#/components/schemas/CustomEntryRequest'
     ErrorBody:
       type: object
       required:
@@ -26,5 +531,1238 @@ components:
           type: object
           additionalProperties:
             type: string
+    ExerciseRenameRequest:
+      type: object
+      properties:
+        exercise:
+          type: string
+          minLength: 1
+          maxLength: 100
+        newName:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - exercise
+      - newName
+    Habit:
+      type: object
+      properties:
+        habitKey:
+          type: string
+        done:
+          type: boolean
+      required:
+      - done
+      - habitKey
+    HabitEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - habit
+          type: string
+          x-spec-enum-id: bb9c4c8b3abd6406
+        habit:
+          $ref: '#/components/schemas/Habit'
+      required:
+      - changedAt
+      - deleted
+      - habit
+      - id
+      - kind
+      - localDate
+      - note
+      - occurredAt
+      - source
+      - updatedAt
+    HabitEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - habit
+          type: string
+          x-spec-enum-id: bb9c4c8b3abd6406
+        habit:
+          $ref: '#/components/schemas/HabitRequest'
+      required:
+      - habit
+      - id
+      - kind
+      - occurredAt
+      - updatedAt
+    HabitRequest:
+      type: object
+      properties:
+        habitKey:
+          type: string
+        done:
+          type: boolean
+      required:
+      - done
+      - habitKey
+    LoginCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - code
+      - email
+    LoginEmailRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Meal:
+      type: object
+      properties:
+        name:
+          type: string
+        grams:
+          type: number
+          format: double
+          nullable: true
+        proteinG:
+          type: number
+          format: double
+          nullable: true
+        carbsG:
+          type: number
+          format: double
+          nullable: true
+        fatG:
+          type: number
+          format: double
+          nullable: true
+        barcode:
+          type: string
+          nullable: true
+        estimated:
+          type: boolean
+          default: false
+        kcal:
+          type: number
+          format: double
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItem'
+      required:
+      - barcode
+      - carbsG
+      - estimated
+      - fatG
+      - grams
+      - items
+      - kcal
+      - name
+      - proteinG
+    MealEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - meal
+          type: string
+          x-spec-enum-id: 9c64767984e86c24
+        meal:
+          $ref: '#/components/schemas/Meal'
+      required:
+      - changedAt
+      - deleted
+      - id
+      - kind
+      - localDate
+      - meal
+      - note
+      - occurredAt
+      - source
+      - updatedAt
+    MealEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - meal
+          type: string
+          x-spec-enum-id: 9c64767984e86c24
+        meal:
+          $ref: '#/components/schemas/MealRequest'
+      required:
+      - id
+      - kind
+      - meal
+      - occurredAt
+      - updatedAt
+    MealItem:
+      type: object
+      properties:
+        name:
+          type: string
+        grams:
+          type: number
+          format: double
+          nullable: true
+        proteinG:
+          type: number
+          format: double
+          nullable: true
+        carbsG:
+          type: number
+          format: double
+          nullable: true
+        fatG:
+          type: number
+          format: double
+          nullable: true
+        barcode:
+          type: string
+          nullable: true
+        estimated:
+          type: boolean
+          default: false
+        kcal:
+          type: number
+          format: double
+          nullable: true
+        foodId:
+          type: string
+          nullable: true
+        quantity:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          default: ''
+        phrase:
+          type: string
+          default: ''
+        corrected:
+          type: boolean
+          default: false
+      required:
+      - barcode
+      - carbsG
+      - corrected
+      - estimated
+      - fatG
+      - foodId
+      - grams
+      - kcal
+      - name
+      - phrase
+      - proteinG
+      - quantity
+      - unit
+    MealItemRequest:
+      type: object
+      properties:
+        name:
+          type: string
+        grams:
+          type: number
+          format: double
+          nullable: true
+        proteinG:
+          type: number
+          format: double
+          nullable: true
+        carbsG:
+          type: number
+          format: double
+          nullable: true
+        fatG:
+          type: number
+          format: double
+          nullable: true
+        barcode:
+          type: string
+          nullable: true
+        estimated:
+          type: boolean
+          default: false
+        kcal:
+          type: number
+          format: double
+          nullable: true
+        foodId:
+          type: string
+          nullable: true
+        quantity:
+          type: number
+          format: double
+          nullable: true
+        unit:
+          type: string
+          default: ''
+        phrase:
+          type: string
+          default: ''
+        corrected:
+          type: boolean
+          default: false
+      required:
+      - name
+    MealRequest:
+      type: object
+      properties:
+        name:
+          type: string
+        grams:
+          type: number
+          format: double
+          nullable: true
+        proteinG:
+          type: number
+          format: double
+          nullable: true
+        carbsG:
+          type: number
+          format: double
+          nullable: true
+        fatG:
+          type: number
+          format: double
+          nullable: true
+        barcode:
+          type: string
+          nullable: true
+        estimated:
+          type: boolean
+          default: false
+        kcal:
+          type: number
+          format: double
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItemRequest'
+      required:
+      - kcal
+      - name
+    Measurement:
+      type: object
+      properties:
+        metricKey:
+          type: string
+        value:
+          type: number
+          format: double
+        unit:
+          type: string
+          default: ''
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - endedAt
+      - metricKey
+      - startedAt
+      - unit
+      - value
+    MeasurementRequest:
+      type: object
+      properties:
+        metricKey:
+          type: string
+        value:
+          type: number
+          format: double
+        unit:
+          type: string
+          default: ''
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        label:
+          type: string
+          writeOnly: true
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          type: string
+          x-spec-enum-id: 40ebf2afe14dc4b8
+          writeOnly: true
+      required:
+      - metricKey
+      - value
+    PersonalRecord:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        exercise:
+          type: string
+        type:
+          enum:
+          - 1rm_est
+          - max_load
+          - max_reps
+          type: string
+          x-spec-enum-id: d9ad84153799c5c0
+        value:
+          type: number
+          format: double
+          description: In kg, or a count for `max_reps`.
+        entryId:
+          type: string
+          format: uuid
+        achievedAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        reps:
+          type: integer
+          nullable: true
+        load:
+          type: number
+          format: double
+        loadUnit:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+      required:
+      - achievedAt
+      - entryId
+      - exercise
+      - load
+      - loadUnit
+      - localDate
+      - reps
+      - type
+      - userId
+      - value
+    PersonalRecordPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonalRecord'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    Profile:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 60
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        goalType:
+          enum:
+          - build_muscle
+          - lose_fat
+          - strength
+          - health
+          type: string
+          x-spec-enum-id: 9ec1c7d16632a59b
+        theme:
+          enum:
+          - system
+          - light
+          - dark
+          - ocean
+          - forest
+          type: string
+          x-spec-enum-id: 98ede09154179a3f
+        plan:
+          enum:
+          - free
+          - basic
+          - premium
+          type: string
+          x-spec-enum-id: be67c8912d8a7e31
+          readOnly: true
+        proactiveEnabled:
+          type: boolean
+        timezone:
+          type: string
+        llmConsent:
+          type: boolean
+        llmConsentAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - displayName
+      - email
+      - goalType
+      - llmConsent
+      - llmConsentAt
+      - plan
+      - proactiveEnabled
+      - theme
+      - timezone
+      - units
+      - userId
+    ProfileChangesRequest:
+      type: object
+      description: An omitted field keeps its value, so one device does not undo another's
+        change.
+      properties:
+        displayName:
+          type: string
+          maxLength: 60
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        goalType:
+          enum:
+          - build_muscle
+          - lose_fat
+          - strength
+          - health
+          type: string
+          x-spec-enum-id: 9ec1c7d16632a59b
+        theme:
+          enum:
+          - system
+          - light
+          - dark
+          - ocean
+          - forest
+          type: string
+          x-spec-enum-id: 98ede09154179a3f
+        proactiveEnabled:
+          type: boolean
+        timezone:
+          type: string
+          minLength: 1
+        llmConsent:
+          type: boolean
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - refreshToken
+    RejectedEntry:
+      type: object
+      properties:
+        id:
+          type: string
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - id
+      - message
+    RenamedExercise:
+      type: object
+      properties:
+        exercise:
+          type: string
+        entryCount:
+          type: integer
+      required:
+      - entryCount
+      - exercise
+    SleepEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - sleep
+          type: string
+          x-spec-enum-id: 09f90245e1847ce1
+        measurement:
+          $ref: '#/components/schemas/Measurement'
+      required:
+      - changedAt
+      - deleted
+      - id
+      - kind
+      - localDate
+      - measurement
+      - note
+      - occurredAt
+      - source
+      - updatedAt
+    SleepEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - sleep
+          type: string
+          x-spec-enum-id: 09f90245e1847ce1
+        measurement:
+          $ref: '#/components/schemas/MeasurementRequest'
+      required:
+      - id
+      - kind
+      - measurement
+      - occurredAt
+      - updatedAt
+    SubscriptionPlan:
+      type: object
+      properties:
+        key:
+          enum:
+          - free
+          - basic
+          - premium
+          type: string
+          x-spec-enum-id: be67c8912d8a7e31
+        name:
+          type: string
+        limits:
+          $ref: '#/components/schemas/DailyLimits'
+        entitlements:
+          $ref: '#/components/schemas/Entitlements'
+      required:
+      - entitlements
+      - key
+      - limits
+      - name
+    SubscriptionPlanPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SubscriptionPlan'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    SyncResult:
+      type: object
+      properties:
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+        rejected:
+          type: array
+          items:
+            $ref: '#/components/schemas/RejectedEntry'
+      required:
+      - entries
+      - rejected
+    TokenPair:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+    Usage:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        day:
+          type: string
+          format: date
+        flashMessages:
+          type: integer
+        uploadBytes:
+          type: integer
+        resetsAt:
+          type: string
+          format: date-time
+        plan:
+          enum:
+          - free
+          - basic
+          - premium
+          type: string
+          x-spec-enum-id: be67c8912d8a7e31
+        limits:
+          $ref: '#/components/schemas/DailyLimits'
+        entitlements:
+          $ref: '#/components/schemas/Entitlements'
+      required:
+      - day
+      - entitlements
+      - flashMessages
+      - limits
+      - plan
+      - resetsAt
+      - uploadBytes
+      - userId
+    WeightEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - weight
+          type: string
+          x-spec-enum-id: dd011d749b0f8efc
+        measurement:
+          $ref: '#/components/schemas/Measurement'
+      required:
+      - changedAt
+      - deleted
+      - id
+      - kind
+      - localDate
+      - measurement
+      - note
+      - occurredAt
+      - source
+      - updatedAt
+    WeightEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - weight
+          type: string
+          x-spec-enum-id: dd011d749b0f8efc
+        measurement:
+          $ref: '#/components/schemas/MeasurementRequest'
+      required:
+      - id
+      - kind
+      - measurement
+      - occurredAt
+      - updatedAt
+    WorkoutEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        changedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - workout
+          type: string
+          x-spec-enum-id: e01249f0b3bc80f3
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkoutSet'
+      required:
+      - changedAt
+      - deleted
+      - id
+      - kind
+      - localDate
+      - note
+      - occurredAt
+      - sets
+      - source
+      - updatedAt
+    WorkoutEntryRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        occurredAt:
+          type: string
+          format: date-time
+        localDate:
+          type: string
+          format: date
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - barcode
+          - assistant
+          - manual
+          - guided
+          - import
+          type: string
+          x-spec-enum-id: d3d08f979893f1a6
+          default: manual
+        note:
+          type: string
+          default: ''
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+          default: false
+        kind:
+          enum:
+          - workout
+          type: string
+          x-spec-enum-id: e01249f0b3bc80f3
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkoutSetRequest'
+      required:
+      - id
+      - kind
+      - occurredAt
+      - sets
+      - updatedAt
+    WorkoutSet:
+      type: object
+      properties:
+        exercise:
+          type: string
+        setIndex:
+          type: integer
+          default: 0
+        setType:
+          enum:
+          - working
+          - warmup
+          - drop
+          - failure
+          type: string
+          x-spec-enum-id: 1e92c87c8464588a
+          default: working
+        reps:
+          type: integer
+          nullable: true
+        load:
+          type: number
+          format: double
+          default: 0.0
+        loadUnit:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        rpe:
+          type: number
+          format: double
+          nullable: true
+        durationSec:
+          type: integer
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - distanceM
+      - durationSec
+      - exercise
+      - load
+      - loadUnit
+      - reps
+      - rpe
+      - setIndex
+      - setType
+    WorkoutSetRequest:
+      type: object
+      properties:
+        exercise:
+          type: string
+        setIndex:
+          type: integer
+          default: 0
+        setType:
+          enum:
+          - working
+          - warmup
+          - drop
+          - failure
+          type: string
+          x-spec-enum-id: 1e92c87c8464588a
+          default: working
+        reps:
+          type: integer
+          nullable: true
+        load:
+          type: number
+          format: double
+          default: 0.0
+        loadUnit:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        rpe:
+          type: number
+          format: double
+          nullable: true
+        durationSec:
+          type: integer
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - exercise
+      - loadUnit
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
 servers:
 - url: /api/v1

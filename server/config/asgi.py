@@ -1,9 +1,18 @@
-"""The ASGI application."""
+"""The ASGI application: HTTP with a body size limit, and the events WebSocket."""
 
 import os
 
+from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
-os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+from chalkline.core.body_limit import BodyLimitMiddleware
 
-application = get_asgi_application()
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+django_application = get_asgi_application()
+
+# Consumers import models, so they load after Django is set up.
+from chalkline.events.routing import websocket_router  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": BodyLimitMiddleware(django_application), "websocket": websocket_router}
+)

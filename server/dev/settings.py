@@ -8,12 +8,26 @@ os.environ.setdefault("DATABASE_URL", "postgres:///chalkline")
 os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")
 os.environ.setdefault("LOG_FORMAT", "text")
 os.environ.setdefault("LOG_LEVEL", "WARNING")
+# Every local client has the same IP address.
+os.environ.setdefault("LOGIN_CODES_PER_IP_PER_HOUR", "10000")
 
 from config.settings import *
 
 INSTALLED_APPS += ["corsheaders", "dev"]
 MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+
+API_HOST = env.str("API_HOST", default="0.0.0.0")
+API_PORT = env.int("API_PORT", default=8000)
+API_RELOAD = env.bool("API_RELOAD", default=False)
+FAKE_SMTP_PORT = env.int("FAKE_SMTP_PORT", default=8025)
+FAKE_HTTP_PORT = env.int("FAKE_HTTP_PORT", default=8026)
+
+EMAIL_HOST = "127.0.0.1"
+EMAIL_PORT = FAKE_SMTP_PORT
+EMAIL_USE_TLS = False
+FAKE_MAIL_DIRECTORY = BASE_DIR / "dev" / ".mail"
 
 SECURE_SSL_REDIRECT = False
 SESSION_COOKIE_SECURE = False

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.accounts import views
+
+urlpatterns = [
+    path("auth/code", views.LoginCodeView.as_view()),
+    path("auth/verify", views.VerifyLoginCodeView.as_view()),
+    path("auth/refresh", views.RefreshTokensView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+]

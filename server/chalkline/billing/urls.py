@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.billing import views
+
+urlpatterns = [
+    path("usage", views.UsageView.as_view()),
+    path("plans", views.SubscriptionPlanListView.as_view()),
+]

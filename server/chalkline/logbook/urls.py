@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.logbook import views
+
+urlpatterns = [
+    path("entries", views.EntryPullView.as_view()),
+    path("entries/sync", views.EntrySyncView.as_view()),
+    path("records", views.PersonalRecordListView.as_view()),
+    path("custom-metrics", views.CustomMetricListView.as_view()),
+]

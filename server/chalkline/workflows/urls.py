@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.workflows import views
+
+urlpatterns = [
+    path("profile", views.ProfileView.as_view()),
+    path("exercises/rename", views.ExerciseRenameView.as_view()),
+]

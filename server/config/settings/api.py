@@ -1,9 +1,15 @@
 """Django REST framework and OpenAPI generation."""
 
-DATA_UPLOAD_MAX_MEMORY_SIZE = 5 * 1024 * 1024
+MAX_BODY_BYTES = 5 * 1024 * 1024
+# Slightly over each route's file size limit, so that the route reports a file just past it.
+MAX_BODY_BYTES_BY_PATH = {
+    "/api/v1/uploads": 210 * 1024 * 1024,
+    "/api/v1/imports": 55 * 1024 * 1024,
+}
+DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_BODY_BYTES
 
 REST_FRAMEWORK = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["chalkline.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],

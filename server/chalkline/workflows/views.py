@@ -1,0 +1,43 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import NotFound
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from chalkline.accounts.serializers import ProfileChangesSerializer, ProfileSerializer
+from chalkline.accounts.views import AuthenticatedView
+from chalkline.workflows.exercises import rename_exercise
+from chalkline.workflows.profile import update_profile
+from chalkline.workflows.serializers import ExerciseRenameSerializer, RenamedExerciseSerializer
+
+
+class ProfileView(AuthenticatedView):
+    @extend_schema(operation_id="get_profile", tags=["profile"], responses=ProfileSerializer)
+    def get(self, request: Request) -> Response:
+        """Return the profile, or 404 before onboarding."""
+        if not self.user.profile.is_onboarded:
+            raise NotFound
+        return Response(ProfileSerializer(self.user.profile).data)
+
+    @extend_schema(
+        operation_id="update_profile",
+        tags=["profile"],
+        request=ProfileChangesSerializer,
+        responses=ProfileSerializer,
+    )
+    def put(self, request: Request) -> Response:
+        """Change the given fields. The first call completes onboarding."""
+        changes = self.validate_body(ProfileChangesSerializer)
+        return Response(ProfileSerializer(update_profile(user=self.user, changes=changes)).data)
+
+
+class ExerciseRenameView(AuthenticatedView):
+    @extend_schema(
+        operation_id="rename_exercise",
+        tags=["records"],
+        request=ExerciseRenameSerializer,
+        responses=RenamedExerciseSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        """Rename an exercise, or merge it into the one that already has the new name."""
+        result = rename_exercise(user=self.user, **self.validate_body(ExerciseRenameSerializer))
+        return Response(RenamedExerciseSerializer(result).data)
