@@ -1,7 +1,7 @@
 import { runRequest } from './indexedDb';
+import { createId } from '../../src/lib';
 import type { FileSharing } from '../../src/services/fileSharing';
 import type { FileStore, LocalFile } from '../../src/services/fileStore';
-import { createUuid } from '../fakes/createUuid';
 
 export async function fetchBlob(uri: string, headers?: Record<string, string>): Promise<Blob> {
   const response = await fetch(uri, { headers });
@@ -14,7 +14,7 @@ export async function persistFile(
   mimeType: string,
   name = mimeType.replace('/', '.'),
 ): Promise<LocalFile> {
-  const id = createUuid();
+  const id = createId();
   const blob = await fetchBlob(sourceUri);
   await runRequest('files', (store) => store.put(blob, id));
   return { id, uri: URL.createObjectURL(blob), name, mimeType, sizeBytes: blob.size };

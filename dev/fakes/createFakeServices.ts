@@ -1,4 +1,3 @@
-import { createUuid } from './createUuid';
 import { FakeAppStateService } from './FakeAppStateService';
 import { createFakeAudioRecorder } from './fakeAudioRecorder';
 import { FakeBarcodeCamera } from './FakeBarcodeCamera';
@@ -9,6 +8,7 @@ import { FakePermissionService } from './FakePermissionService';
 import { FakePushService } from './FakePushService';
 import { createFetchUploader } from './fetchUploader';
 import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
+import { createId } from '../../src/lib';
 import type { LocalFile } from '../../src/services/fileStore';
 import type { Services } from '../../src/services/Services';
 
@@ -21,7 +21,7 @@ export interface FakeServices extends Services {
 }
 
 async function buildFile(name: string, mimeType: string): Promise<LocalFile> {
-  return { id: createUuid(), uri: `file:///${name}`, name, mimeType, sizeBytes: 1_024 };
+  return { id: createId(), uri: `file:///${name}`, name, mimeType, sizeBytes: 1_024 };
 }
 
 /** Builds in-memory services. A test observes a stateless one with `jest.spyOn`. */
@@ -36,7 +36,6 @@ export function createFakeServices(): FakeServices {
     audioRecorder: createFakeAudioRecorder(() => buildFile('voice.m4a', 'audio/mp4')),
     BarcodeCamera: FakeBarcodeCamera,
     crashReporter: { captureError() {} },
-    createUuid,
     DateTimePicker: FakeDateTimePicker,
     documentPicker: { pickDocument: () => buildFile('workouts.csv', 'text/csv') },
     fileSharing: { async downloadAndShare() {} },

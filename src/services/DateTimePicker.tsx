@@ -1,8 +1,8 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ComponentType } from 'react';
-import { Button, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-import { formatPastDate, formatTime, toLocalDate } from '../lib';
+import { DateTimeButton } from './DateTimeButton';
 
 export interface DateTimePickerProps {
   /** `date` keeps the time of day of `value`, and `time` keeps its date. */
@@ -23,11 +23,10 @@ export function DateTimePicker({ label, onChange, ...options }: DateTimePickerPr
   if (Platform.OS === 'ios') {
     return <NativePicker {...pickerProps} display="compact" accessibilityLabel={label} />;
   }
-  const { mode, value } = options;
   return (
-    <Button
-      accessibilityLabel={label}
-      title={mode === 'date' ? formatPastDate(toLocalDate(value)) : formatTime(value)}
+    <DateTimeButton
+      {...options}
+      label={label}
       onPress={() => DateTimePickerAndroid.open(pickerProps)}
     />
   );

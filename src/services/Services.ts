@@ -32,7 +32,6 @@ export interface Services {
   audioRecorder: AudioRecorder;
   BarcodeCamera: BarcodeCameraComponent;
   crashReporter: CrashReporter;
-  createUuid: () => string;
   DateTimePicker: DateTimePickerComponent;
   documentPicker: DocumentPicker;
   fileSharing: FileSharing;

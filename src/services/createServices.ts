@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
 import { appearance } from './appearance';
@@ -40,7 +39,6 @@ export function createServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): Servic
     audioRecorder,
     BarcodeCamera,
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, network),
-    createUuid: randomUUID,
     DateTimePicker,
     documentPicker: createDocumentPicker(persistFile),
     fileSharing,

@@ -1,5 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+
+import { createId } from '../lib';
 
 /** A file that survives a restart until `FileStore.deleteFile` is called. Serializable. */
 export interface LocalFile {
@@ -29,7 +30,7 @@ export async function persistFile(
   mimeType: string,
   name?: string,
 ): Promise<LocalFile> {
-  const id = randomUUID();
+  const id = createId();
   const directory = getDirectory(id);
   directory.create({ intermediates: true });
   const file = new File(cacheUri);

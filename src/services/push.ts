@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 
+import { t } from '../i18n';
 import { type PermissionStatus, toPermissionStatus } from './permissionStatus';
 
 const CHANNELS = ['reminders', 'coach', 'restTimer'] as const;
@@ -40,7 +41,7 @@ const MIN_TRIGGER_DELAY_MS = 2_000;
 
 function createChannel(channel: LocalNotification['channel']): Promise<unknown> {
   return Notifications.setNotificationChannelAsync(channel, {
-    name: channel,
+    name: t(`device.notificationChannels.${channel}`),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+import { DeviceSection } from './DeviceSection';
+import { DevMenuButton } from './DevMenuButton';
+import { LiveActivitySection } from './LiveActivitySection';
+import { NotificationsSection } from './NotificationsSection';
+import { PlanSection } from './PlanSection';
+import { Sheet } from '../../src/components';
+
+export function DevMenu({ isInStatusBar }: { isInStatusBar: boolean }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeMenu = () => setIsOpen(false);
+
+  return (
+    <>
+      {!isOpen && <DevMenuButton isInStatusBar={isInStatusBar} onPress={() => setIsOpen(true)} />}
+      <Sheet
+        isVisible={isOpen}
+        onClose={closeMenu}
+        title="Developer menu"
+        subtitle="Not part of the released app"
+      >
+        <LiveActivitySection />
+        <PlanSection />
+        <DeviceSection />
+        <NotificationsSection onFire={closeMenu} />
+      </Sheet>
+    </>
+  );
+}

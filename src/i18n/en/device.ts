@@ -1,0 +1,7 @@
+export const device = {
+  notificationChannels: {
+    coach: 'Messages from your coach',
+    reminders: 'Reminders',
+    restTimer: 'Rest timer',
+  },
+};
