@@ -1,7 +1,7 @@
 import { I18n } from 'i18n-js';
 
-import { getLanguageTag } from '../lib/locale';
 import { en } from './en';
+import { getLanguageTag } from '../lib/locale';
 
 interface PluralForms {
   one: string;

@@ -22,7 +22,7 @@ export const LIGHT_PALETTE = {
   series2: '#2563eb',
   series3: '#b7791f',
   series4: '#8b5cf6',
-  switchThumb: '#ffffff',
+  onBrand: '#ffffff',
   scrim: '#00000073',
   shadow: '#0000003d',
 };
@@ -54,7 +54,7 @@ export const DARK_PALETTE: Palette = {
   series2: '#7cb3ff',
   series3: '#f5cf65',
   series4: '#c4a7ff',
-  switchThumb: '#ffffff',
+  onBrand: '#ffffff',
   scrim: '#000000a6',
   shadow: '#00000080',
 };

@@ -2,9 +2,9 @@ import type { PropsWithChildren } from 'react';
 import { Children, Fragment, isValidElement } from 'react';
 import { View } from 'react-native';
 
+import { Card } from './Card';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Divider } from '../layout/Divider';
-import { Card } from './Card';
 
 /** A card of rows with a divider between each pair. */
 export function ListGroup({ children }: PropsWithChildren) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { TextFieldProps } from './TextField';
+import { TextField } from './TextField';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
-import type { TextFieldProps } from './TextField';
-import { TextField } from './TextField';
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { getProgressAccessibilityProps, useAnimatedProgress } from './useAnimatedProgress';
 import type { ColorName } from '../../theme';
 import { createThemedStyles, radius, useTheme } from '../../theme';
-import { getProgressAccessibilityProps, useAnimatedProgress } from './useAnimatedProgress';
 
 interface ProgressBarProps {
   /** From 0 to 1; larger values fill the bar. */

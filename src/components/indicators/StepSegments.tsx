@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { getProgressAccessibilityProps } from './useAnimatedProgress';
 import { createThemedStyles, radius } from '../../theme';
 import { Row } from '../layout/Flex';
-import { getProgressAccessibilityProps } from './useAnimatedProgress';
 
 interface StepSegmentsProps {
   stepCount: number;

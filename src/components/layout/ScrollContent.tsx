@@ -2,9 +2,9 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { spacing } from '../../theme';
 import type { RefreshHandler } from './useRefreshControl';
 import { useRefreshControl } from './useRefreshControl';
+import { spacing } from '../../theme';
 
 interface ScrollContentProps extends PropsWithChildren {
   onRefresh?: RefreshHandler;

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { createThemedStyles, spacing } from '../../theme';
 import { Column } from './Flex';
 import { Screen, useBottomInset } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import type { StackHeaderProps } from './StackHeader';
 import { StackHeader } from './StackHeader';
 import type { RefreshHandler } from './useRefreshControl';
+import { createThemedStyles, spacing } from '../../theme';
 
 interface StackScreenProps extends StackHeaderProps, PropsWithChildren {
   /** Stays at the bottom of the screen, and above the keyboard when that is open. */

@@ -1,12 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { useState } from 'react';
 
-import { SummaryThemeProvider } from '../../theme';
 import type { Confirm, ConfirmRequest } from './ConfirmDialog';
 import { ConfirmContext, ConfirmDialog } from './ConfirmDialog';
 import { PortalHost } from './Portal';
 import type { ToastOptions } from './Toast';
 import { Toast, ToastContext } from './Toast';
+import { SummaryThemeProvider } from '../../theme';
 
 /**
  * Hosts sheets, dialogs and toasts in the root view. A screen with a native modal presentation

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { t } from '../../i18n';
 import { useConfirm } from './ConfirmDialog';
+import { t } from '../../i18n';
 
 /** Returns a function that asks whether to drop unsaved edits. Sheets call it before closing. */
 export function useConfirmDiscard(): () => Promise<boolean> {

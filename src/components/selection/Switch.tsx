@@ -51,6 +51,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: THUMB_DIAMETER,
     height: THUMB_DIAMETER,
     borderRadius: radius.full,
-    backgroundColor: colors.switchThumb,
+    backgroundColor: colors.onBrand,
   },
 }));

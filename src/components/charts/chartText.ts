@@ -1,0 +1,42 @@
+import type { ChartData, ChartSeries, DateRange } from './types';
+import { t } from '../../i18n';
+import { countDaysBetween, formatDate, formatNumber } from '../../lib';
+
+export function formatQuantity(
+  value: number,
+  { unit, decimals }: Pick<ChartSeries, 'unit' | 'decimals'>,
+): string {
+  return `${formatNumber(value, decimals)} ${unit}`.trim();
+}
+
+function describeSeries(series: ChartSeries): string {
+  const { label, points, goal = null } = series;
+  const [firstPoint, lastPoint] = [points[0], points.at(-1)];
+  if (!firstPoint || !lastPoint) return t('charts.summary.empty', { label });
+
+  const values = points.map((point) => point.value);
+  const summary = t(points.length === 1 ? 'charts.summary.single' : 'charts.summary.range', {
+    label,
+    first: formatQuantity(firstPoint.value, series),
+    firstDate: formatDate(firstPoint.date, 'dayMonth'),
+    last: formatQuantity(lastPoint.value, series),
+    lastDate: formatDate(lastPoint.date, 'dayMonth'),
+    lowest: formatQuantity(Math.min(...values), series),
+    highest: formatQuantity(Math.max(...values), series),
+  });
+  if (goal === null) return summary;
+  return `${summary} ${t('charts.summary.goal', { goal: formatQuantity(goal, series) })}`;
+}
+
+/** Returns the screen reader's summary of a line or bar chart. */
+export function describeChart(data: ChartData): string {
+  return data.series.map(describeSeries).join(' ');
+}
+
+export function describeHeatmap(range: DateRange, { label, points }: ChartSeries): string {
+  return t('charts.summary.heatmap', {
+    label,
+    loggedCount: points.filter((point) => point.value !== 0).length,
+    dayCount: countDaysBetween(range.startDate, range.endDate) + 1,
+  });
+}

@@ -1,0 +1,42 @@
+import type { AxisLabel, ChartProps, Plot } from '../types';
+import { DATE_AXIS_HEIGHT } from './dateAxis';
+import type { ValueAxis } from './valueAxis';
+import { buildValueLabels, getValueAxisWidth } from './valueAxis';
+
+/** Keeps a line's end marker and the highest tick's label inside the chart. */
+const EDGE_INSET = 8;
+
+export interface ChartSize {
+  width: number;
+  height: number;
+  variant: NonNullable<ChartProps['variant']>;
+}
+
+export interface ChartFrame {
+  plot: Plot;
+  gridLineYs: number[];
+  valueLabels: AxisLabel[];
+}
+
+/** Places the plot between its axes: the first unit's at the right, a second unit's at the left. */
+export function buildChartFrame(
+  axes: readonly ValueAxis[],
+  { width, height, variant }: ChartSize,
+): ChartFrame {
+  const rightAxis = variant === 'full' ? axes[0] : undefined;
+  const leftAxis = rightAxis && axes.find((axis) => axis.unit !== rightAxis.unit);
+  const plot = {
+    left: leftAxis ? getValueAxisWidth(leftAxis) : 0,
+    right: width - (rightAxis ? getValueAxisWidth(rightAxis) : 0),
+    top: EDGE_INSET,
+    bottom: height - (variant === 'sparkline' ? EDGE_INSET : DATE_AXIS_HEIGHT),
+  };
+  return {
+    plot,
+    gridLineYs: rightAxis ? [plot.top, (plot.top + plot.bottom) / 2, plot.bottom] : [],
+    valueLabels: [
+      ...(rightAxis ? buildValueLabels(rightAxis, plot, width, 'end') : []),
+      ...(leftAxis ? buildValueLabels(leftAxis, plot, 0, 'start') : []),
+    ],
+  };
+}
