@@ -3,6 +3,7 @@ import { billing } from './billing';
 import { charts } from './charts';
 import { chat } from './chat';
 import { common } from './common';
+import { device } from './device';
 import { errors } from './errors';
 import { foods } from './foods';
 import { importExport } from './importExport';
@@ -21,6 +22,7 @@ export const en = {
   charts,
   chat,
   common,
+  device,
   errors,
   foods,
   importExport,
