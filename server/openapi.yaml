@@ -270,6 +270,186 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /workout-plans:
+    get:
+      operationId: listWorkoutPlans
+      tags:
+      - workoutPlans
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkoutPlanPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createWorkoutPlan
+      tags:
+      - workoutPlans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkoutPlanRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkoutPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /workout-plans/{planId}:
+    get:
+      operationId: getWorkoutPlan
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workoutPlans
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkoutPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: updateWorkoutPlan
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workoutPlans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkoutPlanRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkoutPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteWorkoutPlan
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workoutPlans
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /workout-plans/starters:
+    get:
+      operationId: listStarterPlans
+      tags:
+      - starterPlans
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StarterPlanPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /workout-sessions:
+    get:
+      operationId: listWorkoutSessions
+      parameters:
+      - in: query
+        name: state
+        schema:
+          enum:
+          - idle
+          - active
+          - resting
+          - completed
+          - abandoned
+          type: string
+          x-spec-enum-id: bfb30ceadc7575f9
+          minLength: 1
+      tags:
+      - workoutSessions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkoutSessionPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /workout-sessions/{sessionId}:
+    put:
+      operationId: saveWorkoutSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workoutSessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkoutSessionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkoutSession'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   responses:
     Error:
@@ -1111,6 +1291,47 @@ components:
       required:
       - next
       - results
+    PlanStepValues:
+      type: object
+      properties:
+        exercise:
+          type: string
+          maxLength: 300
+        sets:
+          type: integer
+        reps:
+          type: integer
+          nullable: true
+        durationSec:
+          type: integer
+          nullable: true
+        load:
+          type: number
+          format: double
+          nullable: true
+        loadUnit:
+          enum:
+          - kg
+          - lb
+          - null
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+          nullable: true
+        restSec:
+          type: integer
+          default: 90
+        isSupersetWithNext:
+          type: boolean
+          default: false
+      required:
+      - durationSec
+      - exercise
+      - isSupersetWithNext
+      - load
+      - loadUnit
+      - reps
+      - restSec
+      - sets
     Profile:
       type: object
       properties:
@@ -1358,6 +1579,31 @@ components:
       - measurement
       - occurredAt
       - updatedAt
+    StarterPlan:
+      type: object
+      properties:
+        title:
+          type: string
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanStepValues'
+      required:
+      - steps
+      - title
+    StarterPlanPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StarterPlan'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SubscriptionPlan:
       type: object
       properties:
@@ -1663,6 +1909,250 @@ components:
       - kind
       - occurredAt
       - sets
+      - updatedAt
+    WorkoutPlan:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 80
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkoutPlanStep'
+        lastCompletedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - lastCompletedAt
+      - steps
+      - title
+    WorkoutPlanPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkoutPlan'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    WorkoutPlanRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkoutPlanStepRequest'
+      required:
+      - steps
+      - title
+    WorkoutPlanStep:
+      type: object
+      properties:
+        exercise:
+          type: string
+          maxLength: 300
+        sets:
+          type: integer
+        reps:
+          type: integer
+          nullable: true
+        durationSec:
+          type: integer
+          nullable: true
+        load:
+          type: number
+          format: double
+          nullable: true
+        loadUnit:
+          enum:
+          - kg
+          - lb
+          - null
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+          nullable: true
+        restSec:
+          type: integer
+          default: 90
+        isSupersetWithNext:
+          type: boolean
+          default: false
+        prescribedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - durationSec
+      - exercise
+      - isSupersetWithNext
+      - load
+      - loadUnit
+      - prescribedAt
+      - reps
+      - restSec
+      - sets
+    WorkoutPlanStepRequest:
+      type: object
+      properties:
+        exercise:
+          type: string
+          minLength: 1
+          maxLength: 300
+        sets:
+          type: integer
+        reps:
+          type: integer
+          nullable: true
+        durationSec:
+          type: integer
+          nullable: true
+        load:
+          type: number
+          format: double
+          nullable: true
+        loadUnit:
+          enum:
+          - kg
+          - lb
+          - null
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+          nullable: true
+        restSec:
+          type: integer
+          default: 90
+        isSupersetWithNext:
+          type: boolean
+          default: false
+      required:
+      - exercise
+      - sets
+    WorkoutSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          maxLength: 80
+        state:
+          enum:
+          - idle
+          - active
+          - resting
+          - completed
+          - abandoned
+          type: string
+          x-spec-enum-id: bfb30ceadc7575f9
+        currentStep:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        currentSet:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - currentSet
+      - currentStep
+      - endedAt
+      - id
+      - planId
+      - startedAt
+      - state
+      - title
+      - updatedAt
+    WorkoutSessionPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkoutSession'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    WorkoutSessionRequest:
+      type: object
+      properties:
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        state:
+          enum:
+          - idle
+          - active
+          - resting
+          - completed
+          - abandoned
+          type: string
+          x-spec-enum-id: bfb30ceadc7575f9
+        currentStep:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        currentSet:
+          type: integer
+          maximum: 1000
+          minimum: 0
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - currentSet
+      - currentStep
+      - endedAt
+      - planId
+      - startedAt
+      - state
+      - title
       - updatedAt
     WorkoutSet:
       type: object

@@ -7,6 +7,9 @@ export const addTagTypes = [
   "plans",
   "profile",
   "usage",
+  "workoutPlans",
+  "starterPlans",
+  "workoutSessions",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -131,6 +134,84 @@ const injectedRtkApi = api
         query: () => ({ url: `/usage` }),
         providesTags: ["usage"],
       }),
+      listWorkoutPlans: build.query<
+        ListWorkoutPlansApiResponse,
+        ListWorkoutPlansApiArg
+      >({
+        query: () => ({ url: `/workout-plans` }),
+        providesTags: ["workoutPlans"],
+      }),
+      createWorkoutPlan: build.mutation<
+        CreateWorkoutPlanApiResponse,
+        CreateWorkoutPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workout-plans`,
+          method: "POST",
+          body: queryArg.workoutPlanRequest,
+        }),
+        invalidatesTags: ["workoutPlans"],
+      }),
+      getWorkoutPlan: build.query<
+        GetWorkoutPlanApiResponse,
+        GetWorkoutPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workout-plans/${encodeURIComponent(String(queryArg.planId))}`,
+        }),
+        providesTags: ["workoutPlans"],
+      }),
+      updateWorkoutPlan: build.mutation<
+        UpdateWorkoutPlanApiResponse,
+        UpdateWorkoutPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workout-plans/${encodeURIComponent(String(queryArg.planId))}`,
+          method: "PUT",
+          body: queryArg.workoutPlanRequest,
+        }),
+        invalidatesTags: ["workoutPlans"],
+      }),
+      deleteWorkoutPlan: build.mutation<
+        DeleteWorkoutPlanApiResponse,
+        DeleteWorkoutPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workout-plans/${encodeURIComponent(String(queryArg.planId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["workoutPlans"],
+      }),
+      listStarterPlans: build.query<
+        ListStarterPlansApiResponse,
+        ListStarterPlansApiArg
+      >({
+        query: () => ({ url: `/workout-plans/starters` }),
+        providesTags: ["starterPlans"],
+      }),
+      listWorkoutSessions: build.query<
+        ListWorkoutSessionsApiResponse,
+        ListWorkoutSessionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workout-sessions`,
+          params: {
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ["workoutSessions"],
+      }),
+      saveWorkoutSession: build.mutation<
+        SaveWorkoutSessionApiResponse,
+        SaveWorkoutSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workout-sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+          method: "PUT",
+          body: queryArg.workoutSessionRequest,
+        }),
+        invalidatesTags: ["workoutSessions"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -182,6 +263,39 @@ export type ListPersonalRecordsApiResponse =
 export type ListPersonalRecordsApiArg = void;
 export type GetUsageApiResponse = /** status 200  */ Usage;
 export type GetUsageApiArg = void;
+export type ListWorkoutPlansApiResponse =
+  /** status 200  */ WorkoutPlanPageRead;
+export type ListWorkoutPlansApiArg = void;
+export type CreateWorkoutPlanApiResponse = /** status 201  */ WorkoutPlanRead;
+export type CreateWorkoutPlanApiArg = {
+  workoutPlanRequest: WorkoutPlanRequest;
+};
+export type GetWorkoutPlanApiResponse = /** status 200  */ WorkoutPlanRead;
+export type GetWorkoutPlanApiArg = {
+  planId: string;
+};
+export type UpdateWorkoutPlanApiResponse = /** status 200  */ WorkoutPlanRead;
+export type UpdateWorkoutPlanApiArg = {
+  planId: string;
+  workoutPlanRequest: WorkoutPlanRequest;
+};
+export type DeleteWorkoutPlanApiResponse = unknown;
+export type DeleteWorkoutPlanApiArg = {
+  planId: string;
+};
+export type ListStarterPlansApiResponse = /** status 200  */ StarterPlanPage;
+export type ListStarterPlansApiArg = void;
+export type ListWorkoutSessionsApiResponse =
+  /** status 200  */ WorkoutSessionPageRead;
+export type ListWorkoutSessionsApiArg = {
+  state?: "idle" | "active" | "resting" | "completed" | "abandoned";
+};
+export type SaveWorkoutSessionApiResponse =
+  /** status 200  */ WorkoutSessionRead;
+export type SaveWorkoutSessionApiArg = {
+  sessionId: string;
+  workoutSessionRequest: WorkoutSessionRequest;
+};
 export type ErrorBody = {
   code: string;
   message: string;
@@ -874,6 +988,116 @@ export type Usage = {
   limits: DailyLimits;
   entitlements: Entitlements;
 };
+export type WorkoutPlanStep = {
+  exercise: string;
+  sets: number;
+  reps: number | null;
+  durationSec: number | null;
+  load: number | null;
+  loadUnit: ("kg" | "lb" | null) | null;
+  restSec: number;
+  isSupersetWithNext: boolean;
+};
+export type WorkoutPlanStepRead = {
+  exercise: string;
+  sets: number;
+  reps: number | null;
+  durationSec: number | null;
+  load: number | null;
+  loadUnit: ("kg" | "lb" | null) | null;
+  restSec: number;
+  isSupersetWithNext: boolean;
+  prescribedAt: string;
+};
+export type WorkoutPlan = {
+  title: string;
+  steps: WorkoutPlanStep[];
+};
+export type WorkoutPlanRead = {
+  id: string;
+  title: string;
+  steps: WorkoutPlanStepRead[];
+  lastCompletedAt: string | null;
+};
+export type WorkoutPlanPage = {
+  results: WorkoutPlan[];
+  next: string | null;
+};
+export type WorkoutPlanPageRead = {
+  results: WorkoutPlanRead[];
+  next: string | null;
+};
+export type WorkoutPlanStepRequest = {
+  exercise: string;
+  sets: number;
+  reps?: number | null;
+  durationSec?: number | null;
+  load?: number | null;
+  loadUnit?: ("kg" | "lb" | null) | null;
+  restSec?: number;
+  isSupersetWithNext?: boolean;
+};
+export type WorkoutPlanRequest = {
+  title: string;
+  steps: WorkoutPlanStepRequest[];
+};
+export type PlanStepValues = {
+  exercise: string;
+  sets: number;
+  reps: number | null;
+  durationSec: number | null;
+  load: number | null;
+  loadUnit: ("kg" | "lb" | null) | null;
+  restSec: number;
+  isSupersetWithNext: boolean;
+};
+export type StarterPlan = {
+  title: string;
+  steps: PlanStepValues[];
+};
+export type StarterPlanPage = {
+  results: StarterPlan[];
+  next: string | null;
+};
+export type WorkoutSession = {
+  planId: string | null;
+  title: string;
+  state: "idle" | "active" | "resting" | "completed" | "abandoned";
+  currentStep: number;
+  currentSet: number;
+  startedAt: string;
+  endedAt: string | null;
+  updatedAt: string;
+};
+export type WorkoutSessionRead = {
+  id: string;
+  planId: string | null;
+  title: string;
+  state: "idle" | "active" | "resting" | "completed" | "abandoned";
+  currentStep: number;
+  currentSet: number;
+  startedAt: string;
+  endedAt: string | null;
+  updatedAt: string;
+};
+export type WorkoutSessionPage = {
+  results: WorkoutSession[];
+  next: string | null;
+};
+export type WorkoutSessionPageRead = {
+  results: WorkoutSessionRead[];
+  next: string | null;
+};
+export type WorkoutSessionRequest = {
+  planId: string | null;
+  title: string;
+  state: "idle" | "active" | "resting" | "completed" | "abandoned";
+  currentStep: number;
+  currentSet: number;
+  startedAt: string;
+  endedAt: string | null;
+  updatedAt: string;
+};
 export const {
   useRequestLoginCodeMutation,
   useRefreshTokensMutation,
@@ -895,4 +1119,16 @@ export const {
   useLazyListPersonalRecordsQuery,
   useGetUsageQuery,
   useLazyGetUsageQuery,
+  useListWorkoutPlansQuery,
+  useLazyListWorkoutPlansQuery,
+  useCreateWorkoutPlanMutation,
+  useGetWorkoutPlanQuery,
+  useLazyGetWorkoutPlanQuery,
+  useUpdateWorkoutPlanMutation,
+  useDeleteWorkoutPlanMutation,
+  useListStarterPlansQuery,
+  useLazyListStarterPlansQuery,
+  useListWorkoutSessionsQuery,
+  useLazyListWorkoutSessionsQuery,
+  useSaveWorkoutSessionMutation,
 } = injectedRtkApi;

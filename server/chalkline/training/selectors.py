@@ -1,0 +1,35 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db.models import Max, Q, QuerySet
+from django.shortcuts import get_object_or_404
+
+from chalkline.accounts.models import User
+from chalkline.training.models import WorkoutPlan, WorkoutSession
+
+RECENT_SESSION_COUNT = 50
+
+
+def list_workout_plans(user: User) -> QuerySet[WorkoutPlan]:
+    last_completed_at = Max("sessions__ended_at", filter=Q(sessions__state="completed"))
+    return (
+        user.workout_plans.annotate(last_completed_at=last_completed_at)
+        .prefetch_related("steps")
+        .order_by("created_at", "title")
+    )
+
+
+def get_workout_plan(user: User, plan_id: UUID) -> WorkoutPlan:
+    return get_object_or_404(list_workout_plans(user), id=plan_id)
+
+
+def choose_next_plan(plans: Sequence[WorkoutPlan]) -> WorkoutPlan:
+    """Return the first of `plans` never completed, or else the one completed longest ago."""
+    return min(
+        plans, key=lambda plan: plan.last_completed_at.timestamp() if plan.last_completed_at else 0
+    )
+
+
+def list_recent_sessions(user: User, state: str | None = None) -> QuerySet[WorkoutSession]:
+    sessions = user.workout_sessions.order_by("-started_at")
+    return (sessions.filter(state=state) if state else sessions)[:RECENT_SESSION_COUNT]

@@ -1,0 +1,61 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from chalkline.core import bounds
+from chalkline.core.choices import build_choices
+from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.core.units import WeightUnit
+from chalkline.parsing.commands.training import DEFAULT_REST_SEC, PlanStepValues
+from chalkline.training.models import MAX_TITLE_LENGTH, SessionState
+from chalkline.training.validation import MAX_STEP_COUNT
+
+MAX_POSITION_INDEX = 1_000
+
+
+class PlanStepValuesSerializer(CamelCaseSerializer):
+    exercise = serializers.CharField(max_length=bounds.MAX_NAME_LENGTH)
+    sets = serializers.IntegerField()
+    reps = serializers.IntegerField(allow_null=True, default=None)
+    duration_sec = serializers.IntegerField(allow_null=True, default=None)
+    load = serializers.FloatField(allow_null=True, default=None)
+    load_unit = serializers.ChoiceField(build_choices(WeightUnit), allow_null=True, default=None)
+    rest_sec = serializers.IntegerField(default=DEFAULT_REST_SEC)
+    is_superset_with_next = serializers.BooleanField(default=False)
+
+    def validate(self, attrs: dict[str, Any]) -> PlanStepValues:
+        return PlanStepValues.model_construct(**attrs)
+
+
+class WorkoutPlanStepSerializer(PlanStepValuesSerializer):
+    prescribed_at = serializers.DateTimeField(read_only=True)
+
+
+class WorkoutPlanSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(read_only=True)
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    steps = serializers.ListSerializer[Any](
+        child=WorkoutPlanStepSerializer(), max_length=MAX_STEP_COUNT
+    )
+    last_completed_at = serializers.DateTimeField(read_only=True, allow_null=True)
+
+
+class StarterPlanSerializer(CamelCaseSerializer):
+    title = serializers.CharField()
+    steps = PlanStepValuesSerializer(many=True)
+
+
+class WorkoutSessionSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(source="client_id", read_only=True)
+    plan_id = serializers.UUIDField(allow_null=True)
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    state = serializers.ChoiceField(build_choices(SessionState))
+    current_step = serializers.IntegerField(min_value=0, max_value=MAX_POSITION_INDEX)
+    current_set = serializers.IntegerField(min_value=0, max_value=MAX_POSITION_INDEX)
+    started_at = serializers.DateTimeField()
+    ended_at = serializers.DateTimeField(allow_null=True)
+    updated_at = serializers.DateTimeField()
+
+
+class WorkoutSessionQuerySerializer(CamelCaseSerializer):
+    state = serializers.ChoiceField(build_choices(SessionState), required=False)

@@ -1,0 +1,50 @@
+"""The limits of a plan, which hold for the REST routes and for chat commands."""
+
+from collections.abc import Sequence
+
+from chalkline.core.bounds import LOAD, MAX_NAME_LENGTH, REPS, Bounds
+from chalkline.core.errors import ApiError
+from chalkline.parsing.commands.training import PlanStepValues
+from chalkline.training.models import MAX_TITLE_LENGTH
+
+MAX_PLAN_COUNT = 100
+MAX_STEP_COUNT = 30
+SETS = Bounds(1, 20)
+SET_DURATION_SEC = Bounds(1, 7_200)
+REST_SEC = Bounds(0, 900)
+
+
+class InvalidPlanError(ApiError):
+    code = "invalid_input"
+
+
+class PlanLimitError(ApiError):
+    code = "limit_reached"
+    message = f"You can keep up to {MAX_PLAN_COUNT} plans. Delete one to make room."
+
+
+def validate_step(step: PlanStepValues) -> None:
+    if not 0 < len(step.exercise.strip()) <= MAX_NAME_LENGTH:
+        raise InvalidPlanError(f"Give each exercise a name of up to {MAX_NAME_LENGTH} characters.")
+    if (step.reps is None) == (step.duration_sec is None):
+        raise InvalidPlanError(f"Give either reps or seconds for {step.exercise}.")
+    for label, value, limits in (
+        ("Sets", step.sets, SETS),
+        ("Reps", step.reps, REPS),
+        ("Seconds", step.duration_sec, SET_DURATION_SEC),
+        ("The load", step.load, LOAD),
+        ("Seconds of rest", step.rest_sec, REST_SEC),
+    ):
+        if value is not None and value not in limits:
+            raise InvalidPlanError(
+                f"{label} for {step.exercise} must be from {limits.minimum} to {limits.maximum:,}."
+            )
+
+
+def validate_plan(title: str, steps: Sequence[PlanStepValues]) -> None:
+    if not 0 < len(title) <= MAX_TITLE_LENGTH:
+        raise InvalidPlanError(f"Give the plan a name of up to {MAX_TITLE_LENGTH} characters.")
+    if not 0 < len(steps) <= MAX_STEP_COUNT:
+        raise InvalidPlanError(f"A plan needs from 1 to {MAX_STEP_COUNT} exercises.")
+    for step in steps:
+        validate_step(step)

@@ -1,0 +1,96 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from chalkline.accounts.views import AuthenticatedView
+from chalkline.core.serializers import build_page_serializer
+from chalkline.core.views import build_page_response
+from chalkline.training import selectors, services, sessions
+from chalkline.training.serializers import (
+    StarterPlanSerializer,
+    WorkoutPlanSerializer,
+    WorkoutSessionQuerySerializer,
+    WorkoutSessionSerializer,
+)
+from chalkline.training.starter_plans import STARTER_PLANS
+
+
+@extend_schema(tags=[services.PLANS_TAG])
+class WorkoutPlanListView(AuthenticatedView):
+    @extend_schema(
+        operation_id="list_workout_plans", responses=build_page_serializer(WorkoutPlanSerializer)
+    )
+    def get(self, request: Request) -> Response:
+        return build_page_response(WorkoutPlanSerializer, selectors.list_workout_plans(self.user))
+
+    @extend_schema(
+        operation_id="create_workout_plan",
+        request=WorkoutPlanSerializer,
+        responses={201: WorkoutPlanSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        fields = self.validate_body(WorkoutPlanSerializer)
+        plan = services.create_workout_plan(user=self.user, **fields)
+        return Response(WorkoutPlanSerializer(plan).data, status.HTTP_201_CREATED)
+
+
+@extend_schema(tags=[services.PLANS_TAG])
+class WorkoutPlanView(AuthenticatedView):
+    @extend_schema(operation_id="get_workout_plan", responses=WorkoutPlanSerializer)
+    def get(self, request: Request, plan_id: UUID) -> Response:
+        return Response(WorkoutPlanSerializer(selectors.get_workout_plan(self.user, plan_id)).data)
+
+    @extend_schema(
+        operation_id="update_workout_plan",
+        request=WorkoutPlanSerializer,
+        responses=WorkoutPlanSerializer,
+    )
+    def put(self, request: Request, plan_id: UUID) -> Response:
+        plan = selectors.get_workout_plan(self.user, plan_id)
+        plan = services.update_workout_plan(plan=plan, **self.validate_body(WorkoutPlanSerializer))
+        return Response(WorkoutPlanSerializer(plan).data)
+
+    @extend_schema(operation_id="delete_workout_plan", responses={204: None})
+    def delete(self, request: Request, plan_id: UUID) -> Response:
+        services.delete_workout_plan(plan=selectors.get_workout_plan(self.user, plan_id))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class StarterPlanListView(AuthenticatedView):
+    @extend_schema(
+        operation_id="list_starter_plans",
+        tags=["starterPlans"],
+        responses=build_page_serializer(StarterPlanSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        return build_page_response(StarterPlanSerializer, STARTER_PLANS)
+
+
+@extend_schema(tags=[sessions.SESSIONS_TAG])
+class WorkoutSessionListView(AuthenticatedView):
+    @extend_schema(
+        operation_id="list_workout_sessions",
+        parameters=[WorkoutSessionQuerySerializer],
+        responses=build_page_serializer(WorkoutSessionSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = self.validate_query(WorkoutSessionQuerySerializer)
+        sessions.abandon_inactive_sessions(user=self.user)
+        recent_sessions = selectors.list_recent_sessions(self.user, **query)
+        return build_page_response(WorkoutSessionSerializer, recent_sessions)
+
+
+@extend_schema(tags=[sessions.SESSIONS_TAG])
+class WorkoutSessionView(AuthenticatedView):
+    @extend_schema(
+        operation_id="save_workout_session",
+        request=WorkoutSessionSerializer,
+        responses=WorkoutSessionSerializer,
+    )
+    def put(self, request: Request, session_id: UUID) -> Response:
+        fields = self.validate_body(WorkoutSessionSerializer)
+        session = sessions.save_workout_session(user=self.user, session_id=session_id, **fields)
+        return Response(WorkoutSessionSerializer(session).data)
