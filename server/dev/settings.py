@@ -11,12 +11,15 @@ os.environ.setdefault("LOG_LEVEL", "WARNING")
 # Every local client has the same IP address.
 os.environ.setdefault("LOGIN_CODES_PER_IP_PER_HOUR", "10000")
 
+from config.env import BASE_DIR, env
 from config.settings import *
 
 INSTALLED_APPS += ["corsheaders", "dev"]
 MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
 
+
+ROOT_URLCONF = "dev.urls"
 
 API_HOST = env.str("API_HOST", default="0.0.0.0")
 API_PORT = env.int("API_PORT", default=8000)

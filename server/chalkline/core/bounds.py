@@ -14,7 +14,7 @@ class Bounds:
         return self.minimum <= value <= self.maximum
 
 
-# A value outside REPS or LOAD is saved only after the user confirms it. Loads are in their own unit.
+# A value outside these ranges is saved only after the user confirms it. Loads are in kg or lb.
 REPS = Bounds(1, 100)
 LOAD = Bounds(0, 1_000)
 

@@ -3,4 +3,5 @@ from django.urls import path
 
 from chalkline.events.consumers import EventConsumer
 
-websocket_router = URLRouter([path("api/v1/events", EventConsumer.as_asgi())])
+# django-stubs types `path` for HTTP views only.
+websocket_router = URLRouter([path("api/v1/events", EventConsumer.as_asgi())])  # type: ignore[arg-type, list-item]

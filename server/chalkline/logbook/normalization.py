@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from chalkline.core.text import normalize_key, normalize_name
+from chalkline.core.text import normalize_key
 from chalkline.logbook.payloads import (
     SLEEP_METRIC_KEY,
     SLEEP_UNIT,
@@ -12,6 +12,7 @@ from chalkline.logbook.payloads import (
     MeasurementData,
     SetData,
 )
+from chalkline.parsing.exercises import resolve_exercise_name
 
 
 def normalize_entry(entry: EntryData) -> EntryData:
@@ -25,13 +26,9 @@ def normalize_entry(entry: EntryData) -> EntryData:
     return entry
 
 
-def normalize_exercise(name: str) -> str:
-    return normalize_name(name)
-
-
 def normalize_sets(sets: list[SetData]) -> list[SetData]:
     """Number `sets` from zero. Sets with equal indexes keep their order."""
-    exercise = normalize_exercise(sets[0].exercise)
+    exercise = resolve_exercise_name(sets[0].exercise)
     ordered_sets = sorted(sets, key=lambda workout_set: workout_set.set_index)
     return [
         replace(workout_set, exercise=exercise, set_index=index)

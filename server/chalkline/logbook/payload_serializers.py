@@ -1,4 +1,4 @@
-"""The JSON types of entry payloads. Ranges are checked in `validation`, so a draft can break them."""
+"""The JSON types of entry payloads. `validation` checks ranges, so a draft can exceed them."""
 
 from typing import Any
 

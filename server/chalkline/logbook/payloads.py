@@ -87,7 +87,7 @@ class HabitData:
 
 @dataclass(frozen=True, kw_only=True)
 class EntryData:
-    """An entry with the one payload that its `kind` takes. `changed_at` is None until it is saved."""
+    """An entry with the one payload that its `kind` takes. `changed_at` is None until saved."""
 
     id: UUID = field(default_factory=uuid4)
     kind: EntryKind

@@ -5,10 +5,10 @@ from django.db import transaction
 from chalkline.accounts.models import User
 from chalkline.core.text import normalize_name
 from chalkline.logbook.models import Entry, WorkoutSet
-from chalkline.logbook.normalization import normalize_exercise
 from chalkline.logbook.selectors import load_entries
 from chalkline.logbook.services import save_entries
 from chalkline.logbook.writer import lock_logbook
+from chalkline.parsing.exercises import resolve_exercise_name
 
 
 @dataclass(frozen=True)
@@ -20,7 +20,7 @@ class RenamedExercise:
 @transaction.atomic
 def rename_exercise(*, user: User, exercise: str, new_name: str) -> RenamedExercise:
     """Rename `exercise` throughout. If `new_name` has a history too, the two are merged."""
-    old_exercise, new_exercise = normalize_name(exercise), normalize_exercise(new_name)
+    old_exercise, new_exercise = normalize_name(exercise), resolve_exercise_name(new_name)
     entry_count = rename_logged_exercise(user, old_exercise, new_exercise)
     return RenamedExercise(new_exercise, entry_count)
 

@@ -1,0 +1,64 @@
+import re
+
+from django.conf import settings
+from rest_framework import status
+from rest_framework.exceptions import NotFound
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from chalkline.accounts.models import Profile, User
+from chalkline.accounts.sessions import start_session
+from chalkline.accounts.views import AuthenticatedView, PublicView
+from chalkline.billing.quotas import get_current_usage
+from chalkline.events.publishing import publish_event
+from dev.fakes.smtp import read_latest_subject
+from dev.seed.accounts import create_account, seed_demo_account
+from dev.serializers import (
+    AccountSessionSerializer,
+    MailQuerySerializer,
+    NewAccountSerializer,
+    PlanChangeSerializer,
+    UsageChangeSerializer,
+)
+
+
+def build_session_response(user: User) -> Response:
+    session = {"email": user.email, **vars(start_session(user))}
+    return Response(AccountSessionSerializer(session).data)
+
+
+class AccountView(PublicView):
+    def post(self, request: Request) -> Response:
+        return build_session_response(create_account(**self.validate_body(NewAccountSerializer)))
+
+
+class DemoSessionView(PublicView):
+    def post(self, request: Request) -> Response:
+        return build_session_response(seed_demo_account())
+
+
+class MailView(PublicView):
+    def get(self, request: Request) -> Response:
+        recipient = self.validate_query(MailQuerySerializer)["to"]
+        subject = read_latest_subject(settings.FAKE_MAIL_DIRECTORY, recipient)
+        match = re.search(r"\d{6}", subject or "")
+        if match is None:
+            raise NotFound
+        return Response({"code": match[0]})
+
+
+class PlanView(AuthenticatedView):
+    def post(self, request: Request) -> Response:
+        Profile.objects.filter(user=self.user).update(**self.validate_body(PlanChangeSerializer))
+        publish_event(self.user.id, "profile")
+        publish_event(self.user.id, "usage")
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class UsageView(AuthenticatedView):
+    def post(self, request: Request) -> Response:
+        usage = get_current_usage(self.user)
+        usage.flash_messages = self.validate_body(UsageChangeSerializer)["flash_messages"]
+        usage.save()
+        publish_event(self.user.id, "usage")
+        return Response(status=status.HTTP_204_NO_CONTENT)
