@@ -14,6 +14,12 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BEAT_SCHEDULE = {
+    "delete-expired-credentials": {
+        "task": "chalkline.accounts.tasks.delete_expired_credentials",
+        "schedule": 60 * 60,
+    },
+}
 
 CHANNEL_LAYERS = {
     "default": {
