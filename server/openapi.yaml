@@ -3,6 +3,30 @@ info:
   title: Chalkline API
   version: '1'
 paths:
+  /assistant:
+    post:
+      operationId: sendAssistantMessage
+      description: Answer a voice assistant. While `status` is `pending`, repeat the
+        request to poll.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssistantRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantReply'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /auth/code:
     post:
       operationId: requestLoginCode
@@ -68,6 +92,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /capabilities:
+    get:
+      operationId: getCapabilities
+      description: Tell which models the operator has configured.
+      tags:
+      - capabilities
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Capabilities'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chat:
+    post:
+      operationId: sendMessage
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChatRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatTurn'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /chat/{messageId}:
+    get:
+      operationId: getChatTurn
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatTurn'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -184,6 +270,250 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /facts:
+    get:
+      operationId: listUserFacts
+      tags:
+      - facts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserFactPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createUserFact
+      tags:
+      - facts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserFactTextRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserFact'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /facts/{factId}:
+    put:
+      operationId: updateUserFact
+      parameters:
+      - in: path
+        name: factId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - facts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserFactTextRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserFact'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteUserFact
+      parameters:
+      - in: path
+        name: factId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - facts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /messages:
+    get:
+      operationId: listMessages
+      description: List the thread, newest first.
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: integer
+        description: The `sequence` to page back from.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 30
+      tags:
+      - messages
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/cards/{cardIndex}/confirm:
+    post:
+      operationId: confirmCard
+      parameters:
+      - in: path
+        name: cardIndex
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CardChoiceRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardUpdate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/cards/{cardIndex}/discard:
+    post:
+      operationId: discardCard
+      parameters:
+      - in: path
+        name: cardIndex
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardUpdate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/cards/{cardIndex}/undo:
+    post:
+      operationId: undoCard
+      parameters:
+      - in: path
+        name: cardIndex
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardUpdate'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}/speech:
+    get:
+      operationId: getSpeech
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - speech
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Speech'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: requestSpeech
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - speech
+      security:
+      - bearerAuth: []
+      responses:
+        '202':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /plans:
     get:
       operationId: listSubscriptionPlans
@@ -251,6 +581,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PersonalRecordPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /uploads:
+    post:
+      operationId: createUpload
+      tags:
+      - uploads
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /uploads/{attachmentId}:
+    get:
+      operationId: downloadUpload
+      parameters:
+      - in: path
+        name: attachmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - uploads
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -459,6 +835,180 @@ components:
           schema:
             $ref: '#/components/schemas/ErrorBody'
   schemas:
+    AssistantReply:
+      type: object
+      properties:
+        status:
+          enum:
+          - pending
+          - done
+          - failed
+          type: string
+          x-spec-enum-id: 6e39befb9b1c0d71
+        text:
+          type: string
+          description: Fit to be spoken.
+      required:
+      - status
+      - text
+    AssistantRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - text
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          - audio
+          - video
+          type: string
+          x-spec-enum-id: abc5b2c1384c5b92
+        bytes:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bytes
+      - createdAt
+      - id
+      - kind
+    Capabilities:
+      type: object
+      properties:
+        flash:
+          type: boolean
+        pro:
+          type: boolean
+        vision:
+          type: boolean
+        transcription:
+          type: boolean
+        speech:
+          type: boolean
+      required:
+      - flash
+      - pro
+      - speech
+      - transcription
+      - vision
+    CardChoiceRequest:
+      type: object
+      properties:
+        optionIndex:
+          type: integer
+          minimum: 0
+          default: 0
+    CardUpdate:
+      type: object
+      properties:
+        message:
+          $ref: '#/components/schemas/Message'
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+      required:
+      - entries
+      - message
+    ChatRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 4000
+        createdAt:
+          type: string
+          format: date-time
+        source:
+          enum:
+          - chat
+          - voice
+          type: string
+          x-spec-enum-id: 16f15bacd12663bb
+        attachmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 4
+      required:
+      - createdAt
+      - id
+      - text
+    ChatTurn:
+      type: object
+      properties:
+        status:
+          enum:
+          - pending
+          - done
+          - failed
+          type: string
+          x-spec-enum-id: 6e39befb9b1c0d71
+        message:
+          $ref: '#/components/schemas/Message'
+        reply:
+          $ref: '#/components/schemas/Message'
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+      required:
+      - entries
+      - message
+      - reply
+      - status
+    ConfirmationCard:
+      type: object
+      properties:
+        type:
+          type: string
+        draft:
+          $ref: '#/components/schemas/Entry'
+        reason:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConfirmationOption'
+        isDiscarded:
+          type: boolean
+      required:
+      - draft
+      - isDiscarded
+      - options
+      - reason
+      - type
+    ConfirmationOption:
+      type: object
+      properties:
+        label:
+          type: string
+        entry:
+          $ref: '#/components/schemas/Entry'
+      required:
+      - entry
+      - label
     CustomEntry:
       type: object
       properties:
@@ -725,6 +1275,29 @@ components:
       required:
       - exercise
       - newName
+    FactsCard:
+      type: object
+      properties:
+        type:
+          type: string
+        factIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - factIds
+      - type
+    FollowUp:
+      type: object
+      properties:
+        label:
+          type: string
+        text:
+          type: string
+      required:
+      - label
+      - text
     Habit:
       type: object
       properties:
@@ -1227,6 +1800,124 @@ components:
       required:
       - metricKey
       - value
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          description: Orders the thread.
+        role:
+          enum:
+          - user
+          - coach
+          type: string
+          x-spec-enum-id: cf9aa502c491beea
+        text:
+          type: string
+          description: In the coach's text, `**` encloses emphasis.
+        createdAt:
+          type: string
+          format: date-time
+        source:
+          enum:
+          - chat
+          - voice
+          - photo
+          - assistant
+          type: string
+          x-spec-enum-id: 81287b743fd193e2
+        attachments:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageAttachment'
+        inReplyTo:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          enum:
+          - pending
+          - done
+          - failed
+          type: string
+          x-spec-enum-id: 6e39befb9b1c0d71
+        model:
+          type: string
+          description: Empty when no model was used.
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageCard'
+        closingText:
+          type: string
+          description: Follows the cards.
+        followUps:
+          type: array
+          items:
+            $ref: '#/components/schemas/FollowUp'
+        entryIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - attachments
+      - cards
+      - closingText
+      - createdAt
+      - entryIds
+      - followUps
+      - id
+      - inReplyTo
+      - model
+      - role
+      - sequence
+      - source
+      - status
+      - text
+    MessageAttachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - image
+          - audio
+          - video
+          type: string
+          x-spec-enum-id: abc5b2c1384c5b92
+      required:
+      - id
+      - kind
+    MessageCard:
+      oneOf:
+      - $ref: '#/components/schemas/SavedCard'
+      - $ref: '#/components/schemas/ConfirmationCard'
+      - $ref: '#/components/schemas/FactsCard'
+      discriminator:
+        propertyName: type
+        mapping:
+          saved: '#/components/schemas/SavedCard'
+          needs_confirmation: '#/components/schemas/ConfirmationCard'
+          facts: '#/components/schemas/FactsCard'
+    MessagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PersonalRecord:
       type: object
       properties:
@@ -1475,6 +2166,27 @@ components:
       required:
       - entryCount
       - exercise
+    SavedCard:
+      type: object
+      properties:
+        type:
+          type: string
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/Entry'
+          description: As it was saved. The logbook has its current state.
+        previousEntry:
+          allOf:
+          - $ref: '#/components/schemas/Entry'
+          nullable: true
+          description: The version that undo restores.
+        isUndone:
+          type: boolean
+      required:
+      - entry
+      - isUndone
+      - previousEntry
+      - type
     SleepEntry:
       type: object
       properties:
@@ -1579,6 +2291,16 @@ components:
       - measurement
       - occurredAt
       - updatedAt
+    Speech:
+      type: object
+      properties:
+        attachmentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null until it is ready.
+      required:
+      - attachmentId
     StarterPlan:
       type: object
       properties:
@@ -1662,6 +2384,26 @@ components:
       required:
       - accessToken
       - refreshToken
+    UploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Makes a retry idempotent.
+        kind:
+          enum:
+          - image
+          - audio
+          - video
+          type: string
+          x-spec-enum-id: abc5b2c1384c5b92
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - kind
     Usage:
       type: object
       properties:
@@ -1698,6 +2440,54 @@ components:
       - resetsAt
       - uploadBytes
       - userId
+    UserFact:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 200
+        id:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - injury
+          - diet
+          - avoided_food
+          - equipment
+          - other
+          type: string
+          x-spec-enum-id: 5cea85214f87fc9f
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - category
+      - createdAt
+      - id
+      - text
+    UserFactPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserFact'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    UserFactTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - text
     WeightEntry:
       type: object
       properties:

@@ -1,11 +1,16 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "messages",
   "auth",
+  "capabilities",
   "customMetrics",
   "entries",
   "records",
+  "facts",
+  "speech",
   "plans",
   "profile",
+  "uploads",
   "usage",
   "workoutPlans",
   "starterPlans",
@@ -17,6 +22,17 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      sendAssistantMessage: build.mutation<
+        SendAssistantMessageApiResponse,
+        SendAssistantMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assistant`,
+          method: "POST",
+          body: queryArg.assistantRequest,
+        }),
+        invalidatesTags: ["messages"],
+      }),
       requestLoginCode: build.mutation<
         RequestLoginCodeApiResponse,
         RequestLoginCodeApiArg
@@ -53,6 +69,27 @@ const injectedRtkApi = api
           body: queryArg.loginCodeRequest,
         }),
         invalidatesTags: ["auth"],
+      }),
+      getCapabilities: build.query<
+        GetCapabilitiesApiResponse,
+        GetCapabilitiesApiArg
+      >({
+        query: () => ({ url: `/capabilities` }),
+        providesTags: ["capabilities"],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/chat`,
+          method: "POST",
+          body: queryArg.chatRequest,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      getChatTurn: build.query<GetChatTurnApiResponse, GetChatTurnApiArg>({
+        query: (queryArg) => ({
+          url: `/chat/${encodeURIComponent(String(queryArg.messageId))}`,
+        }),
+        providesTags: ["messages"],
       }),
       listCustomMetrics: build.query<
         ListCustomMetricsApiResponse,
@@ -101,6 +138,92 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["records"],
       }),
+      listUserFacts: build.query<ListUserFactsApiResponse, ListUserFactsApiArg>(
+        {
+          query: () => ({ url: `/facts` }),
+          providesTags: ["facts"],
+        },
+      ),
+      createUserFact: build.mutation<
+        CreateUserFactApiResponse,
+        CreateUserFactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/facts`,
+          method: "POST",
+          body: queryArg.userFactTextRequest,
+        }),
+        invalidatesTags: ["facts"],
+      }),
+      updateUserFact: build.mutation<
+        UpdateUserFactApiResponse,
+        UpdateUserFactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/facts/${encodeURIComponent(String(queryArg.factId))}`,
+          method: "PUT",
+          body: queryArg.userFactTextRequest,
+        }),
+        invalidatesTags: ["facts"],
+      }),
+      deleteUserFact: build.mutation<
+        DeleteUserFactApiResponse,
+        DeleteUserFactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/facts/${encodeURIComponent(String(queryArg.factId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["facts"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/messages`,
+          params: {
+            before: queryArg.before,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["messages"],
+      }),
+      confirmCard: build.mutation<ConfirmCardApiResponse, ConfirmCardApiArg>({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/cards/${encodeURIComponent(String(queryArg.cardIndex))}/confirm`,
+          method: "POST",
+          body: queryArg.cardChoiceRequest,
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      discardCard: build.mutation<DiscardCardApiResponse, DiscardCardApiArg>({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/cards/${encodeURIComponent(String(queryArg.cardIndex))}/discard`,
+          method: "POST",
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      undoCard: build.mutation<UndoCardApiResponse, UndoCardApiArg>({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/cards/${encodeURIComponent(String(queryArg.cardIndex))}/undo`,
+          method: "POST",
+        }),
+        invalidatesTags: ["messages"],
+      }),
+      getSpeech: build.query<GetSpeechApiResponse, GetSpeechApiArg>({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/speech`,
+        }),
+        providesTags: ["speech"],
+      }),
+      requestSpeech: build.mutation<
+        RequestSpeechApiResponse,
+        RequestSpeechApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/speech`,
+          method: "POST",
+        }),
+        invalidatesTags: ["speech"],
+      }),
       listSubscriptionPlans: build.query<
         ListSubscriptionPlansApiResponse,
         ListSubscriptionPlansApiArg
@@ -129,6 +252,25 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/records` }),
         providesTags: ["records"],
+      }),
+      createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/uploads`,
+            method: "POST",
+            body: queryArg.uploadRequest,
+          }),
+          invalidatesTags: ["uploads"],
+        },
+      ),
+      downloadUpload: build.query<
+        DownloadUploadApiResponse,
+        DownloadUploadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/uploads/${encodeURIComponent(String(queryArg.attachmentId))}`,
+        }),
+        providesTags: ["uploads"],
       }),
       getUsage: build.query<GetUsageApiResponse, GetUsageApiArg>({
         query: () => ({ url: `/usage` }),
@@ -216,6 +358,10 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type SendAssistantMessageApiResponse = /** status 200  */ AssistantReply;
+export type SendAssistantMessageApiArg = {
+  assistantRequest: AssistantRequest;
+};
 export type RequestLoginCodeApiResponse = unknown;
 export type RequestLoginCodeApiArg = {
   loginEmailRequest: LoginEmailRequest;
@@ -230,51 +376,113 @@ export type VerifyLoginCodeApiResponse = /** status 200  */ TokenPair;
 export type VerifyLoginCodeApiArg = {
   loginCodeRequest: LoginCodeRequest;
 };
+export type GetCapabilitiesApiResponse = /** status 200  */ Capabilities;
+export type GetCapabilitiesApiArg = void;
+export type SendMessageApiResponse = /** status 200  */ ChatTurn;
+export type SendMessageApiArg = {
+  chatRequest: ChatRequest;
+};
+export type GetChatTurnApiResponse = /** status 200  */ ChatTurn;
+export type GetChatTurnApiArg = {
+  messageId: string;
+};
 export type ListCustomMetricsApiResponse = /** status 200  */ CustomMetricPage;
 export type ListCustomMetricsApiArg = void;
 export type SaveCustomMetricApiResponse = /** status 200  */ CustomMetric;
 export type SaveCustomMetricApiArg = {
   customMetricRequest: CustomMetricRequest;
 };
-export type PullEntriesApiResponse = /** status 200  */ EntryChangesRead;
+export type PullEntriesApiResponse = /** status 200  */ EntryChanges;
 export type PullEntriesApiArg = {
   limit?: number;
   since?: string;
 };
-export type SyncEntriesApiResponse = /** status 200  */ SyncResultRead;
+export type SyncEntriesApiResponse = /** status 200  */ SyncResult;
 export type SyncEntriesApiArg = {
-  entryBatchRequest: EntryBatchRequestWrite;
+  entryBatchRequest: EntryBatchRequest;
 };
 export type RenameExerciseApiResponse = /** status 200  */ RenamedExercise;
 export type RenameExerciseApiArg = {
   exerciseRenameRequest: ExerciseRenameRequest;
 };
+export type ListUserFactsApiResponse = /** status 200  */ UserFactPage;
+export type ListUserFactsApiArg = void;
+export type CreateUserFactApiResponse = /** status 201  */ UserFact;
+export type CreateUserFactApiArg = {
+  userFactTextRequest: UserFactTextRequest;
+};
+export type UpdateUserFactApiResponse = /** status 200  */ UserFact;
+export type UpdateUserFactApiArg = {
+  factId: string;
+  userFactTextRequest: UserFactTextRequest;
+};
+export type DeleteUserFactApiResponse = unknown;
+export type DeleteUserFactApiArg = {
+  factId: string;
+};
+export type ListMessagesApiResponse = /** status 200  */ MessagePage;
+export type ListMessagesApiArg = {
+  /** The `sequence` to page back from. */
+  before?: number;
+  limit?: number;
+};
+export type ConfirmCardApiResponse = /** status 200  */ CardUpdate;
+export type ConfirmCardApiArg = {
+  cardIndex: number;
+  messageId: string;
+  cardChoiceRequest: CardChoiceRequest;
+};
+export type DiscardCardApiResponse = /** status 200  */ CardUpdate;
+export type DiscardCardApiArg = {
+  cardIndex: number;
+  messageId: string;
+};
+export type UndoCardApiResponse = /** status 200  */ CardUpdate;
+export type UndoCardApiArg = {
+  cardIndex: number;
+  messageId: string;
+};
+export type GetSpeechApiResponse = /** status 200  */ Speech;
+export type GetSpeechApiArg = {
+  messageId: string;
+};
+export type RequestSpeechApiResponse = unknown;
+export type RequestSpeechApiArg = {
+  messageId: string;
+};
 export type ListSubscriptionPlansApiResponse =
   /** status 200  */ SubscriptionPlanPage;
 export type ListSubscriptionPlansApiArg = void;
-export type GetProfileApiResponse = /** status 200  */ ProfileRead;
+export type GetProfileApiResponse = /** status 200  */ Profile;
 export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse = /** status 200  */ ProfileRead;
+export type UpdateProfileApiResponse = /** status 200  */ Profile;
 export type UpdateProfileApiArg = {
   profileChangesRequest: ProfileChangesRequest;
 };
 export type ListPersonalRecordsApiResponse =
   /** status 200  */ PersonalRecordPage;
 export type ListPersonalRecordsApiArg = void;
+export type CreateUploadApiResponse = /** status 201  */ Attachment;
+export type CreateUploadApiArg = {
+  uploadRequest: UploadRequest;
+};
+export type DownloadUploadApiResponse = /** status 200  */ Blob;
+export type DownloadUploadApiArg = {
+  attachmentId: string;
+};
 export type GetUsageApiResponse = /** status 200  */ Usage;
 export type GetUsageApiArg = void;
-export type ListWorkoutPlansApiResponse =
-  /** status 200  */ WorkoutPlanPageRead;
+export type ListWorkoutPlansApiResponse = /** status 200  */ WorkoutPlanPage;
 export type ListWorkoutPlansApiArg = void;
-export type CreateWorkoutPlanApiResponse = /** status 201  */ WorkoutPlanRead;
+export type CreateWorkoutPlanApiResponse = /** status 201  */ WorkoutPlan;
 export type CreateWorkoutPlanApiArg = {
   workoutPlanRequest: WorkoutPlanRequest;
 };
-export type GetWorkoutPlanApiResponse = /** status 200  */ WorkoutPlanRead;
+export type GetWorkoutPlanApiResponse = /** status 200  */ WorkoutPlan;
 export type GetWorkoutPlanApiArg = {
   planId: string;
 };
-export type UpdateWorkoutPlanApiResponse = /** status 200  */ WorkoutPlanRead;
+export type UpdateWorkoutPlanApiResponse = /** status 200  */ WorkoutPlan;
 export type UpdateWorkoutPlanApiArg = {
   planId: string;
   workoutPlanRequest: WorkoutPlanRequest;
@@ -286,15 +494,19 @@ export type DeleteWorkoutPlanApiArg = {
 export type ListStarterPlansApiResponse = /** status 200  */ StarterPlanPage;
 export type ListStarterPlansApiArg = void;
 export type ListWorkoutSessionsApiResponse =
-  /** status 200  */ WorkoutSessionPageRead;
+  /** status 200  */ WorkoutSessionPage;
 export type ListWorkoutSessionsApiArg = {
   state?: "idle" | "active" | "resting" | "completed" | "abandoned";
 };
-export type SaveWorkoutSessionApiResponse =
-  /** status 200  */ WorkoutSessionRead;
+export type SaveWorkoutSessionApiResponse = /** status 200  */ WorkoutSession;
 export type SaveWorkoutSessionApiArg = {
   sessionId: string;
   workoutSessionRequest: WorkoutSessionRequest;
+};
+export type AssistantReply = {
+  status: "pending" | "done" | "failed";
+  /** Fit to be spoken. */
+  text: string;
 };
 export type ErrorBody = {
   code: string;
@@ -302,6 +514,11 @@ export type ErrorBody = {
   fields?: {
     [key: string]: string;
   };
+};
+export type AssistantRequest = {
+  id?: string;
+  text: string;
+  createdAt?: string;
 };
 export type LoginEmailRequest = {
   email: string;
@@ -317,21 +534,16 @@ export type LoginCodeRequest = {
   email: string;
   code: string;
 };
-export type CustomMetric = {
-  key: string;
-  label: string;
-  unit: string;
-  aggregation: "sum" | "avg" | "last";
+export type Capabilities = {
+  flash: boolean;
+  pro: boolean;
+  vision: boolean;
+  transcription: boolean;
+  speech: boolean;
 };
-export type CustomMetricPage = {
-  results: CustomMetric[];
-  next: string | null;
-};
-export type CustomMetricRequest = {
-  key: string;
-  label: string;
-  unit?: string;
-  aggregation?: "sum" | "avg" | "last";
+export type MessageAttachment = {
+  id: string;
+  kind: "image" | "audio" | "video";
 };
 export type WorkoutSet = {
   exercise: string;
@@ -345,25 +557,6 @@ export type WorkoutSet = {
   distanceM: number | null;
 };
 export type WorkoutEntry = {
-  id: string;
-  occurredAt: string;
-  localDate: string;
-  source:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note: string;
-  updatedAt: string;
-  deleted: boolean;
-  kind: "workout";
-  sets: WorkoutSet[];
-};
-export type WorkoutEntryRead = {
   id: string;
   occurredAt: string;
   localDate: string;
@@ -424,25 +617,6 @@ export type MealEntry = {
     | "import";
   note: string;
   updatedAt: string;
-  deleted: boolean;
-  kind: "meal";
-  meal: Meal;
-};
-export type MealEntryRead = {
-  id: string;
-  occurredAt: string;
-  localDate: string;
-  source:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note: string;
-  updatedAt: string;
   changedAt: string | null;
   deleted: boolean;
   kind: "meal";
@@ -470,50 +644,12 @@ export type WeightEntry = {
     | "import";
   note: string;
   updatedAt: string;
-  deleted: boolean;
-  kind: "weight";
-  measurement: Measurement;
-};
-export type WeightEntryRead = {
-  id: string;
-  occurredAt: string;
-  localDate: string;
-  source:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note: string;
-  updatedAt: string;
   changedAt: string | null;
   deleted: boolean;
   kind: "weight";
   measurement: Measurement;
 };
 export type SleepEntry = {
-  id: string;
-  occurredAt: string;
-  localDate: string;
-  source:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note: string;
-  updatedAt: string;
-  deleted: boolean;
-  kind: "sleep";
-  measurement: Measurement;
-};
-export type SleepEntryRead = {
   id: string;
   occurredAt: string;
   localDate: string;
@@ -552,50 +688,12 @@ export type HabitEntry = {
     | "import";
   note: string;
   updatedAt: string;
-  deleted: boolean;
-  kind: "habit";
-  habit: Habit;
-};
-export type HabitEntryRead = {
-  id: string;
-  occurredAt: string;
-  localDate: string;
-  source:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note: string;
-  updatedAt: string;
   changedAt: string | null;
   deleted: boolean;
   kind: "habit";
   habit: Habit;
 };
 export type CustomEntry = {
-  id: string;
-  occurredAt: string;
-  localDate: string;
-  source:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note: string;
-  updatedAt: string;
-  deleted: boolean;
-  kind: "custom";
-  measurement: Measurement;
-};
-export type CustomEntryRead = {
   id: string;
   occurredAt: string;
   localDate: string;
@@ -622,20 +720,94 @@ export type Entry =
   | SleepEntry
   | HabitEntry
   | CustomEntry;
-export type EntryRead =
-  | WorkoutEntryRead
-  | MealEntryRead
-  | WeightEntryRead
-  | SleepEntryRead
-  | HabitEntryRead
-  | CustomEntryRead;
+export type SavedCard = {
+  type: string;
+  /** As it was saved. The logbook has its current state. */
+  entry: Entry;
+  /** The version that undo restores. */
+  previousEntry: Entry | null;
+  isUndone: boolean;
+};
+export type ConfirmationOption = {
+  label: string;
+  entry: Entry;
+};
+export type ConfirmationCard = {
+  type: string;
+  draft: Entry;
+  reason: string;
+  options: ConfirmationOption[];
+  isDiscarded: boolean;
+};
+export type FactsCard = {
+  type: string;
+  factIds: string[];
+};
+export type MessageCard =
+  | ({
+      type: "saved";
+    } & SavedCard)
+  | ({
+      type: "needs_confirmation";
+    } & ConfirmationCard)
+  | ({
+      type: "facts";
+    } & FactsCard);
+export type FollowUp = {
+  label: string;
+  text: string;
+};
+export type Message = {
+  id: string;
+  /** Orders the thread. */
+  sequence: number;
+  role: "user" | "coach";
+  /** In the coach's text, `**` encloses emphasis. */
+  text: string;
+  createdAt: string;
+  source: "chat" | "voice" | "photo" | "assistant";
+  attachments: MessageAttachment[];
+  inReplyTo: string | null;
+  status: "pending" | "done" | "failed";
+  /** Empty when no model was used. */
+  model: string;
+  cards: MessageCard[];
+  /** Follows the cards. */
+  closingText: string;
+  followUps: FollowUp[];
+  entryIds: string[];
+};
+export type ChatTurn = {
+  status: "pending" | "done" | "failed";
+  message: Message;
+  reply: Message;
+  entries: Entry[];
+};
+export type ChatRequest = {
+  id: string;
+  text: string;
+  createdAt: string;
+  source?: "chat" | "voice";
+  attachmentIds?: string[];
+};
+export type CustomMetric = {
+  key: string;
+  label: string;
+  unit: string;
+  aggregation: "sum" | "avg" | "last";
+};
+export type CustomMetricPage = {
+  results: CustomMetric[];
+  next: string | null;
+};
+export type CustomMetricRequest = {
+  key: string;
+  label: string;
+  unit?: string;
+  aggregation?: "sum" | "avg" | "last";
+};
 export type EntryChanges = {
   entries: Entry[];
-  nextSince: string;
-  hasMore: boolean;
-};
-export type EntryChangesRead = {
-  entries: EntryRead[];
   nextSince: string;
   hasMore: boolean;
 };
@@ -646,10 +818,6 @@ export type RejectedEntry = {
 };
 export type SyncResult = {
   entries: Entry[];
-  rejected: RejectedEntry[];
-};
-export type SyncResultRead = {
-  entries: EntryRead[];
   rejected: RejectedEntry[];
 };
 export type WorkoutSetRequest = {
@@ -733,13 +901,6 @@ export type MeasurementRequest = {
   unit?: string;
   startedAt?: string | null;
   endedAt?: string | null;
-};
-export type MeasurementRequestWrite = {
-  metricKey: string;
-  value: number;
-  unit?: string;
-  startedAt?: string | null;
-  endedAt?: string | null;
   label?: string;
   aggregation?: "sum" | "avg" | "last";
 };
@@ -762,25 +923,6 @@ export type WeightEntryRequest = {
   kind: "weight";
   measurement: MeasurementRequest;
 };
-export type WeightEntryRequestWrite = {
-  id: string;
-  occurredAt: string;
-  localDate?: string;
-  source?:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note?: string;
-  updatedAt: string;
-  deleted?: boolean;
-  kind: "weight";
-  measurement: MeasurementRequestWrite;
-};
 export type SleepEntryRequest = {
   id: string;
   occurredAt: string;
@@ -799,25 +941,6 @@ export type SleepEntryRequest = {
   deleted?: boolean;
   kind: "sleep";
   measurement: MeasurementRequest;
-};
-export type SleepEntryRequestWrite = {
-  id: string;
-  occurredAt: string;
-  localDate?: string;
-  source?:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note?: string;
-  updatedAt: string;
-  deleted?: boolean;
-  kind: "sleep";
-  measurement: MeasurementRequestWrite;
 };
 export type HabitRequest = {
   habitKey: string;
@@ -861,25 +984,6 @@ export type CustomEntryRequest = {
   kind: "custom";
   measurement: MeasurementRequest;
 };
-export type CustomEntryRequestWrite = {
-  id: string;
-  occurredAt: string;
-  localDate?: string;
-  source?:
-    | "chat"
-    | "voice"
-    | "photo"
-    | "barcode"
-    | "assistant"
-    | "manual"
-    | "guided"
-    | "import";
-  note?: string;
-  updatedAt: string;
-  deleted?: boolean;
-  kind: "custom";
-  measurement: MeasurementRequestWrite;
-};
 export type EntryRequest =
   | WorkoutEntryRequest
   | MealEntryRequest
@@ -887,18 +991,8 @@ export type EntryRequest =
   | SleepEntryRequest
   | HabitEntryRequest
   | CustomEntryRequest;
-export type EntryRequestWrite =
-  | WorkoutEntryRequest
-  | MealEntryRequest
-  | WeightEntryRequestWrite
-  | SleepEntryRequestWrite
-  | HabitEntryRequest
-  | CustomEntryRequestWrite;
 export type EntryBatchRequest = {
   entries: EntryRequest[];
-};
-export type EntryBatchRequestWrite = {
-  entries: EntryRequestWrite[];
 };
 export type RenamedExercise = {
   exercise: string;
@@ -907,6 +1001,34 @@ export type RenamedExercise = {
 export type ExerciseRenameRequest = {
   exercise: string;
   newName: string;
+};
+export type UserFact = {
+  text: string;
+  id: string;
+  category: "injury" | "diet" | "avoided_food" | "equipment" | "other";
+  createdAt: string;
+};
+export type UserFactPage = {
+  results: UserFact[];
+  next: string | null;
+};
+export type UserFactTextRequest = {
+  text: string;
+};
+export type MessagePage = {
+  results: Message[];
+  next: string | null;
+};
+export type CardUpdate = {
+  message: Message;
+  entries: Entry[];
+};
+export type CardChoiceRequest = {
+  optionIndex?: number;
+};
+export type Speech = {
+  /** Null until it is ready. */
+  attachmentId: string | null;
 };
 export type DailyLimits = {
   messages: number;
@@ -930,15 +1052,6 @@ export type SubscriptionPlanPage = {
   next: string | null;
 };
 export type Profile = {
-  displayName: string;
-  units: "kg" | "lb";
-  goalType: "build_muscle" | "lose_fat" | "strength" | "health";
-  theme: "system" | "light" | "dark" | "ocean" | "forest";
-  proactiveEnabled: boolean;
-  timezone: string;
-  llmConsent: boolean;
-};
-export type ProfileRead = {
   userId: string;
   email: string;
   displayName: string;
@@ -978,6 +1091,18 @@ export type PersonalRecordPage = {
   results: PersonalRecord[];
   next: string | null;
 };
+export type Attachment = {
+  id: string;
+  kind: "image" | "audio" | "video";
+  bytes: number;
+  createdAt: string;
+};
+export type UploadRequest = {
+  /** Makes a retry idempotent. */
+  id?: string;
+  kind: "image" | "audio" | "video";
+  file: Blob;
+};
 export type Usage = {
   userId: string;
   day: string;
@@ -997,34 +1122,16 @@ export type WorkoutPlanStep = {
   loadUnit: ("kg" | "lb" | null) | null;
   restSec: number;
   isSupersetWithNext: boolean;
-};
-export type WorkoutPlanStepRead = {
-  exercise: string;
-  sets: number;
-  reps: number | null;
-  durationSec: number | null;
-  load: number | null;
-  loadUnit: ("kg" | "lb" | null) | null;
-  restSec: number;
-  isSupersetWithNext: boolean;
   prescribedAt: string;
 };
 export type WorkoutPlan = {
-  title: string;
-  steps: WorkoutPlanStep[];
-};
-export type WorkoutPlanRead = {
   id: string;
   title: string;
-  steps: WorkoutPlanStepRead[];
+  steps: WorkoutPlanStep[];
   lastCompletedAt: string | null;
 };
 export type WorkoutPlanPage = {
   results: WorkoutPlan[];
-  next: string | null;
-};
-export type WorkoutPlanPageRead = {
-  results: WorkoutPlanRead[];
   next: string | null;
 };
 export type WorkoutPlanStepRequest = {
@@ -1060,16 +1167,6 @@ export type StarterPlanPage = {
   next: string | null;
 };
 export type WorkoutSession = {
-  planId: string | null;
-  title: string;
-  state: "idle" | "active" | "resting" | "completed" | "abandoned";
-  currentStep: number;
-  currentSet: number;
-  startedAt: string;
-  endedAt: string | null;
-  updatedAt: string;
-};
-export type WorkoutSessionRead = {
   id: string;
   planId: string | null;
   title: string;
@@ -1084,10 +1181,6 @@ export type WorkoutSessionPage = {
   results: WorkoutSession[];
   next: string | null;
 };
-export type WorkoutSessionPageRead = {
-  results: WorkoutSessionRead[];
-  next: string | null;
-};
 export type WorkoutSessionRequest = {
   planId: string | null;
   title: string;
@@ -1099,10 +1192,16 @@ export type WorkoutSessionRequest = {
   updatedAt: string;
 };
 export const {
+  useSendAssistantMessageMutation,
   useRequestLoginCodeMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
   useVerifyLoginCodeMutation,
+  useGetCapabilitiesQuery,
+  useLazyGetCapabilitiesQuery,
+  useSendMessageMutation,
+  useGetChatTurnQuery,
+  useLazyGetChatTurnQuery,
   useListCustomMetricsQuery,
   useLazyListCustomMetricsQuery,
   useSaveCustomMetricMutation,
@@ -1110,6 +1209,19 @@ export const {
   useLazyPullEntriesQuery,
   useSyncEntriesMutation,
   useRenameExerciseMutation,
+  useListUserFactsQuery,
+  useLazyListUserFactsQuery,
+  useCreateUserFactMutation,
+  useUpdateUserFactMutation,
+  useDeleteUserFactMutation,
+  useListMessagesQuery,
+  useLazyListMessagesQuery,
+  useConfirmCardMutation,
+  useDiscardCardMutation,
+  useUndoCardMutation,
+  useGetSpeechQuery,
+  useLazyGetSpeechQuery,
+  useRequestSpeechMutation,
   useListSubscriptionPlansQuery,
   useLazyListSubscriptionPlansQuery,
   useGetProfileQuery,
@@ -1117,6 +1229,9 @@ export const {
   useUpdateProfileMutation,
   useListPersonalRecordsQuery,
   useLazyListPersonalRecordsQuery,
+  useCreateUploadMutation,
+  useDownloadUploadQuery,
+  useLazyDownloadUploadQuery,
   useGetUsageQuery,
   useLazyGetUsageQuery,
   useListWorkoutPlansQuery,

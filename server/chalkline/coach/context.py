@@ -2,8 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import cast
 
 from chalkline.accounts.models import User
+from chalkline.coach.models import Message
 from chalkline.core.units import WeightUnit
 
 
@@ -21,3 +23,13 @@ class CommandContext:
     @property
     def today(self) -> date:
         return self.written_at.date()
+
+
+def build_command_context(message: Message) -> CommandContext:
+    profile = message.user.profile
+    return CommandContext(
+        user=message.user,
+        units=cast(WeightUnit, profile.units),
+        written_at=message.created_at.astimezone(profile.zone),
+        source=message.source,
+    )

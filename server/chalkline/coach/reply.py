@@ -2,9 +2,9 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass, field
-from typing import Any
 
 from chalkline.coach.cards.base import Card
+from chalkline.logbook.payloads import EntryData
 
 
 @dataclass(frozen=True)
@@ -19,8 +19,8 @@ class FollowUp:
 class Reply:
     sentences: list[str] = field(default_factory=list)
     cards: list[Card] = field(default_factory=list)
-    # The entries that the handler created, changed or deleted, in their API representation.
-    entries: list[dict[str, Any]] = field(default_factory=list)
+    # The entries that the handler created, changed or deleted.
+    entries: list[EntryData] = field(default_factory=list)
     # Shown below the cards.
     closing_sentences: list[str] = field(default_factory=list)
     follow_ups: list[FollowUp] = field(default_factory=list)

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.uploads.views import UploadContentView, UploadListView
+
+urlpatterns = [
+    path("uploads", UploadListView.as_view()),
+    path("uploads/<uuid:attachment_id>", UploadContentView.as_view()),
+]

@@ -1,0 +1,41 @@
+from rest_framework import status
+
+from chalkline.core.errors import ApiError
+
+
+class MessageIdConflictError(ApiError):
+    status_code = status.HTTP_409_CONFLICT
+    code = "message_id_conflict"
+    message = "That ID belongs to a message from the coach."
+
+
+class AttachmentNotFoundError(ApiError):
+    code = "attachment_not_found"
+    message = "The attachment didn’t arrive. Attach it again."
+
+
+class TranscriptionError(ApiError):
+    code = "transcription_failed"
+    message = "I couldn’t make out that recording, so nothing was saved. Please type it instead."
+
+
+class SpeechUnavailableError(ApiError):
+    status_code = status.HTTP_409_CONFLICT
+    code = "speech_unavailable"
+    message = "The coach’s voice isn’t available."
+
+
+class CardStateError(ApiError):
+    status_code = status.HTTP_409_CONFLICT
+    code = "card_state_conflict"
+    message = "That card has already been dealt with."
+
+
+class InvalidOptionError(ApiError):
+    code = "invalid_option"
+    message = "That isn’t one of the choices. Tap Edit on the card to put it right."
+
+
+class TooManyFactsError(ApiError):
+    code = "too_many_facts"
+    message = "That’s as much as I can remember. Delete something to make room."

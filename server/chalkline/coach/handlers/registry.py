@@ -1,0 +1,40 @@
+"""The handler of each command type. These types are also the model's tools."""
+
+from collections.abc import Callable
+from typing import Any
+
+from chalkline.coach.context import CommandContext
+from chalkline.coach.handlers import confirmations, conversation, memory
+from chalkline.coach.reply import Reply
+from chalkline.parsing.commands.base import Command, LogCommand
+from chalkline.parsing.commands.conversation import (
+    AnswerSmallTalk,
+    ReferToProfessional,
+    ResolveConfirmation,
+)
+from chalkline.parsing.commands.entries import LogHabit, LogMetric, LogSleep, LogWeight, LogWorkout
+from chalkline.parsing.commands.memory import ForgetFact, ListFacts, RememberFact
+
+Handler = Callable[[Any, CommandContext], Reply]
+
+# `handle_log_commands` handles all of these.
+LOG_COMMAND_TYPES: list[type[LogCommand]] = [
+    LogWorkout,
+    LogWeight,
+    LogSleep,
+    LogHabit,
+    LogMetric,
+]
+
+WRITE_HANDLERS: dict[type[Command], Handler] = {
+    ResolveConfirmation: confirmations.handle_resolve_confirmation,
+    RememberFact: memory.handle_remember_fact,
+    ForgetFact: memory.handle_forget_fact,
+}
+
+# These change nothing, so a model's calls to them run at once and it sees their replies.
+QUERY_HANDLERS: dict[type[Command], Handler] = {
+    ReferToProfessional: conversation.handle_referral,
+    AnswerSmallTalk: conversation.handle_small_talk,
+    ListFacts: memory.handle_list_facts,
+}

@@ -1,0 +1,90 @@
+import uuid
+
+from django.conf import settings
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.utils import timezone
+
+from chalkline.core.choices import build_choices
+from chalkline.parsing.commands.memory import MAX_FACT_LENGTH
+from chalkline.parsing.memory.facts import FactCategory
+from chalkline.uploads.models import AttachmentKind
+
+
+class MessageRole(models.TextChoices):
+    USER = "user"
+    COACH = "coach"
+
+
+class MessageStatus(models.TextChoices):
+    PENDING = "pending"
+    DONE = "done"
+    FAILED = "failed"
+
+
+class MessageSource(models.TextChoices):
+    CHAT = "chat"
+    VOICE = "voice"
+    PHOTO = "photo"
+    ASSISTANT = "assistant"
+
+
+class Message(models.Model):
+    """A user's message is stored together with its reply, so the primary key orders the thread."""
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    client_id = models.UUIDField(default=uuid.uuid4)
+    role = models.CharField(choices=MessageRole)
+    text = models.TextField(blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    # Fields of a user's message. `attachments` holds their API representations.
+    source = models.CharField(choices=MessageSource, default=MessageSource.CHAT)
+    attachments = models.JSONField(default=list)
+
+    # Fields of a coach's message. `in_reply_to` is a `client_id`, and is null on a nudge.
+    in_reply_to = models.UUIDField(null=True)
+    status = models.CharField(choices=MessageStatus, default=MessageStatus.DONE)
+    cards = models.JSONField(default=list)
+    closing_text = models.TextField(blank=True)
+    follow_ups = models.JSONField(default=list)
+    entry_ids = ArrayField(models.UUIDField(), default=list)
+    llm_role = models.CharField(blank=True)
+    awaits_meal_description = models.BooleanField(default=False)
+
+    # Fields of a pending reply.
+    usage_day = models.DateField(null=True)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    lease_expires_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "client_id"], name="unique_message_id"),
+            models.UniqueConstraint(fields=["user", "in_reply_to"], name="one_reply_per_message"),
+        ]
+        indexes = [
+            models.Index(fields=["user", "-id"], name="message_thread"),
+            models.Index(
+                fields=["lease_expires_at"],
+                condition=models.Q(status=MessageStatus.PENDING),
+                name="message_pending",
+            ),
+        ]
+
+    @property
+    def needs_transcription(self) -> bool:
+        return self.has_attachment(AttachmentKind.AUDIO) and not self.text
+
+    def has_attachment(self, kind: str) -> bool:
+        return any(attachment["kind"] == kind for attachment in self.attachments)
+
+
+class UserFact(models.Model):
+    """A lasting fact in the user's words. `category` and `subjects` are derived from `text`."""
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE)
+    text = models.CharField(max_length=MAX_FACT_LENGTH)
+    category = models.CharField(choices=build_choices(FactCategory))
+    subjects = ArrayField(models.CharField(), default=list)
+    created_at = models.DateTimeField(default=timezone.now)

@@ -1,0 +1,35 @@
+import logging
+
+from django.core.files.base import ContentFile
+
+from chalkline.coach.llm.client import LlmClient, LlmError
+from chalkline.coach.llm.endpoints import LlmRole, can_use_llm
+from chalkline.coach.models import Message
+from chalkline.coach.selectors import has_speech
+from chalkline.coach.spoken_text import build_spoken_text
+from chalkline.uploads.models import Attachment, AttachmentKind
+
+logger = logging.getLogger(__name__)
+
+
+def store_reply_speech(reply_id: int) -> None:
+    """Store the reply's speech as an attachment with the reply's ID. It uses no upload quota."""
+    reply = Message.objects.select_related("user__profile").get(id=reply_id)
+    if has_speech(reply) or not can_use_llm(reply.user, LlmRole.SPEECH):
+        return
+    try:
+        wav = LlmClient(LlmRole.SPEECH).synthesize_speech(build_spoken_text(reply))
+    except LlmError as error:
+        # The app falls back to the phone's voice.
+        logger.warning("No speech for reply %d: %s", reply_id, error)
+        return
+    Attachment.objects.get_or_create(
+        user=reply.user,
+        client_id=reply.client_id,
+        defaults={
+            "kind": AttachmentKind.AUDIO,
+            "content_type": "audio/wav",
+            "byte_count": len(wav),
+            "file": ContentFile(wav, "speech.wav"),
+        },
+    )

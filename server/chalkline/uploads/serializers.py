@@ -1,0 +1,17 @@
+from rest_framework import serializers
+
+from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.uploads.models import AttachmentKind
+
+
+class UploadSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(required=False, help_text="Makes a retry idempotent.")
+    kind = serializers.ChoiceField(AttachmentKind.choices)
+    file = serializers.FileField()
+
+
+class AttachmentSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(source="client_id")
+    kind = serializers.ChoiceField(AttachmentKind.choices)
+    bytes = serializers.IntegerField(source="byte_count")
+    created_at = serializers.DateTimeField()
