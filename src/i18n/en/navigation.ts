@@ -1,1 +1,3 @@
-export const navigation = {};
+export const navigation = {
+  tabs: { Coach: 'Coach', Logbook: 'Logbook', Train: 'Train', Progress: 'Progress' },
+};

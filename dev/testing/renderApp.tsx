@@ -1,0 +1,56 @@
+import { act, configure, render, userEvent } from '@testing-library/react-native';
+
+import { buildProfile, buildTokens } from './accountBuilders';
+import { backend, storeEntries } from './backend';
+import { launchStore, waitForState } from './launchStore';
+import { type ProfileRead, selectNeedsOnboarding, selectProfile } from '../../src/api';
+import { App } from '../../src/App';
+import { type Entry, selectNextSince } from '../../src/entries';
+import { navigationRequested } from '../../src/navigation/navigationSlice';
+import type { AppRoutes } from '../../src/navigation/types';
+import type { RootState } from '../../src/store/hooks';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+interface RenderAppOptions<Name extends keyof AppRoutes> {
+  initialRoute?: Name;
+  params?: AppRoutes[Name];
+  /** The account's entries, on both the server and the phone. */
+  entries?: Entry[];
+  /** Null for an account that has not been onboarded. */
+  profile?: Partial<ProfileRead> | null;
+  isSignedIn?: boolean;
+  /** When false, the phone goes offline after its first sync. */
+  isOnline?: boolean;
+  /** Pass an earlier render's services to restart the app with its storage. */
+  services?: FakeServices;
+}
+
+function selectIsAccountLoaded(state: RootState): boolean {
+  return selectNeedsOnboarding(state) || Boolean(selectProfile(state) && selectNextSince(state));
+}
+
+/** Renders the whole app, with the real store, fake services and the in-memory API. */
+export async function renderApp<Name extends keyof AppRoutes>({
+  initialRoute,
+  params,
+  entries = [],
+  profile,
+  isSignedIn = true,
+  isOnline = true,
+  services = createFakeServices(),
+}: RenderAppOptions<Name> = {}) {
+  if (profile !== undefined) backend.profile = profile && buildProfile(profile);
+  storeEntries(entries);
+  if (isSignedIn) await services.tokenStorage.setTokens(buildTokens());
+
+  const store = await launchStore(services);
+  if (isSignedIn) await waitForState(store, selectIsAccountLoaded);
+  services.network.setOnline(isOnline);
+  if (initialRoute) store.dispatch(navigationRequested({ name: initialRoute, params }));
+
+  const { unmount } = render(<App services={services} store={store} />);
+  await act(async () => {});
+  return { services, store, unmount, user: userEvent.setup() };
+}

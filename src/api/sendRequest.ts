@@ -1,0 +1,28 @@
+import {
+  type BaseQueryApi,
+  type FetchArgs,
+  fetchBaseQuery,
+  type FetchBaseQueryError,
+} from '@reduxjs/toolkit/query';
+
+import { type ApiFailure, type ApiResult, buildHttpFailure } from './apiFailure';
+import type { Services } from '../services/Services';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+function classifyFetchError(error: FetchBaseQueryError): ApiFailure {
+  if (typeof error.status === 'number') return buildHttpFailure(error.status, error.data);
+  if (error.status === 'PARSING_ERROR') return buildHttpFailure(error.originalStatus, error.data);
+  return { kind: error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'offline', isRetryable: true };
+}
+
+/** Sends one JSON request to the API, with no retry. */
+export async function sendRequest(
+  request: FetchArgs,
+  context: BaseQueryApi,
+): Promise<ApiResult<unknown>> {
+  const { apiUrl } = context.extra as Services;
+  const fetchJson = fetchBaseQuery({ baseUrl: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  const { data, error } = await fetchJson(request, context, {});
+  return error ? { error: classifyFetchError(error) } : { data };
+}

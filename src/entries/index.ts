@@ -1,0 +1,35 @@
+export {
+  entriesReceived,
+  entryCacheLoaded,
+  entryCacheSlice,
+  selectIsEntryCacheLoaded,
+  selectNextSince,
+} from './cache/entryCacheSlice';
+export { listEntryDocuments } from './cache/entryStorage';
+export * from './entry';
+export * from './entryListeners';
+export * from './entrySelectors';
+export * from './nutrients';
+export type * from './outbox/outboxItems';
+export {
+  barcodeLookupNotFound,
+  barcodeLookupQueued,
+  barcodeLookupRemoved,
+  entriesSaved,
+  entryWriteDiscarded,
+  messageQueued,
+  messageRetried,
+  messageSent,
+  outboxSlice,
+  selectBarcodeLookups,
+  selectEntryWrite,
+  selectEntryWrites,
+  selectUnsyncedCount,
+} from './outbox/outboxSlice';
+export * from './outbox/outboxThunks';
+export { pushEntryWrites, syncEntries } from './sync/entrySync';
+export { cancelMessage } from './sync/messageSync';
+export * from './sync/queuedMessages';
+export * from './sync/syncStatusSlice';
+export * from './sync/syncWorker';
+export * from './workoutSets';

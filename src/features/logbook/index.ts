@@ -1,0 +1,2 @@
+export { entryDraftSaved } from './editor/entryDraftSaved';
+export { type LogbookRoutes, logbookScreens } from './routes';

@@ -1,0 +1,30 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { StorageFullBanner } from './StorageFullBanner';
+import { TabBar } from './TabBar';
+import { type TabRoutes, TABS } from './tabs';
+import { useNavigationRequests } from './useNavigationRequests';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** The tab bar, below the bars that show on every tab. */
+function renderFooter(props: BottomTabBarProps) {
+  return (
+    <>
+      <StorageFullBanner />
+      <TabBar {...props} />
+    </>
+  );
+}
+
+export function TabNavigator() {
+  useNavigationRequests();
+
+  return (
+    <Tab.Navigator tabBar={renderFooter} screenOptions={{ headerShown: false }}>
+      {TABS.map((tab) => (
+        <Tab.Screen key={tab.name} {...tab} />
+      ))}
+    </Tab.Navigator>
+  );
+}

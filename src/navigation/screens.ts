@@ -1,0 +1,19 @@
+import type { ScreenRegistry } from './types';
+import { type LogbookRoutes, logbookScreens } from '../features/logbook';
+
+export type StackRoutes = LogbookRoutes & {
+  AddMeal: undefined;
+  BarcodeScanner: { mode: 'typed' } | undefined;
+  Import: undefined;
+  Reminders: undefined;
+  Settings: undefined;
+  Upgrade: { reason: string };
+};
+
+export const SIGNED_OUT_SCREENS: ScreenRegistry = {};
+
+export const ONBOARDING_SCREENS: ScreenRegistry = {};
+
+export const SIGNED_IN_SCREENS: ScreenRegistry = {
+  ...logbookScreens,
+};

@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../components';
+
+export type TabRoutes = {
+  Coach: undefined;
+  Logbook: undefined;
+  Train: undefined;
+  Progress: undefined;
+};
+
+export const TAB_ICONS: Record<keyof TabRoutes, { default: IconName; selected: IconName }> = {
+  Coach: { default: 'chatbubble-ellipses-outline', selected: 'chatbubble-ellipses' },
+  Logbook: { default: 'book-outline', selected: 'book' },
+  Train: { default: 'barbell-outline', selected: 'barbell' },
+  Progress: { default: 'stats-chart-outline', selected: 'stats-chart' },
+};
+
+/** In display order. `chalkline://<name in lower case>` opens a tab. */
+export const TABS: { name: keyof TabRoutes; component: ComponentType }[] = [];

@@ -1,0 +1,10 @@
+import type { AppStartListening } from './hooks';
+import { startQueryPersistence } from './queryPersistence';
+import { startSessionListeners } from '../api';
+import { startEntryListeners } from '../entries';
+
+export function startListeners(startListening: AppStartListening): void {
+  startSessionListeners(startListening);
+  startQueryPersistence(startListening);
+  startEntryListeners(startListening);
+}
