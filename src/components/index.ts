@@ -48,3 +48,4 @@ export { SegmentedControl } from './selection/SegmentedControl';
 export { Switch } from './selection/Switch';
 export { UnderlineTabs } from './selection/UnderlineTabs';
 export { Text } from './Text';
+export { useAndroidBackPress } from './useAndroidBackPress';

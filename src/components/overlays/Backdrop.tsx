@@ -1,22 +1,13 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { createThemedStyles, durationsMs } from '../../theme';
+import { useAndroidBackPress } from '../useAndroidBackPress';
 
 /** Dims the app behind an overlay. A tap on it, or Android's back button, calls `onDismiss`. */
 export function Backdrop({ onDismiss }: { onDismiss: () => void }) {
   const styles = useStyles();
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useAndroidBackPress(onDismiss);
 
   // With the keyboard open, a tap outside means "hide the keyboard", and must not drop typed text.
   const handlePress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss());

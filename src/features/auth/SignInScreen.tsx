@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { EmailForm } from './EmailForm';
+import { ExampleCard } from './ExampleCard';
+import {
+  Column,
+  Headline,
+  Logo,
+  RiseIn,
+  Row,
+  Screen,
+  ScrollContent,
+  Spacer,
+  Text,
+  useBottomInset,
+} from '../../components';
+import { t } from '../../i18n';
+import { sizes, spacing } from '../../theme';
+
+export function SignInScreen() {
+  const bottomInset = useBottomInset();
+  return (
+    <Screen>
+      <ScrollContent bottomInset={bottomInset - spacing.page} keyboardOffset={sizes.button}>
+        <Column gap="summaryCard">
+          <Row style={styles.wordmark}>
+            <Logo size={34} />
+            <Text variant="heading">{t('common.appName')}</Text>
+          </Row>
+          <Headline text={t('auth.signIn.headline')} accentText={t('auth.signIn.headlineAccent')} />
+          <RiseIn>
+            <ExampleCard />
+          </RiseIn>
+        </Column>
+        <Spacer />
+        <EmailForm />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,1 @@
+export { authScreens, type AuthRoutes } from './routes';
