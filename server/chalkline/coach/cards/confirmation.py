@@ -34,7 +34,7 @@ class ConfirmationCardSerializer(CardSerializer):
 def build_confirmation_card(
     draft: EntryData, reason: str, options: Sequence[ConfirmationOption] = ()
 ) -> Card:
-    # Every option has the draft's ID, so choosing one and editing the draft cannot both add entries.
+    # Every option has the draft's ID, so a choice and an edit cannot add two entries.
     same_id_options = [
         replace(option, entry=replace(option.entry, id=draft.id)) for option in options
     ]

@@ -8,7 +8,8 @@ MIN_DAILY_KCAL = 1200
 SAVE_VERBS = "logged|saved|recorded|added|noted|created|updated|deleted|removed|scheduled|set"
 SAVE_CLAIM_PATTERN = re.compile(
     rf"(^|[,:;—–-] ?)\W*(all )?(logged|saved|recorded|added|noted|done)\b|\ball set\b"
-    rf"|\b(i|i['’]ve|i have|(it|that)['’]s|(it|that) is|ha(s|ve) been)( now| just)? ({SAVE_VERBS})\b",
+    rf"|\b(i|i['’]ve|i have|(it|that)['’]s|(it|that) is|ha(s|ve) been)"
+    rf"( now| just)? ({SAVE_VERBS})\b",
     re.IGNORECASE,
 )
 DAILY_KCAL_PATTERN = re.compile(

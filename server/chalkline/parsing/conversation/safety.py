@@ -38,7 +38,7 @@ PHRASES_BY_TOPIC = {
         "(scared|afraid) (to eat|of eating|of food)",
         "hate myself (for|after|when i) eat(ing)?",
         r"(havent|not) eaten (in|for) (\w+ ){0,2}days",
-        r"(eat|eating|live on|stay under) (only |just )?[1-9]\d\d (kcal|cals?|calories) (a|per) day",
+        r"(eat|eating|live on|stay under) (only |just )?[1-9]\d\d (k?cals?|calories) (a|per) day",
     ],
     "injury": [
         "injur(y|ed)",

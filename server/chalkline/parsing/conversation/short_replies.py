@@ -25,7 +25,8 @@ PHRASES_BY_TOPIC: dict[SmallTalkTopic, str] = {
     "help": (
         "help( me)?|can you help( me)?|(who|what) are you|how (does this|does it|do you) work"
         "|what (else )?(can|do) you (do|help( me)? with)( for me)?"
-        "|what can i (say|ask|log|do|track)( you| here)?|how (do i use this|can you help)( app| me)?"
+        "|what can i (say|ask|log|do|track)( you| here)?"
+        "|how (do i use this|can you help)( app| me)?"
     ),
 }
 
