@@ -1,13 +1,16 @@
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Max, Q, QuerySet
+from django.db.models import Count, Max, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from chalkline.accounts.models import User
+from chalkline.logbook.models import WorkoutSet
 from chalkline.training.models import WorkoutPlan, WorkoutSession
 
 RECENT_SESSION_COUNT = 50
+RECENT_HISTORY = timedelta(days=90)
 
 
 def list_workout_plans(user: User) -> QuerySet[WorkoutPlan]:
@@ -33,3 +36,15 @@ def choose_next_plan(plans: Sequence[WorkoutPlan]) -> WorkoutPlan:
 def list_recent_sessions(user: User, state: str | None = None) -> QuerySet[WorkoutSession]:
     sessions = user.workout_sessions.order_by("-started_at")
     return (sessions.filter(state=state) if state else sessions)[:RECENT_SESSION_COUNT]
+
+
+def count_recent_sessions_by_exercise(user: User) -> dict[str, int]:
+    first_date = user.profile.get_local_date() - RECENT_HISTORY
+    sets = WorkoutSet.objects.filter_live(user).filter(local_date__gte=first_date)
+    return dict(sets.values_list("exercise").annotate(count=Count("local_date", distinct=True)))
+
+
+def find_last_top_set(user: User, exercise: str) -> WorkoutSet | None:
+    """Return the heaviest set of the latest session of `exercise`."""
+    sets = WorkoutSet.objects.filter_live(user).filter(exercise=exercise).exclude(set_type="warmup")
+    return sets.order_by("-local_date", "-load_kg", "-reps").first()

@@ -7,7 +7,8 @@ from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.training import DEFAULT_REST_SEC, PlanStepValues
-from chalkline.training.models import MAX_TITLE_LENGTH, SessionState
+from chalkline.training.duration import estimate_duration_min, round_duration_min
+from chalkline.training.models import MAX_TITLE_LENGTH, SessionState, WorkoutPlan
 from chalkline.training.validation import MAX_STEP_COUNT
 
 MAX_POSITION_INDEX = 1_000
@@ -38,6 +39,10 @@ class WorkoutPlanSerializer(CamelCaseSerializer):
         child=WorkoutPlanStepSerializer(), max_length=MAX_STEP_COUNT
     )
     last_completed_at = serializers.DateTimeField(read_only=True, allow_null=True)
+    duration_min = serializers.SerializerMethodField("get_duration_min")
+
+    def get_duration_min(self, plan: WorkoutPlan) -> int:
+        return round_duration_min(estimate_duration_min(plan.steps.all()))
 
 
 class StarterPlanSerializer(CamelCaseSerializer):

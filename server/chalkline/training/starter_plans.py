@@ -44,7 +44,7 @@ STARTER_PLANS = [
         title="No equipment",
         steps=[
             *build_steps(
-                ("bodyweight squat", 3, 15, 60),
+                ("air squat", 3, 15, 60),
                 ("push-up", 3, 8, 90),
                 ("glute bridge", 3, 15, 60),
             ),
