@@ -2719,7 +2719,11 @@ components:
           format: date-time
           readOnly: true
           nullable: true
+        durationMin:
+          type: integer
+          readOnly: true
       required:
+      - durationMin
       - id
       - lastCompletedAt
       - steps

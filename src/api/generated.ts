@@ -1129,6 +1129,7 @@ export type WorkoutPlan = {
   title: string;
   steps: WorkoutPlanStep[];
   lastCompletedAt: string | null;
+  durationMin: number;
 };
 export type WorkoutPlanPage = {
   results: WorkoutPlan[];

@@ -7,8 +7,8 @@ from django.db import transaction
 from chalkline.accounts.models import User
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
-from chalkline.logbook.normalization import normalize_exercise
 from chalkline.parsing.commands.training import PlanStepValues
+from chalkline.parsing.exercises import resolve_exercise_name
 from chalkline.training.models import WorkoutPlan, WorkoutPlanStep
 from chalkline.training.selectors import get_workout_plan
 from chalkline.training.validation import MAX_PLAN_COUNT, PlanLimitError, validate_plan
@@ -32,7 +32,7 @@ def replace_steps(plan: WorkoutPlan, steps: Sequence[PlanStepValues]) -> None:
     new_steps = []
     for index, values in enumerate(steps):
         step = WorkoutPlanStep(plan=plan, index=index, **values.model_dump())
-        step.exercise = normalize_exercise(values.exercise)
+        step.exercise = resolve_exercise_name(values.exercise)
         step.load_unit = values.load_unit or plan.user.profile.units
         step.prescribed_at = prescription_times.get(get_prescription(step), step.prescribed_at)
         new_steps.append(step)

@@ -1,0 +1,62 @@
+import type { LocalDate, WeightUnit } from '../../lib';
+
+/** What a set's `amount` counts. */
+export type Measure = 'reps' | 'seconds';
+
+/** How an exercise is loaded. For `bodyweight` the load is added; for `assisted` it is help. */
+export type LoadKind = 'barbell' | 'dumbbell' | 'kettlebell' | 'other' | 'bodyweight' | 'assisted';
+
+export interface SetValues {
+  amount: number;
+  load: number;
+}
+
+export interface CompletedSet extends SetValues {
+  completedAtMs: number;
+}
+
+export type TargetReason =
+  'first' | 'planned' | 'estimated' | 'progressed' | 'missed' | 'incomplete' | 'deloaded';
+
+export interface Target extends SetValues {
+  reason: TargetReason;
+  /** The difference from the last session. At most one of its two values is not zero. */
+  change: SetValues;
+}
+
+/** One exercise of a workout. Its `id` is also the ID of the entry that holds its sets. */
+export interface WorkoutStep {
+  id: string;
+  exercise: string;
+  measure: Measure;
+  loadKind: LoadKind;
+  unit: WeightUnit;
+  setCount: number;
+  restSec: number;
+  isSupersetWithNext: boolean;
+  isSkipped: boolean;
+  target: Target;
+  previousSets: SetValues[];
+  completedSets: CompletedSet[];
+}
+
+export interface Rest {
+  /** The step whose set began this rest. */
+  stepId: string;
+  startedAtMs: number;
+  endsAtMs: number;
+}
+
+export interface Workout {
+  id: string;
+  planId: string | null;
+  title: string;
+  state: 'active' | 'resting' | 'completed' | 'abandoned';
+  steps: WorkoutStep[];
+  stepIndex: number;
+  rest: Rest | null;
+  /** The start date. Every set belongs to it, even one after midnight. */
+  localDate: LocalDate;
+  startedAtMs: number;
+  lastActionAtMs: number;
+}
