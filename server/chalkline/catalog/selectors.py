@@ -1,0 +1,29 @@
+from chalkline.accounts.models import User
+from chalkline.catalog.barcodes import list_barcode_variants
+from chalkline.catalog.models import Product, UserFood
+from chalkline.catalog.records import FoodRecord, build_product_record
+
+# One round trip, because the ORM's cost for a union exceeds that of the lookup.
+PRODUCT_LOOKUP_SQL = """
+    SELECT * FROM (
+        SELECT barcode, name, brand, serving_g, source, kcal100, protein100, carbs100, fat100
+        FROM catalog_product WHERE barcode = ANY(%(barcodes)s)
+        UNION ALL
+        SELECT barcode, name, '', portion_g, 'user', kcal100, protein100, carbs100, fat100
+        FROM catalog_userfood WHERE user_id = %(user_id)s AND key = ANY(%(barcodes)s)
+    ) AS candidates
+    ORDER BY source = 'user' DESC, array_position(%(barcodes)s, barcode::text)
+    LIMIT 1
+"""
+
+
+def find_product(*, user: User, barcode: str) -> FoodRecord | None:
+    """Return the product with any spelling of `barcode`. The user's own version wins."""
+    parameters = {"user_id": user.pk, "barcodes": list_barcode_variants(barcode)}
+    products = Product.objects.raw(PRODUCT_LOOKUP_SQL, parameters)
+    return next(map(build_product_record, products), None)
+
+
+def list_user_food_keys(user: User) -> frozenset[str]:
+    foods = UserFood.objects.filter(user=user, barcode="")
+    return frozenset(foods.values_list("key", flat=True))

@@ -1,0 +1,28 @@
+from rest_framework import serializers
+
+from chalkline.catalog.models import FoodSource
+from chalkline.core.serializers import CamelCaseSerializer
+
+
+class FoodSearchQuerySerializer(CamelCaseSerializer):
+    q = serializers.CharField(max_length=100, allow_blank=True)
+
+
+class FoodPortionSerializer(CamelCaseSerializer):
+    quantity = serializers.FloatField()
+    unit = serializers.CharField()
+    grams = serializers.FloatField(help_text="The weight of `quantity` units together.")
+
+
+class FoodSerializer(CamelCaseSerializer):
+    id = serializers.CharField()
+    barcode = serializers.CharField(allow_null=True)
+    name = serializers.CharField()
+    brand = serializers.CharField(allow_blank=True)
+    data_source = serializers.ChoiceField(FoodSource.values, source="source")
+    serving_g = serializers.FloatField(allow_null=True)
+    kcal100 = serializers.FloatField()
+    protein100 = serializers.FloatField(allow_null=True)
+    carbs100 = serializers.FloatField(allow_null=True)
+    fat100 = serializers.FloatField(allow_null=True)
+    portions = FoodPortionSerializer(many=True, help_text="The usual portion is first.")

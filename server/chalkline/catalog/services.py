@@ -1,0 +1,64 @@
+"""Learning the foods and products that users enter or correct."""
+
+from collections.abc import Iterable, Iterator, Mapping
+from typing import Any
+
+from chalkline.accounts.models import User
+from chalkline.catalog.barcodes import normalize_barcode
+from chalkline.catalog.models import UserFood
+from chalkline.catalog.records import DEFAULT_SERVING_G, NUTRIENT_FIELDS, SERVING_UNIT
+from chalkline.parsing.meals.words import build_food_key
+
+# A meal or one of its items, with snake_case keys.
+Serving = Mapping[str, Any]
+
+UPDATE_FIELDS = [
+    *NUTRIENT_FIELDS.values(),
+    *("name", "search_vector", "portion_quantity", "portion_unit", "portion_g"),
+]
+
+
+def build_user_food(user: User, serving: Serving, *, key: str, barcode: str = "") -> UserFood:
+    # An unweighed serving counts as `DEFAULT_SERVING_G`, so one serving gives the same figures.
+    grams = serving.get("grams") or DEFAULT_SERVING_G
+    nutrients = {
+        field_per_100: None if serving.get(field) is None else serving[field] * 100 / grams
+        for field, field_per_100 in NUTRIENT_FIELDS.items()
+    }
+    return UserFood(
+        user=user,
+        key=key,
+        barcode=barcode,
+        name=serving["name"],
+        search_vector=f"{build_food_key(serving['name'])} {key}",
+        portion_quantity=serving.get("quantity") or 1,
+        portion_unit=serving.get("unit") or SERVING_UNIT,
+        portion_g=grams,
+        **nutrients,
+    )
+
+
+def extract_user_foods(user: User, meal: Serving) -> Iterator[UserFood]:
+    items = list(meal.get("items", []))
+    if meal.get("barcode"):
+        # A meal's barcode belongs to its first item, or to the meal itself if it has no items.
+        product = items.pop(0) if items else meal
+        is_user_entered = product.get("corrected") or not product.get("food_id")
+        if is_user_entered and product.get("kcal") is not None:
+            barcode = normalize_barcode(meal["barcode"])
+            yield build_user_food(user, product, key=barcode, barcode=barcode)
+    for item in items:
+        key = build_food_key(item.get("phrase") or item["name"]) if item.get("corrected") else ""
+        if key and item.get("kcal") is not None:
+            yield build_user_food(user, item, key=key)
+
+
+def remember_foods(*, user: User, meals: Iterable[Serving]) -> None:
+    """Store the corrected items and hand-entered products in `meals` as the user's own foods."""
+    foods = {food.key: food for meal in meals for food in extract_user_foods(user, meal)}
+    UserFood.objects.bulk_create(
+        foods.values(),
+        update_conflicts=True,
+        unique_fields=["user", "key"],
+        update_fields=UPDATE_FIELDS,
+    )
