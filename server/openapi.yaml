@@ -246,6 +246,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /exercises:
+    get:
+      operationId: listExercises
+      tags:
+      - exercises
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExercisePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /exercises/rename:
     post:
       operationId: renameExercise
@@ -352,6 +368,52 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /foods:
+    get:
+      operationId: searchFoods
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 100
+        required: true
+      tags:
+      - foods
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoodPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /foods/{barcode}:
+    get:
+      operationId: getProduct
+      parameters:
+      - in: path
+        name: barcode
+        schema:
+          type: string
+          pattern: ^[0-9]{1,14}$
+        required: true
+      tags:
+      - foods
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Food'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /messages:
@@ -1261,6 +1323,50 @@ components:
           type: object
           additionalProperties:
             type: string
+    Exercise:
+      type: object
+      properties:
+        name:
+          type: string
+          description: The canonical lowercase name that a set stores.
+        loadType:
+          enum:
+          - external
+          - bodyweight
+          - assisted
+          - timed
+          - cardio
+          type: string
+          x-spec-enum-id: 939083e84654f288
+        muscles:
+          type: array
+          items:
+            type: string
+        aliases:
+          type: array
+          items:
+            type: string
+        isCommon:
+          type: boolean
+      required:
+      - aliases
+      - isCommon
+      - loadType
+      - muscles
+      - name
+    ExercisePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Exercise'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     ExerciseRenameRequest:
       type: object
       properties:
@@ -1298,6 +1404,90 @@ components:
       required:
       - label
       - text
+    Food:
+      type: object
+      properties:
+        id:
+          type: string
+        barcode:
+          type: string
+          nullable: true
+        name:
+          type: string
+        brand:
+          type: string
+        dataSource:
+          enum:
+          - usda
+          - 'off'
+          - user
+          type: string
+          x-spec-enum-id: e37d6847e5567f60
+        servingG:
+          type: number
+          format: double
+          nullable: true
+        kcal100:
+          type: number
+          format: double
+        protein100:
+          type: number
+          format: double
+          nullable: true
+        carbs100:
+          type: number
+          format: double
+          nullable: true
+        fat100:
+          type: number
+          format: double
+          nullable: true
+        portions:
+          type: array
+          items:
+            $ref: '#/components/schemas/FoodPortion'
+          description: The usual portion is first.
+      required:
+      - barcode
+      - brand
+      - carbs100
+      - dataSource
+      - fat100
+      - id
+      - kcal100
+      - name
+      - portions
+      - protein100
+      - servingG
+    FoodPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Food'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    FoodPortion:
+      type: object
+      properties:
+        quantity:
+          type: number
+          format: double
+        unit:
+          type: string
+        grams:
+          type: number
+          format: double
+          description: The weight of `quantity` units together.
+      required:
+      - grams
+      - quantity
+      - unit
     Habit:
       type: object
       properties:

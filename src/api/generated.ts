@@ -5,8 +5,10 @@ export const addTagTypes = [
   "capabilities",
   "customMetrics",
   "entries",
+  "exercises",
   "records",
   "facts",
+  "foods",
   "speech",
   "plans",
   "profile",
@@ -127,6 +129,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["entries"],
       }),
+      listExercises: build.query<ListExercisesApiResponse, ListExercisesApiArg>(
+        {
+          query: () => ({ url: `/exercises` }),
+          providesTags: ["exercises"],
+        },
+      ),
       renameExercise: build.mutation<
         RenameExerciseApiResponse,
         RenameExerciseApiArg
@@ -175,6 +183,21 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["facts"],
+      }),
+      searchFoods: build.query<SearchFoodsApiResponse, SearchFoodsApiArg>({
+        query: (queryArg) => ({
+          url: `/foods`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ["foods"],
+      }),
+      getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+        query: (queryArg) => ({
+          url: `/foods/${encodeURIComponent(String(queryArg.barcode))}`,
+        }),
+        providesTags: ["foods"],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
@@ -401,6 +424,8 @@ export type SyncEntriesApiResponse = /** status 200  */ SyncResult;
 export type SyncEntriesApiArg = {
   entryBatchRequest: EntryBatchRequest;
 };
+export type ListExercisesApiResponse = /** status 200  */ ExercisePage;
+export type ListExercisesApiArg = void;
 export type RenameExerciseApiResponse = /** status 200  */ RenamedExercise;
 export type RenameExerciseApiArg = {
   exerciseRenameRequest: ExerciseRenameRequest;
@@ -419,6 +444,14 @@ export type UpdateUserFactApiArg = {
 export type DeleteUserFactApiResponse = unknown;
 export type DeleteUserFactApiArg = {
   factId: string;
+};
+export type SearchFoodsApiResponse = /** status 200  */ FoodPage;
+export type SearchFoodsApiArg = {
+  q: string;
+};
+export type GetProductApiResponse = /** status 200  */ Food;
+export type GetProductApiArg = {
+  barcode: string;
 };
 export type ListMessagesApiResponse = /** status 200  */ MessagePage;
 export type ListMessagesApiArg = {
@@ -994,6 +1027,18 @@ export type EntryRequest =
 export type EntryBatchRequest = {
   entries: EntryRequest[];
 };
+export type Exercise = {
+  /** The canonical lowercase name that a set stores. */
+  name: string;
+  loadType: "external" | "bodyweight" | "assisted" | "timed" | "cardio";
+  muscles: string[];
+  aliases: string[];
+  isCommon: boolean;
+};
+export type ExercisePage = {
+  results: Exercise[];
+  next: string | null;
+};
 export type RenamedExercise = {
   exercise: string;
   entryCount: number;
@@ -1014,6 +1059,30 @@ export type UserFactPage = {
 };
 export type UserFactTextRequest = {
   text: string;
+};
+export type FoodPortion = {
+  quantity: number;
+  unit: string;
+  /** The weight of `quantity` units together. */
+  grams: number;
+};
+export type Food = {
+  id: string;
+  barcode: string | null;
+  name: string;
+  brand: string;
+  dataSource: "usda" | "off" | "user";
+  servingG: number | null;
+  kcal100: number;
+  protein100: number | null;
+  carbs100: number | null;
+  fat100: number | null;
+  /** The usual portion is first. */
+  portions: FoodPortion[];
+};
+export type FoodPage = {
+  results: Food[];
+  next: string | null;
 };
 export type MessagePage = {
   results: Message[];
@@ -1209,12 +1278,18 @@ export const {
   usePullEntriesQuery,
   useLazyPullEntriesQuery,
   useSyncEntriesMutation,
+  useListExercisesQuery,
+  useLazyListExercisesQuery,
   useRenameExerciseMutation,
   useListUserFactsQuery,
   useLazyListUserFactsQuery,
   useCreateUserFactMutation,
   useUpdateUserFactMutation,
   useDeleteUserFactMutation,
+  useSearchFoodsQuery,
+  useLazySearchFoodsQuery,
+  useGetProductQuery,
+  useLazyGetProductQuery,
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useConfirmCardMutation,

@@ -1,7 +1,10 @@
+from typing import get_args
+
 from rest_framework import serializers
 
 from chalkline.catalog.models import FoodSource
 from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.parsing.exercises import LoadType
 
 
 class FoodSearchQuerySerializer(CamelCaseSerializer):
@@ -26,3 +29,11 @@ class FoodSerializer(CamelCaseSerializer):
     carbs100 = serializers.FloatField(allow_null=True)
     fat100 = serializers.FloatField(allow_null=True)
     portions = FoodPortionSerializer(many=True, help_text="The usual portion is first.")
+
+
+class ExerciseSerializer(CamelCaseSerializer):
+    name = serializers.CharField(help_text="The canonical lowercase name that a set stores.")
+    load_type = serializers.ChoiceField(get_args(LoadType))
+    muscles = serializers.ListField(child=serializers.CharField())
+    aliases = serializers.ListField(child=serializers.CharField())
+    is_common = serializers.BooleanField()
