@@ -112,6 +112,72 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /chart:
+    get:
+      operationId: getChart
+      description: Return the chart that a widget with this configuration would show.
+      parameters:
+      - in: query
+        name: aggregation
+        schema:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+          minLength: 1
+        required: true
+      - in: query
+        name: metricKeys
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 400
+          maxItems: 6
+          minItems: 1
+        required: true
+      - in: query
+        name: range
+        schema:
+          enum:
+          - 7d
+          - 30d
+          - 90d
+          - 1y
+          type: string
+          x-spec-enum-id: 3b85a4cb996a643d
+          minLength: 1
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - line
+          - bar
+          - heatmap
+          - stat
+          - summary
+          type: string
+          x-spec-enum-id: b57106928eb03885
+          minLength: 1
+        required: true
+      tags:
+      - metrics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chart'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /chat:
     post:
       operationId: sendMessage
@@ -192,6 +258,169 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CustomMetric'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /dashboards:
+    get:
+      operationId: listDashboards
+      tags:
+      - dashboards
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DashboardPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createDashboard
+      tags:
+      - dashboards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DashboardInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DashboardDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /dashboards/{id}:
+    get:
+      operationId: getDashboard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboards
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DashboardDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: replaceDashboard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DashboardInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DashboardDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateDashboard
+      description: Rename a dashboard, or replace its ordered list of widgets.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDashboardChangesRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DashboardDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteDashboard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboards
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /dashboards/{id}/widgets:
+    post:
+      operationId: addWidget
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dashboards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChartConfigRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DashboardDetail'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -416,6 +645,141 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /goals:
+    get:
+      operationId: listGoals
+      tags:
+      - goals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GoalPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createGoal
+      description: Create a goal, or replace the active one with the same metric and
+        period.
+      tags:
+      - goals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoalInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Goal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /goals/{id}:
+    get:
+      operationId: getGoal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - goals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Goal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: replaceGoal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - goals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoalInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Goal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateGoal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - goals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGoalInputRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Goal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteGoal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - goals
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /messages:
     get:
       operationId: listMessages
@@ -576,6 +940,22 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /metrics:
+    get:
+      operationId: listMetrics
+      tags:
+      - metrics
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MetricPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /plans:
     get:
       operationId: listSubscriptionPlans
@@ -643,6 +1023,57 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PersonalRecordPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /records/exercise:
+    get:
+      operationId: getExerciseHistory
+      parameters:
+      - in: query
+        name: name
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: range
+        schema:
+          enum:
+          - 7d
+          - 30d
+          - 90d
+          - 1y
+          type: string
+          x-spec-enum-id: 3b85a4cb996a643d
+          default: 90d
+          minLength: 1
+      tags:
+      - records
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExerciseHistory'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /records/overview:
+    get:
+      operationId: getRecordsOverview
+      tags:
+      - records
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordsOverview'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -989,6 +1420,174 @@ components:
       required:
       - entries
       - message
+    Chart:
+      type: object
+      properties:
+        type:
+          enum:
+          - line
+          - bar
+          - heatmap
+          - stat
+          - summary
+          type: string
+          x-spec-enum-id: b57106928eb03885
+        title:
+          type: string
+        rangeLabel:
+          type: string
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        interval:
+          enum:
+          - day
+          - week
+          type: string
+          x-spec-enum-id: 3adeccb8e433d898
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChartSeries'
+      required:
+      - endDate
+      - interval
+      - rangeLabel
+      - series
+      - startDate
+      - title
+      - type
+    ChartChange:
+      type: object
+      properties:
+        value:
+          type: number
+          format: double
+        unit:
+          type: string
+          description: Display text, such as `kg a week`.
+        sentiment:
+          enum:
+          - positive
+          - negative
+          - neutral
+          type: string
+          x-spec-enum-id: 48dffc12038642fc
+      required:
+      - sentiment
+      - unit
+      - value
+    ChartConfigRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - line
+          - bar
+          - heatmap
+          - stat
+          - summary
+          type: string
+          x-spec-enum-id: b57106928eb03885
+        metricKeys:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 400
+          maxItems: 6
+          minItems: 1
+        range:
+          enum:
+          - 7d
+          - 30d
+          - 90d
+          - 1y
+          type: string
+          x-spec-enum-id: 3b85a4cb996a643d
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+      required:
+      - aggregation
+      - metricKeys
+      - range
+      - type
+    ChartPoint:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The day, or the Monday of the week.
+        value:
+          type: number
+          format: double
+        isGoalMet:
+          type: boolean
+          nullable: true
+      required:
+      - date
+      - isGoalMet
+      - value
+    ChartSeries:
+      type: object
+      properties:
+        metric:
+          $ref: '#/components/schemas/Metric'
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+        value:
+          type: number
+          format: double
+          nullable: true
+          description: The headline value. Null with no data.
+        valueUnit:
+          type: string
+          description: Display text, such as `g a day`.
+        change:
+          allOf:
+          - $ref: '#/components/schemas/ChartChange'
+          nullable: true
+        goal:
+          type: number
+          format: double
+          nullable: true
+          description: The goal line, on the scale of `points`.
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChartPoint'
+          description: Known days only; the others are gaps.
+        secondaryPoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChartPoint'
+          description: The weigh-ins behind a trend, or the sets that shade training
+            days.
+      required:
+      - aggregation
+      - change
+      - goal
+      - metric
+      - points
+      - secondaryPoints
+      - value
+      - valueUnit
     ChatRequest:
       type: object
       properties:
@@ -1248,6 +1847,64 @@ components:
       required:
       - messages
       - uploadBytes
+    Dashboard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        widgets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Widget'
+      required:
+      - id
+      - title
+      - widgets
+    DashboardDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        widgets:
+          type: array
+          items:
+            $ref: '#/components/schemas/WidgetDetail'
+      required:
+      - id
+      - title
+      - widgets
+    DashboardInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        widgets:
+          type: array
+          items:
+            $ref: '#/components/schemas/WidgetInputRequest'
+      required:
+      - title
+    DashboardPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dashboard'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Entitlements:
       type: object
       properties:
@@ -1354,6 +2011,28 @@ components:
       - loadType
       - muscles
       - name
+    ExerciseHistory:
+      type: object
+      properties:
+        summary:
+          $ref: '#/components/schemas/ExerciseSummary'
+        chart:
+          $ref: '#/components/schemas/Chart'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordEvent'
+          description: Newest first.
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+          description: The latest 50 entries, newest first.
+      required:
+      - chart
+      - records
+      - sessions
+      - summary
     ExercisePage:
       type: object
       properties:
@@ -1381,6 +2060,56 @@ components:
       required:
       - exercise
       - newName
+    ExerciseSummary:
+      type: object
+      properties:
+        exercise:
+          type: string
+        label:
+          type: string
+        unit:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        estimatedOneRepMax:
+          type: number
+          format: double
+          nullable: true
+        maxLoad:
+          type: number
+          format: double
+          nullable: true
+        maxReps:
+          type: integer
+          nullable: true
+        maxDistanceM:
+          type: number
+          format: double
+          nullable: true
+        maxDurationSec:
+          type: integer
+          nullable: true
+        lastDate:
+          type: string
+          format: date
+        isNew:
+          type: boolean
+        isPlateau:
+          type: boolean
+      required:
+      - estimatedOneRepMax
+      - exercise
+      - isNew
+      - isPlateau
+      - label
+      - lastDate
+      - maxDistanceM
+      - maxDurationSec
+      - maxLoad
+      - maxReps
+      - unit
     FactsCard:
       type: object
       properties:
@@ -1488,6 +2217,160 @@ components:
       - grams
       - quantity
       - unit
+    Goal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        metric:
+          type: string
+        target:
+          type: number
+          format: double
+        unit:
+          type: string
+        direction:
+          enum:
+          - atLeast
+          - atMost
+          - toward
+          type: string
+          x-spec-enum-id: aba2739252e8219f
+        period:
+          enum:
+          - day
+          - week
+          type: string
+          x-spec-enum-id: 3adeccb8e433d898
+        active:
+          type: boolean
+        metricInfo:
+          $ref: '#/components/schemas/Metric'
+        progress:
+          $ref: '#/components/schemas/GoalProgress'
+      required:
+      - active
+      - direction
+      - id
+      - metric
+      - metricInfo
+      - period
+      - progress
+      - target
+      - unit
+    GoalDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        value:
+          type: number
+          format: double
+          nullable: true
+        isMet:
+          type: boolean
+          nullable: true
+      required:
+      - date
+      - isMet
+      - value
+    GoalInputRequest:
+      type: object
+      properties:
+        metric:
+          type: string
+          minLength: 1
+          maxLength: 400
+        target:
+          type: number
+          format: double
+        unit:
+          type: string
+          description: The unit of `target`. By default, the metric's unit for this
+            user.
+          maxLength: 100
+        direction:
+          enum:
+          - atLeast
+          - atMost
+          - toward
+          type: string
+          x-spec-enum-id: aba2739252e8219f
+        period:
+          enum:
+          - day
+          - week
+          type: string
+          x-spec-enum-id: 3adeccb8e433d898
+        active:
+          type: boolean
+      required:
+      - direction
+      - metric
+      - period
+      - target
+    GoalPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Goal'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    GoalProgress:
+      type: object
+      description: Quantities are in the unit of the goal's `metricInfo`.
+      properties:
+        target:
+          type: number
+          format: double
+        current:
+          type: number
+          format: double
+          nullable: true
+        remaining:
+          type: number
+          format: double
+          nullable: true
+          description: '`target` minus `current`.'
+        fraction:
+          type: number
+          format: double
+          description: From 0 to 1.
+        isMet:
+          type: boolean
+        weeklyRate:
+          type: number
+          format: double
+          nullable: true
+        projectedDate:
+          type: string
+          format: date
+          nullable: true
+        metDayCount:
+          type: integer
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/GoalDay'
+          description: The last seven days, today last.
+      required:
+      - current
+      - days
+      - fraction
+      - isMet
+      - metDayCount
+      - projectedDate
+      - remaining
+      - target
+      - weeklyRate
     Habit:
       type: object
       properties:
@@ -2108,6 +2991,121 @@ components:
       required:
       - next
       - results
+    Metric:
+      type: object
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        unit:
+          type: string
+        decimals:
+          type: integer
+        group:
+          enum:
+          - nutrition
+          - body
+          - training
+          - muscle
+          - exercise
+          - habit
+          - custom
+          type: string
+          x-spec-enum-id: e83eefed6fe29bc9
+        entryKind:
+          enum:
+          - workout
+          - meal
+          - weight
+          - sleep
+          - habit
+          - custom
+          type: string
+          x-spec-enum-id: ba2bd2ffe5019d02
+        subject:
+          type: string
+          description: The exercise, muscle, habit key or custom key. Empty for the
+            whole entry kind.
+        defaultAggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+        isLevel:
+          type: boolean
+          description: A state, such as weight, not a daily amount.
+        isDayCount:
+          type: boolean
+          description: A day's value is 1 or 0.
+      required:
+      - decimals
+      - defaultAggregation
+      - entryKind
+      - group
+      - isDayCount
+      - isLevel
+      - key
+      - label
+      - subject
+      - unit
+    MetricPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Metric'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PatchedDashboardChangesRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        widgets:
+          type: array
+          items:
+            $ref: '#/components/schemas/WidgetInputRequest'
+    PatchedGoalInputRequest:
+      type: object
+      properties:
+        metric:
+          type: string
+          minLength: 1
+          maxLength: 400
+        target:
+          type: number
+          format: double
+        unit:
+          type: string
+          description: The unit of `target`. By default, the metric's unit for this
+            user.
+          maxLength: 100
+        direction:
+          enum:
+          - atLeast
+          - atMost
+          - toward
+          type: string
+          x-spec-enum-id: aba2739252e8219f
+        period:
+          enum:
+          - day
+          - week
+          type: string
+          x-spec-enum-id: 3adeccb8e433d898
+        active:
+          type: boolean
     PersonalRecord:
       type: object
       properties:
@@ -2324,6 +3322,69 @@ components:
           minLength: 1
         llmConsent:
           type: boolean
+    RecordEvent:
+      type: object
+      properties:
+        exercise:
+          type: string
+        type:
+          enum:
+          - 1rm_est
+          - max_load
+          - max_reps
+          type: string
+          x-spec-enum-id: d9ad84153799c5c0
+        date:
+          type: string
+          format: date
+        entryId:
+          type: string
+          format: uuid
+        value:
+          type: number
+          format: double
+        improvement:
+          type: number
+          format: double
+          nullable: true
+          description: Null for the first set logged.
+        unit:
+          type: string
+        reps:
+          type: integer
+        load:
+          type: number
+          format: double
+          description: In the user's units.
+      required:
+      - date
+      - entryId
+      - exercise
+      - improvement
+      - load
+      - reps
+      - type
+      - unit
+      - value
+    RecordsOverview:
+      type: object
+      properties:
+        latestRecord:
+          allOf:
+          - $ref: '#/components/schemas/RecordEvent'
+          nullable: true
+        latestRecordChart:
+          allOf:
+          - $ref: '#/components/schemas/Chart'
+          nullable: true
+        exercises:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExerciseSummary'
+      required:
+      - exercises
+      - latestRecord
+      - latestRecordChart
     RefreshTokenRequest:
       type: object
       properties:
@@ -2782,6 +3843,141 @@ components:
       - measurement
       - occurredAt
       - updatedAt
+    Widget:
+      type: object
+      properties:
+        type:
+          enum:
+          - line
+          - bar
+          - heatmap
+          - stat
+          - summary
+          type: string
+          x-spec-enum-id: b57106928eb03885
+        metricKeys:
+          type: array
+          items:
+            type: string
+            maxLength: 400
+          maxItems: 6
+          minItems: 1
+        range:
+          enum:
+          - 7d
+          - 30d
+          - 90d
+          - 1y
+          type: string
+          x-spec-enum-id: 3b85a4cb996a643d
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+        id:
+          type: string
+          format: uuid
+      required:
+      - aggregation
+      - id
+      - metricKeys
+      - range
+      - type
+    WidgetDetail:
+      type: object
+      properties:
+        type:
+          enum:
+          - line
+          - bar
+          - heatmap
+          - stat
+          - summary
+          type: string
+          x-spec-enum-id: b57106928eb03885
+        metricKeys:
+          type: array
+          items:
+            type: string
+            maxLength: 400
+          maxItems: 6
+          minItems: 1
+        range:
+          enum:
+          - 7d
+          - 30d
+          - 90d
+          - 1y
+          type: string
+          x-spec-enum-id: 3b85a4cb996a643d
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+        id:
+          type: string
+          format: uuid
+        chart:
+          $ref: '#/components/schemas/Chart'
+      required:
+      - aggregation
+      - chart
+      - id
+      - metricKeys
+      - range
+      - type
+    WidgetInputRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - line
+          - bar
+          - heatmap
+          - stat
+          - summary
+          type: string
+          x-spec-enum-id: b57106928eb03885
+        metricKeys:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 400
+          maxItems: 6
+          minItems: 1
+        range:
+          enum:
+          - 7d
+          - 30d
+          - 90d
+          - 1y
+          type: string
+          x-spec-enum-id: 3b85a4cb996a643d
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+        id:
+          type: string
+          format: uuid
+      required:
+      - aggregation
+      - metricKeys
+      - range
+      - type
     WorkoutEntry:
       type: object
       properties:

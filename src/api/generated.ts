@@ -3,12 +3,15 @@ export const addTagTypes = [
   "messages",
   "auth",
   "capabilities",
+  "metrics",
   "customMetrics",
+  "dashboards",
   "entries",
   "exercises",
   "records",
   "facts",
   "foods",
+  "goals",
   "speech",
   "plans",
   "profile",
@@ -79,6 +82,18 @@ const injectedRtkApi = api
         query: () => ({ url: `/capabilities` }),
         providesTags: ["capabilities"],
       }),
+      getChart: build.query<GetChartApiResponse, GetChartApiArg>({
+        query: (queryArg) => ({
+          url: `/chart`,
+          params: {
+            aggregation: queryArg.aggregation,
+            metricKeys: queryArg.metricKeys,
+            range: queryArg.range,
+            type: queryArg["type"],
+          },
+        }),
+        providesTags: ["metrics"],
+      }),
       sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
         query: (queryArg) => ({
           url: `/chat`,
@@ -110,6 +125,70 @@ const injectedRtkApi = api
           body: queryArg.customMetricRequest,
         }),
         invalidatesTags: ["customMetrics"],
+      }),
+      listDashboards: build.query<
+        ListDashboardsApiResponse,
+        ListDashboardsApiArg
+      >({
+        query: () => ({ url: `/dashboards` }),
+        providesTags: ["dashboards"],
+      }),
+      createDashboard: build.mutation<
+        CreateDashboardApiResponse,
+        CreateDashboardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dashboards`,
+          method: "POST",
+          body: queryArg.dashboardInputRequest,
+        }),
+        invalidatesTags: ["dashboards"],
+      }),
+      getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboards/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["dashboards"],
+      }),
+      replaceDashboard: build.mutation<
+        ReplaceDashboardApiResponse,
+        ReplaceDashboardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dashboards/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.dashboardInputRequest,
+        }),
+        invalidatesTags: ["dashboards"],
+      }),
+      updateDashboard: build.mutation<
+        UpdateDashboardApiResponse,
+        UpdateDashboardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dashboards/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.patchedDashboardChangesRequest,
+        }),
+        invalidatesTags: ["dashboards"],
+      }),
+      deleteDashboard: build.mutation<
+        DeleteDashboardApiResponse,
+        DeleteDashboardApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dashboards/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["dashboards"],
+      }),
+      addWidget: build.mutation<AddWidgetApiResponse, AddWidgetApiArg>({
+        query: (queryArg) => ({
+          url: `/dashboards/${encodeURIComponent(String(queryArg.id))}/widgets`,
+          method: "POST",
+          body: queryArg.chartConfigRequest,
+        }),
+        invalidatesTags: ["dashboards"],
       }),
       pullEntries: build.query<PullEntriesApiResponse, PullEntriesApiArg>({
         query: (queryArg) => ({
@@ -199,6 +278,47 @@ const injectedRtkApi = api
         }),
         providesTags: ["foods"],
       }),
+      listGoals: build.query<ListGoalsApiResponse, ListGoalsApiArg>({
+        query: () => ({ url: `/goals` }),
+        providesTags: ["goals"],
+      }),
+      createGoal: build.mutation<CreateGoalApiResponse, CreateGoalApiArg>({
+        query: (queryArg) => ({
+          url: `/goals`,
+          method: "POST",
+          body: queryArg.goalInputRequest,
+        }),
+        invalidatesTags: ["goals"],
+      }),
+      getGoal: build.query<GetGoalApiResponse, GetGoalApiArg>({
+        query: (queryArg) => ({
+          url: `/goals/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["goals"],
+      }),
+      replaceGoal: build.mutation<ReplaceGoalApiResponse, ReplaceGoalApiArg>({
+        query: (queryArg) => ({
+          url: `/goals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.goalInputRequest,
+        }),
+        invalidatesTags: ["goals"],
+      }),
+      updateGoal: build.mutation<UpdateGoalApiResponse, UpdateGoalApiArg>({
+        query: (queryArg) => ({
+          url: `/goals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.patchedGoalInputRequest,
+        }),
+        invalidatesTags: ["goals"],
+      }),
+      deleteGoal: build.mutation<DeleteGoalApiResponse, DeleteGoalApiArg>({
+        query: (queryArg) => ({
+          url: `/goals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["goals"],
+      }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
           url: `/messages`,
@@ -247,6 +367,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["speech"],
       }),
+      listMetrics: build.query<ListMetricsApiResponse, ListMetricsApiArg>({
+        query: () => ({ url: `/metrics` }),
+        providesTags: ["metrics"],
+      }),
       listSubscriptionPlans: build.query<
         ListSubscriptionPlansApiResponse,
         ListSubscriptionPlansApiArg
@@ -274,6 +398,26 @@ const injectedRtkApi = api
         ListPersonalRecordsApiArg
       >({
         query: () => ({ url: `/records` }),
+        providesTags: ["records"],
+      }),
+      getExerciseHistory: build.query<
+        GetExerciseHistoryApiResponse,
+        GetExerciseHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/records/exercise`,
+          params: {
+            name: queryArg.name,
+            range: queryArg.range,
+          },
+        }),
+        providesTags: ["records"],
+      }),
+      getRecordsOverview: build.query<
+        GetRecordsOverviewApiResponse,
+        GetRecordsOverviewApiArg
+      >({
+        query: () => ({ url: `/records/overview` }),
         providesTags: ["records"],
       }),
       createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>(
@@ -401,6 +545,13 @@ export type VerifyLoginCodeApiArg = {
 };
 export type GetCapabilitiesApiResponse = /** status 200  */ Capabilities;
 export type GetCapabilitiesApiArg = void;
+export type GetChartApiResponse = /** status 200  */ Chart;
+export type GetChartApiArg = {
+  aggregation: "sum" | "avg" | "last" | "max";
+  metricKeys: string[];
+  range: "7d" | "30d" | "90d" | "1y";
+  type: "line" | "bar" | "heatmap" | "stat" | "summary";
+};
 export type SendMessageApiResponse = /** status 200  */ ChatTurn;
 export type SendMessageApiArg = {
   chatRequest: ChatRequest;
@@ -414,6 +565,35 @@ export type ListCustomMetricsApiArg = void;
 export type SaveCustomMetricApiResponse = /** status 200  */ CustomMetric;
 export type SaveCustomMetricApiArg = {
   customMetricRequest: CustomMetricRequest;
+};
+export type ListDashboardsApiResponse = /** status 200  */ DashboardPage;
+export type ListDashboardsApiArg = void;
+export type CreateDashboardApiResponse = /** status 201  */ DashboardDetail;
+export type CreateDashboardApiArg = {
+  dashboardInputRequest: DashboardInputRequest;
+};
+export type GetDashboardApiResponse = /** status 200  */ DashboardDetail;
+export type GetDashboardApiArg = {
+  id: string;
+};
+export type ReplaceDashboardApiResponse = /** status 200  */ DashboardDetail;
+export type ReplaceDashboardApiArg = {
+  id: string;
+  dashboardInputRequest: DashboardInputRequest;
+};
+export type UpdateDashboardApiResponse = /** status 200  */ DashboardDetail;
+export type UpdateDashboardApiArg = {
+  id: string;
+  patchedDashboardChangesRequest: PatchedDashboardChangesRequest;
+};
+export type DeleteDashboardApiResponse = unknown;
+export type DeleteDashboardApiArg = {
+  id: string;
+};
+export type AddWidgetApiResponse = /** status 201  */ DashboardDetail;
+export type AddWidgetApiArg = {
+  id: string;
+  chartConfigRequest: ChartConfigRequest;
 };
 export type PullEntriesApiResponse = /** status 200  */ EntryChanges;
 export type PullEntriesApiArg = {
@@ -453,6 +633,30 @@ export type GetProductApiResponse = /** status 200  */ Food;
 export type GetProductApiArg = {
   barcode: string;
 };
+export type ListGoalsApiResponse = /** status 200  */ GoalPage;
+export type ListGoalsApiArg = void;
+export type CreateGoalApiResponse = /** status 201  */ Goal;
+export type CreateGoalApiArg = {
+  goalInputRequest: GoalInputRequest;
+};
+export type GetGoalApiResponse = /** status 200  */ Goal;
+export type GetGoalApiArg = {
+  id: string;
+};
+export type ReplaceGoalApiResponse = /** status 200  */ Goal;
+export type ReplaceGoalApiArg = {
+  id: string;
+  goalInputRequest: GoalInputRequest;
+};
+export type UpdateGoalApiResponse = /** status 200  */ Goal;
+export type UpdateGoalApiArg = {
+  id: string;
+  patchedGoalInputRequest: PatchedGoalInputRequest;
+};
+export type DeleteGoalApiResponse = unknown;
+export type DeleteGoalApiArg = {
+  id: string;
+};
 export type ListMessagesApiResponse = /** status 200  */ MessagePage;
 export type ListMessagesApiArg = {
   /** The `sequence` to page back from. */
@@ -483,6 +687,8 @@ export type RequestSpeechApiResponse = unknown;
 export type RequestSpeechApiArg = {
   messageId: string;
 };
+export type ListMetricsApiResponse = /** status 200  */ MetricPage;
+export type ListMetricsApiArg = void;
 export type ListSubscriptionPlansApiResponse =
   /** status 200  */ SubscriptionPlanPage;
 export type ListSubscriptionPlansApiArg = void;
@@ -495,6 +701,13 @@ export type UpdateProfileApiArg = {
 export type ListPersonalRecordsApiResponse =
   /** status 200  */ PersonalRecordPage;
 export type ListPersonalRecordsApiArg = void;
+export type GetExerciseHistoryApiResponse = /** status 200  */ ExerciseHistory;
+export type GetExerciseHistoryApiArg = {
+  name: string;
+  range?: "7d" | "30d" | "90d" | "1y";
+};
+export type GetRecordsOverviewApiResponse = /** status 200  */ RecordsOverview;
+export type GetRecordsOverviewApiArg = void;
 export type CreateUploadApiResponse = /** status 201  */ Attachment;
 export type CreateUploadApiArg = {
   uploadRequest: UploadRequest;
@@ -573,6 +786,64 @@ export type Capabilities = {
   vision: boolean;
   transcription: boolean;
   speech: boolean;
+};
+export type Metric = {
+  key: string;
+  label: string;
+  unit: string;
+  decimals: number;
+  group:
+    | "nutrition"
+    | "body"
+    | "training"
+    | "muscle"
+    | "exercise"
+    | "habit"
+    | "custom";
+  entryKind: "workout" | "meal" | "weight" | "sleep" | "habit" | "custom";
+  /** The exercise, muscle, habit key or custom key. Empty for the whole entry kind. */
+  subject: string;
+  defaultAggregation: "sum" | "avg" | "last" | "max";
+  /** A state, such as weight, not a daily amount. */
+  isLevel: boolean;
+  /** A day's value is 1 or 0. */
+  isDayCount: boolean;
+};
+export type ChartChange = {
+  value: number;
+  /** Display text, such as `kg a week`. */
+  unit: string;
+  sentiment: "positive" | "negative" | "neutral";
+};
+export type ChartPoint = {
+  /** The day, or the Monday of the week. */
+  date: string;
+  value: number;
+  isGoalMet: boolean | null;
+};
+export type ChartSeries = {
+  metric: Metric;
+  aggregation: "sum" | "avg" | "last" | "max";
+  /** The headline value. Null with no data. */
+  value: number | null;
+  /** Display text, such as `g a day`. */
+  valueUnit: string;
+  change: ChartChange | null;
+  /** The goal line, on the scale of `points`. */
+  goal: number | null;
+  /** Known days only; the others are gaps. */
+  points: ChartPoint[];
+  /** The weigh-ins behind a trend, or the sets that shade training days. */
+  secondaryPoints: ChartPoint[];
+};
+export type Chart = {
+  type: "line" | "bar" | "heatmap" | "stat" | "summary";
+  title: string;
+  rangeLabel: string;
+  startDate: string;
+  endDate: string;
+  interval: "day" | "week";
+  series: ChartSeries[];
 };
 export type MessageAttachment = {
   id: string;
@@ -839,6 +1110,56 @@ export type CustomMetricRequest = {
   unit?: string;
   aggregation?: "sum" | "avg" | "last";
 };
+export type Widget = {
+  type: "line" | "bar" | "heatmap" | "stat" | "summary";
+  metricKeys: string[];
+  range: "7d" | "30d" | "90d" | "1y";
+  aggregation: "sum" | "avg" | "last" | "max";
+  id: string;
+};
+export type Dashboard = {
+  id: string;
+  title: string;
+  widgets: Widget[];
+};
+export type DashboardPage = {
+  results: Dashboard[];
+  next: string | null;
+};
+export type WidgetDetail = {
+  type: "line" | "bar" | "heatmap" | "stat" | "summary";
+  metricKeys: string[];
+  range: "7d" | "30d" | "90d" | "1y";
+  aggregation: "sum" | "avg" | "last" | "max";
+  id: string;
+  chart: Chart;
+};
+export type DashboardDetail = {
+  id: string;
+  title: string;
+  widgets: WidgetDetail[];
+};
+export type WidgetInputRequest = {
+  type: "line" | "bar" | "heatmap" | "stat" | "summary";
+  metricKeys: string[];
+  range: "7d" | "30d" | "90d" | "1y";
+  aggregation: "sum" | "avg" | "last" | "max";
+  id?: string;
+};
+export type DashboardInputRequest = {
+  title: string;
+  widgets?: WidgetInputRequest[];
+};
+export type PatchedDashboardChangesRequest = {
+  title?: string;
+  widgets?: WidgetInputRequest[];
+};
+export type ChartConfigRequest = {
+  type: "line" | "bar" | "heatmap" | "stat" | "summary";
+  metricKeys: string[];
+  range: "7d" | "30d" | "90d" | "1y";
+  aggregation: "sum" | "avg" | "last" | "max";
+};
 export type EntryChanges = {
   entries: Entry[];
   nextSince: string;
@@ -1084,6 +1405,58 @@ export type FoodPage = {
   results: Food[];
   next: string | null;
 };
+export type GoalDay = {
+  date: string;
+  value: number | null;
+  isMet: boolean | null;
+};
+export type GoalProgress = {
+  target: number;
+  current: number | null;
+  /** `target` minus `current`. */
+  remaining: number | null;
+  /** From 0 to 1. */
+  fraction: number;
+  isMet: boolean;
+  weeklyRate: number | null;
+  projectedDate: string | null;
+  metDayCount: number;
+  /** The last seven days, today last. */
+  days: GoalDay[];
+};
+export type Goal = {
+  id: string;
+  metric: string;
+  target: number;
+  unit: string;
+  direction: "atLeast" | "atMost" | "toward";
+  period: "day" | "week";
+  active: boolean;
+  metricInfo: Metric;
+  progress: GoalProgress;
+};
+export type GoalPage = {
+  results: Goal[];
+  next: string | null;
+};
+export type GoalInputRequest = {
+  metric: string;
+  target: number;
+  /** The unit of `target`. By default, the metric's unit for this user. */
+  unit?: string;
+  direction: "atLeast" | "atMost" | "toward";
+  period: "day" | "week";
+  active?: boolean;
+};
+export type PatchedGoalInputRequest = {
+  metric?: string;
+  target?: number;
+  /** The unit of `target`. By default, the metric's unit for this user. */
+  unit?: string;
+  direction?: "atLeast" | "atMost" | "toward";
+  period?: "day" | "week";
+  active?: boolean;
+};
 export type MessagePage = {
   results: Message[];
   next: string | null;
@@ -1098,6 +1471,10 @@ export type CardChoiceRequest = {
 export type Speech = {
   /** Null until it is ready. */
   attachmentId: string | null;
+};
+export type MetricPage = {
+  results: Metric[];
+  next: string | null;
 };
 export type DailyLimits = {
   messages: number;
@@ -1159,6 +1536,45 @@ export type PersonalRecord = {
 export type PersonalRecordPage = {
   results: PersonalRecord[];
   next: string | null;
+};
+export type ExerciseSummary = {
+  exercise: string;
+  label: string;
+  unit: "kg" | "lb";
+  estimatedOneRepMax: number | null;
+  maxLoad: number | null;
+  maxReps: number | null;
+  maxDistanceM: number | null;
+  maxDurationSec: number | null;
+  lastDate: string;
+  isNew: boolean;
+  isPlateau: boolean;
+};
+export type RecordEvent = {
+  exercise: string;
+  type: "1rm_est" | "max_load" | "max_reps";
+  date: string;
+  entryId: string;
+  value: number;
+  /** Null for the first set logged. */
+  improvement: number | null;
+  unit: string;
+  reps: number;
+  /** In the user's units. */
+  load: number;
+};
+export type ExerciseHistory = {
+  summary: ExerciseSummary;
+  chart: Chart;
+  /** Newest first. */
+  records: RecordEvent[];
+  /** The latest 50 entries, newest first. */
+  sessions: Entry[];
+};
+export type RecordsOverview = {
+  latestRecord: RecordEvent | null;
+  latestRecordChart: Chart | null;
+  exercises: ExerciseSummary[];
 };
 export type Attachment = {
   id: string;
@@ -1269,12 +1685,23 @@ export const {
   useVerifyLoginCodeMutation,
   useGetCapabilitiesQuery,
   useLazyGetCapabilitiesQuery,
+  useGetChartQuery,
+  useLazyGetChartQuery,
   useSendMessageMutation,
   useGetChatTurnQuery,
   useLazyGetChatTurnQuery,
   useListCustomMetricsQuery,
   useLazyListCustomMetricsQuery,
   useSaveCustomMetricMutation,
+  useListDashboardsQuery,
+  useLazyListDashboardsQuery,
+  useCreateDashboardMutation,
+  useGetDashboardQuery,
+  useLazyGetDashboardQuery,
+  useReplaceDashboardMutation,
+  useUpdateDashboardMutation,
+  useDeleteDashboardMutation,
+  useAddWidgetMutation,
   usePullEntriesQuery,
   useLazyPullEntriesQuery,
   useSyncEntriesMutation,
@@ -1290,6 +1717,14 @@ export const {
   useLazySearchFoodsQuery,
   useGetProductQuery,
   useLazyGetProductQuery,
+  useListGoalsQuery,
+  useLazyListGoalsQuery,
+  useCreateGoalMutation,
+  useGetGoalQuery,
+  useLazyGetGoalQuery,
+  useReplaceGoalMutation,
+  useUpdateGoalMutation,
+  useDeleteGoalMutation,
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useConfirmCardMutation,
@@ -1298,6 +1733,8 @@ export const {
   useGetSpeechQuery,
   useLazyGetSpeechQuery,
   useRequestSpeechMutation,
+  useListMetricsQuery,
+  useLazyListMetricsQuery,
   useListSubscriptionPlansQuery,
   useLazyListSubscriptionPlansQuery,
   useGetProfileQuery,
@@ -1305,6 +1742,10 @@ export const {
   useUpdateProfileMutation,
   useListPersonalRecordsQuery,
   useLazyListPersonalRecordsQuery,
+  useGetExerciseHistoryQuery,
+  useLazyGetExerciseHistoryQuery,
+  useGetRecordsOverviewQuery,
+  useLazyGetRecordsOverviewQuery,
   useCreateUploadMutation,
   useDownloadUploadQuery,
   useLazyDownloadUploadQuery,

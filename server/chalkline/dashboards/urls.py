@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.dashboards import views
+
+urlpatterns = [
+    path("dashboards", views.DashboardListView.as_view()),
+    path("dashboards/<uuid:id>", views.DashboardView.as_view()),
+    path("dashboards/<uuid:id>/widgets", views.WidgetListView.as_view()),
+]

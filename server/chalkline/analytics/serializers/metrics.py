@@ -1,0 +1,46 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from chalkline.analytics.formulas.daily_values import Aggregation
+from chalkline.analytics.metrics.definitions import MetricGroup
+from chalkline.analytics.metrics.registry import UnknownMetricError, is_metric_key
+from chalkline.core.bounds import MAX_KEY_LENGTH, MAX_NAME_LENGTH
+from chalkline.core.choices import build_choices
+from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.logbook.payloads import EntryKind
+
+QUANTITY_DECIMALS = 2
+
+
+class MetricKeyField(serializers.CharField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(max_length=MAX_KEY_LENGTH + MAX_NAME_LENGTH, **options)
+
+    def to_internal_value(self, data: Any) -> str:
+        key = super().to_internal_value(data)
+        if not is_metric_key(key):
+            raise serializers.ValidationError(UnknownMetricError.message)
+        return key
+
+
+class QuantityField(serializers.FloatField):
+    """A computed number, rounded so that unit conversions leave no floating-point residue."""
+
+    def to_representation(self, value: float) -> Any:
+        return round(value, QUANTITY_DECIMALS)
+
+
+class MetricSerializer(CamelCaseSerializer):
+    key = serializers.CharField()
+    label = serializers.CharField()  # type: ignore[assignment]
+    unit = serializers.CharField()
+    decimals = serializers.IntegerField()
+    group = serializers.ChoiceField(build_choices(MetricGroup))
+    entry_kind = serializers.ChoiceField(build_choices(EntryKind))
+    subject = serializers.CharField(
+        help_text="The exercise, muscle, habit key or custom key. Empty for the whole entry kind."
+    )
+    default_aggregation = serializers.ChoiceField(build_choices(Aggregation))
+    is_level = serializers.BooleanField(help_text="A state, such as weight, not a daily amount.")
+    is_day_count = serializers.BooleanField(help_text="A day's value is 1 or 0.")

@@ -1,0 +1,50 @@
+from rest_framework import serializers
+
+from chalkline.analytics.serializers.charts import ChartConfigSerializer, ChartSerializer
+from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.dashboards.models import MAX_TITLE_LENGTH, MAX_WIDGET_COUNT
+from chalkline.dashboards.services import WidgetLimitError
+from chalkline.dashboards.starters import WidgetConfig
+
+
+class WidgetInputSerializer(ChartConfigSerializer):
+    id = serializers.UUIDField(source="client_id", required=False)
+
+
+class DashboardInputSerializer(CamelCaseSerializer):
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    widgets: serializers.ListSerializer[WidgetConfig] = serializers.ListSerializer(
+        child=WidgetInputSerializer(),
+        required=False,
+        max_length=MAX_WIDGET_COUNT,
+        error_messages={"max_length": WidgetLimitError.message},
+    )
+
+    def validate_widgets(self, widgets: list[WidgetConfig]) -> list[WidgetConfig]:
+        ids = [widget["client_id"] for widget in widgets if "client_id" in widget]
+        if len(ids) != len(set(ids)):
+            raise serializers.ValidationError("Each widget needs its own ID.")
+        return widgets
+
+
+class DashboardChangesSerializer(DashboardInputSerializer):
+    # DRF's `partial` would also make the fields of each widget optional.
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH, required=False)
+
+
+class WidgetSerializer(ChartConfigSerializer):
+    id = serializers.UUIDField(source="client_id")
+
+
+class WidgetDetailSerializer(WidgetSerializer):
+    chart = ChartSerializer()
+
+
+class DashboardSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    title = serializers.CharField()
+    widgets = WidgetSerializer(many=True)
+
+
+class DashboardDetailSerializer(DashboardSerializer):
+    widgets = WidgetDetailSerializer(many=True)
