@@ -64,8 +64,7 @@ def parse_entries(
         try:
             entries.append(parse_entry(serializer, item))
         except InvalidEntryError as error:
-            # The ID itself can be the invalid part, and a lone surrogate cannot be rendered.
-            entry_id = str(item.get("id", "")).encode(errors="replace").decode()
+            entry_id = str(item.get("id", ""))
             rejections.append({"id": entry_id, "code": error.code, "message": error.message})
     return entries, rejections
 

@@ -115,6 +115,8 @@ def build_run(day: SeedDay) -> EntryData:
     distance_km = day.random.choice([5, 5, 5, 6, 8])
     pace_sec = day.interpolate_curve(RUN_PACE_SEC_PER_KM) + day.random.gauss(0, 6)
     run = SetData(
-        exercise="run", distance_m=distance_km * 1_000, duration_sec=round(distance_km * pace_sec)
+        exercise="running",
+        distance_m=distance_km * 1_000,
+        duration_sec=round(distance_km * pace_sec),
     )
     return day.build_entry("workout", day.sample_time(18), sets=[run])
