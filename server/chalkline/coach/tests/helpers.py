@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from django.utils import timezone
 
+from chalkline.coach.tasks import generate_pending_reply
 from chalkline.logbook.tests.builders import pull_entries
 
 
@@ -31,3 +32,15 @@ def get_message_count(api_client):
 
 def list_live_entries(api_client):
     return [entry for entry in pull_entries(api_client)["entries"] if not entry["deleted"]]
+
+
+def get_turn(api_client, turn):
+    return api_client.get(f"/api/v1/chat/{turn['message']['id']}").json()
+
+
+def send_llm_message(api_client, text, **fields):
+    """Send a message that needs a model, run its task and return the finished turn."""
+    turn = send_message(api_client, text, **fields)
+    assert turn["status"] == "pending"
+    generate_pending_reply(turn["reply"]["sequence"])
+    return get_turn(api_client, turn)

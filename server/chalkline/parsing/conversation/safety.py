@@ -47,7 +47,7 @@ PHRASES_BY_TOPIC = {
         "(tore|torn|broke|twisted) my (?!record|pr|pb|fast|streak|diet|plateau|personal)\\w+",
         "pulled (a muscle|my (back|hamstring|groin|calf|quad))",
         "hurt(s|ing)?",
-        "pain(ful)?",
+        "pain(ful)?(?! (free|aux?|de)\\b)",
         "swollen",
         "numb(ness)?",
     ],

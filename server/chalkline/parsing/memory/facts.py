@@ -65,7 +65,7 @@ AVOIDED_FOOD_PATTERN = re.compile(
 NON_FOOD_PATTERN = re.compile(r"\b(enough|much|before|after|until|when|breakfast|lunch|dinner)\b")
 EQUIPMENT_FILLER = (
     r"a|an|and|or|some|only|just|got|with|pair|set|of|adjustable|resistance|access|to|at|home|my"
-    r"|bench|mat|is|are|up|now|\d+(kg|lbs?)?|kg|lbs?"
+    r"|any|equipment|weights|gym|bench|mat|is|are|up|now|\d+(kg|lbs?)?|kg|lbs?"
 )
 EQUIPMENT_PATTERN = re.compile(
     r"^(i|ive|all i|all ive|my (home )?gym|at home i|only)( (only|just|now|dont))*"

@@ -1,0 +1,52 @@
+from datetime import date
+
+import pytest
+
+from chalkline.coach import formatting
+from chalkline.coach.llm.output_filter import filter_remarks
+from chalkline.coach.spoken_text import convert_to_speech
+
+TODAY = date(2027, 1, 8)
+
+
+@pytest.mark.parametrize(
+    ("format_value", "arguments", "expected"),
+    [
+        (formatting.format_number, [1580.0], "1,580"),
+        (formatting.format_number, [-0.01], "0"),
+        (formatting.format_weight, [68.49209, "lb"], "151 lb"),
+        (formatting.format_distance, [5000, "lb"], "3.11 mi"),
+        (formatting.format_duration, [3900], "1 h 5 min"),
+        (formatting.format_relative_day, [date(2027, 1, 5), TODAY], "on Tuesday"),
+        (formatting.format_relative_day, [date(2026, 12, 3), TODAY], "on 3 December 2026"),
+        (formatting.format_list, [["a", "b", "c"]], "a, b and c"),
+        (formatting.quote_text, ["**bold**\nclaim"], "“*bold* claim”"),
+    ],
+)
+def test_value_is_formatted_for_a_reply(format_value, arguments, expected):
+    assert format_value(*arguments) == expected
+
+
+def test_speech_spells_out_units_and_symbols():
+    text = "Squat **3×5 at 102.5 kg**, estimated 1RM 1 lb up, in 1 h 5 min."
+
+    assert convert_to_speech(text) == (
+        "Squat 3 by 5 at 102.5 kilos, estimated one rep max 1 pound up, in 1 hour 5 minutes."
+    )
+
+
+@pytest.mark.parametrize(
+    ("sentence", "is_shown"),
+    [
+        ("Logged!", False),
+        ("Got it, saved to your logbook.", False),
+        ("I’ve added that.", False),
+        ("Your meal has been recorded.", False),
+        ("Eat 900 kcal a day.", False),
+        ("Try a deficit of 400 kcal a day.", True),
+        ("Aim for 2,100 calories a day.", True),
+        ("You logged four workouts last week.", True),
+    ],
+)
+def test_model_may_not_claim_a_save_or_propose_an_unsafe_intake(sentence, is_shown):
+    assert filter_remarks(sentence) == ([sentence] if is_shown else [])
