@@ -1,6 +1,6 @@
 import { startOfTomorrow } from 'date-fns';
 
-import type { ProfileRead, TokenPair, Usage } from '../../src/api';
+import type { Profile, TokenPair, Usage } from '../../src/api';
 import { getTimeZone, getToday } from '../../src/lib';
 
 export const TEST_ACCOUNT_ID = '00000000-0000-4000-8000-000000000001';
@@ -11,7 +11,7 @@ export function buildTokens(accountId = TEST_ACCOUNT_ID): TokenPair {
   return { accessToken: `access.${claims}.signature`, refreshToken: `refresh.${claims}.signature` };
 }
 
-export function buildProfile(overrides: Partial<ProfileRead> = {}): ProfileRead {
+export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     userId: TEST_ACCOUNT_ID,
     email: 'sam@example.com',

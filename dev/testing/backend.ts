@@ -1,13 +1,13 @@
 import { buildProfile, buildUsage } from './accountBuilders';
-import type { CustomMetric, EntryRead, PersonalRecord, ProfileRead, Usage } from '../../src/api';
+import type { CustomMetric, PersonalRecord, Profile, Usage } from '../../src/api';
 import type { Entry } from '../../src/entries';
 
 interface Backend {
   /** Null before onboarding. */
-  profile: ProfileRead | null;
+  profile: Profile | null;
   usage: Usage;
   /** The current version of each entry, oldest change first. */
-  entries: EntryRead[];
+  entries: Entry[];
   personalRecords: PersonalRecord[];
   customMetrics: CustomMetric[];
 }
@@ -32,7 +32,7 @@ export function resetBackend(): void {
 }
 
 /** Stores `entries` as another phone would. The newer `updatedAt` wins. */
-export function storeEntries(entries: Entry[]): EntryRead[] {
+export function storeEntries(entries: Entry[]): Entry[] {
   return entries.map((entry) => {
     const stored = backend.entries.find(({ id }) => id === entry.id);
     if (stored && Date.parse(stored.updatedAt) >= Date.parse(entry.updatedAt)) return stored;

@@ -3,7 +3,7 @@ import { act, configure, render, userEvent } from '@testing-library/react-native
 import { buildProfile, buildTokens } from './accountBuilders';
 import { backend, storeEntries } from './backend';
 import { launchStore, waitForState } from './launchStore';
-import { type ProfileRead, selectNeedsOnboarding, selectProfile } from '../../src/api';
+import { type Profile, selectNeedsOnboarding, selectProfile } from '../../src/api';
 import { App } from '../../src/App';
 import { type Entry, selectNextSince } from '../../src/entries';
 import { navigationRequested } from '../../src/navigation/navigationSlice';
@@ -19,7 +19,7 @@ interface RenderAppOptions<Name extends keyof AppRoutes> {
   /** The account's entries, on both the server and the phone. */
   entries?: Entry[];
   /** Null for an account that has not been onboarded. */
-  profile?: Partial<ProfileRead> | null;
+  profile?: Partial<Profile> | null;
   isSignedIn?: boolean;
   /** When false, the phone goes offline after its first sync. */
   isOnline?: boolean;

@@ -1,11 +1,11 @@
 import { selectIsOnline } from './connectivitySlice';
-import { api, type ProfileRead, type ProfileChangesRequest } from './generated';
+import { api, type Profile, type ProfileChangesRequest } from './generated';
 import { selectProfile, selectUnits } from './profileSlice';
 import type { WeightUnit } from '../lib';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 /** Returns the stored profile. It is null only while signed out or before onboarding. */
-export function useProfile(): ProfileRead | null {
+export function useProfile(): Profile | null {
   return useAppSelector(selectProfile);
 }
 
@@ -14,7 +14,7 @@ export function useUnits(): WeightUnit {
 }
 
 /** Returns a function that shows `changes` at once. On failure it reverts them and rejects. */
-export function useUpdateProfile(): (changes: ProfileChangesRequest) => Promise<ProfileRead> {
+export function useUpdateProfile(): (changes: ProfileChangesRequest) => Promise<Profile> {
   const dispatch = useAppDispatch();
   return (profileChangesRequest) =>
     dispatch(

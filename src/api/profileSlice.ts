@@ -1,12 +1,12 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import { getErrorCode } from './apiFailure';
-import { api, type ProfileRead, type ProfileChangesRequest } from './generated';
+import { api, type Profile, type ProfileChangesRequest } from './generated';
 import { sessionStarted } from './sessionSlice';
 
 interface ProfileState {
   /** Null until the first response, and before onboarding. */
-  savedProfile: ProfileRead | null;
+  savedProfile: Profile | null;
   /** Changes that are shown while their request is in flight. */
   pendingChanges: ProfileChangesRequest;
   needsOnboarding: boolean;

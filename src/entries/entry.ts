@@ -30,6 +30,7 @@ export function buildEntryFields(source: EntrySource, occurredAt = new Date()): 
     source,
     note: '',
     updatedAt: new Date().toISOString(),
+    changedAt: null,
     deleted: false,
   };
 }

@@ -1,16 +1,18 @@
 import type { ScreenRegistry } from './types';
+import { type AuthRoutes, authScreens } from '../features/auth';
 import { type LogbookRoutes, logbookScreens } from '../features/logbook';
 
-export type StackRoutes = LogbookRoutes & {
-  AddMeal: undefined;
-  BarcodeScanner: { mode: 'typed' } | undefined;
-  Import: undefined;
-  Reminders: undefined;
-  Settings: undefined;
-  Upgrade: { reason: string };
-};
+export type StackRoutes = AuthRoutes &
+  LogbookRoutes & {
+    AddMeal: undefined;
+    BarcodeScanner: { mode: 'typed' } | undefined;
+    Import: undefined;
+    Reminders: undefined;
+    Settings: undefined;
+    Upgrade: { reason: string };
+  };
 
-export const SIGNED_OUT_SCREENS: ScreenRegistry = {};
+export const SIGNED_OUT_SCREENS: ScreenRegistry = authScreens;
 
 export const ONBOARDING_SCREENS: ScreenRegistry = {};
 

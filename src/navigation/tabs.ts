@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components';
+import { LogbookScreen } from '../features/logbook';
 
 export type TabRoutes = {
   Coach: undefined;
@@ -17,4 +18,6 @@ export const TAB_ICONS: Record<keyof TabRoutes, { default: IconName; selected: I
 };
 
 /** In display order. `chalkline://<name in lower case>` opens a tab. */
-export const TABS: { name: keyof TabRoutes; component: ComponentType }[] = [];
+export const TABS: { name: keyof TabRoutes; component: ComponentType }[] = [
+  { name: 'Logbook', component: LogbookScreen },
+];

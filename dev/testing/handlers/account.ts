@@ -1,6 +1,6 @@
 import type { HttpHandler } from 'msw';
 
-import type { ProfileChangesRequest, ProfileRead, TokenPair, Usage } from '../../../src/api';
+import type { ProfileChangesRequest, Profile, TokenPair, Usage } from '../../../src/api';
 import { buildProfile, buildTokens } from '../accountBuilders';
 import { backend } from '../backend';
 import { buildErrorResponse, handleRoute } from '../http';
@@ -9,12 +9,12 @@ export function createAccountHandlers(): HttpHandler[] {
   return [
     handleRoute<TokenPair>('post', '/auth/refresh', () => buildTokens()),
     handleRoute('post', '/auth/sign-out', () => undefined),
-    handleRoute<ProfileRead>(
+    handleRoute<Profile>(
       'get',
       '/profile',
       () => backend.profile ?? buildErrorResponse(404, 'not_found'),
     ),
-    handleRoute<ProfileRead, ProfileChangesRequest>('put', '/profile', ({ body }) => {
+    handleRoute<Profile, ProfileChangesRequest>('put', '/profile', ({ body }) => {
       backend.profile = buildProfile({ ...backend.profile, ...body });
       return backend.profile;
     }),

@@ -2,9 +2,9 @@ import type { HttpHandler } from 'msw';
 
 import type {
   CustomMetricPage,
-  EntryChangesRead,
+  EntryChanges,
   PersonalRecordPage,
-  SyncResultRead,
+  SyncResult,
 } from '../../../src/api';
 import type { Entry } from '../../../src/entries';
 import { backend, storeEntries } from '../backend';
@@ -12,7 +12,7 @@ import { buildPage, handleRoute } from '../http';
 
 const INITIAL_CURSOR = new Date(0).toISOString();
 
-export function listEntryChanges(since: string | null, limit = 1_000): EntryChangesRead {
+export function listEntryChanges(since: string | null, limit = 1_000): EntryChanges {
   const cursor = since ?? INITIAL_CURSOR;
   const changes = backend.entries.filter(({ changedAt }) => changedAt && changedAt > cursor);
   const entries = changes.slice(0, limit);
@@ -25,10 +25,10 @@ export function listEntryChanges(since: string | null, limit = 1_000): EntryChan
 
 export function createLogbookHandlers(): HttpHandler[] {
   return [
-    handleRoute<EntryChangesRead>('get', '/entries', ({ query }) =>
+    handleRoute<EntryChanges>('get', '/entries', ({ query }) =>
       listEntryChanges(query.get('since')),
     ),
-    handleRoute<SyncResultRead, { entries: Entry[] }>('post', '/entries/sync', ({ body }) => ({
+    handleRoute<SyncResult, { entries: Entry[] }>('post', '/entries/sync', ({ body }) => ({
       entries: storeEntries(body.entries),
       rejected: [],
     })),

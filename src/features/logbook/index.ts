@@ -1,2 +1,10 @@
+export { AddEntrySheet } from './add/AddEntrySheet';
 export { entryDraftSaved } from './editor/entryDraftSaved';
+export { ExercisePicker } from './exercises/ExercisePicker';
+export { LogbookScreen } from './list/LogbookScreen';
+export { startLogbookListeners } from './logbookListeners';
 export { type LogbookRoutes, logbookScreens } from './routes';
+export { describeEntry } from './summary/describeEntry';
+export { describeSets } from './summary/describeSets';
+export { EntryRow } from './summary/EntryRow';
+export { formatDayName, formatQuantity } from './summary/formatting';

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useIsOnline } from '../../../api';
+import { EmptyState, ErrorState, ListGroup, ListRow, ListSkeleton } from '../../../components';
+import {
+  selectHasSyncFailed,
+  selectIsEntryCacheLoaded,
+  selectNextSince,
+  syncRequested,
+} from '../../../entries';
+import { t } from '../../../i18n';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+
+/** What the Logbook shows with no entries: it is loading, it failed to load, or it is empty. */
+export function EmptyLogbook({ onAdd }: { onAdd: () => void }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isCacheLoaded = useAppSelector(selectIsEntryCacheLoaded);
+  const hasSynced = useAppSelector(selectNextSince) !== null;
+  const hasSyncFailed = useAppSelector(selectHasSyncFailed);
+
+  if (!hasSynced) {
+    if (!isCacheLoaded || (isOnline && !hasSyncFailed)) return <ListSkeleton rowCount={6} />;
+    return (
+      <ErrorState
+        title={t('logbook.sync.loadFailed')}
+        message={t('logbook.sync.loadFailedMessage')}
+        onRetry={() => dispatch(syncRequested())}
+      />
+    );
+  }
+
+  return (
+    <>
+      <EmptyState
+        icon="book-outline"
+        title={t('logbook.empty.title')}
+        message={t('logbook.empty.message')}
+        action={{ label: t('logbook.empty.action'), onPress: onAdd }}
+      />
+      <ListGroup>
+        <ListRow
+          icon="download-outline"
+          title={t('logbook.empty.importTitle')}
+          subtitle={t('logbook.empty.importMessage')}
+          hasChevron
+          onPress={() => navigation.navigate('Import')}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DayHeader } from './DayHeader';
+import { FilterBar } from './FilterBar';
+import { buildListItems, type ListItem, type LogbookFilter } from './listItems';
+import { LogbookRow } from './LogbookRow';
+import { SyncBanner } from './SyncBanner';
+import {
+  Column,
+  EmptyState,
+  FLOATING_BUTTON_INSET,
+  ListGroupItem,
+  useRefreshControl,
+} from '../../../components';
+import { selectEntriesByMonth, syncEntries } from '../../../entries';
+import { t } from '../../../i18n';
+import type { LocalDate } from '../../../lib';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { spacing } from '../../../theme';
+import { useRecordEntryIds } from '../summary/useRecordEntryIds';
+
+const PAGE_SIZE = 150;
+const NO_FILTER: LogbookFilter = { kind: 'all', query: '' };
+
+export function EntryList({ today }: { today: LocalDate }) {
+  const dispatch = useAppDispatch();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
+  const deferredFilter = useDeferredValue(filter);
+  const entriesByMonth = useAppSelector(selectEntriesByMonth);
+  const recordEntryIds = useRecordEntryIds();
+  // SyncBanner shows a failure.
+  const refreshControl = useRefreshControl(() => dispatch(syncEntries()).catch(() => undefined));
+  useScrollToTop(listRef);
+  const items = buildListItems(entriesByMonth, deferredFilter, itemLimit);
+
+  function applyFilter(nextFilter: LogbookFilter) {
+    setFilter(nextFilter);
+    setItemLimit(PAGE_SIZE);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderItem({ item }: { item: ListItem }) {
+    if (item.type === 'day') {
+      return <DayHeader localDate={item.key} today={today} entries={item.entries} />;
+    }
+    return (
+      <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+        <LogbookRow entry={item.entry} isRecord={recordEntryIds.has(item.key)} />
+      </ListGroupItem>
+    );
+  }
+
+  return (
+    <>
+      <Column gap="gap" style={styles.header}>
+        <FilterBar filter={filter} onChange={applyFilter} />
+        <SyncBanner />
+        {items.length === 0 && (
+          <EmptyState
+            icon="search"
+            title={t('logbook.noMatches.title')}
+            message={t('logbook.noMatches.message')}
+            action={{ label: t('logbook.noMatches.action'), onPress: () => applyFilter(NO_FILTER) }}
+          />
+        )}
+      </Column>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        onEndReached={() => setItemLimit(items.length + PAGE_SIZE)}
+        onEndReachedThreshold={2}
+        // The default would keep a new entry out of view, above the first row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.page, paddingBottom: FLOATING_BUTTON_INSET },
+});
