@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from rest_framework.test import APIClient
 
@@ -7,6 +9,12 @@ from chalkline.accounts.tests.builders import create_api_client, create_user
 @pytest.fixture(autouse=True)
 def in_memory_channel_layer(settings):
     settings.CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+
+
+@pytest.fixture(autouse=True)
+def media_root(settings, tmp_path_factory):
+    settings.MEDIA_ROOT = tmp_path_factory.getbasetemp() / f"media-{uuid4().hex}"
+    return settings.MEDIA_ROOT
 
 
 @pytest.fixture

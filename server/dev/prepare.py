@@ -16,6 +16,7 @@ def prepare_database() -> None:
     create_database_if_missing(os.environ["DATABASE_URL"])
     print("Preparing the database. The first run takes about a minute.", flush=True)
     call_command("migrate", verbosity=0)
+    call_command("load_reference_data")
     call_command("seed")
     print(f"The preview starts at {PREVIEW_URL}")
 

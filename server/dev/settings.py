@@ -32,6 +32,14 @@ EMAIL_PORT = FAKE_SMTP_PORT
 EMAIL_USE_TLS = False
 FAKE_MAIL_DIRECTORY = BASE_DIR / "dev" / ".mail"
 
+# With no real model configured, text stays with the parser and media goes to the fake.
+if not LLM_ENDPOINTS:
+    LLM_ENDPOINTS = {
+        role: {"model": "fake", "base_url": f"http://127.0.0.1:{FAKE_HTTP_PORT}/v1", "api_key": ""}
+        for role in ("vision", "transcription", "speech")
+    }
+    LLM_MEDIA_CONFIRMATION_REASON = "This is a sample, because no AI model is connected."
+
 SECURE_SSL_REDIRECT = False
 SESSION_COOKIE_SECURE = False
 CSRF_COOKIE_SECURE = False

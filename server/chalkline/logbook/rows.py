@@ -62,6 +62,8 @@ def load_entries(queryset: QuerySet[Entry]) -> list[EntryData]:
             **row,
         )
         for row in rows
+        # A concurrent write can change an entry's kind between the queries.
+        if row["id"] in payload_rows
     ]
 
 
@@ -97,7 +99,7 @@ def insert_payload_rows(entry_rows: Sequence[Entry], entries: Sequence[EntryData
 def list_payload_values(entry: EntryData) -> list[dict[str, Any]]:
     """Return the column values of each payload row of `entry`."""
     if entry.meal:
-        return [{**vars(entry.meal), "items": [vars(item) for item in entry.meal.items]}]
+        return [get_meal_values(entry.meal)]
     if entry.measurement:
         return [get_values(entry.measurement, PAYLOAD_COLUMNS[Measurement])]
     if entry.habit:
@@ -110,6 +112,10 @@ def list_payload_values(entry: EntryData) -> list[dict[str, Any]]:
         }
         for workout_set in entry.sets
     ]
+
+
+def get_meal_values(meal: MealData) -> dict[str, Any]:
+    return {**vars(meal), "items": [vars(item) for item in meal.items]}
 
 
 def group_by_payload_model(kinds_by_row_id: dict[int, str]) -> dict[type[PayloadRow], list[int]]:

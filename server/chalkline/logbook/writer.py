@@ -9,6 +9,7 @@ from django.db.models import Max
 from django.utils import timezone
 
 from chalkline.accounts.models import User
+from chalkline.catalog.services import remember_foods
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
 from chalkline.logbook.custom_metrics import define_missing_metrics
@@ -20,6 +21,7 @@ from chalkline.logbook.rows import (
     BATCH_SIZE,
     ENTRY_COLUMNS,
     delete_payload_rows,
+    get_meal_values,
     get_values,
     insert_payload_rows,
 )
@@ -71,6 +73,8 @@ def write_entries(
     insert_payload_rows(upsert_entry_rows(user, saved_entries, import_id), saved_entries)
     recompute_records(user, find_affected_exercises(saved_entries, replaced_rows))
     define_missing_metrics(user, saved_entries)
+    meals = [entry.meal for entry in saved_entries if entry.meal and not entry.deleted]
+    remember_foods(user=user, meals=map(get_meal_values, meals))
     publish_event(user.id, "entries")
     return saved_entries
 

@@ -3,7 +3,9 @@ from dataclasses import dataclass, replace
 from django.db import transaction
 
 from chalkline.accounts.models import User
+from chalkline.analytics.goals.services import rename_exercise_in_goals
 from chalkline.core.text import normalize_name
+from chalkline.dashboards.services import rename_exercise_in_widgets
 from chalkline.logbook.models import Entry, WorkoutSet
 from chalkline.logbook.selectors import load_entries
 from chalkline.logbook.services import save_entries
@@ -22,6 +24,8 @@ def rename_exercise(*, user: User, exercise: str, new_name: str) -> RenamedExerc
     """Rename `exercise` throughout. If `new_name` has a history too, the two are merged."""
     old_exercise, new_exercise = normalize_name(exercise), resolve_exercise_name(new_name)
     entry_count = rename_logged_exercise(user, old_exercise, new_exercise)
+    rename_exercise_in_goals(user=user, old_name=old_exercise, new_name=new_exercise)
+    rename_exercise_in_widgets(user=user, old_name=old_exercise, new_name=new_exercise)
     return RenamedExercise(new_exercise, entry_count)
 
 

@@ -19,6 +19,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "chalkline.accounts.tasks.delete_expired_credentials",
         "schedule": 60 * 60,
     },
+    "enqueue-pending-replies": {
+        "task": "chalkline.coach.tasks.enqueue_pending_replies",
+        "schedule": 30,
+    },
 }
 
 CHANNEL_LAYERS = {
