@@ -13,6 +13,7 @@ if __name__ == "__main__":
         port=settings.API_PORT,
         lifespan="off",
         log_level="warning",
-        reload=settings.API_RELOAD,
+        reload=True,
+        reload_dirs=["chalkline", "config", "dev"],
         timeout_graceful_shutdown=2,
     )

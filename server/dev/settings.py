@@ -13,6 +13,7 @@ os.environ.setdefault("LOGIN_CODES_PER_IP_PER_HOUR", "10000")
 
 from config.env import BASE_DIR, env
 from config.settings import *
+from config.settings.llm import LLM_ENDPOINTS
 
 INSTALLED_APPS += ["corsheaders", "dev"]
 MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
@@ -23,7 +24,6 @@ ROOT_URLCONF = "dev.urls"
 
 API_HOST = env.str("API_HOST", default="0.0.0.0")
 API_PORT = env.int("API_PORT", default=8000)
-API_RELOAD = env.bool("API_RELOAD", default=False)
 FAKE_SMTP_PORT = env.int("FAKE_SMTP_PORT", default=8025)
 FAKE_HTTP_PORT = env.int("FAKE_HTTP_PORT", default=8026)
 

@@ -7,10 +7,11 @@ from typing import Any
 from django.utils import timezone
 from drf_spectacular.extensions import OpenApiSerializerExtension
 from drf_spectacular.utils import Direction
+from pydantic import ConfigDict, TypeAdapter
 from rest_framework import serializers
 
 from chalkline.core.choices import build_choices
-from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.core.serializers import CamelCaseSerializer, convert_to_camel_case
 from chalkline.logbook.payload_serializers import (
     HabitSerializer,
     MealSerializer,
@@ -79,6 +80,14 @@ SERIALIZERS_BY_KIND: dict[str, type[BaseEntrySerializer]] = {
     "custom": CustomEntrySerializer,
 }
 
+ENTRY_ADAPTER: TypeAdapter[EntryData | None] = TypeAdapter(
+    # Pydantic accepts `config` only for a type that is not itself a dataclass.
+    EntryData | None,
+    config=ConfigDict(alias_generator=convert_to_camel_case),
+)
+PAYLOAD_NAMES = ("sets", "meal", "measurement", "habit")
+WRITE_ONLY_FIELDS = {"measurement": {"label", "aggregation"}}
+
 
 class EntrySerializer(CamelCaseSerializer):
     """Convert between JSON and `EntryData`. An omitted `localDate` uses the context's `zone`."""
@@ -91,7 +100,14 @@ class EntrySerializer(CamelCaseSerializer):
         }
 
     def to_representation(self, instance: EntryData) -> dict[str, Any]:
-        return self.variants[instance.kind].to_representation(instance)
+        # Pydantic renders the fields that the variants declare several times faster than DRF.
+        values: dict[str, Any] = ENTRY_ADAPTER.dump_python(
+            instance, mode="json", by_alias=True, exclude=WRITE_ONLY_FIELDS
+        )
+        for name in PAYLOAD_NAMES:
+            if name not in self.variants[instance.kind].fields:
+                del values[name]
+        return values
 
     def to_internal_value(self, data: Any) -> Any:
         kind = str(data.get("kind")) if isinstance(data, Mapping) else ""

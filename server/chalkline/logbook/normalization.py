@@ -1,6 +1,7 @@
 """The canonical form of an entry, in which one exercise, habit or metric has one name."""
 
 from dataclasses import replace
+from datetime import UTC
 
 from chalkline.core.text import normalize_key
 from chalkline.logbook.payloads import (
@@ -16,6 +17,7 @@ from chalkline.parsing.exercises import resolve_exercise_name
 
 
 def normalize_entry(entry: EntryData) -> EntryData:
+    entry = replace(entry, occurred_at=entry.occurred_at.astimezone(UTC))
     if entry.sets:
         return replace(entry, sets=normalize_sets(entry.sets))
     if entry.measurement:
