@@ -28,6 +28,8 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   title: string;
   subtitle?: string;
+  /** Keeps the height constant while the content changes, as search results do. */
+  isFullHeight?: boolean;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
 }
@@ -58,7 +60,14 @@ function useSwipeToDismiss(onDismiss: () => void) {
   return { swipeGesture, swipeStyle };
 }
 
-function SheetPanel({ onClose, title, subtitle, footer, children }: Omit<SheetProps, 'isVisible'>) {
+function SheetPanel({
+  onClose,
+  title,
+  subtitle,
+  isFullHeight,
+  footer,
+  children,
+}: Omit<SheetProps, 'isVisible'>) {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
@@ -74,13 +83,18 @@ function SheetPanel({ onClose, title, subtitle, footer, children }: Omit<SheetPr
       <Animated.View
         entering={SlideInDown.duration(durationsMs.medium)}
         exiting={SlideOutDown.duration(durationsMs.short)}
-        style={styles.shrink}
+        style={[styles.shrink, isFullHeight && styles.grow]}
       >
         <Animated.View
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: bottomInset }, swipeStyle]}
+          style={[
+            styles.panel,
+            isFullHeight && styles.grow,
+            { paddingBottom: bottomInset },
+            swipeStyle,
+          ]}
         >
           <GestureDetector gesture={swipeGesture}>
             <View collapsable={false} style={styles.header}>
@@ -117,6 +131,7 @@ function SheetPanel({ onClose, title, subtitle, footer, children }: Omit<SheetPr
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   shrink: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

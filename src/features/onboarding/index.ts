@@ -1,0 +1,1 @@
+export { onboardingScreens, type OnboardingRoutes } from './routes';

@@ -1,0 +1,3 @@
+export { startProgressListeners } from './progressListeners';
+export { ProgressScreen, type ProgressTabParams } from './ProgressScreen';
+export { progressScreens, type ProgressRoutes } from './routes';
