@@ -37,8 +37,8 @@ def send_login_code(*, email: str, ip_address: str) -> None:
     )
     try:
         send_mail(f"{code} is your Chalkline code", body, None, [email])
-    except OSError as error:
-        # The exception's text can hold the recipient's address.
+    except (OSError, ValueError) as error:
+        # ValueError is an address that cannot be encoded. Either text can hold the address.
         logger.error("Sending a login code failed with %s", type(error).__name__)
         login_code.delete()
         raise MailUnavailableError from error

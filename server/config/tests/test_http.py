@@ -33,3 +33,12 @@ async def test_body_limit_depends_on_the_path(db, settings, path, byte_count, ex
     await communicator.wait(timeout=10)
 
     assert response["status"] == expected_status
+
+
+@pytest.mark.parametrize(
+    "body", ["{", "[NaN]", b"\xff\xfe", "[" * 100_000], ids=["truncated", "nan", "binary", "nested"]
+)
+def test_unreadable_json_gets_the_error_shape(anonymous_client, body):
+    response = anonymous_client.post("/api/v1/auth/code", body, content_type="application/json")
+
+    assert (response.status_code, response.json()["code"]) == (400, "bad_request")

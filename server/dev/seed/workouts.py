@@ -107,8 +107,7 @@ def get_top_set(day: SeedDay, lift: Lift) -> tuple[float, int]:
     capacity_kg = lift.load_kg * strength
     load = capacity_kg // lift.increment_kg * lift.increment_kg
     extra_reps = int((capacity_kg / load - 1) * (30 + lift.reps))
-    misses_a_rep = lift is SQUAT and day.is_in_plateau and day.offset % 2 == 1
-    return load, lift.reps + extra_reps - misses_a_rep
+    return load, lift.reps + extra_reps
 
 
 def build_run(day: SeedDay) -> EntryData:
