@@ -1460,6 +1460,24 @@ components:
       - startDate
       - title
       - type
+    ChartCard:
+      type: object
+      properties:
+        type:
+          type: string
+        chart:
+          $ref: '#/components/schemas/Chart'
+        config:
+          allOf:
+          - $ref: '#/components/schemas/ChartConfig'
+          description: The widget that is closest to `chart`.
+        isPlateau:
+          type: boolean
+      required:
+      - chart
+      - config
+      - isPlateau
+      - type
     ChartChange:
       type: object
       properties:
@@ -1480,6 +1498,46 @@ components:
       - sentiment
       - unit
       - value
+    ChartConfig:
+      type: object
+      properties:
+        type:
+          enum:
+          - line
+          - bar
+          - heatmap
+          - stat
+          - summary
+          type: string
+          x-spec-enum-id: b57106928eb03885
+        metricKeys:
+          type: array
+          items:
+            type: string
+            maxLength: 400
+          maxItems: 6
+          minItems: 1
+        range:
+          enum:
+          - 7d
+          - 30d
+          - 90d
+          - 1y
+          type: string
+          x-spec-enum-id: 3b85a4cb996a643d
+        aggregation:
+          enum:
+          - sum
+          - avg
+          - last
+          - max
+          type: string
+          x-spec-enum-id: d056a7a2a3266b31
+      required:
+      - aggregation
+      - metricKeys
+      - range
+      - type
     ChartConfigRequest:
       type: object
       properties:
@@ -1863,6 +1921,25 @@ components:
       - id
       - title
       - widgets
+    DashboardCard:
+      type: object
+      properties:
+        type:
+          type: string
+        dashboardId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        widgetTitles:
+          type: array
+          items:
+            type: string
+      required:
+      - dashboardId
+      - title
+      - type
+      - widgetTitles
     DashboardDetail:
       type: object
       properties:
@@ -1980,6 +2057,55 @@ components:
           type: object
           additionalProperties:
             type: string
+    EvidenceCard:
+      type: object
+      properties:
+        type:
+          type: string
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/EvidenceRow'
+      required:
+      - rows
+      - type
+    EvidenceRow:
+      type: object
+      properties:
+        entryKind:
+          enum:
+          - workout
+          - meal
+          - weight
+          - sleep
+          - habit
+          - custom
+          type: string
+          x-spec-enum-id: ba2bd2ffe5019d02
+        title:
+          type: string
+        subtitle:
+          type: string
+        value:
+          type: string
+        unit:
+          type: string
+        entryId:
+          type: string
+          format: uuid
+          nullable: true
+        chartConfig:
+          allOf:
+          - $ref: '#/components/schemas/ChartConfig'
+          nullable: true
+      required:
+      - chartConfig
+      - entryId
+      - entryKind
+      - subtitle
+      - title
+      - unit
+      - value
     Exercise:
       type: object
       properties:
@@ -2259,6 +2385,16 @@ components:
       - progress
       - target
       - unit
+    GoalCard:
+      type: object
+      properties:
+        type:
+          type: string
+        goal:
+          $ref: '#/components/schemas/Goal'
+      required:
+      - goal
+      - type
     GoalDay:
       type: object
       properties:
@@ -2972,12 +3108,20 @@ components:
       - $ref: '#/components/schemas/SavedCard'
       - $ref: '#/components/schemas/ConfirmationCard'
       - $ref: '#/components/schemas/FactsCard'
+      - $ref: '#/components/schemas/ChartCard'
+      - $ref: '#/components/schemas/EvidenceCard'
+      - $ref: '#/components/schemas/DashboardCard'
+      - $ref: '#/components/schemas/GoalCard'
       discriminator:
         propertyName: type
         mapping:
           saved: '#/components/schemas/SavedCard'
           needs_confirmation: '#/components/schemas/ConfirmationCard'
           facts: '#/components/schemas/FactsCard'
+          chart: '#/components/schemas/ChartCard'
+          evidence: '#/components/schemas/EvidenceCard'
+          dashboard: '#/components/schemas/DashboardCard'
+          goal: '#/components/schemas/GoalCard'
     MessagePage:
       type: object
       properties:

@@ -1047,6 +1047,72 @@ export type FactsCard = {
   type: string;
   factIds: string[];
 };
+export type ChartConfig = {
+  type: "line" | "bar" | "heatmap" | "stat" | "summary";
+  metricKeys: string[];
+  range: "7d" | "30d" | "90d" | "1y";
+  aggregation: "sum" | "avg" | "last" | "max";
+};
+export type ChartCard = {
+  type: string;
+  chart: Chart;
+  /** The widget that is closest to `chart`. */
+  config: ChartConfig;
+  isPlateau: boolean;
+};
+export type EvidenceRow = {
+  entryKind: "workout" | "meal" | "weight" | "sleep" | "habit" | "custom";
+  title: string;
+  subtitle: string;
+  value: string;
+  unit: string;
+  entryId: string | null;
+  chartConfig: ChartConfig | null;
+};
+export type EvidenceCard = {
+  type: string;
+  rows: EvidenceRow[];
+};
+export type DashboardCard = {
+  type: string;
+  dashboardId: string;
+  title: string;
+  widgetTitles: string[];
+};
+export type GoalDay = {
+  date: string;
+  value: number | null;
+  isMet: boolean | null;
+};
+export type GoalProgress = {
+  target: number;
+  current: number | null;
+  /** `target` minus `current`. */
+  remaining: number | null;
+  /** From 0 to 1. */
+  fraction: number;
+  isMet: boolean;
+  weeklyRate: number | null;
+  projectedDate: string | null;
+  metDayCount: number;
+  /** The last seven days, today last. */
+  days: GoalDay[];
+};
+export type Goal = {
+  id: string;
+  metric: string;
+  target: number;
+  unit: string;
+  direction: "atLeast" | "atMost" | "toward";
+  period: "day" | "week";
+  active: boolean;
+  metricInfo: Metric;
+  progress: GoalProgress;
+};
+export type GoalCard = {
+  type: string;
+  goal: Goal;
+};
 export type MessageCard =
   | ({
       type: "saved";
@@ -1056,7 +1122,19 @@ export type MessageCard =
     } & ConfirmationCard)
   | ({
       type: "facts";
-    } & FactsCard);
+    } & FactsCard)
+  | ({
+      type: "chart";
+    } & ChartCard)
+  | ({
+      type: "evidence";
+    } & EvidenceCard)
+  | ({
+      type: "dashboard";
+    } & DashboardCard)
+  | ({
+      type: "goal";
+    } & GoalCard);
 export type FollowUp = {
   label: string;
   text: string;
@@ -1404,36 +1482,6 @@ export type Food = {
 export type FoodPage = {
   results: Food[];
   next: string | null;
-};
-export type GoalDay = {
-  date: string;
-  value: number | null;
-  isMet: boolean | null;
-};
-export type GoalProgress = {
-  target: number;
-  current: number | null;
-  /** `target` minus `current`. */
-  remaining: number | null;
-  /** From 0 to 1. */
-  fraction: number;
-  isMet: boolean;
-  weeklyRate: number | null;
-  projectedDate: string | null;
-  metDayCount: number;
-  /** The last seven days, today last. */
-  days: GoalDay[];
-};
-export type Goal = {
-  id: string;
-  metric: string;
-  target: number;
-  unit: string;
-  direction: "atLeast" | "atMost" | "toward";
-  period: "day" | "week";
-  active: boolean;
-  metricInfo: Metric;
-  progress: GoalProgress;
 };
 export type GoalPage = {
   results: Goal[];

@@ -6,12 +6,22 @@ from rest_framework import serializers
 from chalkline.coach.cards.base import CardSerializer
 from chalkline.coach.cards.confirmation import ConfirmationCardSerializer
 from chalkline.coach.cards.facts import FactsCardSerializer
+from chalkline.coach.cards.progress import (
+    ChartCardSerializer,
+    DashboardCardSerializer,
+    EvidenceCardSerializer,
+    GoalCardSerializer,
+)
 from chalkline.coach.cards.saved import SavedCardSerializer
 
 CARD_SERIALIZERS: list[type[CardSerializer]] = [
     SavedCardSerializer,
     ConfirmationCardSerializer,
     FactsCardSerializer,
+    ChartCardSerializer,
+    EvidenceCardSerializer,
+    DashboardCardSerializer,
+    GoalCardSerializer,
 ]
 
 

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Composer } from './composer/Composer';
+import { selectIsThreadLoaded } from './state/threadSlice';
+import { EmptyThread } from './thread/EmptyThread';
+import { Thread } from './thread/Thread';
+import { selectEndsWithChart, selectThreadItems } from './thread/threadItems';
+import { ThreadSkeleton } from './thread/ThreadSkeleton';
+import { TodaySummary } from './today/TodaySummary';
+import { useMessageUsage } from './useMessageUsage';
+import { getErrorMessage, useListMessagesQuery } from '../../api';
+import { ErrorState, ScrollContent, TabScreen } from '../../components';
+import { selectEntriesOnDate } from '../../entries';
+import { t } from '../../i18n';
+import { formatDate, formatNumber, useToday } from '../../lib';
+import { useAppSelector } from '../../store/hooks';
+
+export function CoachScreen() {
+  const today = useToday();
+  const usage = useMessageUsage();
+  const { error, refetch } = useListMessagesQuery({});
+  const isLoaded = useAppSelector(selectIsThreadLoaded);
+  const hasMessages = useAppSelector((state) => selectThreadItems(state).length > 0);
+  const hasMealToday = useAppSelector((state) =>
+    selectEntriesOnDate(state, today).some(({ kind }) => kind === 'meal'),
+  );
+  const endsWithChart = useAppSelector((state) => selectEndsWithChart(state, today));
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+
+  const subtitle = usage
+    ? t('chat.usage', { used: formatNumber(usage.usedCount), limit: formatNumber(usage.limit) })
+    : formatDate(today, 'long');
+
+  function renderPlaceholder() {
+    if (isLoaded) return <EmptyThread />;
+    if (!error) return <ThreadSkeleton />;
+    return (
+      <ErrorState
+        title={t('chat.thread.loadError')}
+        message={getErrorMessage(error)}
+        onRetry={refetch}
+      />
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <TabScreen title={t('chat.title')} subtitle={subtitle}>
+        {(hasMessages || hasMealToday) && (
+          <TodaySummary isCollapsed={isKeyboardVisible || isScrolledBack || endsWithChart} />
+        )}
+        {hasMessages ? (
+          <Thread isScrolledBack={isScrolledBack} onScrolledBackChange={setIsScrolledBack} />
+        ) : (
+          <ScrollContent>{renderPlaceholder()}</ScrollContent>
+        )}
+        <Composer
+          isAtLimit={usage !== undefined && usage.usedCount >= usage.limit}
+          hasMessages={hasMessages}
+        />
+      </TabScreen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

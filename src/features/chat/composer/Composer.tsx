@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AttachmentNotice, LimitNotice, PermissionNotice } from './ComposerNotices';
+import { MessageBar } from './MessageBar';
+import { RecordingBar, TranscribingBar } from './RecordingBar';
+import { Column, OptionSheet, type SheetOption } from '../../../components';
+import { t } from '../../../i18n';
+import type { MediaSource } from '../../../services/mediaPicker';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { spacing } from '../../../theme';
+import { AddEntrySheet } from '../../logbook';
+import { MEDIA_ICONS } from '../media/AttachmentPreview';
+import { ConsentSheet } from '../media/ConsentSheet';
+import { useLlmConsent } from '../media/useLlmConsent';
+import { useMediaAttachment } from '../media/useMediaAttachment';
+import { useVoiceNote } from '../media/useVoiceNote';
+import { submitDraft } from '../state/chatThunks';
+import {
+  type DraftAttachment,
+  selectDraftAttachment,
+  selectDraftText,
+} from '../state/composerSlice';
+import { Suggestions } from '../suggestions/Suggestions';
+
+const LIBRARY_ICONS = { image: 'images-outline', video: 'film-outline' } as const;
+
+interface ComposerProps {
+  isAtLimit: boolean;
+  hasMessages: boolean;
+}
+
+export function Composer({ isAtLimit, hasMessages }: ComposerProps) {
+  const dispatch = useAppDispatch();
+  const attachment = useAppSelector(selectDraftAttachment);
+  const hasText = useAppSelector((state) => selectDraftText(state) !== '');
+  const { requestConsent, isAsking, answerRequest } = useLlmConsent();
+  const { checkEntitlement, attachMedia } = useMediaAttachment();
+  const voiceNote = useVoiceNote(requestConsent);
+  const [openSheet, setOpenSheet] = useState<'entry' | DraftAttachment['kind'] | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  async function sendDraft() {
+    await requestConsent(attachment ? 'vision' : 'flash');
+    dispatch(submitDraft());
+  }
+
+  function buildMediaOption(kind: DraftAttachment['kind'], source: MediaSource): SheetOption {
+    return {
+      label: t(`chat.media.${kind}.${source}`),
+      icon: (source === 'camera' ? MEDIA_ICONS : LIBRARY_ICONS)[kind],
+      onPress: () => attachMedia(kind, source),
+    };
+  }
+
+  function renderInput() {
+    const { state, cancelRecording, sendRecording, startRecording } = voiceNote;
+    if (state.status === 'recording') {
+      return (
+        <RecordingBar
+          recording={state.recording}
+          onCancel={cancelRecording}
+          onSend={sendRecording}
+        />
+      );
+    }
+    if (state.status === 'transcribing') return <TranscribingBar />;
+    if (isAtLimit) return <LimitNotice onAddEntry={() => setOpenSheet('entry')} />;
+    return (
+      <>
+        {attachment && <AttachmentNotice attachment={attachment} />}
+        {!attachment && !hasText && (
+          <View style={styles.suggestions}>
+            <Suggestions hasMessages={hasMessages} />
+          </View>
+        )}
+        {!hasText && <PermissionNotice />}
+        <MessageBar
+          onAddEntry={() => setOpenSheet('entry')}
+          onAddMedia={(kind) => checkEntitlement(kind) && setOpenSheet(kind)}
+          onRecord={startRecording}
+          onSend={sendDraft}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Column gap="sm" style={styles.composer}>
+      {renderInput()}
+      <AddEntrySheet
+        isVisible={openSheet === 'entry'}
+        onClose={closeSheet}
+        extraOptions={
+          isAtLimit
+            ? []
+            : [buildMediaOption('image', 'library'), buildMediaOption('video', 'library')]
+        }
+      />
+      {(openSheet === 'image' || openSheet === 'video') && (
+        <OptionSheet
+          isVisible
+          onClose={closeSheet}
+          title={t(`chat.media.${openSheet}.add`)}
+          subtitle={t(`chat.media.${openSheet}.hint`)}
+          options={[buildMediaOption(openSheet, 'camera'), buildMediaOption(openSheet, 'library')]}
+        />
+      )}
+      <ConsentSheet isVisible={isAsking} onAnswer={answerRequest} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { paddingHorizontal: spacing.card, paddingTop: spacing.xs, paddingBottom: spacing.gap },
+  suggestions: { paddingHorizontal: spacing.page - spacing.card },
+});

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ComposerField } from './ComposerField';
+import { Banner, IconButton, Row, TextInput } from '../../../components';
+import { t } from '../../../i18n';
+import { formatNumber } from '../../../lib';
+import { usePermission } from '../../../services/usePermission';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { sizes, spacing } from '../../../theme';
+import { MEDIA_ICONS } from '../media/AttachmentPreview';
+import {
+  type DraftAttachment,
+  draftEdited,
+  selectDraftAttachment,
+  selectDraftText,
+} from '../state/composerSlice';
+
+const MAX_MESSAGE_LENGTH = 4_000;
+/** Below this width, three buttons would leave no room to type. Video stays under "+". */
+const MIN_WIDTH_FOR_VIDEO_BUTTON = 350;
+
+interface MessageBarProps {
+  onAddEntry: () => void;
+  onAddMedia: (kind: DraftAttachment['kind']) => void;
+  onRecord: () => void;
+  onSend: () => void;
+}
+
+function CameraButtons({ onAddMedia }: Pick<MessageBarProps, 'onAddMedia'>) {
+  const navigation = useNavigation();
+  const hasRoomForVideo = useWindowDimensions().width >= MIN_WIDTH_FOR_VIDEO_BUTTON;
+  const kinds: DraftAttachment['kind'][] = hasRoomForVideo ? ['image', 'video'] : ['image'];
+
+  return (
+    <Row gap="none" style={styles.cameraButtons}>
+      <IconButton
+        icon="barcode-outline"
+        variant="plain"
+        accessibilityLabel={t('chat.composer.scanBarcode')}
+        onPress={() => navigation.navigate('BarcodeScanner')}
+      />
+      {kinds.map((kind) => (
+        <IconButton
+          key={kind}
+          icon={MEDIA_ICONS[kind]}
+          variant="plain"
+          accessibilityLabel={t(`chat.media.${kind}.add`)}
+          onPress={() => onAddMedia(kind)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function MessageBar({ onAddEntry, onAddMedia, onRecord, onSend }: MessageBarProps) {
+  const dispatch = useAppDispatch();
+  const text = useAppSelector(selectDraftText);
+  const hasAttachment = useAppSelector(selectDraftAttachment) !== null;
+  const isCameraDenied = usePermission('camera').status === 'denied';
+  const isMicrophoneDenied = usePermission('microphone').status === 'denied';
+  const hasContent = hasAttachment || text.trim() !== '';
+  const isTooLong = text.length > MAX_MESSAGE_LENGTH;
+  const canRecord = !hasContent && !isMicrophoneDenied;
+
+  return (
+    <>
+      {isTooLong && (
+        <Banner
+          tone="danger"
+          title={t('chat.composer.tooLong', { limit: formatNumber(MAX_MESSAGE_LENGTH) })}
+        />
+      )}
+      <Row gap="sm" align="flex-end">
+        <IconButton
+          icon="add"
+          size="large"
+          accessibilityLabel={t('chat.composer.add')}
+          onPress={onAddEntry}
+        />
+        <ComposerField>
+          <TextInput
+            aria-label={t('chat.composer.label')}
+            placeholder={t(`chat.composer.${hasAttachment ? 'captionPlaceholder' : 'placeholder'}`)}
+            multiline
+            value={text}
+            onChangeText={(newText) => dispatch(draftEdited(newText))}
+            style={[styles.input, hasContent && styles.filledInput]}
+          />
+          {!hasContent && !isCameraDenied && <CameraButtons onAddMedia={onAddMedia} />}
+        </ComposerField>
+        <IconButton
+          icon={canRecord ? 'mic' : 'arrow-up'}
+          variant="primary"
+          size="large"
+          accessibilityLabel={t(canRecord ? 'chat.voice.record' : 'chat.composer.send')}
+          isDisabled={isTooLong || (!canRecord && !hasContent)}
+          onPress={canRecord ? onRecord : onSend}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: sizes.touchTarget * 3,
+    // iOS gives a multiline input its own top padding unless `paddingTop` is set.
+    paddingTop: 13,
+    paddingBottom: spacing.md,
+    paddingLeft: spacing.card,
+  },
+  filledInput: { paddingRight: spacing.card },
+  cameraButtons: { paddingRight: spacing.xs },
+});

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+
+import { findUsualEntries } from './usualEntries';
+import { useUnits } from '../../../api';
+import { Chip, ChipRow, useToast } from '../../../components';
+import {
+  buildEntryFields,
+  deleteEntry,
+  type Entry,
+  queueMessage,
+  saveEntries,
+  selectEntries,
+} from '../../../entries';
+import { t } from '../../../i18n';
+import { useToday } from '../../../lib';
+import { useServices } from '../../../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { describeEntry } from '../../logbook';
+
+const CLOCK_INTERVAL_MS = 60_000;
+const MIN_ENTRY_COUNT_FOR_REVIEW = 5;
+
+function subscribeToClock(onTick: () => void): () => void {
+  const timer = setInterval(onTick, CLOCK_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Logs a meal or a habit again, or opens the form for a measurement. It uses no message quota. */
+function UsualEntryChip({ entry }: { entry: Entry }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { haptics } = useServices();
+  const { title } = describeEntry(entry, useUnits());
+  const { kind } = entry;
+
+  async function logAgain() {
+    const copy = { ...entry, ...buildEntryFields('manual') };
+    await dispatch(saveEntries([copy]));
+    haptics.play('saved');
+    showToast({
+      message: t('chat.suggestions.logged', { name: title }),
+      tone: 'success',
+      action: { label: t('common.undo'), onPress: () => void dispatch(deleteEntry(copy.id)) },
+    });
+  }
+
+  if (kind === 'weight' || kind === 'sleep') {
+    const openEditor = () => navigation.navigate('EntryEditor', { kind });
+    return <Chip label={t(`chat.suggestions.${kind}`)} onPress={openEditor} />;
+  }
+  return (
+    <Chip
+      icon="add"
+      label={title}
+      accessibilityLabel={t('chat.suggestions.repeat', { name: title })}
+      onPress={logAgain}
+    />
+  );
+}
+
+export function Suggestions({ hasMessages }: { hasMessages: boolean }) {
+  const dispatch = useAppDispatch();
+  const entries = useAppSelector(selectEntries);
+  const today = useToday();
+  const hour = useSyncExternalStore(subscribeToClock, () => new Date().getHours());
+  const hasHistory = entries.length >= MIN_ENTRY_COUNT_FOR_REVIEW;
+  // The empty thread has its own examples.
+  if (!hasHistory && !hasMessages) return null;
+  const question = t(hasHistory ? 'chat.suggestions.weeklyReview' : 'chat.suggestions.help');
+
+  return (
+    <ChipRow>
+      {findUsualEntries(entries, today, hour).map((entry) => (
+        <UsualEntryChip key={entry.id} entry={entry} />
+      ))}
+      <Chip label={question} onPress={() => void dispatch(queueMessage({ text: question }))} />
+    </ChipRow>
+  );
+}

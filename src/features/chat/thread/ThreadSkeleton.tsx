@@ -1,0 +1,15 @@
+import { Column, Skeleton, SkeletonGroup, Spacer } from '../../../components';
+
+export function ThreadSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Column align="flex-end">
+        <Skeleton width="62%" height={41} radius="card" />
+      </Column>
+      <Skeleton width="90%" />
+      <Skeleton width="55%" />
+      <Skeleton height={112} radius="card" />
+      <Spacer />
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SummaryLayout } from './SummaryLayout';
+import type { NutrientTargets } from './targets';
+import { Column, Icon, ProgressBar, Row, Text } from '../../../components';
+import { selectEntriesOnDate, sumNutrients } from '../../../entries';
+import { t } from '../../../i18n';
+import { formatNumber, useToday } from '../../../lib';
+import { useAppSelector } from '../../../store/hooks';
+
+const MACRO_NAMES = ['proteinG', 'carbsG', 'fatG'] as const;
+
+interface MacroRowProps {
+  label: string;
+  grams: number;
+  targetG: number | undefined;
+}
+
+function MacroRow({ label, grams, targetG }: MacroRowProps) {
+  return (
+    <Column gap="xs">
+      <Row gap="xs">
+        <Text fill variant="caption" color="textSecondary" numberOfLines={1}>
+          {label}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="captionStrong">{formatNumber(grams, 0)}</Text>
+          {targetG
+            ? t('chat.today.ofGrams', { target: formatNumber(targetG, 0) })
+            : t('chat.today.grams')}
+        </Text>
+      </Row>
+      {targetG ? <ProgressBar progress={grams / targetG} accessibilityLabel={label} /> : null}
+    </Column>
+  );
+}
+
+export function NutritionSummary({ targets }: { targets: NutrientTargets }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const entries = useAppSelector((state) => selectEntriesOnDate(state, today));
+  const totals = sumNutrients(
+    entries.flatMap((entry) => (entry.kind === 'meal' ? entry.meal : [])),
+  );
+
+  function handlePress() {
+    if (targets.kcal) navigation.navigate('Tabs', { screen: 'Logbook' });
+    else navigation.navigate('Tabs', { screen: 'Progress' });
+  }
+
+  return (
+    <SummaryLayout
+      label={t('chat.today.calories')}
+      value={totals.kcal}
+      target={targets.kcal}
+      caption={
+        targets.kcal
+          ? t('chat.today.ofKcal', { target: formatNumber(targets.kcal, 0) })
+          : t('chat.today.kcalToday')
+      }
+      onPress={handlePress}
+    >
+      {MACRO_NAMES.map((name) => (
+        <MacroRow
+          key={name}
+          label={t(`chat.today.${name}`)}
+          grams={totals[name]}
+          targetG={targets[name]}
+        />
+      ))}
+      {!targets.kcal && (
+        <Row gap="xxs">
+          <Text variant="captionStrong" color="brandText">
+            {t('chat.today.setTarget')}
+          </Text>
+          <Icon name="chevron-forward" size={14} color="brandText" />
+        </Row>
+      )}
+    </SummaryLayout>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+
+import { NutritionSummary } from './NutritionSummary';
+import { findTarget, getNutrientTargets } from './targets';
+import { TrainingSummary } from './TrainingSummary';
+import { useListGoalsQuery } from '../../../api';
+import { selectMealEntries, selectWorkoutEntries } from '../../../entries';
+import { addLocalDays, useToday } from '../../../lib';
+import { useAppSelector } from '../../../store/hooks';
+import { durationsMs, spacing } from '../../../theme';
+
+const RECENT_DAY_COUNT = 14;
+
+/** Today's food, or the week's training for a user who logs no food. */
+function SummaryContent() {
+  const goals = useListGoalsQuery().data?.results ?? [];
+  const firstRecentDate = addLocalDays(useToday(), -RECENT_DAY_COUNT);
+  const lastMealDate = useAppSelector((state) => selectMealEntries(state)[0]?.localDate ?? '');
+  const hasWorkouts = useAppSelector((state) => selectWorkoutEntries(state).length > 0);
+
+  if (hasWorkouts && lastMealDate < firstRecentDate) {
+    return <TrainingSummary targetDayCount={findTarget(goals, 'training_days', 'week')} />;
+  }
+  return <NutritionSummary targets={getNutrientTargets(goals)} />;
+}
+
+export function TodaySummary({ isCollapsed }: { isCollapsed: boolean }) {
+  const [height, setHeight] = useState(0);
+  const collapsedFraction = useDerivedValue(() =>
+    withTiming(isCollapsed ? 1 : 0, { duration: durationsMs.medium }),
+  );
+  const collapseStyle = useAnimatedStyle(() => ({
+    marginTop: -height * collapsedFraction.get(),
+    opacity: 1 - collapsedFraction.get(),
+  }));
+
+  return (
+    <View aria-hidden={isCollapsed} style={styles.clip}>
+      <Animated.View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.content, collapseStyle]}
+      >
+        <SummaryContent />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  content: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { SummaryLayout } from './SummaryLayout';
+import { useUnits } from '../../../api';
+import { Column, Row, Text } from '../../../components';
+import { calculateVolume, getWorkingSets, selectWorkoutEntries } from '../../../entries';
+import { t } from '../../../i18n';
+import { addLocalDays, formatDate, formatNumber, getWeekStart, useToday } from '../../../lib';
+import { useAppSelector } from '../../../store/hooks';
+import { createThemedStyles } from '../../../theme';
+
+const DAYS_PER_WEEK = 7;
+
+export function TrainingSummary({ targetDayCount }: { targetDayCount: number | undefined }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const unit = useUnits();
+  const weekStart = getWeekStart(useToday());
+  const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) => addLocalDays(weekStart, index));
+  const workouts = useAppSelector(selectWorkoutEntries).filter(({ localDate }) =>
+    dates.includes(localDate),
+  );
+  const trainedDates = new Set(workouts.map(({ localDate }) => localDate));
+  const sets = getWorkingSets(workouts.flatMap((workout) => workout.sets));
+  const volume = calculateVolume(sets, unit);
+
+  return (
+    <SummaryLayout
+      label={t('chat.today.trainingDays')}
+      value={trainedDates.size}
+      target={targetDayCount ?? DAYS_PER_WEEK}
+      caption={
+        targetDayCount
+          ? t('chat.today.ofDays', { count: targetDayCount })
+          : t('chat.today.days', { count: trainedDates.size })
+      }
+      onPress={() => navigation.navigate('Tabs', { screen: 'Train' })}
+    >
+      <Column gap="xs">
+        <Text variant="overline" color="textSecondary">
+          {t('chat.today.thisWeek')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          <Text variant="captionStrong">{t('chat.today.sets', { count: sets.length })}</Text>
+          {volume > 0 && t('chat.today.volume', { volume: formatNumber(volume, 0), unit })}
+        </Text>
+      </Column>
+      <Row gap="xs" aria-hidden>
+        {dates.map((date) => (
+          <Column key={date} fill gap="xs">
+            <View style={[styles.day, trainedDates.has(date) && styles.trainedDay]} />
+            <Text variant="footnote" color="textSecondary" align="center">
+              {formatDate(date, 'weekdayNarrow')}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </SummaryLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  day: { height: 24, borderRadius: 7, backgroundColor: colors.surfaceInset },
+  trainedDay: { backgroundColor: colors.brand },
+}));
