@@ -14,7 +14,7 @@ import { selectEntryById } from '../../../entries';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
-import { describeEntry } from '../../logbook';
+import { describeEntry, joinDetails } from '../../logbook';
 import { useErrorToast } from '../useErrorToast';
 
 interface DraftEntryCardProps {
@@ -91,7 +91,7 @@ export function DraftEntryCard({ card, location }: DraftEntryCardProps) {
           value={value}
           unit={unit}
         />
-        <Text variant="captionStrong">{[title, detail].filter(Boolean).join(' · ')}</Text>
+        <Text variant="captionStrong">{joinDetails(title, detail)}</Text>
         <Text variant="caption" color="textSecondary">
           {card.reason}
         </Text>

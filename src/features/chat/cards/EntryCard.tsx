@@ -17,12 +17,12 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, status, undoButton }: EntryCardProps) {
   const navigation = useNavigation();
-  const { title, detail } = describeEntry(entry, useUnits());
+  const { title } = describeEntry(entry, useUnits());
   const openEditor = () => navigation.navigate('EntryEditor', { entryId: entry.id });
 
   return (
     <Card variant="list">
-      <EntryRow entry={entry} subtitle={detail} onPress={openEditor} />
+      <EntryRow entry={entry} onPress={openEditor} />
       <Divider />
       <Row gap="xs">
         <Row fill>{status ? <Badge label={status} /> : <EntryBadge entry={entry} />}</Row>

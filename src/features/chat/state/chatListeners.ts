@@ -1,45 +1,26 @@
+import { startReplyListeners } from './replyListeners';
 import { speakReply } from './speakReply';
-import { selectSpokenMessageId, speechStarted, speechStopped } from './threadSlice';
-import { api, type ChatTurn, selectIsForeground } from '../../../api';
-import { entriesReceived, messageQueuePaused, messageSent } from '../../../entries';
-import type { AppStartListening, AppThunk } from '../../../store/hooks';
+import { isCardUpdate, selectSpokenMessageId, speechStarted, speechStopped } from './threadSlice';
+import { api } from '../../../api';
+import { entriesReceived, messageQueuePaused } from '../../../entries';
+import type { AppStartListening } from '../../../store/hooks';
 import { entryDraftSaved } from '../../logbook';
 import { parseCardId } from '../cards/cardLocation';
 
-/** The tags of what a message can change, apart from entries. */
-const CHAT_WRITABLE_TAGS = ['dashboards', 'facts', 'goals', 'usage', 'workoutPlans'] as const;
-
-function handleReply({ status, message, reply, entries }: ChatTurn): AppThunk {
-  return (dispatch, getState, { haptics }) => {
-    dispatch(api.util.invalidateTags([...CHAT_WRITABLE_TAGS]));
-    if (status !== 'done' || !selectIsForeground(getState())) return;
-    if (entries.length > 0) haptics.play('saved');
-    const usage = api.endpoints.getUsage.select()(getState()).data;
-    if (message.source === 'voice' && usage?.entitlements.voiceReplies) {
-      dispatch(speechStarted(reply));
-    }
-  };
-}
-
 export function startChatListeners(startListening: AppStartListening): void {
-  startListening({
-    actionCreator: messageSent,
-    effect: ({ payload }, { dispatch }) => dispatch(handleReply(payload.response)),
-  });
-
-  startListening({
-    matcher: api.endpoints.getChatTurn.matchFulfilled,
-    effect({ payload }, { dispatch }) {
-      if (payload.status === 'pending') return;
-      dispatch(entriesReceived(payload.entries));
-      dispatch(handleReply(payload));
-    },
-  });
+  startReplyListeners(startListening);
 
   startListening({
     actionCreator: messageQueuePaused,
     effect({ payload }, { dispatch }) {
       if (payload.kind === 'rateLimited') dispatch(api.util.invalidateTags(['usage']));
+    },
+  });
+
+  startListening({
+    matcher: isCardUpdate,
+    effect({ payload }, { dispatch }) {
+      dispatch(entriesReceived(payload.entries));
     },
   });
 

@@ -16,6 +16,12 @@ interface ThreadState {
 
 const { confirmCard, discardCard, getChatTurn, listMessages, undoCard } = api.endpoints;
 
+export const isCardUpdate = isAnyOf(
+  confirmCard.matchFulfilled,
+  discardCard.matchFulfilled,
+  undoCard.matchFulfilled,
+);
+
 /** A retried message gets a new reply, which replaces the failed one. */
 export function getMessageKey({ id, inReplyTo }: Pick<Message, 'id' | 'inReplyTo'>): string {
   return inReplyTo ? `reply:${inReplyTo}` : id;
@@ -76,10 +82,7 @@ export const threadSlice = createSlice({
           state.hasEarlierMessages = payload.next !== null;
         }
       })
-      .addMatcher(
-        isAnyOf(confirmCard.matchFulfilled, discardCard.matchFulfilled, undoCard.matchFulfilled),
-        (state, { payload }) => upsertMessages(state, [payload.message]),
-      ),
+      .addMatcher(isCardUpdate, (state, { payload }) => upsertMessages(state, [payload.message])),
   selectors: {
     selectHasEarlierMessages: (state) => state.hasEarlierMessages,
     selectIsThreadLoaded: (state) => state.isLoaded,

@@ -1,6 +1,6 @@
 import { Text } from '../../../components';
-import { t } from '../../../i18n';
-import { countDaysBetween, formatPastDate, toLocalDate, useToday } from '../../../lib';
+import { toLocalDate, useToday } from '../../../lib';
+import { formatDayName } from '../../logbook';
 
 interface DayLabelProps {
   time: string;
@@ -12,11 +12,10 @@ export function DayLabel({ time, previousTime }: DayLabelProps) {
   const today = useToday();
   const date = toLocalDate(time);
   if (date === (previousTime ? toLocalDate(previousTime) : today)) return null;
-  const relativeNames = [t('common.today'), t('common.yesterday')];
 
   return (
     <Text variant="overline" color="textSecondary" align="center" role="heading">
-      {relativeNames[countDaysBetween(date, today)] ?? formatPastDate(date)}
+      {formatDayName(date, today)}
     </Text>
   );
 }
