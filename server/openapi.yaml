@@ -2236,6 +2236,16 @@ components:
       - maxLoad
       - maxReps
       - unit
+    ExerciseTargetCard:
+      type: object
+      properties:
+        type:
+          type: string
+        exercise:
+          type: string
+      required:
+      - exercise
+      - type
     FactsCard:
       type: object
       properties:
@@ -3108,6 +3118,8 @@ components:
       - $ref: '#/components/schemas/SavedCard'
       - $ref: '#/components/schemas/ConfirmationCard'
       - $ref: '#/components/schemas/FactsCard'
+      - $ref: '#/components/schemas/WorkoutPlanCard'
+      - $ref: '#/components/schemas/ExerciseTargetCard'
       - $ref: '#/components/schemas/ChartCard'
       - $ref: '#/components/schemas/EvidenceCard'
       - $ref: '#/components/schemas/DashboardCard'
@@ -3118,6 +3130,8 @@ components:
           saved: '#/components/schemas/SavedCard'
           needs_confirmation: '#/components/schemas/ConfirmationCard'
           facts: '#/components/schemas/FactsCard'
+          workout_plan: '#/components/schemas/WorkoutPlanCard'
+          exercise_target: '#/components/schemas/ExerciseTargetCard'
           chart: '#/components/schemas/ChartCard'
           evidence: '#/components/schemas/EvidenceCard'
           dashboard: '#/components/schemas/DashboardCard'
@@ -4258,6 +4272,20 @@ components:
       - lastCompletedAt
       - steps
       - title
+    WorkoutPlanCard:
+      type: object
+      properties:
+        type:
+          type: string
+        planId:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - planId
+      - title
+      - type
     WorkoutPlanPage:
       type: object
       properties:
@@ -4321,11 +4349,26 @@ components:
           type: string
           format: date-time
           readOnly: true
+        loadType:
+          enum:
+          - external
+          - bodyweight
+          - assisted
+          - timed
+          - cardio
+          type: string
+          x-spec-enum-id: 939083e84654f288
+          readOnly: true
+        equipment:
+          type: string
+          readOnly: true
       required:
       - durationSec
+      - equipment
       - exercise
       - isSupersetWithNext
       - load
+      - loadType
       - loadUnit
       - prescribedAt
       - reps

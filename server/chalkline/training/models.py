@@ -8,6 +8,7 @@ from django.utils.timezone import now
 from chalkline.accounts.models import User
 from chalkline.core.choices import build_choices
 from chalkline.core.units import WeightUnit
+from chalkline.parsing.exercises import Equipment, LoadType, get_exercise, get_load_type
 
 # A session that the server creates is `idle` until a phone takes it up.
 SessionState = Literal["idle", "active", "resting", "completed", "abandoned"]
@@ -49,6 +50,15 @@ class WorkoutPlanStep(models.Model):
                 name="plan_step_has_reps_or_duration",
             ),
         ]
+
+    @property
+    def load_type(self) -> LoadType:
+        return get_load_type(self.exercise)
+
+    @property
+    def equipment(self) -> Equipment:
+        exercise = get_exercise(self.exercise)
+        return exercise.equipment if exercise else "other"
 
 
 class WorkoutSession(models.Model):

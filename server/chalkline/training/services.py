@@ -69,6 +69,6 @@ def delete_workout_plan(*, plan: WorkoutPlan) -> None:
     publish_event(plan.user_id, PLANS_TAG)
 
 
-def rename_plan_exercise(*, user: User, old_name: str, new_name: str) -> None:
+def rename_exercise_in_plans(*, user: User, old_name: str, new_name: str) -> None:
     WorkoutPlanStep.objects.filter(plan__user=user, exercise=old_name).update(exercise=new_name)
     publish_event(user.id, PLANS_TAG)

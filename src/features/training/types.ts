@@ -24,9 +24,8 @@ export interface Target extends SetValues {
   change: SetValues;
 }
 
-/** One exercise of a workout. Its `id` is also the ID of the entry that holds its sets. */
-export interface WorkoutStep {
-  id: string;
+/** An exercise with the target that the coach has set for it. */
+export interface PlannedStep {
   exercise: string;
   measure: Measure;
   loadKind: LoadKind;
@@ -34,9 +33,14 @@ export interface WorkoutStep {
   setCount: number;
   restSec: number;
   isSupersetWithNext: boolean;
-  isSkipped: boolean;
   target: Target;
   previousSets: SetValues[];
+}
+
+/** One exercise of a workout. Its `id` is also the ID of the entry that holds its sets. */
+export interface WorkoutStep extends PlannedStep {
+  id: string;
+  isSkipped: boolean;
   completedSets: CompletedSet[];
 }
 

@@ -6,6 +6,7 @@ from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.base import Command, CommandModel
 
 DEFAULT_REST_SEC = 90
+DEFAULT_DURATION_MIN = 45
 
 WorkoutFocus = Literal[
     "full_body",
@@ -43,7 +44,7 @@ class PlanStepValues(CommandModel):
 
 
 class CreateWorkoutPlan(Command):
-    """Save a workout plan with the given exercises. It replaces a plan of the same title."""
+    """Save a new workout plan with the given exercises."""
 
     title: str = Field(default="", description="Omit when the user gave no name.")
     steps: list[PlanStepValues]
@@ -53,7 +54,7 @@ class GenerateWorkoutPlan(Command):
     """Design and save a workout plan from the user's goal, history, equipment and injuries."""
 
     focuses: list[WorkoutFocus] = Field(default=["full_body"], min_length=1)
-    duration_min: int = 45
+    duration_min: int = DEFAULT_DURATION_MIN
     equipment: list[EquipmentName] = Field(
         default=[], description="Omit unless the request limits the equipment."
     )

@@ -87,3 +87,9 @@ MOVEMENTS_BY_FOCUS: dict[WorkoutFocus, tuple[Movement, ...]] = {
     "glutes": (HIP_THRUST, HINGE, LUNGE, SQUAT, HIP_THRUST),
     "core": (BRACE, CRUNCH, ANTI_ROTATION, CRUNCH, BRACE, LOWER_BACK),
 }
+
+
+def list_loaded_areas(exercise: str) -> set[str]:
+    """Return the body areas that `exercise` loads, or none if it belongs to no movement."""
+    movements = (movement for group in MOVEMENTS_BY_FOCUS.values() for movement in group)
+    return {area for item in movements if exercise in item.exercises for area in item.loaded_areas}

@@ -78,7 +78,7 @@ function removeSet(_workout: Workout, step: WorkoutStep, { setIndex }: events.Se
 }
 
 function addSet(workout: Workout, step: WorkoutStep): void {
-  step.setCount += 1;
+  step.setCount = step.completedSets.length + countRemainingSets(step) + 1;
   selectStep(workout, step);
 }
 

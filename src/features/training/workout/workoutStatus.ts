@@ -28,3 +28,7 @@ export function getNextSetValues({ target, completedSets }: WorkoutStep): SetVal
 export function getNextDeadlineMs({ rest, lastActionAtMs }: Workout): number {
   return rest?.endsAtMs ?? lastActionAtMs + INACTIVITY_TIMEOUT_MS;
 }
+
+export function listPerformedSteps({ steps }: Workout): WorkoutStep[] {
+  return steps.filter((step) => step.completedSets.length > 0);
+}

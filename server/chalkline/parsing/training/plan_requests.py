@@ -1,0 +1,109 @@
+"""Requests such as "a 40 minute push workout with dumbbells" and "start Upper A"."""
+
+import re
+from collections.abc import Mapping
+from typing import TypeVar
+
+from chalkline.parsing.commands.training import (
+    DEFAULT_DURATION_MIN,
+    EquipmentName,
+    GenerateWorkoutPlan,
+    StartWorkout,
+    WorkoutFocus,
+)
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.durations import SECONDS_PER_MINUTE, find_durations
+from chalkline.parsing.training.titles import find_matching_titles
+from chalkline.parsing.training.wording import WORKOUT_NOUN
+
+Name = TypeVar("Name")
+
+_FOCUS_PATTERNS: dict[WorkoutFocus, str] = {
+    "full_body": r"(?:full|whole|total)[ -]?body",
+    "upper": r"upper",
+    "legs": r"legs?|lower(?! back)|quads?|hamstrings?",
+    "push": r"push(?![ -]?ups?)",
+    "pull": r"pull(?![ -]?ups?)",
+    "chest": r"chest|pecs",
+    "back": r"(?<!get )(?<!getting )back|lats",
+    "shoulders": r"shoulders?|delts?",
+    "arms": r"arms?",
+    "biceps": r"biceps?|bis",
+    "triceps": r"triceps?|tris",
+    "glutes": r"glutes?|booty|bum",
+    "core": r"core|abs?",
+}
+_EQUIPMENT_PATTERNS: dict[EquipmentName, str] = {
+    "barbell": r"barbells?",
+    "dumbbell": r"dumb?bells?|dbs?",
+    "kettlebell": r"kettle ?bells?|kbs?",
+    "cable": r"cables?",
+    "machine": r"machines?",
+    "band": r"bands?",
+    "bodyweight": r"body ?weight|calisthenics|(?:no|without)(?: any)?[ -](?:equipment|weights|kit)",
+}
+
+_REQUEST = re.compile(
+    r"(?:^|[,.] )(?:give|make|build|create|generate|design|write|suggest|recommend|put together"
+    r"|plan (?:me|an?)|(?:i )?(?:need|want) an?|i(?:'d| would) like an?|can i (?:get|have) an?"
+    r"|what(?:'s| is) a good)\b"
+)
+# With no verb, only a noun phrase counts: "a push workout", but not "a push workout felt great".
+_NOUN_PHRASE = re.compile(
+    rf"an? (?:[\w-]+ ){{1,6}}{WORKOUT_NOUN}(?:,? (?:with|without|using|no|at home|for)\b.*)?\??"
+)
+_WORKOUT = re.compile(r"\b(?:work ?out|(?:training|gym|lifting|strength) (?:plan|routine|program))")
+_GENERAL_NOUN = re.compile(rf"\b(?:{WORKOUT_NOUN}|day)\b")
+_OTHER_SUBJECT = re.compile(
+    r"\b(?:remind\w*|dashboard|chart|graph|heat ?map|widget|goal|summary|review|history|streak"
+    r"|meal|snack|note|log\w*|did|done|had|was|felt|yesterday|last|(?:pre|post)[ -]?workout)\b"
+    r"|\d ?x ?\d"
+)
+_COMPLAINT = re.compile(r"\b(?:bad|sore|injured|easy on|spares?|avoid\w*)(?: my| the| lower)* \w+")
+_EXCLUSION = re.compile(r"\b(?:no|without|except)(?: an?| any| the)? (?!equipment|weights|kit)\w+")
+_START = re.compile(
+    r"(?:let'?s |i (?:want|would like) to |i'd like to |(?:i'm )?ready to |time to )?"
+    r"(?:start|begin|launch|kick off|(?:guide|take|walk) me through|(?<=s )do) "
+    r"(?:(?:my|the|an?|today'?s|next|guided) )*(?P<title>[^,.:\n]{1,100}?)\??"
+)
+_TITLE_NOUN = re.compile(rf"(?:^| ){WORKOUT_NOUN}$|^(?:workout|plan|routine) (?:called )?")
+
+
+def _find_names(patterns: Mapping[Name, str], text: str) -> list[Name]:
+    return [name for name, pattern in patterns.items() if re.search(rf"\b(?:{pattern})\b", text)]
+
+
+def parse_generation_request(text: str) -> GenerateWorkoutPlan | None:
+    has_request_verb = _REQUEST.search(text) is not None
+    if not (has_request_verb or _NOUN_PHRASE.fullmatch(text)) or _OTHER_SUBJECT.search(text):
+        return None
+    wishes = _COMPLAINT.sub("", _EXCLUSION.sub("", text))
+    focuses = _find_names(_FOCUS_PATTERNS, wishes)
+    equipment = _find_names(_EQUIPMENT_PATTERNS, wishes)
+    if not equipment and re.search(r"\b(?:home|hotel room)\b", wishes):
+        equipment = ["bodyweight"]
+    is_specific = bool(focuses or equipment) and _GENERAL_NOUN.search(text)
+    if not (is_specific or (has_request_verb and _WORKOUT.search(text))):
+        return None
+    durations_min = [round(item.seconds / SECONDS_PER_MINUTE) for item in find_durations(text)]
+    return GenerateWorkoutPlan(
+        focuses=focuses or ["full_body"],
+        duration_min=max(durations_min, default=DEFAULT_DURATION_MIN),
+        equipment=equipment,
+        excluded_equipment=_find_names(_EQUIPMENT_PATTERNS, " ".join(_EXCLUSION.findall(text))),
+    )
+
+
+def parse_start_request(text: str, context: ParseContext) -> StartWorkout | None:
+    """Accept "start X" when X is a plan of the user's, or is plainly a workout."""
+    match = _START.fullmatch(text)
+    if match is None:
+        return None
+    phrase = match["title"]
+    title = _TITLE_NOUN.sub("", phrase)
+    if not title:
+        return StartWorkout()
+    if find_matching_titles(phrase, context.workout_plan_titles):
+        return StartWorkout(plan_title=phrase)
+    is_focus = re.fullmatch(rf"(?:{'|'.join(_FOCUS_PATTERNS.values())})(?: day| body| \w)?", title)
+    return StartWorkout(plan_title=title) if is_focus or title != phrase else None

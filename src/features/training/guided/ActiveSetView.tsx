@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Column, IconButton, Row, Text } from '../../../components';
+import { t } from '../../../i18n';
+import { capitalizeFirst } from '../../../lib';
+import { useAppDispatch } from '../../../store/hooks';
+import { spacing } from '../../../theme';
+import { explainTarget } from '../format';
+import { HoldTimer } from '../timers/HoldTimer';
+import { setCompleted } from '../workout/workoutEvents';
+import { getNextSetValues } from '../workout/workoutStatus';
+import { SetList } from './SetList';
+import { SetSteppers } from './SetSteppers';
+import { TargetCard } from './TargetCard';
+import type { StepViewProps } from './viewProps';
+import { WorkoutLayout } from './WorkoutLayout';
+
+const MAX_DISPLAY_NAME_LENGTH = 14;
+
+export function ActiveSetView({ workout, step, onEditSet, onOpenMenu }: StepViewProps) {
+  const dispatch = useAppDispatch();
+  const [values, setValues] = useState(getNextSetValues(step));
+  const completeSet = () =>
+    dispatch(setCompleted({ stepId: step.id, setIndex: step.completedSets.length, values }));
+
+  return (
+    <WorkoutLayout
+      workout={workout}
+      footer={
+        <>
+          <SetSteppers step={step} values={values} onChange={setValues} />
+          <Button
+            label={t('training.set.next')}
+            trailingIcon="arrow-forward"
+            onPress={completeSet}
+          />
+        </>
+      }
+    >
+      <ExerciseHeading workout={workout} step={step} onOpenMenu={onOpenMenu} />
+      <TargetCard step={step} load={values.load}>
+        {step.measure === 'seconds' && (
+          <HoldTimer
+            targetSec={step.target.amount}
+            onStop={(amount) => setValues({ ...values, amount })}
+          />
+        )}
+      </TargetCard>
+      {step.completedSets.length === 0 && (
+        <Text variant="caption" color="textSecondary">
+          {explainTarget(step)}
+        </Text>
+      )}
+      <SetList step={step} onEditSet={onEditSet} />
+    </WorkoutLayout>
+  );
+}
+
+function ExerciseHeading({ workout, step, onOpenMenu }: Omit<StepViewProps, 'onEditSet'>) {
+  const { steps, stepIndex } = workout;
+  const isInSuperset = step.isSupersetWithNext || steps[stepIndex - 1]?.isSupersetWithNext;
+
+  return (
+    <Row align="flex-end" style={styles.heading}>
+      <Column fill gap="xxs">
+        <Text variant="overline" color="textSecondary">
+          {t('training.exercise.position', { number: stepIndex + 1, total: steps.length })}
+          {isInSuperset && ` · ${t('training.exercise.superset')}`}
+        </Text>
+        <Text
+          role="heading"
+          variant={step.exercise.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+          numberOfLines={3}
+        >
+          {capitalizeFirst(step.exercise)}
+        </Text>
+      </Column>
+      <IconButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel={t('training.exercise.options')}
+        onPress={onOpenMenu}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.gap, marginBottom: spacing.xxs },
+});
