@@ -2121,6 +2121,19 @@ components:
           - cardio
           type: string
           x-spec-enum-id: 939083e84654f288
+        equipment:
+          enum:
+          - barbell
+          - dumbbell
+          - kettlebell
+          - machine
+          - cable
+          - band
+          - bar
+          - bodyweight
+          - other
+          type: string
+          x-spec-enum-id: d4238bcf1242653e
         muscles:
           type: array
           items:
@@ -2133,6 +2146,7 @@ components:
           type: boolean
       required:
       - aliases
+      - equipment
       - isCommon
       - loadType
       - muscles
@@ -2236,16 +2250,6 @@ components:
       - maxLoad
       - maxReps
       - unit
-    ExerciseTargetCard:
-      type: object
-      properties:
-        type:
-          type: string
-        exercise:
-          type: string
-      required:
-      - exercise
-      - type
     FactsCard:
       type: object
       properties:
@@ -3118,8 +3122,6 @@ components:
       - $ref: '#/components/schemas/SavedCard'
       - $ref: '#/components/schemas/ConfirmationCard'
       - $ref: '#/components/schemas/FactsCard'
-      - $ref: '#/components/schemas/WorkoutPlanCard'
-      - $ref: '#/components/schemas/ExerciseTargetCard'
       - $ref: '#/components/schemas/ChartCard'
       - $ref: '#/components/schemas/EvidenceCard'
       - $ref: '#/components/schemas/DashboardCard'
@@ -3130,8 +3132,6 @@ components:
           saved: '#/components/schemas/SavedCard'
           needs_confirmation: '#/components/schemas/ConfirmationCard'
           facts: '#/components/schemas/FactsCard'
-          workout_plan: '#/components/schemas/WorkoutPlanCard'
-          exercise_target: '#/components/schemas/ExerciseTargetCard'
           chart: '#/components/schemas/ChartCard'
           evidence: '#/components/schemas/EvidenceCard'
           dashboard: '#/components/schemas/DashboardCard'
@@ -4272,20 +4272,6 @@ components:
       - lastCompletedAt
       - steps
       - title
-    WorkoutPlanCard:
-      type: object
-      properties:
-        type:
-          type: string
-        planId:
-          type: string
-          format: uuid
-        title:
-          type: string
-      required:
-      - planId
-      - title
-      - type
     WorkoutPlanPage:
       type: object
       properties:

@@ -1047,15 +1047,6 @@ export type FactsCard = {
   type: string;
   factIds: string[];
 };
-export type WorkoutPlanCard = {
-  type: string;
-  planId: string;
-  title: string;
-};
-export type ExerciseTargetCard = {
-  type: string;
-  exercise: string;
-};
 export type ChartConfig = {
   type: "line" | "bar" | "heatmap" | "stat" | "summary";
   metricKeys: string[];
@@ -1132,12 +1123,6 @@ export type MessageCard =
   | ({
       type: "facts";
     } & FactsCard)
-  | ({
-      type: "workout_plan";
-    } & WorkoutPlanCard)
-  | ({
-      type: "exercise_target";
-    } & ExerciseTargetCard)
   | ({
       type: "chart";
     } & ChartCard)
@@ -1445,6 +1430,16 @@ export type Exercise = {
   /** The canonical lowercase name that a set stores. */
   name: string;
   loadType: "external" | "bodyweight" | "assisted" | "timed" | "cardio";
+  equipment:
+    | "barbell"
+    | "dumbbell"
+    | "kettlebell"
+    | "machine"
+    | "cable"
+    | "band"
+    | "bar"
+    | "bodyweight"
+    | "other";
   muscles: string[];
   aliases: string[];
   isCommon: boolean;

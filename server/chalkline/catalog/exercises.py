@@ -1,14 +1,21 @@
 """The exercise picker's list: the common exercises, then the rest of the reference table."""
 
 from dataclasses import dataclass
+from typing import get_args
 
 from chalkline.catalog.models import Exercise
-from chalkline.parsing.exercises import LoadType, list_exercises, resolve_exercise_name
+from chalkline.parsing.exercises import Equipment, LoadType, list_exercises, resolve_exercise_name
 
 LOAD_TYPES_BY_CATEGORY: dict[str, LoadType] = {
     "cardio": "cardio",
     "plyometrics": "bodyweight",
     "stretching": "timed",
+}
+EQUIPMENT_NAMES: dict[str, Equipment] = {
+    **{name: name for name in get_args(Equipment)},
+    "bands": "band",
+    "body only": "bodyweight",
+    "kettlebells": "kettlebell",
 }
 
 
@@ -16,6 +23,7 @@ LOAD_TYPES_BY_CATEGORY: dict[str, LoadType] = {
 class CatalogExercise:
     name: str
     load_type: LoadType
+    equipment: Equipment
     muscles: tuple[str, ...]
     aliases: tuple[str, ...] = ()
     is_common: bool = False
@@ -26,6 +34,7 @@ def build_catalog_exercise(row: Exercise) -> CatalogExercise:
     return CatalogExercise(
         name=resolve_exercise_name(row.name),
         load_type=LOAD_TYPES_BY_CATEGORY.get(row.category, default_load_type),
+        equipment=EQUIPMENT_NAMES.get(row.equipment, "other"),
         muscles=tuple(row.muscles),
     )
 
@@ -35,6 +44,7 @@ def list_catalog_exercises() -> list[CatalogExercise]:
         exercise.name: CatalogExercise(
             name=exercise.name,
             load_type=exercise.load_type,
+            equipment=exercise.equipment,
             muscles=exercise.muscles,
             aliases=exercise.aliases,
             is_common=True,

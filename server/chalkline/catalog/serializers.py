@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from chalkline.catalog.models import FoodSource
 from chalkline.core.serializers import CamelCaseSerializer
-from chalkline.parsing.exercises import LoadType
+from chalkline.parsing.exercises import Equipment, LoadType
 
 
 class FoodSearchQuerySerializer(CamelCaseSerializer):
@@ -34,6 +34,7 @@ class FoodSerializer(CamelCaseSerializer):
 class ExerciseSerializer(CamelCaseSerializer):
     name = serializers.CharField(help_text="The canonical lowercase name that a set stores.")
     load_type = serializers.ChoiceField(get_args(LoadType))
+    equipment = serializers.ChoiceField(get_args(Equipment))
     muscles = serializers.ListField(child=serializers.CharField())
     aliases = serializers.ListField(child=serializers.CharField())
     is_common = serializers.BooleanField()

@@ -7,7 +7,7 @@ from chalkline.accounts.models import User
 from chalkline.catalog.barcodes import normalize_barcode
 from chalkline.catalog.models import UserFood
 from chalkline.catalog.records import DEFAULT_SERVING_G, NUTRIENT_FIELDS, SERVING_UNIT
-from chalkline.parsing.meals.words import build_food_key
+from chalkline.parsing.meals.words import build_food_key, build_search_text
 
 # A meal or one of its items, with snake_case keys.
 Serving = Mapping[str, Any]
@@ -30,7 +30,7 @@ def build_user_food(user: User, serving: Serving, *, key: str, barcode: str = ""
         key=key,
         barcode=barcode,
         name=serving["name"],
-        search_vector=f"{build_food_key(serving['name'])} {key}",
+        search_vector=build_search_text(f"{serving['name']} {key}"),
         portion_quantity=serving.get("quantity") or 1,
         portion_unit=serving.get("unit") or SERVING_UNIT,
         portion_g=grams,

@@ -3,14 +3,14 @@
 from functools import cache
 
 from chalkline.catalog.loading.files import FOODS_PATH, read_rows
-from chalkline.parsing.meals.common_foods import index_common_foods
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import split_words
 from chalkline.parsing.spelling import correct_word
 
 
 @cache
 def load_food_word_set() -> frozenset[str]:
-    names = [*index_common_foods(), *(row["name"] for row in read_rows(FOODS_PATH))]
+    names = [*COMMON_FOODS_BY_KEY, *(row["name"] for row in read_rows(FOODS_PATH))]
     return frozenset(split_words(" ".join(names)))
 
 

@@ -11,8 +11,8 @@ from chalkline.catalog.loading import files
 from chalkline.catalog.loading.files import Row, parse_nutrients, read_rows
 from chalkline.catalog.models import Food
 from chalkline.catalog.records import SERVING_UNIT
-from chalkline.parsing.meals.common_foods import Portion, load_common_foods
-from chalkline.parsing.meals.words import build_food_key
+from chalkline.parsing.meals.common_foods import COMMON_FOODS, Portion
+from chalkline.parsing.meals.words import build_food_key, build_search_text
 
 USUAL_PORTION_DESCRIPTION = "Quantity not specified"
 PORTION_PATTERN = re.compile(r"(?P<quantity>\d+/\d+|\d*\.?\d+) (?P<unit>.{1,40})")
@@ -71,28 +71,28 @@ def build_usda_foods() -> Iterator[Food]:
             # A shorter name has fewer qualifiers, so it is the plainer food.
             rank=len(name),
             keys=[*list_food_keys(name), *aliases],
-            search_vector=" ".join([build_food_key(name), *aliases]),
+            search_vector=build_search_text(" ".join([name, *aliases])),
             portions=[asdict(portion) for portion in build_portions(portion_rows[food_id])],
             **parse_nutrients(row),
         )
 
 
 def build_common_foods() -> Iterator[Food]:
-    food_ids = {food.food_id for food in load_common_foods()}
+    food_ids = {food.food_id for food in COMMON_FOODS}
     source_rows = {
         row[id_column]: row
         for path, id_column in [(files.FOODS_PATH, "food_id"), (files.PRODUCTS_PATH, "barcode")]
         for row in read_rows(path)
         if row[id_column] in food_ids
     }
-    for index, food in enumerate(load_common_foods()):
+    for index, food in enumerate(COMMON_FOODS):
         yield Food(
             id=food.id,
-            name=food.name,
+            name=food.names[0],
             tier=Food.Tier.COMMON,
             rank=index,
             keys=list(food.keys),
-            search_vector=" ".join(food.keys),
+            search_vector=build_search_text(" ".join(food.names)),
             portions=[asdict(portion) for portion in food.portions],
             **parse_nutrients(source_rows[food.food_id]),
         )

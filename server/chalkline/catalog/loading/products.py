@@ -6,7 +6,7 @@ from typing import Any
 
 from chalkline.catalog.loading.files import PRODUCTS_PATH, parse_nutrients, read_rows
 from chalkline.catalog.models import Product
-from chalkline.parsing.meals.words import build_food_key
+from chalkline.parsing.meals.words import build_search_text
 
 
 def remove_repeated_flavor(name: str) -> str:
@@ -18,7 +18,7 @@ def remove_repeated_flavor(name: str) -> str:
 
 
 def build_product(*, name: str, brand: str, **fields: Any) -> Product:
-    search_vector = build_food_key(f"{name} {brand}")
+    search_vector = build_search_text(f"{name} {brand}")
     return Product(name=name, brand=brand, search_vector=search_vector, **fields)
 
 

@@ -4,11 +4,14 @@ from datetime import date
 from typing import Literal
 
 from pydantic import Field
+from pydantic.json_schema import SkipJsonSchema
 
 from chalkline.parsing.commands.base import Command, CommandModel, LogCommand
 
 MealType = Literal["breakfast", "brunch", "lunch", "dinner", "snack", "dessert"]
 PortionSize = Literal["mini", "small", "medium", "large", "double"]
+
+MAX_FOOD_NAME_LENGTH = 100
 
 
 class Nutrients(CommandModel):
@@ -20,7 +23,8 @@ class Nutrients(CommandModel):
 
 class FoodPhrase(CommandModel):
     name: str = Field(
-        max_length=100, description="One food's everyday name, without its amount: 'brown rice'."
+        max_length=MAX_FOOD_NAME_LENGTH,
+        description="One food's everyday name, without its amount: 'brown rice'.",
     )
     quantity: float | None = Field(default=None, gt=0, description="Omit for one usual serving.")
     unit: str = Field(
@@ -36,6 +40,8 @@ class FoodPhrase(CommandModel):
         default=None,
         description="Your estimate for the whole amount, used if the food table lacks this food.",
     )
+    # How many preceding items `stated` may cover too, as in "eggs and toast 350 kcal".
+    shared_count: SkipJsonSchema[int] = Field(default=0, ge=0)
 
 
 class LogMeal(LogCommand):

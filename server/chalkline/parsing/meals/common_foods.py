@@ -1,13 +1,11 @@
-"""The foods that people write by an everyday name, from `data/common_foods.csv`."""
+"""The foods that people write by an everyday name."""
 
-import csv
 from dataclasses import dataclass
-from functools import cache
-from pathlib import Path
 
 from chalkline.parsing.meals.words import build_food_key
+from chalkline.parsing.vocabulary import DATA_DIRECTORY, read_rows, split_cell
 
-COMMON_FOODS_PATH = Path(__file__).parent / "data" / "common_foods.csv"
+COMMON_FOODS_PATH = DATA_DIRECTORY / "common_foods.csv"
 
 
 @dataclass(frozen=True)
@@ -25,12 +23,13 @@ class Portion:
 
 @dataclass(frozen=True)
 class CommonFood:
-    name: str
-    # The normalized name and aliases.
+    # The everyday name, then its aliases.
+    names: tuple[str, ...]
     keys: tuple[str, ...]
     group: str
-    # A USDA food ID, or the barcode of a USDA Branded Foods row.
+    # The ID of a USDA food or, for a food that USDA lacks, the barcode of a bundled product.
     food_id: str
+    # The usual portion is first.
     portions: tuple[Portion, ...]
     piece_g: float | None
 
@@ -47,24 +46,16 @@ def parse_portion(text: str) -> Portion:
 
 
 def parse_common_food(row: dict[str, str]) -> CommonFood:
-    names = [row["name"], *filter(None, row["aliases"].split(";"))]
+    names = (row["name"], *split_cell(row["aliases"]))
     return CommonFood(
-        name=row["name"],
-        keys=tuple(dict.fromkeys(build_food_key(name) for name in names)),
+        names=names,
+        keys=tuple(dict.fromkeys(map(build_food_key, names))),
         group=row["group"],
         food_id=row["food_id"],
-        portions=tuple(parse_portion(text) for text in row["portions"].split(";")),
+        portions=tuple(map(parse_portion, split_cell(row["portions"]))),
         piece_g=float(row["piece_g"]) if row["piece_g"] else None,
     )
 
 
-@cache
-def load_common_foods() -> tuple[CommonFood, ...]:
-    with COMMON_FOODS_PATH.open(encoding="utf-8", newline="") as file:
-        return tuple(parse_common_food(row) for row in csv.DictReader(file))
-
-
-@cache
-def index_common_foods() -> dict[str, CommonFood]:
-    """Return the common foods by each of their keys."""
-    return {key: food for food in load_common_foods() for key in food.keys}
+COMMON_FOODS = tuple(map(parse_common_food, read_rows(COMMON_FOODS_PATH.name)))
+COMMON_FOODS_BY_KEY = {key: food for food in COMMON_FOODS for key in food.keys}

@@ -1,0 +1,103 @@
+"""Finds the one food that a name denotes. Unlike search, it returns nothing over a look-alike."""
+
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+
+from django.db.models.functions import Length
+
+from chalkline.accounts.models import User
+from chalkline.catalog.models import Food, Product, UserFood
+from chalkline.catalog.records import (
+    FoodRecord,
+    build_food_record,
+    build_product_record,
+    build_user_food_record,
+)
+from chalkline.catalog.search import build_search_query
+from chalkline.catalog.vocabulary import load_food_word_set
+from chalkline.parsing.meals.names import FoodName, split_food_names
+from chalkline.parsing.meals.segments import has_kind
+from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.words import build_food_key, split_words
+
+PRODUCT_SAMPLE_SIZE = 15
+NAME_KINDS = ("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND")
+
+
+@dataclass(frozen=True)
+class FoodMatch:
+    record: FoodRecord
+    piece_g: float | None = None
+    # True when the name has a word that `record` does not account for.
+    is_partial: bool = False
+
+
+def match_foods(user: User, names: Collection[str]) -> dict[str, FoodMatch | None]:
+    """Match each of `names` to the user's own food, a common food, a USDA food or a product."""
+    food_names = {name: read_food_name(name) for name in names}
+    user_foods = UserFood.objects.filter(
+        user=user, key__in=[build_food_key(name) for name in names]
+    )
+    user_records = {food.key: build_user_food_record(food) for food in user_foods}
+    common_rows = Food.objects.in_bulk([name.food.id for name in food_names.values() if name.food])
+    return {
+        name: (
+            FoodMatch(record, piece_g=record.portions[0].unit_g)
+            if (record := user_records.get(build_food_key(name)))
+            else match_reference_food(food_name, common_rows)
+        )
+        for name, food_name in food_names.items()
+    }
+
+
+def read_food_name(name: str) -> FoodName:
+    tokens = tokenize_line(name, food_words=load_food_word_set())
+    name_tokens = [token for token in tokens if token.kind in NAME_KINDS]
+    first, *others = split_food_names(name_tokens)
+    return FoodName(name_tokens) if others else first
+
+
+def match_reference_food(name: FoodName, common_rows: dict[str, Food]) -> FoodMatch | None:
+    if not has_kind(name.tokens, "FOOD", "UNKNOWN"):
+        return None
+    has_unknown_word = has_kind(name.tokens, "UNKNOWN")
+    if has_unknown_word or not name.food:
+        record = find_usda_food(name) or find_product_by_name(name)
+        if record:
+            return FoodMatch(record, name.food.piece_g if name.food else None)
+    # The last noun says what a food is: "apple snail" is not an apple.
+    if not name.food or name.head.kind != "FOOD" or name.food.id not in common_rows:
+        return None
+    record = build_food_record(common_rows[name.food.id])
+    return FoodMatch(record, name.food.piece_g, is_partial=has_unknown_word)
+
+
+def list_words(name: FoodName, kinds: Iterable[str]) -> list[str]:
+    return [
+        word for token in name.tokens if token.kind in kinds for word in split_words(token.text)
+    ]
+
+
+def find_usda_food(name: FoodName) -> FoodRecord | None:
+    """Return the plainest food that has every noun of `name` and is the same kind of thing."""
+    words = list_words(name, ("FOOD", "UNKNOWN"))
+    suffixes = [" ".join(words[index:]) for index in range(len(words))]
+    foods = Food.objects.filter(search_vector=build_search_query(words), keys__overlap=suffixes)
+    food = foods.order_by("tier", "rank").first()
+    return build_food_record(food) if food else None
+
+
+def find_product_by_name(name: FoodName) -> FoodRecord | None:
+    """Return a typical product among those whose names say no more than `name` does."""
+    words = list_words(name, ("FOOD", "UNKNOWN", "BRAND"))
+    allowed_words = set(list_words(name, NAME_KINDS))
+    candidates = Product.objects.filter(
+        search_vector=build_search_query(words), serving_g__isnull=False
+    ).order_by(Length("name"), "barcode")
+    products = [
+        product
+        for product in candidates[:PRODUCT_SAMPLE_SIZE]
+        if allowed_words.issuperset(split_words(product.name))
+    ]
+    products.sort(key=lambda product: product.kcal100 * (product.serving_g or 0))
+    return build_product_record(products[(len(products) - 1) // 2]) if products else None

@@ -1,0 +1,75 @@
+"""Decides whether a line reports food, and which of its segments do."""
+
+from chalkline.parsing.meals.segments import Segment
+from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES
+
+# Units that measure loads and bodies more often than food.
+_BODY_UNITS = frozenset({"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "row", "round", "side"})
+
+
+def is_remark(segment: Segment) -> bool:
+    """Return whether `segment` only mentions food: "craving pizza", "my glutes are toast"."""
+    is_description = segment.has("COPULA") and not segment.has("MEAL", "NUTRIENT")
+    return is_description or segment.has("REMARK", "IDIOM")
+
+
+def is_heading(segment: Segment) -> bool:
+    return segment.has("MEAL") and not segment.has("PLAIN", "REMARK")
+
+
+def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_listed: bool) -> bool:
+    """Return whether a line is about a meal. `is_listed` says that it continues a list of foods."""
+    if not segments:
+        return False
+    candidates = [segment for segment in segments if not is_remark(segment)]
+    if any(map(_states_intake, candidates)):
+        return len(candidates) == len(segments) or any(other.has("FOOD") for other in candidates)
+    starts_with_heading = is_heading(segments[0])
+    has_cue = any(segment.has("MEAL") or _has_verb(segment) for segment in candidates)
+    return starts_with_heading or any(
+        _names_known_food(segment, has_cue=has_cue, is_listed=is_listed)
+        or _names_rare_food(segment, food_words, is_listed=is_listed)
+        for segment in candidates
+    )
+
+
+def names_unknown_food(segment: Segment) -> bool:
+    """Return whether `segment`, in a line that reports food, names one outside the vocabulary."""
+    return segment.has("UNKNOWN") and not segment.has("PLAIN") and segment.separator != "ASIDE"
+
+
+def has_food_unit(segment: Segment) -> bool:
+    return not _BODY_UNITS.issuperset(segment.list_keys("UNIT"))
+
+
+def _has_verb(segment: Segment) -> bool:
+    return segment.separator in ("EATING", "HAVING")
+
+
+def _states_intake(segment: Segment) -> bool:
+    return segment.has("NUTRIENT") and (segment.has("FOOD", "MEAL") or not segment.has("PLAIN"))
+
+
+def _names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> bool:
+    food_keys = segment.list_keys("FOOD")
+    if not food_keys:
+        return False
+    if segment.separator == "EATING":
+        return True
+    has_support = has_cue or has_food_unit(segment)
+    if AMBIGUOUS_NAMES.issuperset(food_keys):
+        has_support = has_support or is_listed or len(set(food_keys)) > 1
+        return has_support and not segment.has("PLAIN", "UNKNOWN")
+    is_bare_name = not segment.has("PLAIN") and len(segment.list_keys("UNKNOWN")) <= 2
+    return has_support or is_bare_name
+
+
+def _names_rare_food(segment: Segment, food_words: frozenset[str], *, is_listed: bool) -> bool:
+    if not names_unknown_food(segment):
+        return False
+    if segment.separator == "EATING" or is_listed:
+        return True
+    is_in_catalog = food_words.issuperset(segment.list_keys("UNKNOWN"))
+    return (
+        sum([is_in_catalog, _has_verb(segment), has_food_unit(segment), segment.has("NUMBER")]) > 1
+    )

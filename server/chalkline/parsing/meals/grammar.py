@@ -1,0 +1,100 @@
+"""Groups the tokens of a segment into names, amounts and nutrient figures."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from math import prod
+from typing import Any
+
+import lark
+
+from chalkline.parsing.meals import vocabulary
+from chalkline.parsing.meals.energy import KJ_PER_KCAL
+from chalkline.parsing.meals.tokens import Token, parse_amount
+from chalkline.parsing.meals.vocabulary import Unit
+
+_TERMINALS_BY_KIND = {
+    **dict.fromkeys(("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND"), "NAME"),
+    **{kind: kind for kind in ("NUMBER", "FACTOR", "SIZE", "UNIT", "NUTRIENT", "EACH")},
+    "TIMES": "_TIMES",
+}
+
+
+@dataclass(frozen=True)
+class Name:
+    tokens: list[Token]
+
+
+@dataclass(frozen=True)
+class Amount:
+    count: float | None = None
+    unit: Unit | None = None
+    size: str | None = None
+    is_per_piece: bool = False
+
+
+@dataclass(frozen=True)
+class Figure:
+    nutrient: str
+    value: float
+
+
+Element = Name | Amount | Figure
+
+
+class _TokenLexer(lark.lexer.Lexer):
+    def __init__(self, configuration: Any) -> None:
+        pass
+
+    def lex(self, tokens: Any, parser_state: Any = None) -> Iterator[lark.Token]:
+        for token in tokens:
+            if token.kind in _TERMINALS_BY_KIND:
+                yield lark.Token(_TERMINALS_BY_KIND[token.kind], token)
+
+
+def _index_children(children: list[Any]) -> dict[str, Any]:
+    """Return the key of each terminal by its type, and the value of a count under "count"."""
+    return dict(
+        (child.type, child.value.key) if isinstance(child, lark.Token) else ("count", child)
+        for child in children
+    )
+
+
+class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
+    def start(self, children: list[Element | None]) -> list[Element]:
+        return [child for child in children if child]
+
+    def name(self, children: list[lark.Token]) -> Name:
+        return Name([child.value for child in children])
+
+    def count(self, children: list[lark.Token]) -> float:
+        tokens: list[Token] = [child.value for child in children]
+        return prod(
+            vocabulary.FACTORS.get(token.key) or parse_amount(token.text) for token in tokens
+        )
+
+    def amount(self, children: list[Any]) -> Amount:
+        parts = _index_children(children)
+        return Amount(
+            count=parts.get("count"),
+            unit=vocabulary.UNITS.get(parts.get("UNIT", "")),
+            size=vocabulary.SIZES.get(parts.get("SIZE", "")),
+            is_per_piece="EACH" in parts,
+        )
+
+    def figure(self, children: list[Any]) -> Figure | None:
+        parts = _index_children(children)
+        nutrient = vocabulary.NUTRIENTS[parts["NUTRIENT"]]
+        if nutrient == "kj":
+            return Figure("kcal", round(parts["count"] / KJ_PER_KCAL))
+        return None if nutrient == "other" else Figure(nutrient, parts["count"])
+
+    def stray(self, children: list[lark.Token]) -> None:
+        return None
+
+
+_PARSER = lark.Lark.open("amounts.lark", rel_to=__file__, parser="lalr", lexer=_TokenLexer)
+
+
+def parse_elements(tokens: Any) -> list[Element]:
+    """Parse a list of `Token`. Lark's signature admits only text, whatever the lexer."""
+    return _ElementBuilder().transform(_PARSER.parse(tokens))

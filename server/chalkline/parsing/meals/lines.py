@@ -1,0 +1,90 @@
+"""Reads one line into its meal headings and food phrases."""
+
+from dataclasses import dataclass, field
+
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals import evidence
+from chalkline.parsing.meals.dishes import combine_phrases
+from chalkline.parsing.meals.phrases import Phrase, parse_phrases
+from chalkline.parsing.meals.segments import Segment, split_segments
+from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.vocabulary import MEAL_TYPES
+
+
+@dataclass
+class Section:
+    """The phrases that share one meal heading, or have none."""
+
+    meal_type: str | None = None
+    phrases: list[Phrase] = field(default_factory=list)
+    totals: dict[str, float] = field(default_factory=dict)
+    unparsed: list[str] = field(default_factory=list)
+    # Set by a heading that follows its foods: "eggs for breakfast".
+    is_closed: bool = False
+
+
+def read_segments(line: str, context: ParseContext) -> list[Segment]:
+    return split_segments(tokenize_line(line, context.food_names, context.food_words))
+
+
+def read_sections(segments: list[Segment], context: ParseContext) -> list[Section]:
+    sections = [Section()]
+    for segment in segments:
+        if segment.has("MEAL"):
+            _apply_heading(sections, segment)
+        elif sections[-1].is_closed and segment.separator not in ("WITH", "ASIDE"):
+            sections.append(Section())
+        if not evidence.is_remark(segment):
+            _add_segment(sections[-1], segment, context)
+    for section in sections:
+        section.phrases = combine_phrases(section.phrases)
+        _share_figures(section.phrases)
+    return sections
+
+
+def _apply_heading(sections: list[Section], segment: Segment) -> None:
+    meal_type = MEAL_TYPES[segment.list_keys("MEAL")[0]]
+    current = sections[-1]
+    follows_foods = segment.separator in ("ASIDE", "WITH") and not segment.has("FOOD")
+    if not follows_foods or not (current.phrases or current.totals) or current.is_closed:
+        sections.append(Section(meal_type))
+    elif current.meal_type:
+        sections.append(Section(meal_type, current.phrases[-1:], is_closed=True))
+        del current.phrases[-1:]
+    else:
+        current.meal_type, current.is_closed = meal_type, True
+
+
+def _add_segment(section: Section, segment: Segment, context: ParseContext) -> None:
+    phrases = parse_phrases(segment)
+    if _names_food(section, segment, context):
+        section.phrases += filter(_is_intake, phrases)
+    elif figures := phrases[-1].figures:
+        is_total = segment.has("TOTAL") or not section.phrases
+        (section.totals if is_total else section.phrases[-1].figures).update(figures)
+    elif evidence.names_unknown_food(segment):
+        section.unparsed.append(segment.text)
+
+
+def _names_food(section: Section, segment: Segment, context: ParseContext) -> bool:
+    if segment.has("FOOD"):
+        # After a food, an aside says where it came from: "a roll from the bread stall".
+        return segment.separator != "ASIDE" or not (section.phrases and segment.has("PLAIN"))
+    if not evidence.names_unknown_food(segment):
+        return False
+    # "with" is followed by a person as often as by a food.
+    is_in_catalog = context.food_words.issuperset(segment.list_keys("UNKNOWN"))
+    return segment.separator != "WITH" or is_in_catalog or segment.has("NUMBER", "UNIT")
+
+
+def _is_intake(phrase: Phrase) -> bool:
+    is_water = phrase.name.food is not None and phrase.name.food.keys[0] == "water"
+    return phrase.amount.count != 0 and (bool(phrase.figures) or not is_water)
+
+
+def _share_figures(phrases: list[Phrase]) -> None:
+    """Let each figure cover the phrases since the previous one: "eggs and toast 350 kcal"."""
+    unstated_count = 0
+    for phrase in phrases:
+        phrase.shared_count = unstated_count
+        unstated_count = 0 if phrase.figures else unstated_count + 1

@@ -1,0 +1,90 @@
+"""Finds the common foods that a run of name tokens denotes."""
+
+from dataclasses import dataclass, field
+
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY, CommonFood
+from chalkline.parsing.meals.tokens import Token
+from chalkline.parsing.meals.vocabulary import FLAVORED_GROUPS, GENERIC_NAMES
+
+# Reversed, so that the earlier food keeps a set of words that two foods share.
+_FOODS_BY_WORD_SET = {
+    frozenset(key.split()): food for key, food in reversed(COMMON_FOODS_BY_KEY.items())
+}
+# Heads that only give the shape of the food before them: "snickers bar", "swordfish steak".
+_SHAPE_GROUPS = {"bar": ("sweet", "supplement"), "steak": ("fish",), "biscuit": ("sweet", "snack")}
+
+
+@dataclass
+class FoodName:
+    """The tokens that name one food. `food` is None outside the common foods."""
+
+    tokens: list[Token] = field(default_factory=list)
+    food: CommonFood | None = None
+
+    @property
+    def text(self) -> str:
+        return " ".join(token.text for token in self.tokens)
+
+    @property
+    def head(self) -> Token:
+        """The last word that is not a descriptor."""
+        nouns = [token for token in self.tokens if token.kind in ("FOOD", "UNKNOWN")]
+        return (nouns or self.tokens)[-1]
+
+
+def split_food_names(tokens: list[Token]) -> list[FoodName]:
+    """Return one name for "chicken and leek pie", and three for "chicken rice broccoli"."""
+    names: list[FoodName] = []
+    modifiers: list[Token] = []
+    for token in tokens:
+        if token.kind != "FOOD":
+            modifiers.append(token)
+            continue
+        name = FoodName([*modifiers, token], COMMON_FOODS_BY_KEY.get(token.key))
+        modifiers = []
+        while names and (food := _combine_foods(names[-1], name)):
+            name = FoodName(names.pop().tokens + name.tokens, food)
+        names.append(name)
+    if not names:
+        return [FoodName(modifiers)]
+    names[-1].tokens += modifiers
+    return [
+        FoodName(name.tokens, name.food and _refine_food(name.food, name.tokens)) for name in names
+    ]
+
+
+def _find_variant(food: CommonFood, word: str) -> CommonFood | None:
+    """Return the food that a name of `food` denotes with `word` added, in any order."""
+    if word in food.keys[0].split():
+        return None
+    variants = (_FOODS_BY_WORD_SET.get(frozenset([word, *key.split()])) for key in food.keys)
+    return next(filter(None, variants), None)
+
+
+def _refine_food(food: CommonFood, tokens: list[Token]) -> CommonFood:
+    """Apply the descriptors that select another row: "rice (dry)", "milk, skimmed"."""
+    for token in tokens:
+        if token.kind == "DESCRIPTOR":
+            variant = _find_variant(food, token.key)
+            food = variant if variant and variant.group == food.group else food
+    return food
+
+
+def _combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
+    """Return the food that two adjacent names denote together, or None if they are two foods."""
+    if not modifier.food or not name.food:
+        return None
+    head_key = name.head.key
+    is_same_group = modifier.food.group == name.food.group
+    if reordered := _FOODS_BY_WORD_SET.get(frozenset(f"{modifier.head.key} {head_key}".split())):
+        return reordered
+    if modifier.food.group in _SHAPE_GROUPS.get(head_key, ()):
+        return modifier.food
+    if is_same_group and modifier.head.key in GENERIC_NAMES:
+        return name.food
+    if modifier.food is name.food or (is_same_group and head_key in GENERIC_NAMES):
+        return modifier.food
+    if modifier.food.group == "seasoning":
+        return name.food
+    is_main_course = modifier.food.group in ("dish", "bread") and name.food.group != "dish"
+    return name.food if name.food.group in FLAVORED_GROUPS and not is_main_course else None

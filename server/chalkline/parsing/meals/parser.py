@@ -1,0 +1,55 @@
+"""Reads the lines of a note into meals."""
+
+from datetime import date
+
+from chalkline.parsing.commands.meals import LogMeal
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals.evidence import reports_food
+from chalkline.parsing.meals.items import build_food_phrase
+from chalkline.parsing.meals.lines import Section, read_sections, read_segments
+from chalkline.parsing.result import ParseResult
+
+
+def is_food_text(text: str, context: ParseContext) -> bool:
+    """Return whether normalized `text` names a food, a meal heading or nutrient figures."""
+    return reports_food(read_segments(text, context), context.food_words, is_listed=False)
+
+
+def parse_meals(text: str, local_date: date | None, context: ParseContext) -> ParseResult:
+    """Return a `LogMeal` for each meal in normalized `text`, and the lines that report no food."""
+    result = ParseResult()
+    meals: list[Section] = []
+    for line in filter(None, text.splitlines()):
+        segments = read_segments(line, context)
+        if reports_food(segments, context.food_words, is_listed=bool(meals)):
+            for section in read_sections(segments, context):
+                _add_section(meals, section)
+                result.unparsed += section.unparsed
+        elif segments:
+            result.unparsed.append(line)
+    result.commands += [
+        _build_command(meal, local_date, context) for meal in meals if meal.phrases or meal.totals
+    ]
+    return result
+
+
+def _add_section(meals: list[Section], section: Section) -> None:
+    if section.meal_type or not meals or (meals[-1].is_closed and section.phrases):
+        meals.append(section)
+        return
+    *earlier_meals, meal = meals
+    meal.phrases += section.phrases
+    # Below several meals that have no totals of their own, a total is the whole day's.
+    if all(earlier.totals for earlier in earlier_meals if earlier.phrases):
+        meal.totals = section.totals | meal.totals
+
+
+def _build_command(meal: Section, local_date: date | None, context: ParseContext) -> LogMeal:
+    return LogMeal.model_validate(
+        {
+            "local_date": local_date,
+            "meal_type": meal.meal_type,
+            "items": [build_food_phrase(phrase, context) for phrase in meal.phrases],
+            "stated": meal.totals or None,
+        }
+    )

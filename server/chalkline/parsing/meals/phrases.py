@@ -1,0 +1,110 @@
+"""Assigns the amounts and figures of a segment to its foods."""
+
+from dataclasses import dataclass, field, replace
+from math import prod
+
+from chalkline.parsing.meals.grammar import Amount, Element, Figure, Name, parse_elements
+from chalkline.parsing.meals.names import FoodName, split_food_names
+from chalkline.parsing.meals.segments import Segment, has_kind
+from chalkline.parsing.meals.tokens import Token
+
+
+@dataclass
+class Phrase:
+    """One food as written. A phrase of figures alone has a name with no tokens."""
+
+    name: FoodName = field(default_factory=FoodName)
+    amounts: list[Amount] = field(default_factory=list)
+    figures: dict[str, float] = field(default_factory=dict)
+    separator: str = "COMMA"
+    has_leading_amount: bool = False
+    # How many preceding phrases `figures` may also cover.
+    shared_count: int = 0
+
+    @property
+    def group(self) -> str:
+        return self.name.food.group if self.name.food else ""
+
+    @property
+    def amount(self) -> Amount:
+        return merge_amounts(self.amounts)
+
+    def add_details(self, details: list[Amount | Figure]) -> None:
+        for detail in details:
+            if isinstance(detail, Figure):
+                self.figures.setdefault(detail.nutrient, detail.value)
+            else:
+                self.amounts.append(detail)
+
+
+def merge_amounts(amounts: list[Amount]) -> Amount:
+    """Return the most exact reading: the weight in "2 slices (60g)", the product in "2 x 30g"."""
+    size = next((amount.size for amount in amounts if amount.size), None)
+    counts = [amount.count for amount in amounts if amount.count is not None and not amount.unit]
+    measures = [amount for amount in amounts if amount.unit]
+    if not measures:
+        return Amount(prod(counts) if counts else None, size=size)
+    measure = max(measures, key=lambda amount: (_is_exact(amount), amount.count is not None))
+    count = 1 if measure.count is None else measure.count
+    if not _is_exact(measure):
+        return Amount(count * prod(counts), measure.unit, size)
+    piece_counts = [other.count or 1 for other in amounts if not _is_exact(other)]
+    return Amount(count * prod(piece_counts) if measure.is_per_piece else count, measure.unit)
+
+
+def _is_exact(amount: Amount) -> bool:
+    return bool(amount.unit and amount.unit.is_exact and amount.count is not None)
+
+
+def parse_phrases(segment: Segment) -> list[Phrase]:
+    names, gaps = _split_at_names(parse_elements(segment.tokens))
+    groups = [[Phrase(name) for name in split_food_names(tokens)] for tokens in names or [[]]]
+    groups[0][0].separator = segment.separator
+    _add_leading_details(groups[0], gaps[0])
+    is_name_first = not gaps[0] and any(isinstance(detail, Amount) for detail in gaps[-1])
+    for index, gap in enumerate(gaps[1:]):
+        phrase = groups[index][-1]
+        split_index = len(gap)
+        if index + 1 < len(groups) and not is_name_first and _starts_next_phrase(gap, phrase):
+            split_index -= 1
+            _add_leading_details(groups[index + 1], gap[split_index:])
+        phrase.add_details(gap[:split_index])
+    return [phrase for group in groups for phrase in group]
+
+
+def _split_at_names(
+    elements: list[Element],
+) -> tuple[list[list[Token]], list[list[Amount | Figure]]]:
+    """Return the names, and the amounts and figures before, between and after them."""
+    names: list[list[Token]] = []
+    gaps: list[list[Amount | Figure]] = [[]]
+    descriptors: list[Token] = []
+    for element in elements:
+        if not isinstance(element, Name):
+            gaps[-1].append(element)
+        elif has_kind(element.tokens, "FOOD", "UNKNOWN"):
+            names.append(descriptors + element.tokens)
+            gaps.append([])
+            descriptors = []
+        else:
+            (names[-1] if names else descriptors).extend(element.tokens)
+    return names, gaps
+
+
+def _starts_next_phrase(gap: list[Amount | Figure], previous: Phrase) -> bool:
+    """Return whether the end of `gap` is the next food's amount: "toast 2 eggs"."""
+    if not gap or isinstance(gap[-1], Figure):
+        return False
+    return len(gap) > 1 or bool(previous.amounts) or not _is_exact(gap[-1])
+
+
+def _add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> None:
+    # In "2 slices peanut butter toast", the amount counts the bread.
+    phrase = group[-1] if group[-1].group == "bread" and group[0].group != "egg" else group[0]
+    phrase.has_leading_amount = bool(details)
+    phrase.add_details(details)
+    match phrase.amounts:
+        case [Amount(unit=None) as count, measure]:  # "2 8oz steaks"
+            phrase.amounts = [count, replace(measure, is_per_piece=True)]
+    if phrase is not group[-1]:
+        group[-1].figures, phrase.figures = phrase.figures, {}

@@ -1,0 +1,104 @@
+"""Splits the tokens of a line at its separators."""
+
+from dataclasses import dataclass, field
+
+from chalkline.parsing.meals.tokens import Token
+
+SEPARATOR_KINDS = ("AND", "WITH", "COMMA", "STOP", "ASIDE", "NEGATION", "EATING", "HAVING")
+AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
+
+
+@dataclass
+class Segment:
+    """The tokens between two separators. `separator` is the kind of the one before them."""
+
+    separator: str
+    tokens: list[Token] = field(default_factory=list)
+
+    def has(self, *kinds: str) -> bool:
+        return has_kind(self.tokens, *kinds)
+
+    def list_keys(self, kind: str) -> list[str]:
+        return [token.key for token in self.tokens if token.kind == kind]
+
+    @property
+    def text(self) -> str:
+        return " ".join(token.text for token in self.tokens)
+
+
+def has_kind(tokens: list[Token], *kinds: str) -> bool:
+    return any(token.kind in kinds for token in tokens)
+
+
+def split_segments(tokens: list[Token]) -> list[Segment]:
+    """Return the segments of `tokens`, without the negated ones."""
+    segments = [Segment("STOP")]
+    for token in _remove_brackets(tokens):
+        current = segments[-1]
+        if token.kind in SEPARATOR_KINDS:
+            if current.tokens or not _is_outranked(token.kind, current.separator):
+                segments.append(Segment(token.kind))
+        elif token.kind == "MEAL" and current.has("FOOD", "NUTRIENT") and token is not tokens[-1]:
+            segments.append(Segment("STOP", [token]))
+        else:
+            current.tokens.append(token)
+    return _join_fragments(
+        [segment for segment in segments if segment.tokens and segment.separator != "NEGATION"]
+    )
+
+
+def _is_outranked(separator: str, previous_separator: str) -> bool:
+    """Return whether the first of two adjacent separators applies: "didn't eat", "and for"."""
+    is_negated_verb = previous_separator == "NEGATION" and separator in ("EATING", "HAVING")
+    return is_negated_verb or (separator == "ASIDE" and previous_separator in ("AND", "COMMA"))
+
+
+def _remove_brackets(tokens: list[Token]) -> list[Token]:
+    result: list[Token] = []
+    open_index = None
+    for token in tokens:
+        if token.kind == "OPEN":
+            open_index = len(result)
+        elif token.kind != "CLOSE":
+            result.append(token)
+        elif open_index is not None:
+            start = max(0, open_index - 1)
+            result[start:] = _inline_brackets(result[start:open_index], result[open_index:])
+            open_index = None
+    return result
+
+
+def _inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
+    """Return the token before a bracket, if any, followed by the bracket's `content`."""
+    comma = Token("COMMA", ",", ",")
+    if not has_kind(content, "FOOD"):
+        # An amount or a remark: "(2 slices, 140 kcal)", "(so good)".
+        ignored_kinds = ("PLAIN", "UNKNOWN", "COPULA", "REMARK", *SEPARATOR_KINDS)
+        details = [token for token in content if token.kind not in ignored_kinds]
+        is_remark = has_kind(content, "PLAIN") and not has_kind(content, "UNIT", "NUTRIENT")
+        return [*previous, *([] if is_remark else details), comma]
+    if has_kind(previous, "FOOD") and not has_kind(content, *SEPARATOR_KINDS, *AMOUNT_KINDS):
+        return [*content, *previous]  # A flavour or a type: "yogurt (strawberry)".
+    return [*previous, Token("WITH", "with", "with"), *content, comma]
+
+
+def _join_fragments(segments: list[Segment]) -> list[Segment]:
+    """Rejoin the parts of one phrase: "skyr, 150g, 95 kcal", "a pizza, ate half", "2 - eggs"."""
+    joined: list[Segment] = []
+    for segment in segments:
+        if joined and _is_continuation(joined[-1], segment):
+            joined[-1].tokens += segment.tokens
+        else:
+            joined.append(segment)
+    return joined
+
+
+def _is_fragment(segment: Segment) -> bool:
+    return not segment.has("FOOD", "UNKNOWN", "PLAIN", "MEAL", "REMARK", "TOTAL", "IDIOM")
+
+
+def _is_continuation(previous: Segment, segment: Segment) -> bool:
+    if _is_fragment(segment):
+        is_detail = segment.separator in ("COMMA", "STOP", "EATING", "HAVING")
+        return segment.has("NUTRIENT") or (is_detail and not segment.has("COPULA"))
+    return segment.separator == "COMMA" and _is_fragment(previous) and not previous.has("NUTRIENT")
