@@ -16,13 +16,25 @@ function classifyFetchError(error: FetchBaseQueryError): ApiFailure {
   return { kind: error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'offline', isRetryable: true };
 }
 
+/** Repeats the name of an array parameter for each item, where RTK Query would join with commas. */
+function serializeParams(params: Record<string, unknown>): string {
+  const pairs = Object.entries(params)
+    .filter(([, value]) => value !== undefined)
+    .flatMap(([name, value]) => [value].flat().map((item) => [name, String(item)]));
+  return new URLSearchParams(pairs).toString();
+}
+
 /** Sends one JSON request to the API, with no retry. */
 export async function sendRequest(
   request: FetchArgs,
   context: BaseQueryApi,
 ): Promise<ApiResult<unknown>> {
   const { apiUrl } = context.extra as Services;
-  const fetchJson = fetchBaseQuery({ baseUrl: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  const fetchJson = fetchBaseQuery({
+    baseUrl: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    paramsSerializer: serializeParams,
+  });
   const { data, error } = await fetchJson(request, context, {});
   return error ? { error: classifyFetchError(error) } : { data };
 }

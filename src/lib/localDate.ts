@@ -1,4 +1,4 @@
-import { addDays, differenceInCalendarDays, format, parseISO, startOfISOWeek } from 'date-fns';
+import { addDays, differenceInCalendarDays, format, parseISO, set, startOfISOWeek } from 'date-fns';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as a string. */
 export type LocalDate = string;
@@ -15,6 +15,11 @@ export function getToday(): LocalDate {
 /** Returns local midnight. `new Date(localDate)` would return UTC midnight instead. */
 export function parseLocalDate(localDate: LocalDate): Date {
   return parseISO(localDate);
+}
+
+/** Returns the instant on `localDate` that has the hour and minute of `time`. */
+export function combineDateAndTime(localDate: LocalDate, time: Date): Date {
+  return set(parseLocalDate(localDate), { hours: time.getHours(), minutes: time.getMinutes() });
 }
 
 export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate {

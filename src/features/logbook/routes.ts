@@ -1,11 +1,15 @@
+import { EntryEditorScreen } from './editor/EntryEditorScreen';
 import type { Entry, EntryKind } from '../../entries';
+import type { ScreenList } from '../../navigation/types';
 
 export type LogbookRoutes = {
   EntryEditor:
     | { entryId: string }
     | { kind: EntryKind }
-    /** An unsaved entry. Its save dispatches `entryDraftSaved`, with `cardId`. */
+    /** An unsaved entry. With a `cardId`, its save dispatches `entryDraftSaved`. */
     | { draft: Entry; cardId?: string };
 };
 
-export const logbookScreens = {};
+export const logbookScreens = {
+  EntryEditor: { component: EntryEditorScreen, path: 'entries/:entryId' },
+} satisfies ScreenList<LogbookRoutes>;

@@ -1,0 +1,16 @@
+import { type IconName, ListRow } from '../../../components';
+import type { DateTimePickerProps } from '../../../services/DateTimePicker';
+import { useServices } from '../../../services/ServicesContext';
+
+export function DateTimeRow({ icon, ...pickerProps }: DateTimePickerProps & { icon: IconName }) {
+  const { DateTimePicker } = useServices();
+
+  return (
+    <ListRow
+      variant="menu"
+      icon={icon}
+      title={pickerProps.label}
+      control={<DateTimePicker {...pickerProps} />}
+    />
+  );
+}
