@@ -13,6 +13,11 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// Responses and timers update the app between a test's steps, where no `act` can enclose them.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 interface RenderAppOptions<Name extends keyof AppRoutes> {
   initialRoute?: Name;
   params?: AppRoutes[Name];

@@ -1,9 +1,13 @@
 import type { ScreenRegistry } from './types';
 import { type AuthRoutes, authScreens } from '../features/auth';
 import { type LogbookRoutes, logbookScreens } from '../features/logbook';
+import { type OnboardingRoutes, onboardingScreens } from '../features/onboarding';
+import { type ProgressRoutes, progressScreens } from '../features/progress';
 
 export type StackRoutes = AuthRoutes &
-  LogbookRoutes & {
+  LogbookRoutes &
+  OnboardingRoutes &
+  ProgressRoutes & {
     AddMeal: undefined;
     BarcodeScanner: { mode: 'typed' } | undefined;
     Import: undefined;
@@ -14,8 +18,9 @@ export type StackRoutes = AuthRoutes &
 
 export const SIGNED_OUT_SCREENS: ScreenRegistry = authScreens;
 
-export const ONBOARDING_SCREENS: ScreenRegistry = {};
+export const ONBOARDING_SCREENS: ScreenRegistry = onboardingScreens;
 
 export const SIGNED_IN_SCREENS: ScreenRegistry = {
   ...logbookScreens,
+  ...progressScreens,
 };

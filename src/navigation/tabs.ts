@@ -2,12 +2,13 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../components';
 import { LogbookScreen } from '../features/logbook';
+import { ProgressScreen, type ProgressTabParams } from '../features/progress';
 
 export type TabRoutes = {
   Coach: undefined;
   Logbook: undefined;
   Train: undefined;
-  Progress: undefined;
+  Progress: ProgressTabParams;
 };
 
 export const TAB_ICONS: Record<keyof TabRoutes, { default: IconName; selected: IconName }> = {
@@ -20,4 +21,5 @@ export const TAB_ICONS: Record<keyof TabRoutes, { default: IconName; selected: I
 /** In display order. `chalkline://<name in lower case>` opens a tab. */
 export const TABS: { name: keyof TabRoutes; component: ComponentType }[] = [
   { name: 'Logbook', component: LogbookScreen },
+  { name: 'Progress', component: ProgressScreen },
 ];

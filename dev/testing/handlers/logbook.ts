@@ -3,6 +3,8 @@ import type { HttpHandler } from 'msw';
 import type {
   CustomMetricPage,
   EntryChanges,
+  Exercise,
+  ExercisePage,
   PersonalRecordPage,
   SyncResult,
 } from '../../../src/api';
@@ -11,6 +13,20 @@ import { backend, storeEntries } from '../backend';
 import { buildPage, handleRoute } from '../http';
 
 const INITIAL_CURSOR = new Date(0).toISOString();
+
+function buildExercise(name: string, overrides?: Partial<Exercise>): Exercise {
+  return { name, loadType: 'external', muscles: [], aliases: [], isCommon: true, ...overrides };
+}
+
+const EXERCISES = [
+  buildExercise('bench press', { aliases: ['bench', 'bp'], muscles: ['chest'] }),
+  buildExercise('squat', { muscles: ['quadriceps'] }),
+  buildExercise('deadlift', { muscles: ['hamstrings'] }),
+  buildExercise('barbell row', { muscles: ['lats'] }),
+  buildExercise('pull-up', { loadType: 'bodyweight', muscles: ['lats'] }),
+  buildExercise('plank', { loadType: 'timed' }),
+  buildExercise('run', { loadType: 'cardio' }),
+];
 
 export function listEntryChanges(since: string | null, limit = 1_000): EntryChanges {
   const cursor = since ?? INITIAL_CURSOR;
@@ -32,6 +48,7 @@ export function createLogbookHandlers(): HttpHandler[] {
       entries: storeEntries(body.entries),
       rejected: [],
     })),
+    handleRoute<ExercisePage>('get', '/exercises', () => buildPage(EXERCISES)),
     handleRoute<PersonalRecordPage>('get', '/records', () => buildPage(backend.personalRecords)),
     handleRoute<CustomMetricPage>('get', '/custom-metrics', () => buildPage(backend.customMetrics)),
   ];

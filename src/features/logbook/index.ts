@@ -1,6 +1,7 @@
 export { AddEntrySheet } from './add/AddEntrySheet';
 export { entryDraftSaved } from './editor/entryDraftSaved';
 export { ExercisePicker } from './exercises/ExercisePicker';
+export { useRenameExercise } from './exercises/useRenameExercise';
 export { LogbookScreen } from './list/LogbookScreen';
 export { startLogbookListeners } from './logbookListeners';
 export { type LogbookRoutes, logbookScreens } from './routes';

@@ -45,7 +45,7 @@ test('filters by kind', async () => {
   await user.press(screen.getByRole('button', { name: 'Workouts' }));
 
   expect(queryRow(/Bench press, 100 kg/)).toBeOnTheScreen();
-  expect(queryRow(/Chicken and rice/)).toBeNull();
+  expect(queryRow(/Chicken and rice/)).not.toBeOnTheScreen();
 });
 
 test('searches notes, ignoring case and accents', async () => {
@@ -55,7 +55,7 @@ test('searches notes, ignoring case and accents', async () => {
   await user.paste(screen.getByLabelText('Search exercises, foods, notes'), 'CAFE');
 
   expect(queryRow(/Chicken and rice/)).toBeOnTheScreen();
-  expect(queryRow(/Bench press/)).toBeNull();
+  expect(queryRow(/Bench press/)).not.toBeOnTheScreen();
 });
 
 test('counts a habit streak up to a missed day', async () => {
@@ -86,7 +86,7 @@ test('marks an entry saved offline until it syncs', async () => {
 
   act(() => services.network.setOnline(true));
 
-  await waitFor(() => expect(queryRow(/Waiting to sync/)).toBeNull());
+  await waitFor(() => expect(queryRow(/Waiting to sync/)).not.toBeOnTheScreen());
 });
 
 test('shows why the server rejected an entry', async () => {
