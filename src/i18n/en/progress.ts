@@ -4,6 +4,7 @@ export const progress = {
   showMore: 'Show more',
   nameRequired: 'Enter a name.',
   rename: 'Rename',
+  deleted: 'Deleted',
   loadError: {
     charts: 'Couldn’t load your charts',
     chart: 'Couldn’t load this chart',
@@ -71,7 +72,7 @@ export const progress = {
     noDataTitle: 'Your charts fill in as you log',
     noDataMessage: 'One weigh-in, meal or set is enough to start.',
     logNow: 'Log now',
-    open: 'Open dashboard',
+
     widgets: 'Widgets',
     widgetCount: { one: '1 widget', other: '%{count} widgets' },
   },
@@ -151,8 +152,5 @@ export const progress = {
     history: 'Record history',
     sessions: 'Sessions',
     rename: 'Rename or merge',
-    exerciseName: 'Exercise name',
-    renameHint:
-      'Use the name of another exercise to merge the two histories. A merge can’t be undone.',
   },
 };

@@ -9,11 +9,11 @@ import { t } from '../../../i18n';
 interface WidgetMenuProps {
   dashboard: DashboardDetail;
   widget: WidgetDetail;
-  isVisible: boolean;
+
   onClose: () => void;
 }
 
-export function WidgetMenu({ dashboard, widget, ...sheetProps }: WidgetMenuProps) {
+export function WidgetMenu({ dashboard, widget, onClose }: WidgetMenuProps) {
   const navigation = useNavigation();
   const { saveWidget, removeWidget } = useWidgetActions(dashboard.id);
   const isFirst = dashboard.widgets[0]?.id === widget.id;
@@ -41,7 +41,8 @@ export function WidgetMenu({ dashboard, widget, ...sheetProps }: WidgetMenuProps
 
   return (
     <OptionSheet
-      {...sheetProps}
+      isVisible
+      onClose={onClose}
       title={widget.chart.title}
       subtitle={widget.chart.rangeLabel}
       options={options}

@@ -3,18 +3,16 @@ import { useState } from 'react';
 import { BestResults, PlateauBadge } from './ExerciseCard';
 import { ExerciseHistoryLists } from './ExerciseHistoryLists';
 import type { ExerciseHistory } from '../../../api';
-import { getErrorCode, useGetExerciseHistoryQuery, useRenameExerciseMutation } from '../../../api';
+import { getErrorCode, useGetExerciseHistoryQuery } from '../../../api';
 import { Card, EmptyState, IconButton, ListSkeleton, StackScreen } from '../../../components';
-import { syncRequested } from '../../../entries';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import type { ScreenProps } from '../../../navigation/types';
-import { useAppDispatch } from '../../../store/hooks';
+import { ExercisePicker, useRenameExercise } from '../../logbook';
 import { ChartPanel } from '../charts/ChartPanel';
 import type { ChartRange } from '../charts/RangeControl';
 import { RangeControl } from '../charts/RangeControl';
 import { CardSkeleton } from '../shared/CardSkeleton';
-import { NameSheet } from '../shared/NameSheet';
 import { QueryContent, StaleDataBanner } from '../shared/QueryContent';
 
 function ExerciseDetails({ history }: { history: ExerciseHistory }) {
@@ -46,19 +44,15 @@ function ExerciseSkeleton() {
 
 export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {
   const { name } = route.params;
-  const dispatch = useAppDispatch();
   const [range, setRange] = useState<ChartRange>('90d');
   const [isRenaming, setIsRenaming] = useState(false);
-  const [renameExercise] = useRenameExerciseMutation();
+  const renameExercise = useRenameExercise();
   const query = useGetExerciseHistoryQuery({ name, range });
   const title = query.currentData?.summary.label ?? capitalizeFirst(name);
 
   async function saveName(newName: string) {
-    const renamed = await renameExercise({
-      exerciseRenameRequest: { exercise: name, newName },
-    }).unwrap();
-    navigation.setParams({ name: renamed.exercise });
-    dispatch(syncRequested());
+    const savedName = await renameExercise(name, newName);
+    if (savedName) navigation.setParams({ name: savedName });
   }
 
   // The exercise's last entry was deleted while this screen was open.
@@ -94,17 +88,12 @@ export function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {
       >
         {(history) => <ExerciseDetails history={history} />}
       </QueryContent>
-      {isRenaming && (
-        <NameSheet
-          title={t('progress.records.rename')}
-          label={t('progress.records.exerciseName')}
-          hint={t('progress.records.renameHint')}
-          submitLabel={t('common.save')}
-          initialName={title}
-          onSubmit={saveName}
-          onClose={() => setIsRenaming(false)}
-        />
-      )}
+      <ExercisePicker
+        title={t('progress.records.rename')}
+        isVisible={isRenaming}
+        onSelect={saveName}
+        onClose={() => setIsRenaming(false)}
+      />
     </StackScreen>
   );
 }

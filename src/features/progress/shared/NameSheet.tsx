@@ -12,7 +12,7 @@ const nameFormSchema = z.object({ name: z.string().trim().min(1, t('progress.nam
 interface NameSheetProps {
   title: string;
   label: string;
-  hint?: string;
+
   submitLabel: string;
   initialName?: string;
   /** A rejection is shown under the field; otherwise the sheet closes. */
@@ -24,7 +24,7 @@ interface NameSheetProps {
 export function NameSheet({
   title,
   label,
-  hint,
+
   submitLabel,
   initialName = '',
   onSubmit,
@@ -58,7 +58,7 @@ export function NameSheet({
         control={control}
         name="name"
         label={label}
-        hint={hint}
+
         autoFocus
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
