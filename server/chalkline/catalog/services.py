@@ -4,9 +4,10 @@ from collections.abc import Iterable, Iterator, Mapping
 from typing import Any
 
 from chalkline.accounts.models import User
-from chalkline.catalog.barcodes import normalize_barcode
+from chalkline.catalog.barcodes import MAX_LENGTH, normalize_barcode
 from chalkline.catalog.models import UserFood
 from chalkline.catalog.records import DEFAULT_SERVING_G, NUTRIENT_FIELDS, SERVING_UNIT
+from chalkline.parsing.commands.meals import MAX_FOOD_NAME_LENGTH
 from chalkline.parsing.meals.words import build_food_key, build_search_text
 
 # A meal or one of its items, with snake_case keys.
@@ -39,18 +40,18 @@ def build_user_food(user: User, serving: Serving, *, key: str, barcode: str = ""
 
 
 def extract_user_foods(user: User, meal: Serving) -> Iterator[UserFood]:
-    items = list(meal.get("items", []))
-    if meal.get("barcode"):
-        # A meal's barcode belongs to its first item, or to the meal itself if it has no items.
-        product = items.pop(0) if items else meal
-        is_user_entered = product.get("corrected") or not product.get("food_id")
-        if is_user_entered and product.get("kcal") is not None:
-            barcode = normalize_barcode(meal["barcode"])
-            yield build_user_food(user, product, key=barcode, barcode=barcode)
-    for item in items:
-        key = build_food_key(item.get("phrase") or item["name"]) if item.get("corrected") else ""
-        if key and item.get("kcal") is not None:
-            yield build_user_food(user, item, key=key)
+    items = meal["items"]
+    is_barcode_on_item = any(item["barcode"] == meal["barcode"] for item in items)
+    for serving in items if is_barcode_on_item else [meal, *items]:
+        if serving["kcal"] is None:
+            continue
+        is_corrected = serving.get("corrected")
+        if serving["barcode"] and (is_corrected or not serving.get("food_id")):
+            barcode = normalize_barcode(serving["barcode"])
+            if len(barcode) <= MAX_LENGTH:
+                yield build_user_food(user, serving, key=barcode, barcode=barcode)
+        elif is_corrected and (key := build_food_key(serving["phrase"] or serving["name"])):
+            yield build_user_food(user, serving, key=key[:MAX_FOOD_NAME_LENGTH])
 
 
 def remember_foods(*, user: User, meals: Iterable[Serving]) -> None:

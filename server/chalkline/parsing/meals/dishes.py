@@ -10,36 +10,38 @@ FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut",
 
 
 def combine_phrases(phrases: list[Phrase]) -> list[Phrase]:
-    combined: list[Phrase] = []
-    host: Phrase | None = None
+    courses: list[list[Phrase]] = []
     for phrase in _join_fillings(phrases):
-        if phrase.separator == "WITH" and combined:
-            host = combined[-1] if _can_host(combined[-1]) else host
-        elif phrase.separator not in ("AND", "COMMA") or _can_host(phrase):
-            host = None
-        ingredient_groups = _list_ingredient_groups(host) if host else ()
-        if host and phrase.group in ingredient_groups and not phrase.figures:
-            if not phrase.amounts:
-                continue
-            if phrase.group == ingredient_groups[0] and not host.figures:
-                # A measured base makes the list a recipe: "omelette with 3 eggs and 30g cheese".
-                combined = [other for other in combined if other is not host]
-        if host and host.group == "hot drink" and phrase.group == "milk" and not phrase.amounts:
+        if courses and _is_addition(courses[-1], phrase):
+            courses[-1].append(phrase)
+        else:
+            courses.append([phrase])
+    return [phrase for main, *additions in courses for phrase in _combine_course(main, additions)]
+
+
+def _is_addition(course: list[Phrase], phrase: Phrase) -> bool:
+    """Return whether `phrase` starts or continues the "with" list of `course`."""
+    if phrase.group in ("dish", "hot drink"):
+        return False
+    return phrase.separator == "WITH" or (len(course) > 1 and phrase.separator in ("AND", "COMMA"))
+
+
+def _combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
+    dish_word = main.name.food.keys[0].split()[-1] if main.name.food else ""
+    base_group, *other_groups = DISH_INGREDIENTS.get(dish_word, [None])
+    included = [phrase for phrase in additions if phrase.group in (base_group, *other_groups)]
+    has_base = any(phrase.group == base_group for phrase in included)
+    names_filling = base_group == "bread" and " " in main.name.text
+    if has_base and any(map(_is_measured, included)) and not (main.figures or names_filling):
+        return additions  # A recipe: "omelette with 3 eggs and 30g cheese".
+    for phrase in additions:
+        if main.group == "hot drink" and phrase.group == "milk" and not phrase.amounts:
             phrase.amounts = [Amount(1, UNITS["splash"])]
-        combined.append(phrase)
-    return combined
+    return [main, *(phrase for phrase in additions if phrase.figures or phrase not in included)]
 
 
-def _can_host(phrase: Phrase) -> bool:
-    is_dry_cereal = phrase.group == "cereal" and phrase.separator == "WITH"
-    return phrase.group == "hot drink" or bool(
-        _list_ingredient_groups(phrase) and not is_dry_cereal
-    )
-
-
-def _list_ingredient_groups(phrase: Phrase) -> tuple[str, ...]:
-    words = phrase.name.food.keys[0].split() if phrase.name.food else []
-    return DISH_INGREDIENTS.get(words[-1], ()) if words else ()
+def _is_measured(phrase: Phrase) -> bool:
+    return bool(phrase.amount.unit) or phrase.amount.count not in (None, 1)
 
 
 def _join_fillings(phrases: list[Phrase]) -> list[Phrase]:

@@ -25,7 +25,8 @@ _REPEAT_FILLERS = frozenset(
 _CORRECTION_CUE = re.compile(
     r"(?:(?:actually|no|nope|sorry|oops|wait|correction)\b\W*)+"
     r"(?:(?:it|that|they) (?:was|were)|i (?:only )?(?:had|ate|meant)|make (?:it|that))?"
-    r"|(?:it|that|they) (?:was|were)|make (?:it|that)|change (?:it|that) to|i meant|i only (?:had|ate)"
+    r"|(?:it|that|they) (?:was|were)|make (?:it|that)|change (?:it|that) to"
+    r"|i meant|i only (?:had|ate)"
 )
 _REMOVAL_CUE = re.compile(
     r"\b(?:not|no|without|instead of|remove|delete|take (?:off|out)|(?:i )?didn'?t (?:have|eat))\b"

@@ -11,6 +11,7 @@ from chalkline.parsing.meals import vocabulary
 from chalkline.parsing.meals.energy import KJ_PER_KCAL
 from chalkline.parsing.meals.tokens import Token, parse_amount
 from chalkline.parsing.meals.vocabulary import Unit
+from chalkline.parsing.meals.words import is_plural
 
 _TERMINALS_BY_KIND = {
     **dict.fromkeys(("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND"), "NAME"),
@@ -72,8 +73,10 @@ class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
             vocabulary.FACTORS.get(token.key) or parse_amount(token.text) for token in tokens
         )
 
-    def amount(self, children: list[Any]) -> Amount:
+    def amount(self, children: list[Any]) -> Amount | None:
         parts = _index_children(children)
+        if set(parts) == {"UNIT"} and is_plural(children[0].value.text):
+            return None  # "apple slices" is a cut, not an amount.
         return Amount(
             count=parts.get("count"),
             unit=vocabulary.UNITS.get(parts.get("UNIT", "")),

@@ -69,7 +69,7 @@ def _add_segment(section: Section, segment: Segment, context: ParseContext) -> N
 def _names_food(section: Section, segment: Segment, context: ParseContext) -> bool:
     if segment.has("FOOD"):
         # After a food, an aside says where it came from: "a roll from the bread stall".
-        return segment.separator != "ASIDE" or not (section.phrases and segment.has("PLAIN"))
+        return segment.separator != "ASIDE" or not section.phrases or segment.has("NUMBER", "UNIT")
     if not evidence.names_unknown_food(segment):
         return False
     # "with" is followed by a person as often as by a food.

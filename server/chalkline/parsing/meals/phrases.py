@@ -104,7 +104,7 @@ def _add_leading_details(group: list[Phrase], details: list[Amount | Figure]) ->
     phrase.has_leading_amount = bool(details)
     phrase.add_details(details)
     match phrase.amounts:
-        case [Amount(unit=None) as count, measure]:  # "2 8oz steaks"
-            phrase.amounts = [count, replace(measure, is_per_piece=True)]
+        case [Amount(unit=None) as count, measure, *others]:  # "2 8oz steaks"
+            phrase.amounts = [count, replace(measure, is_per_piece=True), *others]
     if phrase is not group[-1]:
         group[-1].figures, phrase.figures = phrase.figures, {}

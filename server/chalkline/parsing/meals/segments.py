@@ -98,6 +98,8 @@ def _is_fragment(segment: Segment) -> bool:
 
 
 def _is_continuation(previous: Segment, segment: Segment) -> bool:
+    if previous.has("REMARK") and previous.has("FOOD") and segment.separator in ("AND", "WITH"):
+        return True  # "bought eggs and milk"
     if _is_fragment(segment):
         is_detail = segment.separator in ("COMMA", "STOP", "EATING", "HAVING")
         return segment.has("NUTRIENT") or (is_detail and not segment.has("COPULA"))

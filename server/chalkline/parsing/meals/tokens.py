@@ -41,6 +41,9 @@ _REWRITES = [
         (r"(?<=\w)-(?=[^\W\d])", " "),
         (r"(?<=\d) (?:or|to) (?=\d)", "-"),
         (r"&", " and "),
+        (r"\bon toast\b", "on 2 toast"),
+        # Normalization turns "coke zero" and "zero sugar" into digits.
+        (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
     )
 ]
 _AMOUNT = rf"(?:\d+ )?\d/[2-8](?!\d)|{NUMBER}(?:-{NUMBER})?"
