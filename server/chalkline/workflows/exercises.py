@@ -11,6 +11,7 @@ from chalkline.logbook.selectors import load_entries
 from chalkline.logbook.services import save_entries
 from chalkline.logbook.writer import lock_logbook
 from chalkline.parsing.exercises import resolve_exercise_name
+from chalkline.training.services import rename_exercise_in_plans
 
 
 @dataclass(frozen=True)
@@ -26,6 +27,7 @@ def rename_exercise(*, user: User, exercise: str, new_name: str) -> RenamedExerc
     entry_count = rename_logged_exercise(user, old_exercise, new_exercise)
     rename_exercise_in_goals(user=user, old_name=old_exercise, new_name=new_exercise)
     rename_exercise_in_widgets(user=user, old_name=old_exercise, new_name=new_exercise)
+    rename_exercise_in_plans(user=user, old_name=old_exercise, new_name=new_exercise)
     return RenamedExercise(new_exercise, entry_count)
 
 

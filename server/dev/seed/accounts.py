@@ -12,6 +12,7 @@ from chalkline.core.locks import acquire_transaction_lock
 from chalkline.workflows.profile import update_profile
 from dev.seed.logbook import FIVE_YEARS_IN_DAYS, seed_logbook
 from dev.seed.progress import seed_progress
+from dev.seed.training import seed_training
 
 History = Literal["demo", "large"]
 
@@ -19,7 +20,7 @@ DEMO_EMAIL = "demo@example.com"
 DEMO_PROFILE = {"display_name": "Sam", "goal_type": "lose_fat"}
 
 # Each runs once for a new account, in this order, after its logbook is filled.
-FEATURE_SEEDS: list[Callable[[User], None]] = [seed_progress]
+FEATURE_SEEDS: list[Callable[[User], None]] = [seed_progress, seed_training]
 
 
 @transaction.atomic
