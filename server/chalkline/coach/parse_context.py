@@ -1,6 +1,67 @@
+from datetime import timedelta
+from typing import cast
+
+from django.db.models import Value
+
+from chalkline.catalog.selectors import list_user_food_keys
+from chalkline.catalog.vocabulary import load_food_word_set
 from chalkline.coach.context import CommandContext
-from chalkline.parsing.context import ParseContext
+from chalkline.coach.selectors import get_last_entry_ids
+from chalkline.logbook.models import Entry, Habit, PersonalRecord
+from chalkline.logbook.selectors import list_custom_metrics
+from chalkline.parsing.commands.entries import DailyAggregation
+from chalkline.parsing.context import MetricDefinition, ParseContext
+from chalkline.parsing.exercises import get_load_type
+
+# Sets with no name continue the last exercise only within this time.
+SESSION_TIMEOUT = timedelta(hours=3)
+HABIT_HISTORY = timedelta(days=180)
 
 
 def build_parse_context(context: CommandContext) -> ParseContext:
-    return ParseContext(now=context.written_at, units=context.units)
+    exercise_names, habit_keys = _list_logged_names(context)
+    last_entry_kind, last_exercise = _describe_last_entry(context)
+    return ParseContext(
+        now=context.written_at,
+        units=context.units,
+        exercise_names=exercise_names,
+        habit_keys=habit_keys,
+        custom_metrics=tuple(
+            MetricDefinition(row.key, row.label, row.unit, cast(DailyAggregation, row.aggregation))
+            for row in list_custom_metrics(context.user)
+        ),
+        food_names=list_user_food_keys(context.user),
+        food_words=load_food_word_set(),
+        workout_plan_titles=tuple(context.user.workout_plans.values_list("title", flat=True)),
+        last_entry_kind=last_entry_kind,
+        last_exercise=last_exercise,
+    )
+
+
+def _list_logged_names(context: CommandContext) -> tuple[frozenset[str], frozenset[str]]:
+    """Return the user's exercise names and habit keys, read in one query."""
+    records = PersonalRecord.objects.filter(user=context.user)
+    habits = Habit.objects.filter_live(context.user).filter(
+        local_date__gte=context.today - HABIT_HISTORY
+    )
+    rows = records.values_list("exercise", Value(True)).union(
+        habits.values_list("habit_key", Value(False))
+    )
+    return (
+        frozenset(name for name, is_exercise in rows if is_exercise),
+        frozenset(name for name, is_exercise in rows if not is_exercise),
+    )
+
+
+def _describe_last_entry(context: CommandContext) -> tuple[str | None, str | None]:
+    """Return the kind of the last entry logged through chat, and its exercise if in progress."""
+    entry_ids = get_last_entry_ids(context.user)[-1:]
+    entries = Entry.objects.filter(user=context.user, client_id__in=entry_ids)
+    row = entries.values_list("kind", "sets__exercise", "updated_at").first()
+    if row is None:
+        return None, None
+    kind, exercise, updated_at = row
+    is_recent = context.written_at - updated_at < SESSION_TIMEOUT
+    return kind, exercise if exercise and is_recent and get_load_type(
+        exercise
+    ) != "cardio" else None

@@ -24,6 +24,8 @@ class ParseContext:
         exercise_aliases: Names that the user has corrected, each mapped to its replacement.
         food_names: The lowercase names of the user's own foods.
         food_words: Every word of the food catalog's names.
+        last_entry_kind: The kind of the entry that was last logged through chat.
+        last_exercise: The exercise in progress, to which sets with no name belong.
     """
 
     now: datetime
@@ -34,6 +36,9 @@ class ParseContext:
     custom_metrics: tuple[MetricDefinition, ...] = ()
     food_names: frozenset[str] = frozenset()
     food_words: frozenset[str] = frozenset()
+    workout_plan_titles: tuple[str, ...] = ()
+    last_entry_kind: str | None = None
+    last_exercise: str | None = None
 
     @property
     def today(self) -> date:

@@ -29,7 +29,7 @@ class ExerciseTokenizer:
     def __init__(self, phrases: Iterable[str]) -> None:
         split_phrases = [tuple(phrase.replace(" and ", " ").split()) for phrase in phrases]
         self._tokens: dict[str, tuple[str, ...]] = {}
-        self._unspaced_phrases = {
+        self._unspaced_phrases: dict[str, tuple[str, ...]] = {
             _squash("".join(words)): words for words in split_phrases if len(words) == 2
         }
         for word in {word for words in split_phrases for word in words}:
@@ -44,6 +44,9 @@ class ExerciseTokenizer:
             if len(word) > 3
             for spelling in (word, f"{word}s")
         )
+
+    def __contains__(self, word: str) -> bool:
+        return bool(_look_up_singular(_squash(word), self._tokens))
 
     def split_words(self, text: str) -> Iterator[ExerciseWord]:
         matches = list(_WORD.finditer(text))

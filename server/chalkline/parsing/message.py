@@ -1,21 +1,60 @@
-"""The parser's entry point."""
+"""The parser's entry point: normalize, split, classify, then one parser for each kind."""
 
 import re
+from collections.abc import Iterator
+from dataclasses import replace
 
+from chalkline.parsing.clauses.split import split_sentences
+from chalkline.parsing.clauses.types import Sentence
+from chalkline.parsing.commands.base import Command
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.entries import parse_entries
 from chalkline.parsing.normalize import normalize_text
-from chalkline.parsing.requests import MESSAGE_PARSERS, SENTENCE_PARSERS, parse_request
+from chalkline.parsing.requests import (
+    FOLLOW_UP_PARSERS,
+    MESSAGE_PARSERS,
+    SENTENCE_PARSERS,
+    parse_request,
+)
 from chalkline.parsing.result import ParseResult
 
 MAX_MESSAGE_LENGTH = 4000
 
+_REQUEST_START = re.compile(
+    r"(?:[,;:]| -)? (?:(?:and|so|also|then|now|but) )*"
+    r"(?=(?:what|what's|whats|how|how's|why|when (?:did|was|will)|(?:should|can|am|did|have) i"
+    r"|is (?:that|this|my)|(?:can|could) you|(?:remind|show|tell) me|chart|graph|plot)\b)"
+)
+
 
 def parse_message(text: str, context: ParseContext) -> ParseResult:
+    """Return the commands in `text`, which has at most `MAX_MESSAGE_LENGTH` characters."""
     normalized_text = normalize_text(text)
     if commands := parse_request(normalized_text, context, MESSAGE_PARSERS):
         return ParseResult(commands)
     result = ParseResult()
-    for sentence in re.split(r"(?<=[.!?]) |\n", normalized_text):
-        commands = parse_request(sentence, context, SENTENCE_PARSERS)
-        result.extend(ParseResult(commands, [] if commands else [sentence]))
+    note: list[Sentence] = []
+    # These run after the entries are saved, so that an answer includes them.
+    closing_commands: list[Command] = []
+    for sentence in split_sentences(normalized_text):
+        follow_ups = [] if note else parse_request(sentence.text, context, FOLLOW_UP_PARSERS)
+        for part in follow_ups or _separate_request(sentence, context):
+            if isinstance(part, Sentence):
+                note.append(part)
+            else:
+                (closing_commands if note else result.commands).append(part)
+    result.extend(parse_entries(note, context))
+    result.commands += closing_commands
     return result
+
+
+def _separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Sentence | Command]:
+    """Yield the part of `sentence` that is a note, then the commands of any request in it."""
+    if match := _REQUEST_START.search(sentence.text):
+        note = replace(sentence, text=sentence.text[: match.start()])
+        commands = parse_request(sentence.text[match.end() :], context, SENTENCE_PARSERS)
+        if parse_entries([note], context).commands:
+            yield note if commands else sentence
+            yield from commands
+            return
+    yield from parse_request(sentence.text, context, SENTENCE_PARSERS) or (sentence,)

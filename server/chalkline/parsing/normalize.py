@@ -35,6 +35,7 @@ _REWRITES = [
         (r"\[ ?(?:\[x\]|x) ?\]", CHECKED),
         (r"\*\*|__", ""),
         (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
+        (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
         (r"(?<![\w.])\.(?=\d)", "0."),
         # Thousands: "7,400 steps", but not the next load in "100x5,110x3" or "5,110 for 3".
         (rf"{_LONE}{_NOT_REPS}(?<!@)(\d{{1,2}}),(\d{{3}})(?![\d.]|,\d| ?x ?\d| for \d)", r"\1\2"),

@@ -8,14 +8,24 @@ from collections.abc import Callable, Sequence
 
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.follow_ups import parse_follow_up
+from chalkline.parsing.meals import parse_meal_repeat
+from chalkline.parsing.memory.requests import parse_memory_request
+from chalkline.parsing.training import parse_training_request
 
 RequestParser = Callable[[str, ParseContext], Sequence[Command]]
 
 # Requests that can span sentences and lines.
-MESSAGE_PARSERS: tuple[RequestParser, ...] = ()
+MESSAGE_PARSERS: tuple[RequestParser, ...] = (parse_training_request,)
 
 # Requests of one sentence, which can share a message with entries.
-SENTENCE_PARSERS: tuple[RequestParser, ...] = ()
+SENTENCE_PARSERS: tuple[RequestParser, ...] = (
+    parse_memory_request,
+    parse_meal_repeat,
+)
+
+# Sentences about an earlier message's entry. After a note, "that" means the note instead.
+FOLLOW_UP_PARSERS: tuple[RequestParser, ...] = (parse_follow_up,)
 
 
 def parse_request(

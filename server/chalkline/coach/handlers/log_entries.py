@@ -1,22 +1,40 @@
 from collections.abc import Callable, Sequence
 from typing import Any
 
-from chalkline.coach.cards.saved import build_saved_card
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import format_count
-from chalkline.coach.reply import Reply
+from chalkline.coach.notes import drafts
+from chalkline.coach.notes.review import build_choice_card
+from chalkline.coach.notes.saving import save_drafts
+from chalkline.coach.reply import Reply, merge_replies
+from chalkline.core.errors import ApiError
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.services import save_entries
 from chalkline.parsing.commands.base import LogCommand
+from chalkline.parsing.commands.entries import LogHabit, LogMetric, LogSleep, LogWeight, LogWorkout
 
-DRAFT_BUILDERS: dict[type[LogCommand], Callable[[Any, CommandContext], EntryData]] = {}
+DRAFT_BUILDERS: dict[type[LogCommand], Callable[[Any, CommandContext], EntryData]] = {
+    LogWorkout: drafts.build_workout_draft,
+    LogWeight: drafts.build_weight_draft,
+    LogSleep: drafts.build_sleep_draft,
+    LogHabit: drafts.build_habit_draft,
+    LogMetric: drafts.build_metric_draft,
+}
 
 
 def handle_log_commands(commands: Sequence[LogCommand], context: CommandContext) -> Reply:
-    drafts = [DRAFT_BUILDERS[type(command)](command, context) for command in commands]
-    entries = save_entries(user=context.user, entries=drafts)
-    return Reply(
-        sentences=[f"Logged {format_count(len(entries), 'entry', 'entries')}."],
-        cards=[build_saved_card(entry) for entry in entries],
-        entries=entries,
-    )
+    entries: list[EntryData] = []
+    questions = Reply()
+    for command in commands:
+        try:
+            draft = DRAFT_BUILDERS[type(command)](command, context)
+        except ApiError as error:
+            questions.sentences.append(error.message)
+            continue
+        if isinstance(command, LogWorkout) and command.alternative_sets:
+            other_sets = drafts.build_sets(command.exercise, command.alternative_sets, context)
+            questions.cards.append(build_choice_card(draft, other_sets, context.units))
+            questions.sentences.append(
+                f"I can read the {command.exercise} two ways, so it isn’t saved yet."
+            )
+        else:
+            entries.append(draft)
+    return merge_replies([save_drafts(entries, context), questions])

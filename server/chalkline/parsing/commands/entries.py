@@ -29,6 +29,10 @@ class LogWorkout(LogCommand):
 
     exercise: str = Field(description="The everyday name, such as `bench press` or `running`.")
     sets: list[SetValues] = Field(min_length=1, description="One item a set: 3x5 is three items.")
+    alternative_sets: list[SetValues] = Field(
+        default_factory=list,
+        description="A second reading, only if the note is ambiguous. The user is asked to choose.",
+    )
 
 
 class LogWeight(LogCommand):

@@ -1,0 +1,1 @@
+"""What the logging handlers are made of: drafts, their review, and the reply's sentences."""

@@ -1,0 +1,95 @@
+"""Entries in the coach's words. Replies are built from saved rows, never from the message."""
+
+from collections.abc import Sequence
+from itertools import groupby
+
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import (
+    format_count,
+    format_distance,
+    format_duration,
+    format_list,
+    format_quantity,
+    format_relative_day,
+    quote_text,
+)
+from chalkline.core.text import format_key
+from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
+from chalkline.logbook.records import get_load_kg
+
+MAX_LISTED_SETS = 5
+
+
+def describe_saved_entries(entries: Sequence[EntryData], context: CommandContext) -> str:
+    if len(entries) == 1:
+        return f"Logged {describe_entry(entries[0], context)}."
+    subject = "both" if len(entries) == 2 else format_count(len(entries), "entry", "entries")
+    return f"Logged {subject}{describe_dates(entries, context)}."
+
+
+def describe_entry(entry: EntryData, context: CommandContext) -> str:
+    """Return a phrase such as "bench press for yesterday: 3 sets of 5 at 100 kg"."""
+    name, detail = "", ""
+    if entry.sets:
+        name, detail = entry.sets[0].exercise, describe_sets(entry.sets, context.units)
+    elif entry.meal:
+        name = entry.meal.name[:1].lower() + entry.meal.name[1:]
+        detail = "about " * entry.meal.estimated + format_quantity(entry.meal.kcal, "kcal", 0)
+    elif entry.habit:
+        name = format_key(entry.habit.habit_key).lower()
+        detail = "done" if entry.habit.done else "missed"
+    elif entry.measurement:
+        is_custom = entry.kind == "custom"
+        name = format_key(entry.measurement.metric_key).lower() if is_custom else entry.kind
+        detail = describe_measurement(entry.measurement, entry.measurement.value)
+    return f"{name}{describe_dates([entry], context)}: {detail}"
+
+
+def describe_dates(entries: Sequence[EntryData], context: CommandContext) -> str:
+    dates = sorted({entry.local_date for entry in entries})
+    days = [format_relative_day(day, context.today).removeprefix("on ") for day in dates]
+    return "" if dates == [context.today] else f" for {format_list(days)}"
+
+
+def describe_measurement(measurement: MeasurementData, value: float) -> str:
+    """Return `value` in the unit of `measurement`."""
+    if measurement.unit == "h":
+        return format_duration(round(value * 60) * 60)
+    return format_quantity(value, measurement.unit, 2).replace(" %", "%")
+
+
+def describe_sets(sets: Sequence[SetData], units: str) -> str:
+    top_set = max(sets, key=get_load_kg)
+    load = format_quantity(top_set.load, top_set.load_unit, 2)
+    if len({item.load for item in sets}) > 1:
+        return f"{len(sets)} sets, up to {load} for {_describe_effort(top_set, units)}"
+    efforts = [effort for effort, _ in groupby(_describe_effort(item, units) for item in sets)]
+    if len(efforts) == 1:
+        summary = f"{len(sets)} sets of {top_set.reps or efforts[0]}" if sets[1:] else efforts[0]
+    elif len(sets) <= MAX_LISTED_SETS and all(item.reps for item in sets):
+        summary = f"{format_list([str(item.reps) for item in sets])} reps"
+    else:
+        summary = f"{len(sets)} sets"
+    return f"{summary} at {load}" if top_set.load else summary
+
+
+def describe_unknown_foods(entries: Sequence[EntryData]) -> list[str]:
+    items = (item for entry in entries if entry.meal for item in entry.meal.items)
+    names = [quote_text(item.name) for item in items if item.kcal is None]
+    if not names:
+        return []
+    pronoun = "it" if len(names) == 1 else "them"
+    return [
+        f"I couldn’t find {format_list(names, 'or')}, so the total leaves {pronoun} out.",
+        f"Tap Edit to fill {pronoun} in.",
+    ]
+
+
+def _describe_effort(workout_set: SetData, units: str) -> str:
+    if workout_set.reps:
+        return format_count(workout_set.reps, "rep")
+    parts = (
+        workout_set.distance_m and format_distance(workout_set.distance_m, units),
+        workout_set.duration_sec and format_duration(workout_set.duration_sec),
+    )
+    return " in ".join(str(part) for part in parts if part)

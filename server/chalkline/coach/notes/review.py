@@ -1,0 +1,129 @@
+"""Decides whether a draft needs the user's confirmation, and what its likely fix is."""
+
+from collections.abc import Iterator
+from dataclasses import replace
+
+from chalkline.coach.cards.base import Card
+from chalkline.coach.cards.confirmation import ConfirmationOption, build_confirmation_card
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import format_list, format_quantity, format_weight, quote_text
+from chalkline.coach.notes.descriptions import describe_measurement, describe_sets
+from chalkline.coach.notes.records import RecordValues
+from chalkline.core import bounds
+from chalkline.core.units import convert_from_kg
+from chalkline.logbook.models import WorkoutSet
+from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
+from chalkline.logbook.records import get_load_kg
+from chalkline.logbook.validation import find_entry_error
+
+SUSPICIOUS_LOAD_RATIO = 2
+MIN_SESSIONS_FOR_LOAD_CHECK = 3
+LIKELY_RANGES = {"kg": (35, 200), "lb": (80, 450), "h": (3, 14)}
+
+# The reason to ask, and the fixes to offer.
+_Doubt = tuple[str, list[ConfirmationOption]]
+
+
+def review_draft(draft: EntryData, records: RecordValues, context: CommandContext) -> Card | None:
+    """Return a confirmation card for `draft`, or None if it can be saved as it is."""
+    doubt = _find_doubt(draft, records, context)
+    if doubt is None:
+        return None
+    reason, fixes = doubt
+    options = [*fixes, ConfirmationOption("Keep it" if fixes else "Save", draft)]
+    valid_options = [option for option in options if not find_entry_error(option.entry)]
+    return build_confirmation_card(draft, reason, [] if _is_unknown_meal(draft) else valid_options)
+
+
+def build_choice_card(draft: EntryData, other_sets: list[SetData], units: str) -> Card:
+    options = [
+        ConfirmationOption(describe_sets(sets, units), replace(draft, sets=sets))
+        for sets in (other_sets, draft.sets)
+    ]
+    reason = f"Was that (1) {options[0].label}, or (2) {options[1].label}?"
+    return build_confirmation_card(draft, reason, options)
+
+
+def _find_doubt(draft: EntryData, records: RecordValues, context: CommandContext) -> _Doubt | None:
+    if draft.sets and (doubt := _check_reps(draft) or _check_load(draft, records, context)):
+        return doubt
+    if draft.meal and _is_unknown_meal(draft):
+        names = format_list([quote_text(item.name) for item in draft.meal.items], "or")
+        return f"I couldn’t find {names}. Tap Edit to add the calories.", []
+    if error := find_entry_error(draft):
+        fixes = _suggest_values(draft, draft.measurement) if draft.measurement else ()
+        return error, list(fixes)[:1]
+    if draft.local_date > context.today:
+        return "That date is in the future.", []
+    return (context.confirmation_reason, []) if context.confirmation_reason else None
+
+
+def _is_unknown_meal(draft: EntryData) -> bool:
+    meal = draft.meal
+    if meal is None or meal.kcal or not meal.items:
+        return False
+    return all(item.kcal is None for item in meal.items)
+
+
+def _check_reps(draft: EntryData) -> _Doubt | None:
+    def is_unusual(item: SetData) -> bool:
+        return item.reps is not None and item.reps not in bounds.REPS
+
+    unusual_set = next(filter(is_unusual, draft.sets), None)
+    if unusual_set is None:
+        return None
+    reason = f"A set is usually between {bounds.REPS.minimum} and {bounds.REPS.maximum} reps."
+    if unusual_set.reps and unusual_set.load and unusual_set.reps // 10 in bounds.REPS:
+        sets = [
+            replace(item, reps=item.reps // 10) if item.reps and is_unusual(item) else item
+            for item in draft.sets
+        ]
+        label = f"Use {unusual_set.reps // 10} reps"
+        return reason, [ConfirmationOption(label, replace(draft, sets=sets))]
+    return reason, []
+
+
+def _check_load(draft: EntryData, records: RecordValues, context: CommandContext) -> _Doubt | None:
+    top_set = max(draft.sets, key=get_load_kg)
+    best_kg = records.get((top_set.exercise, "max_load"), 0)
+    limit = convert_from_kg(best_kg * SUSPICIOUS_LOAD_RATIO, top_set.load_unit)
+    if 0 < limit < top_set.load and _has_enough_sessions(top_set.exercise, context):
+        reason = f"That’s over twice your best of {format_weight(best_kg, context.units)}."
+    elif top_set.load not in bounds.LOAD:
+        limit = bounds.LOAD.maximum
+        reason = f"A load is usually no more than {format_quantity(limit, top_set.load_unit)}."
+    else:
+        return None
+    sets = [_fix_load(item, limit) for item in draft.sets]
+    fixed_set = _fix_load(top_set, limit)
+    label = f"Use {format_quantity(fixed_set.load, fixed_set.load_unit, 2)}"
+    return reason, [ConfirmationOption(label, replace(draft, sets=sets))]
+
+
+def _has_enough_sessions(exercise: str, context: CommandContext) -> bool:
+    sets = WorkoutSet.objects.filter_live(context.user).filter(exercise=exercise)
+    dates = sets.exclude(set_type="warmup").values("local_date").distinct()
+    return dates[:MIN_SESSIONS_FOR_LOAD_CHECK].count() == MIN_SESSIONS_FOR_LOAD_CHECK
+
+
+def _fix_load(workout_set: SetData, limit: float) -> SetData:
+    """Undo the likeliest slip: pounds taken for kilos, a doubled digit or a lost decimal point."""
+    load = workout_set.load
+    if load <= limit:
+        return workout_set
+    in_pounds = replace(workout_set, load_unit="lb")
+    if workout_set.load_unit == "kg" and load in bounds.LOAD and get_load_kg(in_pounds) <= limit:
+        return in_pounds
+    has_doubled_digit = load % 10 == load // 10 % 10 and load // 10 <= limit
+    if has_doubled_digit:
+        return replace(workout_set, load=load // 10)
+    return replace(workout_set, load=load / 10 if load / 10 <= limit else load / 100)
+
+
+def _suggest_values(draft: EntryData, measurement: MeasurementData) -> Iterator[ConfirmationOption]:
+    """Yield the likely values that a lost decimal point would explain: 81.4 for 814."""
+    minimum, maximum = LIKELY_RANGES.get(measurement.unit, (0, 0))
+    for value in (measurement.value / 10, measurement.value / 100, measurement.value * 10):
+        if minimum <= value <= maximum:
+            entry = replace(draft, measurement=replace(measurement, value=round(value, 2)))
+            yield ConfirmationOption(f"Use {describe_measurement(measurement, value)}", entry)

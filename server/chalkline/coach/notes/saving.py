@@ -1,0 +1,60 @@
+"""Saves what passes review, and asks about the rest."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import timedelta
+
+from chalkline.coach.cards.saved import build_saved_card
+from chalkline.coach.context import CommandContext
+from chalkline.coach.notes.descriptions import (
+    describe_entry,
+    describe_saved_entries,
+    describe_unknown_foods,
+)
+from chalkline.coach.notes.insights import find_insight
+from chalkline.coach.notes.records import get_record_values
+from chalkline.coach.notes.review import review_draft
+from chalkline.coach.reply import Reply
+from chalkline.logbook.payloads import EntryData
+from chalkline.logbook.services import save_entries
+
+
+def save_drafts(entries: Sequence[EntryData], context: CommandContext) -> Reply:
+    """Save the plausible `entries` in one write, and return confirmation cards for the rest."""
+    previous_records = get_record_values(context.user, entries)
+    reviews = [(entry, review_draft(entry, previous_records, context)) for entry in entries]
+    confirmation_cards = [card for _, card in reviews if card]
+    # Distinct times keep a session's exercises in the order written.
+    accepted_entries = [
+        replace(entry, occurred_at=entry.occurred_at + timedelta(milliseconds=index))
+        for index, (entry, card) in enumerate(reviews)
+        if card is None
+    ]
+    reply = Reply()
+    if accepted_entries:
+        reply.entries = save_entries(user=context.user, entries=accepted_entries)
+        insight = find_insight(reply.entries, previous_records, context)
+        reply.sentences.append(describe_saved_entries(reply.entries, context))
+        reply.sentences += describe_unknown_foods(reply.entries) or filter(None, [insight])
+    if confirmation_cards:
+        reply.sentences.append(
+            "The rest isn’t saved until you check it."
+            if accepted_entries
+            else "Nothing is saved yet. Please check this first."
+        )
+    reply.cards = [*map(build_saved_card, reply.entries), *confirmation_cards]
+    return reply
+
+
+def save_revision(entry: EntryData, previous_entry: EntryData, context: CommandContext) -> Reply:
+    """Replace `previous_entry` with `entry`. Undo on the reply's card restores it."""
+    if entry == previous_entry:
+        return Reply([f"Nothing was changed. It’s still {describe_entry(entry, context)}."])
+    if card := review_draft(entry, get_record_values(context.user, [entry]), context):
+        return Reply(["Nothing is changed yet. Please check this first."], [card])
+    entries = save_entries(user=context.user, entries=[entry])
+    sentences = [
+        f"Updated {describe_entry(entries[0], context)}.",
+        *describe_unknown_foods(entries),
+    ]
+    return Reply(sentences, [build_saved_card(entries[0], previous_entry)], entries)

@@ -1,0 +1,1 @@
+"""Cardio: distances, times and paces."""

@@ -1,0 +1,1 @@
+"""The split and classify stages: from normalized text to dated clauses, grouped by topic."""

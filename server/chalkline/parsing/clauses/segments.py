@@ -1,0 +1,121 @@
+"""Groups clauses under the topic that governs them, as a name line governs its set lines."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import replace
+from itertools import groupby, takewhile, zip_longest
+
+from chalkline.parsing.clauses.types import Clause, Segment, Topic
+from chalkline.parsing.clauses.unknown_exercises import find_unknown_exercise
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.strength.notation import has_set_notation
+
+_ROUNDS = re.compile(
+    r"(?<![\d.])(\d\d?) ?(?:rounds|rds|circuits|times through)\b|(?:circuit|superset) ?x ?(\d)\b"
+)
+_WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
+_SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
+_REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
+_REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
+
+
+def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment]:
+    """Return one segment for each topic and date. A first segment may have no topic."""
+    segments: list[Segment] = []
+    for clause, next_clause in zip_longest(clauses, clauses[1:]):
+        current = segments[-1] if segments else None
+        _revise_topics(clause, next_clause, current, context)
+        if current and (not clause.topics or _continues_night(current, clause)):
+            current.clauses.append(clause)
+        else:
+            leading_clauses = _take_leading_clauses(current, clause, next_clause) if current else []
+            segments.append(Segment(clause, [*leading_clauses, clause]))
+    _assign_rounds(segments)
+    return [part for segment in segments for part in _split_by_date(segment)]
+
+
+def _has_kind(segment: Segment | None, kind: str) -> bool:
+    return segment is not None and any(topic.kind == kind for topic in segment.head.topics)
+
+
+def _revise_topics(
+    clause: Clause, next_clause: Clause | None, current: Segment | None, context: ParseContext
+) -> None:
+    """Remove the topics that only describe the `current` segment, and add an unknown exercise."""
+    is_within_exercise = _has_kind(current, "strength")
+    if current:
+        clause.topics = [item for item in clause.topics if not _is_detail(item, clause, current)]
+    awaits_sets = current and is_within_exercise and current.clauses == [current.head]
+    if current and awaits_sets and current.head.is_report and not has_digit(current.head.text):
+        return
+    if not any(topic.kind in ("strength", "cardio") for topic in clause.topics):
+        topic = find_unknown_exercise(clause, next_clause, is_within_exercise, context)
+        clause.topics += [topic] if topic else []
+
+
+def _is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
+    is_same_paragraph = clause.sentence.paragraph_index == segment.head.sentence.paragraph_index
+    if _has_kind(segment, "cardio") and is_same_paragraph:
+        is_incline = clause.text[topic.start : topic.end] == "incline"
+        if topic.name in ("heart_rate", "temperature", "recovery") or is_incline:
+            return not has_set_notation(clause.text)
+    if not _has_kind(segment, "strength"):
+        return False
+    if topic.kind == "weight":
+        is_label = is_same_paragraph and _SET_LABEL.search(segment.clauses[-1].text)
+        return bool(is_label) or has_set_notation(clause.text) or not _WEIGH_IN.search(clause.text)
+    if topic.kind == "strength" and _REMARK_NAMES.fullmatch(clause.text, topic.start, topic.end):
+        is_aside = topic.name == "clean" and (topic.start > 0 or clause.separator != "\n")
+        is_remark = is_aside or _REMARK.search(clause.text) is not None
+        return is_remark and not has_digit(clause.text[topic.end :])
+    return False
+
+
+def _continues_night(segment: Segment, clause: Clause) -> bool:
+    names = {topic.name for topic in (*segment.head.topics, *clause.topics)}
+    return bool(segment.head.topics) and names == {"night"}
+
+
+def _take_leading_clauses(
+    previous: Segment, head: Clause, next_clause: Clause | None
+) -> list[Clause]:
+    """Remove from `previous` the figures written before their topic: "3x5 at 100, squat"."""
+    is_continued = next_clause and next_clause.line_index == head.line_index
+    next_text = next_clause.text if next_clause and is_continued and not next_clause.topics else ""
+    has_figures = has_digit(head.text + next_text)
+    if previous.head.topics and (has_figures or previous.head.line_index == head.line_index):
+        return []
+    if not head.is_report or all(topic.kind not in ("strength", "cardio") for topic in head.topics):
+        return []
+
+    def is_leading(clause: Clause) -> bool:
+        is_near = clause.sentence is head.sentence or not has_figures
+        is_own_entry = has_figures and not has_set_notation(clause.text)
+        return clause.line_index == head.line_index and is_near and not is_own_entry
+
+    leading_clauses = list(takewhile(is_leading, reversed(previous.clauses)))[::-1]
+    del previous.clauses[len(previous.clauses) - len(leading_clauses) :]
+    return leading_clauses
+
+
+def _assign_rounds(segments: list[Segment]) -> None:
+    """Apply "3 rounds" to the rest of its paragraph, or to the start if it closes the paragraph."""
+    for _, group in groupby(segments, key=lambda segment: segment.head.sentence.paragraph_index):
+        paragraph = list(group)
+        round_count = 1
+        for segment in paragraph:
+            for clause in segment.clauses:
+                if match := _ROUNDS.search(clause.text):
+                    round_count = int(match[1] or match[2])
+                if clause is segment.head:
+                    segment.round_count = round_count
+        is_closing = all(segment.round_count == 1 for segment in paragraph[:-1])
+        if is_closing and not _ROUNDS.match(paragraph[-1].head.text):
+            for segment in paragraph:
+                segment.round_count = round_count
+
+
+def _split_by_date(segment: Segment) -> Iterator[Segment]:
+    for _, clauses in groupby(segment.clauses, key=lambda clause: clause.local_date):
+        yield replace(segment, clauses=list(clauses))

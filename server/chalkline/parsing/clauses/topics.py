@@ -1,0 +1,134 @@
+"""Finds what a clause is about, and splits a clause that is about several things."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import replace
+from functools import lru_cache
+from typing import cast
+
+from chalkline.parsing.clauses.types import Clause, Topic, TopicKind
+from chalkline.parsing.context import MetricDefinition, ParseContext
+from chalkline.parsing.exercise_mentions import find_exercise_mentions
+from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.phrases import compile_phrases
+from chalkline.parsing.vocabulary import read_rows, split_cell
+
+_PhraseTable = dict[str, tuple[str, str]]
+
+BUILT_IN_PHRASES: _PhraseTable = {
+    phrase: (row.get("kind", kind), row.get("name") or row["key"])
+    for kind, file_name in (("", "topics.csv"), ("habit", "habits.csv"), ("metric", "metrics.csv"))
+    for row in read_rows(file_name)
+    for phrase in split_cell(row["phrases"])
+}
+_BUILT_IN_PATTERN = compile_phrases(BUILT_IN_PHRASES)
+_ROWING_NAMES = ("row", "row machine")
+_UNIT = r"(?:kgs?|lbs?|k|km|mi|miles?|m|mins?|minutes?|h|hrs?|hours?|l|lit\w+|sets?|reps?|secs?|%)"
+_FIGURE = rf"\d[\w.,:/%]*(?: {_UNIT}\b)?"
+_LEADING_FIGURES = re.compile(
+    rf"(?<![^ (]){_FIGURE}(?: (?:x|@|at|for|of|with) {_FIGURE}){{0,3}} (?:(?:of|on|the) )*$"
+)
+_PREPOSITION = re.compile(r"\b(?:on|the|my|in|to|for|at|with|a|after|before|post|pre|from|of) $")
+_MAX_GAP_LENGTH = 60
+
+
+def find_topics(text: str, context: ParseContext) -> list[Topic]:
+    """Return the topics of `text` in order. Of overlapping ones, only the longest remain."""
+    own_pattern, own_phrases = _compile_own_phrases(context.habit_keys, context.custom_metrics)
+    candidates = [
+        Topic(cast(TopicKind, phrases[match[1]][0]), phrases[match[1]][1], *match.span())
+        for pattern, phrases in ((own_pattern, own_phrases), (_BUILT_IN_PATTERN, BUILT_IN_PHRASES))
+        for match in pattern.finditer(text)
+    ]
+    candidates += _find_exercise_topics(text, context)
+    topics: list[Topic] = []
+    for topic in sorted(candidates, key=lambda topic: (topic.start, -topic.end)):
+        last = topics[-1] if topics else None
+        if (
+            not last
+            or topic.start >= last.end
+            or (topic.start, topic.end) == (last.start, last.end)
+        ):
+            topics.append(topic)
+    # An idiom such as "in a row" is listed only to hide the shorter topic inside it.
+    return [topic for topic in topics if topic.name != "idiom"]
+
+
+def split_at_topics(clause: Clause, context: ParseContext) -> Iterator[Clause]:
+    """Yield `clause` with its topics, in parts if it runs on: "squat 100x5 bench 80x5"."""
+    topics = find_topics(clause.text, context)
+    starts = [0, *_find_cuts(clause.text, topics)] if clause.is_report else [0]
+    for start, end in zip(starts, [*starts[1:], len(clause.text)], strict=True):
+        yield replace(
+            clause,
+            text=clause.text[start:end].rstrip(" (/+"),
+            separator=" " if start else clause.separator,
+            topics=[
+                replace(topic, start=topic.start - start, end=topic.end - start)
+                for topic in topics
+                if start <= topic.start < end and topic.kind != "meal"
+            ],
+        )
+
+
+@lru_cache(maxsize=256)
+def _compile_own_phrases(
+    habit_keys: frozenset[str], metrics: tuple[MetricDefinition, ...]
+) -> tuple[re.Pattern[str], _PhraseTable]:
+    phrases: _PhraseTable = {key.replace("_", " "): ("habit", key) for key in habit_keys}
+    for metric in metrics:
+        names = (metric.key.replace("_", " "), metric.label.lower())
+        phrases |= dict.fromkeys(names, ("metric", metric.key))
+    # A user who calls a habit "meditate" means that habit by "meditated" too.
+    own_topics = {
+        BUILT_IN_PHRASES[name]: phrases[name] for name in phrases.keys() & BUILT_IN_PHRASES
+    }
+    synonyms = {
+        name: own_topics[topic] for name, topic in BUILT_IN_PHRASES.items() if topic in own_topics
+    }
+    return compile_phrases(synonyms | phrases, suffix="(?:s|e?d|ing)?"), synonyms | phrases
+
+
+def _find_exercise_topics(text: str, context: ParseContext) -> Iterator[Topic]:
+    for mention in find_exercise_mentions(text, context):
+        kind: TopicKind = "cardio" if get_load_type(mention.name) == "cardio" else "strength"
+        yield Topic(kind, mention.name, mention.start, mention.end)
+        if text[mention.start : mention.end] in _ROWING_NAMES:
+            yield Topic("cardio", "rowing", mention.start, mention.end)
+
+
+def _find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
+    start, owner_index = 0, 0
+    for index, topic in enumerate(topics):
+        owner = topics[owner_index]
+        if topic.start < owner.end or (topic.name == owner.name and topic.kind != "strength"):
+            continue
+        later_starts = (
+            item.start for item in topics[index : index + 4] if item.start > topic.start
+        )
+        after = text[topic.end : next(later_starts, None)]
+        before = text[max(start, topic.start - _MAX_GAP_LENGTH) : topic.start]
+        offset = _find_cut_offset(before, after, owner, topic)
+        if offset is not None and topic.start - offset >= owner.end:
+            start, owner_index = topic.start - offset, index
+            yield start
+        elif not has_digit(before):
+            owner_index = index
+
+
+def _find_cut_offset(before: str, after: str, owner: Topic, topic: Topic) -> int | None:
+    """Return how many characters at the end of `before` belong to `topic`, or None for no cut."""
+
+    def is_complete(text: str) -> bool:
+        return has_digit(text) or owner.kind == "habit"
+
+    figures = _LEADING_FIGURES.search(before)
+    can_take_figures = figures and is_complete(before[: figures.start()]) and topic.kind != "meal"
+    if figures and can_take_figures and (before[:1].isdigit() or not has_digit(after)):
+        return len(figures[0])
+    is_object = (
+        _PREPOSITION.search(before) is not None and not owner.kind == topic.kind == "strength"
+    )
+    has_content = has_digit(after) or topic.kind in ("habit", "meal")
+    return 0 if is_complete(before) and has_content and not is_object else None

@@ -1,0 +1,59 @@
+"""Recognizes an exercise that is in no vocabulary by the sets written next to it."""
+
+import re
+from itertools import dropwhile
+
+from chalkline.parsing.clauses.types import Clause, Topic
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.exercises import TOKENIZER
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.words import is_unknown_word
+
+_NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
+_LEADING_TEXT = re.compile(r"[^\d(@]*")
+_TRAILING_TEXT = re.compile(
+    r"\d(?:\w*| (?:kgs?|lbs?|reps?)) (?:o[fn] )?([a-z' -]{3,}?)(?= at | with |$| ?[@(\d])"
+)
+_MAX_NAME_WORDS = 5
+
+
+def find_unknown_exercise(
+    clause: Clause, next_clause: Clause | None, is_within_exercise: bool, context: ParseContext
+) -> Topic | None:
+    """Return the name in `clause`. Within another exercise, words after sets are often remarks."""
+    text = clause.text
+    if not has_digit(text):
+        heads_sets = next_clause and not next_clause.topics and _starts_with_sets(next_clause.text)
+        topic = _read_name(text, 0, len(text), context) if heads_sets else None
+        is_whole_line = topic and clause.separator == "\n" and topic.name == text.strip(" :-")
+        return topic if is_whole_line or not is_within_exercise else None
+    if not has_set_notation(text):
+        return None
+    leading_text = _LEADING_TEXT.match(text)
+    if leading_text and (topic := _read_name(text, *leading_text.span(), context)):
+        return topic
+    for trailing_text in _TRAILING_TEXT.finditer(text):
+        topic = _read_name(text, *trailing_text.span(1), context)
+        is_plural = topic and topic.start == trailing_text.start(1) and topic.name.endswith("s")
+        if topic and (is_plural or not is_within_exercise):
+            return topic
+    return None
+
+
+def _starts_with_sets(text: str) -> bool:
+    return has_set_notation(text) and re.match(r"\d|set\b|bw", text) is not None
+
+
+def _read_name(text: str, start: int, end: int, context: ParseContext) -> Topic | None:
+    def is_filler(word: re.Match[str]) -> bool:
+        return not is_unknown_word(word[0]) and word[0] not in TOKENIZER
+
+    words = list(dropwhile(is_filler, _NAME_WORD.finditer(text, start, end)))
+    words = list(dropwhile(is_filler, reversed(words)))[::-1]
+    has_name = any(is_unknown_word(word[0]) for word in words)
+    if not has_name or len(words) > _MAX_NAME_WORDS or sum(map(is_filler, words)) > 1:
+        return None
+    name = text[words[0].start() : words[-1].end()]
+    name = context.exercise_aliases.get(name, name)
+    return Topic("strength", name, words[0].start(), words[-1].end())

@@ -1,0 +1,130 @@
+"""The fourth stage: one parser for each kind of entry."""
+
+import re
+from collections.abc import Callable, Iterator
+from itertools import groupby
+
+from chalkline.parsing.body_weight import parse_unnamed_weight, parse_weight
+from chalkline.parsing.cardio.parser import parse_cardio, parse_unnamed_run
+from chalkline.parsing.clauses.classify import classify_sentences
+from chalkline.parsing.clauses.segments import build_segments
+from chalkline.parsing.clauses.split import join_clauses
+from chalkline.parsing.clauses.types import (
+    Clause,
+    Segment,
+    SegmentResult,
+    Sentence,
+    Topic,
+    TopicKind,
+)
+from chalkline.parsing.commands.base import Command
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.custom_metrics import parse_metric, parse_new_metric
+from chalkline.parsing.habits import parse_habit, parse_new_habit
+from chalkline.parsing.meals import is_food_text, parse_meals
+from chalkline.parsing.remarks import attach_remarks, is_remark
+from chalkline.parsing.result import ParseResult
+from chalkline.parsing.sleep import parse_sleep, parse_unnamed_sleep
+from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.strength.parser import parse_strength
+
+# A clause with several topics goes to these in order, until one reads it.
+_TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], SegmentResult]] = {
+    "metric": parse_metric,
+    "strength": parse_strength,
+    "cardio": parse_cardio,
+    "weight": parse_weight,
+    "sleep": parse_sleep,
+    "habit": parse_habit,
+}
+_UNNAMED_PARSERS = (parse_unnamed_run, parse_unnamed_weight, parse_unnamed_sleep)
+_CIRCUMSTANCE = re.compile(
+    r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
+)
+
+
+def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResult:
+    """Return the entries that `sentences` report, in the order written."""
+    clauses = classify_sentences(sentences, context)
+    results: dict[Clause, ParseResult] = {}
+    for segment in build_segments(clauses, context):
+        parsed = _parse_segment(segment, context)
+        for clause in parsed.used_clauses:
+            results.setdefault(clause, ParseResult())
+        if parsed.commands:
+            results[parsed.used_clauses[-1]].commands += parsed.commands
+    for clause in clauses:
+        if clause not in results and (commands := _parse_lone_clause(clause, context)):
+            results[clause] = ParseResult(commands)
+    for run in list(_group_unread_clauses(clauses, results)):
+        results[run[0]] = _parse_remainder(run, context)
+    result = ParseResult()
+    for clause in clauses:
+        result.extend(results.get(clause, ParseResult()))
+    return result
+
+
+def _parse_segment(segment: Segment, context: ParseContext) -> SegmentResult:
+    for topic in _list_candidate_topics(segment.head, context):
+        parsed = _TOPIC_PARSERS[topic.kind](segment, topic, context)
+        if parsed.commands:
+            return attach_remarks(parsed, segment, context)
+    return SegmentResult()
+
+
+def _list_candidate_topics(clause: Clause, context: ParseContext) -> list[Topic]:
+    if not clause.topics and context.last_exercise and has_set_notation(clause.text):
+        return [Topic("strength", context.last_exercise, 0, 0)]
+    # In "stretched 10 min after my run", the figures are not the run's.
+    topics = [
+        topic
+        for topic in clause.topics[:5]
+        if not _CIRCUMSTANCE.search(clause.text[: topic.start])
+        or (len(clause.topics) == 1 and has_set_notation(clause.text))
+    ]
+    if not has_set_notation(clause.text) and any(topic.kind == "cardio" for topic in topics):
+        return sorted(topics, key=lambda topic: topic.kind not in ("metric", "cardio"))
+    return sorted(topics, key=lambda topic: list(_TOPIC_PARSERS).index(topic.kind))
+
+
+def _parse_lone_clause(clause: Clause, context: ParseContext) -> list[Command]:
+    """Read a clause that no topic accounts for."""
+    if clause.is_report:
+        for parse_clause in _UNNAMED_PARSERS:
+            if commands := parse_clause(clause, context):
+                return commands
+    if clause.modality not in ("report", "negation"):
+        return []
+    commands = parse_new_habit(clause, context)
+    if not commands and clause.is_report:
+        commands = parse_new_metric(clause, context)
+    is_food = commands and "no " not in clause.text and is_food_text(clause.text, context)
+    return [] if is_food else commands
+
+
+def _group_unread_clauses(
+    clauses: list[Clause], results: dict[Clause, ParseResult]
+) -> Iterator[list[Clause]]:
+    """Yield the runs of adjacent unread reports or questions that share a date."""
+    relevant = [
+        clause
+        for clause in clauses
+        if clause in results or (clause.text and clause.modality in ("report", "question"))
+    ]
+    for (is_read, *_), run in groupby(
+        relevant, key=lambda clause: (clause in results, clause.modality, clause.local_date)
+    ):
+        if not is_read:
+            yield list(run)
+
+
+def _parse_remainder(run: list[Clause], context: ParseContext) -> ParseResult:
+    text = join_clauses(run)
+    if not run[0].is_report:
+        return ParseResult(unparsed=[text])
+    if any(is_food_text(clause.text, context) for clause in run):
+        result = parse_meals(text, run[0].local_date, context)
+    else:
+        result = ParseResult(unparsed=text.split("\n"))
+    result.unparsed = [part for part in result.unparsed if not is_remark(part, context)]
+    return result

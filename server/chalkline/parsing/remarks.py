@@ -1,0 +1,47 @@
+"""Remarks and headings, such as "felt heavy" and "Week 3, push day", which need no reading."""
+
+import re
+
+from chalkline.parsing.clauses.split import join_clauses
+from chalkline.parsing.clauses.types import Segment, SegmentResult
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.exercise_mentions import find_exercise_mentions
+from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.words import is_unknown_word, list_words
+
+_INCIDENTAL_NUMBER = re.compile(
+    r"\b(?:week|wk|day|cycle|block|phase|session|workout|[wdc]) ?#?\d+|\d\d?:\d\d(?: ?[ap]m)?"
+    r"|\d\d? ?[ap]m\b|\d+ (?:rounds|day streak)|\d+ ?(?:s|secs?|mins?) rest|rest \d+ ?\w*|5/3/1"
+)
+_MUSCLE_GROUPS = re.compile(r"\b(?:biceps?|triceps?|bis?|tris?|calves|cardio|clean|good morning)\b")
+
+
+def is_remark(text: str, context: ParseContext) -> bool:
+    """Return whether `text` is prose with no figure or exercise that could have been an entry."""
+    if has_digit(_INCIDENTAL_NUMBER.sub("", text)):
+        return False
+    words = list_words(text)
+    is_prose = 2 * sum(map(is_unknown_word, words)) < len(words) or not words
+    return is_prose and not find_exercise_mentions(_MUSCLE_GROUPS.sub("", text), context)
+
+
+def attach_remarks(parsed: SegmentResult, segment: Segment, context: ParseContext) -> SegmentResult:
+    """Keep the remarks on the lines of an entry as its note."""
+    used_clauses = set(parsed.used_clauses)
+    line_indexes = {clause.line_index for clause in used_clauses}
+    remarks = [
+        clause
+        for clause in segment.reports
+        if clause.text
+        and clause not in used_clauses
+        and clause.line_index in line_indexes
+        and "[" not in clause.text
+        and is_remark(clause.text, context)
+        and not is_food_text(clause.text, context)
+    ]
+    if not remarks:
+        return parsed
+    first_command, *others = parsed.commands
+    annotated_command = first_command.model_copy(update={"note": join_clauses(remarks)})
+    return SegmentResult([annotated_command, *others], [*remarks, *parsed.used_clauses])

@@ -1,0 +1,1 @@
+"""Strength sets: `grammar.lark` reads terms, `groups` combines them and `sets` expands them."""

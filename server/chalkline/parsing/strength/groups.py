@@ -1,0 +1,166 @@
+"""Combines terms into groups of sets that share their figures: "3x5", "@ 100" and "RPE 8"."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass, field, replace
+
+from chalkline.parsing.commands.entries import SetType
+from chalkline.parsing.strength.lone_amounts import (
+    Neighbors,
+    infer_lone_role,
+    is_lone_load,
+    needs_load,
+    split_mixed_list,
+)
+from chalkline.parsing.strength.roles import EFFORT_ROLES, ExerciseTraits, Roles, assign_roles
+from chalkline.parsing.strength.terms import MAX_RPE, Chain, Marker, RepMax, Rpe, Term
+
+_SET_TYPES: dict[str, SetType] = {
+    "warmup": "warmup",
+    "working": "working",
+    "drop": "drop",
+    "failure": "failure",
+}
+_LINE_END = Marker("line_end")
+_COUNTED_NAME = Marker("counted_name")
+_LOOKAHEAD_TERMS = 4
+
+
+@dataclass
+class SetGroup:
+    """Sets written together. `is_bare_pair` means that they came from an "AxB" with no unit."""
+
+    roles: Roles = field(default_factory=dict)
+    rpe: tuple[float, ...] = ()
+    set_type: SetType = "working"
+    markers: set[str] = field(default_factory=set)
+    is_bare_pair: bool = False
+
+    @property
+    def has_effort(self) -> bool:
+        return bool(EFFORT_ROLES & self.roles.keys())
+
+
+def build_groups(terms: list[Term], traits: ExerciseTraits) -> list[SetGroup]:
+    builder = _GroupBuilder(traits)
+    for phrase in _split_phrases(terms, traits):
+        builder.add_phrase(phrase)
+    groups = [group for group in builder.groups if group.roles]
+    rep_max = next((term for term in terms if isinstance(term, RepMax)), None)
+    if rep_max and groups and not groups[0].has_effort:
+        groups[0].roles["reps"] = rep_max.reps
+    return groups
+
+
+def _split_phrases(terms: list[Term], traits: ExerciseTraits) -> Iterator[list[Term]]:
+    """Yield the runs of `terms` up to and including each separator."""
+    phrase: list[Term] = []
+    for term in terms:
+        phrase += split_mixed_list(term) if isinstance(term, Chain) and traits.is_loaded else [term]
+        if term in (_LINE_END, Marker("separator")):
+            yield phrase
+            phrase = []
+    yield phrase
+
+
+class _GroupBuilder:
+    """Adds each figure to the current group, and starts a new group when its role is taken."""
+
+    def __init__(self, traits: ExerciseTraits) -> None:
+        self.groups = [SetGroup()]
+        self._traits = traits
+        self._set_type: SetType = "working"
+        self._phrase_groups: list[SetGroup] = []
+
+    def add_phrase(self, phrase: list[Term]) -> None:
+        self._phrase_groups = []
+        markers = {term.name for term in phrase if isinstance(term, Marker)}
+        for index, term in enumerate(phrase):
+            following = phrase[index + 1 : index + 1 + _LOOKAHEAD_TERMS]
+            if isinstance(term, Chain):
+                self._add_chain(term, following, markers)
+            elif isinstance(term, Rpe):
+                self.groups[-1].rpe = term.values
+            elif isinstance(term, Marker) and term.name in _SET_TYPES:
+                self._apply_set_type(_SET_TYPES[term.name], following)
+        for group in self._phrase_groups[-1:]:
+            group.markers |= markers
+        if self._phrase_groups and (_LINE_END in phrase or self._set_type != "warmup"):
+            self._set_type = "working"
+
+    def _apply_set_type(self, set_type: SetType, following: list[Term]) -> None:
+        """Apply `set_type` to the sets after it, or to those before it at the end of a phrase."""
+        is_suffix = set_type == "failure" or not any(isinstance(term, Chain) for term in following)
+        if is_suffix and self._phrase_groups:
+            self._phrase_groups[-1].set_type = set_type
+        else:
+            self._set_type = set_type
+
+    def _add_chain(self, chain: Chain, following: list[Term], markers: set[str]) -> None:
+        group = self.groups[-1]
+        next_chains = [term for term in following if isinstance(term, Chain)]
+        if self._is_rpe(chain):
+            group.rpe = chain.amounts[0].values
+            return
+        roles = self._read_roles(chain, next_chains, following[:1] == [_COUNTED_NAME])
+        if chain.is_bare and self._continues_reps(roles, next_chains, markers):
+            reps = group.roles["reps"]
+            group.roles["reps"] = replace(reps, values=reps.values + roles["reps"].values)
+            return
+        if self._starts_group(roles, next_chains):
+            group = SetGroup()
+            self.groups.append(group)
+        if not group.roles:
+            group.set_type = self._set_type
+        group.roles |= roles
+        group.is_bare_pair |= [amount.role for amount in chain.amounts] == [None, None]
+        self._phrase_groups.append(group)
+
+    def _is_rpe(self, chain: Chain) -> bool:
+        return _could_be_rpe(chain) and "load" in self.groups[-1].roles
+
+    def _read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:
+        group = self.groups[-1]
+        next_chain, chain_after_next = [*next_chains, None, None][:2]
+        if len(chain.amounts) == 1:
+            # After a separator, "x8" is another set rather than a set count.
+            is_new_set = chain.preposition == "times" and not self._phrase_groups
+            roles = {} if is_new_set and "line_end" in group.markers else group.roles
+            neighbors = Neighbors(roles, next_chain, precedes_name)
+            return {infer_lone_role(chain, neighbors, self._traits): chain.amounts[0]}
+        follows_load = "load" in group.roles and not group.has_effort
+        precedes_load = (
+            next_chain is not None
+            and is_lone_load(next_chain)
+            and not _could_be_rpe(next_chain)
+            and not needs_load(chain_after_next)
+        )
+        return assign_roles(chain, self._traits, follows_load or precedes_load)
+
+    def _continues_reps(self, roles: Roles, next_chains: list[Chain], markers: set[str]) -> bool:
+        """Return whether `roles` is the next item of a list with no commas: "80 8 8 6"."""
+        group = self.groups[-1]
+        if "reps" not in roles or "reps" not in group.roles or "sets" in group.roles:
+            return False
+        is_set_apart = (markers | group.markers) & {"total", "counted_name", "correction"}
+        has_own_load = bool(next_chains) and is_lone_load(next_chains[0])
+        return not (is_set_apart or has_own_load or group.rpe or roles["reps"].is_list)
+
+    def _starts_group(self, roles: Roles, next_chains: list[Chain]) -> bool:
+        group = self.groups[-1]
+        if roles.keys() & group.roles.keys() or any(item.is_repeat for item in roles.values()):
+            return True
+        next_chain = next_chains[0] if next_chains else None
+        if not group.has_effort:
+            # The load of "worked up to 100, then 3x8 at 80" is not that of the sets.
+            has_own_load = next_chain and is_lone_load(next_chain) and not _could_be_rpe(next_chain)
+            return "load" in group.roles and bool(has_own_load) and not self._phrase_groups
+        has_own_reps = needs_load(next_chain) or (next_chain is not None and next_chain.is_bare)
+        if "sets" in roles and next_chain and "load" in group.roles:
+            return has_own_reps or (is_lone_load(next_chain) and not _could_be_rpe(next_chain))
+        return has_own_reps and (not self._phrase_groups or "sets" in roles)
+
+
+def _could_be_rpe(chain: Chain) -> bool:
+    amount = chain.amounts[0]
+    is_lone_number = len(chain.amounts) == 1 and amount.role is None
+    return chain.preposition == "at" and is_lone_number and amount.largest <= MAX_RPE

@@ -1,0 +1,137 @@
+import re
+
+from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
+from chalkline.parsing.commands.entries import LogWorkout, SetValues
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.exercises import get_exercise
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.spelling import COMMON_WORDS
+from chalkline.parsing.strength.groups import SetGroup, build_groups
+from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.strength.revisions import (
+    could_be_light_load,
+    read_sets_as_load,
+    revise_groups,
+)
+from chalkline.parsing.strength.roles import ExerciseTraits
+from chalkline.parsing.strength.sets import expand_groups
+from chalkline.parsing.strength.terms import COUNTED_NAME, parse_terms
+from chalkline.parsing.vocabulary import read_words
+from chalkline.parsing.words import has_only_words, is_unknown_word, list_words
+
+_SET_WORDS = read_words("set_words.txt")
+_FIGURE_WITH_UNIT = re.compile(r"\d ?(?:kgs?|lbs?|kilos|pounds|plates?|s|secs?|rm|rir)\b|rpe|@")
+_LIST_ITEM = re.compile(r"\d+ (\w+)")
+_COUNT_BEFORE_NAME = re.compile(r"\d ?(?:[a-z-]+ ){0,2}$")
+_CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
+_MIN_AMBIGUOUS_REPS = 8
+
+
+def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
+    traits = _get_traits(topic.name, segment.head.text)
+    clauses = [clause for clause in segment.reports if _describes_sets(clause, segment)]
+    groups = _read_groups(clauses, segment, topic, traits, context)
+    _inherit_planned_load(groups, segment, topic, traits, context)
+    sets = expand_groups(groups, traits, context.units)
+    if not sets:
+        return SegmentResult()
+    is_circuit_item = len(sets) == 1 and "sets" not in groups[0].roles
+    command = LogWorkout(
+        exercise=topic.name,
+        sets=sets * max(1, segment.round_count) if is_circuit_item else sets,
+        alternative_sets=_find_alternative_sets(groups, traits, context),
+        local_date=segment.local_date,
+    )
+    return SegmentResult([command], clauses)
+
+
+def _get_traits(name: str, text: str) -> ExerciseTraits:
+    exercise = get_exercise(name)
+    is_carry = _CARRY.search(name) is not None
+    if exercise is None:
+        return ExerciseTraits(allows_duration=True, is_timed=name.endswith(("hold", "holds")))
+    is_timed = exercise.load_type == "timed"
+    is_weighted = "weighted" in text and not is_timed
+    return ExerciseTraits(
+        is_loaded=exercise.load_type in ("external", "assisted") or is_weighted,
+        is_timed=is_timed,
+        allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
+        has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,
+    )
+
+
+def _describes_sets(clause: Clause, segment: Segment) -> bool:
+    """Return whether `clause` has figures of the exercise, as opposed to a remark or a meal."""
+    text = clause.text
+    if clause is segment.head or has_set_notation(text):
+        return True
+    is_same_paragraph = clause.sentence.paragraph_index == segment.head.sentence.paragraph_index
+    if not is_same_paragraph or clause.date_text == "this morning":
+        return False
+    if has_only_words(text, _SET_WORDS):
+        return True
+    if _FIGURE_WITH_UNIT.search(text):
+        return text[0].isdigit() or not any(map(is_unknown_word, list_words(text)))
+    # The last item of "8, 8, 7 elbow a bit sore".
+    item = _LIST_ITEM.match(text)
+    is_remark = item is not None and item[1] in COMMON_WORDS and not item[1].endswith("s")
+    return is_remark and clause.separator == ", " and len(list_words(text)) > 1
+
+
+def _read_groups(
+    clauses: list[Clause],
+    segment: Segment,
+    topic: Topic,
+    traits: ExerciseTraits,
+    context: ParseContext,
+) -> list[SetGroup]:
+    text = "".join(
+        _get_separator(clause)
+        + (_mask_name(clause.text, topic) if clause is segment.head else clause.text)
+        for clause in clauses
+    )
+    if not has_digit(text):
+        return []
+    is_timed = traits.is_timed or (traits.allows_duration and not re.search(r"\ds ?x ?\d\d", text))
+    terms = parse_terms(text, context.units, is_timed=is_timed and "lunge" not in topic.name)
+    return revise_groups(build_groups(terms, traits), traits)
+
+
+def _get_separator(clause: Clause) -> str:
+    # A dash or plus sign between clauses would otherwise join their numbers into a list.
+    return clause.separator if re.search(r"[,\na-z]", clause.separator) else "; "
+
+
+def _mask_name(text: str, topic: Topic) -> str:
+    name = text[topic.start : topic.end]
+    is_plural = re.search(r"(?<!s)s\b", name) is not None
+    is_counted = is_plural and _COUNT_BEFORE_NAME.search(text[: topic.start]) is not None
+    return f"{text[: topic.start]} {COUNTED_NAME if is_counted else ''} {text[topic.end :]}"
+
+
+def _inherit_planned_load(
+    groups: list[SetGroup],
+    segment: Segment,
+    topic: Topic,
+    traits: ExerciseTraits,
+    context: ParseContext,
+) -> None:
+    """Give the reps of "was meant to be 5x5 at 100 but got 5,5,4" the planned load."""
+    if not groups or any("load" in group.roles for group in groups):
+        return
+    first_figures = next(clause for clause in segment.clauses if has_digit(clause.text))
+    if first_figures.modality == "plan":
+        planned_groups = _read_groups([first_figures], segment, topic, traits, context)
+        if planned_groups and "load" in planned_groups[-1].roles:
+            groups[0].roles["load"] = planned_groups[-1].roles["load"]
+
+
+def _find_alternative_sets(
+    groups: list[SetGroup], traits: ExerciseTraits, context: ParseContext
+) -> list[SetValues]:
+    """Return the other reading of "lateral raise 10x12": ten sets, or a load of 10."""
+    if len(groups) != 1 or not traits.has_light_loads or not could_be_light_load(groups[0]):
+        return []
+    if groups[0].roles["reps"].largest < _MIN_AMBIGUOUS_REPS:
+        return []
+    return expand_groups([read_sets_as_load(groups[0])], traits, context.units)

@@ -1,0 +1,127 @@
+"""Rules that need all of an exercise's groups: totals, targets and corrections."""
+
+from dataclasses import replace
+
+from chalkline.parsing.strength.groups import SetGroup
+from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, ExerciseTraits
+from chalkline.parsing.strength.terms import Amount, Role
+
+MAX_SETS = 100
+
+
+def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
+    """Return the groups that were performed, each read in the light of the others."""
+    if traits.is_loaded:
+        _read_light_loads(groups, traits)
+    revised: list[SetGroup] = []
+    for group in groups:
+        if not revised or not _amend_previous(revised[-1], group):
+            revised.append(group)
+    revised = _drop_total(revised, traits)
+    return revised[1:] if _is_target(revised, traits) else revised
+
+
+def count_sets(group: SetGroup) -> int:
+    longest = max((len(item.values) for item in group.roles.values()), default=1)
+    if "sets" not in group.roles:
+        return longest
+    return max(longest, int(group.roles["sets"].values[0]))
+
+
+def could_be_light_load(group: SetGroup) -> bool:
+    """Return whether a group such as "8x15" can be a load and reps as well as sets and reps."""
+    is_unloaded_pair = group.is_bare_pair and group.roles.keys() == {"sets", "reps"}
+    return is_unloaded_pair and group.roles["sets"].largest > MAX_TRAILING_SETS
+
+
+def read_sets_as_load(group: SetGroup) -> SetGroup:
+    return replace(group, roles={"load": group.roles["sets"], "reps": group.roles["reps"]})
+
+
+def _read_light_loads(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+    """Read "8x15, 10x12, 12x10" as three loads, although "8x15" alone is eight sets."""
+    pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
+    loads = [group.roles["load"].largest for group in groups if "load" in group.roles]
+    is_light = min(loads) <= 20 if loads else traits.has_light_loads
+    if len(pairs) > 1 and is_light:
+        for group in filter(could_be_light_load, pairs):
+            group.roles = read_sets_as_load(group).roles
+
+
+def _amend_previous(previous: SetGroup, group: SetGroup) -> bool:
+    """Merge `group` into `previous` if it only adds detail to it, and return whether it did."""
+    if any(amount.is_repeat for amount in group.roles.values()):
+        last_set = {role: _keep_last(amount) for role, amount in previous.roles.items()}
+        group.roles = last_set | group.roles
+        return False
+    if "correction" in group.markers:
+        previous.roles |= group.roles
+        return True
+    set_count = count_sets(previous)
+    if len(group.roles) != 1 or not 1 < set_count <= MAX_SETS:
+        return False
+    [(role, amount)] = group.roles.items()
+    values = _amend_values(previous, role, amount, "last_set" in group.markers)
+    if values:
+        previous.roles[role] = replace(previous.roles[role], values=values)
+    return bool(values)
+
+
+def _amend_values(
+    previous: SetGroup, role: Role, amount: Amount, is_last_set: bool
+) -> tuple[float, ...]:
+    if role not in ("reps", "load") or role not in previous.roles:
+        return ()
+    set_count, values = count_sets(previous), previous.roles[role].values
+    if "sets" in previous.roles and len(amount.values) == set_count:
+        return amount.values  # "5x5 (5,5,5,4,3)"
+    if "sets" in previous.roles and is_last_set and len(values) == 1:
+        return values * (set_count - 1) + amount.values[:1]  # "3x5, last set 4"
+    if role == "load" and len(values) + len(amount.values) <= set_count:
+        return values + amount.values  # "3x10 20kg, 25kg, 30kg"
+    return ()
+
+
+def _keep_last(amount: Amount) -> Amount:
+    return replace(amount, values=amount.values[-1:])
+
+
+def _count_reps(group: SetGroup) -> float:
+    reps = group.roles["reps"].values if "reps" in group.roles else (0,)
+    return sum(reps) if len(reps) > 1 else reps[0] * count_sets(group)
+
+
+def _drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
+    """Drop a rep total that is written next to its breakdown: "60 burpees, 4 sets of 15"."""
+    total = sum(map(_count_reps, groups))
+    for group in groups[:1] + groups[-1:]:
+        load = group.roles.get("load")
+        if not traits.is_loaded and load and not load.role and load.values == (total,):
+            del group.roles["load"]
+        others = [other for other in groups if other is not group]
+        if count_sets(group) > 1 or sum(map(count_sets, others)) < 2:
+            continue
+        is_marked = "total" in group.markers and len(group.roles) == 1
+        is_counted = not load or ("counted_name" in group.markers and not group.is_bare_pair)
+        has_other_load = any("load" in other.roles for other in others)
+        is_sum = _count_reps(group) * 2 == total and is_counted and not has_other_load
+        if is_marked or is_sum:
+            if load and is_sum:
+                others[0].roles["load"] = load
+            return others
+    return groups
+
+
+def _is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
+    """Return whether the first group is a scheme, as in "Bench 3x8", above the sets made."""
+    if len(groups) < 2 or "sets" not in groups[0].roles:
+        return False
+    scheme, *others = groups
+    if "load" not in scheme.roles and traits.is_loaded:
+        return "load" in others[0].roles and others[0].has_effort
+    load = scheme.roles["load"].values if "load" in scheme.roles else (0,)
+    has_same_load = all(
+        "sets" not in group.roles and group.roles.get("load", Amount(load)).values == load
+        for group in others
+    )
+    return has_same_load and 1 < count_sets(scheme) == sum(map(count_sets, others))

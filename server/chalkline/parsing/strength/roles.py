@@ -1,0 +1,109 @@
+"""Decides which numbers of a product such as "100x5x3" are the load, the reps and the sets."""
+
+from dataclasses import dataclass
+
+from chalkline.parsing.strength.terms import Amount, Chain, Role
+
+Roles = dict[Role, Amount]
+
+MAX_USUAL_SETS = 10
+MAX_USUAL_REPS = 30
+# In "15x2" with a separate load, a second number up to this is the set count.
+MAX_TRAILING_SETS = 5
+EFFORT_ROLES: frozenset[Role] = frozenset({"reps", "duration", "distance"})
+
+
+@dataclass(frozen=True)
+class ExerciseTraits:
+    """What an exercise implies about its numbers.
+
+    Attributes:
+        is_loaded: A load is expected, so a large number is one.
+        is_timed: A count with no unit is seconds.
+        allows_duration: Sets can be measured in time or distance.
+        has_light_loads: A number up to 10 is a plausible load.
+    """
+
+    is_loaded: bool = True
+    is_timed: bool = False
+    allows_duration: bool = False
+    has_light_loads: bool = False
+
+    def is_load(self, amount: Amount) -> bool:
+        """Return whether `amount` is implausible as a rep count."""
+        return amount.is_fractional or (self.is_loaded and amount.largest > MAX_USUAL_REPS)
+
+
+def assign_roles(chain: Chain, traits: ExerciseTraits, has_separate_load: bool) -> Roles:
+    """Return the amounts of `chain`, which has two or three, by role. Empty if they conflict."""
+    roles: Roles = {amount.role: amount for amount in chain.amounts if amount.role}
+    unknown = [amount for amount in chain.amounts if not amount.role]
+    order: tuple[Role, ...] = ()
+    if len(unknown) == 1:
+        order = (_infer_last_role(unknown[0], roles, chain, traits),)
+    elif len(unknown) == 2 and roles:
+        order = _order_remaining_pair(unknown[0], unknown[1], roles, chain)
+    elif len(unknown) == 2:
+        order = _order_pair(unknown[0], unknown[1], traits, has_separate_load)
+    elif len(unknown) == 3:
+        order = _order_triple(*unknown)
+    roles |= zip(order, unknown, strict=False)
+    return roles if len(roles) == len(chain.amounts) else {}
+
+
+def _order_scheme(first: Amount, second: Amount) -> tuple[Role, Role]:
+    is_reversed = first.largest > MAX_USUAL_SETS and second.largest <= MAX_TRAILING_SETS
+    return ("reps", "sets") if is_reversed else ("sets", "reps")
+
+
+def _order_after_load(first: Amount, second: Amount) -> tuple[Role, Role]:
+    is_reversed = second.is_list or second.largest > MAX_USUAL_SETS >= first.largest
+    return ("sets", "reps") if is_reversed else ("reps", "sets")
+
+
+def _order_pair(
+    first: Amount, second: Amount, traits: ExerciseTraits, has_separate_load: bool
+) -> tuple[Role, Role]:
+    if first.is_fractional:
+        return "load", "reps"
+    if has_separate_load and not traits.is_load(first):
+        return _order_scheme(first, second)
+    if traits.is_load(second) and (second.largest > first.largest or second.is_fractional):
+        return "reps", "load"
+    if first.is_list:
+        return ("load", "reps") if traits.is_loaded else ("reps", "sets")
+    if first.largest <= MAX_USUAL_SETS:
+        is_load = second.is_list and first.largest > MAX_TRAILING_SETS + (len(second.values) > 5)
+        return ("load", "reps") if is_load else ("sets", "reps")
+    if traits.is_loaded or second.is_list or second.largest > MAX_TRAILING_SETS:
+        return "load", "reps"
+    return "reps", "sets"
+
+
+def _order_triple(first: Amount, second: Amount, third: Amount) -> tuple[Role, ...]:
+    if second.is_fractional or second.largest > max(
+        MAX_USUAL_REPS, first.largest, 4 * third.largest
+    ):
+        return "sets", "load", "reps"
+    if third.is_fractional or (third.largest > first.largest and not first.is_fractional):
+        return *_order_scheme(first, second), "load"
+    return "load", *_order_after_load(second, third)
+
+
+def _order_remaining_pair(
+    first: Amount, second: Amount, roles: Roles, chain: Chain
+) -> tuple[Role, Role]:
+    if "load" in roles:
+        is_load_first = chain.amounts[0].role == "load"
+        return _order_after_load(first, second) if is_load_first else _order_scheme(first, second)
+    other_role: Role = "reps" if "sets" in roles else "sets"
+    return ("load", other_role) if first.largest > second.largest else (other_role, "load")
+
+
+def _infer_last_role(amount: Amount, roles: Roles, chain: Chain, traits: ExerciseTraits) -> Role:
+    if not EFFORT_ROLES & roles.keys():
+        return "load" if "load" not in roles and traits.is_load(amount) else "reps"
+    if "sets" in roles or "load" in roles:
+        return "load" if "sets" in roles else "sets"
+    is_load = amount.is_fractional or amount.largest > MAX_USUAL_SETS
+    return "load" if is_load or chain.preposition == "at" else "sets"

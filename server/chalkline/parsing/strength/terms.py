@@ -1,0 +1,196 @@
+"""Turns the text of one exercise's sets into terms."""
+
+import re
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Literal
+
+from lark import Token, Transformer, v_args
+
+from chalkline.core.units import WeightUnit
+from chalkline.parsing.durations import parse_duration, parse_stopwatch_time
+from chalkline.parsing.grammars import load_grammar
+from chalkline.parsing.numbers import find_numbers
+
+Role = Literal["load", "reps", "sets", "duration", "distance"]
+Preposition = Literal["at", "for", "times"]
+
+# Replaces a plural exercise name, so that the number before it is read as reps: "30 push-ups".
+COUNTED_NAME = "§"
+MAX_RPE = 10
+
+_PARSER = load_grammar(Path(__file__).with_name("grammar.lark"))
+_BAR_LOADS = {"kg": 20, "lb": 45}
+_QUARTER_PLATE_LOADS = {"kg": 10, "lb": 25}
+_MAX_PLATES_A_SIDE = 9
+_MAX_REP_WORD_SETS = 15
+_REPS_BY_WORD = {"single": 1, "double": 2, "triple": 3}
+_WEIGHT_UNITS: dict[str, WeightUnit] = {"KG": "kg", "LB": "lb"}
+_ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
+    "KG": ("load", 1),
+    "LB": ("load", 1),
+    "DUMBBELLS": ("load", 1),
+    "PLURAL": ("load", 1),
+    "REPS": ("reps", 1),
+    "SETS": ("sets", 1),
+    "MORE_SETS": ("sets", 1),
+    "SECONDS": ("duration", 1),
+    "METERS": ("distance", 1),
+    "YARDS": ("distance", 0.9144),
+    "FEET": ("distance", 0.3048),
+}
+
+
+@dataclass(frozen=True)
+class Amount:
+    """A number or a list of them. `role` is None until a unit or the context decides it."""
+
+    values: tuple[float, ...]
+    role: Role | None = None
+    unit: WeightUnit | None = None
+    is_repeat: bool = False
+
+    @property
+    def largest(self) -> float:
+        return max(self.values)
+
+    @property
+    def is_list(self) -> bool:
+        return len(self.values) > 1
+
+    @property
+    def is_fractional(self) -> bool:
+        return any(value % 1 for value in self.values)
+
+
+@dataclass(frozen=True)
+class Chain:
+    """Amounts joined by "x", and the preposition before them."""
+
+    amounts: tuple[Amount, ...]
+    preposition: Preposition | None = None
+
+    @property
+    def is_bare(self) -> bool:
+        return len(self.amounts) == 1 and not self.amounts[0].role and not self.preposition
+
+
+@dataclass(frozen=True)
+class Rpe:
+    values: tuple[float, ...]
+
+
+@dataclass(frozen=True)
+class Marker:
+    """A word or separator that affects grouping. `name` is its terminal's, in lowercase."""
+
+    name: str
+
+
+@dataclass(frozen=True)
+class RepMax:
+    """The reps implied by "5RM". They apply only when the exercise has no others."""
+
+    reps: Amount
+
+
+Term = Chain | Rpe | Marker | RepMax
+_Amounts = tuple[Amount, ...]
+
+
+@v_args(inline=True)
+class TermBuilder(Transformer[Token, list[Term]]):
+    """Lark calls the method that has the name of each rule in grammar.lark."""
+
+    def __init__(self, units: WeightUnit, is_timed: bool) -> None:
+        super().__init__()
+        self._units = units
+        self._is_timed = is_timed
+
+    def start(self, *terms: Term) -> list[Term]:
+        return list(terms)
+
+    def chain(self, *amounts: _Amounts) -> Chain:
+        return Chain(_flatten(amounts))
+
+    def at_chain(self, *amounts: _Amounts) -> Chain:
+        return Chain(_flatten(amounts), "at")
+
+    def for_chain(self, *amounts: _Amounts) -> Chain:
+        return Chain(_flatten(amounts), "for")
+
+    def times_chain(self, *amounts: _Amounts) -> Chain:
+        return Chain(_flatten(amounts), "times")
+
+    def amount(self, numbers: Token, unit: Token | None = None) -> _Amounts:
+        values = find_numbers(numbers)
+        if unit is None:
+            return (Amount(values),)
+        # "45s" is a pair of dumbbells, unless the exercise is held for time.
+        unit_type = "SECONDS" if unit.type == "PLURAL" and self._is_timed else unit.type
+        role, scale = _ROLES_AND_SCALES[unit_type]
+        scaled_values = tuple(value * scale for value in values)
+        return (
+            Amount(scaled_values, role, _WEIGHT_UNITS.get(unit_type), unit_type == "MORE_SETS"),
+        )
+
+    def rep_word_sets(self, numbers: Token, word: Token) -> _Amounts:
+        values = find_numbers(numbers)
+        role: Role = "sets" if max(values) <= _MAX_REP_WORD_SETS else "load"
+        return (Amount(values, role), *self.rep_word(word).amounts)
+
+    def bodyweight(self, _: Token) -> _Amounts:
+        return (Amount((0,), "load"),)
+
+    def added_load(self, text: Token, unit: Token | None = None) -> _Amounts:
+        weight_unit = _WEIGHT_UNITS[unit.type] if unit else self._units
+        return (Amount(find_numbers(text), "load", weight_unit),)
+
+    def empty_bar(self, _: Token) -> _Amounts:
+        return (Amount((_BAR_LOADS[self._units],), "load", self._units),)
+
+    def plates(self, text: Token) -> _Amounts:
+        plate_count, *extra_loads = find_numbers(re.sub("^a", "1", text))
+        if plate_count > _MAX_PLATES_A_SIDE:
+            return (Amount((plate_count,), "load"),)  # "a 25 plate"
+        extra_load = _QUARTER_PLATE_LOADS[self._units] if "quarter" in text else sum(extra_loads)
+        # A full plate weighs as much as the bar.
+        load = _BAR_LOADS[self._units] * (1 + 2 * plate_count) + 2 * extra_load
+        return (Amount((load,), "load", self._units),)
+
+    def duration(self, text: Token) -> _Amounts:
+        return (Amount((parse_duration(text),), "duration"),)
+
+    def stopwatch(self, text: Token) -> _Amounts:
+        return (Amount((parse_stopwatch_time(text),), "duration"),)
+
+    def label(self, text: Token) -> Chain:
+        return Chain((Amount(find_numbers(text), "sets" if text.startswith("sets") else "reps"),))
+
+    def rep_word(self, word: Token) -> Chain:
+        return Chain((Amount((_REPS_BY_WORD[word.removesuffix("s")],), "reps"),))
+
+    def rep_max(self, text: Token) -> RepMax:
+        return RepMax(Amount(find_numbers(text) or (1,), "reps"))
+
+    def repeat(self, _: Token) -> Chain:
+        return Chain((Amount((1,), "sets", is_repeat=True),))
+
+    def rpe(self, text: Token) -> Rpe:
+        values = find_numbers(text)
+        return Rpe((sum(values) / len(values),) if text.count("-") == 1 else values)
+
+    def reps_in_reserve(self, text: Token) -> Rpe:
+        values = find_numbers(text)
+        return Rpe((MAX_RPE - sum(values) / len(values),))
+
+    def marker(self, token: Token) -> Marker:
+        return Marker(token.type.lower())
+
+
+def parse_terms(text: str, units: WeightUnit, *, is_timed: bool = False) -> list[Term]:
+    return TermBuilder(units, is_timed).transform(_PARSER.parse(text))
+
+
+def _flatten(groups: tuple[_Amounts, ...]) -> _Amounts:
+    return tuple(amount for amounts in groups for amount in amounts)
