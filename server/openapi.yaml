@@ -2250,6 +2250,16 @@ components:
       - maxLoad
       - maxReps
       - unit
+    ExerciseTargetCard:
+      type: object
+      properties:
+        type:
+          type: string
+        exercise:
+          type: string
+      required:
+      - exercise
+      - type
     FactsCard:
       type: object
       properties:
@@ -3122,6 +3132,8 @@ components:
       - $ref: '#/components/schemas/SavedCard'
       - $ref: '#/components/schemas/ConfirmationCard'
       - $ref: '#/components/schemas/FactsCard'
+      - $ref: '#/components/schemas/WorkoutPlanCard'
+      - $ref: '#/components/schemas/ExerciseTargetCard'
       - $ref: '#/components/schemas/ChartCard'
       - $ref: '#/components/schemas/EvidenceCard'
       - $ref: '#/components/schemas/DashboardCard'
@@ -3132,6 +3144,8 @@ components:
           saved: '#/components/schemas/SavedCard'
           needs_confirmation: '#/components/schemas/ConfirmationCard'
           facts: '#/components/schemas/FactsCard'
+          workout_plan: '#/components/schemas/WorkoutPlanCard'
+          exercise_target: '#/components/schemas/ExerciseTargetCard'
           chart: '#/components/schemas/ChartCard'
           evidence: '#/components/schemas/EvidenceCard'
           dashboard: '#/components/schemas/DashboardCard'
@@ -4272,6 +4286,20 @@ components:
       - lastCompletedAt
       - steps
       - title
+    WorkoutPlanCard:
+      type: object
+      properties:
+        type:
+          type: string
+        planId:
+          type: string
+          format: uuid
+        title:
+          type: string
+      required:
+      - planId
+      - title
+      - type
     WorkoutPlanPage:
       type: object
       properties:

@@ -1047,6 +1047,15 @@ export type FactsCard = {
   type: string;
   factIds: string[];
 };
+export type WorkoutPlanCard = {
+  type: string;
+  planId: string;
+  title: string;
+};
+export type ExerciseTargetCard = {
+  type: string;
+  exercise: string;
+};
 export type ChartConfig = {
   type: "line" | "bar" | "heatmap" | "stat" | "summary";
   metricKeys: string[];
@@ -1123,6 +1132,12 @@ export type MessageCard =
   | ({
       type: "facts";
     } & FactsCard)
+  | ({
+      type: "workout_plan";
+    } & WorkoutPlanCard)
+  | ({
+      type: "exercise_target";
+    } & ExerciseTargetCard)
   | ({
       type: "chart";
     } & ChartCard)

@@ -9,8 +9,9 @@ from chalkline.coach.models import Message, MessageSource
 from chalkline.coach.parse_context import build_parse_context
 from chalkline.coach.reply import FollowUp, Reply
 from chalkline.coach.selectors import is_awaiting_meal_description
-from chalkline.parsing.commands.base import Command, LogCommand
+from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.conversation import ReferToProfessional
+from chalkline.parsing.commands.meals import LogMeal
 from chalkline.parsing.conversation.safety import detect_safety_topic
 from chalkline.parsing.conversation.short_replies import parse_short_reply
 from chalkline.parsing.message import parse_message
@@ -63,7 +64,7 @@ def parse_text(text: str, context: CommandContext) -> ParseResult:
 
 
 def describes_photo(message: Message, result: ParseResult) -> bool:
-    return any(isinstance(command, LogCommand) for command in result.commands) and (
+    return any(isinstance(command, LogMeal) for command in result.commands) and (
         message.has_attachment(AttachmentKind.IMAGE) or is_awaiting_meal_description(message.user)
     )
 

@@ -13,11 +13,14 @@ from chalkline.coach.cards.progress import (
     GoalCardSerializer,
 )
 from chalkline.coach.cards.saved import SavedCardSerializer
+from chalkline.coach.cards.training import ExerciseTargetCardSerializer, WorkoutPlanCardSerializer
 
 CARD_SERIALIZERS: list[type[CardSerializer]] = [
     SavedCardSerializer,
     ConfirmationCardSerializer,
     FactsCardSerializer,
+    WorkoutPlanCardSerializer,
+    ExerciseTargetCardSerializer,
     ChartCardSerializer,
     EvidenceCardSerializer,
     DashboardCardSerializer,

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Any
 
 from chalkline.coach.context import CommandContext
-from chalkline.coach.handlers import confirmations, conversation, memory
+from chalkline.coach.handlers import confirmations, conversation, memory, workout_plans, workouts
 from chalkline.coach.reply import Reply
 from chalkline.parsing.commands.base import Command, LogCommand
 from chalkline.parsing.commands.conversation import (
@@ -14,6 +14,7 @@ from chalkline.parsing.commands.conversation import (
 )
 from chalkline.parsing.commands.entries import LogHabit, LogMetric, LogSleep, LogWeight, LogWorkout
 from chalkline.parsing.commands.memory import ForgetFact, ListFacts, RememberFact
+from chalkline.parsing.commands.training import CreateWorkoutPlan, GenerateWorkoutPlan, StartWorkout
 
 Handler = Callable[[Any, CommandContext], Reply]
 
@@ -30,6 +31,9 @@ WRITE_HANDLERS: dict[type[Command], Handler] = {
     ResolveConfirmation: confirmations.handle_resolve_confirmation,
     RememberFact: memory.handle_remember_fact,
     ForgetFact: memory.handle_forget_fact,
+    CreateWorkoutPlan: workout_plans.handle_create_workout_plan,
+    GenerateWorkoutPlan: workout_plans.handle_generate_workout_plan,
+    StartWorkout: workouts.handle_start_workout,
 }
 
 # These change nothing, so a model's calls to them run at once and it sees their replies.

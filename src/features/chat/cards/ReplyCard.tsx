@@ -5,6 +5,8 @@ import { DraftEntryCard } from './DraftEntryCard';
 import { RememberedFactsCard } from './RememberedFactsCard';
 import { SavedEntryCard } from './SavedEntryCard';
 import type { MessageCard } from '../../../api';
+import { ChartCard, DashboardCard, EvidenceCard, GoalCard } from '../../progress';
+import { ExerciseTargetCard, WorkoutPlanCard } from '../../training';
 
 interface ReplyCardProps {
   card: MessageCard;
@@ -20,5 +22,17 @@ export function ReplyCard({ card, location }: ReplyCardProps): ReactElement {
       return <DraftEntryCard card={card} location={location} />;
     case 'facts':
       return <RememberedFactsCard card={card} />;
+    case 'chart':
+      return <ChartCard card={card} />;
+    case 'evidence':
+      return <EvidenceCard card={card} />;
+    case 'dashboard':
+      return <DashboardCard card={card} />;
+    case 'goal':
+      return <GoalCard card={card} />;
+    case 'workout_plan':
+      return <WorkoutPlanCard card={card} />;
+    case 'exercise_target':
+      return <ExerciseTargetCard card={card} />;
   }
 }

@@ -13,7 +13,14 @@ const POLL_INTERVAL_MS = 1_200;
 const RECORDS_TIMEOUT_MS = 3_000;
 
 /** The tags of what a message can change, apart from entries. */
-const CHAT_WRITABLE_TAGS = ['dashboards', 'facts', 'goals', 'usage', 'workoutPlans'] as const;
+const CHAT_WRITABLE_TAGS = [
+  'dashboards',
+  'facts',
+  'goals',
+  'usage',
+  'workoutPlans',
+  'workoutSessions',
+] as const;
 
 const { getChatTurn, getUsage, listPersonalRecords } = api.endpoints;
 

@@ -45,7 +45,7 @@ export function NutritionSummary({ targets }: { targets: NutrientTargets }) {
 
   function handlePress() {
     if (targets.kcal) navigation.navigate('Tabs', { screen: 'Logbook' });
-    else navigation.navigate('Tabs', { screen: 'Progress', params: { section: 'goals' } });
+    else navigation.navigate('GoalEditor', { metricKey: 'kcal' });
   }
 
   return (

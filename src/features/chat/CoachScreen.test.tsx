@@ -1,0 +1,175 @@
+import { act, fireEvent, screen, type userEvent, waitFor } from '@testing-library/react-native';
+
+import {
+  backend,
+  buildErrorResponse,
+  buildMealEntry,
+  buildWeightEntry,
+  buildWorkoutEntry,
+  handleRoute,
+  renderApp,
+  server,
+  storeEntries,
+} from '../../../dev/testing';
+import { buildMessage, chatBackend } from '../../../dev/testing/handlers/chat';
+import type { CardUpdate, Entry, MessageCard } from '../../api';
+import { addLocalDays, getToday } from '../../lib';
+
+const LATER = '2100-01-01T00:00:00Z';
+
+async function sendMessage(user: ReturnType<typeof userEvent.setup>, text: string) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await user.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+function buildSavedCard(entry: Entry, isUndone = false): MessageCard {
+  return { type: 'saved', entry, previousEntry: null, isUndone };
+}
+
+/** Shows `card` in the thread, and makes the server's `action` on it give `result` and `entry`. */
+function arrangeCardAction(card: MessageCard, action: string, result: MessageCard, entry: Entry) {
+  const message = buildMessage({ cards: [card] });
+  chatBackend.messages = [message];
+  server.use(
+    handleRoute<CardUpdate>('post', `/messages/${message.id}/cards/0/${action}`, () => {
+      message.cards = [result];
+      return { message, entries: storeEntries([entry]) };
+    }),
+  );
+}
+
+describe('sending', () => {
+  test('shows the reply with its card and counts the message', async () => {
+    const entry = buildWorkoutEntry();
+    chatBackend.reply = { text: 'That is **your best** yet.', cards: [buildSavedCard(entry)] };
+    chatBackend.replyEntries = [entry];
+    const { user } = await renderApp();
+
+    await sendMessage(user, 'Bench 100 for 5');
+
+    expect(await screen.findByText('That is your best yet.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Bench press, 100 kg/ })).toBeOnTheScreen();
+    expect(await screen.findByText('1/50 messages today')).toBeOnTheScreen();
+  });
+
+  test('keeps an offline note and sends it on reconnection', async () => {
+    const { services, user } = await renderApp({ isOnline: false });
+    await sendMessage(user, 'Chicken wrap');
+    expect(screen.getByText('Offline — saved as note, will process when online')).toBeOnTheScreen();
+
+    act(() => services.network.setOnline(true));
+
+    expect(await screen.findByText('Noted.')).toBeOnTheScreen();
+  });
+
+  test('retries a message that the server refused', async () => {
+    server.use(
+      handleRoute('post', '/chat', () => {
+        server.resetHandlers();
+        return buildErrorResponse(400, 'invalid_input', 'Check the date on your phone.');
+      }),
+    );
+    const { user } = await renderApp();
+    await sendMessage(user, 'Slept 8h');
+    await screen.findByText('Check the date on your phone.');
+
+    await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('Noted.')).toBeOnTheScreen();
+  });
+
+  test('shows the coach typing until a pending reply is done', async () => {
+    chatBackend.reply = { status: 'pending' };
+    const { user } = await renderApp();
+    await sendMessage(user, 'Any advice?');
+    await screen.findByText('1/50 messages today');
+    expect(screen.getByLabelText('The coach is typing')).toBeOnTheScreen();
+
+    chatBackend.reply = { text: 'Sleep more.' };
+
+    expect(await screen.findByText('Sleep more.')).toBeOnTheScreen();
+  });
+
+  test('keeps a message over the length limit in the composer', async () => {
+    const { user } = await renderApp();
+
+    await sendMessage(user, 'a'.repeat(4_001));
+
+    expect(screen.getByText(/over 4,000 characters/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(4_001));
+  });
+
+  test('restores the draft after a restart', async () => {
+    const { services, unmount, user } = await renderApp();
+    await user.press(await screen.findByRole('button', { name: 'Oatmeal and a banana' }));
+    unmount();
+
+    await renderApp({ services });
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Oatmeal and a banana');
+  });
+
+  test('replaces the composer at the daily limit', async () => {
+    backend.usage.flashMessages = 50;
+    await renderApp();
+
+    await screen.findByText('Daily limit reached — resets at midnight or upgrade');
+
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+});
+
+describe('cards', () => {
+  test('shows the current state of an entry that was edited since', async () => {
+    const entry = buildWeightEntry({ value: 80 });
+    chatBackend.messages = [buildMessage({ cards: [buildSavedCard(entry)] })];
+
+    await renderApp({ entries: [buildWeightEntry({ value: 82 }, { id: entry.id })] });
+
+    expect(await screen.findByRole('button', { name: /^Body weight, 82 kg/ })).toBeOnTheScreen();
+  });
+
+  test('marks an entry as removed after Undo', async () => {
+    const entry = buildWeightEntry();
+    const tombstone = { ...entry, deleted: true, updatedAt: LATER };
+    arrangeCardAction(buildSavedCard(entry), 'undo', buildSavedCard(entry, true), tombstone);
+    const { user } = await renderApp({ entries: [entry] });
+
+    await user.press(await screen.findByRole('button', { name: 'Undo Body weight' }));
+
+    expect(await screen.findByText('Removed from your logbook')).toBeOnTheScreen();
+  });
+
+  test('saves the suggested fix of a value that is out of range', async () => {
+    const draft = buildWeightEntry({ value: 814 });
+    const entry = buildWeightEntry({ value: 81.4 }, { id: draft.id });
+    const options = [{ label: 'Use 81.4 kg', entry }];
+    arrangeCardAction(
+      { type: 'needs_confirmation', draft, options, reason: 'Too heavy.', isDiscarded: false },
+      'confirm',
+      buildSavedCard(entry),
+      entry,
+    );
+    const { user } = await renderApp();
+
+    await user.press(await screen.findByRole('button', { name: 'Use 81.4 kg' }));
+
+    expect(await screen.findByRole('button', { name: /^Body weight, 81.4 kg/ })).toBeOnTheScreen();
+  });
+});
+
+test('logs a usual meal into today’s total without using a message', async () => {
+  const entries = [-1, -2].map((dayCount) =>
+    buildMealEntry(
+      { name: 'Porridge', kcal: 415 },
+      { localDate: addLocalDays(getToday(), dayCount), occurredAt: new Date().toISOString() },
+    ),
+  );
+  const { user } = await renderApp({ entries });
+
+  await user.press(await screen.findByRole('button', { name: 'Log Porridge again' }));
+
+  await waitFor(() => expect(backend.entries).toHaveLength(3));
+  expect(screen.getByText('415')).toBeOnTheScreen();
+  expect(chatBackend.requests).toEqual([]);
+});
