@@ -2,19 +2,15 @@
 
 from dataclasses import replace
 
-from chalkline.coach.cards.saved import SavedCardSerializer, build_saved_card
+from chalkline.coach.cards.saved import SavedCardSerializer
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import format_count
 from chalkline.coach.notes.corrections import change_set, correct_entry
-from chalkline.coach.notes.descriptions import describe_entry
 from chalkline.coach.notes.drafts import build_entry
 from chalkline.coach.notes.last_entry import NoRecentEntryError, get_last_entry
 from chalkline.coach.notes.saving import save_drafts, save_revision
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import filter_finished_replies, get_last_entry_ids
 from chalkline.coach.services.cards import undo_card
-from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.services import delete_entries
 from chalkline.parsing.commands.base import LogCommand
 from chalkline.parsing.commands.follow_ups import CorrectEntry, DeleteEntry, RepeatSet, UndoChange
 
@@ -39,12 +35,11 @@ def handle_correct_entry(command: CorrectEntry, context: CommandContext) -> Repl
 
 def handle_delete_entry(command: DeleteEntry, context: CommandContext) -> Reply:
     if not (command.kind or command.target_exercise or command.is_last_set_only):
-        entry_ids = get_last_entry_ids(context.user)
-        return _describe_deletion(delete_entries(user=context.user, entry_ids=entry_ids), context)
+        return save_deletion(get_last_entry_ids(context.user), context)
     entry = get_last_entry(context, kind=command.kind, exercise=command.target_exercise)
     if command.is_last_set_only and len(entry.sets) > 1:
         return save_revision(replace(entry, sets=entry.sets[:-1]), entry, context)
-    return _describe_deletion(delete_entries(user=context.user, entry_ids=[entry.id]), context)
+    return save_deletion([entry.id], context)
 
 
 def handle_undo_change(command: UndoChange, context: CommandContext) -> Reply:
@@ -60,14 +55,3 @@ def handle_undo_change(command: UndoChange, context: CommandContext) -> Reply:
         ).entries
     ]
     return Reply(["Undone." if entries else "There’s nothing left to undo."], entries=entries)
-
-
-def _describe_deletion(entries: list[EntryData], context: CommandContext) -> Reply:
-    if not entries:
-        raise NoRecentEntryError
-    count = format_count(len(entries), "entry", "entries")
-    return Reply(
-        sentences=[f"Deleted {count if entries[1:] else describe_entry(entries[0], context)}."],
-        cards=[build_saved_card(entry, replace(entry, deleted=False)) for entry in entries],
-        entries=entries,
-    )

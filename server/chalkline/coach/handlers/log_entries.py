@@ -2,6 +2,7 @@ from collections.abc import Callable, Sequence
 from typing import Any
 
 from chalkline.coach.context import CommandContext
+from chalkline.coach.handlers import meals
 from chalkline.coach.notes import drafts
 from chalkline.coach.notes.review import build_choice_card
 from chalkline.coach.notes.saving import save_drafts
@@ -10,6 +11,7 @@ from chalkline.core.errors import ApiError
 from chalkline.logbook.payloads import EntryData
 from chalkline.parsing.commands.base import LogCommand
 from chalkline.parsing.commands.entries import LogHabit, LogMetric, LogSleep, LogWeight, LogWorkout
+from chalkline.parsing.commands.meals import LogMeal, RepeatMeal
 
 DRAFT_BUILDERS: dict[type[LogCommand], Callable[[Any, CommandContext], EntryData]] = {
     LogWorkout: drafts.build_workout_draft,
@@ -17,6 +19,8 @@ DRAFT_BUILDERS: dict[type[LogCommand], Callable[[Any, CommandContext], EntryData
     LogSleep: drafts.build_sleep_draft,
     LogHabit: drafts.build_habit_draft,
     LogMetric: drafts.build_metric_draft,
+    LogMeal: meals.build_meal_draft,
+    RepeatMeal: meals.build_repeated_meal_draft,
 }
 
 

@@ -3,20 +3,23 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import timedelta
+from uuid import UUID
 
 from chalkline.coach.cards.saved import build_saved_card
 from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import format_count
 from chalkline.coach.notes.descriptions import (
     describe_entry,
     describe_saved_entries,
     describe_unknown_foods,
 )
 from chalkline.coach.notes.insights import find_insight
+from chalkline.coach.notes.last_entry import NoRecentEntryError
 from chalkline.coach.notes.records import get_record_values
 from chalkline.coach.notes.review import review_draft
 from chalkline.coach.reply import Reply
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.services import save_entries
+from chalkline.logbook.services import delete_entries, save_entries
 
 
 def save_drafts(entries: Sequence[EntryData], context: CommandContext) -> Reply:
@@ -50,6 +53,8 @@ def save_revision(entry: EntryData, previous_entry: EntryData, context: CommandC
     """Replace `previous_entry` with `entry`. Undo on the reply's card restores it."""
     if entry == previous_entry:
         return Reply([f"Nothing was changed. It’s still {describe_entry(entry, context)}."])
+    if entry.deleted:
+        return save_deletion([entry.id], context)
     if card := review_draft(entry, get_record_values(context.user, [entry]), context):
         return Reply(["Nothing is changed yet. Please check this first."], [card])
     entries = save_entries(user=context.user, entries=[entry])
@@ -58,3 +63,15 @@ def save_revision(entry: EntryData, previous_entry: EntryData, context: CommandC
         *describe_unknown_foods(entries),
     ]
     return Reply(sentences, [build_saved_card(entries[0], previous_entry)], entries)
+
+
+def save_deletion(entry_ids: Sequence[UUID], context: CommandContext) -> Reply:
+    entries = delete_entries(user=context.user, entry_ids=entry_ids)
+    if not entries:
+        raise NoRecentEntryError
+    count = format_count(len(entries), "entry", "entries")
+    return Reply(
+        sentences=[f"Deleted {count if entries[1:] else describe_entry(entries[0], context)}."],
+        cards=[build_saved_card(entry, replace(entry, deleted=False)) for entry in entries],
+        entries=entries,
+    )
