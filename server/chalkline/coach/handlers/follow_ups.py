@@ -7,7 +7,7 @@ from chalkline.coach.context import CommandContext
 from chalkline.coach.notes.corrections import change_set, correct_entry
 from chalkline.coach.notes.drafts import build_entry
 from chalkline.coach.notes.last_entry import NoRecentEntryError, get_last_entry
-from chalkline.coach.notes.saving import save_drafts, save_revision
+from chalkline.coach.notes.saving import save_deletion, save_drafts, save_revision
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import filter_finished_replies, get_last_entry_ids
 from chalkline.coach.services.cards import undo_card
