@@ -1,14 +1,13 @@
 import { act, configure, render, userEvent } from '@testing-library/react-native';
 
-import { buildProfile, buildTokens } from './accountBuilders';
+import { buildProfile } from './accountBuilders';
 import { backend, storeEntries } from './backend';
-import { launchStore, waitForState } from './launchStore';
-import { type Profile, selectNeedsOnboarding, selectProfile } from '../../src/api';
+import { launchStore, launchSyncedStore } from './launchStore';
+import type { Profile } from '../../src/api';
 import { App } from '../../src/App';
-import { type Entry, selectNextSince } from '../../src/entries';
+import type { Entry } from '../../src/entries';
 import { navigationRequested } from '../../src/navigation/navigationSlice';
 import type { AppRoutes } from '../../src/navigation/types';
-import type { RootState } from '../../src/store/hooks';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -32,10 +31,6 @@ interface RenderAppOptions<Name extends keyof AppRoutes> {
   services?: FakeServices;
 }
 
-function selectIsAccountLoaded(state: RootState): boolean {
-  return selectNeedsOnboarding(state) || Boolean(selectProfile(state) && selectNextSince(state));
-}
-
 /** Renders the whole app, with the real store, fake services and the in-memory API. */
 export async function renderApp<Name extends keyof AppRoutes>({
   initialRoute,
@@ -48,10 +43,10 @@ export async function renderApp<Name extends keyof AppRoutes>({
 }: RenderAppOptions<Name> = {}) {
   if (profile !== undefined) backend.profile = profile && buildProfile(profile);
   storeEntries(entries);
-  if (isSignedIn) await services.tokenStorage.setTokens(buildTokens());
 
-  const store = await launchStore(services);
-  if (isSignedIn) await waitForState(store, selectIsAccountLoaded);
+  const store = isSignedIn
+    ? (await launchSyncedStore(services)).store
+    : await launchStore(services);
   services.network.setOnline(isOnline);
   if (initialRoute) store.dispatch(navigationRequested({ name: initialRoute, params }));
 
