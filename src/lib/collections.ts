@@ -1,9 +1,9 @@
 /** Groups `items` by key, in order of first appearance. */
-export function groupBy<Item>(
+export function groupBy<Item, Key extends string>(
   items: Iterable<Item>,
-  getKey: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);

@@ -29,3 +29,8 @@ export function formatSignedNumber(value: number, maximumFractionDigits = 1): st
   if (rounded === 0) return magnitude;
   return `${rounded > 0 ? '+' : '−'}${magnitude}`;
 }
+
+/** Formats `value` with its `unit`, which can be empty: "81.4 kg". */
+export function formatQuantity(value: number, unit: string, maximumFractionDigits = 1): string {
+  return `${formatNumber(value, maximumFractionDigits)} ${unit}`.trim();
+}

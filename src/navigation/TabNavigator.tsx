@@ -4,6 +4,7 @@ import { StorageFullBanner } from './StorageFullBanner';
 import { TabBar } from './TabBar';
 import { type TabRoutes, TABS } from './tabs';
 import { useNavigationRequests } from './useNavigationRequests';
+import { ActiveWorkoutBar } from '../features/training';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -12,6 +13,7 @@ function renderFooter(props: BottomTabBarProps) {
   return (
     <>
       <StorageFullBanner />
+      <ActiveWorkoutBar />
       <TabBar {...props} />
     </>
   );

@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components';
+import { CoachScreen } from '../features/chat';
 import { LogbookScreen } from '../features/logbook';
 import { ProgressScreen, type ProgressTabParams } from '../features/progress';
+import { TrainScreen } from '../features/training';
 
 export type TabRoutes = {
   Coach: undefined;
@@ -20,6 +22,8 @@ export const TAB_ICONS: Record<keyof TabRoutes, { default: IconName; selected: I
 
 /** In display order. `chalkline://<name in lower case>` opens a tab. */
 export const TABS: { name: keyof TabRoutes; component: ComponentType }[] = [
+  { name: 'Coach', component: CoachScreen },
   { name: 'Logbook', component: LogbookScreen },
+  { name: 'Train', component: TrainScreen },
   { name: 'Progress', component: ProgressScreen },
 ];

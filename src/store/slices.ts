@@ -1,5 +1,7 @@
 import { api, connectivitySlice, profileSlice, sessionSlice } from '../api';
 import { entryCacheSlice, outboxSlice, syncStatusSlice } from '../entries';
+import { composerSlice, threadSlice } from '../features/chat';
+import { trainingSlice } from '../features/training';
 import { navigationSlice } from '../navigation/navigationSlice';
 
 /** Stored per account, in this order. A change to a state's shape needs a migration. */
@@ -7,6 +9,9 @@ export const PERSISTED_SLICES = [
   // The outbox is first: it holds the only copy of unsynced writes.
   outboxSlice,
   profileSlice,
+  composerSlice,
+  threadSlice,
+  trainingSlice,
 ] as const;
 
 export const TRANSIENT_SLICES = [

@@ -15,7 +15,15 @@ import { buildPage, handleRoute } from '../http';
 const INITIAL_CURSOR = new Date(0).toISOString();
 
 function buildExercise(name: string, overrides?: Partial<Exercise>): Exercise {
-  return { name, loadType: 'external', muscles: [], aliases: [], isCommon: true, ...overrides };
+  return {
+    name,
+    loadType: 'external',
+    equipment: 'barbell',
+    muscles: [],
+    aliases: [],
+    isCommon: true,
+    ...overrides,
+  };
 }
 
 const EXERCISES = [
@@ -23,9 +31,9 @@ const EXERCISES = [
   buildExercise('squat', { muscles: ['quadriceps'] }),
   buildExercise('deadlift', { muscles: ['hamstrings'] }),
   buildExercise('barbell row', { muscles: ['lats'] }),
-  buildExercise('pull-up', { loadType: 'bodyweight', muscles: ['lats'] }),
-  buildExercise('plank', { loadType: 'timed' }),
-  buildExercise('run', { loadType: 'cardio' }),
+  buildExercise('pull-up', { loadType: 'bodyweight', equipment: 'bodyweight', muscles: ['lats'] }),
+  buildExercise('plank', { loadType: 'timed', equipment: 'bodyweight' }),
+  buildExercise('run', { loadType: 'cardio', equipment: 'bodyweight' }),
 ];
 
 export function listEntryChanges(since: string | null, limit = 1_000): EntryChanges {

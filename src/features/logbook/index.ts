@@ -8,4 +8,4 @@ export { type LogbookRoutes, logbookScreens } from './routes';
 export { describeEntry } from './summary/describeEntry';
 export { describeSets } from './summary/describeSets';
 export { EntryRow } from './summary/EntryRow';
-export { formatDayName, formatQuantity } from './summary/formatting';
+export { formatDayName, joinDetails, KIND_ICONS } from './summary/formatting';

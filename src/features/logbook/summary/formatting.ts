@@ -1,13 +1,7 @@
 import type { IconName } from '../../../components';
 import type { EntryKind } from '../../../entries';
 import { t } from '../../../i18n';
-import {
-  addLocalDays,
-  capitalizeFirst,
-  formatNumber,
-  formatPastDate,
-  type LocalDate,
-} from '../../../lib';
+import { addLocalDays, capitalizeFirst, formatPastDate, type LocalDate } from '../../../lib';
 
 export const KIND_ICONS: Record<EntryKind, IconName> = {
   workout: 'barbell-outline',
@@ -22,10 +16,6 @@ export const ENTRY_KINDS = Object.keys(KIND_ICONS) as EntryKind[];
 
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
-}
-
-export function formatQuantity(value: number, unit: string, maximumFractionDigits = 1): string {
-  return `${formatNumber(value, maximumFractionDigits)} ${unit}`.trim();
 }
 
 export function formatDayName(localDate: LocalDate, today: LocalDate): string {

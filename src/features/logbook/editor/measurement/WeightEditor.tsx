@@ -14,6 +14,7 @@ import { selectWeightEntries, type WeightEntry } from '../../../../entries';
 import { t } from '../../../../i18n';
 import {
   formatDecimalInput,
+  formatQuantity,
   formatSignedNumber,
   parseDecimal,
   WEIGHT_UNITS,
@@ -21,7 +22,6 @@ import {
 } from '../../../../lib';
 import { useAppSelector } from '../../../../store/hooks';
 import { getBodyWeight } from '../../summary/describeEntry';
-import { formatQuantity } from '../../summary/formatting';
 import { findLikelyValue, isWithinBounds } from '../bounds';
 import { usePreviousEntry } from '../EditedEntryContext';
 import type { EditorProps } from '../editorProps';

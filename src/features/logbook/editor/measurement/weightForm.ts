@@ -5,13 +5,13 @@ import { t } from '../../../../i18n';
 import {
   convertWeight,
   formatDecimalInput,
+  formatQuantity,
   parseDecimal,
   WEIGHT_UNITS,
   type WeightUnit,
 } from '../../../../lib';
 import { getBodyWeight } from '../../summary/describeEntry';
 import { getLoadFractionDigits } from '../../summary/describeSets';
-import { formatQuantity } from '../../summary/formatting';
 import { BODY_WEIGHT_KG_BOUNDS, type Bounds } from '../bounds';
 import { findNumberError } from '../numberSchemas';
 

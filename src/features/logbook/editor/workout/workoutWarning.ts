@@ -1,7 +1,6 @@
 import { getSetLoad, getTopLoad, type WorkoutEntry, type WorkoutSet } from '../../../../entries';
 import { t } from '../../../../i18n';
-import { formatNumber } from '../../../../lib';
-import { formatQuantity } from '../../summary/formatting';
+import { formatNumber, formatQuantity } from '../../../../lib';
 import { findLikelyValue, MAX_USUAL_LOAD, MAX_USUAL_REPS } from '../bounds';
 import type { EntryWarning } from '../EntryWarningSheet';
 
