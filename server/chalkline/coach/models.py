@@ -88,3 +88,21 @@ class UserFact(models.Model):
     category = models.CharField(choices=build_choices(FactCategory))
     subjects = ArrayField(models.CharField(), default=list)
     created_at = models.DateTimeField(default=timezone.now)
+
+
+class ExerciseAlias(models.Model):
+    """A user's own phrase for an exercise.
+
+    It means whatever exercise the entry `entry_id` has now, so a correction made anywhere, or its
+    undo, changes the alias too. With no such entry, it means `exercise`.
+    """
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    phrase = models.CharField()
+    exercise = models.CharField()
+    entry_id = models.UUIDField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "phrase"], name="unique_exercise_alias")
+        ]

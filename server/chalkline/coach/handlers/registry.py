@@ -4,7 +4,15 @@ from collections.abc import Callable
 from typing import Any
 
 from chalkline.coach.context import CommandContext
-from chalkline.coach.handlers import confirmations, conversation, memory, workout_plans, workouts
+from chalkline.coach.handlers import (
+    confirmations,
+    conversation,
+    follow_ups,
+    meals,
+    memory,
+    workout_plans,
+    workouts,
+)
 from chalkline.coach.reply import Reply
 from chalkline.parsing.commands.base import Command, LogCommand
 from chalkline.parsing.commands.conversation import (
@@ -13,6 +21,8 @@ from chalkline.parsing.commands.conversation import (
     ResolveConfirmation,
 )
 from chalkline.parsing.commands.entries import LogHabit, LogMetric, LogSleep, LogWeight, LogWorkout
+from chalkline.parsing.commands.follow_ups import CorrectEntry, DeleteEntry, RepeatSet, UndoChange
+from chalkline.parsing.commands.meals import CorrectMeal, LogMeal, RepeatMeal
 from chalkline.parsing.commands.memory import ForgetFact, ListFacts, RememberFact
 from chalkline.parsing.commands.training import CreateWorkoutPlan, GenerateWorkoutPlan, StartWorkout
 
@@ -25,10 +35,17 @@ LOG_COMMAND_TYPES: list[type[LogCommand]] = [
     LogSleep,
     LogHabit,
     LogMetric,
+    LogMeal,
+    RepeatMeal,
 ]
 
 WRITE_HANDLERS: dict[type[Command], Handler] = {
     ResolveConfirmation: confirmations.handle_resolve_confirmation,
+    RepeatSet: follow_ups.handle_repeat_set,
+    CorrectEntry: follow_ups.handle_correct_entry,
+    CorrectMeal: meals.handle_correct_meal,
+    DeleteEntry: follow_ups.handle_delete_entry,
+    UndoChange: follow_ups.handle_undo_change,
     RememberFact: memory.handle_remember_fact,
     ForgetFact: memory.handle_forget_fact,
     CreateWorkoutPlan: workout_plans.handle_create_workout_plan,
