@@ -13,7 +13,6 @@ import {
 } from '../../../dev/testing';
 import { buildMessage, chatBackend } from '../../../dev/testing/handlers/chat';
 import type { CardUpdate, Entry, MessageCard } from '../../api';
-import { addLocalDays, getToday } from '../../lib';
 
 const LATER = '2100-01-01T00:00:00Z';
 
@@ -159,11 +158,8 @@ describe('cards', () => {
 });
 
 test('logs a usual meal into today’s total without using a message', async () => {
-  const entries = [-1, -2].map((dayCount) =>
-    buildMealEntry(
-      { name: 'Porridge', kcal: 415 },
-      { localDate: addLocalDays(getToday(), dayCount), occurredAt: new Date().toISOString() },
-    ),
+  const entries = [1, 2].map((daysAgo) =>
+    buildMealEntry({ name: 'Porridge', kcal: 415 }, { daysAgo }),
   );
   const { user } = await renderApp({ entries });
 

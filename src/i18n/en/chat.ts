@@ -112,6 +112,7 @@ export const chat = {
     logged: 'Logged %{name}',
     weight: 'Log weight',
     sleep: 'Log sleep',
+    startPlan: 'Start %{title}',
     weeklyReview: 'How was my week?',
     help: 'What can you do?',
   },

@@ -2,6 +2,7 @@ from chalkline.coach.cards.confirmation import is_open_confirmation
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import format_list, quote_text
 from chalkline.coach.models import Message
+from chalkline.coach.notes.descriptions import describe_saved_entries
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import filter_finished_replies
 from chalkline.coach.services.cards import confirm_card, discard_card
@@ -35,4 +36,4 @@ def resolve_card(
         card_index=card_index,
         option_index=(command.option_number or 1) - 1,
     )
-    return Reply(["Logged it."], entries=update.entries)
+    return Reply([describe_saved_entries(update.entries, context)], entries=update.entries)

@@ -17,6 +17,7 @@ import { useToday } from '../../../lib';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { describeEntry } from '../../logbook';
+import { NextPlanChip } from '../../training';
 
 const CLOCK_INTERVAL_MS = 60_000;
 const MIN_ENTRY_COUNT_FOR_REVIEW = 5;
@@ -66,15 +67,17 @@ export function Suggestions({ hasMessages }: { hasMessages: boolean }) {
   const today = useToday();
   const hour = useSyncExternalStore(subscribeToClock, () => new Date().getHours());
   const hasHistory = entries.length >= MIN_ENTRY_COUNT_FOR_REVIEW;
+  const usualEntries = findUsualEntries(entries, today, hour);
   // The empty thread has its own examples.
-  if (!hasHistory && !hasMessages) return null;
+  if (!hasMessages && usualEntries.length === 0) return null;
   const question = t(hasHistory ? 'chat.suggestions.weeklyReview' : 'chat.suggestions.help');
 
   return (
     <ChipRow>
-      {findUsualEntries(entries, today, hour).map((entry) => (
+      {usualEntries.map((entry) => (
         <UsualEntryChip key={entry.id} entry={entry} />
       ))}
+      <NextPlanChip />
       <Chip label={question} onPress={() => void dispatch(queueMessage({ text: question }))} />
     </ChipRow>
   );

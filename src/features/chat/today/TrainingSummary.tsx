@@ -6,34 +6,32 @@ import { useUnits } from '../../../api';
 import { Column, Row, Text } from '../../../components';
 import { calculateVolume, getWorkingSets, selectWorkoutEntries } from '../../../entries';
 import { t } from '../../../i18n';
-import { addLocalDays, formatDate, formatNumber, getWeekStart, useToday } from '../../../lib';
+import { formatDate, formatNumber } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { createThemedStyles } from '../../../theme';
-
-const DAYS_PER_WEEK = 7;
+import { useTrainingWeek } from '../../training';
 
 export function TrainingSummary({ targetDayCount }: { targetDayCount: number | undefined }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const unit = useUnits();
-  const weekStart = getWeekStart(useToday());
-  const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) => addLocalDays(weekStart, index));
+  const days = useTrainingWeek();
+  const trainedDates = days.filter((day) => day.hasWorkout).map((day) => day.localDate);
   const workouts = useAppSelector(selectWorkoutEntries).filter(({ localDate }) =>
-    dates.includes(localDate),
+    trainedDates.includes(localDate),
   );
-  const trainedDates = new Set(workouts.map(({ localDate }) => localDate));
   const sets = getWorkingSets(workouts.flatMap((workout) => workout.sets));
   const volume = calculateVolume(sets, unit);
 
   return (
     <SummaryLayout
       label={t('chat.today.trainingDays')}
-      value={trainedDates.size}
-      target={targetDayCount ?? DAYS_PER_WEEK}
+      value={trainedDates.length}
+      target={targetDayCount ?? days.length}
       caption={
         targetDayCount
           ? t('chat.today.ofDays', { count: targetDayCount })
-          : t('chat.today.days', { count: trainedDates.size })
+          : t('chat.today.days', { count: trainedDates.length })
       }
       onPress={() => navigation.navigate('Tabs', { screen: 'Train' })}
     >
@@ -47,11 +45,11 @@ export function TrainingSummary({ targetDayCount }: { targetDayCount: number | u
         </Text>
       </Column>
       <Row gap="xs" aria-hidden>
-        {dates.map((date) => (
-          <Column key={date} fill gap="xs">
-            <View style={[styles.day, trainedDates.has(date) && styles.trainedDay]} />
+        {days.map(({ localDate, hasWorkout }) => (
+          <Column key={localDate} fill gap="xs">
+            <View style={[styles.day, hasWorkout && styles.trainedDay]} />
             <Text variant="footnote" color="textSecondary" align="center">
-              {formatDate(date, 'weekdayNarrow')}
+              {formatDate(localDate, 'weekdayNarrow')}
             </Text>
           </Column>
         ))}
