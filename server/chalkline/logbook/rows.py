@@ -7,6 +7,7 @@ from typing import Any
 
 from django.db.models import QuerySet
 
+from chalkline.core.bulk import copy_rows
 from chalkline.logbook.models import Entry, Habit, Meal, Measurement, WorkoutSet
 from chalkline.logbook.payloads import (
     EntryData,
@@ -20,7 +21,6 @@ from chalkline.logbook.records import get_estimated_1rm_kg, get_load_kg
 
 PayloadRow = WorkoutSet | Meal | Measurement | Habit
 
-BATCH_SIZE = 2_000
 ENTRY_COLUMNS = [
     "kind",
     "occurred_at",
@@ -86,14 +86,14 @@ def delete_payload_rows(entry_rows: Sequence[Entry]) -> None:
 
 
 def insert_payload_rows(entry_rows: Sequence[Entry], entries: Sequence[EntryData]) -> None:
-    rows_by_model: defaultdict[type[PayloadRow], list[Any]] = defaultdict(list)
+    rows_by_model = defaultdict(list)
     for entry_row, entry in zip(entry_rows, entries, strict=True):
         model = PAYLOAD_MODELS[entry.kind]
         shared_values = get_values(entry_row, ["user_id", "occurred_at", "local_date", "deleted"])
         for values in list_payload_values(entry):
-            rows_by_model[model].append(model(entry_id=entry_row.id, **shared_values, **values))
+            rows_by_model[model].append({"entry_id": entry_row.id, **shared_values, **values})
     for model, rows in rows_by_model.items():
-        model.objects.bulk_create(rows, batch_size=BATCH_SIZE)
+        copy_rows(model, rows)
 
 
 def list_payload_values(entry: EntryData) -> list[dict[str, Any]]:

@@ -18,7 +18,6 @@ from chalkline.logbook.normalization import normalize_entry
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.records import recompute_records
 from chalkline.logbook.rows import (
-    BATCH_SIZE,
     ENTRY_COLUMNS,
     delete_payload_rows,
     get_meal_values,
@@ -26,6 +25,7 @@ from chalkline.logbook.rows import (
     insert_payload_rows,
 )
 
+BATCH_SIZE = 2_000
 CURSOR_STEP = timedelta(microseconds=1)
 VERSION_STEP = timedelta(milliseconds=1)
 
