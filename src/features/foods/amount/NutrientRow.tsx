@@ -1,0 +1,28 @@
+import { Column, MetricValue, Row } from '../../../components';
+import { t } from '../../../i18n';
+import { formatNumber } from '../../../lib';
+import { NUTRIENT_NAMES, type NutrientName } from '../meals/mealItems';
+
+const UNKNOWN_VALUE = '–';
+const MAX_FRACTIONAL_VALUE = 10;
+
+function formatNutrient(value: number | null): string {
+  return value === null ? UNKNOWN_VALUE : formatNumber(value, value < MAX_FRACTIONAL_VALUE ? 1 : 0);
+}
+
+export function NutrientRow({ nutrients }: { nutrients: Record<NutrientName, number | null> }) {
+  return (
+    <Row gap="xs" justify="space-around">
+      {NUTRIENT_NAMES.map((name) => (
+        <Column key={name} accessible>
+          <MetricValue
+            value={formatNutrient(nutrients[name])}
+            unit={name === 'kcal' || nutrients[name] === null ? undefined : t('foods.grams')}
+            label={t(`foods.nutrients.${name}`)}
+            align="center"
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import { describeMeal } from './formatting';
+import { buildMeal, copyMealItems } from './meals';
+import { Icon, ListGroup, ListRow, SectionHeader } from '../../../components';
+import type { Meal } from '../../../entries';
+import { t } from '../../../i18n';
+
+interface MealListProps {
+  title: string;
+  meals: Meal[];
+  /** Receives a copy of the pressed meal, ready to be saved. */
+  onSelect: (meal: Meal) => void;
+}
+
+export function MealList({ title, meals, onSelect }: MealListProps) {
+  if (meals.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListGroup>
+        {meals.map((meal) => (
+          <ListRow
+            key={meal.name}
+            icon="time-outline"
+            title={meal.name}
+            subtitle={describeMeal(meal)}
+            accessibilityLabel={t('foods.recent.log', {
+              name: meal.name,
+              detail: describeMeal(meal),
+            })}
+            trailing={<Icon name="add-circle-outline" size={28} />}
+            onPress={() => onSelect(buildMeal(copyMealItems(meal), meal.name))}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

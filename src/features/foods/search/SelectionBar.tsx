@@ -1,0 +1,25 @@
+import { Button, Column, MetricValue, RiseIn, Row, SummaryCard } from '../../../components';
+import type { Meal } from '../../../entries';
+import { t } from '../../../i18n';
+import { formatNumber } from '../../../lib';
+import { formatProtein, joinDetails } from '../meals/formatting';
+
+export function SelectionBar({ meal, onReview }: { meal: Meal; onReview: () => void }) {
+  const itemCount = t('foods.add.itemCount', { count: meal.items.length });
+  return (
+    <RiseIn>
+      <SummaryCard>
+        <Row>
+          <Column fill accessible aria-live="polite">
+            <MetricValue
+              value={formatNumber(meal.kcal, 0)}
+              unit={t('foods.kcal')}
+              label={joinDetails(itemCount, formatProtein(meal.proteinG))}
+            />
+          </Column>
+          <Button size="small" label={t('foods.add.review')} onPress={onReview} />
+        </Row>
+      </SummaryCard>
+    </RiseIn>
+  );
+}
