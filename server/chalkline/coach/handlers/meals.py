@@ -1,13 +1,13 @@
 from dataclasses import replace
 
 from chalkline.coach.context import CommandContext
-from chalkline.coach.handlers.follow_ups import save_revision
 from chalkline.coach.meals.assembly import build_meal, build_meal_name, resolve_items
 from chalkline.coach.meals.corrections import correct_items
 from chalkline.coach.meals.history import get_repeated_meal
 from chalkline.coach.meals.times import infer_meal_time
 from chalkline.coach.notes.drafts import build_entry
 from chalkline.coach.notes.last_entry import get_last_entry
+from chalkline.coach.notes.saving import save_revision
 from chalkline.coach.reply import Reply
 from chalkline.core.bounds import MAX_ITEMS_PER_MEAL
 from chalkline.logbook.payloads import EntryData, MealData

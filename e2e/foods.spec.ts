@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+
+import { type Account, expect, test } from './support/fixtures';
+import type { MealEntry } from '../src/api';
+
+async function scanProduct(page: Page, productName: string) {
+  await page.getByRole('button', { name: 'Scan a barcode' }).click();
+  await page.getByRole('button', { name: `Scan ${productName}` }).click();
+}
+
+async function typeBarcode(page: Page, barcode: string) {
+  await page.getByRole('button', { name: 'Scan a barcode' }).click();
+  await page.getByRole('button', { name: 'Type a barcode' }).click();
+  await page.getByRole('textbox', { name: 'Barcode' }).fill(barcode);
+  await page.getByRole('button', { name: 'Look up' }).click();
+}
+
+async function fillProductForm(page: Page) {
+  await page.getByRole('textbox', { name: 'Name' }).fill('Seed bar');
+  await page.getByRole('textbox', { name: 'Calories' }).fill('150');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('30');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+}
+
+async function expectOnlyMeal({ api }: Account, meal: object) {
+  await expect
+    .poll(async () => (await api.get<{ entries: MealEntry[] }>('/entries')).entries)
+    .toMatchObject([{ meal }]);
+}
+
+test('50 g of a scanned product has half of its per-100 g figures', async ({ page, signIn }) => {
+  const account = await signIn();
+
+  await scanProduct(page, 'Oat bar');
+  await page.getByRole('textbox', { name: 'Amount eaten' }).fill('50');
+  await page.getByRole('button', { name: 'Log 205 kcal' }).click();
+
+  await expectOnlyMeal(account, { grams: 50, kcal: 205, proteinG: 4, carbsG: 31, fatG: 7 });
+});
+
+test('1.5 servings of a scanned product are logged by weight', async ({ page, signIn }) => {
+  const account = await signIn();
+
+  await scanProduct(page, 'Oat bar');
+  await page.getByRole('button', { name: '1 serving, 40 g' }).click();
+  await page.getByRole('button', { name: 'Increase Amount eaten' }).click();
+  await page.getByRole('button', { name: 'Log 246 kcal' }).click();
+
+  await expectOnlyMeal(account, { grams: 60, kcal: 246 });
+});
+
+test('an unknown barcode opens the meal form with it prefilled', async ({ page, signIn }) => {
+  await signIn();
+
+  await scanProduct(page, 'Unknown product');
+
+  await expect(page.getByRole('textbox', { name: 'Barcode' })).toHaveValue('2000000000008');
+});
+
+test('a product saved by hand while offline is known at the next scan', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  const account = await signIn();
+  await scanProduct(page, 'Unknown product');
+  await page.getByRole('textbox', { name: 'Barcode' }).waitFor();
+  await context.setOffline(true);
+  await fillProductForm(page);
+  await context.setOffline(false);
+  await expectOnlyMeal(account, { name: 'Seed bar' });
+
+  await scanProduct(page, 'Unknown product');
+
+  await expect(page.getByRole('button', { name: 'Log 150 kcal' })).toBeVisible();
+});
+
+for (const barcode of ['049000028911', '0049000028911']) {
+  test(`a typed ${barcode.length}-digit UPC finds its product`, async ({ page, signIn }) => {
+    await signIn();
+
+    await typeBarcode(page, barcode);
+
+    await expect(page.getByRole('dialog', { name: /^Diet Coke/ })).toBeVisible();
+  });
+}
+
+test('a UPC-E finds the product stored under its UPC-A', async ({ page, signIn }) => {
+  const account = await signIn();
+  await typeBarcode(page, '042100005264');
+  await fillProductForm(page);
+  await expectOnlyMeal(account, { name: 'Seed bar' });
+
+  await typeBarcode(page, '04252614');
+
+  await expect(page.getByRole('dialog', { name: 'Seed bar' })).toBeVisible();
+});
