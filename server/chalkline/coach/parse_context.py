@@ -6,6 +6,7 @@ from django.db.models import Value
 from chalkline.catalog.selectors import list_user_food_keys
 from chalkline.catalog.vocabulary import load_food_word_set
 from chalkline.coach.context import CommandContext
+from chalkline.coach.notes.exercise_aliases import get_exercise_aliases
 from chalkline.coach.selectors import get_last_entry_ids
 from chalkline.logbook.models import Entry, Habit, PersonalRecord
 from chalkline.logbook.selectors import list_custom_metrics
@@ -25,6 +26,7 @@ def build_parse_context(context: CommandContext) -> ParseContext:
         now=context.written_at,
         units=context.units,
         exercise_names=exercise_names,
+        exercise_aliases=get_exercise_aliases(context.user),
         habit_keys=habit_keys,
         custom_metrics=tuple(
             MetricDefinition(row.key, row.label, row.unit, cast(DailyAggregation, row.aggregation))

@@ -25,7 +25,7 @@ _VALUE = re.compile(
 )
 _CHANGE_BEFORE = re.compile(
     r"(?:\b(?:lost|lose|gained|gain|dropped|shed|put on|(?<!woke )up|down|by|from|under|below|over"
-    r"|above|sub|week|day|wk|another|loss|trend|avg|average)"
+    r"|above|sub|week|day|wk|another|loss|sw|hw|starting|started at|trend|avg|average)"
     r"(?: (?:about|around|like|almost|nearly|of|a|just))*:? |(?:^|[ (])[+-])$"
 )
 _OTHER_QUANTITY_AFTER = re.compile(

@@ -48,6 +48,17 @@ def _resolve_calendar_date(match: re.Match[str], today: date) -> date:
     return date(int(match["year"] or latest_year), month, day)
 
 
+def _resolve_numeric_date(match: re.Match[str], today: date) -> date:
+    """Read "7/1/27" in whichever order of day and month is closer to `today`."""
+    first, second = int(match["first"]), int(match["second"])
+    candidates = [
+        date(2000 + int(match["year"]), month, day)
+        for month, day in ((first, second), (second, first))
+        if month <= len(MONTHS) and int(match["year"]) in (today.year % 100, today.year % 100 - 1)
+    ]
+    return min(candidates, key=lambda candidate: abs(today - candidate))
+
+
 _Resolver = Callable[[re.Match[str], date], date]
 _NOTATIONS: tuple[tuple[str, _Resolver], ...] = (
     (r"(?:the )?(?:day before yesterday|night before last)", lambda _, day: day - timedelta(2)),
@@ -57,6 +68,7 @@ _NOTATIONS: tuple[tuple[str, _Resolver], ...] = (
         r"(?P<count>\d{1,3}|(?:a )?couple(?: of)?|a) (?P<unit>day|night|week)s? (?:ago|back)",
         _resolve_days_ago,
     ),
+    (r"^(?P<first>\d\d?)[/.](?P<second>\d\d?)[/.](?:20)?(?P<year>\d\d)", _resolve_numeric_date),
     (r"(?P<year>20\d\d)-(?P<month>\d\d)-(?P<day>\d\d)", _resolve_calendar_date),
     (rf"{_WEEKDAY_PREFIX}{_DAY} (?:of )?(?P<month>{_MONTH}){_YEAR}", _resolve_calendar_date),
     (rf"{_WEEKDAY_PREFIX}(?P<month>{_MONTH}) {_DAY}{_YEAR}(?! ?x|\.\d)", _resolve_calendar_date),
@@ -90,4 +102,4 @@ def _match_notations(text: str, today: date) -> Iterator[DateMatch]:
             try:
                 yield DateMatch(resolve_date(match, today), *match.span())
             except ValueError:
-                continue  # No such day, as in "31 feb".
+                continue  # No such day, as in "31 feb" or the reps "12/10/10".

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Callable, Iterator
-from itertools import groupby
+from itertools import groupby, takewhile
 
 from chalkline.parsing.body_weight import parse_unnamed_weight, parse_weight
 from chalkline.parsing.cardio.parser import parse_cardio, parse_unnamed_run
@@ -37,7 +37,8 @@ _TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], Segment
     "sleep": parse_sleep,
     "habit": parse_habit,
 }
-_UNNAMED_PARSERS = (parse_unnamed_run, parse_unnamed_weight, parse_unnamed_sleep)
+_UNNAMED_PARSERS = (parse_unnamed_weight, parse_unnamed_sleep)
+_MAX_UNNAMED_CLAUSES = 3
 _CIRCUMSTANCE = re.compile(
     r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
 )
@@ -48,20 +49,25 @@ def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResu
     clauses = classify_sentences(sentences, context)
     results: dict[Clause, ParseResult] = {}
     for segment in build_segments(clauses, context):
-        parsed = _parse_segment(segment, context)
-        for clause in parsed.used_clauses:
-            results.setdefault(clause, ParseResult())
-        if parsed.commands:
-            results[parsed.used_clauses[-1]].commands += parsed.commands
-    for clause in clauses:
-        if clause not in results and (commands := _parse_lone_clause(clause, context)):
-            results[clause] = ParseResult(commands)
+        _store_result(_parse_segment(segment, context), results)
+    for index, clause in enumerate(clauses):
+        if clause not in results:
+            nearby_clauses = clauses[index : index + _MAX_UNNAMED_CLAUSES]
+            unread_clauses = list(takewhile(lambda item: item not in results, nearby_clauses))
+            _store_result(_parse_unnamed(Segment(clause, unread_clauses), context), results)
     for run in list(_group_unread_clauses(clauses, results)):
         results[run[0]] = _parse_remainder(run, context)
     result = ParseResult()
     for clause in clauses:
         result.extend(results.get(clause, ParseResult()))
     return result
+
+
+def _store_result(parsed: SegmentResult, results: dict[Clause, ParseResult]) -> None:
+    if parsed.commands:
+        for clause in parsed.used_clauses:
+            results.setdefault(clause, ParseResult())
+        results[parsed.used_clauses[-1]].commands += parsed.commands
 
 
 def _parse_segment(segment: Segment, context: ParseContext) -> SegmentResult:
@@ -87,8 +93,14 @@ def _list_candidate_topics(clause: Clause, context: ParseContext) -> list[Topic]
     return sorted(topics, key=lambda topic: list(_TOPIC_PARSERS).index(topic.kind))
 
 
+def _parse_unnamed(segment: Segment, context: ParseContext) -> SegmentResult:
+    """Read clauses that no topic accounts for."""
+    if commands := _parse_lone_clause(segment.head, context):
+        return SegmentResult(commands, [segment.head])
+    return parse_unnamed_run(segment, context) if segment.head.is_report else SegmentResult()
+
+
 def _parse_lone_clause(clause: Clause, context: ParseContext) -> list[Command]:
-    """Read a clause that no topic accounts for."""
     if clause.is_report:
         for parse_clause in _UNNAMED_PARSERS:
             if commands := parse_clause(clause, context):

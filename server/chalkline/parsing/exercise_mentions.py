@@ -1,8 +1,8 @@
 """Finds exercise names in running text."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import dataclass
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass, replace
 from functools import lru_cache
 
 from chalkline.parsing.context import ParseContext
@@ -41,10 +41,18 @@ def find_exercise_mentions(text: str, context: ParseContext) -> list[ExerciseMen
     mentions: list[ExerciseMention] = []
     for mention in sorted(common_mentions + own_mentions, key=lambda item: (item.start, -item.end)):
         if not mentions or mention.start >= mentions[-1].end:
-            aliases = context.exercise_aliases
-            name = aliases.get(text[mention.start : mention.end]) or aliases.get(mention.name)
-            mentions.append(ExerciseMention(name or mention.name, mention.start, mention.end))
+            mentions.append(_apply_alias(mention, text, context.exercise_aliases))
     return mentions
+
+
+def _apply_alias(
+    mention: ExerciseMention, text: str, aliases: Mapping[str, str]
+) -> ExerciseMention:
+    phrase = text[mention.start : mention.end]
+    keys = (phrase, phrase.removesuffix("s"), f"{phrase}s", mention.name)
+    return replace(
+        mention, name=next((aliases[key] for key in keys if key in aliases), mention.name)
+    )
 
 
 @lru_cache(maxsize=256)

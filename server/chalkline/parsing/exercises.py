@@ -46,13 +46,14 @@ _EQUIPMENT_WORDS = MODIFIERS.intersection(get_args(Equipment))
 _IGNORED_WORDS = frozenset({"and", "the", "weighted"})
 
 
-def _tokenize_name(name: str) -> list[str]:
+@lru_cache(maxsize=4096)
+def _tokenize_name(name: str) -> tuple[str, ...]:
     tokens = [
         token
         for word in TOKENIZER.split_words(name)
         for token in word.tokens or (name[word.start : word.end],)
     ]
-    return [token for token in tokens if token not in _IGNORED_WORDS]
+    return tuple(token for token in tokens if token not in _IGNORED_WORDS)
 
 
 # Word order is ignored, so "Bench Press (Dumbbell)" and "db bench press" share a key.
@@ -124,3 +125,9 @@ def get_exercise(name: str) -> Exercise | None:
 def get_load_type(name: str) -> LoadType:
     exercise = get_exercise(name)
     return exercise.load_type if exercise else "external"
+
+
+def can_stand_for(phrase: str, name: str) -> bool:
+    """Return whether `phrase` is unknown, or is part of `name` as "row" is of "cable row"."""
+    tokens = _tokenize_name(phrase)
+    return match_exercise(tokens) is None or set(tokens) < set(_tokenize_name(name))

@@ -4,9 +4,11 @@ from typing import Any
 from chalkline.coach.context import CommandContext
 from chalkline.coach.handlers import meals
 from chalkline.coach.notes import drafts
+from chalkline.coach.notes.exercise_aliases import link_exercise_phrases
 from chalkline.coach.notes.review import build_choice_card
 from chalkline.coach.notes.saving import save_drafts
 from chalkline.coach.reply import Reply, merge_replies
+from chalkline.core.bounds import MAX_KEY_LENGTH
 from chalkline.core.errors import ApiError
 from chalkline.logbook.payloads import EntryData
 from chalkline.parsing.commands.base import LogCommand
@@ -26,6 +28,7 @@ DRAFT_BUILDERS: dict[type[LogCommand], Callable[[Any, CommandContext], EntryData
 
 def handle_log_commands(commands: Sequence[LogCommand], context: CommandContext) -> Reply:
     entries: list[EntryData] = []
+    entries_by_phrase: dict[str, EntryData] = {}
     questions = Reply()
     for command in commands:
         try:
@@ -41,4 +44,7 @@ def handle_log_commands(commands: Sequence[LogCommand], context: CommandContext)
             )
         else:
             entries.append(draft)
+        if isinstance(command, LogWorkout) and 0 < len(command.phrase) <= MAX_KEY_LENGTH:
+            entries_by_phrase[command.phrase] = draft
+    link_exercise_phrases(user=context.user, entries_by_phrase=entries_by_phrase)
     return merge_replies([save_drafts(entries, context), questions])

@@ -3,7 +3,6 @@ import re
 from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE
 from chalkline.parsing.cardio.figures import Figure, FigureKind, parse_figures
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
-from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.entries import LogWorkout, SetValues
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.durations import SECONDS_PER_MINUTE
@@ -16,6 +15,7 @@ _Effort = dict[FigureKind, Figure]
 _CARDIO_WORDS = read_words("cardio_words.txt")
 _NEXT_EFFORT = re.compile(r"\n|then|\+|and|warm|cool")
 _SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
+_RUNNING_WORD = re.compile(r"\b(?:easy|tempo|long|track|5k|10k)\b")
 _PACE_UNITS_M = {"rowing": 500, "ski erg": 500, "swimming": 100}
 _MAX_SPEEDS_M_PER_SEC = {"cycling": 25, "swimming": 3}
 _DEFAULT_MAX_SPEED_M_PER_SEC = 11
@@ -39,22 +39,25 @@ def parse_cardio(segment: Segment, topic: Topic, context: ParseContext) -> Segme
     return SegmentResult([command], clauses)
 
 
-def parse_unnamed_run(clause: Clause, context: ParseContext) -> list[Command]:
+def parse_unnamed_run(segment: Segment, context: ParseContext) -> SegmentResult:
     """Read a distance with no activity, such as "8k in 44:10", as a run if its speed fits."""
-    if not has_only_words(clause.text, _CARDIO_WORDS):
-        return []
-    effort = _collect_efforts([clause], "running")[0]
-    sets = _build_sets(effort, "running", context) if "distance" in effort else []
+    if not has_only_words(segment.head.text, _CARDIO_WORDS) or not parse_figures(segment.head.text):
+        return SegmentResult()
+    result = parse_cardio(segment, Topic("cardio", "running", 0, 0), context)
+    sets = [
+        item
+        for command in result.commands
+        if isinstance(command, LogWorkout)
+        for item in command.sets
+    ]
     if not sets or not sets[0].distance_m:
-        return []
+        return SegmentResult()
     if sets[0].duration_sec:
         min_speed, max_speed = _RUNNING_SPEEDS_M_PER_SEC
         is_run = min_speed <= sets[0].distance_m / sets[0].duration_sec <= max_speed
     else:
-        is_run = re.search(r"\b(?:easy|tempo|long|track|5k|10k)\b", clause.text) is not None
-    return (
-        [LogWorkout(exercise="running", sets=sets, local_date=clause.local_date)] if is_run else []
-    )
+        is_run = _RUNNING_WORD.search(segment.head.text) is not None
+    return result if is_run else SegmentResult()
 
 
 def _describes_session(clause: Clause, segment: Segment) -> bool:

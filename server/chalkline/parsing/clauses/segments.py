@@ -5,8 +5,9 @@ from collections.abc import Iterator
 from dataclasses import replace
 from itertools import groupby, takewhile, zip_longest
 
+from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
-from chalkline.parsing.clauses.unknown_exercises import find_unknown_exercise
+from chalkline.parsing.clauses.unknown_exercises import extend_generic_name, find_unknown_exercise
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.strength.notation import has_set_notation
@@ -14,6 +15,7 @@ from chalkline.parsing.strength.notation import has_set_notation
 _ROUNDS = re.compile(
     r"(?<![\d.])(\d\d?) ?(?:rounds|rds|circuits|times through)\b|(?:circuit|superset) ?x ?(\d)\b"
 )
+_SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)")
 _WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
 _SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
 _REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
@@ -31,6 +33,7 @@ def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment
         else:
             leading_clauses = _take_leading_clauses(current, clause, next_clause) if current else []
             segments.append(Segment(clause, [*leading_clauses, clause]))
+    _share_schemes(segments)
     _assign_rounds(segments)
     return [part for segment in segments for part in _split_by_date(segment)]
 
@@ -44,14 +47,24 @@ def _revise_topics(
 ) -> None:
     """Remove the topics that only describe the `current` segment, and add an unknown exercise."""
     is_within_exercise = _has_kind(current, "strength")
-    if current:
-        clause.topics = [item for item in clause.topics if not _is_detail(item, clause, current)]
+    clause.topics = [
+        extend_generic_name(topic, clause.text)
+        for topic in clause.topics
+        if not _is_stray_score(topic, clause, current)
+        and not (current and _is_detail(topic, clause, current))
+    ]
     awaits_sets = current and is_within_exercise and current.clauses == [current.head]
     if current and awaits_sets and current.head.is_report and not has_digit(current.head.text):
         return
     if not any(topic.kind in ("strength", "cardio") for topic in clause.topics):
         topic = find_unknown_exercise(clause, next_clause, is_within_exercise, context)
         clause.topics += [topic] if topic else []
+
+
+def _is_stray_score(topic: Topic, clause: Clause, segment: Segment | None) -> bool:
+    """Return whether `topic` is a bare "score" or "quality" that does not follow sleep."""
+    is_bare = clause.text[topic.start : topic.end] in ("score", "quality")
+    return is_bare and topic.name.startswith("sleep") and not _has_kind(segment, "sleep")
 
 
 def _is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
@@ -97,6 +110,18 @@ def _take_leading_clauses(
     leading_clauses = list(takewhile(is_leading, reversed(previous.clauses)))[::-1]
     del previous.clauses[len(previous.clauses) - len(leading_clauses) :]
     return leading_clauses
+
+
+def _share_schemes(segments: list[Segment]) -> None:
+    """Copy the sets of "pull-ups and dips 3x10 each" to each exercise that is named."""
+    for _, group in groupby(segments, key=lambda segment: id(segment.head.sentence)):
+        *earlier_segments, last = group
+        name_end = max((topic.end for topic in last.head.topics), default=0)
+        scheme = join_clauses(last.clauses)[name_end:]
+        if _SHARED_SCHEME.fullmatch(scheme):
+            for segment in earlier_segments:
+                if _has_kind(segment, "strength") and not has_digit(join_clauses(segment.clauses)):
+                    segment.head.text += scheme
 
 
 def _assign_rounds(segments: list[Segment]) -> None:

@@ -19,7 +19,8 @@ _MARK = r"\[(?:x|missed| )\]"
 _CONJUNCTION = r"(?:and|then|but|so|plus|also|followed\ by|because|although|though)\ "
 _SEPARATOR = rf"""
     (?: ,\  | ,(?!\d) | (?<!\d), | [;|•] | \.\.+ | \ -+\  | \ &\  | \ (?={_CONJUNCTION})
-      | \ /+\ (?=[a-z]) | \ \+\ (?!\d+\ ?(?:kg|lb|x))
+      | \ (?:after|before)\ (?=(?:my\ |a\ |the\ )?\d+(?![\d:]|\ ?[ap]m|$))
+      | \ /+\ (?=[a-z]) | \ \+\ (?!\d+\ ?(?:kg|lb|x)) | (?<=\d)\ \+\ (?=\w+\ ?x)
     )
     \ ?(?:{_CONJUNCTION})*
 """

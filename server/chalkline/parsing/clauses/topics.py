@@ -30,6 +30,7 @@ _LEADING_FIGURES = re.compile(
     rf"(?<![^ (]){_FIGURE}(?: (?:x|@|at|for|of|with) {_FIGURE}){{0,3}} (?:(?:of|on|the) )*$"
 )
 _PREPOSITION = re.compile(r"\b(?:on|the|my|in|to|for|at|with|a|after|before|post|pre|from|of) $")
+_LEADING_WEIGHT = re.compile(r"[\d.]+ ?(?:kg|lb)s? ")
 _MAX_GAP_LENGTH = 60
 
 
@@ -100,6 +101,8 @@ def _find_exercise_topics(text: str, context: ParseContext) -> Iterator[Topic]:
 
 def _find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
     start, owner_index = 0, 0
+    if topics and topics[0].name == "body_fat" and (weight := _LEADING_WEIGHT.match(text)):
+        yield weight.end()
     for index, topic in enumerate(topics):
         owner = topics[owner_index]
         if topic.start < owner.end or (topic.name == owner.name and topic.kind != "strength"):

@@ -7,6 +7,7 @@ from chalkline.parsing.clauses.types import Clause, Topic
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises import TOKENIZER
 from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.spelling import COMMON_WORDS
 from chalkline.parsing.strength.notation import has_set_notation
 from chalkline.parsing.words import is_unknown_word
 
@@ -14,6 +15,18 @@ _NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
 _LEADING_TEXT = re.compile(r"[^\d(@]*")
 _TRAILING_TEXT = re.compile(
     r"\d(?:\w*| (?:kgs?|lbs?|reps?)) (?:o[fn] )?([a-z' -]{3,}?)(?= at | with |$| ?[@(\d])"
+)
+_GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
+_EQUIPMENT_PLURALS = (
+    "dumbbells",
+    "dbs",
+    "kettlebells",
+    "kbs",
+    "bands",
+    "cables",
+    "rings",
+    "pins",
+    "blocks",
 )
 _MAX_NAME_WORDS = 5
 
@@ -41,6 +54,19 @@ def find_unknown_exercise(
     return None
 
 
+def extend_generic_name(topic: Topic, text: str) -> Topic:
+    """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
+    words = text[: topic.start].split()
+    is_generic = topic.kind == "strength" and _GENERIC_NAME.fullmatch(text, topic.start, topic.end)
+    if (
+        is_generic
+        and 0 < len(words) <= 2
+        and all(word.isalpha() and is_unknown_word(word) for word in words)
+    ):
+        return Topic("strength", text[: topic.end], 0, topic.end)
+    return topic
+
+
 def _starts_with_sets(text: str) -> bool:
     return has_set_notation(text) and re.match(r"\d|set\b|bw", text) is not None
 
@@ -51,9 +77,13 @@ def _read_name(text: str, start: int, end: int, context: ParseContext) -> Topic 
 
     words = list(dropwhile(is_filler, _NAME_WORD.finditer(text, start, end)))
     words = list(dropwhile(is_filler, reversed(words)))[::-1]
-    has_name = any(is_unknown_word(word[0]) for word in words)
+    has_name = any(is_unknown_word(word[0]) or _is_plural_noun(word[0]) for word in words)
     if not has_name or len(words) > _MAX_NAME_WORDS or sum(map(is_filler, words)) > 1:
         return None
     name = text[words[0].start() : words[-1].end()]
     name = context.exercise_aliases.get(name, name)
     return Topic("strength", name, words[0].start(), words[-1].end())
+
+
+def _is_plural_noun(word: str) -> bool:
+    return word.endswith("s") and word not in COMMON_WORDS and word not in _EQUIPMENT_PLURALS

@@ -2,6 +2,7 @@ from datetime import time
 from typing import Literal
 
 from pydantic import Field
+from pydantic.json_schema import SkipJsonSchema
 
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.base import CommandModel, LogCommand
@@ -33,6 +34,8 @@ class LogWorkout(LogCommand):
         default_factory=list,
         description="A second reading, only if the note is ambiguous. The user is asked to choose.",
     )
+    # The user's own words for the exercise, where they could mean another one.
+    phrase: SkipJsonSchema[str] = ""
 
 
 class LogWeight(LogCommand):

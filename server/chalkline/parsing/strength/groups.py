@@ -84,7 +84,8 @@ class _GroupBuilder:
                 self._apply_set_type(_SET_TYPES[term.name], following)
         for group in self._phrase_groups[-1:]:
             group.markers |= markers
-        if self._phrase_groups and (_LINE_END in phrase or self._set_type != "warmup"):
+        is_type_used = self.groups[-1].set_type == self._set_type
+        if is_type_used and (_LINE_END in phrase or self._set_type != "warmup"):
             self._set_type = "working"
 
     def _apply_set_type(self, set_type: SetType, following: list[Term]) -> None:
@@ -124,8 +125,7 @@ class _GroupBuilder:
         if len(chain.amounts) == 1:
             # After a separator, "x8" is another set rather than a set count.
             is_new_set = chain.preposition == "times" and not self._phrase_groups
-            roles = {} if is_new_set and "line_end" in group.markers else group.roles
-            neighbors = Neighbors(roles, next_chain, precedes_name)
+            neighbors = Neighbors({} if is_new_set else group.roles, next_chain, precedes_name)
             return {infer_lone_role(chain, neighbors, self._traits): chain.amounts[0]}
         follows_load = "load" in group.roles and not group.has_effort
         precedes_load = (

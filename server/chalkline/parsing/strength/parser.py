@@ -3,7 +3,7 @@ import re
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogWorkout, SetValues
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises import get_exercise
+from chalkline.parsing.exercises import can_stand_for, get_exercise
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.spelling import COMMON_WORDS
 from chalkline.parsing.strength.groups import SetGroup, build_groups
@@ -36,8 +36,10 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
     if not sets:
         return SegmentResult()
     is_circuit_item = len(sets) == 1 and "sets" not in groups[0].roles
+    phrase = segment.head.text[topic.start : topic.end]
     command = LogWorkout(
         exercise=topic.name,
+        phrase=phrase if can_stand_for(phrase, topic.name) else "",
         sets=sets * max(1, segment.round_count) if is_circuit_item else sets,
         alternative_sets=_find_alternative_sets(groups, traits, context),
         local_date=segment.local_date,

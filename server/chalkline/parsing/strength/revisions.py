@@ -1,9 +1,10 @@
 """Rules that need all of an exercise's groups: totals, targets and corrections."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from chalkline.parsing.strength.groups import SetGroup
-from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, ExerciseTraits
+from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, MAX_USUAL_SETS, ExerciseTraits
 from chalkline.parsing.strength.terms import Amount, Role
 
 MAX_SETS = 100
@@ -12,12 +13,14 @@ MAX_SETS = 100
 def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
     """Return the groups that were performed, each read in the light of the others."""
     if traits.is_loaded:
-        _read_light_loads(groups, traits)
+        _align_pairs(groups, traits)
     revised: list[SetGroup] = []
     for group in groups:
         if not revised or not _amend_previous(revised[-1], group):
             revised.append(group)
     revised = _drop_total(revised, traits)
+    if traits.is_loaded:
+        _share_closing_load(revised)
     return revised[1:] if _is_target(revised, traits) else revised
 
 
@@ -38,14 +41,34 @@ def read_sets_as_load(group: SetGroup) -> SetGroup:
     return replace(group, roles={"load": group.roles["sets"], "reps": group.roles["reps"]})
 
 
-def _read_light_loads(groups: list[SetGroup], traits: ExerciseTraits) -> None:
-    """Read "8x15, 10x12, 12x10" as three loads, although "8x15" alone is eight sets."""
+def _align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+    """Read all of "12x20, 8x40" as reps by load, and all of "8x15, 12x10" as load by reps."""
     pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
+    if any(list(group.roles) == ["reps", "load"] for group in pairs):
+        for group in pairs:
+            first, second = group.roles.values()
+            if not traits.is_load(first) and second.largest >= MAX_USUAL_SETS:
+                group.roles = {"reps": first, "load": second}
+        return
     loads = [group.roles["load"].largest for group in groups if "load" in group.roles]
     is_light = min(loads) <= 20 if loads else traits.has_light_loads
     if len(pairs) > 1 and is_light:
         for group in filter(could_be_light_load, pairs):
             group.roles = read_sets_as_load(group).roles
+
+
+def _share_closing_load(groups: list[SetGroup]) -> None:
+    """Give both schemes of "2x5, 1x8 @ 80" the load."""
+    for group, previous in pairwise(reversed(groups)):
+        is_same_line = "line_end" not in previous.markers
+        is_scheme_pair = "sets" in group.roles and previous.roles.keys() == {"sets", "reps"}
+        if (
+            is_same_line
+            and is_scheme_pair
+            and "load" in group.roles
+            and "load" not in groups[0].roles
+        ):
+            previous.roles["load"] = group.roles["load"]
 
 
 def _amend_previous(previous: SetGroup, group: SetGroup) -> bool:
@@ -58,10 +81,13 @@ def _amend_previous(previous: SetGroup, group: SetGroup) -> bool:
         previous.roles |= group.roles
         return True
     set_count = count_sets(previous)
-    if len(group.roles) != 1 or not 1 < set_count <= MAX_SETS:
+    is_last_set = "open_ended" in previous.markers or (
+        "last_set" in group.markers and set_count > 1
+    )
+    if len(group.roles) != 1 or set_count > MAX_SETS or (set_count == 1 and not is_last_set):
         return False
     [(role, amount)] = group.roles.items()
-    values = _amend_values(previous, role, amount, "last_set" in group.markers)
+    values = _amend_values(previous, role, amount, is_last_set)
     if values:
         previous.roles[role] = replace(previous.roles[role], values=values)
     return bool(values)
@@ -75,7 +101,7 @@ def _amend_values(
     set_count, values = count_sets(previous), previous.roles[role].values
     if "sets" in previous.roles and len(amount.values) == set_count:
         return amount.values  # "5x5 (5,5,5,4,3)"
-    if "sets" in previous.roles and is_last_set and len(values) == 1:
+    if is_last_set and len(values) == 1:
         return values * (set_count - 1) + amount.values[:1]  # "3x5, last set 4"
     if role == "load" and len(values) + len(amount.values) <= set_count:
         return values + amount.values  # "3x10 20kg, 25kg, 30kg"
