@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from channels.db import database_sync_to_async
-from channels.generic.websocket import AsyncJsonWebsocketConsumer
+from channels.generic.websocket import AsyncJsonWebsocketConsumer, AsyncWebsocketConsumer
 from rest_framework.exceptions import AuthenticationFailed
 
 from chalkline.accounts.models import DeviceSession
@@ -56,3 +56,8 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
     @database_sync_to_async
     def is_signed_in(self) -> bool:
         return DeviceSession.objects.filter(id=self.session_id).exists()
+
+
+class UnknownPathConsumer(AsyncWebsocketConsumer):
+    async def connect(self) -> None:
+        await self.close()

@@ -10,6 +10,7 @@ from django.db import transaction
 from chalkline.accounts.models import User
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.workflows.profile import update_profile
+from dev.seed.chat import seed_chat
 from dev.seed.logbook import FIVE_YEARS_IN_DAYS, seed_logbook
 from dev.seed.progress import seed_progress
 from dev.seed.training import seed_training
@@ -20,7 +21,7 @@ DEMO_EMAIL = "demo@example.com"
 DEMO_PROFILE = {"display_name": "Sam", "goal_type": "lose_fat"}
 
 # Each runs once for a new account, in this order, after its logbook is filled.
-FEATURE_SEEDS: list[Callable[[User], None]] = [seed_progress, seed_training]
+FEATURE_SEEDS: list[Callable[[User], None]] = [seed_progress, seed_training, seed_chat]
 
 
 @transaction.atomic

@@ -67,6 +67,15 @@ async def test_socket_without_a_valid_token_is_refused(subprotocols):
     assert not is_connected
 
 
+async def test_socket_on_an_unknown_path_is_refused():
+    communicator = WebsocketCommunicator(application, "/unknown")
+
+    is_connected, _ = await communicator.connect(timeout=10)
+    await communicator.disconnect()
+
+    assert not is_connected
+
+
 def test_sync_succeeds_with_redis_down(api_client, settings, unused_tcp_port, caplog):
     settings.CHANNEL_LAYERS = {
         "default": {
