@@ -30,7 +30,7 @@ logger = logging.getLogger(__name__)
 def send_login_code(*, email: str, ip_address: str) -> None:
     """Mail a new code, which replaces earlier ones, whether or not `email` has an account."""
     code = f"{secrets.randbelow(1_000_000):06d}"
-    login_code = create_login_code(email, code, get_client_network(ip_address))
+    login_code = reserve_login_code(email, get_client_network(ip_address))
     body = (
         f"Enter {code} in Chalkline to sign in. It works once, for {CODE_LIFETIME_MINUTES} minutes."
         "\n\nIf you didn’t ask for it, you can ignore this e-mail.\n"
@@ -42,10 +42,14 @@ def send_login_code(*, email: str, ip_address: str) -> None:
         logger.error("Sending a login code failed with %s", type(error).__name__)
         login_code.delete()
         raise MailUnavailableError from error
+    # An unsent code escapes the rate limits, so it must not be open to guessing.
+    login_code.code_hash = hash_code(email, code)
+    login_code.save(update_fields=["code_hash"])
 
 
 @transaction.atomic
-def create_login_code(email: str, code: str, client_network: str) -> LoginCode:
+def reserve_login_code(email: str, client_network: str) -> LoginCode:
+    """Create a row that matches no code yet, or raise if a rate limit is reached."""
     acquire_transaction_lock(f"login-email:{email}")
     acquire_transaction_lock(f"login-network:{client_network}")
     recent_codes = LoginCode.objects.filter(created_at__gt=timezone.now() - RATE_LIMIT_WINDOW)
@@ -56,9 +60,7 @@ def create_login_code(email: str, code: str, client_network: str) -> LoginCode:
         or network_count >= settings.LOGIN_CODES_PER_IP_PER_HOUR
     ):
         raise TooManyLoginCodesError
-    return LoginCode.objects.create(
-        email=email, code_hash=hash_code(email, code), client_network=client_network
-    )
+    return LoginCode.objects.create(email=email, client_network=client_network)
 
 
 def redeem_login_code(*, email: str, code: str) -> None:

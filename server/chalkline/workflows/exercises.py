@@ -4,6 +4,7 @@ from django.db import transaction
 
 from chalkline.accounts.models import User
 from chalkline.analytics.goals.services import rename_exercise_in_goals
+from chalkline.coach.notes.exercise_aliases import rename_exercise_in_aliases
 from chalkline.core.text import normalize_name
 from chalkline.dashboards.services import rename_exercise_in_widgets
 from chalkline.logbook.models import Entry, WorkoutSet
@@ -28,6 +29,7 @@ def rename_exercise(*, user: User, exercise: str, new_name: str) -> RenamedExerc
     rename_exercise_in_goals(user=user, old_name=old_exercise, new_name=new_exercise)
     rename_exercise_in_widgets(user=user, old_name=old_exercise, new_name=new_exercise)
     rename_exercise_in_plans(user=user, old_name=old_exercise, new_name=new_exercise)
+    rename_exercise_in_aliases(user=user, old_name=old_exercise, new_name=new_exercise)
     return RenamedExercise(new_exercise, entry_count)
 
 

@@ -155,6 +155,19 @@ def test_client_network(ip_address, expected):
     assert get_client_network(ip_address) == expected
 
 
+def test_code_cannot_be_redeemed_before_it_is_sent(monkeypatch):
+    statuses = []
+
+    def verify_while_sending(subject, *args):
+        statuses.append(verify_code(subject[:6]).status_code)
+
+    monkeypatch.setattr("chalkline.accounts.login_codes.send_mail", verify_while_sending)
+
+    request_code()
+
+    assert statuses == [400]
+
+
 def test_mail_outage_is_reported_and_keeps_the_previous_code(settings, unused_tcp_port):
     code = receive_code()
     settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
