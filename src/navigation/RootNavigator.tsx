@@ -46,9 +46,10 @@ export function RootNavigator() {
   const isSignedIn = status === 'signedIn';
   const { error, isError, refetch } = useGetProfileQuery(undefined, { skip: !isSignedIn });
 
-  if (status === 'signedOut') return <StackNavigator screens={SIGNED_OUT_SCREENS} />;
-  if (needsOnboarding) return <StackNavigator screens={ONBOARDING_SCREENS} />;
-  if (profile) return <StackNavigator screens={MAIN_SCREENS} />;
+  if (status === 'signedOut')
+    return <StackNavigator key="signedOut" screens={SIGNED_OUT_SCREENS} />;
+  if (needsOnboarding) return <StackNavigator key="onboarding" screens={ONBOARDING_SCREENS} />;
+  if (profile) return <StackNavigator key="main" screens={MAIN_SCREENS} />;
   if (isSignedIn && !isError) return <LaunchScreen />;
 
   return (

@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { DayHeader } from './DayHeader';
 import { FilterBar } from './FilterBar';
@@ -27,7 +26,7 @@ const NO_FILTER: LogbookFilter = { kind: 'all', query: '' };
 
 export function EntryList({ today }: { today: LocalDate }) {
   const dispatch = useAppDispatch();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlatList<ListItem>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
   const deferredFilter = useDeferredValue(filter);
@@ -69,16 +68,15 @@ export function EntryList({ today }: { today: LocalDate }) {
           />
         )}
       </Column>
-      <FlashList
+      {/* FlashList 2.0 throws when a row reports its layout after a filter has shortened the data. */}
+      <FlatList
         ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
+        windowSize={7}
         onEndReached={() => setItemLimit(items.length + PAGE_SIZE)}
         onEndReachedThreshold={2}
-        // The default would keep a new entry out of view, above the first row.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
