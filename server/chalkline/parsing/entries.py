@@ -39,6 +39,7 @@ _TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], Segment
 }
 _UNNAMED_PARSERS = (parse_unnamed_weight, parse_unnamed_sleep)
 _MAX_UNNAMED_CLAUSES = 3
+_MEAL_TIME = re.compile(r"\b(?:after|before|at|during|over|while|on my) .*")
 _CIRCUMSTANCE = re.compile(
     r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
 )
@@ -88,8 +89,13 @@ def _list_candidate_topics(clause: Clause, context: ParseContext) -> list[Topic]
         if not _CIRCUMSTANCE.search(clause.text[: topic.start])
         or (len(clause.topics) == 1 and has_set_notation(clause.text))
     ]
-    if not has_set_notation(clause.text) and any(topic.kind == "cardio" for topic in topics):
+    # Without sets, the exercises in "the hike wrecked my calves" and "2 crunch bars" are chance.
+    kinds = {topic.kind for topic in topics}
+    is_doubtful = "strength" in kinds and not has_set_notation(clause.text)
+    if is_doubtful and "cardio" in kinds:
         return sorted(topics, key=lambda topic: topic.kind not in ("metric", "cardio"))
+    if is_doubtful and is_food_text(_MEAL_TIME.sub("", clause.text), context):
+        return []
     return sorted(topics, key=lambda topic: list(_TOPIC_PARSERS).index(topic.kind))
 
 
@@ -134,9 +140,6 @@ def _parse_remainder(run: list[Clause], context: ParseContext) -> ParseResult:
     text = join_clauses(run)
     if not run[0].is_report:
         return ParseResult(unparsed=[text])
-    if any(is_food_text(clause.text, context) for clause in run):
-        result = parse_meals(text, run[0].local_date, context)
-    else:
-        result = ParseResult(unparsed=text.split("\n"))
+    result = parse_meals(text, run[0].local_date, context)
     result.unparsed = [part for part in result.unparsed if not is_remark(part, context)]
     return result

@@ -31,7 +31,7 @@ def find_exercise_mentions(text: str, context: ParseContext) -> list[ExerciseMen
     """Return the exercises named in normalized `text`, in order, under the user's own names."""
     common_mentions = [
         ExerciseMention(exercise.name, words[0].start, words[-1].end)
-        for words in _group_adjacent_words(text)
+        for words in _group_adjacent_words(text, context)
         if (exercise := _match_words(words))
     ]
     own_pattern = _compile_own_names(context.exercise_names.union(context.exercise_aliases))
@@ -60,9 +60,9 @@ def _compile_own_names(names: frozenset[str]) -> re.Pattern[str]:
     return compile_phrases(names, suffix="s?")
 
 
-def _group_adjacent_words(text: str) -> Iterator[list[ExerciseWord]]:
+def _group_adjacent_words(text: str, context: ParseContext) -> Iterator[list[ExerciseWord]]:
     group: list[ExerciseWord] = []
-    for word in TOKENIZER.split_words(text):
+    for word in TOKENIZER.split_words(text, context.food_words):
         if not word.tokens:
             continue
         if group and not _continues_name(group[-1], word, text[group[-1].end : word.start]):

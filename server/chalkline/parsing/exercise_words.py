@@ -1,7 +1,7 @@
 """Reduces text to the words that exercise names are made of, whatever their spelling."""
 
 import re
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Set
 from dataclasses import dataclass
 
 from chalkline.parsing.spelling import correct_word
@@ -48,23 +48,30 @@ class ExerciseTokenizer:
     def __contains__(self, word: str) -> bool:
         return bool(_look_up_singular(_squash(word), self._tokens))
 
-    def split_words(self, text: str) -> Iterator[ExerciseWord]:
+    def split_words(self, text: str, valid_words: Set[str] = frozenset()) -> Iterator[ExerciseWord]:
+        """Yield the words of `text`. Those in `valid_words` are never treated as typos."""
         matches = list(_WORD.finditer(text))
         index = 0
         while index < len(matches):
-            word_count, tokens = self._read_word(text, matches[index : index + _MAX_JOINED_WORDS])
+            word_count, tokens = self._join_words(text, matches[index : index + _MAX_JOINED_WORDS])
             start, end = matches[index].start(), matches[index + word_count - 1].end()
+            if not tokens and text[start:end].removesuffix("s") not in valid_words:
+                tokens = self._read_misspelling(_squash(text[start:end]))
             yield ExerciseWord(tokens, start, end)
             index += word_count
 
-    def _read_word(self, text: str, matches: list[re.Match[str]]) -> tuple[int, tuple[str, ...]]:
+    def _join_words(self, text: str, matches: list[re.Match[str]]) -> tuple[int, tuple[str, ...]]:
         for word_count in range(len(matches), 0, -1):
             joined = _squash(text[matches[0].start() : matches[word_count - 1].end()])
             if tokens := _look_up_singular(joined, self._tokens):
                 return word_count, tokens
-        word = correct_word(_squash(matches[0][0]), self._spellings)
-        tokens = _look_up_singular(word, self._tokens)
-        return 1, tokens or _look_up_singular(word, self._unspaced_phrases)
+        return 1, ()
+
+    def _read_misspelling(self, word: str) -> tuple[str, ...]:
+        word = correct_word(word, self._spellings)
+        return _look_up_singular(word, self._tokens) or _look_up_singular(
+            word, self._unspaced_phrases
+        )
 
 
 def _squash(text: str) -> str:

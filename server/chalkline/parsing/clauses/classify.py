@@ -30,7 +30,8 @@ def _correct_sentence(sentence: Sentence, context: ParseContext) -> Sentence:
     """Fix misspelled keywords, and turn "can you log ...?" from a question into a report."""
 
     def correct_match(match: re.Match[str]) -> str:
-        return match[0] if match[0] in context.food_words else _correct_keyword(match[0])
+        is_food = match[0].removesuffix("s") in context.food_words
+        return match[0] if is_food else _correct_keyword(match[0])
 
     text = _LOG_REQUEST.sub(r"\1", _WORD.sub(correct_match, sentence.text))
     return Sentence(text, sentence.line_index, sentence.paragraph_index)
