@@ -1,6 +1,10 @@
-"""The dashboard that a new account starts with, for each goal type."""
+"""Ready-made widgets: the starter dashboard of each goal type, and the default for a metric."""
 
+from collections.abc import Sequence
 from typing import Any
+
+from chalkline.analytics.goals.progress import get_tracked_key
+from chalkline.analytics.metrics.definitions import Metric
 
 WidgetConfig = dict[str, Any]
 
@@ -29,3 +33,19 @@ STARTER_WIDGETS = {
         TRAINING_DAYS,
     ],
 }
+
+
+def get_default_chart_type(metric: Metric) -> str:
+    if metric.is_day_count:
+        return "heatmap"
+    return "bar" if metric.daily_aggregation == "sum" and metric.entry_kind != "sleep" else "line"
+
+
+def build_default_config(metrics: Sequence[Metric], chart_type: str | None = None) -> WidgetConfig:
+    """Return a widget that suits the first of `metrics`. A line of weight shows its trend."""
+    metric = metrics[0]
+    chart_type = chart_type or (get_default_chart_type(metric) if len(metrics) == 1 else "line")
+    is_sparse = metric.entry_kind == "workout" or (metric.is_level and metric.group == "custom")
+    chart_range = "90d" if is_sparse or chart_type == "heatmap" else "30d"
+    keys = [get_tracked_key(item.key) if chart_type == "line" else item.key for item in metrics]
+    return build_config(chart_type, chart_range, metric.default_aggregation, *keys)

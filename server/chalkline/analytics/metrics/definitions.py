@@ -47,7 +47,7 @@ class Metric:
     @property
     def is_day_count(self) -> bool:
         """Return whether a day's value is 1 for done and 0 for not done."""
-        return self.column == "is_done"
+        return self.column.startswith("is_")
 
 
 _NUTRITION = Metric("", "nutrition", "meal", unit="g", default_aggregation="avg")
@@ -79,6 +79,8 @@ GENERAL_METRICS = {
     "weight_trend": replace(_WEIGHT, label="Trend weight"),
     "sleep_hours": replace(_BODY, label="Sleep", unit="h", is_higher_better=True),
     "training_days": replace(_DAYS, label="Training days"),
+    "lifting_days": replace(_DAYS, label="Lifting days", column="is_lifting"),
+    "cardio_days": replace(_DAYS, label="Cardio days", column="is_cardio"),
     "volume": replace(_VOLUME, label="Volume"),
     "sets": replace(_SETS, label="Working sets"),
     "reps": replace(_REPS, label="Reps"),

@@ -54,6 +54,7 @@ def add_derived_columns(row: Row) -> Row:
     is_cardio = load_type == "cardio" or (row["total_distance_m"] and not row["top_load_kg"])
     row["cardio_distance_m"] = row["total_distance_m"] if is_cardio else None
     row["cardio_duration_sec"] = row["total_duration_sec"] if is_cardio else None
+    row["is_cardio"], row["is_lifting"] = (1, None) if is_cardio else (None, 1)
     row["is_done"] = 1
     return row
 

@@ -1,0 +1,1 @@
+"""Answers from the logbook. Every figure comes from `analytics`, with its evidence."""

@@ -1,0 +1,61 @@
+"""Answers a search across every kind of entry."""
+
+from django.db.models import Q
+
+from chalkline.analytics.history import NEWEST_FIRST
+from chalkline.analytics.metrics.sources import build_date_filter
+from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards, summarize_entry
+from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import emphasize_text, format_count, quote_text
+from chalkline.coach.reply import Reply
+from chalkline.logbook.models import Entry, Meal, WorkoutSet
+from chalkline.logbook.payloads import EntryData
+from chalkline.logbook.selectors import load_entries
+from chalkline.parsing.commands.questions import SearchEntries
+
+MAX_DAY_ENTRY_COUNT = 20
+
+
+def handle_search_entries(command: SearchEntries, context: CommandContext) -> Reply:
+    date_range = resolve_period(command.period, context)
+    entries = Entry.objects.filter_live(context.user).filter(build_date_filter(date_range))
+    scope = describe_searched_period(command.period, date_range, context.today)
+    if command.kind:
+        entries, scope = entries.filter(kind=command.kind), f"for {command.kind} {scope}"
+    if command.text:
+        entries = entries.filter(build_text_filter(command.text, context))
+        scope = f"with {quote_text(command.text)} {scope}"
+    entry_count = entries.count()
+    if not entry_count:
+        return Reply([f"You have no entry {scope}."])
+
+    is_one_day = date_range.day_count == 1
+    latest = load_entries(
+        entries.order_by(*NEWEST_FIRST)[: MAX_DAY_ENTRY_COUNT if is_one_day else MAX_ROW_COUNT]
+    )
+    summary = f"You have {emphasize_text(format_count(entry_count, 'entry', 'entries'))} {scope}"
+    if is_one_day:
+        sentence = (
+            f"{summary}: {'; '.join(describe_entry(entry, context) for entry in latest[::-1])}."
+        )
+    else:
+        day = describe_day(latest[0].local_date, context.today)
+        sentence = f"{summary}. The latest was {day}: {describe_entry(latest[0], context)}."
+    return Reply([sentence], build_entry_cards(latest, context))
+
+
+def build_text_filter(text: str, context: CommandContext) -> Q:
+    meals = Meal.objects.filter_live(context.user).filter(name__icontains=text)
+    sets = WorkoutSet.objects.filter_live(context.user).filter(exercise__icontains=text)
+    return (
+        Q(note__icontains=text)
+        | Q(id__in=meals.values("entry_id"))
+        | Q(id__in=sets.values("entry_id"))
+    )
+
+
+def describe_entry(entry: EntryData, context: CommandContext) -> str:
+    title, detail, quantity = summarize_entry(entry, context)
+    parts = {"workout": [title, detail], "meal": [title, quantity]}.get(entry.kind)
+    return ", ".join(filter(None, parts or [title, quantity, detail]))

@@ -1,0 +1,1 @@
+"""The operations of `QueryMetric`. Each turns a `Sample` into a `Finding`."""

@@ -1,0 +1,105 @@
+"""The test that a day or a week has to pass: a stated threshold, or the user's goal."""
+
+import operator
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import date
+
+from chalkline.analytics.formulas.daily_values import DailyValues, group_by_week
+from chalkline.analytics.formulas.goals import is_target_met, resolve_milestone_direction
+from chalkline.analytics.goals.progress import filter_goals, get_target
+from chalkline.analytics.metrics.definitions import Metric
+from chalkline.analytics.metrics.units import get_conversion_factor
+from chalkline.analytics.models import Goal
+from chalkline.coach.answers.figures.sample import Sample
+from chalkline.coach.answers.wording import describe_activity, format_amount, format_value, get_noun
+from chalkline.core.errors import ApiError
+from chalkline.parsing.commands.questions import QueryMetric
+
+COMPARISONS = {
+    "above": (operator.gt, "over"),
+    "at_least": (operator.ge, "at least"),
+    "below": (operator.lt, "under"),
+    "at_most": (operator.le, "at most"),
+}
+DIRECTION_WORDS = {"atLeast": "at least", "atMost": "at most", "toward": "within 10% of"}
+
+
+class UnanswerableError(ApiError):
+    code = "unanswerable"
+
+
+@dataclass(frozen=True)
+class Condition:
+    """`description` completes "You …". `values` has one value for each `unit`, a day or a week."""
+
+    description: str
+    unit: str
+    values: DailyValues
+    is_passing: Callable[[float], bool]
+
+    def list_matches(self) -> list[date]:
+        return [day for day, value in self.values.items() if self.is_passing(round(value, 4))]
+
+
+def build_condition(sample: Sample, query: QueryMetric) -> Condition:
+    metric, threshold = sample.metric, query.threshold
+    values = sample.group_by("week") if query.per == "week" else sample.values
+    if threshold is None:
+        activity = describe_activity(metric)
+        return Condition(
+            activity, query.per, values, lambda value: value > 0 or not metric.is_day_count
+        )
+    if threshold.value is None or threshold.comparator not in COMPARISONS:
+        return build_goal_condition(sample, threshold.comparator, query.per)
+    limit = threshold.value * require_conversion_factor(threshold.unit, metric)
+    return build_comparison(metric, threshold.comparator, limit, query.per, values)
+
+
+def build_comparison(
+    metric: Metric, comparator: str, limit: float, unit: str, values: DailyValues
+) -> Condition:
+    compare, words = COMPARISONS[comparator]
+    if metric.daily_aggregation == "sum" or metric.is_day_count:
+        is_mean = unit == "week" and metric.default_aggregation != "sum"
+        description = (
+            f"{'averaged' if is_mean else 'logged'} {words} {format_amount(metric, limit)}"
+        )
+    else:
+        description = f"had your {get_noun(metric)} {words} {format_value(metric, limit)}"
+    return Condition(description, unit, values, lambda value: compare(value, round(limit, 4)))
+
+
+def build_goal_condition(sample: Sample, comparator: str, per: str) -> Condition:
+    metric, goal = sample.metric, require_goal(sample, per)
+    target, direction = get_target(goal, metric), goal.direction
+    unit, values = "day", sample.values
+    if metric.is_level:
+        direction = resolve_milestone_direction(next(iter(values.values())), target, direction)
+    elif "week" in (goal.period, per):
+        is_total = goal.period == "week" and sample.is_additive
+        unit, values = "week", group_by_week(values, "sum" if is_total else "avg")
+    if comparator in COMPARISONS:
+        return build_comparison(metric, comparator, target, unit, values)
+    is_met = comparator == "goal_met"
+    description = (
+        f"{'met' if is_met else 'missed'} your {get_noun(metric)} goal "
+        f"({DIRECTION_WORDS[direction]} {format_value(metric, target)})"
+    )
+    return Condition(
+        description, unit, values, lambda value: is_target_met(value, target, direction) == is_met
+    )
+
+
+def require_goal(sample: Sample, period: str) -> Goal:
+    goals = filter_goals(sample.context.user.goals.filter(active=True), sample.metric.key)
+    if not goals:
+        raise UnanswerableError(f"You haven’t set a goal for {get_noun(sample.metric)} yet.")
+    return next((goal for goal in goals if goal.period == period), goals[0])
+
+
+def require_conversion_factor(unit: str, metric: Metric) -> float:
+    factor = get_conversion_factor(unit, metric.unit)
+    if factor is None:
+        raise UnanswerableError(f"I don’t have your {get_noun(metric)} in {unit}.")
+    return factor

@@ -1,0 +1,99 @@
+"""How many days or weeks, in all and in a row."""
+
+from chalkline.analytics.formulas.consistency import compute_streaks
+from chalkline.coach.answers.figures.conditions import Condition, build_condition
+from chalkline.coach.answers.figures.sample import Finding, Sample
+from chalkline.coach.answers.wording import describe_activity, format_value, get_day_noun, get_noun
+from chalkline.coach.formatting import emphasize_text, format_count, format_date, format_list
+from chalkline.core.date_range import DAYS_PER_WEEK, get_week_start
+from chalkline.parsing.commands.questions import QueryMetric
+
+MAX_LISTED_DAY_COUNT = 5
+
+
+def count_matches(sample: Sample, query: QueryMetric) -> Finding:
+    condition = build_condition(sample, query)
+    matches = condition.list_matches()
+    if sample.date_range.day_count == 1:
+        return Finding([judge_single_day(sample, condition)], len(matches), list(sample.values))
+    if condition.unit == "week":
+        total, noun = len(set(map(get_week_start, sample.days))), "week"
+    elif query.threshold and not sample.metric.is_day_count:
+        total, noun = len(condition.values), f"logged {get_day_noun(sample.metric)}"
+    else:
+        total, noun = len(sample.days), "day"
+    figure = emphasize_text(f"{len(matches)} of {format_count(total, noun)}")
+    share = f" ({len(matches) / total:.0%})" if total > DAYS_PER_WEEK else ""
+    preposition = "in" if condition.unit == "week" else "on"
+    sentence = f"You {condition.description} {preposition} {figure}{share} {sample.label}"
+    if condition.unit == "day" and 0 < len(matches) <= MAX_LISTED_DAY_COUNT:
+        sentence += f": {format_list([f'{day:%a} {day.day} {day:%b}' for day in matches])}"
+    return Finding([f"{sentence}.", *list_count_remarks(sample, query)], len(matches))
+
+
+def judge_single_day(sample: Sample, condition: Condition) -> str:
+    metric = sample.metric
+    if not any(sample.values.values()):
+        return f"Nothing in your logbook says that you {condition.description} {sample.label}."
+    if metric.is_day_count:
+        return f"Yes, you {describe_activity(metric)} {sample.label}."
+    figure = emphasize_text(format_value(metric, sum(sample.values.values())))
+    if condition.list_matches():
+        return f"Yes, you {condition.description} {sample.label}, with {figure}."
+    return f"No. Your {get_noun(metric)} came to {figure} {sample.label}."
+
+
+def list_count_remarks(sample: Sample, query: QueryMetric) -> list[str]:
+    if query.threshold and sample.has_unfinished_day and query.per == "day":
+        today_value = format_value(sample.metric, sample.values[sample.context.today])
+        return [f"That counts today, with {today_value} so far."]
+    if sample.metric.key == "training_days" and query.per == "day" and not query.threshold:
+        lifting_count = len(sample.load_related("lifting_days").keys() & sample.values.keys())
+        if 0 < lifting_count < len(sample.values):
+            return [f"You lifted on {lifting_count} of them."]
+    return []
+
+
+def count_missed_days(sample: Sample, query: QueryMetric) -> Finding:
+    condition = build_condition(sample, query)
+    done_count = len(condition.list_matches())
+    missed_count = len(sample.days) - done_count
+    noun = "rest day" if sample.metric.key == "training_days" else "day"
+    sentence = (
+        f"You {condition.description} on {done_count} of {format_count(len(sample.days), 'day')} "
+        f"{sample.label}, which leaves {emphasize_text(format_count(missed_count, noun))}"
+        f"{'' if noun == 'rest day' else ' without'}."
+    )
+    return Finding([sentence], missed_count)
+
+
+def find_streak(sample: Sample, query: QueryMetric) -> Finding:
+    conditions = [build_condition(sample, query)]
+    # Rest days break a daily training streak, so the weekly one says more.
+    if (
+        sample.metric.entry_kind == "workout"
+        and conditions[0].unit == "day"
+        and not query.threshold
+    ):
+        conditions.append(build_condition(sample, query.model_copy(update={"per": "week"})))
+    return Finding([describe_streak(sample, condition) for condition in conditions])
+
+
+def describe_streak(sample: Sample, condition: Condition) -> str:
+    today, unit = sample.context.today, condition.unit
+    current_day, step_days = (
+        (get_week_start(today), DAYS_PER_WEEK) if unit == "week" else (today, 1)
+    )
+    streaks = compute_streaks(condition.list_matches(), current_day, step_days)
+    if streaks.longest_end is None:
+        return f"There’s no {unit} {sample.label} when you {condition.description}."
+    longest = format_count(streaks.longest_length, unit)
+    if unit == "day" and streaks.longest_length > streaks.current_length:
+        longest += f", up to {format_date(streaks.longest_end, today)}"
+    if today not in sample.date_range:
+        return f"You {condition.description} for a longest run of {longest} {sample.label}."
+    current = emphasize_text(f"{format_count(streaks.current_length, unit)} in a row")
+    return (
+        f"You’ve {condition.description.replace('did ', 'done ')} {current}. "
+        f"Your longest run {sample.label} is {longest}."
+    )

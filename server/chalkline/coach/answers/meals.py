@@ -1,0 +1,109 @@
+"""Answers about what was eaten."""
+
+from collections import Counter
+from collections.abc import Sequence
+
+from chalkline.analytics.history import list_latest_entries
+from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
+from chalkline.coach.answers.evidence import build_follow_ups
+from chalkline.coach.answers.meal_search import MEAL_TIMES, MealMatch, search_meals
+from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import emphasize_text, format_count, format_list, format_quantity
+from chalkline.coach.reply import Reply
+from chalkline.logbook.models import Meal
+from chalkline.parsing.commands.questions import SearchMeals
+
+NUTRIENT_UNITS = {
+    "kcal": "kcal",
+    "protein_g": "g of protein",
+    "carbs_g": "g of carbs",
+    "fat_g": "g of fat",
+}
+
+
+def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
+    date_range = resolve_period(command.period, context)
+    food = f" with {command.food}" if command.food else ""
+    hours = f" {MEAL_TIMES[command.meal_time].label}" if command.meal_time else ""
+    scope = f"{food}{hours} {describe_searched_period(command.period, date_range, context.today)}"
+    matches = search_meals(command, date_range, context.user)
+    if not matches:
+        return Reply([f"You’ve logged no meal{scope}."])
+
+    if command.selection == "all":
+        sentences = describe_all(command, matches, scope, context)
+    elif command.selection == "frequent":
+        sentences = describe_frequent(matches, scope)
+    else:
+        matches = [select_meal(command, matches)]
+        sentences = describe_one(command, matches[0], scope, context)
+    meals = Meal.objects.filter(entry_id__in=[item.entry_id for item in matches[-MAX_ROW_COUNT:]])
+    cards = build_entry_cards(list_latest_entries(context.user, meals, MAX_ROW_COUNT), context)
+    return Reply(sentences, cards, follow_ups=build_follow_ups("What’s left today?"))
+
+
+def select_meal(command: SearchMeals, matches: Sequence[MealMatch]) -> MealMatch:
+    if command.selection in ("highest", "lowest"):
+        nutrient = next(iter(command.nutrients), "kcal")
+        matches = sorted(matches, key=lambda item: item.get_amount(nutrient) or 0)
+    return matches[0 if command.selection in ("first", "lowest") else -1]
+
+
+def describe_one(
+    command: SearchMeals, match: MealMatch, scope: str, context: CommandContext
+) -> list[str]:
+    day = describe_day(match.local_date, context.today)
+    subject = f"The {command.food}" if match.is_partial else "It"
+    return [
+        f"Your {command.selection} meal{scope} was {match.name}, {emphasize_text(day)}.",
+        f"{subject} had {describe_nutrients(command, [match])}.",
+    ]
+
+
+def describe_all(
+    command: SearchMeals, matches: Sequence[MealMatch], scope: str, context: CommandContext
+) -> list[str]:
+    day_count = len({item.local_date for item in matches})
+    sentence = f"You logged {emphasize_text(format_count(len(matches), 'meal'))}{scope}"
+    if day_count > 1:
+        sentence += f", on {day_count} days, most recently {describe_day(matches[-1].local_date, context.today)}"
+    if len(matches) <= MAX_ROW_COUNT:
+        sentence += f": {'; '.join(dict.fromkeys(item.name for item in matches))}"
+
+    totals = describe_nutrients(command, matches)
+    if not any(item.is_partial for item in matches):
+        sentences = [f"{sentence}.", f"That’s {totals}."]
+    else:
+        grams = [item.get_amount("grams") or 0 for item in matches]
+        weight = f"{format_quantity(sum(grams), 'g', 0)}, with " if all(grams) else ""
+        sentences = [f"{sentence}.", f"The {command.food} came to {weight}{totals}."]
+    if day_count > 1:
+        sentences.append(
+            f"On average, {describe_nutrients(command, matches, len(matches))} a meal."
+        )
+    return sentences
+
+
+def describe_frequent(matches: Sequence[MealMatch], scope: str) -> list[str]:
+    meal_counts = Counter(item.name for item in matches)
+    food_counts = Counter(name for item in matches for name in item.food_names)
+    sentences = [f"Your most frequent meals{scope}: {describe_top_counts(meal_counts)}."]
+    return sentences + ([f"By food: {describe_top_counts(food_counts)}."] if food_counts else [])
+
+
+def describe_top_counts(counts: Counter[str]) -> str:
+    return "; ".join(
+        f"{emphasize_text(name)}, {format_count(count, 'time')}"
+        for name, count in counts.most_common(3)
+    )
+
+
+def describe_nutrients(command: SearchMeals, matches: Sequence[MealMatch], divisor: int = 1) -> str:
+    parts = []
+    for nutrient in dict.fromkeys([*command.nutrients, "kcal", "protein_g"]):
+        amounts = [amount for item in matches if (amount := item.get_amount(nutrient)) is not None]
+        if amounts:
+            text = format_quantity(sum(amounts) / divisor, NUTRIENT_UNITS[nutrient], 0)
+            parts.append(emphasize_text(text) if nutrient in command.nutrients else text)
+    return format_list(parts)

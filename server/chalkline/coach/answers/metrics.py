@@ -1,0 +1,163 @@
+"""Answers `QueryMetric`: chooses the samples, applies the operation and adds the evidence."""
+
+from collections.abc import Callable
+from dataclasses import replace
+from itertools import product
+
+from chalkline.analytics.goals.progress import get_tracked_key
+from chalkline.analytics.history import list_metric_entries
+from chalkline.analytics.metrics.definitions import Metric
+from chalkline.analytics.metrics.registry import resolve_metric
+from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
+from chalkline.coach.answers.evidence import build_metric_chart_card, list_metric_follow_ups
+from chalkline.coach.answers.figures import amounts, counts, extremes, levels
+from chalkline.coach.answers.figures.conditions import require_conversion_factor
+from chalkline.coach.answers.figures.sample import Finding, Sample, load_sample
+from chalkline.coach.answers.periods import build_recent_period
+from chalkline.coach.answers.wording import describe_difference, format_value
+from chalkline.coach.cards.base import Card
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import emphasize_text
+from chalkline.coach.reply import Reply
+from chalkline.core.date_range import DAYS_PER_WEEK, DateRange, get_week_start
+from chalkline.parsing.commands.questions import DaySelection, Period, QueryMetric
+
+COUNT_OPERATIONS = ("count_days", "count_missed_days")
+CHART_AGGREGATIONS = {"total": "sum", "average": "avg", "highest": "max", "change": "last"}
+
+
+def find_summary(sample: Sample, query: QueryMetric) -> Finding:
+    """Give the figures that "how much?" or "how was?" most likely means for the metric."""
+    metric, is_one_day = sample.metric, sample.date_range.day_count == 1
+    if metric.is_level or (is_one_day and not sample.is_additive):
+        reading = levels.find_reading(sample, query)
+        remarks = levels.describe_trend_weight(sample) if len(query.periods) < 2 else []
+        if query.periods and len(sample.values) > 1:
+            remarks += amounts.find_average(sample, query).sentences
+        return replace(reading, sentences=reading.sentences + remarks)
+    if is_one_day or metric.default_aggregation == "sum":
+        return amounts.find_total(sample, query)
+    average = amounts.find_average(sample, query)
+    if not sample.is_additive or len(query.periods) != 1 or query.days:
+        return average
+    total = format_value(metric, sum(sample.values.values()))
+    return replace(average, sentences=[*average.sentences, f"The total is {total}."])
+
+
+FINDERS: dict[str, Callable[[Sample, QueryMetric], Finding]] = {
+    "summary": find_summary,
+    "total": amounts.find_total,
+    "average": amounts.find_average,
+    "highest": extremes.find_extreme,
+    "lowest": extremes.find_extreme,
+    "latest": levels.find_reading,
+    "first": levels.find_reading,
+    "change": levels.find_change,
+    "rate": levels.find_rate,
+    "count_days": counts.count_matches,
+    "count_missed_days": counts.count_missed_days,
+    "streak": counts.find_streak,
+}
+
+
+def handle_query_metric(command: QueryMetric, context: CommandContext) -> Reply:
+    metric = apply_unit(resolve_metric(context.user, command.metric_key), command.unit)
+    query = command.model_copy(update={"operation": choose_operation(command, metric)})
+    selections: list[DaySelection] = query.days or ["all_days"]
+    periods = (
+        query.periods or list_default_periods(query, metric, context)[: 1 if query.days else 2]
+    )
+    samples = [load_sample(context, metric, *scope) for scope in product(periods, selections)]
+    if not query.periods and not query.days:
+        samples = [sample for sample in samples if sample.values] or samples[-1:]
+    findings = [compute_finding(sample, query) for sample in samples]
+
+    sentences = [sentence for finding in findings for sentence in finding.sentences]
+    is_comparison = len(query.periods) == 2 or len(query.days) == 2
+    if is_comparison:
+        sentences += describe_comparison(samples[0], query, *findings)
+    return Reply(
+        list(dict.fromkeys(sentences)),
+        build_evidence(samples, findings, query),
+        follow_ups=list_metric_follow_ups(metric, "compare" if is_comparison else query.operation),
+    )
+
+
+def apply_unit(metric: Metric, unit: str) -> Metric:
+    if require_conversion_factor(unit, metric) == 1:
+        return metric
+    return replace(metric, unit=unit, stored_unit=metric.stored_unit or metric.unit, decimals=1)
+
+
+def choose_operation(query: QueryMetric, metric: Metric) -> str:
+    if metric.is_day_count and query.operation in ("summary", "total", "change", "rate"):
+        return "count_days"
+    return "average" if query.days and query.operation == "summary" else query.operation
+
+
+def list_default_periods(
+    query: QueryMetric, metric: Metric, context: CommandContext
+) -> list[Period]:
+    """Return the period that a question without one most likely means, and then the runner-up."""
+    today, operation = context.today, query.operation
+    week, month = build_recent_period(DAYS_PER_WEEK, today), build_recent_period(30, today)
+    is_training_total = metric.default_aggregation == "sum"
+    if query.days or query.per == "month":
+        return [build_recent_period(90, today) if operation == "average" else Period()]
+    if operation == "average":
+        return [build_recent_period(28, today)] if is_training_total else [month, week]
+    if operation == "rate":
+        return [build_recent_period(60, today)]
+    if operation == "summary" and not metric.is_level:
+        is_weekly = is_training_total
+        return (
+            [Period(start=get_week_start(today)), Period()]
+            if is_weekly
+            else [Period(start=today), week]
+        )
+    return [Period(), month] if operation in ("total", "change", *COUNT_OPERATIONS) else [Period()]
+
+
+def compute_finding(sample: Sample, query: QueryMetric) -> Finding:
+    can_count_nothing = query.operation in COUNT_OPERATIONS and not query.threshold
+    if not sample.values and not can_count_nothing:
+        return levels.find_earlier_reading(sample)
+    return FINDERS[query.operation](sample, query)
+
+
+def describe_comparison(
+    sample: Sample, query: QueryMetric, first: Finding, second: Finding
+) -> list[str]:
+    if first.value is None or second.value is None:
+        return []
+    metric = sample.metric
+    if query.operation in COUNT_OPERATIONS:
+        metric = replace(metric, unit="", decimals=0)
+    words = ("{} more", "{} less") if sample.is_additive else ("{} higher", "{} lower")
+    # Subtracting the rounded figures keeps the sentence consistent with the two before it.
+    decimals = max(metric.decimals, query.per != "day")
+    difference = round(first.value, decimals) - round(second.value, decimals)
+    return [
+        f"That’s {emphasize_text(describe_difference(metric, difference, words))} {sample.label}."
+    ]
+
+
+def build_evidence(
+    samples: list[Sample], findings: list[Finding], query: QueryMetric
+) -> list[Card]:
+    """Return the entries that the findings point to, or else a chart of their periods."""
+    context, metric = samples[0].context, samples[0].metric
+    days = [day for finding in findings for day in finding.days]
+    if days and metric.key != "weight_trend":
+        entries = list_metric_entries(context.user, metric, days, MAX_ROW_COUNT)
+        return build_entry_cards(entries, context)
+    if not any(sample.values for sample in samples):
+        return []
+    if query.operation in ("change", "rate"):
+        metric = resolve_metric(context.user, get_tracked_key(metric.key))
+    date_range = DateRange(
+        min(sample.date_range.start for sample in samples),
+        max(sample.date_range.end for sample in samples),
+    )
+    aggregation = CHART_AGGREGATIONS.get(query.operation) if query.per == "day" else None
+    return [build_metric_chart_card(metric, date_range, context, aggregation)]

@@ -1,0 +1,78 @@
+"""The dates of a question's period, and the words that name them in its answer."""
+
+from datetime import date, timedelta
+
+from chalkline.analytics.history import get_first_entry_date
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import format_date, format_relative_day
+from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
+from chalkline.core.errors import ApiError
+from chalkline.parsing.commands.questions import Period
+from chalkline.parsing.questions.calendar import get_calendar_range
+
+MAX_ROLLING_LABEL_DAYS = 90
+
+
+class FuturePeriodError(ApiError):
+    code = "future_period"
+    message = "That hasn’t happened yet, so there’s nothing logged for it."
+
+
+def build_recent_period(day_count: int, today: date) -> Period:
+    return Period(start=DateRange.from_end(today, day_count).start)
+
+
+def resolve_period(period: Period, context: CommandContext) -> DateRange:
+    """Return the elapsed part of `period`. With no start, it begins at the user's first entry."""
+    end = min(period.end or context.today, context.today)
+    if period.start is None:
+        return DateRange(min(get_first_entry_date(context.user) or end, end), end)
+    if period.start > end:
+        raise FuturePeriodError
+    return DateRange(period.start, end)
+
+
+def describe_day(day: date, today: date) -> str:
+    """Return `today`, `yesterday` or `on Tuesday 5 January`."""
+    if (today - day).days <= 1:
+        return format_relative_day(day, today)
+    return f"on {day:%A} {format_date(day, today)}"
+
+
+def describe_period(date_range: DateRange, today: date) -> str:
+    """Return an adverbial that leaves no doubt about the dates, such as `in December 2026`."""
+    start, end, day_count = date_range.start, date_range.end, date_range.day_count
+    if day_count == 1:
+        return describe_day(start, today)
+    if end == today:
+        return describe_open_period(date_range)
+    if date_range == get_calendar_range("month", start):
+        return f"in {start:%B %Y}"
+    if date_range == get_calendar_range("year", start):
+        return f"in {start.year}"
+    dates = f"{format_date(start, today)} to {format_date(end, today)}"
+    is_last_week = date_range == get_calendar_range("week", today - timedelta(days=DAYS_PER_WEEK))
+    return f"last week ({dates})" if is_last_week else f"from {dates}"
+
+
+def describe_open_period(date_range: DateRange) -> str:
+    today, day_count = date_range.end, date_range.day_count
+    if date_range.start == get_calendar_range("week", today).start:
+        return "this week"
+    is_round = day_count % DAYS_PER_WEEK == 0 or day_count % 10 == 0
+    if is_round and day_count <= MAX_ROLLING_LABEL_DAYS and date_range.start.day != 1:
+        return f"in the last {day_count} days"
+    return f"since {format_date(date_range.start, today)}"
+
+
+def describe_searched_period(period: Period, date_range: DateRange, today: date) -> str:
+    """Like `describe_period`, but `so far` for the whole history."""
+    return "so far" if period == Period() else describe_period(date_range, today)
+
+
+def get_range_label(date_range: DateRange, today: date) -> str:
+    """Return the short form of a period that heads a chart."""
+    if date_range.end == today:
+        return f"{date_range.day_count} days" if date_range.day_count > 1 else "Today"
+    start, end = date_range.start, date_range.end
+    return f"{start.day} {start:%b} to {end.day} {end:%b}"

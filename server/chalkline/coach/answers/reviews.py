@@ -1,0 +1,139 @@
+"""Answers "how was my week?" and "how consistent have I been?"."""
+
+from chalkline.analytics.exercises.record_history import list_record_events
+from chalkline.analytics.formulas.consistency import compute_consistency
+from chalkline.analytics.formulas.daily_values import DailyValues, aggregate_values, slice_values
+from chalkline.analytics.goals.progress import filter_goals
+from chalkline.analytics.metrics.definitions import Metric
+from chalkline.analytics.metrics.registry import resolve_metric, resolve_metrics
+from chalkline.analytics.metrics.series import load_series
+from chalkline.coach.answers.evidence import build_follow_ups, build_metric_row
+from chalkline.coach.answers.figures.amounts import find_average_total
+from chalkline.coach.answers.figures.levels import UP_OR_DOWN
+from chalkline.coach.answers.figures.sample import load_sample
+from chalkline.coach.answers.metrics import handle_query_metric
+from chalkline.coach.answers.periods import build_recent_period, describe_period, resolve_period
+from chalkline.coach.answers.wording import (
+    describe_difference,
+    format_amount,
+    format_value,
+    get_day_noun,
+)
+from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import capitalize_first, emphasize_text, format_count, format_list
+from chalkline.coach.reply import Reply
+from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
+from chalkline.parsing.commands.questions import (
+    QueryConsistency,
+    QueryMetric,
+    ReviewPeriod,
+    Threshold,
+)
+from chalkline.parsing.questions.calendar import get_previous_range
+
+CONSISTENCY_DAY_COUNT = 28
+TOTAL_KEYS = ("training_days", "volume", "cardio_distance")
+AVERAGE_KEYS = ("kcal", "protein_g", "sleep_hours")
+
+
+def handle_review_period(command: ReviewPeriod, context: CommandContext) -> Reply:
+    today = context.today
+    date_range = resolve_period(
+        command.period or build_recent_period(DAYS_PER_WEEK, today), context
+    )
+    previous_range, period = (
+        get_previous_range(date_range, today),
+        describe_period(date_range, today),
+    )
+    metrics = resolve_metrics(context.user, [*TOTAL_KEYS, *AVERAGE_KEYS, "weight_trend"])
+    series = load_series(
+        context.user, metrics.values(), DateRange(previous_range.start, date_range.end)
+    )
+    figures, previous_figures = (
+        aggregate_series(metrics, series, item) for item in (date_range, previous_range)
+    )
+    if not figures:
+        return Reply([f"You’ve logged no training, food, sleep or weight {period}."])
+
+    sentences = [
+        f"{capitalize_first(period)}: {describe_figures(metrics, figures, date_range)}.",
+        *describe_trend(metrics["weight_trend"], slice_values(series["weight_trend"], date_range)),
+        *describe_new_records(date_range, context),
+    ]
+    history = DateRange(previous_range.start, today)
+    rows = [
+        build_review_row(metrics[key], value, previous_figures.get(key), history)
+        for key, value in figures.items()
+    ]
+    follow_ups = build_follow_ups("Am I on track?", "Any patterns?")
+    return Reply(sentences, build_evidence_cards(rows), follow_ups=follow_ups)
+
+
+def aggregate_series(
+    metrics: dict[str, Metric], series: dict[str, DailyValues], date_range: DateRange
+) -> dict[str, float]:
+    figures = {
+        key: aggregate_values(slice_values(series[key], date_range), metric.default_aggregation)
+        for key, metric in metrics.items()
+    }
+    return {key: value for key, value in figures.items() if value is not None}
+
+
+def describe_figures(
+    metrics: dict[str, Metric], figures: dict[str, float], date_range: DateRange
+) -> str:
+    parts = []
+    for key in (*TOTAL_KEYS, *AVERAGE_KEYS):
+        if key in figures:
+            is_mean = key in AVERAGE_KEYS and date_range.day_count > 1
+            suffix = f" a {get_day_noun(metrics[key])}" if is_mean else ""
+            parts.append(emphasize_text(format_amount(metrics[key], figures[key])) + suffix)
+    return format_list(parts) or "no training, food or sleep logged"
+
+
+def describe_trend(metric: Metric, trend: DailyValues) -> list[str]:
+    if len(trend) < 2:
+        return []
+    first, *_, last = trend.values()
+    change = describe_difference(metric, last - first, UP_OR_DOWN)
+    return [f"Trend weight is {change}, at {format_value(metric, last)}."]
+
+
+def describe_new_records(date_range: DateRange, context: CommandContext) -> list[str]:
+    events = list_record_events(context.user, date_range=date_range)
+    record_count = sum(bool(event.improvement) for event in events)
+    return (
+        [f"You set {emphasize_text(format_count(record_count, 'new record'))}."]
+        if record_count
+        else []
+    )
+
+
+def build_review_row(
+    metric: Metric, value: float, previous: float | None, history: DateRange
+) -> EvidenceRow:
+    subtitle = (
+        "Nothing logged before" if previous is None else f"Was {format_value(metric, previous)}"
+    )
+    return build_metric_row(metric, value, metric.label, subtitle, history)
+
+
+def handle_query_consistency(command: QueryConsistency, context: CommandContext) -> Reply:
+    metric = resolve_metric(context.user, command.metric_key)
+    period = command.period or build_recent_period(CONSISTENCY_DAY_COUNT, context.today)
+    goal = next(iter(filter_goals(context.user.goals.filter(active=True), metric.key)), None)
+    judges_days = goal and not metric.is_day_count and not metric.is_level
+    threshold = Threshold(comparator="goal_met") if judges_days else None
+    query = QueryMetric(
+        metric_key=metric.key, operation="count_days", periods=[period], threshold=threshold
+    )
+    reply = handle_query_metric(query, context)
+    sample = load_sample(context, metric, period)
+    if metric.is_day_count and sample.date_range.day_count > DAYS_PER_WEEK:
+        reply.sentences += find_average_total(sample, "week").sentences
+    if metric.is_day_count and goal and goal.period == "week":
+        done_days = [day for day, value in sample.values.items() if value]
+        ratio = compute_consistency(done_days, goal.target, sample.date_range).ratio
+        reply.sentences.append(f"That’s {ratio:.0%} of your goal of {goal.target:g} a week.")
+    return reply

@@ -1,0 +1,125 @@
+"""Goals from chat. The coach never sets under 1,200 kcal a day or a loss of over 1% a week."""
+
+from dataclasses import replace
+from math import ceil
+
+from rest_framework.exceptions import ValidationError
+
+from chalkline.analytics.formulas.daily_values import aggregate_values
+from chalkline.analytics.goals.progress import BASELINE_DAYS, filter_goals, list_goal_progress
+from chalkline.analytics.goals.services import set_goal, update_goal
+from chalkline.analytics.metrics.definitions import Metric
+from chalkline.analytics.metrics.registry import resolve_metric
+from chalkline.analytics.metrics.series import load_daily_values
+from chalkline.analytics.metrics.units import convert_unit
+from chalkline.analytics.models import Goal
+from chalkline.coach.answers.evidence import build_follow_ups
+from chalkline.coach.answers.figures.levels import MAX_SAFE_WEEKLY_LOSS
+from chalkline.coach.answers.goals import describe_progress
+from chalkline.coach.answers.wording import format_value, get_noun
+from chalkline.coach.cards.progress import build_goal_card
+from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import emphasize_text, format_count
+from chalkline.coach.reply import Reply
+from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
+from chalkline.core.errors import build_validation_error
+from chalkline.parsing.commands.progress import PauseGoal, PlanWeightChange, SetGoal
+
+MIN_DAILY_KCAL = 1200
+LOW_INTAKE_REFUSAL = (
+    "I won’t set a goal under 1,200 kcal a day. Eating that little needs a doctor or dietitian "
+    "behind it, and a moderate deficit is easier to keep."
+)
+DIRECTION_WORDS = {"atLeast": "at least", "atMost": "at most", "toward": "around"}
+
+
+def handle_set_goal(command: SetGoal, context: CommandContext) -> Reply:
+    metric = resolve_metric(context.user, command.metric_key)
+    period = (
+        "day" if metric.is_level else command.period or get_default_period(metric, command.target)
+    )
+    daily_target = command.target / (DAYS_PER_WEEK if period == "week" else 1)
+    if metric.key == "kcal" and daily_target < MIN_DAILY_KCAL:
+        return Reply([LOW_INTAKE_REFUSAL])
+    try:
+        goal = set_goal(
+            user=context.user,
+            metric=metric.key,
+            target=command.target,
+            unit=command.unit,
+            direction=command.direction or get_default_direction(metric),
+            period=period,
+        )
+    except ValidationError as error:
+        return Reply(["I didn’t set that goal.", build_validation_error(error.detail)["message"]])
+    return build_goal_reply("set", goal, context)
+
+
+def get_default_period(metric: Metric, target: float) -> str:
+    is_weekly = metric.entry_kind == "workout" or (metric.is_day_count and target > 1)
+    return "week" if is_weekly else "day"
+
+
+def get_default_direction(metric: Metric) -> str:
+    is_floor = metric.is_higher_better or (metric.group == "custom" and not metric.is_level)
+    return "atLeast" if is_floor else "toward"
+
+
+def handle_plan_weight_change(command: PlanWeightChange, context: CommandContext) -> Reply:
+    unit = command.unit if command.unit in ("kg", "lb") else context.units
+    trend = replace(resolve_metric(context.user, "weight_trend"), unit=unit)
+    values = load_daily_values(
+        context.user, trend, DateRange.from_end(context.today, BASELINE_DAYS)
+    )
+    current, amount = (
+        aggregate_values(values, "last"),
+        convert_unit(command.target, command.unit, unit),
+    )
+    if current is None and (command.is_relative or command.day_count):
+        return Reply(["Tell me what you weigh now, and I can set that goal."])
+    target = round((current or 0) + amount if command.is_relative else amount, 1)
+    if current and command.day_count:
+        min_week_count = (current - target) / (current * MAX_SAFE_WEEKLY_LOSS)
+        if min_week_count * DAYS_PER_WEEK > command.day_count:
+            return refuse_fast_loss(trend, current, target, ceil(min_week_count))
+    if command.is_relative and command.day_count == DAYS_PER_WEEK:
+        return Reply(
+            ["That’s a safe weekly pace. Tell me the weight you want to reach, and I’ll track it."]
+        )
+    return handle_set_goal(SetGoal(metric_key="weight", target=target, unit=unit), context)
+
+
+def refuse_fast_loss(metric: Metric, current: float, target: float, min_week_count: int) -> Reply:
+    max_rate = emphasize_text(f"{format_value(metric, current * MAX_SAFE_WEEKLY_LOSS)} a week")
+    sentences = [
+        "I didn’t set that goal, because it’s faster than is safe.",
+        f"I’d keep to 1% of your body weight, which is {max_rate}, so reaching "
+        f"{format_value(metric, target)} takes at least {format_count(min_week_count, 'week')}.",
+    ]
+    return Reply(sentences, follow_ups=build_follow_ups("How fast is my weight changing?"))
+
+
+def handle_pause_goal(command: PauseGoal, context: CommandContext) -> Reply:
+    goals = filter_goals(
+        context.user.goals.filter(active=not command.is_resumed), command.metric_key
+    )
+    if not goals:
+        noun = get_noun(resolve_metric(context.user, command.metric_key))
+        return Reply(
+            [f"You have no {'paused' if command.is_resumed else 'active'} goal for {noun}."]
+        )
+    goal = update_goal(goal=goals[0], active=command.is_resumed)
+    return build_goal_reply("resumed" if command.is_resumed else "paused", goal, context)
+
+
+def build_goal_reply(action: str, goal: Goal, context: CommandContext) -> Reply:
+    [progress] = list_goal_progress(context.user, [goal], context.today)
+    metric = progress.metric
+    target = format_value(replace(metric, unit=goal.unit, decimals=2), goal.target)
+    if not metric.is_level:
+        period = "night" if (metric.entry_kind, goal.period) == ("sleep", "day") else goal.period
+        target = f"{DIRECTION_WORDS[goal.direction]} {target} a {period}"
+    sentences = [f"I’ve {action} your goal for {get_noun(metric)}: {emphasize_text(target)}."]
+    if goal.active and progress.current is not None:
+        sentences.append(describe_progress(progress, context))
+    return Reply(sentences, [build_goal_card(progress)])

@@ -1,0 +1,1 @@
+"""Questions, and requests for charts, dashboards and goals."""

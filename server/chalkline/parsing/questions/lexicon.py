@@ -1,0 +1,80 @@
+"""The words that questions are made of, and the correction of their spelling."""
+
+import re
+from functools import cache
+
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.dates import MONTHS, WEEKDAYS
+from chalkline.parsing.exercises import list_exercises
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import stem_word
+from chalkline.parsing.phrases import compile_phrases
+from chalkline.parsing.questions.question import Term
+from chalkline.parsing.spelling import correct_word
+from chalkline.parsing.vocabulary import read_rows, read_words, split_cell
+
+FILLER_WORDS = read_words("question_fillers.txt")
+# A term is written `kind=value`, or `kind` to take the phrase as its value.
+TERMS_BY_PHRASE = {
+    phrase: [Term(*f"{term}={phrase}".split("=")[:2]) for term in split_cell(row["terms"])]
+    for row in read_rows("question_terms.csv")
+    for phrase in split_cell(row["phrases"])
+}
+COMMON_METRIC_KEYS = {
+    phrase: f"{name}:{row['key']}"
+    for name, file_name in (("habit", "habits.csv"), ("custom", "metrics.csv"))
+    for row in read_rows(file_name)
+    for phrase in split_cell(row["phrases"])
+}
+
+_REPLACEMENTS = {
+    word: row["replacement"]
+    for row in read_rows("question_spellings.csv")
+    for word in split_cell(row["words"])
+}
+_REPLACED_WORD = compile_phrases(_REPLACEMENTS)
+_PUNCTUATION = re.compile(r"'s\b|[^\w\s./:%+&-]|(?<!\d)[./:-]|[./:-](?!\d)")
+_INFLECTION = re.compile(r"(?<=\w{3})(?:ing|ions?|ed|es|e|s)$")
+_PERIOD_WORDS = ("today", "yesterday", "since", "past", "year", "fortnight", "christmas", "before")
+_QUESTION_WORDS = FILLER_WORDS.union(
+    MONTHS, WEEKDAYS, _PERIOD_WORDS, *map(str.split, TERMS_BY_PHRASE)
+)
+
+
+def clean_text(text: str, context: ParseContext) -> str:
+    """Return normalized `text` without punctuation, contractions, abbreviations and typos."""
+    text = re.sub(r"(?<=\w)/(?=[a-z])", " /", text)
+    text = _REPLACED_WORD.sub(lambda match: _REPLACEMENTS[match[1]], text)
+    own_names = [*context.habit_keys, *(metric.key for metric in context.custom_metrics)]
+    vocabulary = _QUESTION_WORDS.union(*(name.split("_") for name in own_names))
+    words = _PUNCTUATION.sub(" ", text).split()
+    return " ".join(
+        word if stem_word(word) in _list_name_stems() else correct_word(word, vocabulary)
+        for word in words
+    )
+
+
+@cache
+def list_food_stems() -> frozenset[str]:
+    return frozenset(word for key in COMMON_FOODS_BY_KEY for word in key.split())
+
+
+@cache
+def _list_name_stems() -> frozenset[str]:
+    names = " ".join(name for item in list_exercises() for name in (item.name, *item.aliases))
+    return list_food_stems().union(map(stem_word, re.split("[ -]", names)))
+
+
+def build_stem_key(phrase: str) -> str:
+    """Return one key for "meditate", "meditated" and "meditation"."""
+    return " ".join(_INFLECTION.sub("", word) for word in re.split("[ _]", phrase.lower()))
+
+
+def index_own_metrics(context: ParseContext) -> dict[str, str]:
+    """Return the keys of the user's habits and custom metrics, by the stem key of their names."""
+    habits = {build_stem_key(key): f"habit:{key}" for key in context.habit_keys}
+    return habits | {
+        build_stem_key(name): f"custom:{metric.key}"
+        for metric in context.custom_metrics
+        for name in (metric.key, metric.label)
+    }

@@ -1,0 +1,121 @@
+"""Finds the periods in a question, and joins them by "since", "before" and "from … to …"."""
+
+import re
+from collections.abc import Iterator
+from contextlib import suppress
+from dataclasses import dataclass, replace
+from datetime import date
+
+from chalkline.parsing.dates import find_dates
+from chalkline.parsing.questions.calendar import ONE_DAY
+from chalkline.parsing.questions.period_notations import MONTH_NAME, NOTATIONS
+from chalkline.parsing.questions.question import Term
+
+_DAY = r"\d\d?(?:st|nd|rd|th)?"
+_RANGE_WORD = "to|until|till|through|thru"
+# "1 to 15 december" and "december 1-15" name their month once.
+_SHARED_MONTHS = [
+    re.compile(
+        rf"\b(?P<first>{_DAY})(?:-| (?:{_RANGE_WORD}|(?P<and>and)) (?:the )?)(?P<last>{_DAY}) (?:of )?(?P<month>{MONTH_NAME})\b"
+    ),
+    re.compile(
+        rf"\b(?P<month>{MONTH_NAME}) (?P<first>{_DAY})(?:-| (?:{_RANGE_WORD}|(?P<and>and)) )(?P<last>{_DAY})\b(?! (?:{MONTH_NAME}))"
+    ),
+]
+_PREPOSITION = re.compile(r"\b(since|before|after|until|up to|between|over|within)(?: the)? $")
+_DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)\b")
+_DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
+
+
+@dataclass(frozen=True)
+class PeriodMention:
+    """`unit` is set for "2 weeks ago", which can mean that day or the whole of that week."""
+
+    start: date | None
+    end: date
+    unit: str = ""
+
+
+@dataclass(frozen=True)
+class PeriodMatch:
+    mention: PeriodMention
+    start_index: int
+    end_index: int
+
+
+def extract_periods(text: str, today: date) -> tuple[list[Term], str]:
+    """Return the `period` and `day_part` terms of `text`, and the text that remains."""
+    for pattern in _SHARED_MONTHS:
+        text = pattern.sub(_repeat_month, text)
+    terms, remainder, index = [], "", 0
+    for joined_match in _join_ranges(text, _find_periods(text, today)):
+        match = _apply_preposition(text, joined_match, today)
+        terms.append(Term("period", match.mention))
+        if day_part := _DAY_PART.search(text, match.start_index, match.end_index):
+            terms.append(Term("day_part", day_part[1]))
+        remainder += f"{text[index : match.start_index]} | "
+        index = match.end_index
+    return terms, remainder + text[index:]
+
+
+def _repeat_month(match: re.Match[str]) -> str:
+    month = match["month"]
+    return f"{match['first']} {month} {match['and'] or 'to'} {match['last']} {month}"
+
+
+def _find_periods(text: str, today: date) -> list[PeriodMatch]:
+    matches: list[PeriodMatch] = []
+    candidates = _match_notations(text, today)
+    for match in sorted(candidates, key=lambda item: (item.start_index, -item.end_index)):
+        if not matches or match.start_index >= matches[-1].end_index:
+            matches.append(match)
+    return matches
+
+
+def _match_notations(text: str, today: date) -> Iterator[PeriodMatch]:
+    # `find_dates` includes a leading "on", which would outrank "monday last week".
+    for day in find_dates(re.sub(r"\bon (?=\w+day\b)", "   ", text), today):
+        suffix = _DAY_PART_SUFFIX.match(text, day.end)
+        end_index = suffix.end() if suffix else day.end
+        yield PeriodMatch(PeriodMention(day.value, day.value), day.start, end_index)
+    for pattern, resolve_range in NOTATIONS:
+        for match in pattern.finditer(text):
+            unit = match["unit"] if match[0].endswith((" ago", " back")) else ""
+            # A date that does not exist stays in the text, so the question is declined.
+            with suppress(ValueError):
+                date_range = resolve_range(match, today)
+                yield PeriodMatch(
+                    PeriodMention(date_range.start, date_range.end, unit), *match.span()
+                )
+
+
+def _join_ranges(text: str, matches: list[PeriodMatch]) -> list[PeriodMatch]:
+    if len(matches) != 2 or "compar" in text:
+        return matches
+    first, last = matches
+    connector = text[first.end_index : last.start_index].strip()
+    is_between = connector == "and" and text[: first.start_index].endswith("between ")
+    is_range = re.fullmatch(_RANGE_WORD, connector) or (is_between and "differen" not in text)
+    if not is_range or first.mention.end > last.mention.end:
+        return matches
+    mention = PeriodMention(first.mention.start, last.mention.end)
+    return [PeriodMatch(mention, first.start_index, last.end_index)]
+
+
+def _apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatch:
+    start, end = match.mention.start, match.mention.end
+    if open_end := re.match(rf" (?:{_RANGE_WORD}|and) now\b| onwards?\b", text[match.end_index :]):
+        end_index = match.end_index + open_end.end()
+        return PeriodMatch(PeriodMention(start, today), match.start_index, end_index)
+    preposition = _PREPOSITION.search(text, 0, match.start_index)
+    if preposition is None:
+        return match
+    mentions = {
+        "since": PeriodMention(start, today),
+        "after": PeriodMention(end + ONE_DAY, today),
+        "before": PeriodMention(None, (start or end) - ONE_DAY),
+        "until": PeriodMention(None, end),
+        "up to": PeriodMention(None, end),
+    }
+    mention = mentions.get(preposition[1], match.mention)
+    return replace(match, mention=mention, start_index=preposition.start())

@@ -1,0 +1,55 @@
+"""Takes the periods and units of a question."""
+
+from chalkline.core.units import WeightUnit
+from chalkline.parsing.commands.questions import Period
+from chalkline.parsing.questions.calendar import get_calendar_range, get_rolling_range
+from chalkline.parsing.questions.periods import PeriodMention
+from chalkline.parsing.questions.question import Question
+
+RECENT_DAY_COUNT = 14
+
+
+def take_periods(question: Question, *, is_level: bool = False) -> list[Period]:
+    """Return the periods named. For a level, "2 weeks ago" is that day rather than that week."""
+    mentions = question.take_values("period")
+    if mentions:
+        return [_build_period(mention, is_level=is_level) for mention in mentions]
+    if question.take("all_time"):
+        return [Period()]
+    if question.has("recent"):
+        recent_range = get_rolling_range("day", RECENT_DAY_COUNT, question.context.today)
+        return [Period(start=recent_range.start, end=recent_range.end)]
+    return []
+
+
+def take_period(question: Question) -> Period | None:
+    """Return the one period named. Several stay unused."""
+    if len(question.get_values("period")) > 1:
+        return None
+    return next(iter(take_periods(question)), None)
+
+
+def take_current_period(question: Question, *units: str) -> bool:
+    """Take the period if it is today, or the current one of `units`. False if it is another."""
+    today = question.context.today
+    current_ranges = [get_calendar_range(unit, today) for unit in ("day", *units)]
+    current_mentions = {PeriodMention(item.start, item.end) for item in current_ranges}
+    if not current_mentions.issuperset(question.get_values("period")):
+        return False
+    question.take("period", "day_part")
+    return True
+
+
+def take_weight_unit(question: Question, stated_unit: str = "") -> WeightUnit | None:
+    units = {stated_unit, *question.get_values("unit")} - {""}
+    if units not in ({"kg"}, {"lb"}):
+        return None
+    question.take("unit")
+    return "kg" if units == {"kg"} else "lb"
+
+
+def _build_period(mention: PeriodMention, *, is_level: bool) -> Period:
+    if mention.unit and not is_level:
+        whole_range = get_calendar_range(mention.unit, mention.end)
+        return Period(start=whole_range.start, end=whole_range.end)
+    return Period(start=mention.start, end=mention.end)

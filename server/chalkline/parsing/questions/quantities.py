@@ -1,0 +1,67 @@
+"""The numbers in a question, each with its unit and comparator: "over 2,500", "8+ hours"."""
+
+import re
+from dataclasses import dataclass
+
+from chalkline.parsing.commands.questions import Comparator
+from chalkline.parsing.numbers import NUMBER
+from chalkline.parsing.questions.lexicon import TERMS_BY_PHRASE
+from chalkline.parsing.questions.question import Term
+
+_PREFIXES: dict[Comparator, str] = {
+    "at_least": "at least|no less than|(?:a )?minimum(?: of)?",
+    "at_most": "at most|no more than|not more than|up to|(?:a )?maximum of|a max of",
+    "above": "over|above|(?:more|greater|higher|longer|further|heavier) than|exceed(?:ed)?|past|top(?:ped)?(?= \\d{3})",
+    "below": "under|below|(?:less|fewer|lower|shorter|lighter) than|sub",
+}
+_SUFFIXES: dict[Comparator, str] = {
+    "at_least": r"\+|plus|or (?:more|above|over|higher|better|heavier|longer)|minimum",
+    "at_most": "or (?:less|below|under|lower|fewer|worse)",
+}
+_UNITS = {"k": "k", "g": "g", "grams": "g", "min": "min", "x": "", "/10": ""} | {
+    phrase: terms[0].value for phrase, terms in TERMS_BY_PHRASE.items() if terms[0].kind == "unit"
+}
+_SUFFIX = "|".join(_SUFFIXES.values())
+_QUANTITY = re.compile(
+    rf"(?<![\w.])(?:(?P<prefix>{'|'.join(_PREFIXES.values())}) )?(?P<value>{NUMBER})(?P<plus>\+)?"
+    rf"(?: ?(?P<unit>{'|'.join(_UNITS)}))?(?:(?P<noun> [a-z]+)?? ?(?P<suffix>{_SUFFIX}))?(?![\w.:/])"
+)
+_REP_COUNT = re.compile(
+    r"\b(?!1 ?rms?\b|1 rep max)(\d+) ?(?:reps?|(rm))\b|\b(?:sets? of|for) (\d\d?)(?= *(?:$|\||on\b|in\b))"
+)
+
+
+@dataclass(frozen=True)
+class Quantity:
+    """The unit `k` is ambiguous: kilometres in "5k run", a thousand in "10k steps"."""
+
+    value: float
+    unit: str
+    comparator: Comparator | None
+
+    def resolve_for(self, metric_key: str) -> tuple[float, str]:
+        """Return the value and unit that this means for `metric_key`."""
+        if self.unit != "k":
+            return self.value, self.unit
+        if metric_key.startswith(("e1rm", "top_load", "weight")):
+            return self.value, "kg"
+        return (self.value, "km") if "distance" in metric_key else (self.value * 1000, "")
+
+
+def extract_quantities(text: str) -> tuple[list[Term], str]:
+    """Return the `rep_count` and `quantity` terms of `text`, and the text that remains."""
+    terms = [Term("rep_count", int(match[1] or match[3])) for match in _REP_COUNT.finditer(text)]
+    text = _REP_COUNT.sub(lambda match: " | max " if match[2] else " | ", text)
+    terms += [Term("quantity", _read_quantity(match)) for match in _QUANTITY.finditer(text)]
+    return terms, _QUANTITY.sub(lambda match: f" | {match['noun'] or ''} ", text)
+
+
+def _read_quantity(match: re.Match[str]) -> Quantity:
+    comparator = _find_comparator(_PREFIXES, match["prefix"]) or _find_comparator(
+        _SUFFIXES, match["plus"] or match["suffix"]
+    )
+    return Quantity(float(match["value"]), _UNITS.get(match["unit"], ""), comparator)
+
+
+def _find_comparator(patterns: dict[Comparator, str], text: str | None) -> Comparator | None:
+    return next((name for name, item in patterns.items() if re.fullmatch(item, text or "")), None)

@@ -1,0 +1,1 @@
+"""Each rule turns the terms of a `Question` into commands, or returns none."""

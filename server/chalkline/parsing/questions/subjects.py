@@ -1,0 +1,125 @@
+"""Turns the subject terms of a question into metric keys."""
+
+from chalkline.parsing.exercise_metrics import get_main_metric_key
+from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.questions.question import Question
+
+MAIN_LIFTS = ("squat", "bench press", "deadlift")
+NUTRIENT_KEYS = ("kcal", "protein_g", "carbs_g", "fat_g")
+MEASURES_BY_UNIT = {"km": "distance", "mi": "distance", "h": "time", "min": "time"}
+TRAINING_MEASURES = {"volume": "volume", "sets": "sets", "reps": "reps"}
+EXTREME_KINDS = ("highest", "lowest", "best", "worst", "record", "longest")
+
+
+def take_metric_keys(question: Question) -> list[str]:
+    """Return the key of each metric that `question` names or implies."""
+    keys: list[str] = question.take_values("metric")
+    if "custom:steps" in keys and question.get_values("exercise") == ["walking"]:
+        question.take("exercise")
+        return keys
+    if "sleep_hours" in keys:
+        question.take("duration")
+    if any(key.startswith("habit:") for key in keys) and not question.has("conjunction"):
+        question.take("habits", "workout")
+        return keys
+    if question.take("habits"):
+        keys += [f"habit:{key}" for key in sorted(question.context.habit_keys)]
+    training_keys = _take_training_keys(question)
+    keys += _take_weight_keys(question, [*keys, *training_keys])
+    keys += _take_intake_keys(question, keys)
+    return list(dict.fromkeys([*keys, *training_keys]))
+
+
+def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
+    if "weight_trend" in other_keys:
+        question.take("body_weight", "weight")
+        return []
+    is_load = question.has("exercise", "lift", "volume") and not question.has("conjunction")
+    is_named = question.take("body_weight") or (not is_load and question.take("weight"))
+    is_implied = not other_keys and (
+        question.has("loss", "gain", "heaviest", "lightest")
+        or any(item.unit in ("kg", "lb", "st") for item in question.get_values("quantity"))
+        or (question.has("change") and {"kg", "lb"} & set(question.get_values("unit")))
+    )
+    return ["weight"] if is_named or is_implied else []
+
+
+def _take_intake_keys(question: Question, other_keys: list[str]) -> list[str]:
+    """Read "eat" as calories, unless it is the verb of a nutrient or of the user's own metric."""
+    has_object = any(key in NUTRIENT_KEYS or key.startswith("custom:") for key in other_keys)
+    return ["kcal"] if question.take("eat") and not has_object else []
+
+
+def _take_training_keys(question: Question) -> list[str]:
+    exercises = question.take_values("exercise")
+    if question.take("strength") and not exercises and not question.has("workout"):
+        exercises = [name for name in MAIN_LIFTS if name in question.context.exercise_names]
+    if exercises:
+        keys = [_take_exercise_key(question, exercise) for exercise in exercises]
+    elif muscles := question.take_values("muscle"):
+        has_sets = question.take("sets") or not _is_count(question)
+        keys = [f"muscle_{'sets' if has_sets else 'sessions'}:{muscle}" for muscle in muscles]
+    else:
+        keys = _take_general_training_keys(question)
+    if keys:
+        question.take("workout", "lift")
+    return keys
+
+
+def _take_general_training_keys(question: Question) -> list[str]:
+    has_distance_unit = bool({"km", "mi"} & set(question.get_values("unit")))
+    if question.take("cardio") or question.has("distance") or has_distance_unit:
+        measure = _take_cardio_measure(question)
+        if measure is None and _is_count(question):
+            return ["cardio_days"]
+        return [f"cardio_{measure}"] if measure else ["cardio_time", "cardio_distance"]
+    if measure := question.take_first(TRAINING_MEASURES):
+        return [measure]
+    is_amount = question.has("how_much", "total", "unit") and not question.has("count", "days")
+    if question.has("lift") and is_amount and not question.has("workout"):
+        question.take("weight")
+        return ["volume"]
+    if question.has("lift", "strength"):
+        return ["lifting_days"]
+    is_verb = question.has("count", "days", "frequency") and question.take("exercises")
+    return ["training_days"] if is_verb or question.has("workout") else []
+
+
+def _take_exercise_key(question: Question, exercise: str) -> str:
+    if get_load_type(exercise) in ("cardio", "timed"):
+        name = _take_cardio_measure(question)
+    else:
+        name = _take_lift_measure(question, is_loaded=get_load_type(exercise) == "external")
+    if name is None and _is_count(question):
+        name = "sessions"
+    return f"{name}:{exercise}" if name else get_main_metric_key(exercise)
+
+
+def _take_cardio_measure(question: Question) -> str | None:
+    units = [*question.get_values("unit"), *(item.unit for item in question.get_values("quantity"))]
+    implied = next(filter(None, map((MEASURES_BY_UNIT | {"k": "distance"}).get, units)), None)
+    measures = {"distance": "distance", "duration": "time", "time": "time"}
+    return question.take_first(measures) or implied
+
+
+def _take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
+    measure: str | None = question.take_first({"e1rm": "e1rm", **TRAINING_MEASURES})
+    if measure:
+        return measure
+    if question.has("total") and question.has("weight", "unit", "how_much"):
+        question.take("weight")
+        return None if question.has("change", "gain") else "volume"
+    is_weekly_count = question.has("per_week") and question.has("count", "days")
+    has_number = question.has("quantity") and not is_weekly_count
+    if question.take("weight") or question.has("heaviest", "lightest", "unit"):
+        return "top_load"
+    if has_number:
+        return "top_load" if is_loaded else "max_reps"
+    counts_reps = question.has("how_many", "total") and not question.has("count", "days", "workout")
+    return "reps" if counts_reps else None
+
+
+def _is_count(question: Question) -> bool:
+    if question.has("count", "frequency", "streak", "consistency", "missed", "how_many"):
+        return True
+    return question.has("workout", "days") and not question.has(*EXTREME_KINDS, "change")

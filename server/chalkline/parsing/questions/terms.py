@@ -1,0 +1,97 @@
+"""Reads a sentence into terms. Each stage replaces what it has read with `|`."""
+
+import re
+from collections.abc import Iterator
+
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.exercise_mentions import find_exercise_mentions
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import build_food_key, split_words
+from chalkline.parsing.phrases import compile_phrases
+from chalkline.parsing.questions.lexicon import (
+    COMMON_METRIC_KEYS,
+    FILLER_WORDS,
+    TERMS_BY_PHRASE,
+    build_stem_key,
+    index_own_metrics,
+)
+from chalkline.parsing.questions.periods import extract_periods
+from chalkline.parsing.questions.quantities import extract_quantities
+from chalkline.parsing.questions.question import Term
+
+MAX_NAME_WORD_COUNT = 4
+
+_NUMERIC_PHRASE = compile_phrases(item for item in TERMS_BY_PHRASE if re.search(r"\d", item))
+_NUMERIC_PHRASE = re.compile(rf"(?<!\d){_NUMERIC_PHRASE.pattern}(?!\d)")
+_LONG_PHRASE = compile_phrases(phrase for phrase in TERMS_BY_PHRASE if " " in phrase)
+
+
+def read_terms(text: str, context: ParseContext) -> list[Term]:
+    """Return the terms of cleaned `text`. A word that no stage knows is an `unknown` term."""
+    numeric_terms, text = _extract_phrases(_NUMERIC_PHRASE, text)
+    periods, text = extract_periods(text, context.today)
+    quantities, text = extract_quantities(text)
+    phrases, text = _extract_phrases(_LONG_PHRASE, text)
+    exercises, text = _extract_exercises(text, context)
+    words = _read_words(text.split(), context)
+    return [*numeric_terms, *periods, *quantities, *phrases, *exercises, *words]
+
+
+def _extract_phrases(pattern: re.Pattern[str], text: str) -> tuple[list[Term], str]:
+    terms = [term for match in pattern.finditer(text) for term in TERMS_BY_PHRASE[match[1]]]
+    return terms, pattern.sub(" | ", text)
+
+
+def _extract_exercises(text: str, context: ParseContext) -> tuple[list[Term], str]:
+    own_metrics = index_own_metrics(context)
+    terms: list[Term] = []
+    for mention in reversed(find_exercise_mentions(text, context)):
+        phrase = text[mention.start : mention.end]
+        if phrase in TERMS_BY_PHRASE or phrase in FILLER_WORDS:
+            continue
+        name = _find_logged_name(mention.name, phrase, context)
+        if name in context.exercise_names or build_stem_key(phrase) not in own_metrics:
+            terms.insert(0, Term("exercise", name))
+            text = f"{text[: mention.start]} | {text[mention.end :]}"
+    return terms, text
+
+
+def _find_logged_name(name: str, phrase: str, context: ParseContext) -> str:
+    """Read "curls" as the user's only kind of curl when they have never logged the default one."""
+    if name in context.exercise_names:
+        return name
+    words = set(split_words(phrase))
+    candidates = [item for item in context.exercise_names if words <= set(split_words(item))]
+    return candidates[0] if len(candidates) == 1 else name
+
+
+def _read_words(words: list[str], context: ParseContext) -> Iterator[Term]:
+    own_metrics = index_own_metrics(context)
+    index = 0
+    while index < len(words):
+        for end in range(min(index + MAX_NAME_WORD_COUNT, len(words)), index, -1):
+            terms = _look_up_phrase(" ".join(words[index:end]), own_metrics, context)
+            if terms is not None:
+                break
+        yield from [Term("unknown", words[index])] if terms is None else terms
+        index = end
+
+
+def _look_up_phrase(
+    phrase: str, own_metrics: dict[str, str], context: ParseContext
+) -> list[Term] | None:
+    if "|" in phrase:
+        return [] if phrase == "|" else None
+    if metric_key := own_metrics.get(build_stem_key(phrase)):
+        return [Term("metric", metric_key)]
+    if phrase in TERMS_BY_PHRASE:
+        return TERMS_BY_PHRASE[phrase]
+    if phrase in FILLER_WORDS:
+        return []
+    if metric_key := COMMON_METRIC_KEYS.get(phrase):
+        return [
+            Term("metric", own_metrics.get(build_stem_key(metric_key.split(":")[1]), metric_key))
+        ]
+    food_key = build_food_key(phrase)
+    is_food = food_key in COMMON_FOODS_BY_KEY or food_key in context.food_names
+    return [Term("food", phrase)] if is_food else None
