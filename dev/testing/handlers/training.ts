@@ -2,18 +2,18 @@ import type { HttpHandler } from 'msw';
 
 import type {
   StarterPlanPage,
-  WorkoutPlanPageRead,
-  WorkoutPlanRead,
+  WorkoutPlanPage,
+  WorkoutPlan,
   WorkoutPlanRequest,
-  WorkoutSessionPageRead,
-  WorkoutSessionRead,
+  WorkoutSessionPage,
+  WorkoutSession,
 } from '../../../src/api';
 import { createId } from '../../../src/lib';
 import { buildPage, handleRoute } from '../http';
 
 interface TrainingBackend {
-  plans: WorkoutPlanRead[];
-  sessions: WorkoutSessionRead[];
+  plans: WorkoutPlan[];
+  sessions: WorkoutSession[];
 }
 
 /** Tests may read and replace this data. */
@@ -22,7 +22,7 @@ export const trainingBackend: TrainingBackend = { plans: [], sessions: [] };
 export function buildWorkoutPlan(
   { title, steps }: WorkoutPlanRequest,
   id = createId(),
-): WorkoutPlanRead {
+): WorkoutPlan {
   return {
     id,
     title,
@@ -52,9 +52,7 @@ function storeItem<Item extends { id: string }>(items: Item[], item: Item): Item
 export function createTrainingHandlers(): HttpHandler[] {
   Object.assign(trainingBackend, { plans: [], sessions: [] });
   return [
-    handleRoute<WorkoutPlanPageRead>('get', '/workout-plans', () =>
-      buildPage(trainingBackend.plans),
-    ),
+    handleRoute<WorkoutPlanPage>('get', '/workout-plans', () => buildPage(trainingBackend.plans)),
     handleRoute<StarterPlanPage>('get', '/workout-plans/starters', () =>
       buildPage([
         buildWorkoutPlan({
@@ -63,24 +61,20 @@ export function createTrainingHandlers(): HttpHandler[] {
         }),
       ]),
     ),
-    handleRoute<WorkoutPlanRead, WorkoutPlanRequest>('post', '/workout-plans', ({ body }) =>
+    handleRoute<WorkoutPlan, WorkoutPlanRequest>('post', '/workout-plans', ({ body }) =>
       storeItem(trainingBackend.plans, buildWorkoutPlan(body)),
     ),
-    handleRoute<WorkoutPlanRead, WorkoutPlanRequest>(
-      'put',
-      '/workout-plans/:id',
-      ({ body, params }) => storeItem(trainingBackend.plans, buildWorkoutPlan(body, params.id)),
+    handleRoute<WorkoutPlan, WorkoutPlanRequest>('put', '/workout-plans/:id', ({ body, params }) =>
+      storeItem(trainingBackend.plans, buildWorkoutPlan(body, params.id)),
     ),
     handleRoute<void>('delete', '/workout-plans/:id', ({ params }) => {
       trainingBackend.plans = trainingBackend.plans.filter(({ id }) => id !== params.id);
     }),
-    handleRoute<WorkoutSessionPageRead>('get', '/workout-sessions', ({ query }) =>
+    handleRoute<WorkoutSessionPage>('get', '/workout-sessions', ({ query }) =>
       buildPage(trainingBackend.sessions.filter(({ state }) => state === query.get('state'))),
     ),
-    handleRoute<WorkoutSessionRead, WorkoutSessionRead>(
-      'put',
-      '/workout-sessions/:id',
-      ({ body }) => storeItem(trainingBackend.sessions, body),
+    handleRoute<WorkoutSession, WorkoutSession>('put', '/workout-sessions/:id', ({ body }) =>
+      storeItem(trainingBackend.sessions, body),
     ),
   ];
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { describeNextSet } from './format';
+import { useListWorkoutPlansQuery } from '../../api';
 import { Column, Icon, Text, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles, spacing, SummaryThemeProvider } from '../../theme';
-import { describeNextSet } from './format';
 import { ElapsedTime, RemainingRest } from './timers/Timers';
 import { selectWorkoutInProgress } from './trainingSlice';
 import type { Workout } from './types';
@@ -12,6 +13,8 @@ import type { Workout } from './types';
 /** The minimized workout, above the tabs. */
 export function ActiveWorkoutBar() {
   const workout = useAppSelector(selectWorkoutInProgress);
+  // The bar is always mounted, so the plans are stored for offline use before Train is opened.
+  useListWorkoutPlansQuery();
   return (
     workout && (
       <SummaryThemeProvider>

@@ -1,6 +1,6 @@
+import type { Measure, PlannedStep, SetValues, Workout } from './types';
 import { t } from '../../i18n';
 import { capitalizeFirst, formatNumber, formatSignedNumber } from '../../lib';
-import type { Measure, PlannedStep, SetValues, Workout } from './types';
 import { getCurrentStep, getNextSetValues } from './workout/workoutStatus';
 
 type Units = Pick<PlannedStep, 'measure' | 'unit'>;

@@ -1,7 +1,7 @@
-import type { ScreenList } from '../../navigation/types';
 import { PlanEditorScreen } from './editor/PlanEditorScreen';
 import { GuidedWorkoutScreen } from './guided/GuidedWorkoutScreen';
 import { WORKOUT_PATH } from './workout/lockScreen';
+import type { ScreenList } from '../../navigation/types';
 
 export type TrainingRoutes = {
   GuidedWorkout: undefined;

@@ -2,7 +2,6 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api, appForegrounded, sessionStarted } from '../../api';
 import { messageSent, startSyncWorker } from '../../entries';
-import type { AppStartListening, RootState } from '../../store/hooks';
 import { workoutSessionChanged } from './sessions/sessionsReducer';
 import {
   isSessionInvalidation,
@@ -15,6 +14,7 @@ import { updateLiveActivity, updateRestNotification } from './workout/lockScreen
 import { saveChangedSets } from './workout/saveChangedSets';
 import { clockAdvanced, setCompleted } from './workout/workoutEvents';
 import { getNextDeadlineMs } from './workout/workoutStatus';
+import type { AppStartListening, RootState } from '../../store/hooks';
 
 function hasWorkoutChanged(
   _action: UnknownAction,

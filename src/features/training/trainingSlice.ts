@@ -1,10 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
-import type { RootState } from '../../store/hooks';
 import { sessionsReducer } from './sessions/sessionsReducer';
 import type { Workout } from './types';
 import { workoutReducer } from './workout/workoutReducer';
 import { isInProgress } from './workout/workoutStatus';
+import type { RootState } from '../../store/hooks';
 
 export const trainingSlice = {
   name: 'training',

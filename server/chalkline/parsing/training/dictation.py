@@ -14,7 +14,10 @@ DEFAULT_SET_COUNT = 3
 DEFAULT_REPS = 10
 DEFAULT_DURATION_SEC = 30
 
-_VERB = r"(?:i (?:want|need)(?: to)? |let'?s )?(?:create|make|save|add|build|set up|new)(?: me| this as)?"
+_VERB = (
+    r"(?:i (?:want|need)(?: to)? |let'?s )?"
+    r"(?:create|make|save|add|build|set up|new)(?: me| this as)?"
+)
 _ARTICLE = r"(?:(?:an?|my|this) )?(?:new )?"
 _TITLE = r"(?P<title>[^:,\n]{1,100}?)"
 _TITLE_END = r"(?: ?[:\n]| - )"

@@ -17,7 +17,7 @@ _PATTERNS = [
     re.compile(pattern)
     for pattern in (
         rf"\b(?:rest(?:ing)?|break)(?: for| of|:)? (?P<rest_sec>{_TIME}|\d+)(?: between sets)?",
-        rf"(?<![\dx])(?P<rest_sec>{_TIME})(?: of)? (?:rests?|breaks?|between)(?: between)?(?: sets)?",
+        rf"(?<![\dx])(?P<rest_sec>{_TIME})(?: of)? (?:rests?|breaks?|between)",
         rf"(?P<sets>\b\d\d?)x(?P<reps>\d+)x{_LOAD}(?:{_UNIT})?",
         rf"(?:\bat |@ ?|\+ ?){_LOAD}(?:{_UNIT})?",
         rf"{_LOAD}{_UNIT}\b",

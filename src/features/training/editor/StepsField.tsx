@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { describeStep, type StepFormValues, toNewStepValues } from './planForm';
+import { StepSheet } from './StepSheet';
 import { Button, Field, IconButton, ListGroup, ListRow, Row } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
@@ -7,8 +9,6 @@ import { ExercisePicker } from '../../logbook';
 import { MAX_STEP_COUNT } from '../limits';
 import { buildUnplannedStep } from '../progression/buildSteps';
 import { useTrainingContext } from '../progression/trainingContext';
-import { describeStep, type StepFormValues, toNewStepValues } from './planForm';
-import { StepSheet } from './StepSheet';
 
 interface StepsFieldProps {
   steps: StepFormValues[];

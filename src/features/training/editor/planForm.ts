@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { WorkoutPlanRead, WorkoutPlanRequest } from '../../../api';
+import type { WorkoutPlan, WorkoutPlanRequest } from '../../../api';
 import { t } from '../../../i18n';
 import type { WeightUnit } from '../../../lib';
 import { formatAmount, formatLoadNumber } from '../format';
@@ -27,7 +27,7 @@ export const planFormSchema = z.object({
 export type StepFormValues = z.infer<typeof stepSchema>;
 export type PlanFormValues = z.infer<typeof planFormSchema>;
 
-export function toFormValues(plan: WorkoutPlanRead | undefined, unit: WeightUnit): PlanFormValues {
+export function toFormValues(plan: WorkoutPlan | undefined, unit: WeightUnit): PlanFormValues {
   const steps = plan?.steps.map(
     ({
       exercise,

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SetList } from './SetList';
+import { SetSteppers } from './SetSteppers';
+import { TargetCard } from './TargetCard';
+import type { StepViewProps } from './viewProps';
+import { WorkoutLayout } from './WorkoutLayout';
 import { Button, Column, IconButton, Row, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
@@ -10,11 +15,6 @@ import { explainTarget } from '../format';
 import { HoldTimer } from '../timers/HoldTimer';
 import { setCompleted } from '../workout/workoutEvents';
 import { getNextSetValues } from '../workout/workoutStatus';
-import { SetList } from './SetList';
-import { SetSteppers } from './SetSteppers';
-import { TargetCard } from './TargetCard';
-import type { StepViewProps } from './viewProps';
-import { WorkoutLayout } from './WorkoutLayout';
 
 const MAX_DISPLAY_NAME_LENGTH = 14;
 

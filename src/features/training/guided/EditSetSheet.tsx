@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { SetSteppers } from './SetSteppers';
 import { Button, Row, Sheet } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
 import type { SetValues, WorkoutStep } from '../types';
 import { setEdited, setRemoved } from '../workout/workoutEvents';
-import { SetSteppers } from './SetSteppers';
 
 interface EditSetSheetProps {
   step: WorkoutStep;

@@ -16,10 +16,10 @@ import { capitalizeFirst } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
 import { formatTarget } from '../format';
 import type { WorkoutStep } from '../types';
-import { countRemainingSets } from '../workout/stepOrder';
-import { setAdded, setRemoved, stepSelected, stepSkipped } from '../workout/workoutEvents';
 import { CompletedSetChips } from './CompletedSetChips';
 import type { StepViewProps } from './viewProps';
+import { countRemainingSets } from '../workout/stepOrder';
+import { setAdded, setRemoved, stepSelected, stepSkipped } from '../workout/workoutEvents';
 
 interface ExerciseMenuProps extends Omit<StepViewProps, 'onOpenMenu'> {
   onClose: () => void;

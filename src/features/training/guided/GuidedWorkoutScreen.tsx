@@ -1,3 +1,4 @@
+import { WorkoutInProgress } from './WorkoutInProgress';
 import { EmptyState, StackScreen } from '../../../components';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
@@ -5,7 +6,6 @@ import { useAppSelector } from '../../../store/hooks';
 import { WorkoutSummary } from '../summary/WorkoutSummary';
 import { selectWorkout } from '../trainingSlice';
 import { countSets, isInProgress } from '../workout/workoutStatus';
-import { WorkoutInProgress } from './WorkoutInProgress';
 
 export function GuidedWorkoutScreen({ navigation }: ScreenProps<'GuidedWorkout'>) {
   const workout = useAppSelector(selectWorkout);

@@ -1,16 +1,16 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SetList } from './SetList';
+import { useFinishWorkout } from './useFinishWorkout';
+import type { StepViewProps } from './viewProps';
+import { WorkoutLayout } from './WorkoutLayout';
 import { Button, Headline, SectionHeader } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { setAdded } from '../workout/workoutEvents';
 import { listPerformedSteps } from '../workout/workoutStatus';
-import { SetList } from './SetList';
-import { useFinishWorkout } from './useFinishWorkout';
-import type { StepViewProps } from './viewProps';
-import { WorkoutLayout } from './WorkoutLayout';
 
 interface NoSetsLeftViewProps extends Pick<StepViewProps, 'workout' | 'onEditSet'> {
   onAddExercise: () => void;

@@ -1,5 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { CompletedSetChips } from './CompletedSetChips';
+import type { StepViewProps } from './viewProps';
+import { WorkoutLayout } from './WorkoutLayout';
 import { Button, Column, ListGroup, ListRow, Row } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
@@ -10,9 +13,6 @@ import { RestRing } from '../timers/Timers';
 import type { Rest } from '../types';
 import { restAdjusted, restSkipped } from '../workout/workoutEvents';
 import { getNextSetValues } from '../workout/workoutStatus';
-import { CompletedSetChips } from './CompletedSetChips';
-import type { StepViewProps } from './viewProps';
-import { WorkoutLayout } from './WorkoutLayout';
 
 const REST_CHANGE_SEC = 15;
 

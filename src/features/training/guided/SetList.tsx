@@ -1,9 +1,9 @@
 import { ListGroup, ListRow, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { formatSet } from '../format';
+import type { StepViewProps } from './viewProps';
 import { countRemainingSets } from '../workout/stepOrder';
 import { getNextSetValues } from '../workout/workoutStatus';
-import type { StepViewProps } from './viewProps';
 
 export function SetList({ step, onEditSet }: Pick<StepViewProps, 'step' | 'onEditSet'>) {
   function renderSet(_: unknown, index: number) {

@@ -1,18 +1,18 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { ExercisePicker } from '../../logbook';
 import type { Workout } from '../types';
-import { addExercise } from '../workout/workoutThunks';
-import type { SetPosition } from '../workout/workoutEvents';
-import { getCurrentStep, getNextSetValues } from '../workout/workoutStatus';
 import { ActiveSetView } from './ActiveSetView';
 import { EditSetSheet } from './EditSetSheet';
 import { ExerciseMenu } from './ExerciseMenu';
 import { NoSetsLeftView } from './NoSetsLeftView';
 import { RestView } from './RestView';
 import type { StepViewProps } from './viewProps';
+import { useServices } from '../../../services/ServicesContext';
+import type { SetPosition } from '../workout/workoutEvents';
+import { getCurrentStep, getNextSetValues } from '../workout/workoutStatus';
+import { addExercise } from '../workout/workoutThunks';
 
 type OpenSheet =
   | { name: 'menu' }

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { useFinishWorkout } from './useFinishWorkout';
 import { Row, StackScreen, StepSegments, Text, TextButton } from '../../../components';
 import { t } from '../../../i18n';
 import { ElapsedTime } from '../timers/Timers';
 import type { Workout } from '../types';
 import { countSets } from '../workout/workoutStatus';
-import { useFinishWorkout } from './useFinishWorkout';
 
 const MAX_SEGMENT_COUNT = 30;
 

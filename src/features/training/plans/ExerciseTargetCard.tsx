@@ -1,9 +1,9 @@
 import { type ExerciseTargetCard as CardData, useListWorkoutPlansQuery } from '../../../api';
 import { Card, Text } from '../../../components';
 import { explainTarget } from '../format';
+import { TargetRow } from './PlanOverview';
 import { buildExerciseStep } from '../progression/buildSteps';
 import { useTrainingContext } from '../progression/trainingContext';
-import { TargetRow } from './PlanOverview';
 
 /** The chat card that answers what to lift next in one exercise. */
 export function ExerciseTargetCard({ card }: { card: CardData }) {

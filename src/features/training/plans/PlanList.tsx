@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { WorkoutPlanRead } from '../../../api';
+import type { WorkoutPlan } from '../../../api';
 import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import { t } from '../../../i18n';
 import { formatExerciseList } from '../format';
 import { PlanSheet } from './PlanSheet';
 
-export function PlanList({ plans }: { plans: WorkoutPlanRead[] }) {
+export function PlanList({ plans }: { plans: WorkoutPlan[] }) {
   const navigation = useNavigation();
   const [openPlanId, setOpenPlanId] = useState<string | null>(null);
   const openPlan = plans.find(({ id }) => id === openPlanId);
 
-  function openEditor(plan?: WorkoutPlanRead) {
+  function openEditor(plan?: WorkoutPlan) {
     setOpenPlanId(null);
     navigation.navigate('PlanEditor', { planId: plan?.id });
   }

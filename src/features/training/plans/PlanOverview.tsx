@@ -1,4 +1,4 @@
-import type { WorkoutPlanRead } from '../../../api';
+import type { WorkoutPlan } from '../../../api';
 import { Badge, Button, Column, Row, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
@@ -11,15 +11,15 @@ import type { PlannedStep } from '../types';
 import { startPlanWorkout } from '../workout/workoutThunks';
 
 interface PlanProps {
-  plan: WorkoutPlanRead;
+  plan: WorkoutPlan;
 }
 
-export function usePlannedSteps(plan: WorkoutPlanRead): PlannedStep[] {
+export function usePlannedSteps(plan: WorkoutPlan): PlannedStep[] {
   const context = useAppSelector(selectTrainingContext);
   return plan.steps.map((step) => buildPlanStep(step, context));
 }
 
-export function describePlanSize({ steps, durationMin }: WorkoutPlanRead): string {
+export function describePlanSize({ steps, durationMin }: WorkoutPlan): string {
   return t('training.plans.size', { count: steps.length, durationMin });
 }
 

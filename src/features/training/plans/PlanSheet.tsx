@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import type { WorkoutPlanRead } from '../../../api';
+import type { WorkoutPlan } from '../../../api';
 import { Button, Column, ListGroup, Row, Sheet, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
@@ -8,7 +8,7 @@ import { explainTarget } from '../format';
 import { describePlanSize, StartPlanButton, TargetRow, usePlannedSteps } from './PlanOverview';
 
 interface PlanSheetProps {
-  plan: WorkoutPlanRead;
+  plan: WorkoutPlan;
   onClose: () => void;
   onEdit: () => void;
 }

@@ -3,14 +3,14 @@ import {
   type StarterPlan,
   useCreateWorkoutPlanMutation,
   useListStarterPlansQuery,
-  type WorkoutPlanRead,
+  type WorkoutPlan,
 } from '../../../api';
 import { IconButton, ListGroup, ListRow, SectionHeader, useToast } from '../../../components';
 import { t } from '../../../i18n';
 import { formatExerciseList } from '../format';
 
 /** Offers the starter plans that are not among `ownPlans` yet. */
-export function StarterPlanList({ ownPlans }: { ownPlans: WorkoutPlanRead[] }) {
+export function StarterPlanList({ ownPlans }: { ownPlans: WorkoutPlan[] }) {
   const starterPlans = useListStarterPlansQuery().data?.results ?? [];
   const offeredPlans = starterPlans.filter(
     ({ title }) => !ownPlans.some((plan) => plan.title === title),

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { describePlanSize, PlanTargets, StartPlanButton } from './PlanOverview';
 import { useListWorkoutPlansQuery, type WorkoutPlanCard as CardData } from '../../../api';
 import { Button, Card, Column, Divider, IconTile, Row, Text } from '../../../components';
 import { t } from '../../../i18n';
-import { describePlanSize, PlanTargets, StartPlanButton } from './PlanOverview';
 
 /** The chat card of a plan that was saved or started. It shows the plan as it is now. */
 export function WorkoutPlanCard({ card }: { card: CardData }) {

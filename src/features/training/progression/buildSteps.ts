@@ -1,4 +1,4 @@
-import type { Exercise, WorkoutPlanRead, WorkoutPlanStepRead } from '../../../api';
+import type { Exercise, WorkoutPlan, WorkoutPlanStep } from '../../../api';
 import type { WorkoutEntry } from '../../../entries';
 import type { WeightUnit } from '../../../lib';
 import type { LoadKind, Measure, PlannedStep } from '../types';
@@ -13,7 +13,7 @@ export interface TrainingContext {
   unit: WeightUnit;
 }
 
-type ExerciseTraits = Pick<WorkoutPlanStepRead, 'loadType' | 'equipment'>;
+type ExerciseTraits = Pick<WorkoutPlanStep, 'loadType' | 'equipment'>;
 
 const DEFAULT_SET_COUNT = 3;
 export const DEFAULT_AMOUNTS: Record<Measure, number> = { reps: 10, seconds: 30 };
@@ -59,10 +59,7 @@ function buildStep(
   };
 }
 
-export function buildPlanStep(
-  planStep: WorkoutPlanStepRead,
-  context: TrainingContext,
-): PlannedStep {
+export function buildPlanStep(planStep: WorkoutPlanStep, context: TrainingContext): PlannedStep {
   const { exercise, sets, reps, durationSec, load, loadUnit, restSec, isSupersetWithNext } =
     planStep;
   const { unit } = context;
@@ -100,7 +97,7 @@ export function buildUnplannedStep(exercise: string, context: TrainingContext): 
 /** Builds the step for `exercise` from the first of `plans` that has it, or else from its history. */
 export function buildExerciseStep(
   exercise: string,
-  plans: WorkoutPlanRead[],
+  plans: WorkoutPlan[],
   context: TrainingContext,
 ): PlannedStep {
   const planStep = plans.flatMap((plan) => plan.steps).find((step) => step.exercise === exercise);

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { TrainingContext } from './buildSteps';
 import { api, selectUnits, useListExercisesQuery } from '../../../api';
 import { selectWorkoutsByExercise } from '../../../entries';
 import { useAppSelector } from '../../../store/hooks';
-import type { TrainingContext } from './buildSteps';
 
 const selectCatalog = createSelector(
   [api.endpoints.listExercises.select()],

@@ -1,17 +1,17 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { api, isApiFailure, type WorkoutSessionRead } from '../../../api';
+import { api, isApiFailure, type WorkoutSession } from '../../../api';
 import { selectIsEntryCacheLoaded } from '../../../entries';
 import type { AppThunk } from '../../../store/hooks';
 import { selectSessions, selectWorkout, selectWorkoutInProgress } from '../trainingSlice';
 import type { Workout } from '../types';
-import { startPlanWorkout } from '../workout/workoutThunks';
-import { isInProgress } from '../workout/workoutStatus';
 import { workoutSessionSynced } from './sessionsReducer';
+import { isInProgress } from '../workout/workoutStatus';
+import { startPlanWorkout } from '../workout/workoutThunks';
 
 const UNCACHED = { forceRefetch: true, subscribe: false };
 
-export function toWorkoutSession(workout: Workout): WorkoutSessionRead {
+export function toWorkoutSession(workout: Workout): WorkoutSession {
   const { id, planId, title, state, steps, stepIndex } = workout;
   const updatedAt = new Date(workout.lastActionAtMs).toISOString();
   return {

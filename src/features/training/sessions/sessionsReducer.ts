@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import type { WorkoutSessionRead } from '../../../api';
+import type { WorkoutSession } from '../../../api';
 
 interface SessionsState {
-  unsyncedById: Record<string, WorkoutSessionRead>;
+  unsyncedById: Record<string, WorkoutSession>;
   /** Keeps the plan rotation right before the server has heard of a completed session. */
   completedAtByPlanId: Record<string, string>;
 }
@@ -13,13 +13,13 @@ const sessionsSlice = createSlice({
   name: 'workoutSessions',
   initialState: (): SessionsState => ({ unsyncedById: {}, completedAtByPlanId: {} }),
   reducers: {
-    workoutSessionChanged(state, { payload: session }: PayloadAction<WorkoutSessionRead>) {
+    workoutSessionChanged(state, { payload: session }: PayloadAction<WorkoutSession>) {
       state.unsyncedById[session.id] = session;
       if (session.state === 'completed' && session.planId) {
         state.completedAtByPlanId[session.planId] = session.updatedAt;
       }
     },
-    workoutSessionSynced(state, { payload: session }: PayloadAction<WorkoutSessionRead>) {
+    workoutSessionSynced(state, { payload: session }: PayloadAction<WorkoutSession>) {
       if (shallowEqual(state.unsyncedById[session.id], session))
         delete state.unsyncedById[session.id];
     },

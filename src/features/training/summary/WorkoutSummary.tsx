@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { compareWithLastTime } from './comparison';
+import { NextTimeAdvice } from './NextTimeAdvice';
+import { TotalsCard } from './TotalsCard';
+import { useNewRecords } from './useNewRecords';
 import { useIsOnline, useUnits } from '../../../api';
 import {
   Badge,
@@ -17,10 +21,6 @@ import { describeSets } from '../../logbook';
 import type { Workout } from '../types';
 import { toWorkoutSets } from '../workout/saveChangedSets';
 import { listPerformedSteps } from '../workout/workoutStatus';
-import { compareWithLastTime } from './comparison';
-import { NextTimeAdvice } from './NextTimeAdvice';
-import { TotalsCard } from './TotalsCard';
-import { useNewRecords } from './useNewRecords';
 
 export function WorkoutSummary({ workout }: { workout: Workout }) {
   const navigation = useNavigation();

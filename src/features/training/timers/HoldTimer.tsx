@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import { useElapsedSec } from './useElapsedSec';
 import { Button } from '../../../components';
 import { t } from '../../../i18n';
 import { formatDuration } from '../../../lib';
 import { useServices } from '../../../services/ServicesContext';
-import { useElapsedSec } from './useElapsedSec';
 
 interface HoldTimerProps {
   targetSec: number;

@@ -1,3 +1,4 @@
+import { selectLastTrainingDay } from './selectors';
 import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import { t } from '../../../i18n';
 import { formatPastDate } from '../../../lib';
@@ -5,7 +6,6 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { formatExerciseList } from '../format';
 import { useCatalogSubscription } from '../progression/trainingContext';
 import { startUnplannedWorkout } from '../workout/workoutThunks';
-import { selectLastTrainingDay } from './selectors';
 
 export function QuickStartList() {
   const dispatch = useAppDispatch();

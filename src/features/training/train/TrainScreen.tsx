@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { QuickStartList } from './QuickStartList';
+import { InProgressCard, UpNextCard, UpNextSkeleton } from './UpNextCard';
+import { useTrainingWeek, WeekCard } from './WeekCard';
 import {
   getErrorMessage,
   useIsOnline,
@@ -15,9 +18,6 @@ import { PlanList } from '../plans/PlanList';
 import { StarterPlanList } from '../plans/StarterPlanList';
 import { selectWorkout, selectWorkoutInProgress } from '../trainingSlice';
 import { countSets } from '../workout/workoutStatus';
-import { QuickStartList } from './QuickStartList';
-import { InProgressCard, UpNextCard, UpNextSkeleton } from './UpNextCard';
-import { useTrainingWeek, WeekCard } from './WeekCard';
 
 const MAX_PLAN_COUNT_WITH_STARTERS = 3;
 const ABANDONED_NOTICE_DAYS = 2;

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
-import type { WorkoutPlanRead } from '../../../api';
+import { selectNextPlan } from './selectors';
+import type { WorkoutPlan } from '../../../api';
 import {
   Button,
   Column,
@@ -16,7 +17,6 @@ import { useAppSelector } from '../../../store/hooks';
 import { describePlanSize, PlanTargets, StartPlanButton } from '../plans/PlanOverview';
 import type { Workout } from '../types';
 import { countSets } from '../workout/workoutStatus';
-import { selectNextPlan } from './selectors';
 
 interface CardLayoutProps extends PropsWithChildren {
   overline: string;
@@ -43,7 +43,7 @@ function CardLayout({ overline, title, caption, children }: CardLayoutProps) {
   );
 }
 
-export function UpNextCard({ plans }: { plans: WorkoutPlanRead[] }) {
+export function UpNextCard({ plans }: { plans: WorkoutPlan[] }) {
   const navigation = useNavigation();
   const plan = useAppSelector((state) => selectNextPlan(state, plans));
 

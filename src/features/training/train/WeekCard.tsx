@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { selectTrainingDates } from './selectors';
 import { Card, Column, Icon, Row, Text } from '../../../components';
 import { t } from '../../../i18n';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { createThemedStyles, radius } from '../../../theme';
-import { selectTrainingDates } from './selectors';
 
 interface TrainingDay {
   localDate: LocalDate;

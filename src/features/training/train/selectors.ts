@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { WorkoutPlanRead } from '../../../api';
+import type { WorkoutPlan } from '../../../api';
 import { getExerciseName, selectWorkoutEntries, type WorkoutEntry } from '../../../entries';
 import type { RootState } from '../../../store/hooks';
 import { selectSessions } from '../trainingSlice';
@@ -25,12 +25,9 @@ export const selectLastTrainingDay = createSelector([selectWorkoutEntries], (ent
 });
 
 /** Returns the first of `plans` never completed, or else the one completed longest ago. */
-export function selectNextPlan(
-  state: RootState,
-  plans: WorkoutPlanRead[],
-): WorkoutPlanRead | undefined {
+export function selectNextPlan(state: RootState, plans: WorkoutPlan[]): WorkoutPlan | undefined {
   const { completedAtByPlanId } = selectSessions(state);
-  const getCompletedAtMs = (plan: WorkoutPlanRead) =>
+  const getCompletedAtMs = (plan: WorkoutPlan) =>
     Math.max(
       ...[plan.lastCompletedAt, completedAtByPlanId[plan.id]].map((time) =>
         time ? Date.parse(time) : 0,

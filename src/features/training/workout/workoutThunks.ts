@@ -1,4 +1,4 @@
-import type { WorkoutPlanRead } from '../../../api';
+import type { WorkoutPlan } from '../../../api';
 import { t } from '../../../i18n';
 import { createId, toLocalDate } from '../../../lib';
 import type { AppThunk } from '../../../store/hooks';
@@ -35,7 +35,7 @@ function startWorkout(
   };
 }
 
-export function startPlanWorkout(plan: WorkoutPlanRead, session?: SessionFields): AppThunk {
+export function startPlanWorkout(plan: WorkoutPlan, session?: SessionFields): AppThunk {
   return (dispatch, getState) => {
     const steps = plan.steps.map((step) => buildPlanStep(step, selectTrainingContext(getState())));
     dispatch(startWorkout(plan.title, steps, { ...session, planId: plan.id }));

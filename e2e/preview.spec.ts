@@ -1,0 +1,27 @@
+import { expect, test } from './support/fixtures';
+
+test.use({ viewport: { width: 1280, height: 900 }, isMobile: false });
+
+test('a wide window frames the app at phone size', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Use demo account' })).toBeVisible();
+
+  expect(await page.locator('#root').boundingBox()).toMatchObject({ width: 390, height: 844 });
+});
+
+test('one tap signs in to the demo account', async ({ page }) => {
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Use demo account' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Logbook' })).toBeVisible();
+});
+
+test('the e-mailed code is shown over Sign-in', async ({ page }) => {
+  await page.goto('/');
+
+  await page.getByRole('textbox').fill(`preview-${Date.now()}@example.com`);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+
+  await expect(page.getByText(/^Code \d{6}$/)).toBeVisible();
+});

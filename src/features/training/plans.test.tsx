@@ -1,0 +1,82 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildErrorResponse,
+  buildWorkoutEntry,
+  handleRoute,
+  renderApp,
+  server,
+} from '../../../dev/testing';
+import { buildWorkoutPlan, trainingBackend } from '../../../dev/testing/handlers/training';
+
+async function openTrainTab(options?: Parameters<typeof renderApp>[0]) {
+  const { user } = await renderApp({ ...options, initialRoute: 'Train' });
+  return async (...names: (string | RegExp)[]) => {
+    for (const name of names) await user.press(await screen.findByRole('button', { name }));
+  };
+}
+
+function storeLegsPlan() {
+  const steps = ['squat', 'leg curl'].map((exercise) => ({ exercise, sets: 3, reps: 5 }));
+  trainingBackend.plans = [buildWorkoutPlan({ title: 'Legs', steps })];
+}
+
+test('a starter plan is up next once it is added', async () => {
+  const pressButtons = await openTrainTab();
+
+  await pressButtons('Add Full body A');
+
+  expect(await screen.findByRole('heading', { name: 'Full body A' })).toBeOnTheScreen();
+});
+
+test('an empty plan is not saved', async () => {
+  const pressButtons = await openTrainTab();
+
+  await pressButtons('New plan', 'Save plan');
+
+  expect(await screen.findByText('Give the plan a name.')).toBeOnTheScreen();
+  expect(screen.getByText('Add at least one exercise.')).toBeOnTheScreen();
+});
+
+test('saves a new order and set count', async () => {
+  storeLegsPlan();
+  const pressButtons = await openTrainTab();
+
+  await pressButtons(
+    /^Legs/,
+    'Edit',
+    'Move leg curl up',
+    /^Squat/,
+    'Increase Sets',
+    'Done',
+    'Save plan',
+  );
+
+  await waitFor(() =>
+    expect(trainingBackend.plans[0]?.steps).toMatchObject([
+      { exercise: 'leg curl' },
+      { exercise: 'squat', sets: 4 },
+    ]),
+  );
+});
+
+test('a failed save keeps the editor open and says why', async () => {
+  storeLegsPlan();
+  server.use(handleRoute('put', '/workout-plans/:id', () => buildErrorResponse(500)));
+  const pressButtons = await openTrainTab();
+
+  await pressButtons(/^Legs/, 'Edit', 'Save plan');
+
+  expect(await screen.findByText('Your plan wasn’t changed')).toBeOnTheScreen();
+});
+
+test('repeats the last workout with a new target', async () => {
+  const entries = [
+    buildWorkoutEntry([{ exercise: 'squat' }, { exercise: 'squat' }], { daysAgo: 2 }),
+  ];
+  const pressButtons = await openTrainTab({ entries });
+
+  await pressButtons(/^Repeat last workout/);
+
+  expect(await screen.findByLabelText('Load, kg')).toHaveDisplayValue('102.5');
+});
