@@ -22,6 +22,7 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.custom_metrics import parse_metric, parse_new_metric
 from chalkline.parsing.habits import parse_habit, parse_new_habit
 from chalkline.parsing.meals import is_food_text, parse_meals
+from chalkline.parsing.phrases import remove_span
 from chalkline.parsing.remarks import attach_remarks, is_remark
 from chalkline.parsing.result import ParseResult
 from chalkline.parsing.sleep import parse_sleep, parse_unnamed_sleep
@@ -39,7 +40,7 @@ _TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], Segment
 }
 _UNNAMED_PARSERS = (parse_unnamed_weight, parse_unnamed_sleep)
 _MAX_UNNAMED_CLAUSES = 3
-_MEAL_TIME = re.compile(r"\b(?:after|before|at|during|over|while|on my) .*")
+_NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
 _CIRCUMSTANCE = re.compile(
     r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
 )
@@ -94,9 +95,14 @@ def _list_candidate_topics(clause: Clause, context: ParseContext) -> list[Topic]
     is_doubtful = "strength" in kinds and not has_set_notation(clause.text)
     if is_doubtful and "cardio" in kinds:
         return sorted(topics, key=lambda topic: topic.kind not in ("metric", "cardio"))
-    if is_doubtful and is_food_text(_MEAL_TIME.sub("", clause.text), context):
+    if is_doubtful and _names_food(clause, topics[0], context):
         return []
     return sorted(topics, key=lambda topic: list(_TOPIC_PARSERS).index(topic.kind))
+
+
+def _names_food(clause: Clause, topic: Topic, context: ParseContext) -> bool:
+    other_words = remove_span(clause.text, topic.start, topic.end)
+    return is_food_text(_NOT_FOOD.sub("", other_words), context)
 
 
 def _parse_unnamed(segment: Segment, context: ParseContext) -> SegmentResult:
