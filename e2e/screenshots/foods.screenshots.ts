@@ -1,4 +1,5 @@
-import { pressButton, openTab, test } from '../support/fixtures';
+import { pressButton } from '../support/entries';
+import { openTab, test } from '../support/fixtures';
 
 test('adding a meal', async ({ page, signIn, captureScreen }) => {
   await signIn({ history: 'demo' });

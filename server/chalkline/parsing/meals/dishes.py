@@ -1,9 +1,11 @@
 """Reads the foods of one line together, so that a dish and its ingredients count once."""
 
+from itertools import pairwise
+
 from chalkline.parsing.meals.grammar import Amount
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.tokens import Token
-from chalkline.parsing.meals.vocabulary import DISH_INGREDIENTS, UNITS
+from chalkline.parsing.meals.vocabulary import CATEGORY_NAMES, DISH_INGREDIENTS, UNITS
 from chalkline.parsing.meals.words import is_plural
 
 FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
@@ -11,7 +13,7 @@ FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut",
 
 def combine_phrases(phrases: list[Phrase]) -> list[Phrase]:
     courses: list[list[Phrase]] = []
-    for phrase in _join_fillings(phrases):
+    for phrase in _join_fillings(_drop_labels(phrases)):
         if courses and _is_addition(courses[-1], phrase):
             courses[-1].append(phrase)
         else:
@@ -42,6 +44,19 @@ def _combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
 
 def _is_measured(phrase: Phrase) -> bool:
     return bool(phrase.amount.unit) or phrase.amount.count not in (None, 1)
+
+
+def _drop_labels(phrases: list[Phrase]) -> list[Phrase]:
+    """Drop a name that only introduces the next: "cheese, cheddar", "eggs - 2 large eggs"."""
+    kept = [phrase for phrase, following in pairwise(phrases) if not _is_label(phrase, following)]
+    return kept + phrases[-1:]
+
+
+def _is_label(phrase: Phrase, following: Phrase) -> bool:
+    if phrase.amount.count or phrase.figures or following.separator == "AND" or not phrase.group:
+        return False
+    is_category = phrase.name.head.key in CATEGORY_NAMES and phrase.group == following.group
+    return is_category or phrase.name.food is following.name.food
 
 
 def _join_fillings(phrases: list[Phrase]) -> list[Phrase]:

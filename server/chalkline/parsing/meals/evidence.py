@@ -19,7 +19,8 @@ def is_heading(segment: Segment) -> bool:
 
 def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_listed: bool) -> bool:
     """Return whether a line is about a meal. `is_listed` says that it continues a list of foods."""
-    if not segments:
+    is_eaten = any(segment.separator == "EATING" for segment in segments)
+    if not segments or (not is_eaten and any(segment.has("SHOPPING") for segment in segments)):
         return False
     candidates = [segment for segment in segments if not is_remark(segment)]
     if any(map(_states_intake, candidates)):
@@ -61,7 +62,7 @@ def _names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> bo
         has_support = has_support or is_listed or len(set(food_keys)) > 1
         return has_support and not segment.has("PLAIN", "UNKNOWN")
     is_bare_name = not segment.has("PLAIN") and len(segment.list_keys("UNKNOWN")) <= 2
-    return has_support or is_bare_name
+    return has_support or (is_bare_name and (is_listed or segment.separator != "ASIDE"))
 
 
 def _names_rare_food(segment: Segment, food_words: frozenset[str], *, is_listed: bool) -> bool:

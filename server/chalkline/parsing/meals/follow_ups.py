@@ -7,11 +7,11 @@ from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.meals import CorrectMeal, RepeatMeal
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.dates import find_dates
-from chalkline.parsing.meals.evidence import has_food_unit
 from chalkline.parsing.meals.items import build_food_phrase
 from chalkline.parsing.meals.lines import read_segments
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
-from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES, MEAL_TYPES
+from chalkline.parsing.meals.segments import AMOUNT_KINDS
+from chalkline.parsing.meals.vocabulary import MEAL_TYPES
 from chalkline.parsing.meals.words import split_words
 from chalkline.parsing.phrases import remove_span
 
@@ -82,13 +82,7 @@ def _read_phrases(text: str, context: ParseContext) -> list[Phrase]:
     return [
         phrase
         for segment in read_segments(text, context)
-        if not segment.has("PLAIN", "REMARK", "IDIOM", "MEAL")
-        and (
-            not AMBIGUOUS_NAMES.issuperset(segment.list_keys("FOOD"))
-            or segment.has("NUTRIENT")
-            or (has_food_unit(segment) and segment.has("NUMBER"))
-            or segment.text == "half"
-        )
+        if segment.has("FOOD", *AMOUNT_KINDS) and not segment.has("PLAIN", "REMARK", "MEAL")
         for phrase in parse_phrases(segment)
         if phrase.amount.count != 0
     ]

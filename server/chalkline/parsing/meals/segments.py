@@ -50,7 +50,9 @@ def split_segments(tokens: list[Token]) -> list[Segment]:
 def _is_outranked(separator: str, previous_separator: str) -> bool:
     """Return whether the first of two adjacent separators applies: "didn't eat", "and for"."""
     is_negated_verb = previous_separator == "NEGATION" and separator in ("EATING", "HAVING")
-    return is_negated_verb or (separator == "ASIDE" and previous_separator in ("AND", "COMMA"))
+    return is_negated_verb or (
+        separator == "ASIDE" and previous_separator in ("AND", "COMMA", "STOP")
+    )
 
 
 def _remove_brackets(tokens: list[Token]) -> list[Token]:
@@ -99,7 +101,7 @@ def _is_fragment(segment: Segment) -> bool:
 
 def _is_continuation(previous: Segment, segment: Segment) -> bool:
     if previous.has("REMARK") and previous.has("FOOD") and segment.separator in ("AND", "WITH"):
-        return True  # "bought eggs and milk"
+        return True  # "craving pizza and beer"
     if _is_fragment(segment):
         is_detail = segment.separator in ("COMMA", "STOP", "EATING", "HAVING")
         return segment.has("NUTRIENT") or (is_detail and not segment.has("COPULA"))

@@ -6,6 +6,7 @@ from statistics import fmean
 
 from chalkline.parsing.meals import vocabulary
 from chalkline.parsing.meals.common_foods import COMMON_FOODS, COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.rewrites import expand_shorthand
 from chalkline.parsing.meals.words import (
     WORD_PATTERN,
     Word,
@@ -20,32 +21,6 @@ from chalkline.parsing.vocabulary import read_words
 
 MAX_PHRASE_WORD_COUNT = 6
 
-_REWRITES = [
-    (re.compile(pattern), replacement)
-    for pattern, replacement in (
-        # List markers, clock times, prices and numbered headings carry no amount.
-        (r"^\W*\d+[.)] |^[^\w(]+", ""),
-        (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
-        (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)", r"\1"),
-        (r"(?:^|(?<=[,;.|/] ))bf? ?[:=-] ", "breakfast: "),
-        (r"(?:^|(?<=[,;.|/] ))l ?[:=-] ", "lunch: "),
-        (r"(?:^|(?<=[,;.|/] ))d ?[:=-] |^tea: ", "dinner: "),
-        (r"(?:^|(?<=[,;.|/] ))s\d? ?[:=-] ", "snack: "),
-        (r"\bfor tea\b", "for dinner"),
-        (r"\bw/o(?:ut)?\b", " without "),
-        (r"\bw/", " with "),
-        (r"\b(?:9\d/(?:\d|10)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
-        (r"\b[78]\d/[123]\d\b", " "),
-        (r"(?<=\d) ?%(?: fat)?", "%"),
-        (r'(?<=\d)"', " inch "),
-        (r"(?<=\w)-(?=[^\W\d])", " "),
-        (r"(?<=\d) (?:or|to) (?=\d)", "-"),
-        (r"&", " and "),
-        (r"\bon toast\b", "on 2 toast"),
-        # Normalization turns "coke zero" and "zero sugar" into digits.
-        (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
-    )
-]
 _AMOUNT = rf"(?:\d+ )?\d/[2-8](?!\d)|{NUMBER}(?:-{NUMBER})?"
 _AMOUNT_PATTERN = re.compile(_AMOUNT)
 _TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{_AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|•+.;!?()\[\]@]")
@@ -62,7 +37,9 @@ _KINDS_BY_KEY = {
     **dict.fromkeys(vocabulary.MEAL_TYPES, "MEAL"),
 }
 _KNOWN_KEYS = frozenset(word for key in _KINDS_BY_KEY for word in key.split())
-_PLAIN_KEYS = frozenset(map(build_food_key, COMMON_WORDS | read_words("non_food_words.txt")))
+_PLAIN_KEYS = frozenset(
+    map(build_food_key, COMMON_WORDS | read_words("people.txt") | read_words("non_food_words.txt"))
+)
 _SPELLINGS = frozenset(
     WORD_PATTERN.findall(fold_text(" ".join(name for food in COMMON_FOODS for name in food.names)))
 ).union(vocabulary.UNITS, vocabulary.MEAL_TYPES.values(), ["calories"])
@@ -89,12 +66,10 @@ def tokenize_line(
     line: str, food_names: frozenset[str] = frozenset(), food_words: frozenset[str] = frozenset()
 ) -> list[Token]:
     """Tag `line`. `food_names` are the user's foods, and `food_words` are never corrected."""
-    for pattern, replacement in _REWRITES:
-        line = pattern.sub(replacement, line)
     user_words = {word for name in food_names for word in name.split()}
     texts = [
         text if (key := build_food_key(text)) in food_words or key in user_words else _correct(text)
-        for text in _TOKEN_PATTERN.findall(line)
+        for text in _TOKEN_PATTERN.findall(expand_shorthand(line))
     ]
     tokens = _match_phrases(normalize_words(texts), food_names)
     return _tag_nutrients([token for token in tokens if token.kind != "FILLER"])
@@ -133,19 +108,25 @@ def _classify_word(text: str, key: str) -> str:
 
 
 def _tag_nutrients(tokens: list[Token]) -> list[Token]:
-    """Tag "protein", "c" and the like as nutrients where they label a number."""
-    has_macro_letters = any(token.key in ("p", "f") for token in tokens)
-    tagged_tokens = []
-    for index, token in enumerate(tokens):
-        previous = [other for other in tokens[max(0, index - 2) : index] if other.key != "g"]
-        following = [other for other in tokens[index + 1 : index + 3] if other.text not in ":=-"]
-        is_nutrient = (
-            token.key in vocabulary.NUTRIENTS
-            and any(
-                other.kind == "NUMBER" or other.key == "gram"
-                for other in previous[-1:] + following[:1]
-            )
-            and (token.kind != "UNIT" or has_macro_letters)
-        )
-        tagged_tokens.append(replace(token, kind="NUTRIENT") if is_nutrient else token)
-    return tagged_tokens
+    """Tag "protein", "kcal" and the like as nutrients where they label a number."""
+    keys = {token.key for token in tokens}
+    # On their own, "1 c" is a cup and "5 g sugar" is a food.
+    labels = keys & vocabulary.NUTRIENTS.keys()
+    if not keys & {"p", "f"}:
+        labels.discard("c")
+    if not keys & {"carb", "fat", "fiber", "fibre"}:
+        labels.discard("sugar")
+    return [
+        replace(token, kind="NUTRIENT")
+        if token.key in labels and _is_beside_number(tokens, index)
+        else token
+        for index, token in enumerate(tokens)
+    ]
+
+
+def _is_beside_number(tokens: list[Token], index: int) -> bool:
+    before = [
+        token for token in tokens[max(0, index - 2) : index] if token.key not in ("g", "gram")
+    ]
+    after = [token for token in tokens[index + 1 : index + 3] if token.text not in (":", "=", "-")]
+    return any(token.kind == "NUMBER" for token in before[-1:] + after[:1])

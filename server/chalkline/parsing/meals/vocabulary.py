@@ -47,6 +47,7 @@ MEAL_TYPES = _invert_section("meal_types")
 ROLES = _invert_section("roles")
 AMBIGUOUS_NAMES = frozenset(_split_keys(_WORDS["foods"]["ambiguous"]))
 GENERIC_NAMES = frozenset(_split_keys(_WORDS["foods"]["generic"]))
+CATEGORY_NAMES = frozenset(_split_keys(_WORDS["foods"]["categories"]))
 FLAVORED_GROUPS = frozenset(_split_keys(_WORDS["foods"]["flavored_groups"]))
 BRITISH_MEANINGS: dict[str, str] = _WORDS["british_meanings"]
 DISH_INGREDIENTS = {

@@ -1,0 +1,62 @@
+import pytest
+
+from chalkline.catalog.resolution import resolve_foods
+from chalkline.catalog.tests.builders import create_product, create_sample_foods
+from chalkline.parsing.commands.meals import FoodPhrase, Nutrients
+
+
+@pytest.fixture
+def resolve_food(user):
+    create_sample_foods()
+    return lambda name, **fields: resolve_foods(
+        user=user, phrases=[FoodPhrase(name=name, **fields)]
+    )[0]
+
+
+@pytest.mark.parametrize(
+    ("name", "amount", "expected_grams"),
+    [
+        ("rice", {}, 158),
+        ("eggs", {"quantity": 3, "size": "large"}, 150),
+        ("banana", {"size": "large"}, 149.5),
+        ("almonds", {"quantity": 20}, 24),
+        ("almonds", {"unit": "handful"}, 30),
+        ("salmon", {"quantity": 6, "unit": "oz"}, 170.1),
+        ("honey", {"quantity": 1, "unit": "tsp"}, 7),
+        ("pizza", {"quantity": 3, "unit": "slice"}, 321),
+        ("pizza", {"quantity": 0.5}, 250),
+    ],
+)
+def test_amount_is_weighed(resolve_food, name, amount, expected_grams):
+    assert resolve_food(name, **amount).portion.grams == pytest.approx(expected_grams)
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_name"),
+    [
+        ("uncooked basmati rice", "White rice, dry"),
+        ("milk skimmed", "Skimmed milk"),
+        ("cheddar cheese", "Cheddar"),
+        ("mango sorbet", "Sorbet"),
+        ("quince", "Quinces, raw"),
+        ("stoats oat bar", "Oat bar"),
+    ],
+)
+def test_name_is_matched(resolve_food, name, expected_name):
+    create_product(brand="Stoats")
+
+    assert resolve_food(name).match.record.name == expected_name
+
+
+@pytest.mark.parametrize("name", ["zorblax", "apple snail", "yakhni"])
+def test_unknown_food_takes_no_look_alike(resolve_food, name):
+    create_product(name="Yakhni seasoning")
+
+    assert resolve_food(name).nutrients.kcal is None
+
+
+@pytest.mark.parametrize(("name", "expected_kcal"), [("zorblax", 999), ("white rice", 129)])
+def test_estimate_is_used_only_for_an_unknown_food(resolve_food, name, expected_kcal):
+    food = resolve_food(name, quantity=100, unit="g", estimate=Nutrients(kcal=999))
+
+    assert (food.nutrients.kcal, food.portion.grams) == (expected_kcal, 100)

@@ -1,0 +1,106 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from chalkline.accounts.tests.builders import create_api_client
+from chalkline.catalog.tests.builders import create_sample_foods
+from chalkline.coach.tests.helpers import list_live_entries, send_message
+
+
+@pytest.fixture
+def api_client(user, time_machine):
+    time_machine.move_to(datetime(2027, 1, 8, 21, tzinfo=UTC))
+    create_sample_foods()
+    return create_api_client(user)
+
+
+def log_meal(api_client, text):
+    return send_message(api_client, text)["entries"][0]["meal"]
+
+
+def test_meal_totals_add_up_its_estimated_items(api_client):
+    meal = log_meal(api_client, "200g chicken breast and 100g rice")
+
+    assert [item["kcal"] for item in meal["items"]] == [330, 129]
+    assert (meal["name"], meal["kcal"], meal["estimated"]) == ("Chicken breast, rice", 459, True)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_kcal"),
+    [
+        ("dinner 1,200 kcal", 1200),
+        ("chicken, rice and broccoli 650 kcal", 650),
+        ("Snack - 265 kcal\n- Skyr, 95 kcal\n- Granola, 170 kcal", 265),
+    ],
+)
+def test_stated_calories_are_exact_and_leave_macros_unknown(api_client, text, expected_kcal):
+    meal = log_meal(api_client, text)
+
+    assert (meal["kcal"], meal["proteinG"], meal["estimated"]) == (expected_kcal, None, False)
+
+
+def test_figure_that_fits_only_the_last_food_is_not_a_total(api_client):
+    meal = log_meal(api_client, "100g rice and a protein bar (210 kcal)")
+
+    assert meal["kcal"] == 129 + 210
+
+
+def test_unknown_food_is_named_and_left_to_fill_in(api_client):
+    turn = send_message(api_client, "100g rice and 200g zorblax")
+
+    assert "zorblax" in turn["reply"]["text"].lower()
+    assert [item["kcal"] for item in turn["entries"][0]["meal"]["items"]] == [129, None]
+
+
+def test_meal_of_only_unknown_foods_is_not_saved(api_client):
+    turn = send_message(api_client, "ate a bowl of zorblax")
+
+    assert [card["type"] for card in turn["reply"]["cards"]] == ["needs_confirmation"]
+    assert list_live_entries(api_client) == []
+
+
+def test_same_lunch_as_yesterday_copies_that_lunch_to_today(api_client):
+    send_message(api_client, "yesterday I had soup for lunch and a burger for dinner")
+
+    entry = send_message(api_client, "same lunch as yesterday")["entries"][0]
+
+    assert (entry["meal"]["name"], entry["localDate"]) == ("Soup", "2027-01-08")
+
+
+def test_usual_breakfast_is_the_most_frequent_one(api_client):
+    send_message(api_client, "porridge for breakfast 2 days ago")
+    send_message(api_client, "porridge for breakfast yesterday")
+    send_message(api_client, "pancakes for breakfast")
+
+    assert log_meal(api_client, "my usual breakfast")["name"] == "Porridge"
+
+
+def test_repeat_without_history_saves_nothing(api_client):
+    turn = send_message(api_client, "same lunch as yesterday")
+
+    assert "can’t find a lunch logged yesterday" in turn["reply"]["text"]
+    assert turn["entries"] == []
+
+
+@pytest.mark.parametrize(
+    ("correction", "expected_kcal"),
+    [
+        ("actually it was 4 eggs", 286 + 129),
+        ("make that 200g", 143 + 258),
+        ("remove the rice", 143),
+        ("it was 550 kcal", 550),
+    ],
+)
+def test_correction_changes_the_last_meal(api_client, correction, expected_kcal):
+    send_message(api_client, "2 eggs and 100g rice")
+
+    send_message(api_client, correction)
+
+    assert [entry["meal"]["kcal"] for entry in list_live_entries(api_client)] == [expected_kcal]
+
+
+def test_corrected_food_is_read_the_users_way_next_time(api_client):
+    send_message(api_client, "100ml milk")
+    send_message(api_client, "actually it was oat milk")
+
+    assert log_meal(api_client, "200ml milk")["kcal"] == 90

@@ -1,0 +1,158 @@
+from collections import Counter
+from datetime import UTC, date, datetime
+
+import pytest
+
+from chalkline.parsing.commands.meals import CorrectMeal, FoodPhrase, Nutrients, RepeatMeal
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals import parse_meal_correction, parse_meal_repeat, parse_meals
+from chalkline.parsing.meals.common_foods import COMMON_FOODS
+from chalkline.parsing.normalize import normalize_text
+
+NOW = datetime(2027, 1, 8, 12, tzinfo=UTC)
+CONTEXT = ParseContext(NOW)
+
+
+def read_meals(text, units="lb"):
+    return parse_meals(normalize_text(text), None, ParseContext(NOW, units)).commands
+
+
+def describe_items(text, units="lb"):
+    return [
+        " ".join(filter(None, [item.quantity and f"{item.quantity:g}", item.unit, item.name]))
+        for meal in read_meals(text, units)
+        for item in meal.items
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("120g tofu", ["120 g tofu"]),
+        ("brie (1 oz)", ["1 oz brie"]),
+        ("milk, skimmed, 1 1/2 cups", ["1.5 cup milk skimmed"]),
+        ("3x plums", ["3 plums"]),
+        ("1 T oil, 2 t butter", ["1 tbsp oil", "2 tsp butter"]),
+        ("half a dozen oysters", ["6 oysters"]),
+        ("2-3 eggs", ["2.5 eggs"]),
+        ("2 8oz steaks", ["16 oz steaks"]),
+        ("2 pork chops (150g each)", ["300 g pork chops"]),
+        ("2 slices of bread (60g)", ["60 g bread"]),
+        ("a 3 egg omelette", ["3 egg egg omelette"]),
+        ("ordered a pizza, ate 3 slices", ["3 slice pizza"]),
+        ("sausages", ["2 sausages"]),
+        ("apple slices", ["apple"]),
+        ("2 bannanas", ["2 bananas"]),
+    ],
+)
+def test_amount_is_read(text, expected):
+    assert describe_items(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("rice w/ beans + salad", ["rice", "beans", "salad"]),
+        ("chicken rice broccoli", ["chicken", "rice", "broccoli"]),
+        ("chicken 200g rice 150g", ["200 g chicken", "150 g rice"]),
+        ("3 eggs 2 toast", ["3 eggs", "2 toast"]),
+        ("mac and cheese", ["mac and cheese"]),
+        ("turkey and swiss sandwich on rye", ["turkey and swiss sandwich"]),
+        ("smoothie with banana and berries", ["smoothie"]),
+        ("omelette (3 eggs, 30g cheese)", ["3 eggs", "30 g cheese"]),
+        ("tea with milk, no sugar", ["tea", "1 splash milk"]),
+        ("skipped the fries, just had a burger", ["1 burger"]),
+        ("2 tacos from taco bell on the way home", ["2 tacos"]),
+        ("rice and 200g zorblax", ["rice", "200 g zorblax"]),
+    ],
+)
+def test_foods_are_separated(text, expected):
+    assert describe_items(text) == expected
+
+
+@pytest.mark.parametrize(("units", "expected"), [("lb", "chips"), ("kg", "fries")])
+def test_chips_follow_the_users_dialect(units, expected):
+    assert describe_items("steak and chips", units) == ["steak", expected]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("stew 1,200 kcal", Nutrients(kcal=1200)),
+        ("stew 2000kJ", Nutrients(kcal=478)),
+        ("stew, 520 cals 20g protein", Nutrients(kcal=520, protein_g=20)),
+        ("stew 30p/55c/18f", Nutrients(protein_g=30, carbs_g=55, fat_g=18)),
+        ("stew calories: 520, protein: 30 g", Nutrients(kcal=520, protein_g=30)),
+    ],
+)
+def test_stated_figures_are_read(text, expected):
+    assert read_meals(text)[0].items[0].stated == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "B: eggs\nL: soup",
+        "Breakfast\n- eggs\nLunch\n- soup",
+        "eggs for breakfast and soup for lunch",
+    ],
+)
+def test_each_heading_starts_a_meal(text):
+    meals = [(meal.meal_type, meal.items[0].name) for meal in read_meals(text)]
+
+    assert meals == [("breakfast", "eggs"), ("lunch", "soup")]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "glutes are toast",
+        "legs like jelly",
+        "that's a wrap",
+        "craving pizza",
+        "bought eggs and milk",
+        "burned 500 calories",
+        "didn't eat the cake",
+        "Lunch: none",
+        "had a massage",
+        "0 cookies",
+    ],
+)
+def test_mention_of_food_is_no_meal(text):
+    assert read_meals(text) == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("same lunch as yesterday", [RepeatMeal(meal_type="lunch", source_date=date(2027, 1, 7))]),
+        ("had my usual breakfast", [RepeatMeal(meal_type="breakfast")]),
+        ("same weight as yesterday", []),
+    ],
+)
+def test_repeat_is_read(text, expected):
+    assert parse_meal_repeat(text, CONTEXT) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("actually it was 3 eggs", CorrectMeal(items=[FoodPhrase(name="eggs", quantity=3)])),
+        ("make that 200g", CorrectMeal(items=[FoodPhrase(name="", quantity=200, unit="g")])),
+        ("make that 2", CorrectMeal(items=[FoodPhrase(name="", quantity=2)])),
+        ("it was 550 kcal", CorrectMeal(stated=Nutrients(kcal=550))),
+        ("remove the toast", CorrectMeal(removed_names=["toast"])),
+        (
+            "it was tofu, not chicken",
+            CorrectMeal(items=[FoodPhrase(name="tofu")], removed_names=["chicken"]),
+        ),
+    ],
+)
+def test_correction_is_read(text, expected):
+    assert parse_meal_correction(text, CONTEXT) == [expected]
+
+
+def test_no_two_common_foods_share_a_name():
+    key_counts = Counter(key for food in COMMON_FOODS for key in food.keys)
+
+    assert [key for key, count in key_counts.items() if count > 1] == []
