@@ -5,6 +5,7 @@ import { LaunchScreen } from './LaunchScreen';
 import { ONBOARDING_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 import type { ScreenRegistry } from './types';
+import { useNavigationRequests } from './useNavigationRequests';
 import {
   endSession,
   getErrorMessage,
@@ -37,6 +38,12 @@ function StackNavigator({ screens }: { screens: ScreenRegistry }) {
   );
 }
 
+function MainNavigator() {
+  // Called above the navigator, whose mount effect would overwrite a navigation from below it.
+  useNavigationRequests();
+  return <StackNavigator screens={MAIN_SCREENS} />;
+}
+
 /** Shows sign-in, onboarding or the tabs, according to the session and its profile. */
 export function RootNavigator() {
   const dispatch = useAppDispatch();
@@ -46,10 +53,9 @@ export function RootNavigator() {
   const isSignedIn = status === 'signedIn';
   const { error, isError, refetch } = useGetProfileQuery(undefined, { skip: !isSignedIn });
 
-  if (status === 'signedOut')
-    return <StackNavigator key="signedOut" screens={SIGNED_OUT_SCREENS} />;
-  if (needsOnboarding) return <StackNavigator key="onboarding" screens={ONBOARDING_SCREENS} />;
-  if (profile) return <StackNavigator key="main" screens={MAIN_SCREENS} />;
+  if (status === 'signedOut') return <StackNavigator screens={SIGNED_OUT_SCREENS} />;
+  if (needsOnboarding) return <StackNavigator screens={ONBOARDING_SCREENS} />;
+  if (profile) return <MainNavigator />;
   if (isSignedIn && !isError) return <LaunchScreen />;
 
   return (

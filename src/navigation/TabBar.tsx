@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               size={25}
               color={color}
             />
-            <Text variant="footnote" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text variant="badge" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {t(`navigation.tabs.${name}`)}
             </Text>
           </Touchable>

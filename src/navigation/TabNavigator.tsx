@@ -3,7 +3,6 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import { StorageFullBanner } from './StorageFullBanner';
 import { TabBar } from './TabBar';
 import { type TabRoutes, TABS } from './tabs';
-import { useNavigationRequests } from './useNavigationRequests';
 import { ActiveWorkoutBar } from '../features/training';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -20,8 +19,6 @@ function renderFooter(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  useNavigationRequests();
-
   return (
     <Tab.Navigator tabBar={renderFooter} screenOptions={{ headerShown: false }}>
       {TABS.map((tab) => (

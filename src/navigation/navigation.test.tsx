@@ -38,7 +38,7 @@ test('an expired session leaves an open screen for Sign-in', async () => {
 
   act(() => store.dispatch(sessionExpired()));
 
-  expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
 
 test('a profile that cannot be loaded offers Retry', async () => {

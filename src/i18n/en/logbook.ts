@@ -50,7 +50,7 @@ export const logbook = {
     message: 'Workouts, meals, weight, sleep and habits all go in one place, online or not.',
     action: 'Add your first entry',
     importTitle: 'Bring your history',
-    importMessage: 'From Strong, Hevy, MyFitnessPal and more',
+    importMessage: 'Import from another app',
   },
   noMatches: {
     title: 'Nothing found',

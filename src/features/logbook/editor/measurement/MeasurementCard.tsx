@@ -73,11 +73,11 @@ export function MeasurementCard({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ summaryColors }) => ({
   frame: {
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,
-    backgroundColor: colors.surfaceInset,
+    backgroundColor: summaryColors.surfaceInset,
   },
   input: { flex: 1, minWidth: '60%', paddingVertical: spacing.sm },
 }));
