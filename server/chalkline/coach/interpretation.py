@@ -12,6 +12,7 @@ from chalkline.coach.selectors import is_awaiting_meal_description
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.conversation import ReferToProfessional
 from chalkline.parsing.commands.meals import LogMeal
+from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.conversation.safety import detect_safety_topic
 from chalkline.parsing.conversation.short_replies import parse_short_reply
 from chalkline.parsing.message import parse_message
@@ -47,7 +48,9 @@ def interpret_message(message: Message) -> Interpretation:
         return Interpretation(context, [], Reply([PHOTO_QUESTION]), awaits_meal_description=True)
     if describes_photo(message, result):
         context = replace(context, source=MessageSource.PHOTO)
-    return Interpretation(context, result.commands, describe_unparsed(result), result.is_complete)
+    is_declined = any(isinstance(command, DeclineQuestion) for command in result.commands)
+    is_complete = result.is_complete and not is_declined
+    return Interpretation(context, result.commands, describe_unparsed(result), is_complete)
 
 
 def parse_text(text: str, context: CommandContext) -> ParseResult:

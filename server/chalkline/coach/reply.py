@@ -30,7 +30,7 @@ def merge_replies(replies: Iterable[Reply]) -> Reply:
     merged = Reply()
     for reply in replies:
         merged.sentences += reply.sentences
-        merged.cards += reply.cards
+        merged.cards += [card for card in reply.cards if card not in merged.cards]
         merged.entries += reply.entries
         merged.closing_sentences += reply.closing_sentences
         merged.follow_ups += reply.follow_ups

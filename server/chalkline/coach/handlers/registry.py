@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from typing import Any
 
+from chalkline.coach.answers.registry import PROGRESS_QUERY_HANDLERS, PROGRESS_WRITE_HANDLERS
 from chalkline.coach.context import CommandContext
 from chalkline.coach.handlers import (
     confirmations,
@@ -51,6 +52,7 @@ WRITE_HANDLERS: dict[type[Command], Handler] = {
     CreateWorkoutPlan: workout_plans.handle_create_workout_plan,
     GenerateWorkoutPlan: workout_plans.handle_generate_workout_plan,
     StartWorkout: workouts.handle_start_workout,
+    **PROGRESS_WRITE_HANDLERS,
 }
 
 # These change nothing, so a model's calls to them run at once and it sees their replies.
@@ -58,4 +60,5 @@ QUERY_HANDLERS: dict[type[Command], Handler] = {
     ReferToProfessional: conversation.handle_referral,
     AnswerSmallTalk: conversation.handle_small_talk,
     ListFacts: memory.handle_list_facts,
+    **PROGRESS_QUERY_HANDLERS,
 }

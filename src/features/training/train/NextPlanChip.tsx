@@ -5,7 +5,7 @@ import { t } from '../../../i18n';
 import { useToday } from '../../../lib';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectWorkoutInProgress } from '../trainingSlice';
-import { startPlanWorkout } from '../workout/startWorkout';
+import { startPlanWorkout } from '../workout/workoutThunks';
 
 /** Starts the plan that is up next. It shows until the user has trained today. */
 export function NextPlanChip() {
