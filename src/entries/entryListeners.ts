@@ -16,7 +16,14 @@ import { api, sessionStarted, signOutRequested } from '../api';
 import type { AppStartListening } from '../store/hooks';
 
 /** The tags of the queries that the server computes from entries. */
-const ENTRY_DERIVED_TAGS = ['customMetrics', 'dashboards', 'goals', 'metrics', 'records'] as const;
+const ENTRY_DERIVED_TAGS = [
+  'customMetrics',
+  'dashboards',
+  'foods',
+  'goals',
+  'metrics',
+  'records',
+] as const;
 
 export function startEntryListeners(startListening: AppStartListening): void {
   startListening({

@@ -1,6 +1,7 @@
 import type { ScreenRegistry } from './types';
 import { type AuthRoutes, authScreens } from '../features/auth';
 import { type ChatRoutes, chatScreens } from '../features/chat';
+import { type FoodRoutes, foodScreens } from '../features/foods';
 import { type LogbookRoutes, logbookScreens } from '../features/logbook';
 import { type OnboardingRoutes, onboardingScreens } from '../features/onboarding';
 import { type ProgressRoutes, progressScreens } from '../features/progress';
@@ -8,12 +9,11 @@ import { type TrainingRoutes, trainingScreens } from '../features/training';
 
 export type StackRoutes = AuthRoutes &
   ChatRoutes &
+  FoodRoutes &
   LogbookRoutes &
   OnboardingRoutes &
   ProgressRoutes &
   TrainingRoutes & {
-    AddMeal: undefined;
-    BarcodeScanner: { mode: 'typed' } | undefined;
     Import: undefined;
     Reminders: undefined;
     Settings: undefined;
@@ -26,6 +26,7 @@ export const ONBOARDING_SCREENS: ScreenRegistry = onboardingScreens;
 
 export const SIGNED_IN_SCREENS: ScreenRegistry = {
   ...chatScreens,
+  ...foodScreens,
   ...logbookScreens,
   ...progressScreens,
   ...trainingScreens,

@@ -3,6 +3,7 @@ import { startQueryPersistence } from './queryPersistence';
 import { startSessionListeners } from '../api';
 import { startEntryListeners } from '../entries';
 import { startChatListeners } from '../features/chat';
+import { startFoodListeners } from '../features/foods';
 import { startLogbookListeners } from '../features/logbook';
 import { startProgressListeners } from '../features/progress';
 import { startTrainingListeners } from '../features/training';
@@ -12,6 +13,7 @@ export function startListeners(startListening: AppStartListening): void {
   startQueryPersistence(startListening);
   startEntryListeners(startListening);
   startChatListeners(startListening);
+  startFoodListeners(startListening);
   startLogbookListeners(startListening);
   startProgressListeners(startListening);
   startTrainingListeners(startListening);

@@ -5,6 +5,7 @@ import { type Action, ListGroup, ListRow, Row, Sheet } from '../../../components
 import type { EntryKind } from '../../../entries';
 import { t } from '../../../i18n';
 import { usePermission } from '../../../services/usePermission';
+import { RecentMealList } from '../../foods';
 import { ENTRY_KINDS } from '../summary/formatting';
 
 interface AddEntrySheetProps {
@@ -58,6 +59,7 @@ export function AddEntrySheet({ isVisible, onClose, extraOptions = [] }: AddEntr
           />
         ))}
       </ListGroup>
+      <RecentMealList limit={3} onLogged={onClose} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { buildBlankEntry } from './buildBlankEntry';
 import type { EditorProps } from './editorProps';
 import { HabitEditor } from './habit/HabitEditor';
+import { MealEditor } from './meal/MealEditor';
 import { CustomMetricEditor } from './measurement/CustomMetricEditor';
 import { SleepEditor } from './measurement/SleepEditor';
 import { WeightEditor } from './measurement/WeightEditor';
@@ -19,7 +20,7 @@ function KindEditor({ entry, ...props }: EditorProps) {
     case 'workout':
       return <WorkoutEditor entry={entry} {...props} />;
     case 'meal':
-      return null;
+      return <MealEditor entry={entry} {...props} />;
     case 'weight':
       return <WeightEditor entry={entry} {...props} />;
     case 'sleep':

@@ -19,6 +19,7 @@ import { t } from '../../../i18n';
 import type { LocalDate } from '../../../lib';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
+import { QueuedBarcodeList } from '../../foods';
 import { useRecordEntryIds } from '../summary/useRecordEntryIds';
 
 const PAGE_SIZE = 150;
@@ -75,6 +76,7 @@ export function EntryList({ today }: { today: LocalDate }) {
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         windowSize={7}
+        ListHeaderComponent={QueuedBarcodeList}
         onEndReached={() => setItemLimit(items.length + PAGE_SIZE)}
         onEndReachedThreshold={2}
         refreshControl={refreshControl}

@@ -12,6 +12,7 @@ import { selectEntries } from '../../../entries';
 import { t } from '../../../i18n';
 import { formatDate, useToday } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
+import { QueuedBarcodeList } from '../../foods';
 import { AddEntrySheet } from '../add/AddEntrySheet';
 
 export function LogbookScreen() {
@@ -26,6 +27,7 @@ export function LogbookScreen() {
         <EntryList today={today} />
       ) : (
         <ScrollContent bottomInset={FLOATING_BUTTON_INSET}>
+          <QueuedBarcodeList />
           <EmptyLogbook onAdd={openAddSheet} />
         </ScrollContent>
       )}
