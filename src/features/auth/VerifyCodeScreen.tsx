@@ -2,12 +2,7 @@ import { useState } from 'react';
 
 import { CODE_LENGTH, CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
-import {
-  getErrorMessage,
-  isConnectionFailure,
-  signIn,
-  useVerifyLoginCodeMutation,
-} from '../../api';
+import { getErrorMessage, isApiFailure, signIn, useVerifyLoginCodeMutation } from '../../api';
 import { Button, Column, Headline, StackScreen } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -32,7 +27,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>) {
       await dispatch(signIn(tokens));
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
-      if (!isConnectionFailure(error)) setCode('');
+      if (isApiFailure(error) && !error.isRetryable) setCode('');
     }
   }
 

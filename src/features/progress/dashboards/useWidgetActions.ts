@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 
-import { placeWidget } from './widgetLayout';
+import { insertWidget } from './widgetLayout';
 import type { Widget } from '../../../api';
 import { api } from '../../../api';
 import { useToast } from '../../../components';
@@ -37,7 +37,7 @@ export function useWidgetActions(dashboardId: string): WidgetActions {
   }
 
   const saveWidget = (widget: Widget, index: number) =>
-    saveWidgets(placeWidget(getWidgets(), widget, index));
+    saveWidgets(insertWidget(getWidgets(), widget, index));
 
   async function removeWidget(widget: Widget) {
     const index = getWidgets().findIndex(({ id }) => id === widget.id);

@@ -20,7 +20,7 @@ export function groupWidgetRows<Item extends Widget>(widgets: readonly Item[]): 
 }
 
 /** Returns `widgets` with `widget` at `index`, whether or not it was among them. */
-export function placeWidget<Item extends Widget>(
+export function insertWidget<Item extends Widget>(
   widgets: readonly Item[],
   widget: Item,
   index: number,

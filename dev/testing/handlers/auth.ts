@@ -1,0 +1,18 @@
+import type { HttpHandler } from 'msw';
+
+import type { LoginCodeRequest, TokenPair } from '../../../src/api';
+import { buildTokens } from '../accountBuilders';
+import { buildErrorResponse, handleRoute } from '../http';
+
+export const VALID_LOGIN_CODE = '482913';
+
+export function createAuthHandlers(): HttpHandler[] {
+  return [
+    handleRoute('post', '/auth/code', () => undefined),
+    handleRoute<TokenPair, LoginCodeRequest>('post', '/auth/verify', ({ body }) =>
+      body.code === VALID_LOGIN_CODE
+        ? buildTokens()
+        : buildErrorResponse(400, 'invalid_code', 'That code isn’t right.'),
+    ),
+  ];
+}

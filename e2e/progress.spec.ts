@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openTab, test } from './support/fixtures';
+
+async function sendMessage(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await page.getByRole('button', { name: 'Send' }).click();
+}
+
+test('a dashboard asked for in chat opens with its macro and weight widgets', async ({
+  page,
+  signIn,
+}) => {
+  await signIn({ history: 'demo' });
+
+  await sendMessage(page, 'Make a dashboard for my macros and weight');
+  await page.getByRole('button', { name: /^Macros and weight/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Progress' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Options for .*carbs/i })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Options for .*weight/i })).toBeVisible();
+});
+
+test('a chart from the thread can be saved to a dashboard', async ({ page, signIn }) => {
+  await signIn({ history: 'demo' });
+  await sendMessage(page, 'Chart my deadlift this year');
+  await expect(page.getByRole('button', { name: /^Deadlift estimated 1RM/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Save to a dashboard' }).last().click();
+  await page.getByRole('button', { name: /^Overview/ }).click();
+  await openTab(page, 'Progress');
+
+  await expect(page.getByRole('button', { name: /^Options for Deadlift/ })).toBeVisible();
+});
+
+test('editing an entry behind a chart updates the chart and its dashboard', async ({
+  page,
+  signIn,
+}) => {
+  await signIn();
+  await sendMessage(page, 'Weighed 82 kg');
+  await openTab(page, 'Progress');
+  await page.getByRole('button', { name: /^Trend weight, 82 kg/ }).click();
+
+  await page.getByRole('button', { name: /^Body weight, 82 kg/ }).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('80');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+
+  await expect(page.getByRole('img', { name: /^Trend weight: 80 kg/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /^Trend weight, 80 kg/ })).toBeVisible();
+});
