@@ -19,12 +19,13 @@ import {
   useBottomInset,
   useUnsavedChangesGuard,
 } from '../../../components';
-import type { Meal, MealItem } from '../../../entries';
+import { type Meal, type MealItem, selectEntryById } from '../../../entries';
 import { t } from '../../../i18n';
-import { capitalizeFirst } from '../../../lib';
+import { capitalizeFirst, createId } from '../../../lib';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { usePermission } from '../../../services/usePermission';
+import { useAppSelector } from '../../../store/hooks';
 import { sizes, spacing } from '../../../theme';
 import { buildMeal, buildMealEntry } from '../meals/meals';
 import { useLogMeal } from '../meals/useLogMeal';
@@ -42,7 +43,9 @@ export function AddMealScreen({ navigation }: ScreenProps<'AddMeal'>) {
   const quickAddForm = useQuickAddForm();
   const { isDirty } = useFormState({ control: quickAddForm.control });
   const hasSelection = items.length > 0;
-  const { disableGuard } = useUnsavedChangesGuard(hasSelection || isDirty);
+  const [draftId] = useState(createId);
+  const isDraftSaved = useAppSelector((state) => selectEntryById(state, draftId) !== undefined);
+  const { disableGuard } = useUnsavedChangesGuard((hasSelection || isDirty) && !isDraftSaved);
   const query = text.trim();
 
   function selectItems(nextItems: MealItem[]) {
@@ -90,7 +93,9 @@ export function AddMealScreen({ navigation }: ScreenProps<'AddMeal'>) {
     }
     const meal = buildMeal(items);
     const review = () =>
-      navigation.navigate('EntryEditor', { draft: buildMealEntry(meal, 'manual') });
+      navigation.navigate('EntryEditor', {
+        draft: { ...buildMealEntry(meal, 'manual'), id: draftId },
+      });
     return hasSelection && <SelectionBar meal={meal} onReview={review} />;
   }
 
