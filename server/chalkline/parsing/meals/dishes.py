@@ -25,7 +25,9 @@ def _is_addition(course: list[Phrase], phrase: Phrase) -> bool:
     """Return whether `phrase` starts or continues the "with" list of `course`."""
     if phrase.group in ("dish", "hot drink"):
         return False
-    return phrase.separator == "WITH" or (len(course) > 1 and phrase.separator in ("AND", "COMMA"))
+    return phrase.separator in ("WITH", "COLON") or (
+        len(course) > 1 and phrase.separator in ("AND", "COMMA")
+    )
 
 
 def _combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
@@ -34,12 +36,21 @@ def _combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
     included = [phrase for phrase in additions if phrase.group in (base_group, *other_groups)]
     has_base = any(phrase.group == base_group for phrase in included)
     names_filling = base_group == "bread" and " " in main.name.text
-    if has_base and any(map(_is_measured, included)) and not (main.figures or names_filling):
-        return additions  # A recipe: "omelette with 3 eggs and 30g cheese".
+    is_recipe = (has_base and any(map(_is_measured, included))) or _is_itemized(main, additions)
+    if is_recipe and not (main.figures or names_filling):
+        return additions  # "omelette with 3 eggs and 30g cheese"
     for phrase in additions:
         if main.group == "hot drink" and phrase.group == "milk" and not phrase.amounts:
             phrase.amounts = [Amount(1, UNITS["splash"])]
     return [main, *(phrase for phrase in additions if phrase.figures or phrase not in included)]
+
+
+def _is_itemized(main: Phrase, additions: list[Phrase]) -> bool:
+    """Return whether `additions` spell out a dish: "chili: 200g beef, 1 can of beans"."""
+    measured_count = sum(map(_is_measured, additions))
+    return (
+        main.group in ("dish", "drink") and measured_count > 1 and additions[0].separator == "COLON"
+    )
 
 
 def _is_measured(phrase: Phrase) -> bool:

@@ -27,6 +27,7 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
         return len(candidates) == len(segments) or any(other.has("FOOD") for other in candidates)
     starts_with_heading = is_heading(segments[0])
     has_cue = any(segment.has("MEAL") or _has_verb(segment) for segment in candidates)
+    is_listed |= len({key for segment in candidates for key in segment.list_keys("FOOD")}) > 1
     return starts_with_heading or any(
         _names_known_food(segment, has_cue=has_cue, is_listed=is_listed)
         or _names_rare_food(segment, food_words, is_listed=is_listed)
@@ -59,8 +60,7 @@ def _names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> bo
         return True
     has_support = has_cue or has_food_unit(segment)
     if AMBIGUOUS_NAMES.issuperset(food_keys):
-        has_support = has_support or is_listed or len(set(food_keys)) > 1
-        return has_support and not segment.has("PLAIN", "UNKNOWN")
+        return (has_support or is_listed) and not segment.has("PLAIN", "UNKNOWN")
     is_bare_name = not segment.has("PLAIN") and len(segment.list_keys("UNKNOWN")) <= 2
     return has_support or (is_bare_name and (is_listed or segment.separator != "ASIDE"))
 
@@ -70,7 +70,6 @@ def _names_rare_food(segment: Segment, food_words: frozenset[str], *, is_listed:
         return False
     if segment.separator == "EATING" or is_listed:
         return True
+    is_counted = segment.tokens[0].kind == "NUMBER"
     is_in_catalog = food_words.issuperset(segment.list_keys("UNKNOWN"))
-    return (
-        sum([is_in_catalog, _has_verb(segment), has_food_unit(segment), segment.has("NUMBER")]) > 1
-    )
+    return sum([is_in_catalog, _has_verb(segment), has_food_unit(segment), is_counted]) > 1

@@ -62,7 +62,7 @@ def _add_segment(section: Section, segment: Segment, context: ParseContext) -> N
     elif figures := phrases[-1].figures:
         is_total = segment.has("TOTAL") or not section.phrases
         (section.totals if is_total else section.phrases[-1].figures).update(figures)
-    elif evidence.names_unknown_food(segment):
+    elif evidence.names_unknown_food(segment) or segment.tokens[-1].kind == "DESCRIPTOR":
         section.unparsed.append(segment.text)
 
 

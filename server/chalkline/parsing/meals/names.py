@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY, CommonFood
 from chalkline.parsing.meals.tokens import Token
-from chalkline.parsing.meals.vocabulary import FLAVORED_GROUPS, GENERIC_NAMES
+from chalkline.parsing.meals.vocabulary import FLAVORED_GROUPS, FLAVORED_NAMES, GENERIC_NAMES
 
 # Reversed, so that the earlier food keeps a set of words that two foods share.
 _FOODS_BY_WORD_SET = {
@@ -12,6 +12,7 @@ _FOODS_BY_WORD_SET = {
 }
 # Heads that only give the shape of the food before them: "snickers bar", "swordfish steak".
 _SHAPE_GROUPS = {"bar": ("sweet", "supplement"), "steak": ("fish",), "biscuit": ("sweet", "snack")}
+_STAPLE_GROUPS = ("bread", "dish", "egg", "fish", "grain", "meat")
 
 
 @dataclass
@@ -84,7 +85,13 @@ def _combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
         return name.food
     if modifier.food is name.food or (is_same_group and head_key in GENERIC_NAMES):
         return modifier.food
-    if modifier.food.group == "seasoning":
-        return name.food
-    is_main_course = modifier.food.group in ("dish", "bread") and name.food.group != "dish"
-    return name.food if name.food.group in FLAVORED_GROUPS and not is_main_course else None
+    return name.food if _is_flavor(modifier.food.group, name.food.group, head_key) else None
+
+
+def _is_flavor(modifier_group: str, group: str, head_key: str) -> bool:
+    if modifier_group == "seasoning" or group == "dish":
+        return True
+    if modifier_group == "cereal":
+        return group in ("sweet", "snack")
+    is_flavored = group in FLAVORED_GROUPS or head_key in FLAVORED_NAMES
+    return is_flavored and modifier_group not in _STAPLE_GROUPS

@@ -19,7 +19,7 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
     """Return a `LogMeal` for each meal in normalized `text`, and the lines that report no food."""
     result = ParseResult()
     meals: list[Section] = []
-    for line in filter(None, text.splitlines()):
+    for line in _split_lines(text, context):
         segments = read_segments(line, context)
         if reports_food(segments, context.food_words, is_listed=bool(meals)):
             for section in read_sections(segments, context):
@@ -31,6 +31,17 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
         _build_command(meal, local_date, context) for meal in meals if meal.phrases or meal.totals
     ]
     return result
+
+
+def _split_lines(text: str, context: ParseContext) -> list[str]:
+    """Return the lines of `text`, without those that only title a recipe: "smoothie:"."""
+    *lines, last_line = text.split("\n")
+    return [*(line for line in lines if not _is_recipe_title(line, context)), last_line]
+
+
+def _is_recipe_title(line: str, context: ParseContext) -> bool:
+    segments = read_segments(line, context) if line.endswith(":") else []
+    return len(segments) == 1 and not segments[0].has("MEAL", "NUMBER")
 
 
 def _add_section(meals: list[Section], section: Section) -> None:

@@ -11,6 +11,7 @@ _REWRITES = [
         (r"^\W*\d+[.)] |^[^\w(]+", ""),
         (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
         (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)", r"\1"),
+        (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
         # Headings.
         (rf"{_CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
         (rf"{_CLAUSE_START}l ?[:=-] ", "lunch: "),
@@ -18,7 +19,10 @@ _REWRITES = [
         (rf"{_CLAUSE_START}s\d? ?[:=-] ", "snack: "),
         (r"\bfor tea\b", "for dinner"),
         (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
-        # Symbols.
+        # Symbols, abbreviations and spoken amounts.
+        (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx)\.", r"\1 "),
+        (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
+        (r"\b(small|medium|large) fry\b", r"\1 fries"),
         (r"\bw/o(?:ut)?\b", " without "),
         (r"\bw/", " with "),
         (r"&", " and "),

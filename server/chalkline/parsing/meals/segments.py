@@ -4,7 +4,8 @@ from dataclasses import dataclass, field
 
 from chalkline.parsing.meals.tokens import Token
 
-SEPARATOR_KINDS = ("AND", "WITH", "COMMA", "STOP", "ASIDE", "NEGATION", "EATING", "HAVING")
+PUNCTUATION_KINDS = ("COMMA", "COLON", "STOP")
+SEPARATOR_KINDS = (*PUNCTUATION_KINDS, "AND", "WITH", "ASIDE", "NEGATION", "EATING", "HAVING")
 AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
 
 
@@ -51,7 +52,7 @@ def _is_outranked(separator: str, previous_separator: str) -> bool:
     """Return whether the first of two adjacent separators applies: "didn't eat", "and for"."""
     is_negated_verb = previous_separator == "NEGATION" and separator in ("EATING", "HAVING")
     return is_negated_verb or (
-        separator == "ASIDE" and previous_separator in ("AND", "COMMA", "STOP")
+        separator == "ASIDE" and previous_separator in ("AND", *PUNCTUATION_KINDS)
     )
 
 
@@ -81,7 +82,7 @@ def _inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]
         return [*previous, *([] if is_remark else details), comma]
     if has_kind(previous, "FOOD") and not has_kind(content, *SEPARATOR_KINDS, *AMOUNT_KINDS):
         return [*content, *previous]  # A flavour or a type: "yogurt (strawberry)".
-    return [*previous, Token("WITH", "with", "with"), *content, comma]
+    return [*previous, Token("COLON", ":", ":"), *content, comma]
 
 
 def _join_fragments(segments: list[Segment]) -> list[Segment]:
@@ -103,6 +104,10 @@ def _is_continuation(previous: Segment, segment: Segment) -> bool:
     if previous.has("REMARK") and previous.has("FOOD") and segment.separator in ("AND", "WITH"):
         return True  # "craving pizza and beer"
     if _is_fragment(segment):
-        is_detail = segment.separator in ("COMMA", "STOP", "EATING", "HAVING")
+        is_detail = segment.separator in (*PUNCTUATION_KINDS, "EATING", "HAVING")
         return segment.has("NUTRIENT") or (is_detail and not segment.has("COPULA"))
-    return segment.separator == "COMMA" and _is_fragment(previous) and not previous.has("NUTRIENT")
+    return (
+        segment.separator in PUNCTUATION_KINDS
+        and _is_fragment(previous)
+        and not previous.has("NUTRIENT")
+    )

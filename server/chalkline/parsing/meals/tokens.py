@@ -26,7 +26,8 @@ _AMOUNT_PATTERN = re.compile(_AMOUNT)
 _TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{_AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|•+.;!?()\[\]@]")
 
 _KINDS_BY_KEY = {
-    **dict.fromkeys("-,:=/|•", "COMMA"),
+    **dict.fromkeys(",/|•", "COMMA"),
+    **dict.fromkeys(":=-", "COLON"),
     **dict.fromkeys(".;!?", "STOP"),
     **{"+": "AND", "@": "ASIDE", "(": "OPEN", "[": "OPEN", ")": "CLOSE", "]": "CLOSE"},
     **{key: role.upper() for key, role in vocabulary.ROLES.items()},

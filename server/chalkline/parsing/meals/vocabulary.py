@@ -49,6 +49,7 @@ AMBIGUOUS_NAMES = frozenset(_split_keys(_WORDS["foods"]["ambiguous"]))
 GENERIC_NAMES = frozenset(_split_keys(_WORDS["foods"]["generic"]))
 CATEGORY_NAMES = frozenset(_split_keys(_WORDS["foods"]["categories"]))
 FLAVORED_GROUPS = frozenset(_split_keys(_WORDS["foods"]["flavored_groups"]))
+FLAVORED_NAMES = frozenset(_split_keys(_WORDS["foods"]["flavored_names"]))
 BRITISH_MEANINGS: dict[str, str] = _WORDS["british_meanings"]
 DISH_INGREDIENTS = {
     build_food_key(word): _split_keys(groups) for word, groups in _WORDS["dish_ingredients"].items()
