@@ -43,13 +43,14 @@ def copy_streams(
         output_streams = {}
         for stream in streams:
             output_stream = output.add_stream_from_template(stream, opaque=True)
-            if stream.codec_context.name == "hevc":
+            codec_context = output_stream.codec_context
+            if codec_context and codec_context.name == "hevc":
                 # Apple's players refuse HEVC under FFmpeg's default tag, hev1.
-                output_stream.codec_context.codec_tag = "hvc1"
+                codec_context.codec_tag = "hvc1"
             output_streams[stream.index] = output_stream
-        for packet in container.demux(streams):
+        for packet in container.demux(*streams):
             # The demuxer ends each stream with an empty flush packet.
-            if packet.size:
+            if packet.stream and packet.size:
                 packet.stream = output_streams[packet.stream.index]
                 output.mux(packet)
 

@@ -27,7 +27,7 @@ def complete_pending_reply(reply_id: int) -> None:
     if reply.attempt_count > MAX_ATTEMPTS:
         fail_reply(reply, FAILURE_TEXT)
         return
-    message = reply.user.message_set.get(client_id=reply.in_reply_to)
+    message = reply.user.message_set.get(client_id=str(reply.in_reply_to))
     try:
         finish_reply(message, reply, interpret_with_llm(message))
     except TranscriptionError as error:

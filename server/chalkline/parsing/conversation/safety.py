@@ -6,7 +6,7 @@ from chalkline.parsing.commands.conversation import SafetyTopic
 from chalkline.parsing.conversation.phrases import has_affirmed_match, simplify_text
 
 # Most urgent first. The phrases are regular expressions over `simplify_text` output.
-PHRASES_BY_TOPIC = {
+PHRASES_BY_TOPIC: dict[SafetyTopic, list[str]] = {
     "self_harm": [
         "suicidal",
         "self harm(ing)?",
