@@ -13,7 +13,9 @@ const STYLE_SHEET = `
     padding: ${STATUS_BAR_HEIGHT}px 0 ${HOME_INDICATOR_HEIGHT}px !important;
   }
   * { scrollbar-width: none; }
+  textarea { field-sizing: content; } /* A phone's multiline input grows with its text. */
   #root { position: relative; overflow: clip; }
+  #root > * { isolation: isolate; }
   @media ${WIDE_WINDOW_QUERY} {
     body {
       display: grid;
@@ -28,6 +30,7 @@ const STYLE_SHEET = `
       box-shadow: 0 0 0 8px ${dark.colors.background}, 0 0 0 10px ${light.colors.textSecondary},
         0 30px 80px ${dark.colors.shadow};
     }
+    #root > * { clip-path: inset(0 round 48px); }
   }
 `;
 

@@ -32,7 +32,7 @@ function useRequestedEmail(): string | null {
 export function SignInShortcut() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const top = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.xs;
+  const top = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.sm - spacing.xxs;
   const [createDemoSession, { isLoading }] = devApi.useCreateDemoSessionMutation();
   const { currentData: mail } = devApi.useGetMailedCodeQuery(useRequestedEmail() ?? skipToken, {
     pollingInterval: MAIL_POLL_INTERVAL_MS,

@@ -1,10 +1,13 @@
 import type { PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { MetricValue, Row, SummaryCard, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { formatLoadNumber, formatSet } from '../format';
 import type { WorkoutStep } from '../types';
 import { Plates } from './Plates';
+
+const MIN_DISPLAY_WIDTH = 360;
 
 interface TargetCardProps extends PropsWithChildren {
   step: WorkoutStep;
@@ -15,6 +18,7 @@ interface TargetCardProps extends PropsWithChildren {
 export function TargetCard({ step, load, children }: TargetCardProps) {
   const { completedSets, previousSets, setCount, measure, unit } = step;
   const previousSet = previousSets[completedSets.length] ?? previousSets.at(-1);
+  const size = useWindowDimensions().width < MIN_DISPLAY_WIDTH ? 'large' : 'display';
 
   return (
     <SummaryCard gap="sm">
@@ -31,14 +35,14 @@ export function TargetCard({ step, load, children }: TargetCardProps) {
       <Row wrap align="baseline">
         {load > 0 && (
           <>
-            <MetricValue size="display" value={formatLoadNumber(load)} unit={unit} />
+            <MetricValue size={size} value={formatLoadNumber(load)} unit={unit} />
             <Text variant="title" color="textSecondary">
               ×
             </Text>
           </>
         )}
         <MetricValue
-          size="display"
+          size={size}
           value={String(step.target.amount)}
           unit={t(`training.unit.${measure}`)}
         />

@@ -65,7 +65,7 @@ export function TrainScreen() {
 
 function useWeekSubtitle(count: number): string {
   const goal = useListGoalsQuery().data?.results.find(
-    ({ metric, period, active }) => active && metric === 'workouts' && period === 'week',
+    ({ metric, period, active }) => active && metric === 'training_days' && period === 'week',
   );
   return goal && count <= goal.target
     ? t('training.week.withGoal', { completedCount: count, count: goal.target })

@@ -1,13 +1,8 @@
 import fc from 'fast-check';
 
-import {
-  createSignedInServices,
-  launchStore,
-  stopStore,
-  waitForState,
-} from '../../../../dev/testing';
+import { launchSyncedStore, restartStore, stopStore } from '../../../../dev/testing';
 import { buildStartEvent, buildWorkoutStep } from '../../../../dev/testing/workoutBuilders';
-import { selectIsEntryCacheLoaded, selectWorkoutEntries } from '../../../entries';
+import { selectWorkoutEntries } from '../../../entries';
 import type { AppStore } from '../../../store/createStore';
 import { selectWorkoutInProgress } from '../trainingSlice';
 import * as events from './workoutEvents';
@@ -93,29 +88,21 @@ test('no sequence of actions, pauses and restarts loses a finished set', async (
   const property = fc.asyncProperty(
     fc.array(actionArbitrary, { minLength: 20, maxLength: 60 }),
     async (actions) => {
-      const services = await createSignedInServices();
+      let { services, store } = await launchSyncedStore();
       services.network.setOnline(false);
-      let store = await launchStore(services);
       const expectedLoads = {};
-
-      async function restartApp() {
-        await store.dispatch((_dispatch, _getState, { persistor }) => persistor.flush());
-        stopStore(store);
-        store = await launchStore(services);
-        await waitForState(store, selectIsEntryCacheLoaded);
-      }
 
       store.dispatch(buildStartEvent([buildWorkoutStep('squat'), buildWorkoutStep('row')], nowMs));
       for (const [index, action] of actions.entries()) {
         nowMs += action.delayMs;
-        if (action.name === 'restart') await restartApp();
+        if (action.name === 'restart') store = await restartStore(store, services);
         store.dispatch(events.clockAdvanced());
         performAction(store, action, index, expectedLoads);
       }
-      await restartApp();
+      store = await restartStore(store, services);
 
       const entries = selectWorkoutEntries(store.getState());
-      stopStore(store);
+      await stopStore(store);
       const savedLoads = entries.map(({ id, sets }) => [id, sets.map((set) => set.load)]);
       expect(Object.fromEntries(savedLoads)).toEqual(expectedLoads);
     },
