@@ -6,10 +6,11 @@ import { Composer } from './composer/Composer';
 import { selectIsThreadLoaded } from './state/threadSlice';
 import { EmptyThread } from './thread/EmptyThread';
 import { Thread } from './thread/Thread';
-import { selectEndsWithChart, selectThreadItems } from './thread/threadItems';
+import { selectThreadItems } from './thread/threadItems';
 import { ThreadSkeleton } from './thread/ThreadSkeleton';
 import { TodaySummary } from './today/TodaySummary';
 import { useMessageUsage } from './useMessageUsage';
+import { useRecentReply } from './useRecentReply';
 import { getErrorMessage, useListMessagesQuery } from '../../api';
 import { ErrorState, ScrollContent, TabScreen } from '../../components';
 import { selectEntriesOnDate } from '../../entries';
@@ -26,7 +27,7 @@ export function CoachScreen() {
   const hasMealToday = useAppSelector((state) =>
     selectEntriesOnDate(state, today).some(({ kind }) => kind === 'meal'),
   );
-  const endsWithChart = useAppSelector((state) => selectEndsWithChart(state, today));
+  const endsWithChart = useRecentReply()?.cards.some(({ type }) => type === 'chart') ?? false;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
 

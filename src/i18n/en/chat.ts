@@ -24,6 +24,7 @@ export const chat = {
     oneRepMax: 'Est. 1RM %{value} %{unit}',
     heaviest: 'Heaviest yet',
     mostReps: 'Most reps yet',
+    saved: 'Saved',
     estimated: 'Estimated',
     needsCalories: 'Needs calories',
     changeUndone: 'Change undone',
@@ -68,6 +69,7 @@ export const chat = {
     audio: { name: 'Voice note' },
     ready: 'Ready to send',
     remove: 'Remove attachment',
+    tooLarge: 'That’s over %{limit} MB. Trim it to the one set and try again.',
     pickError: 'That couldn’t be attached. Try again.',
   },
   voice: {
@@ -85,7 +87,7 @@ export const chat = {
     title: 'Let the coach use an AI model?',
     benefit: 'It reads meal photos, voice notes, videos and messages that I can’t work out alone.',
     sharedData:
-      'These go to the AI provider that this service uses, with your recent messages, goals, a summary of your logbook and what I remember about you. Your name and e-mail address don’t.',
+      'These go to the AI provider that this service uses, with your recent messages, goals, a summary of your logbook and what I remember about you. Your name and email address don’t.',
     withdrawal: 'Logging works without it, and you can change your mind in Settings.',
     allow: 'Allow',
     decline: 'Not now',

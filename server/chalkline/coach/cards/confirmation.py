@@ -8,6 +8,13 @@ from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.serializers import EntrySerializer
 
+# What a reply says while it has an open confirmation card.
+CONFIRMATION_PROMPTS = {
+    "all": "Nothing is saved yet. Please check this first.",
+    "rest": "The rest isn’t saved until you check it.",
+    "correction": "Nothing is changed yet. Please check this first.",
+}
+
 
 @dataclass(frozen=True)
 class ConfirmationOption:

@@ -6,18 +6,19 @@ from chalkline.coach.selectors import list_user_facts
 from chalkline.coach.services.facts import create_user_fact, delete_matching_facts
 from chalkline.parsing.commands.memory import ForgetFact, ListFacts, RememberFact
 
-ACKNOWLEDGEMENTS_BY_CATEGORY = {
-    "injury": "I’ll remember that and plan your workouts around it.",
-    "diet": "I’ll remember that when I suggest food.",
-    "avoided_food": "I’ll leave that out of the food I suggest.",
-    "equipment": "I’ll remember that and build your workouts from what you have.",
-    "other": "I’ll remember that.",
+EFFECTS_BY_CATEGORY = {
+    "injury": ["Your workouts will be planned around it."],
+    "diet": ["My food suggestions will fit your diet."],
+    "avoided_food": ["It stays out of the food I suggest."],
+    "equipment": ["New workouts will use only what you have."],
+    "other": [],
 }
 
 
 def handle_remember_fact(command: RememberFact, context: CommandContext) -> Reply:
     fact = create_user_fact(user=context.user, text=command.text)
-    return Reply([ACKNOWLEDGEMENTS_BY_CATEGORY[fact.category]], [build_facts_card([fact])])
+    sentences = ["I’ll remember that.", *EFFECTS_BY_CATEGORY[fact.category]]
+    return Reply(sentences, [build_facts_card([fact])])
 
 
 def handle_forget_fact(command: ForgetFact, context: CommandContext) -> Reply:

@@ -10,7 +10,11 @@ from django.shortcuts import get_object_or_404
 
 from chalkline.accounts.models import User
 from chalkline.coach.cards.base import Card
-from chalkline.coach.cards.confirmation import ConfirmationCardSerializer, is_open_confirmation
+from chalkline.coach.cards.confirmation import (
+    CONFIRMATION_PROMPTS,
+    ConfirmationCardSerializer,
+    is_open_confirmation,
+)
 from chalkline.coach.cards.saved import SavedCardSerializer, build_saved_card
 from chalkline.coach.errors import CardStateError, InvalidOptionError
 from chalkline.coach.models import Message
@@ -82,7 +86,10 @@ def lock_card(user: User, message_id: UUID, card_index: int) -> tuple[Message, C
 
 def replace_card(message: Message, card_index: int, card: Card) -> None:
     message.cards[card_index] = card
-    message.save(update_fields=["cards", "entry_ids"])
+    if not any(map(is_open_confirmation, message.cards)):
+        for prompt in CONFIRMATION_PROMPTS.values():
+            message.text = " ".join(message.text.replace(prompt, "").split())
+    message.save(update_fields=["cards", "entry_ids", "text"])
 
 
 def parse_entry(representation: dict[str, Any]) -> EntryData:

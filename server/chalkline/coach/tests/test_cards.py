@@ -64,6 +64,15 @@ def test_repeated_confirmation_saves_the_first_choice_once(api_client, question)
     assert list_weights(api_client) == [84]
 
 
+def test_confirmed_reply_no_longer_says_that_nothing_is_saved(api_client):
+    turn = send_message(api_client, "Weighed 814 this morning")
+    assert "Nothing is saved" in turn["reply"]["text"]
+
+    response = post_card_action(api_client, turn, "confirm")
+
+    assert response.json()["message"]["text"] == ""
+
+
 def test_discarded_card_cannot_be_confirmed(api_client, question):
     post_card_action(api_client, question, "discard")
 

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from typing import Literal
 
 from chalkline.parsing.conversation.phrases import has_affirmed_match, simplify_text
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import build_food_key
 
 FactCategory = Literal["injury", "diet", "avoided_food", "equipment", "other"]
 
@@ -62,6 +64,7 @@ AVOIDED_FOOD_PATTERN = re.compile(
     r"^(?:(?:im|i am) (?:allergic|intolerant) to|i (?:dont|do not|cant|cannot|never) eat) (.+)"
     r"|^i have an? (.+) allergy$"
 )
+DISLIKE_PATTERN = re.compile(r"^i (?:really )?(?:hate|dislike|dont like|cant stand) (.+)")
 NON_FOOD_PATTERN = re.compile(r"\b(enough|much|before|after|until|when|breakfast|lunch|dinner)\b")
 EQUIPMENT_FILLER = (
     r"a|an|and|or|some|only|just|got|with|pair|set|of|adjustable|resistance|access|to|at|home|my"
@@ -69,7 +72,7 @@ EQUIPMENT_FILLER = (
 )
 EQUIPMENT_PATTERN = re.compile(
     r"^(i|ive|all i|all ive|my (home )?gym|at home i|only)( (only|just|now|dont))*"
-    rf" (have|own|got|has|train)( ({'|'.join(EQUIPMENT.values())}|{EQUIPMENT_FILLER})\b)++$"
+    rf" (have|own|got|has|use|train|lift|work ?out)( ({'|'.join(EQUIPMENT.values())}|{EQUIPMENT_FILLER})\b)++$"
 )
 
 
@@ -89,11 +92,19 @@ def find_injured_areas(phrase: str) -> list[str]:
 
 
 def find_avoided_foods(text: str) -> list[str]:
-    match = AVOIDED_FOOD_PATTERN.match(simplify_text(text.replace(",", " and ")))
+    phrase = simplify_text(text.replace(",", " and "))
+    if match := DISLIKE_PATTERN.match(phrase):
+        # People dislike exercises and weekdays too.
+        names = split_names(match[1])
+        return names if all(build_food_key(name) in COMMON_FOODS_BY_KEY for name in names) else []
+    match = AVOIDED_FOOD_PATTERN.match(phrase)
     if match is None or NON_FOOD_PATTERN.search(match[0]):
         return []
-    foods = re.split(r"\b(?:and|or)\b", match[1] or match[2])
-    return [food.strip() for food in foods if food.strip()]
+    return split_names(match[1] or match[2])
+
+
+def split_names(phrase: str) -> list[str]:
+    return [name.strip() for name in re.split(r"\b(?:and|or)\b", phrase) if name.strip()]
 
 
 def classify_fact(text: str) -> FactClassification:

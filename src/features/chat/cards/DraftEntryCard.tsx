@@ -91,7 +91,9 @@ export function DraftEntryCard({ card, location }: DraftEntryCardProps) {
           value={value}
           unit={unit}
         />
-        <Text variant="captionStrong">{joinDetails(title, detail)}</Text>
+        {!card.reason.startsWith(title) && (
+          <Text variant="captionStrong">{joinDetails(title, detail)}</Text>
+        )}
         <Text variant="caption" color="textSecondary">
           {card.reason}
         </Text>

@@ -6,6 +6,10 @@ import { type Entry, estimateOneRepMax, type Meal, type WorkoutEntry } from '../
 import { t } from '../../../i18n';
 import { formatNumber } from '../../../lib';
 
+function SavedBadge() {
+  return <Badge icon="checkmark" label={t('chat.card.saved')} />;
+}
+
 function WorkoutBadge({ entry }: { entry: WorkoutEntry }) {
   const unit = useUnits();
   const records = useListPersonalRecordsQuery().data?.results ?? [];
@@ -18,7 +22,7 @@ function WorkoutBadge({ entry }: { entry: WorkoutEntry }) {
   const label = labelsByPriority.find(([type]) =>
     records.some((record) => record.entryId === entry.id && record.type === type),
   )?.[1];
-  if (!label) return null;
+  if (!label) return <SavedBadge />;
 
   return (
     <Animated.View entering={ZoomIn}>
@@ -31,11 +35,11 @@ function MealBadge({ meal }: { meal: Meal }) {
   if (meal.items.some(({ kcal }) => kcal === null)) {
     return <Badge tone="warning" label={t('chat.card.needsCalories')} />;
   }
-  return meal.estimated ? <Badge label={t('chat.card.estimated')} /> : null;
+  return meal.estimated ? <Badge label={t('chat.card.estimated')} /> : <SavedBadge />;
 }
 
 /** The one thing to notice about `entry`: a record that it holds, or a doubt about its figures. */
 export function EntryBadge({ entry }: { entry: Entry }) {
   if (entry.kind === 'workout') return <WorkoutBadge entry={entry} />;
-  return entry.kind === 'meal' ? <MealBadge meal={entry.meal} /> : null;
+  return entry.kind === 'meal' ? <MealBadge meal={entry.meal} /> : <SavedBadge />;
 }

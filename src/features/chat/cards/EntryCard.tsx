@@ -6,7 +6,8 @@ import { useUnits } from '../../../api';
 import { Badge, Card, Divider, ListRow, Row, TextButton } from '../../../components';
 import type { Entry } from '../../../entries';
 import { t } from '../../../i18n';
-import { describeEntry, EntryRow } from '../../logbook';
+import { useToday } from '../../../lib';
+import { describeEntry, EntryRow, formatDayName } from '../../logbook';
 
 interface EntryCardProps {
   entry: Entry;
@@ -18,11 +19,18 @@ interface EntryCardProps {
 export function EntryCard({ entry, status, undoButton }: EntryCardProps) {
   const navigation = useNavigation();
   const { title } = describeEntry(entry, useUnits());
+  const today = useToday();
   const openEditor = () => navigation.navigate('EntryEditor', { entryId: entry.id });
 
   return (
     <Card variant="list">
-      <EntryRow entry={entry} onPress={openEditor} />
+      <EntryRow
+        entry={entry}
+        subtitleSuffix={
+          entry.localDate === today ? undefined : formatDayName(entry.localDate, today)
+        }
+        onPress={openEditor}
+      />
       <Divider />
       <Row gap="xs">
         <Row fill>{status ? <Badge label={status} /> : <EntryBadge entry={entry} />}</Row>

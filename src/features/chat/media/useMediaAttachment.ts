@@ -9,6 +9,9 @@ import { useAppDispatch } from '../../../store/hooks';
 import { removeDraftAttachment } from '../state/chatThunks';
 import { attachmentPicked, type DraftAttachment } from '../state/composerSlice';
 
+const MAX_FILE_MEGABYTES = 200;
+const BYTES_PER_MEGABYTE = 1_000_000;
+
 type MediaKind = DraftAttachment['kind'];
 
 interface MediaAttachment {
@@ -22,7 +25,7 @@ export function useMediaAttachment(): MediaAttachment {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { mediaPicker, permissions } = useServices();
+  const { fileStore, mediaPicker, permissions } = useServices();
   const canSendVideo = useGetUsageQuery().data?.entitlements.video ?? false;
 
   function checkEntitlement(kind: MediaKind): boolean {
@@ -35,6 +38,13 @@ export function useMediaAttachment(): MediaAttachment {
     if (source === 'camera' && (await permissions.request('camera')) !== 'granted') return;
     const file = await mediaPicker[kind === 'image' ? 'pickPhoto' : 'pickVideo'](source);
     if (!file) return;
+    if (file.sizeBytes > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+      showToast({
+        message: t('chat.media.tooLarge', { limit: MAX_FILE_MEGABYTES }),
+        tone: 'danger',
+      });
+      return fileStore.deleteFile(file);
+    }
     await dispatch(removeDraftAttachment());
     dispatch(attachmentPicked({ kind, file }));
   }

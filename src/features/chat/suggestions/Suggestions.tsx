@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
 
 import { findUsualEntries } from './usualEntries';
 import { useUnits } from '../../../api';
@@ -18,14 +17,9 @@ import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { describeEntry } from '../../logbook';
 import { NextPlanChip } from '../../training';
+import { useCurrentMinuteMs, useRecentReply } from '../useRecentReply';
 
-const CLOCK_INTERVAL_MS = 60_000;
 const MIN_ENTRY_COUNT_FOR_REVIEW = 5;
-
-function subscribeToClock(onTick: () => void): () => void {
-  const timer = setInterval(onTick, CLOCK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
 
 /** Logs a meal or a habit again, or opens the form for a measurement. It uses no message quota. */
 function UsualEntryChip({ entry }: { entry: Entry }) {
@@ -65,11 +59,12 @@ export function Suggestions({ hasMessages }: { hasMessages: boolean }) {
   const dispatch = useAppDispatch();
   const entries = useAppSelector(selectEntries);
   const today = useToday();
-  const hour = useSyncExternalStore(subscribeToClock, () => new Date().getHours());
+  const hour = new Date(useCurrentMinuteMs()).getHours();
+  const hasFollowUps = Boolean(useRecentReply()?.followUps.length);
   const hasHistory = entries.length >= MIN_ENTRY_COUNT_FOR_REVIEW;
   const usualEntries = findUsualEntries(entries, today, hour);
-  // The empty thread has its own examples.
-  if (!hasMessages && usualEntries.length === 0) return null;
+  // The empty thread has its own examples, and a reply can have its own chips.
+  if (hasFollowUps || (!hasMessages && usualEntries.length === 0)) return null;
   const question = t(hasHistory ? 'chat.suggestions.weeklyReview' : 'chat.suggestions.help');
 
   return (

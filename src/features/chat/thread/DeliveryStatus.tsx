@@ -71,7 +71,7 @@ export function DeliveryStatus({ message }: { message: QueuedMessage }) {
         icon={status === 'offline' ? 'cloud-offline-outline' : 'time-outline'}
         text={t(`chat.thread.${status}`)}
       />
-      {attachments.length > 0 && (
+      {(attachments.length > 0 || failure?.kind === 'server') && (
         <Row style={styles.actions}>
           <TextButton label={t('common.cancel')} color="textSecondary" onPress={cancel} />
         </Row>

@@ -1,17 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, useState } from 'react';
 import { FlatList, type NativeScrollEvent, View } from 'react-native';
 
 import { CoachMessage } from './CoachMessage';
 import { DayLabel } from './DayLabel';
 import { selectThreadItems, type ThreadItem } from './threadItems';
 import { ThreadSkeleton } from './ThreadSkeleton';
+import { useAutoScroll } from './useAutoScroll';
 import { DeliveredUserMessage, QueuedUserMessage } from './UserMessage';
 import { useLazyListMessagesQuery } from '../../../api';
 import { Column, IconButton, RiseIn, TextButton } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
 import { selectHasEarlierMessages, selectMessages } from '../state/threadSlice';
 
 const SCROLLED_BACK_OFFSET = 48;
@@ -26,18 +28,18 @@ interface ThreadProps {
 /** An inverted list, so that the latest message stays in place as the keyboard resizes it. */
 export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
   const styles = useStyles();
+  const { background } = useTheme().colors;
   const listRef = useRef<FlatList<ThreadItem>>(null);
   const items = useAppSelector(selectThreadItems);
   const messages = useAppSelector(selectMessages);
   const hasEarlierMessages = useAppSelector(selectHasEarlierMessages);
   const [initialSequence] = useState(messages[0]?.sequence ?? 0);
   const [fetchPage, { isError, isFetching }] = useLazyListMessagesQuery({ refetchOnFocus: false });
-  const latestQueuedKey = items[0]?.type === 'queued' ? items[0].key : undefined;
+  const isNew = (item: ThreadItem) =>
+    item.type === 'queued' || item.message.sequence > initialSequence;
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    if (latestQueuedKey) listRef.current?.scrollToOffset({ offset: 0 });
-  }, [latestQueuedKey]);
+  useAutoScroll(listRef, items.find(isNew), isScrolledBack);
 
   function loadEarlierMessages() {
     if (hasEarlierMessages) void fetchPage({ before: messages.at(-1)?.sequence });
@@ -61,11 +63,7 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
         )}
         {item.type === 'user' && <DeliveredUserMessage message={item.message} />}
         {item.type === 'coach' && (
-          <CoachMessage
-            message={item.message}
-            isLatest={index === 0}
-            isNew={item.message.sequence > initialSequence}
-          />
+          <CoachMessage message={item.message} isLatest={index === 0} isNew={isNew(item)} />
         )}
       </Column>
     );
@@ -92,10 +90,12 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
+      <LinearGradient colors={[background, `${background}00`]} style={styles.topFade} />
       {isScrolledBack && (
         <RiseIn style={styles.jumpButton}>
           <IconButton
             icon="arrow-down"
+            variant="primary"
             accessibilityLabel={t('chat.thread.jumpToLatest')}
             onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
           />
@@ -106,8 +106,15 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.page },
+  // Messages fade out in the margin of whatever is above the thread.
+  container: { flex: 1, marginTop: -spacing.md },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.md,
+  },
+  topFade: { position: 'absolute', width: '100%', height: spacing.md, pointerEvents: 'none' },
   item: { paddingBottom: spacing.md },
   jumpButton: {
     position: 'absolute',

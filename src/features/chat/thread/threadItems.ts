@@ -2,8 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Message } from '../../../api';
 import { type QueuedMessage, selectQueuedMessages } from '../../../entries';
-import { type LocalDate, toLocalDate } from '../../../lib';
-import type { RootState } from '../../../store/hooks';
 import { getMessageKey, selectMessages } from '../state/threadSlice';
 
 export type ThreadItem =
@@ -24,10 +22,3 @@ export const selectThreadItems = createSelector(
     ];
   },
 );
-
-/** Tests whether the latest message is from `today` and has a chart, which needs the room. */
-export function selectEndsWithChart(state: RootState, today: LocalDate): boolean {
-  const [message] = selectMessages(state);
-  if (!message || toLocalDate(message.createdAt) !== today) return false;
-  return message.cards.some(({ type }) => type === 'chart');
-}

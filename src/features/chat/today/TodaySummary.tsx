@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
@@ -13,20 +13,7 @@ import { durationsMs, spacing } from '../../../theme';
 
 const RECENT_DAY_COUNT = 14;
 
-/** Today's food, or the week's training for a user who logs no food. */
-function SummaryContent() {
-  const goals = useListGoalsQuery().data?.results ?? [];
-  const firstRecentDate = addLocalDays(useToday(), -RECENT_DAY_COUNT);
-  const lastMealDate = useAppSelector((state) => selectMealEntries(state)[0]?.localDate ?? '');
-  const hasWorkouts = useAppSelector((state) => selectWorkoutEntries(state).length > 0);
-
-  if (hasWorkouts && lastMealDate < firstRecentDate) {
-    return <TrainingSummary targetDayCount={findTarget(goals, 'training_days', 'week')} />;
-  }
-  return <NutritionSummary targets={getNutrientTargets(goals)} />;
-}
-
-export function TodaySummary({ isCollapsed }: { isCollapsed: boolean }) {
+function Collapsible({ isCollapsed, children }: PropsWithChildren<{ isCollapsed: boolean }>) {
   const [height, setHeight] = useState(0);
   const collapsedFraction = useDerivedValue(() =>
     withTiming(isCollapsed ? 1 : 0, { duration: durationsMs.medium }),
@@ -42,9 +29,29 @@ export function TodaySummary({ isCollapsed }: { isCollapsed: boolean }) {
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[styles.content, collapseStyle]}
       >
-        <SummaryContent />
+        {children}
       </Animated.View>
     </View>
+  );
+}
+
+/** Today's food, or the week's training for a user who logs no food. */
+export function TodaySummary({ isCollapsed }: { isCollapsed: boolean }) {
+  const goals = useListGoalsQuery().data?.results ?? [];
+  const nutrientTargets = getNutrientTargets(goals);
+  const lastMealDate = useAppSelector((state) => selectMealEntries(state)[0]?.localDate ?? '');
+  const hasRecentMeal = lastMealDate >= addLocalDays(useToday(), -RECENT_DAY_COUNT);
+  const hasWorkouts = useAppSelector((state) => selectWorkoutEntries(state).length > 0);
+  if (!hasRecentMeal && !hasWorkouts && !nutrientTargets.kcal) return null;
+
+  return (
+    <Collapsible isCollapsed={isCollapsed}>
+      {hasWorkouts && !hasRecentMeal ? (
+        <TrainingSummary targetDayCount={findTarget(goals, 'training_days', 'week')} />
+      ) : (
+        <NutritionSummary targets={nutrientTargets} />
+      )}
+    </Collapsible>
   );
 }
 

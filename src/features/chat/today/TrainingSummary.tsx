@@ -11,8 +11,12 @@ import { useAppSelector } from '../../../store/hooks';
 import { createThemedStyles } from '../../../theme';
 import { useTrainingWeek } from '../../training';
 
-export function TrainingSummary({ targetDayCount }: { targetDayCount: number | undefined }) {
+function DayCell({ hasWorkout }: { hasWorkout: boolean }) {
   const styles = useStyles();
+  return <View style={[styles.day, hasWorkout && styles.trainedDay]} />;
+}
+
+export function TrainingSummary({ targetDayCount }: { targetDayCount: number | undefined }) {
   const navigation = useNavigation();
   const unit = useUnits();
   const days = useTrainingWeek();
@@ -47,7 +51,7 @@ export function TrainingSummary({ targetDayCount }: { targetDayCount: number | u
       <Row gap="xs" aria-hidden>
         {days.map(({ localDate, hasWorkout }) => (
           <Column key={localDate} fill gap="xs">
-            <View style={[styles.day, hasWorkout && styles.trainedDay]} />
+            <DayCell hasWorkout={hasWorkout} />
             <Text variant="footnote" color="textSecondary" align="center">
               {formatDate(localDate, 'weekdayNarrow')}
             </Text>
