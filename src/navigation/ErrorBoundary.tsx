@@ -1,7 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 
-import { LaunchScreen } from './LaunchScreen';
-import { EmptyState } from '../components';
+import { ErrorScreen } from './ErrorScreen';
 import { t } from '../i18n';
 
 type ErrorBoundaryProps = PropsWithChildren<{ onError: (error: unknown) => void }>;
@@ -21,18 +20,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   render() {
     if (!this.state.hasError) return this.props.children;
 
+    const clearError = () => this.setState({ hasError: false });
     return (
-      <LaunchScreen>
-        <EmptyState
-          icon="alert-circle-outline"
-          title={t('errors.crash.title')}
-          message={t('errors.crash.message')}
-          action={{
-            label: t('errors.crash.action'),
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
-      </LaunchScreen>
+      <ErrorScreen
+        title={t('errors.crash.title')}
+        message={t('errors.crash.message')}
+        onRetry={clearError}
+        onSignedOut={clearError}
+      />
     );
   }
 }

@@ -1,13 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { ErrorScreen } from './ErrorScreen';
 import { LaunchScreen } from './LaunchScreen';
 import { ONBOARDING_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 import type { ScreenRegistry } from './types';
 import { useNavigationRequests } from './useNavigationRequests';
 import {
-  endSession,
   getErrorMessage,
   restoreSession,
   selectNeedsOnboarding,
@@ -15,7 +15,6 @@ import {
   useGetProfileQuery,
   useProfile,
 } from '../api';
-import { Button, ErrorState } from '../components';
 import { t } from '../i18n';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
@@ -59,17 +58,10 @@ export function RootNavigator() {
   if (isSignedIn && !isError) return <LaunchScreen />;
 
   return (
-    <LaunchScreen>
-      <ErrorState
-        title={t('errors.accountLoad.title')}
-        message={getErrorMessage(error)}
-        onRetry={isSignedIn ? refetch : () => dispatch(restoreSession())}
-      />
-      <Button
-        label={t('errors.accountLoad.signOut')}
-        variant="secondary"
-        onPress={() => dispatch(endSession({ keepOutbox: true }))}
-      />
-    </LaunchScreen>
+    <ErrorScreen
+      title={t('errors.accountLoad')}
+      message={getErrorMessage(error)}
+      onRetry={isSignedIn ? refetch : () => dispatch(restoreSession())}
+    />
   );
 }

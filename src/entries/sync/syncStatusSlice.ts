@@ -1,6 +1,7 @@
 import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ApiFailure } from '../../api';
+import { entriesPulled } from '../cache/entryCacheSlice';
 import {
   messageCanceled,
   messageRejected,
@@ -10,6 +11,8 @@ import {
 
 interface SyncStatusState {
   hasSyncFailed: boolean;
+  /** A pull has more pages to fetch, as it does on a new phone or after an import. */
+  hasMorePages: boolean;
   isStorageFull: boolean;
   /** The retryable failure that has paused the message queue. */
   messageQueueFailure: ApiFailure | null;
@@ -24,6 +27,7 @@ export const syncStatusSlice = createSlice({
   name: 'syncStatus',
   initialState: (): SyncStatusState => ({
     hasSyncFailed: false,
+    hasMorePages: false,
     isStorageFull: false,
     messageQueueFailure: null,
     upload: null,
@@ -48,14 +52,19 @@ export const syncStatusSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(
-      isAnyOf(messageCanceled, messageRejected, messageRetried, messageSent),
-      (state) => {
-        state.messageQueueFailure = null;
-        state.upload = null;
-      },
-    ),
+    builder
+      .addCase(entriesPulled, (state, { payload }) => {
+        state.hasMorePages = payload.hasMore;
+      })
+      .addMatcher(
+        isAnyOf(messageCanceled, messageRejected, messageRetried, messageSent),
+        (state) => {
+          state.messageQueueFailure = null;
+          state.upload = null;
+        },
+      ),
   selectors: {
+    selectHasMorePages: (state) => state.hasMorePages,
     selectHasSyncFailed: (state) => state.hasSyncFailed,
     selectIsStorageFull: (state) => state.isStorageFull,
   },
@@ -68,4 +77,5 @@ export const {
   syncFailed,
   uploadProgressed,
 } = syncStatusSlice.actions;
-export const { selectHasSyncFailed, selectIsStorageFull } = syncStatusSlice.selectors;
+export const { selectHasMorePages, selectHasSyncFailed, selectIsStorageFull } =
+  syncStatusSlice.selectors;

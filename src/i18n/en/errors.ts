@@ -2,14 +2,11 @@ export const errors = {
   offline: 'You’re offline. Check your connection and try again.',
   timeout: 'That took too long. Check your connection and try again.',
   unknown: 'Something went wrong. Try again in a moment.',
-  accountLoad: {
-    title: 'Couldn’t open your account',
-    signOut: 'Use another account',
-  },
+  accountLoad: 'Couldn’t open your account',
+  signInAgain: 'Sign in again',
   crash: {
     title: 'Something went wrong',
     message: 'Your log is safe on this phone.',
-    action: 'Try again',
   },
   storageFull: {
     title: 'Your phone’s storage is full',

@@ -60,6 +60,7 @@ export const logbook = {
   sync: {
     loadFailed: 'Couldn’t load your logbook',
     loadFailedMessage: 'Check your connection. You can still add entries.',
+    downloading: 'Downloading your history…',
     offline: 'You’re offline',
     failed: 'Couldn’t sync',
     savedOnPhone: 'What you log is saved here and syncs later.',

@@ -18,8 +18,7 @@ export function LogbookRow({ entry, isRecord }: { entry: Entry; isRecord: boolea
   const handleDelete = () => deleteEntry(entry);
 
   return (
-    // The key resets the swipe offset when the list recycles this row for another entry.
-    <SwipeToDelete key={entry.id} onDelete={handleDelete}>
+    <SwipeToDelete onDelete={handleDelete}>
       <EntryRow
         entry={entry}
         subtitle={write && t(isRejected ? 'logbook.row.rejected' : 'logbook.row.waitingToSync')}

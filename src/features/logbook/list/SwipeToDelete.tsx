@@ -28,7 +28,7 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
       swipeGestureBegan={() => setIsButtonMounted(true)}
       onRowOpen={() => setIsButtonMounted(true)}
       onRowDidClose={() => setIsButtonMounted(false)}
-      // This would wrap the row in a second button.
+      // The default wraps the row in a second touchable.
       closeOnRowPress={false}
       style={styles.container}
     >

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useIsOnline } from '../../../api';
 import { Banner } from '../../../components';
-import { selectEntryWrites, selectHasSyncFailed, syncRequested } from '../../../entries';
+import {
+  selectEntryWrites,
+  selectHasMorePages,
+  selectHasSyncFailed,
+  syncRequested,
+} from '../../../entries';
 import { t } from '../../../i18n';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
@@ -12,6 +17,7 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const hasSyncFailed = useAppSelector(selectHasSyncFailed);
+  const hasMorePages = useAppSelector(selectHasMorePages);
   const writes = useAppSelector(selectEntryWrites);
   const rejectedWrites = Object.values(writes).filter((write) => write.rejectionMessage);
   const entryId = rejectedWrites[0]?.entry.id;
@@ -28,7 +34,17 @@ export function SyncBanner() {
       />
     );
   }
-  if (isOnline && !hasSyncFailed) return null;
+  if (isOnline && !hasSyncFailed) {
+    return (
+      hasMorePages && (
+        <Banner
+          tone="neutral"
+          icon="cloud-download-outline"
+          title={t('logbook.sync.downloading')}
+        />
+      )
+    );
+  }
 
   const retryAction = { label: t('common.retry'), onPress: () => dispatch(syncRequested()) };
   return (

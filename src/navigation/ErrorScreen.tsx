@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+
+import { endSession } from '../api';
+import { Button, Column, EmptyState, Screen } from '../components';
+import { t } from '../i18n';
+import { useAppDispatch } from '../store/hooks';
+import { spacing } from '../theme';
+
+interface ErrorScreenProps {
+  title: string;
+  message: string;
+  onRetry: () => void;
+  onSignedOut?: () => void;
+}
+
+/** Replaces the navigator. Signing in again clears cached data, which may be the error's cause. */
+export function ErrorScreen({ title, message, onRetry, onSignedOut }: ErrorScreenProps) {
+  const dispatch = useAppDispatch();
+
+  return (
+    <Screen>
+      <Column fill justify="center" gap="gap" style={styles.content}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={title}
+          message={message}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+        <Button
+          label={t('errors.signInAgain')}
+          variant="secondary"
+          onPress={() => dispatch(endSession({ keepOutbox: true })).then(onSignedOut)}
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: spacing.page } });
