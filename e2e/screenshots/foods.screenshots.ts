@@ -26,6 +26,12 @@ test('adding a meal', async ({ page, signIn, captureScreen }) => {
   await captureScreen('foods-editor');
   await pressButton(page, /^White rice, cooked, \d+ kcal/);
   await captureScreen('foods-editor-item');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await captureScreen('foods-editor-item-narrow');
+  await pressButton(page, 'Done');
+  await captureScreen('foods-editor-narrow');
+  await pressButton(page, 'Back');
+  await captureScreen('foods-search-narrow');
 });
 
 test('scanning', async ({ page, context, signIn, captureScreen }) => {
@@ -35,9 +41,8 @@ test('scanning', async ({ page, context, signIn, captureScreen }) => {
   await pressButton(page, 'Scan Oat bar');
   await page.getByRole('textbox', { name: 'Amount eaten' }).fill('50');
   await captureScreen('foods-scanner-product');
-  await pressButton(page, 'Log 205 kcal');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
-  await pressButton(page, 'Scan a barcode');
   await pressButton(page, 'Type a barcode');
   await page.getByRole('textbox', { name: 'Barcode' }).fill('2000000000009');
   await captureScreen('foods-scanner-typed');

@@ -18,6 +18,7 @@ from chalkline.catalog.vocabulary import load_food_word_set
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.segments import has_kind
 from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.vocabulary import SOURCED_NAMES
 from chalkline.parsing.meals.words import build_food_key, split_words
 
 PRODUCT_SAMPLE_SIZE = 15
@@ -65,11 +66,17 @@ def match_reference_food(name: FoodName, common_rows: dict[str, Food]) -> FoodMa
         record = find_usda_food(name) or find_product_by_name(name)
         if record:
             return FoodMatch(record, name.food.piece_g if name.food else None)
-    # The last noun says what a food is: "apple snail" is not an apple.
-    if not name.food or name.head.kind != "FOOD" or name.food.id not in common_rows:
+    if not name.food or is_look_alike(name) or name.food.id not in common_rows:
         return None
     record = build_food_record(common_rows[name.food.id])
     return FoodMatch(record, name.food.piece_g, is_partial=has_unknown_word)
+
+
+def is_look_alike(name: FoodName) -> bool:
+    """Return whether an unknown word says what the food is: "apple snail", "kangaroo steak"."""
+    head_index = name.tokens.index(name.head)
+    has_unknown_source = has_kind(name.tokens[:head_index][-1:], "UNKNOWN")
+    return name.head.kind == "UNKNOWN" or (has_unknown_source and name.head.key in SOURCED_NAMES)
 
 
 def list_words(name: FoodName, kinds: Iterable[str]) -> list[str]:

@@ -44,6 +44,7 @@ def search_plain_foods(words: list[str]) -> list[FoodRecord]:
         "tier",
         order_matches_first(Q(keys__contains=[" ".join(words)])),
         order_matches_first(Q(search_vector=build_search_query(words))),
+        order_matches_first(Q(name__icontains=words[-1])),
         "rank",
     )
     return [build_food_record(food) for food in foods[:RESULT_LIMIT]]

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { BLANK_ITEM, buildFoodItem } from './meals/mealItems';
+import { buildMeal } from './meals/meals';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import {
   backend,
@@ -10,8 +12,6 @@ import {
   server,
 } from '../../../dev/testing';
 import { OAT_BAR_BARCODE, WHITE_RICE } from '../../../dev/testing/handlers/foods';
-import { BLANK_ITEM, buildFoodItem } from './meals/mealItems';
-import { buildMeal } from './meals/meals';
 import type { MealItem } from '../../entries';
 
 const OFFLINE_TEXT = 'Offline — saved as note, will process when online';

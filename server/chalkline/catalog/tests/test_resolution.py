@@ -48,7 +48,7 @@ def test_name_is_matched(resolve_food, name, expected_name):
     assert resolve_food(name).match.record.name == expected_name
 
 
-@pytest.mark.parametrize("name", ["zorblax", "apple snail", "yakhni"])
+@pytest.mark.parametrize("name", ["zorblax", "apple snail", "kangaroo steak", "yakhni"])
 def test_unknown_food_takes_no_look_alike(resolve_food, name):
     create_product(name="Yakhni seasoning")
 

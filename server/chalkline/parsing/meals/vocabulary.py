@@ -48,6 +48,7 @@ ROLES = _invert_section("roles")
 AMBIGUOUS_NAMES = frozenset(_split_keys(_WORDS["foods"]["ambiguous"]))
 GENERIC_NAMES = frozenset(_split_keys(_WORDS["foods"]["generic"]))
 CATEGORY_NAMES = frozenset(_split_keys(_WORDS["foods"]["categories"]))
+SOURCED_NAMES = frozenset(_split_keys(_WORDS["foods"]["sourced"]))
 FLAVORED_GROUPS = frozenset(_split_keys(_WORDS["foods"]["flavored_groups"]))
 FLAVORED_NAMES = frozenset(_split_keys(_WORDS["foods"]["flavored_names"]))
 BRITISH_MEANINGS: dict[str, str] = _WORDS["british_meanings"]

@@ -46,9 +46,11 @@ export function AmountPicker({ value, onChange, portions }: AmountPickerProps) {
           onChange={(quantity) => onChange(resizePortion(value, quantity))}
           {...(isMetric ? METRIC_RANGE : HOUSEHOLD_RANGE)}
         />
-        <Text variant="caption" color="textSecondary" align="center">
-          {isMetric ? ' ' : formatWeighedPortion(value)}
-        </Text>
+        {!isMetric && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {formatWeighedPortion(value)}
+          </Text>
+        )}
       </Column>
       <ChipRow variant="center">
         {listChoices(portions, value.grams !== null).map((portion, index) => (

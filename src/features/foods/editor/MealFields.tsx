@@ -72,7 +72,7 @@ export function MealFields({ form, meal }: MealFieldsProps) {
         control={form.control}
         name="name"
         label={t('foods.form.name')}
-        placeholder={buildMealName(items)}
+        placeholder={buildMealName(items) || t('foods.search.startTitle')}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
       />

@@ -1,8 +1,11 @@
+import { View } from 'react-native';
+
 import { describeMeal } from './formatting';
 import { buildMeal, copyMealItems } from './meals';
 import { Icon, ListGroup, ListRow, SectionHeader } from '../../../components';
 import type { Meal } from '../../../entries';
 import { t } from '../../../i18n';
+import { createThemedStyles, radius } from '../../../theme';
 
 interface MealListProps {
   title: string;
@@ -12,6 +15,7 @@ interface MealListProps {
 }
 
 export function MealList({ title, meals, onSelect }: MealListProps) {
+  const styles = useStyles();
   if (meals.length === 0) return null;
   return (
     <>
@@ -27,7 +31,11 @@ export function MealList({ title, meals, onSelect }: MealListProps) {
               name: meal.name,
               detail: describeMeal(meal),
             })}
-            trailing={<Icon name="add-circle-outline" size={28} />}
+            trailing={
+              <View style={styles.addIcon}>
+                <Icon name="add" size={20} />
+              </View>
+            }
             onPress={() => onSelect(buildMeal(copyMealItems(meal), meal.name))}
           />
         ))}
@@ -35,3 +43,14 @@ export function MealList({ title, meals, onSelect }: MealListProps) {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  addIcon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.surfaceInset,
+  },
+}));

@@ -7,7 +7,7 @@ import {
   type MealItem,
 } from '../../../entries';
 import { t } from '../../../i18n';
-import { roundTo, sumBy } from '../../../lib';
+import { capitalizeFirst, roundTo, sumBy } from '../../../lib';
 
 export const MAX_NAME_LENGTH = 200;
 const MAX_NAMED_ITEM_COUNT = 3;
@@ -22,12 +22,17 @@ function sumFigure(items: MealItem[], name: FigureName): number | null {
   return isKnown ? sumBy(items, (item) => item[name] ?? 0) : null;
 }
 
-/** Returns "Chicken breast, White rice" for "Chicken breast, cooked" and "White rice, cooked". */
+/** Returns "white rice" for "White rice, cooked". A product keeps its capitals. */
+function shortenItemName({ name, barcode }: MealItem): string {
+  const shortName = name.replace(/,.*/, '');
+  return barcode ? shortName : shortName.toLowerCase();
+}
+
 export function buildMealName(items: MealItem[]): string {
-  const names = items
-    .slice(0, MAX_NAMED_ITEM_COUNT)
-    .map(({ name }) => (items.length > 1 ? name.split(',')[0] : name))
-    .join(', ');
+  if (items.length <= 1) return items[0]?.name ?? '';
+  const names = capitalizeFirst(
+    items.slice(0, MAX_NAMED_ITEM_COUNT).map(shortenItemName).join(', '),
+  );
   const count = items.length - MAX_NAMED_ITEM_COUNT;
   return (count > 0 ? t('foods.mealName.more', { names, count }) : names).slice(0, MAX_NAME_LENGTH);
 }

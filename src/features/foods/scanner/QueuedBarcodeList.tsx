@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { buildLookupEntry, buildUnknownProductMeal } from './barcodeLookups';
 import { IconButton, ListGroup, ListRow } from '../../../components';
 import { type BarcodeLookup, barcodeLookupRemoved, selectBarcodeLookups } from '../../../entries';
 import { t } from '../../../i18n';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { spacing } from '../../../theme';
 
 function QueuedBarcodeRow({ lookup }: { lookup: BarcodeLookup }) {
   const dispatch = useAppDispatch();
@@ -41,10 +43,14 @@ export function QueuedBarcodeList() {
   const lookups = useAppSelector(selectBarcodeLookups);
   if (lookups.length === 0) return null;
   return (
-    <ListGroup>
-      {lookups.map((lookup) => (
-        <QueuedBarcodeRow key={lookup.id} lookup={lookup} />
-      ))}
-    </ListGroup>
+    <View style={styles.list}>
+      <ListGroup>
+        {lookups.map((lookup) => (
+          <QueuedBarcodeRow key={lookup.id} lookup={lookup} />
+        ))}
+      </ListGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ list: { paddingTop: spacing.sm } });

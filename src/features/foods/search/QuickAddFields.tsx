@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormTextField, Text } from '../../../components';
+import { FormTextField, SummaryCard, Text } from '../../../components';
 import type { MealItem } from '../../../entries';
 import { t } from '../../../i18n';
+import { NutrientRow } from '../amount/NutrientRow';
 import { FigureFields } from '../editor/FigureFields';
-import { figuresSchema, formatFigures } from '../editor/figureForm';
+import { figuresSchema, formatFigures, parseFigures } from '../editor/figureForm';
 import { applyItemValues, type ItemValues } from '../editor/itemEdits';
 import { BLANK_ITEM } from '../meals/mealItems';
 import { MAX_NAME_LENGTH } from '../meals/meals';
@@ -27,13 +28,21 @@ export function buildQuickAddItem(values: ItemValues): MealItem {
 }
 
 export function QuickAddFields({ form }: { form: UseFormReturn<ItemValues> }) {
+  const figures = useWatch({
+    control: form.control,
+    compute: (values) => parseFigures(values, BLANK_ITEM),
+  });
   return (
     <FormProvider {...form}>
+      <SummaryCard>
+        <NutrientRow nutrients={figures} />
+      </SummaryCard>
       <FigureFields />
       <FormTextField
         control={form.control}
         name="name"
         label={t('foods.form.name')}
+        placeholder={t('foods.quickAdd.defaultName')}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
       />
