@@ -6,6 +6,7 @@ from django.db.models import Value
 from chalkline.catalog.selectors import list_user_food_keys
 from chalkline.catalog.vocabulary import load_food_word_set
 from chalkline.coach.context import CommandContext
+from chalkline.coach.models import Message, MessageRole
 from chalkline.coach.notes.exercise_aliases import get_exercise_aliases
 from chalkline.coach.selectors import get_last_entry_ids
 from chalkline.logbook.models import Entry, Habit, PersonalRecord
@@ -17,6 +18,7 @@ from chalkline.parsing.exercises import get_load_type
 # Sets with no name continue the last exercise only within this time.
 SESSION_TIMEOUT = timedelta(hours=3)
 HABIT_HISTORY = timedelta(days=180)
+PREVIOUS_TEXT_COUNT = 5
 
 
 def build_parse_context(context: CommandContext) -> ParseContext:
@@ -37,7 +39,18 @@ def build_parse_context(context: CommandContext) -> ParseContext:
         workout_plan_titles=tuple(context.user.workout_plans.values_list("title", flat=True)),
         last_entry_kind=last_entry_kind,
         last_exercise=last_exercise,
+        list_previous_texts=lambda: _list_previous_texts(context),
     )
+
+
+def _list_previous_texts(context: CommandContext) -> list[str]:
+    messages = Message.objects.filter(
+        user=context.user,
+        role=MessageRole.USER,
+        created_at__gt=context.written_at - SESSION_TIMEOUT,
+        created_at__lt=context.written_at,
+    )
+    return list(messages.order_by("-id").values_list("text", flat=True)[:PREVIOUS_TEXT_COUNT])
 
 
 def _list_logged_names(context: CommandContext) -> tuple[frozenset[str], frozenset[str]]:

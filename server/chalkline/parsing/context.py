@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 
@@ -26,6 +26,7 @@ class ParseContext:
         food_words: Every word of the food catalog's names.
         last_entry_kind: The kind of the entry that was last logged through chat.
         last_exercise: The exercise in progress, to which sets with no name belong.
+        list_previous_texts: Loads the user's last few messages, newest first. Few messages need it.
     """
 
     now: datetime
@@ -39,6 +40,7 @@ class ParseContext:
     workout_plan_titles: tuple[str, ...] = ()
     last_entry_kind: str | None = None
     last_exercise: str | None = None
+    list_previous_texts: Callable[[], Sequence[str]] = tuple
 
     @property
     def today(self) -> date:

@@ -18,7 +18,7 @@ _NOT_DONE_BEFORE = re.compile(
 )
 _DETAIL = re.compile(
     r"(?:about |for |day )?\d+ ?(?:m|min\w*|g|mg|iu|pages|days?(?: streak| in a row| straight)?)?"
-    r"|done|streak\W+\d+(?: days)?"
+    r"|done|streak\D{1,8}\d+(?: days)?"
 )
 _NAME = r"(?:my |the )?(?P<name>[a-z][a-z' -]{1,40}?)(?: habit)?"
 _MARK = r"\[(?:x|missed| )\]"

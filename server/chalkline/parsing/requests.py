@@ -24,9 +24,10 @@ SENTENCE_PARSERS: tuple[RequestParser, ...] = (
     parse_memory_request,
     parse_meal_repeat,
     parse_progress_request,
-    # Last, because it declines any question that it cannot answer.
-    parse_question,
 )
+
+# Tried after `SENTENCE_PARSERS`, because they decline any question that they cannot answer.
+QUESTION_PARSERS: tuple[RequestParser, ...] = (parse_question,)
 
 # Sentences about an earlier message's entry. After a note, "that" means the note instead.
 FOLLOW_UP_PARSERS: tuple[RequestParser, ...] = (parse_follow_up,)

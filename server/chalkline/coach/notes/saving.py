@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
+from chalkline.coach.cards.confirmation import CONFIRMATION_PROMPTS
 from chalkline.coach.cards.saved import build_saved_card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import format_count
@@ -40,11 +41,7 @@ def save_drafts(entries: Sequence[EntryData], context: CommandContext) -> Reply:
         reply.sentences.append(describe_saved_entries(reply.entries, context))
         reply.sentences += describe_unknown_foods(reply.entries) or filter(None, [insight])
     if confirmation_cards:
-        reply.sentences.append(
-            "The rest isn’t saved until you check it."
-            if accepted_entries
-            else "Nothing is saved yet. Please check this first."
-        )
+        reply.sentences.append(CONFIRMATION_PROMPTS["rest" if accepted_entries else "all"])
     reply.cards = [*map(build_saved_card, reply.entries), *confirmation_cards]
     return reply
 
@@ -56,7 +53,7 @@ def save_revision(entry: EntryData, previous_entry: EntryData, context: CommandC
     if entry.deleted:
         return save_deletion([entry.id], context)
     if card := review_draft(entry, get_record_values(context.user, [entry]), context):
-        return Reply(["Nothing is changed yet. Please check this first."], [card])
+        return Reply([CONFIRMATION_PROMPTS["correction"]], [card])
     entries = save_entries(user=context.user, entries=[entry])
     sentences = [
         f"Updated {describe_entry(entries[0], context)}.",

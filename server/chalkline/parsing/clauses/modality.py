@@ -29,6 +29,7 @@ _PRESENT = r"\b(?:today|now|this (?:morning|week|time)|tonight|yesterday|last ni
 # A modality continues through the sentence's later clauses until one matches its pattern here.
 _SCOPE_ENDS: dict[Modality, re.Pattern[str]] = {
     "question": re.compile(rf"^\W*i {PAST_VERB}"),
+    "request": re.compile(r"\bbut\b"),
     "hypothesis": re.compile(r"\bbut\b"),
     "plan": re.compile(
         rf"\b(?:but|so|current(?:ly)?|now|this morning)\b|{_OUTCOME}|^\W*(?:and "

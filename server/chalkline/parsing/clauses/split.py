@@ -10,7 +10,21 @@ _LIST_MARKER = re.compile(
     r"^(?:(?:[*•>#=_|]+|-+(?!\d+(?:\.\d+)? ?(?:kg|lb))|\+(?= )"
     r"|\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\)|\.(?= |[a-z]{2}))|[a-h]\d:? (?=[a-z])) ?)+"
 )
-_ABBREVIATIONS = ("oz", "approx", "tbsp", "tsp", "vs", "incl", "inc", "ext", "a.m", "p.m", "avg")
+_ABBREVIATIONS = (
+    "oz",
+    "fl",
+    "tbs",
+    "approx",
+    "tbsp",
+    "tsp",
+    "vs",
+    "incl",
+    "inc",
+    "ext",
+    "a.m",
+    "p.m",
+    "avg",
+)
 _SENTENCE_END = re.compile(
     "".join(rf"(?<!\b{re.escape(word)}\.)" for word in _ABBREVIATIONS)
     + r"(?<=[.!?]) (?!x ?\d|for \d|@|of )"

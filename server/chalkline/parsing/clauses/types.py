@@ -10,6 +10,7 @@ TopicKind = Literal["metric", "strength", "cardio", "sleep", "weight", "habit", 
 Modality = Literal[
     "report",
     "question",
+    "request",
     "plan",
     "hypothesis",
     "memory",

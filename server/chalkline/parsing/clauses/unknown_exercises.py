@@ -6,6 +6,7 @@ from itertools import dropwhile
 from chalkline.parsing.clauses.types import Clause, Topic
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises import TOKENIZER
+from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.spelling import COMMON_WORDS
 from chalkline.parsing.strength.notation import has_set_notation
@@ -81,7 +82,8 @@ def _read_name(text: str, start: int, end: int, context: ParseContext) -> Topic 
     if not has_name or len(words) > _MAX_NAME_WORDS or sum(map(is_filler, words)) > 1:
         return None
     name = text[words[0].start() : words[-1].end()]
-    name = context.exercise_aliases.get(name, name)
+    if is_food_text(name, context):
+        return None
     return Topic("strength", name, words[0].start(), words[-1].end())
 
 

@@ -1,0 +1,155 @@
+import pytest
+from hypothesis import given, seed, settings
+from hypothesis import strategies as st
+
+from chalkline.parsing.commands.entries import LogMetric, LogSleep, LogWeight, LogWorkout
+from chalkline.parsing.commands.meals import LogMeal
+from chalkline.parsing.commands.questions import QueryRecord
+from chalkline.parsing.message import MAX_MESSAGE_LENGTH
+from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_text
+
+FRAGMENTS = [
+    *[
+        "bench",
+        "dips",
+        "plank",
+        "ran",
+        "row",
+        "slept",
+        "bed",
+        "weight",
+        "steps",
+        "bp",
+        "mood",
+        "floss",
+        "eggs",
+        "yesterday",
+    ],
+    *[
+        "x",
+        "@",
+        "kg",
+        "k",
+        "s",
+        "m",
+        "h",
+        "st",
+        "for",
+        "at",
+        "of",
+        "to",
+        "sets",
+        "reps",
+        "rpe",
+        "bw",
+        "plates",
+        "pace",
+        "min",
+        "not",
+        "same",
+        "actually",
+    ],
+    *[
+        "0",
+        "1",
+        "5",
+        "12",
+        "100",
+        "62,5",
+        "2.5",
+        "7:30",
+        "1/0",
+        "999999999999",
+        "two",
+        "hundred",
+        "half",
+        "rounds",
+        "31 feb",
+    ],
+    *[", ", ",", ".", "/", "-", "+", ":", "(", ")", "?", "[x]", "\n", " ", " ", " ", " "],
+]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Bench 3×5 at 100, then 2 eggs, toast and a latte", [LogWorkout, LogMeal]),
+        ("slept 7h weight 80 steps 9000", [LogSleep, LogWeight, LogMetric]),
+        ("had a banana after my 5k run", [LogMeal, LogWorkout]),
+        ("benched 90x5, what's my best bench?", [LogWorkout, QueryRecord]),
+        ("Bench PR\n120x1", [LogWorkout]),
+        ("can you log squat 100x5?", [LogWorkout]),
+        ("dave benched 140x3 and I did 100x5", [LogWorkout]),
+        ("flapjack, 300 cals", [LogMeal]),
+    ],
+)
+def test_reads_each_kind_in_the_order_written(text, expected):
+    assert [type(command) for command in parse_text(text).commands] == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_days_ago"),
+    [
+        ("squat 100x5 and a 2k row yesterday", [1, 1]),
+        ("squat 100x5 yesterday, 105x5 today", [1, 0]),
+        ("weighed 80 three days ago", [3]),
+        ("ran 5k on Friday", [5]),
+        ("ran 5k last Wednesday", [7]),
+        ("2 March: ran 5k", [8]),
+        ("9/3/27 ran 5k", [1]),
+        ("Monday\nsquat 100x5\n\nTuesday\nbench 80x5", [2, 1]),
+        ("squat 100x5. That was yesterday", [1]),
+        ("ran 5k, still sore from yesterday", [0]),
+        ("slept 6 hours last night", [0]),
+        ("had 2 beers last night", [1]),
+    ],
+)
+def test_dates_each_entry(text, expected_days_ago):
+    commands = list_log_commands(text)
+
+    assert [(NOW.date() - command.local_date).days for command in commands] == expected_days_ago
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "is 100x5 on bench any good?",
+        "about to do 5x5 squats at 100",
+        "I'm running 10k on Sunday",
+        "Tomorrow:\nsquat 3x5 100\nbench 3x5 80",
+        "if I ran 5k and ate pizza I'd break even",
+        "didn't meditate",
+        "skipped my 30 min walk",
+        "tried 140x1 on squat but failed",
+        "saw a guy squat 200x5",
+        "my dog weighs 40kg",
+        "I used to weigh 95kg",
+        "I usually sleep 7 hours",
+        "weight up 2 lbs",
+        "gym costs 30 a month",
+    ],
+)
+def test_logs_nothing_that_the_user_did_not_do(text):
+    assert list_log_commands(text) == []
+
+
+def test_returns_the_part_that_it_did_not_understand():
+    assert parse_text("bench 100x5, flibber the wug").unparsed == ["flibber the wug"]
+
+
+def test_headings_and_remarks_leave_a_note_complete():
+    assert parse_text("Week 2, push day\nbench 100x5\nfelt good overall").is_complete
+
+
+@seed(20270310)
+@settings(max_examples=400, deadline=None, database=None)
+@given(
+    text=st.text() | st.lists(st.sampled_from(FRAGMENTS), max_size=30).map("".join),
+    repeat_count=st.sampled_from([1, 1, 1, 1, 30]),
+    last_entry_kind=st.sampled_from([None, "workout", "meal"]),
+)
+def test_any_text_parses_into_valid_commands(text, repeat_count, last_entry_kind):
+    result = parse_text((text * repeat_count)[:MAX_MESSAGE_LENGTH], last_entry_kind=last_entry_kind)
+
+    for command in result.commands:
+        assert type(command).model_validate(command.model_dump()) == command

@@ -1,0 +1,148 @@
+import pytest
+
+from chalkline.parsing.tests.helpers import format_sets, parse_command, parse_text
+
+
+@pytest.mark.parametrize(
+    ("notation", "expected"),
+    [
+        ("100 kg for 5", "100x5"),
+        ("70 9,9,7", "70x9 70x9 70x7"),
+        ("70x9,9,7", "70x9 70x9 70x7"),
+        ("70 9/9/7", "70x9 70x9 70x7"),
+        ("70, 9, 9, 7", "70x9 70x9 70x7"),
+        ("70 x9 x9 x7", "70x9 70x9 70x7"),
+        ("70 x9, x8", "70x9 70x8"),
+        ("70 9,8, 60 12,11", "70x9 70x8 60x12 60x11"),
+        ("120 2 105 5", "120x2 105x5"),
+        ("2x6 @ 85", "85x6 85x6"),
+        ("85 2x6", "85x6 85x6"),
+        ("2×6 85", "85x6 85x6"),
+        ("2*6*85", "85x6 85x6"),
+        ("2 by 6 at 85", "85x6 85x6"),
+        ("85x6x2", "85x6 85x6"),
+        ("6x85kg", "85x6"),
+        ("10x60, 8x70", "60x10 70x8"),
+        ("5@90, 3@100", "90x5 100x3"),
+        ("90/5, 100/3", "90x5 100x3"),
+        ("90x5,100x3", "90x5 100x3"),
+        ("90(5) 100(3)", "90x5 100x3"),
+        ("60/70/80 x 4", "60x4 70x4 80x4"),
+        ("3x10 @ 50,55,60", "50x10 55x10 60x10"),
+        ("1x5, 1x8 @ 75", "75x5 75x8"),
+        ("45 (14x2)", "45x14 45x14"),
+        (", 95kg, 2 sets, 4 reps", "95x4 95x4"),
+        ("2 sets of 95 for 4", "95x4 95x4"),
+        ("115 for a double", "115x2"),
+        ("2 triples at 105", "105x3 105x3"),
+        ("singles: 110, 115", "110x1 115x1"),
+        ("new 3RM 112.5", "112.5x3"),
+        ("bar x 12, 50x6", "20x12 50x6"),
+        ("1 plate for 10", "60x10"),
+        ("82,5kg x 4", "82.5x4"),
+        ("4x70k", "70x4"),
+        ("one oh five for three", "105x3"),
+        ("90x5, 1 more set", "90x5 90x5"),
+        ("90x5, no wait 92.5", "92.5x5"),
+        ("3x5 90 (5,5,3)", "90x5 90x5 90x3"),
+        ("3x5 at 90 but only got 4 on the last set", "90x5 90x5 90x4"),
+        ("1x5+ 90 (9 reps)", "90x9"),
+        ("was meant to be 3x5 at 90 but got 5,4,3", "90x5 90x4 90x3"),
+        ("90x5 100x3 110x1 fail", "90x5 100x3"),
+        ("110x0, 100x2", "100x2"),
+        ("90x5 (last week 87.5x5)", "90x5"),
+        ("90x5 going for 95 next time", "90x5"),
+        ("1x5 90kg rest 120s", "90x5"),
+        ("5/3/1 week 1: 80x5", "80x5"),
+        ("\nSets: 2\nReps: 7\nWeight: 65", "65x7 65x7"),
+        ("2x8\n70x8\n70x6", "70x8 70x6"),
+        ("\n1) 90x5\nfelt clean\n2) 95x3", "90x5 95x3"),
+    ],
+)
+def test_reads_the_sets_of_a_loaded_exercise(notation, expected):
+    assert format_sets(parse_command(f"bench {notation}").sets) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("dips 11, 8", "0x11 0x8"),
+        ("pullups 9 7 5", "0x9 0x7 0x5"),
+        ("22 push-ups", "0x22"),
+        ("push-ups 25x2", "0x25 0x25"),
+        ("45 pushups (25, 20)", "0x25 0x20"),
+        ("chins 2 x max (9, 6)", "0x9 0x6"),
+        ("chins BW+12.5 2x4", "12.5x4 12.5x4"),
+        ("chins bwx9, +10 x 5", "0x9 10x5"),
+        ("db curls 16x11", "16x11"),
+        ("db bench 32s x 7", "32x7"),
+        ("lateral raise 8x15, 10x12", "8x15 10x12"),
+        ("2 rounds: 12 burpees", "0x12 0x12"),
+    ],
+)
+def test_reads_body_weight_and_dumbbell_sets(text, expected):
+    assert format_sets(parse_command(text).sets) == expected
+
+
+@pytest.mark.parametrize(
+    ("notation", "expected"),
+    [
+        ("125x4 @9", [9]),
+        ("2x4 @ 125 rpe 8.5", [8.5, 8.5]),
+        ("125x4@8, 130x4@9", [8, 9]),
+        ("125x4 2 rir", [8]),
+        ("1x12 @ 10", [None]),
+    ],
+)
+def test_reads_rpe(notation, expected):
+    assert [item.rpe for item in parse_command(f"squat {notation}").sets] == expected
+
+
+def test_written_unit_overrides_the_profile_unit():
+    assert parse_command("squat 95kg x 5", units="lb").sets[0].load_unit == "kg"
+
+
+def test_plates_follow_the_profile_unit():
+    assert format_sets(parse_command("squat 3 plates x 2", units="lb").sets) == "315x2"
+
+
+def test_marks_warm_up_sets():
+    command = parse_command("deadlift: warm up 70x5, 110x3, then 150x5")
+
+    assert [item.set_type for item in command.sets] == ["warmup", "warmup", "working"]
+
+
+@pytest.mark.parametrize("text", ["plank 2x75s", "plank 2x75", "plank 2 x 1:15"])
+def test_reads_a_hold_in_seconds(text):
+    assert [item.duration_sec for item in parse_command(text).sets] == [75, 75]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Upper, week 4\n1. OHP 45x6\n2. Chins 8\nfelt fine",
+        "ohp 45x6 chins 8",
+        "OHP:\n45kg x 6\n\nChin ups:\n8",
+        "OHP 45x6 | rows skipped | chins x8",
+    ],
+)
+def test_splits_a_session_into_exercises(text):
+    sessions = {item.exercise: format_sets(item.sets) for item in parse_text(text).commands}
+
+    assert sessions == {"overhead press": "45x6", "chin-up": "0x8"}
+
+
+def test_shares_a_scheme_between_exercises():
+    commands = parse_text("chins and dips 2x6 each").commands
+
+    assert [format_sets(command.sets) for command in commands] == ["0x6 0x6", "0x6 0x6"]
+
+
+def test_gives_both_readings_of_a_light_pair():
+    command = parse_command("lateral raise 8x12")
+
+    assert (len(command.sets), format_sets(command.alternative_sets)) == (8, "8x12")
+
+
+def test_keeps_a_remark_as_the_note():
+    assert parse_command("squat 120x3, felt really slow").note == "felt really slow"
