@@ -1,3 +1,5 @@
+import { subDays } from 'date-fns';
+
 import type { Habit, Measurement } from '../../src/api';
 import {
   buildEntryFields,
@@ -11,7 +13,6 @@ import {
   type WorkoutEntry,
   type WorkoutSet,
 } from '../../src/entries';
-import { subDays } from 'date-fns';
 
 type FieldOverrides = Partial<EntryFields> & { daysAgo?: number };
 

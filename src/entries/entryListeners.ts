@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { api, sessionStarted, signOutRequested } from '../api';
 import { entriesPulled, entriesReceived } from './cache/entryCacheSlice';
 import { loadEntryCache } from './cache/entryStorage';
 import {
@@ -12,7 +13,6 @@ import {
 import { syncEntries } from './sync/entrySync';
 import { deleteAttachmentFiles, sendQueuedMessages } from './sync/messageSync';
 import { startSyncWorker } from './sync/syncWorker';
-import { api, sessionStarted, signOutRequested } from '../api';
 import type { AppStartListening } from '../store/hooks';
 
 /** The tags of the queries that the server computes from entries. */

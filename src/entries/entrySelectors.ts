@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { findEntry, getMonthKey, upsertEntries } from './cache/entryMonths';
 import type { Entry, EntryKind, EntryOfKind, WorkoutEntry } from './entry';
@@ -6,7 +7,6 @@ import { selectEntryWrites } from './outbox/outboxSlice';
 import { getExerciseName } from './workoutSets';
 import { groupBy, type LocalDate, memoizeByReference } from '../lib';
 import type { RootState } from '../store/hooks';
-import { shallowEqual } from 'react-redux';
 
 const NO_ENTRIES: never[] = [];
 

@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 
 import { useDeepLinks } from './deepLinks';
 import { RootNavigator } from './RootNavigator';
 import { OverlayProvider } from '../components';
 import { useTheme } from '../theme';
-import type { PropsWithChildren } from 'react';
 
 /** The navigation container and every screen. `children` are drawn above the screens. */
 export function AppNavigation({ children }: PropsWithChildren) {

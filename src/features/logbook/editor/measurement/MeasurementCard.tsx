@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useUnits } from '../../../../api';
 import { Field, Row, Text, TextInput } from '../../../../components';
 import type { Entry } from '../../../../entries';
 import { t } from '../../../../i18n';
 import { useToday } from '../../../../lib';
 import { createThemedStyles, radius, spacing } from '../../../../theme';
-import { useUnits } from '../../../../api';
 import { describeEntry } from '../../summary/describeEntry';
 import { formatDayName, joinDetails } from '../../summary/formatting';
 import { usePreviousEntry } from '../EditedEntryContext';
