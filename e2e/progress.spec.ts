@@ -1,11 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { sendMessage } from './support/chat';
 import { expect, openTab, test } from './support/fixtures';
-
-async function sendMessage(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
-}
 
 test('a dashboard asked for in chat opens with its macro and weight widgets', async ({
   page,
@@ -35,9 +29,12 @@ test('a chart from the thread can be saved to a dashboard', async ({ page, signI
 
 test('editing an entry behind a chart updates the chart and its dashboard', async ({
   page,
-  signIn,
+  createAccount,
+  openApp,
 }) => {
-  await signIn();
+  const account = await createAccount();
+  await account.api.put('/profile', { goalType: 'lose_fat' });
+  await openApp(account);
   await sendMessage(page, 'Weighed 82 kg');
   await openTab(page, 'Progress');
   await page.getByRole('button', { name: /^Trend weight, 82 kg/ }).click();
@@ -49,4 +46,17 @@ test('editing an entry behind a chart updates the chart and its dashboard', asyn
   await expect(page.getByRole('img', { name: /^Trend weight: 80 kg/ })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: /^Trend weight, 80 kg/ })).toBeVisible();
+});
+
+test('dragging a sheet down closes it', async ({ page, signIn }) => {
+  await signIn();
+  await openTab(page, 'Progress');
+  await page.getByRole('button', { name: 'New dashboard' }).click();
+
+  await page.getByRole('heading', { name: 'New dashboard' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(160, 840, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

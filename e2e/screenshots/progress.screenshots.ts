@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/entries';
 import { openTab, test } from '../support/fixtures';
 
 const WIDGET_SETS = {
-  lines: [
+  Lines: [
     {
       type: 'line',
       metricKeys: ['protein_g', 'carbs_g', 'fat_g'],
@@ -12,15 +13,15 @@ const WIDGET_SETS = {
     },
     { type: 'line', metricKeys: ['weight_trend', 'kcal'], range: '1y', aggregation: 'avg' },
   ],
-  bars: [
+  Bars: [
     { type: 'bar', metricKeys: ['volume'], range: '90d', aggregation: 'sum' },
     { type: 'bar', metricKeys: ['protein_g', 'carbs_g'], range: '7d', aggregation: 'avg' },
   ],
-  heatmaps: [
+  Heatmaps: [
     { type: 'heatmap', metricKeys: ['training_days'], range: '1y', aggregation: 'sum' },
     { type: 'heatmap', metricKeys: ['sleep_hours'], range: '30d', aggregation: 'avg' },
   ],
-  numbers: [
+  Numbers: [
     {
       type: 'summary',
       metricKeys: ['kcal', 'sleep_hours', 'training_days'],
@@ -31,11 +32,18 @@ const WIDGET_SETS = {
     { type: 'stat', metricKeys: ['e1rm:bench press'], range: '90d', aggregation: 'max' },
     { type: 'stat', metricKeys: ['volume', 'sets'], range: '30d', aggregation: 'sum' },
   ],
+  'A dashboard whose name runs on to the sixty-character limit': [
+    {
+      type: 'line',
+      metricKeys: ['e1rm:single-arm half-kneeling landmine press with a pause'],
+      range: '7d',
+      aggregation: 'max',
+    },
+    { type: 'bar', metricKeys: ['volume'], range: '7d', aggregation: 'avg' },
+    { type: 'stat', metricKeys: ['custom:steps'], range: '7d', aggregation: 'avg' },
+    { type: 'line', metricKeys: ['e1rm:deadlift'], range: '7d', aggregation: 'max' },
+  ],
 };
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).first().click();
-}
 
 async function openSection(page: Page, name: string) {
   await openTab(page, 'Progress');
@@ -84,10 +92,10 @@ test('widget types', async ({ page, createAccount, openApp, captureScreen }) => 
   await openApp(account);
   await openTab(page, 'Progress');
 
-  for (const title of Object.keys(WIDGET_SETS)) {
+  for (const [index, title] of Object.keys(WIDGET_SETS).entries()) {
     await pressButton(page, title);
     await page.getByRole('button', { name: 'Edit dashboard' }).waitFor();
-    await captureScreen(`progress-widgets-${title}`);
+    await captureScreen(`progress-widgets-${index + 1}`);
   }
 });
 

@@ -5,7 +5,7 @@ import { formatDate, formatPastDate } from '../../lib';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Row } from '../layout/Flex';
 import { Text } from '../Text';
-import { formatQuantity } from './chartText';
+import { formatSeriesValue } from './chartText';
 import { SeriesSwatch } from './SeriesSwatch';
 import type { ChartData, TouchTarget } from './types';
 
@@ -36,7 +36,7 @@ export function ChartTooltip({ data, target: { date, x }, chartWidth }: ChartToo
             <Row key={index} gap="xs">
               {data.series.length > 1 && <SeriesSwatch seriesIndex={index} />}
               <Text variant="label">
-                {point ? formatQuantity(point.value, series) : t('charts.notLogged')}
+                {point ? formatSeriesValue(point.value, series) : t('charts.notLogged')}
               </Text>
             </Row>
           );

@@ -1,12 +1,9 @@
 import type { ChartData, ChartSeries, DateRange } from './types';
 import { t } from '../../i18n';
-import { countDaysBetween, formatDate, formatNumber } from '../../lib';
+import { countDaysBetween, formatDate, formatQuantity } from '../../lib';
 
-export function formatQuantity(
-  value: number,
-  { unit, decimals }: Pick<ChartSeries, 'unit' | 'decimals'>,
-): string {
-  return `${formatNumber(value, decimals)} ${unit}`.trim();
+export function formatSeriesValue(value: number, { unit, decimals }: ChartSeries): string {
+  return formatQuantity(value, unit, decimals);
 }
 
 function describeSeries(series: ChartSeries): string {
@@ -17,15 +14,15 @@ function describeSeries(series: ChartSeries): string {
   const values = points.map((point) => point.value);
   const summary = t(points.length === 1 ? 'charts.summary.single' : 'charts.summary.range', {
     label,
-    first: formatQuantity(firstPoint.value, series),
+    first: formatSeriesValue(firstPoint.value, series),
     firstDate: formatDate(firstPoint.date, 'dayMonth'),
-    last: formatQuantity(lastPoint.value, series),
+    last: formatSeriesValue(lastPoint.value, series),
     lastDate: formatDate(lastPoint.date, 'dayMonth'),
-    lowest: formatQuantity(Math.min(...values), series),
-    highest: formatQuantity(Math.max(...values), series),
+    lowest: formatSeriesValue(Math.min(...values), series),
+    highest: formatSeriesValue(Math.max(...values), series),
   });
   if (goal === null) return summary;
-  return `${summary} ${t('charts.summary.goal', { goal: formatQuantity(goal, series) })}`;
+  return `${summary} ${t('charts.summary.goal', { goal: formatSeriesValue(goal, series) })}`;
 }
 
 /** Returns the screen reader's summary of a line or bar chart. */

@@ -1,5 +1,6 @@
 export { BarChart } from './BarChart';
-export { describeChart, describeHeatmap, formatQuantity } from './chartText';
+export { describeChart, describeHeatmap } from './chartText';
+export { EmptyPlot } from './EmptyPlot';
 export { Heatmap } from './Heatmap';
 export { LineChart } from './LineChart';
 export { SeriesSwatch } from './SeriesSwatch';

@@ -71,6 +71,7 @@ function SheetPanel({
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
+  const bottomPadding = { paddingBottom: bottomInset };
   const { swipeGesture, swipeStyle } = useSwipeToDismiss(onClose);
 
   return (
@@ -89,12 +90,7 @@ function SheetPanel({
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            isFullHeight && styles.grow,
-            { paddingBottom: bottomInset },
-            swipeStyle,
-          ]}
+          style={[styles.panel, isFullHeight && styles.grow, swipeStyle]}
         >
           <GestureDetector gesture={swipeGesture}>
             <View collapsable={false} style={styles.header}>
@@ -117,11 +113,13 @@ function SheetPanel({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>

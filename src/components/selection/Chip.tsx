@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { use, useEffect, useState } from 'react';
+import type { LayoutRectangle } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import type { Action } from '../buttons/TextButton';
@@ -7,10 +7,7 @@ import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../Icon';
 import { Row } from '../layout/Flex';
 import { Text } from '../Text';
-
-const CHIP_HEIGHT = 36;
-const CHIP_GAP = 7;
-const TARGET_OVERHANG = (sizes.touchTarget - CHIP_HEIGHT) / 2;
+import { CHIP_HEIGHT, CHIP_TARGET_OVERHANG, ScrollToChipContext } from './ChipRow';
 
 interface ChipProps extends Action {
   isSelected?: boolean;
@@ -27,11 +24,19 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textPrimary';
+  const scrollToChip = use(ScrollToChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    if (isSelected && layout) scrollToChip?.(layout);
+  }, [isSelected, layout, scrollToChip]);
+
   return (
     <Touchable
       {...touchableProps}
       accessibilityLabel={accessibilityLabel ?? label}
       aria-selected={isSelected}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
       style={styles.target}
     >
       <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
@@ -44,31 +49,8 @@ export function Chip({
   );
 }
 
-interface ChipRowProps extends PropsWithChildren {
-  /** `scroll` expects a parent with the page margin, and scrolls out to the screen's edges. */
-  variant?: 'scroll' | 'wrap' | 'center';
-}
-
-export function ChipRow({ variant = 'scroll', children }: ChipRowProps) {
-  const styles = useStyles();
-  if (variant !== 'scroll') {
-    return <View style={[styles.wrap, variant === 'center' && styles.center]}>{children}</View>;
-  }
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { maxWidth: 260, paddingVertical: TARGET_OVERHANG },
+  target: { maxWidth: 260, paddingVertical: CHIP_TARGET_OVERHANG },
   chip: {
     minWidth: sizes.touchTarget,
     minHeight: CHIP_HEIGHT,
@@ -80,18 +62,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  wrap: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: CHIP_GAP,
-    marginVertical: -TARGET_OVERHANG,
-  },
-  center: { justifyContent: 'center' },
-  scrollView: {
-    flexGrow: 0,
-    flexShrink: 0,
-    marginHorizontal: -spacing.page,
-    marginVertical: -TARGET_OVERHANG,
-  },
-  scrollContent: { gap: CHIP_GAP, paddingHorizontal: spacing.page },
 }));

@@ -21,7 +21,7 @@ function extractCode(text: string): string {
 export function CodeField({ code, onChange, error }: CodeFieldProps) {
   const styles = useStyles();
   return (
-    <Field error={error}>
+    <Field hint={t('auth.verify.hint')} error={error}>
       <View>
         <Row gap="sm" aria-hidden>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

@@ -14,7 +14,8 @@ export const auth = {
   verify: {
     headline: 'Check your',
     headlineAccent: 'inbox.',
-    description: 'We sent a six-digit code to %{email}. It works for 10 minutes.',
+    description: 'We sent a six-digit code to %{email}.',
+    hint: 'It works for 10 minutes. If you can’t see it, look in spam.',
     code: 'Six-digit code',
     incompleteCode: 'Enter all six digits.',
     submit: 'Sign in',

@@ -22,6 +22,12 @@ export const progress = {
   types: { line: 'Line', bar: 'Bars', heatmap: 'Heatmap', stat: 'Number', summary: 'Summary' },
   ranges: { '7d': '7 days', '30d': '30 days', '90d': '90 days', '1y': '1 year' },
   aggregations: { avg: 'Average', sum: 'Total', last: 'Latest', max: 'Highest' },
+  aggregatedUnits: {
+    avg: '%{unit} average',
+    sum: '%{unit} total',
+    last: '%{unit} latest',
+    max: '%{unit} highest',
+  },
   metrics: {
     title: 'Choose a metric',
     search: 'Search metrics',
@@ -70,7 +76,7 @@ export const progress = {
     noWidgetsTitle: 'Nothing here yet',
     noWidgetsMessage: 'Add a chart, heatmap or number for anything you log.',
     noDataTitle: 'Your charts fill in as you log',
-    noDataMessage: 'One weigh-in, meal or set is enough to start.',
+    noDataMessage: 'Start with a weigh-in or a set.',
     logNow: 'Log now',
 
     widgets: 'Widgets',

@@ -5,6 +5,7 @@ import { buildValueLabels, getValueAxisWidth } from './valueAxis';
 
 /** Keeps a line's end marker and the highest tick's label inside the chart. */
 const EDGE_INSET = 8;
+const UNIT_LABEL_HEIGHT = 14;
 
 export interface ChartSize {
   width: number;
@@ -28,15 +29,22 @@ export function buildChartFrame(
   const plot = {
     left: leftAxis ? getValueAxisWidth(leftAxis) : 0,
     right: width - (rightAxis ? getValueAxisWidth(rightAxis) : 0),
-    top: EDGE_INSET,
+    top: EDGE_INSET + (leftAxis ? UNIT_LABEL_HEIGHT : 0),
     bottom: height - (variant === 'sparkline' ? EDGE_INSET : DATE_AXIS_HEIGHT),
   };
+  const unitLabels: AxisLabel[] = leftAxis
+    ? [
+        { text: rightAxis.unit, x: width, y: EDGE_INSET, anchor: 'end' },
+        { text: leftAxis.unit, x: 0, y: EDGE_INSET, anchor: 'start' },
+      ]
+    : [];
   return {
     plot,
     gridLineYs: rightAxis ? [plot.top, (plot.top + plot.bottom) / 2, plot.bottom] : [],
     valueLabels: [
       ...(rightAxis ? buildValueLabels(rightAxis, plot, width, 'end') : []),
       ...(leftAxis ? buildValueLabels(leftAxis, plot, 0, 'start') : []),
+      ...unitLabels,
     ],
   };
 }

@@ -40,7 +40,7 @@ function ChartValues({ chart, variant, badge }: ChartPanelProps) {
     const label = `${t(`progress.aggregations.${series.aggregation}`)} · ${chart.rangeLabel}`;
     return (
       <Row wrap justify="space-between" gap="sm">
-        <MetricValue {...getHeadline(series)} size="large" label={label} />
+        <MetricValue {...getHeadline(series)} unit={series.valueUnit} size="large" label={label} />
         {changeBadge}
       </Row>
     );

@@ -1,8 +1,8 @@
 import type { Chart, ChartChange, ChartConfigRequest, ChartSeries, Metric } from '../../../api';
 import type { ChartData } from '../../../components/charts';
-import { describeChart, describeHeatmap, formatQuantity } from '../../../components/charts';
+import { describeChart, describeHeatmap } from '../../../components/charts';
 import { t } from '../../../i18n';
-import { formatNumber } from '../../../lib';
+import { formatNumber, formatQuantity } from '../../../lib';
 
 export const MISSING_VALUE = '–';
 
@@ -59,16 +59,21 @@ export function hasChartData(chart: Chart): boolean {
 }
 
 /** Returns the `value` and `unit` props of a series' headline MetricValue. */
-export function getHeadline({ value, valueUnit, metric }: ChartSeries): {
+export function getHeadline({ aggregation, value, valueUnit, metric }: ChartSeries): {
   value: string;
   unit: string;
 } {
   if (value === null) return { value: MISSING_VALUE, unit: '' };
-  return { value: formatNumber(value, metric.decimals), unit: valueUnit };
+  // "85 kg" reads as the current weight, so an unusual aggregation is named.
+  const isAmbiguous = aggregation !== metric.defaultAggregation && valueUnit === metric.unit;
+  const unit = isAmbiguous
+    ? t(`progress.aggregatedUnits.${aggregation}`, { unit: valueUnit })
+    : valueUnit;
+  return { value: formatNumber(value, metric.decimals), unit };
 }
 
 export function formatChangeAmount({ value, unit }: ChartChange): string {
-  return formatQuantity(Math.abs(value), { unit, decimals: 2 });
+  return formatQuantity(Math.abs(value), unit);
 }
 
 function describeHeadline(series: ChartSeries): string {

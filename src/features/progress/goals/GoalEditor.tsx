@@ -48,7 +48,7 @@ export function GoalEditor({ goalId, initialValues }: GoalEditorProps) {
   const [deleteGoal] = useDeleteGoalMutation();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(goalFormSchema),
-    // A refetch can change these after mounting; fields that the user edited keep their input.
+    // A preselected metric can load after mounting; fields that the user edited keep their input.
     values: initialValues,
     resetOptions: { keepDirtyValues: true },
   });

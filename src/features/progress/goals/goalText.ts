@@ -1,12 +1,11 @@
 import type { Goal } from '../../../api';
-import { formatQuantity } from '../../../components/charts';
 import { t } from '../../../i18n';
-import { formatDate, formatNumber, getToday } from '../../../lib';
+import { formatDate, formatNumber, formatQuantity, getToday } from '../../../lib';
 import { MISSING_VALUE } from '../charts/chartModel';
 
 /** Returns, for example, "At least 160 g a day" or "Reach 78 kg". */
 export function describeTarget({ direction, period, metricInfo, progress }: Goal): string {
-  const target = formatQuantity(progress.target, { unit: metricInfo.unit, decimals: 1 });
+  const target = formatQuantity(progress.target, metricInfo.unit);
   if (metricInfo.isLevel) return t('progress.goals.description.milestone', { target });
   if (metricInfo.isDayCount && period === 'day') return t('progress.goals.description.everyDay');
   return t(`progress.goals.description.${period}`, {
@@ -31,7 +30,9 @@ export function describeOutlook({
 }: Goal): string {
   if (current === null) return t('progress.goals.noReading');
   if (projectedDate === null)
-    return t('progress.goals.current', { value: formatQuantity(current, metricInfo) });
+    return t('progress.goals.current', {
+      value: formatQuantity(current, metricInfo.unit, metricInfo.decimals),
+    });
   const isThisYear = projectedDate.slice(0, 4) === getToday().slice(0, 4);
   return t('progress.goals.projected', {
     date: formatDate(projectedDate, isThisYear ? 'dayMonth' : 'shortWithYear'),
