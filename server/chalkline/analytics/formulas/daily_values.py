@@ -50,3 +50,8 @@ def group_values(
 def get_span_days(values: DailyValues) -> int:
     """Return the number of days between the first and the last known day."""
     return (max(values) - min(values)).days if values else 0
+
+
+def get_net_change(values: DailyValues) -> float:
+    """Return the last of the non-empty `values` minus the first."""
+    return values[max(values)] - values[min(values)]

@@ -5,7 +5,12 @@ from datetime import date
 from math import sqrt
 from statistics import fmean, stdev
 
-from chalkline.analytics.formulas.daily_values import DailyValues, get_span_days, slice_values
+from chalkline.analytics.formulas.daily_values import (
+    DailyValues,
+    get_net_change,
+    get_span_days,
+    slice_values,
+)
 from chalkline.analytics.formulas.trend import compute_trend
 from chalkline.core.date_range import DateRange
 
@@ -38,7 +43,7 @@ def estimate_expenditure(
 
     trend = slice_values(compute_trend(weights_kg), window)
     span_days = get_span_days(trend)
-    trend_change_kg = trend[max(trend)] - trend[min(trend)]
+    trend_change_kg = get_net_change(trend)
     estimate_kcal = fmean(intakes) - trend_change_kg * KCAL_PER_KG / span_days
     margin_kcal = TREND_ERROR_KG * KCAL_PER_KG / span_days + stdev(intakes) / sqrt(len(intakes))
     return Expenditure(

@@ -40,8 +40,11 @@ def handle_search_entries(command: SearchEntries, context: CommandContext) -> Re
             f"{summary}: {'; '.join(describe_entry(entry, context) for entry in latest[::-1])}."
         )
     else:
-        day = describe_day(latest[0].local_date, context.today)
-        sentence = f"{summary}. The latest was {day}: {describe_entry(latest[0], context)}."
+        descriptions = [
+            f"{describe_entry(entry, context)} {describe_day(entry.local_date, context.today)}"
+            for entry in (latest if command.kind else latest[:1])
+        ]
+        sentence = f"{summary}. The latest: {'; '.join(descriptions)}."
     return Reply([sentence], build_entry_cards(latest, context))
 
 

@@ -1,7 +1,12 @@
 """Answers about goals: what is left, and when a target weight will be reached."""
 
 from chalkline.analytics.goals.implied import list_implied_goals
-from chalkline.analytics.goals.progress import GoalProgress, filter_goals, list_goal_progress
+from chalkline.analytics.goals.progress import (
+    GoalProgress,
+    filter_goals,
+    get_tracked_key,
+    list_goal_progress,
+)
 from chalkline.analytics.metrics.registry import resolve_metric
 from chalkline.analytics.models import Goal
 from chalkline.coach.answers.evidence import (
@@ -16,7 +21,7 @@ from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_count, format_date, format_quantity
 from chalkline.coach.reply import FollowUp, Reply
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
-from chalkline.parsing.commands.questions import ProjectWeight, QueryGoal, QueryMetric
+from chalkline.parsing.commands.questions import QueryGoal, QueryMetric, QueryTarget
 
 PROJECTION_CHART_DAYS = 90
 FOOD_FOLLOW_UP = FollowUp("What should I eat?", "What should I eat to reach my protein?")
@@ -29,6 +34,7 @@ def handle_query_goal(command: QueryGoal, context: CommandContext) -> Reply:
     if not goals:
         return build_no_goal_reply(command.metric_key, context)
     progress = list_goal_progress(context.user, goals, context.today)
+    progress.sort(key=lambda item: item.metric.is_level)
     if len(goals) == 1 and goals[0].user_id:
         cards = [build_goal_card(progress[0])]
     else:
@@ -53,9 +59,10 @@ def build_no_goal_reply(metric_key: str | None, context: CommandContext) -> Repl
     return reply
 
 
-def handle_project_weight(command: ProjectWeight, context: CommandContext) -> Reply:
+def handle_query_target(command: QueryTarget, context: CommandContext) -> Reply:
     goal = Goal(
-        metric="weight",
+        metric=command.metric_key,
+        period="day",
         target=command.target,
         unit=command.unit or context.units,
         direction="toward",
@@ -63,10 +70,10 @@ def handle_project_weight(command: ProjectWeight, context: CommandContext) -> Re
     )
     [progress] = list_goal_progress(context.user, [goal], context.today)
     if progress.current is None:
-        return Reply(["I need a week of weigh-ins to estimate that."])
-    trend = resolve_metric(context.user, "weight_trend")
+        return Reply([f"You have no recent {get_noun(progress.metric)} logged."])
+    metric = resolve_metric(context.user, get_tracked_key(command.metric_key))
     card = build_metric_chart_card(
-        trend, DateRange.from_end(context.today, PROJECTION_CHART_DAYS), context
+        metric, DateRange.from_end(context.today, PROJECTION_CHART_DAYS), context
     )
     return Reply([describe_progress(progress, context)], [card])
 
@@ -83,21 +90,21 @@ def describe_progress(progress: GoalProgress, context: CommandContext) -> str:
     balance = f"{format_value(metric, abs(remaining))} {'left' if remaining > 0 else 'over'}"
     if remaining <= 0 and progress.goal.direction == "atLeast":
         balance = "goal met"
-    return f"{heading}: {format_value(metric, progress.current)} of {target}, {emphasize_text(balance)}."
+    current = format_value(metric, progress.current)
+    return f"{heading}: {current} of {target}, {emphasize_text(balance)}."
 
 
 def describe_level_progress(progress: GoalProgress, context: CommandContext) -> str:
     metric, target = progress.metric, format_value(progress.metric, progress.target)
     noun = "trend weight" if metric.entry_kind == "weight" else get_noun(metric)
     if progress.current is None:
-        return (
-            f"Your {get_noun(metric)} goal is {emphasize_text(target)}, with nothing logged lately."
-        )
+        return f"Your {get_noun(metric)} goal is {emphasize_text(target)}, with no recent entry."
     position = f"Your {noun} is {format_value(metric, progress.current)}"
     if progress.is_met:
         return f"{position}, so you’ve {emphasize_text(f'reached {target}')}."
     distance = emphasize_text(format_value(metric, abs(progress.target - progress.current)))
-    return f"{position}, {distance} from {target}.{describe_projection(progress, context)}"
+    share = f" and {progress.fraction:.0%} of the way there" if progress.fraction else ""
+    return f"{position}, {distance} from {target}{share}.{describe_projection(progress, context)}"
 
 
 def describe_projection(progress: GoalProgress, context: CommandContext) -> str:

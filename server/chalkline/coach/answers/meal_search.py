@@ -37,7 +37,7 @@ class MealMatch:
     entry_id: int
     local_date: date
     name: str
-    food_names: list[str]
+    foods: list[Mapping[str, Any]]
     portions: list[Mapping[str, Any]]
     is_partial: bool
 
@@ -64,7 +64,12 @@ def match_meal(row: Mapping[str, Any], food: str | None) -> MealMatch | None:
     if food and not items and not has_words(" ".join([row["name"], *food_names]), food):
         return None
     return MealMatch(
-        row["entry_id"], row["local_date"], row["name"], food_names, items or [row], bool(items)
+        row["entry_id"],
+        row["local_date"],
+        row["name"],
+        row["items"] or [row],
+        items or [row],
+        bool(items),
     )
 
 

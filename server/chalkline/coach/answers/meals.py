@@ -14,6 +14,7 @@ from chalkline.coach.reply import Reply
 from chalkline.logbook.models import Meal
 from chalkline.parsing.commands.questions import SearchMeals
 
+NUTRIENT_NAMES = {"kcal": "calorie", "protein_g": "protein", "carbs_g": "carb", "fat_g": "fat"}
 NUTRIENT_UNITS = {
     "kcal": "kcal",
     "protein_g": "g of protein",
@@ -33,6 +34,8 @@ def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
 
     if command.selection == "all":
         sentences = describe_all(command, matches, scope, context)
+    elif command.selection == "frequent" and command.nutrients:
+        sentences = [describe_sources(command.nutrients[0], matches, scope)]
     elif command.selection == "frequent":
         sentences = describe_frequent(matches, scope)
     else:
@@ -54,9 +57,12 @@ def describe_one(
     command: SearchMeals, match: MealMatch, scope: str, context: CommandContext
 ) -> list[str]:
     day = describe_day(match.local_date, context.today)
+    selection: str = command.selection
+    if selection in ("highest", "lowest"):
+        selection += f"-{NUTRIENT_NAMES[next(iter(command.nutrients), 'kcal')]}"
     subject = f"The {command.food}" if match.is_partial else "It"
     return [
-        f"Your {command.selection} meal{scope} was {match.name}, {emphasize_text(day)}.",
+        f"Your {selection} meal{scope} was {match.name}, {emphasize_text(day)}.",
         f"{subject} had {describe_nutrients(command, [match])}.",
     ]
 
@@ -67,7 +73,8 @@ def describe_all(
     day_count = len({item.local_date for item in matches})
     sentence = f"You logged {emphasize_text(format_count(len(matches), 'meal'))}{scope}"
     if day_count > 1:
-        sentence += f", on {day_count} days, most recently {describe_day(matches[-1].local_date, context.today)}"
+        last_day = describe_day(matches[-1].local_date, context.today)
+        sentence += f", on {day_count} days, most recently {last_day}"
     if len(matches) <= MAX_ROW_COUNT:
         sentence += f": {'; '.join(dict.fromkeys(item.name for item in matches))}"
 
@@ -87,9 +94,22 @@ def describe_all(
 
 def describe_frequent(matches: Sequence[MealMatch], scope: str) -> list[str]:
     meal_counts = Counter(item.name for item in matches)
-    food_counts = Counter(name for item in matches for name in item.food_names)
+    food_counts = Counter(food["name"] for match in matches for food in match.foods)
     sentences = [f"Your most frequent meals{scope}: {describe_top_counts(meal_counts)}."]
-    return sentences + ([f"By food: {describe_top_counts(food_counts)}."] if food_counts else [])
+    return sentences + (
+        [f"By food: {describe_top_counts(food_counts)}."] if food_counts != meal_counts else []
+    )
+
+
+def describe_sources(nutrient: str, matches: Sequence[MealMatch], scope: str) -> str:
+    totals: Counter[str] = Counter()
+    for food in (food for match in matches for food in match.foods):
+        totals[food["name"]] += food[nutrient] or 0
+    sources = [
+        f"{emphasize_text(name)}, {format_quantity(total, NUTRIENT_UNITS[nutrient], 0)}"
+        for name, total in totals.most_common(3)
+    ]
+    return f"Your main {NUTRIENT_NAMES[nutrient]} sources{scope}: {'; '.join(sources)}."
 
 
 def describe_top_counts(counts: Counter[str]) -> str:

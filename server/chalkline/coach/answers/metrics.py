@@ -92,6 +92,8 @@ def apply_unit(metric: Metric, unit: str) -> Metric:
 def choose_operation(query: QueryMetric, metric: Metric) -> str:
     if metric.is_day_count and query.operation in ("summary", "total", "change", "rate"):
         return "count_days"
+    if query.operation == "average" and [period.is_one_day for period in query.periods] == [True]:
+        return "summary"
     return "average" if query.days and query.operation == "summary" else query.operation
 
 
@@ -109,17 +111,14 @@ def list_default_periods(
     if operation == "rate":
         return [build_recent_period(60, today)]
     if operation == "summary" and not metric.is_level:
-        is_weekly = is_training_total
-        return (
-            [Period(start=get_week_start(today)), Period()]
-            if is_weekly
-            else [Period(start=today), week]
-        )
+        if is_training_total:
+            return [Period(), Period(start=get_week_start(today))]
+        return [Period(start=today), week if metric.daily_aggregation == "sum" else month]
     return [Period(), month] if operation in ("total", "change", *COUNT_OPERATIONS) else [Period()]
 
 
 def compute_finding(sample: Sample, query: QueryMetric) -> Finding:
-    can_count_nothing = query.operation in COUNT_OPERATIONS and not query.threshold
+    can_count_nothing = query.operation in COUNT_OPERATIONS and sample.metric.is_day_count
     if not sample.values and not can_count_nothing:
         return levels.find_earlier_reading(sample)
     return FINDERS[query.operation](sample, query)
@@ -131,9 +130,9 @@ def describe_comparison(
     if first.value is None or second.value is None:
         return []
     metric = sample.metric
-    if query.operation in COUNT_OPERATIONS:
-        metric = replace(metric, unit="", decimals=0)
     words = ("{} more", "{} less") if sample.is_additive else ("{} higher", "{} lower")
+    if query.operation in COUNT_OPERATIONS:
+        metric, words = replace(metric, unit="", decimals=0), ("{} more", "{} fewer")
     # Subtracting the rounded figures keeps the sentence consistent with the two before it.
     decimals = max(metric.decimals, query.per != "day")
     difference = round(first.value, decimals) - round(second.value, decimals)
@@ -148,7 +147,8 @@ def build_evidence(
     """Return the entries that the findings point to, or else a chart of their periods."""
     context, metric = samples[0].context, samples[0].metric
     days = [day for finding in findings for day in finding.days]
-    if days and metric.key != "weight_trend":
+    is_mixed_comparison = len(query.periods) == 2 and not all(item.days for item in findings)
+    if days and not is_mixed_comparison and metric.key != "weight_trend":
         entries = list_metric_entries(context.user, metric, days, MAX_ROW_COUNT)
         return build_entry_cards(entries, context)
     if not any(sample.values for sample in samples):

@@ -49,7 +49,8 @@ def handle_query_expenditure(command: QueryExpenditure, context: CommandContext)
     if estimate is None:
         return Reply(
             [
-                "To estimate what you burn, I need 14 days of food and weigh-ins spanning 3 weeks, within the last 28 days."
+                "To estimate what you burn, I need 14 days of food and weigh-ins spanning "
+                "3 weeks, within the last 28 days."
             ]
         )
     card = build_metric_chart_card(
@@ -59,13 +60,14 @@ def handle_query_expenditure(command: QueryExpenditure, context: CommandContext)
 
 
 def describe_expenditure(estimate: expenditure.Expenditure, units: str) -> list[str]:
-    figure = f"{format_number(estimate.low_kcal, 0)} to {format_number(estimate.high_kcal, 0)} kcal a day"
+    figure = f"{estimate.low_kcal:,.0f} to {estimate.high_kcal:,.0f} kcal a day"
     balance_kcal = estimate.mean_intake_kcal - (estimate.low_kcal + estimate.high_kcal) / 2
     return [
         f"You burn about {emphasize_text(figure)}.",
         f"In the last 28 days you averaged {format_number(estimate.mean_intake_kcal, 0)} kcal over "
         f"{estimate.food_day_count} logged days, and your trend weight "
-        f"{'fell' if estimate.trend_change_kg < 0 else 'rose'} by {format_weight(abs(estimate.trend_change_kg), units)}.",
+        f"{'fell' if estimate.trend_change_kg < 0 else 'rose'} by "
+        f"{format_weight(abs(estimate.trend_change_kg), units)}.",
         f"That’s a {'deficit' if balance_kcal < 0 else 'surplus'} of about "
         f"{format_number(round(abs(balance_kcal), -1), 0)} kcal a day.",
     ]
@@ -78,15 +80,13 @@ def handle_suggest_food(command: SuggestFood, context: CommandContext) -> Reply:
         return Reply([sentence], follow_ups=build_follow_ups("Aim for 120 g protein a day"))
     if remaining["protein_g"] < 1:
         return Reply(
-            [
-                "You’ve met today’s protein goal. Round out the day with vegetables, fruit or whole grains."
-            ]
+            ["You’ve met today’s protein goal, so vegetables or fruit would round it out."]
         )
 
     recent_meals = search_meals(
         SearchMeals(), DateRange.from_end(context.today, FAMILIAR_FOOD_DAYS), context.user
     )
-    eaten_names = {name for meal in recent_meals for name in (meal.name, *meal.food_names)}
+    eaten_names = {food["name"] for meal in recent_meals for food in meal.foods}
     foods = choose_foods(remaining["protein_g"], get_user_constraints(context.user), eaten_names)
     budget = emphasize_text(f"{format_number(remaining['protein_g'], 0)} g of protein")
     if remaining.get("kcal", 0) > 0:

@@ -44,9 +44,7 @@ def handle_find_patterns(command: FindPatterns, context: CommandContext) -> Repl
     period = f"in the last {day_count} days"
     if not results:
         return Reply(
-            [
-                f"I can’t tell yet. That needs both logged on at least {MIN_SAMPLE_SIZE} days {period}."
-            ]
+            [f"I can’t tell yet. A pattern needs {MIN_SAMPLE_SIZE} varied days with both logged."]
         )
 
     shown = [result for result in results if result.pattern.is_significant][:MAX_PATTERN_COUNT]
@@ -118,11 +116,14 @@ def describe_high_days(result: MetricPattern) -> str:
 
 def describe_pattern(result: MetricPattern) -> str:
     outcome, pattern = result.outcome, result.pattern
+    high, low = (
+        emphasize_text(format_value(outcome, mean))
+        for mean in (pattern.high_mean, pattern.low_mean)
+    )
     return (
         f"{'After' if outcome.entry_kind == 'sleep' else 'On'} the {pattern.high_count} days "
-        f"{describe_high_days(result)}, your {get_noun(outcome)} averaged "
-        f"{emphasize_text(format_value(outcome, pattern.high_mean))}, against "
-        f"{emphasize_text(format_value(outcome, pattern.low_mean))} for the other {pattern.low_count}."
+        f"{describe_high_days(result)}, your {get_noun(outcome)} averaged {high}, "
+        f"against {low} for the other {pattern.low_count}."
     )
 
 

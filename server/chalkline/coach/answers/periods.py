@@ -39,6 +39,12 @@ def describe_day(day: date, today: date) -> str:
     return f"on {day:%A} {format_date(day, today)}"
 
 
+def describe_age(day: date, today: date) -> str:
+    """Return the text that follows a date further back than yesterday: `, 5 days ago`."""
+    age_days = (today - day).days
+    return f", {age_days} days ago" if age_days > 1 else ""
+
+
 def describe_period(date_range: DateRange, today: date) -> str:
     """Return an adverbial that leaves no doubt about the dates, such as `in December 2026`."""
     start, end, day_count = date_range.start, date_range.end, date_range.day_count
@@ -59,6 +65,8 @@ def describe_open_period(date_range: DateRange) -> str:
     today, day_count = date_range.end, date_range.day_count
     if date_range.start == get_calendar_range("week", today).start:
         return "this week"
+    if date_range.start == today.replace(day=1) and today.month > 1:
+        return "this month"
     is_round = day_count % DAYS_PER_WEEK == 0 or day_count % 10 == 0
     if is_round and day_count <= MAX_ROLLING_LABEL_DAYS and date_range.start.day != 1:
         return f"in the last {day_count} days"

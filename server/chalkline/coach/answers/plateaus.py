@@ -98,7 +98,8 @@ def explain_plateau(exercise: str, plateau: Plateau, context: CommandContext) ->
     )
     return Reply(
         [
-            f"Your {exercise} has been flat for {length}, at an estimated 1RM of {format_value(metric, plateau.best_value)}.",
+            f"Your {exercise} has been flat for {length}, at an estimated 1RM of "
+            f"{format_value(metric, plateau.best_value)}.",
             f"Against the weeks before, {comparison}.",
         ],
         [

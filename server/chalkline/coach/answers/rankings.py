@@ -1,14 +1,14 @@
 """Answers "which exercise?" and "which muscle?"."""
 
 from chalkline.analytics.exercises.plateaus import list_trained_exercises
-from chalkline.analytics.formulas.daily_values import DailyValues, aggregate_values
+from chalkline.analytics.formulas.daily_values import DailyValues, aggregate_values, get_net_change
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.muscles import get_primary_muscle
 from chalkline.analytics.metrics.registry import resolve_metrics
 from chalkline.analytics.metrics.series import load_series
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT
 from chalkline.coach.answers.evidence import build_follow_ups, build_metric_row
-from chalkline.coach.answers.periods import build_recent_period, describe_period, resolve_period
+from chalkline.coach.answers.periods import describe_period, resolve_period
 from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.cards.progress import build_evidence_cards
 from chalkline.coach.context import CommandContext
@@ -16,9 +16,8 @@ from chalkline.coach.formatting import capitalize_first, emphasize_text, format_
 from chalkline.coach.reply import Reply
 from chalkline.core.date_range import DateRange
 from chalkline.core.text import format_key
-from chalkline.parsing.commands.questions import RankTraining
+from chalkline.parsing.commands.questions import Period, RankTraining
 
-DEFAULT_DAY_COUNT = 365
 MEASURE_NAMES = {
     "sessions": "sessions",
     "sets": "working sets",
@@ -32,9 +31,7 @@ MEASURE_NAMES = {
 
 def handle_rank_training(command: RankTraining, context: CommandContext) -> Reply:
     today, measure_name = context.today, MEASURE_NAMES[command.measure]
-    date_range = resolve_period(
-        command.period or build_recent_period(DEFAULT_DAY_COUNT, today), context
-    )
+    date_range = resolve_period(command.period or Period(), context)
     scores = compute_scores(command.measure, date_range, context)
     if not scores:
         return Reply([f"You’ve logged no lifting {describe_period(date_range, today)}."])
@@ -74,5 +71,5 @@ def compute_scores(
 
 def compute_score(measure: str, metric: Metric, values: DailyValues) -> float:
     if measure == "progress":
-        return values[max(values)] - values[min(values)]
+        return get_net_change(values)
     return aggregate_values(values, metric.default_aggregation) or 0

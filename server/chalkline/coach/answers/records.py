@@ -31,6 +31,7 @@ from chalkline.parsing.exercises import get_load_type
 
 # A load typed in pounds and asked about in pounds must match itself after conversion.
 LOAD_TOLERANCE_KG = 0.001
+RECORD_LABELS = {"1rm_est": "Est. 1RM", "max_reps": "Most reps"}
 RANKINGS = {
     "max_load": ("-load_kg", "-reps"),
     "max_reps": ("-reps", "-load_kg"),
@@ -180,7 +181,7 @@ def build_records_reply(
         EvidenceRow(
             entry_kind="workout",
             title=format_key(event.exercise),
-            subtitle=f"{'Est. 1RM' if event.type == '1rm_est' else 'Most reps'} · {format_date(event.date, context.today)}",
+            subtitle=f"{RECORD_LABELS[event.type]} · {format_date(event.date, context.today)}",
             value=format_number(event.value),
             unit=event.unit,
             entry_id=event.entry_id,

@@ -55,7 +55,7 @@ PROGRESS_QUERY_HANDLERS: HandlerTable = {
     questions.SearchEntries: entries.handle_search_entries,
     questions.RankTraining: rankings.handle_rank_training,
     questions.QueryGoal: goals.handle_query_goal,
-    questions.ProjectWeight: goals.handle_project_weight,
+    questions.QueryTarget: goals.handle_query_target,
     questions.QueryConsistency: reviews.handle_query_consistency,
     questions.ReviewPeriod: reviews.handle_review_period,
     questions.QueryExpenditure: nutrition.handle_query_expenditure,

@@ -8,13 +8,12 @@ from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import resolve_metric, resolve_metrics
 from chalkline.analytics.metrics.series import load_series
 from chalkline.coach.answers.evidence import build_follow_ups, build_metric_row
-from chalkline.coach.answers.figures.amounts import find_average_total
-from chalkline.coach.answers.figures.levels import UP_OR_DOWN
-from chalkline.coach.answers.figures.sample import load_sample
+from chalkline.coach.answers.figures.amounts import find_average, find_average_total
+from chalkline.coach.answers.figures.levels import describe_net_change
+from chalkline.coach.answers.figures.sample import Sample, load_sample
 from chalkline.coach.answers.metrics import handle_query_metric
 from chalkline.coach.answers.periods import build_recent_period, describe_period, resolve_period
 from chalkline.coach.answers.wording import (
-    describe_difference,
     format_amount,
     format_value,
     get_day_noun,
@@ -95,9 +94,8 @@ def describe_figures(
 def describe_trend(metric: Metric, trend: DailyValues) -> list[str]:
     if len(trend) < 2:
         return []
-    first, *_, last = trend.values()
-    change = describe_difference(metric, last - first, UP_OR_DOWN)
-    return [f"Trend weight is {change}, at {format_value(metric, last)}."]
+    latest = format_value(metric, trend[max(trend)])
+    return [f"Trend weight: {describe_net_change(metric, trend)}, at {latest}."]
 
 
 def describe_new_records(date_range: DateRange, context: CommandContext) -> list[str]:
@@ -130,6 +128,8 @@ def handle_query_consistency(command: QueryConsistency, context: CommandContext)
     )
     reply = handle_query_metric(query, context)
     sample = load_sample(context, metric, period)
+    if not metric.is_day_count and len(sample.values) > 1:
+        reply.sentences += [*find_average(sample, query).sentences, describe_spread(sample)]
     if metric.is_day_count and sample.date_range.day_count > DAYS_PER_WEEK:
         reply.sentences += find_average_total(sample, "week").sentences
     if metric.is_day_count and goal and goal.period == "week":
@@ -137,3 +137,9 @@ def handle_query_consistency(command: QueryConsistency, context: CommandContext)
         ratio = compute_consistency(done_days, goal.target, sample.date_range).ratio
         reply.sentences.append(f"That’s {ratio:.0%} of your goal of {goal.target:g} a week.")
     return reply
+
+
+def describe_spread(sample: Sample) -> str:
+    values = (sample.exclude_today() if sample.has_unfinished_day else sample).values.values()
+    lowest, highest = (format_value(sample.metric, select(values)) for select in (min, max))
+    return f"It ranged from {lowest} to {highest}."

@@ -17,7 +17,12 @@ from chalkline.coach.answers.entry_rows import (
     list_working_sets,
 )
 from chalkline.coach.answers.evidence import build_follow_ups
-from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
+from chalkline.coach.answers.periods import (
+    describe_age,
+    describe_day,
+    describe_searched_period,
+    resolve_period,
+)
 from chalkline.coach.answers.records import list_exercise_follow_ups
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
@@ -27,6 +32,7 @@ from chalkline.coach.formatting import (
     format_distance,
     format_duration,
     format_list,
+    format_number,
     format_weight,
 )
 from chalkline.coach.reply import Reply
@@ -88,21 +94,32 @@ def filter_sets(
 def describe_session(
     command: SearchWorkouts, subject: str, entries: Sequence[EntryData], context: CommandContext
 ) -> list[str]:
-    day = entries[0].local_date
-    age_days = (context.today - day).days
-    when = emphasize_text(describe_day(day, context.today)) + (
-        f", {age_days} days ago" if age_days > 1 else ""
-    )
-    order = {"latest": "last ", "first": "first "}[command.order] if command.day_count else ""
+    day, today = entries[0].local_date, context.today
+    when, summary = describe_day(day, today), describe_entries(entries, context)
+    opening = f"{capitalize_first(when)} you did {summary}."
+    if command.day_count:
+        order = "first" if command.order == "first" else "last"
+        when = emphasize_text(when) + describe_age(day, today)
+        opening = (
+            f"Your {order} {subject} session was {when}: {summary.removeprefix(f'{subject} ')}."
+        )
+    return [opening, *describe_totals(entries, context)]
+
+
+def describe_totals(entries: Sequence[EntryData], context: CommandContext) -> list[str]:
     sets = [item for entry in entries for item in list_working_sets(entry)]
+    rep_count = sum(item.reps or 0 for item in sets)
     lifted_sets = [item for item in sets if get_load_type(item.exercise) != "assisted"]
     volume_kg = sum(get_load_kg(item) * (item.reps or 0) for item in lifted_sets)
-    sentences = [f"Your {order}{subject} session was {when}: {describe_entries(entries, context)}."]
-    if rep_count := sum(item.reps or 0 for item in sets):
-        totals = [format_count(len(sets), "working set"), format_count(rep_count, "rep")]
-        totals += [f"{format_weight(volume_kg, context.units, 0)} of volume"] if volume_kg else []
-        sentences.append(f"That’s {format_list(totals)}.")
-    return sentences
+    rpes = [format_number(item.rpe) for item in sets if item.rpe and len(entries) == 1]
+    totals = [
+        format_count(len(entries), "exercise") if len(entries) > 1 else "",
+        format_count(len(sets), "working set"),
+        format_count(rep_count, "rep"),
+        f"{format_weight(volume_kg, context.units, 0)} of volume" if volume_kg else "",
+    ]
+    effort = f", at RPE {format_list(rpes)}" if rpes else ""
+    return [f"That’s {format_list(list(filter(None, totals)))}{effort}."] if rep_count else []
 
 
 def describe_entries(entries: Sequence[EntryData], context: CommandContext) -> str:
@@ -140,9 +157,9 @@ def handle_query_pace(command: QueryPace, context: CommandContext) -> Reply:
 
     entry_rows = sets.filter(entry_id__in=[effort.entry_id for effort in efforts[-MAX_ROW_COUNT:]])
     entries = list_latest_entries(context.user, entry_rows, MAX_ROW_COUNT)
-    sentence = (
-        f"Your {command.operation} {subject} pace {period} is {describe_efforts(efforts, context)}."
-    )
+    name = f"{command.operation} {subject} pace {period}"
+    name = f"{subject} pace" if date_range.day_count == 1 else name
+    sentence = f"Your {name} was {describe_efforts(efforts, context)}."
     return Reply(
         [sentence],
         build_entry_cards(entries, context),
@@ -163,7 +180,8 @@ def describe_efforts(efforts: Sequence[WorkoutSet], context: CommandContext) -> 
     duration_sec = sum(effort.duration_sec or 0 for effort in efforts) / len(efforts)
     unit = DISTANCE_UNITS[context.units]
     minutes, seconds = divmod(round(duration_sec / convert_unit(distance_m, "m", unit)), 60)
-    result = f"{format_distance(distance_m, context.units)} in {emphasize_text(format_duration(duration_sec))}"
+    duration = emphasize_text(format_duration(duration_sec))
+    result = f"{format_distance(distance_m, context.units)} in {duration}"
     scope = describe_day(efforts[0].local_date, context.today)
     if len(efforts) > 1:
         scope = f"on average over {len(efforts)} sessions"

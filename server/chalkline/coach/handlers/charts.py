@@ -93,7 +93,8 @@ def handle_create_dashboard(command: CreateDashboard, context: CommandContext) -
         for metric in metrics
     ]
     dashboard = services.create_dashboard(user=context.user, title=title, widgets=widgets)
-    sentence = f"I made {emphasize_text(title)}, with {format_count(len(widgets), 'widget')}. It’s on your Progress tab."
+    size = format_count(len(widgets), "widget")
+    sentence = f"I made {emphasize_text(title)}, with {size}. It’s on your Progress tab."
     return Reply(
         [sentence], [build_dashboard_card(dashboard, [metric.label for metric in metrics])]
     )
@@ -107,7 +108,8 @@ def handle_add_widget(command: AddWidget, context: CommandContext) -> Reply:
         dashboard = services.create_dashboard(user=context.user, title=title)
     services.add_widget(dashboard=dashboard, config=build_widget_config(command, context))
     metrics = resolve_metrics(context.user, command.metric_keys).values()
-    sentence = f"I added {format_list([get_noun(metric) for metric in metrics])} to {emphasize_text(dashboard.title)}."
+    nouns = format_list([get_noun(metric) for metric in metrics])
+    sentence = f"I added {nouns} to {emphasize_text(dashboard.title)}."
     return Reply(
         [sentence], [build_dashboard_card(dashboard, [metric.label for metric in metrics])]
     )

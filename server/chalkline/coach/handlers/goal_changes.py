@@ -116,7 +116,9 @@ def build_goal_reply(action: str, goal: Goal, context: CommandContext) -> Reply:
     [progress] = list_goal_progress(context.user, [goal], context.today)
     metric = progress.metric
     target = format_value(replace(metric, unit=goal.unit, decimals=2), goal.target)
-    if not metric.is_level:
+    if metric.is_day_count and goal.period == "day":
+        target = "every day"
+    elif not metric.is_level:
         period = "night" if (metric.entry_kind, goal.period) == ("sleep", "day") else goal.period
         target = f"{DIRECTION_WORDS[goal.direction]} {target} a {period}"
     sentences = [f"I’ve {action} your goal for {get_noun(metric)}: {emphasize_text(target)}."]

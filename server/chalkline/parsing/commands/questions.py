@@ -58,6 +58,10 @@ class Period(CommandModel):
     start: LogbookDate | None = Field(default=None, description="Omit for the whole history.")
     end: LogbookDate | None = Field(default=None, description="Inclusive. Omit for today.")
 
+    @property
+    def is_one_day(self) -> bool:
+        return self.start is not None and self.start == self.end
+
     @model_validator(mode="after")
     def check_order(self) -> Self:
         if self.start and self.end and self.start > self.end:
@@ -170,9 +174,10 @@ class QueryGoal(Command):
     metric_key: Name | None = None
 
 
-class ProjectWeight(Command):
-    """Estimate the date on which trend weight reaches `target`."""
+class QueryTarget(Command):
+    """Say how far weight or a lift is from `target` and, for weight, when it will get there."""
 
+    metric_key: Name = "weight"
     target: float = Field(gt=0)
     unit: WeightUnit | None = Field(default=None, description="Omit for the user's unit.")
 

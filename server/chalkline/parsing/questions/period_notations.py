@@ -36,7 +36,7 @@ _CALENDAR_UNIT = "(?P<unit>week|month|year)"
 _COUNT = r"(?:a )?(?P<count>[1-9]\d{0,2}|couple|few)(?: of)?"
 _MONTH = rf"(?:last |the month of )?(?P<month>{MONTH_NAME})(?! i\b)(?: (?P<year>20\d\d))?"
 _WEEKDAY = rf"(?P<weekday>{'|'.join(WEEKDAYS)})"
-_EDGE = r"(?:the )?(?P<edge>start|beginning|end|first week|last week) of"
+_EDGE = r"(?:the )?(?P<edge>start|beginning|end|(?:first|last) week|(?:first|second) half) of"
 _RELATIVE = r"(?P<relative>this|current|the|last|previous|prior)"
 
 
@@ -85,8 +85,13 @@ def _resolve_year(match: Match, today: date) -> DateRange:
 def _resolve_edge(match: Match, today: date) -> DateRange:
     resolve_whole = _resolve_month if "month" in match.groupdict() else _resolve_calendar
     whole_range = resolve_whole(match, today)
-    day_count = DAYS_PER_WEEK if "week" in match["edge"] else 1
-    if match["edge"] in ("end", "last week"):
+    first_half_days = whole_range.day_count // 2
+    day_counts = {
+        "first half": first_half_days,
+        "second half": whole_range.day_count - first_half_days,
+    }
+    day_count = day_counts.get(match["edge"], DAYS_PER_WEEK if "week" in match["edge"] else 1)
+    if match["edge"] in ("end", "last week", "second half"):
         return DateRange.from_end(whole_range.end, day_count)
     return DateRange.from_start(whole_range.start, day_count)
 
@@ -94,7 +99,8 @@ def _resolve_edge(match: Match, today: date) -> DateRange:
 def _resolve_holiday(match: Match, today: date) -> DateRange:
     month_and_day = HOLIDAYS[match["holiday"]]
     year = today.year - (month_and_day > (today.month, today.day))
-    return DateRange.from_start(date(year, *month_and_day), 1)
+    day, margin = date(year, *month_and_day), timedelta(days=match[0].startswith("over"))
+    return DateRange(day - margin, day + margin)
 
 
 def _resolve_day_of_month(match: Match, today: date) -> DateRange:
@@ -149,7 +155,7 @@ _NOTATIONS: tuple[tuple[str, Callable[[Match, date], DateRange]], ...] = (
         r"ytd|(?:(?<=in )|(?<=of )|(?<=since )|(?<=during ))(?P<year>20[1-9]\d)(?! ?k?cal)",
         _resolve_year,
     ),
-    (rf"(?<!over )(?:the )?(?P<holiday>{'|'.join(HOLIDAYS)})", _resolve_holiday),
+    (rf"(?:over )?(?:the )?(?P<holiday>{'|'.join(HOLIDAYS)})", _resolve_holiday),
     (r"the (?P<day>\d\d?)(?:st|nd|rd|th)", _resolve_day_of_month),
     (
         r"(?:(?<=on )|(?<=since ))(?P<first>\d\d?)/(?P<second>\d\d?)(?:/(?P<year>20\d\d))?",

@@ -6,23 +6,23 @@ from contextlib import suppress
 from dataclasses import dataclass, replace
 from datetime import date
 
+from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.dates import find_dates
-from chalkline.parsing.questions.calendar import ONE_DAY
+from chalkline.parsing.questions.calendar import ONE_DAY, get_calendar_range
 from chalkline.parsing.questions.period_notations import MONTH_NAME, NOTATIONS
 from chalkline.parsing.questions.question import Term
 
 _DAY = r"\d\d?(?:st|nd|rd|th)?"
 _RANGE_WORD = "to|until|till|through|thru"
 # "1 to 15 december" and "december 1-15" name their month once.
+_DAY_RANGE = rf"(?P<first>{_DAY})(?:-| (?:{_RANGE_WORD}|(?P<and>and)) (?:the )?)(?P<last>{_DAY})\b"
 _SHARED_MONTHS = [
-    re.compile(
-        rf"\b(?P<first>{_DAY})(?:-| (?:{_RANGE_WORD}|(?P<and>and)) (?:the )?)(?P<last>{_DAY}) (?:of )?(?P<month>{MONTH_NAME})\b"
-    ),
-    re.compile(
-        rf"\b(?P<month>{MONTH_NAME}) (?P<first>{_DAY})(?:-| (?:{_RANGE_WORD}|(?P<and>and)) )(?P<last>{_DAY})\b(?! (?:{MONTH_NAME}))"
-    ),
+    re.compile(rf"\b{_DAY_RANGE} (?:of )?(?P<month>{MONTH_NAME})\b"),
+    re.compile(rf"\b(?P<month>{MONTH_NAME}) {_DAY_RANGE}(?! (?:{MONTH_NAME}))"),
 ]
-_PREPOSITION = re.compile(r"\b(since|before|after|until|up to|between|over|within)(?: the)? $")
+_PREPOSITION = re.compile(
+    r"\b(since|before|after|until|up to|between|over|within|week of|week starting)(?: the)? $"
+)
 _DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)\b")
 _DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
 
@@ -73,11 +73,6 @@ def _find_periods(text: str, today: date) -> list[PeriodMatch]:
 
 
 def _match_notations(text: str, today: date) -> Iterator[PeriodMatch]:
-    # `find_dates` includes a leading "on", which would outrank "monday last week".
-    for day in find_dates(re.sub(r"\bon (?=\w+day\b)", "   ", text), today):
-        suffix = _DAY_PART_SUFFIX.match(text, day.end)
-        end_index = suffix.end() if suffix else day.end
-        yield PeriodMatch(PeriodMention(day.value, day.value), day.start, end_index)
     for pattern, resolve_range in NOTATIONS:
         for match in pattern.finditer(text):
             unit = match["unit"] if match[0].endswith((" ago", " back")) else ""
@@ -87,6 +82,11 @@ def _match_notations(text: str, today: date) -> Iterator[PeriodMatch]:
                 yield PeriodMatch(
                     PeriodMention(date_range.start, date_range.end, unit), *match.span()
                 )
+    # `find_dates` includes a leading "on", which would outrank "monday last week".
+    for day in find_dates(re.sub(r"\bon (?=\w+day\b)", "   ", text), today):
+        suffix = _DAY_PART_SUFFIX.match(text, day.end)
+        end_index = suffix.end() if suffix else day.end
+        yield PeriodMatch(PeriodMention(day.value, day.value), day.start, end_index)
 
 
 def _join_ranges(text: str, matches: list[PeriodMatch]) -> list[PeriodMatch]:
@@ -108,9 +108,12 @@ def _apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatc
         end_index = match.end_index + open_end.end()
         return PeriodMatch(PeriodMention(start, today), match.start_index, end_index)
     preposition = _PREPOSITION.search(text, 0, match.start_index)
-    if preposition is None:
+    if preposition is None or (preposition[1].startswith("week") and start != end):
         return match
+    week = get_calendar_range("week", end)
     mentions = {
+        "week of": PeriodMention(week.start, week.end),
+        "week starting": PeriodMention(end, DateRange.from_start(end, DAYS_PER_WEEK).end),
         "since": PeriodMention(start, today),
         "after": PeriodMention(end + ONE_DAY, today),
         "before": PeriodMention(None, (start or end) - ONE_DAY),

@@ -11,7 +11,7 @@ from chalkline.parsing.questions.question import Term
 _PREFIXES: dict[Comparator, str] = {
     "at_least": "at least|no less than|(?:a )?minimum(?: of)?",
     "at_most": "at most|no more than|not more than|up to|(?:a )?maximum of|a max of",
-    "above": "over|above|(?:more|greater|higher|longer|further|heavier) than|exceed(?:ed)?|past|top(?:ped)?(?= \\d{3})",
+    "above": "over|above|past|exceed(?:ed)?|(?:more|greater|higher|longer|further|heavier) than",
     "below": "under|below|(?:less|fewer|lower|shorter|lighter) than|sub",
 }
 _SUFFIXES: dict[Comparator, str] = {
@@ -24,11 +24,13 @@ _UNITS = {"k": "k", "g": "g", "grams": "g", "min": "min", "x": "", "/10": ""} | 
 _SUFFIX = "|".join(_SUFFIXES.values())
 _QUANTITY = re.compile(
     rf"(?<![\w.])(?:(?P<prefix>{'|'.join(_PREFIXES.values())}) )?(?P<value>{NUMBER})(?P<plus>\+)?"
-    rf"(?: ?(?P<unit>{'|'.join(_UNITS)}))?(?:(?P<noun> [a-z]+)?? ?(?P<suffix>{_SUFFIX}))?(?![\w.:/])"
+    rf"(?: ?(?P<unit>{'|'.join(_UNITS)}))?"
+    rf"(?:(?P<noun> [a-z]+)?? ?(?P<suffix>{_SUFFIX}))?(?![\w.:/])"
 )
 _REP_COUNT = re.compile(
-    r"\b(?!1 ?rms?\b|1 rep max)(\d+) ?(?:reps?|(rm))\b|\b(?:sets? of|for) (\d\d?)(?= *(?:$|\||on\b|in\b))"
+    r"\b(\d+) ?(?:reps?|(rm))\b|\b(?:sets? of|for) (\d\d?)(?= *(?:$|\||on\b|in\b))"
 )
+_ITEM_COUNT = re.compile(r"\b(last|latest|first|top|previous|recent) (\d\d?)\b(?! ?(?:k|mi|rep))")
 
 
 @dataclass(frozen=True)
@@ -49,9 +51,11 @@ class Quantity:
 
 
 def extract_quantities(text: str) -> tuple[list[Term], str]:
-    """Return the `rep_count` and `quantity` terms of `text`, and the text that remains."""
+    """Return the `rep_count`, `item_count` and `quantity` terms, and the text that remains."""
     terms = [Term("rep_count", int(match[1] or match[3])) for match in _REP_COUNT.finditer(text)]
     text = _REP_COUNT.sub(lambda match: " | max " if match[2] else " | ", text)
+    terms += [Term("item_count", int(match[2])) for match in _ITEM_COUNT.finditer(text)]
+    text = _ITEM_COUNT.sub(r"\1 |", text)
     terms += [Term("quantity", _read_quantity(match)) for match in _QUANTITY.finditer(text)]
     return terms, _QUANTITY.sub(lambda match: f" | {match['noun'] or ''} ", text)
 

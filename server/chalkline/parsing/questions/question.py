@@ -8,8 +8,8 @@ from chalkline.parsing.context import ParseContext
 # These terms help to choose a rule, but ignoring one cannot change the figure that is asked for.
 OPTIONAL_KINDS = frozenset(
     {"what", "when", "how_much", "how_many", "status", "conjunction", "current", "recent"}
-    | {"so_far", "log", "day", "grams", "set", "ongoing", "elapsed", "time", "met", "history"}
-    | {"limit", "absolute"}
+    | {"so_far", "log", "day", "grams", "set", "ongoing", "elapsed", "met", "history"}
+    | {"limit", "absolute", "night", "which_day", "size", "trend", "benefit"}
 )
 
 

@@ -14,9 +14,9 @@ EXTREME_KINDS = ("highest", "lowest", "best", "worst", "record", "longest")
 def take_metric_keys(question: Question) -> list[str]:
     """Return the key of each metric that `question` names or implies."""
     keys: list[str] = question.take_values("metric")
-    if "custom:steps" in keys and question.get_values("exercise") == ["walking"]:
+    if _is_about_steps(question):
         question.take("exercise")
-        return keys
+        return list(dict.fromkeys([*keys, "custom:steps"]))
     if "sleep_hours" in keys:
         question.take("duration")
     if any(key.startswith("habit:") for key in keys) and not question.has("conjunction"):
@@ -27,7 +27,29 @@ def take_metric_keys(question: Question) -> list[str]:
     training_keys = _take_training_keys(question)
     keys += _take_weight_keys(question, [*keys, *training_keys])
     keys += _take_intake_keys(question, keys)
-    return list(dict.fromkeys([*keys, *training_keys]))
+    has_hours = any(quantity.unit == "h" for quantity in question.get_values("quantity"))
+    implied_keys = ["sleep_hours"] if question.has("night") or has_hours else []
+    return list(dict.fromkeys([*keys, *training_keys])) or implied_keys
+
+
+def take_exercises(question: Question) -> list[str]:
+    """Return the exercises named, or for "strength" those of the main lifts that the user does."""
+    exercises = question.take_values("exercise")
+    if question.take("strength") and not exercises and not question.has("workout"):
+        return [name for name in MAIN_LIFTS if name in question.context.exercise_names]
+    return exercises
+
+
+def is_timed(exercise: str) -> bool:
+    return get_load_type(exercise) in ("cardio", "timed")
+
+
+def _is_about_steps(question: Question) -> bool:
+    """For a user who counts steps, "walk" means those, unless the question is about outings."""
+    has_steps = any(metric.key == "steps" for metric in question.context.custom_metrics)
+    is_implied = has_steps and not question.has("distance", "duration", "unit", "count", "longest")
+    is_named = "custom:steps" in question.get_values("metric")
+    return question.get_values("exercise") == ["walking"] and (is_named or is_implied)
 
 
 def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
@@ -39,7 +61,7 @@ def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
     is_implied = not other_keys and (
         question.has("loss", "gain", "heaviest", "lightest")
         or any(item.unit in ("kg", "lb", "st") for item in question.get_values("quantity"))
-        or (question.has("change") and {"kg", "lb"} & set(question.get_values("unit")))
+        or (question.has("change", "remaining") and {"kg", "lb"} & set(question.get_values("unit")))
     )
     return ["weight"] if is_named or is_implied else []
 
@@ -51,10 +73,7 @@ def _take_intake_keys(question: Question, other_keys: list[str]) -> list[str]:
 
 
 def _take_training_keys(question: Question) -> list[str]:
-    exercises = question.take_values("exercise")
-    if question.take("strength") and not exercises and not question.has("workout"):
-        exercises = [name for name in MAIN_LIFTS if name in question.context.exercise_names]
-    if exercises:
+    if exercises := take_exercises(question):
         keys = [_take_exercise_key(question, exercise) for exercise in exercises]
     elif muscles := question.take_values("muscle"):
         has_sets = question.take("sets") or not _is_count(question)
@@ -79,6 +98,9 @@ def _take_general_training_keys(question: Question) -> list[str]:
     if question.has("lift") and is_amount and not question.has("workout"):
         question.take("weight")
         return ["volume"]
+    is_one_session = not question.has("week", "month", "weekday", "day", "per_week", "streak")
+    if question.has("workout") and question.has("size") and is_one_session:
+        return ["volume"]
     if question.has("lift", "strength"):
         return ["lifting_days"]
     is_verb = question.has("count", "days", "frequency") and question.take("exercises")
@@ -86,7 +108,7 @@ def _take_general_training_keys(question: Question) -> list[str]:
 
 
 def _take_exercise_key(question: Question, exercise: str) -> str:
-    if get_load_type(exercise) in ("cardio", "timed"):
+    if is_timed(exercise):
         name = _take_cardio_measure(question)
     else:
         name = _take_lift_measure(question, is_loaded=get_load_type(exercise) == "external")
@@ -120,6 +142,8 @@ def _take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
 
 
 def _is_count(question: Question) -> bool:
-    if question.has("count", "frequency", "streak", "consistency", "missed", "how_many"):
+    if question.has("count", "frequency", "streak", "consistency", "missed", "how_many") or (
+        question.has("which_day") and not question.has("heaviest", "best")
+    ):
         return True
     return question.has("workout", "days") and not question.has(*EXTREME_KINDS, "change")

@@ -2,7 +2,7 @@
 
 import operator
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from chalkline.analytics.formulas.daily_values import DailyValues, group_by_week
@@ -37,13 +37,20 @@ class Condition:
     unit: str
     values: DailyValues
     is_passing: Callable[[float], bool]
+    limit: float | None = None
 
     def list_matches(self) -> list[date]:
         return [day for day, value in self.values.items() if self.is_passing(round(value, 4))]
 
+    def describe_absence(self, sample: Sample) -> str:
+        return f"There’s no {self.unit} {sample.label} when you {self.description}."
+
 
 def build_condition(sample: Sample, query: QueryMetric) -> Condition:
     metric, threshold = sample.metric, query.threshold
+    if metric.is_day_count:
+        # A week without a workout is one that missed its target, not an unknown one.
+        sample = replace(sample, values={day: sample.values.get(day, 0) for day in sample.days})
     values = sample.group_by("week") if query.per == "week" else sample.values
     if threshold is None:
         activity = describe_activity(metric)
@@ -61,13 +68,11 @@ def build_comparison(
 ) -> Condition:
     compare, words = COMPARISONS[comparator]
     if metric.daily_aggregation == "sum" or metric.is_day_count:
-        is_mean = unit == "week" and metric.default_aggregation != "sum"
-        description = (
-            f"{'averaged' if is_mean else 'logged'} {words} {format_amount(metric, limit)}"
-        )
+        verb = "averaged" if unit == "week" and metric.default_aggregation != "sum" else "logged"
+        text = f"{verb} {words} {format_amount(metric, limit)}"
     else:
-        description = f"had your {get_noun(metric)} {words} {format_value(metric, limit)}"
-    return Condition(description, unit, values, lambda value: compare(value, round(limit, 4)))
+        text = f"logged {words} {format_value(metric, limit)} for {get_noun(metric)}"
+    return Condition(text, unit, values, lambda value: compare(value, round(limit, 4)), limit)
 
 
 def build_goal_condition(sample: Sample, comparator: str, per: str) -> Condition:
@@ -81,14 +86,15 @@ def build_goal_condition(sample: Sample, comparator: str, per: str) -> Condition
         unit, values = "week", group_by_week(values, "sum" if is_total else "avg")
     if comparator in COMPARISONS:
         return build_comparison(metric, comparator, target, unit, values)
-    is_met = comparator == "goal_met"
+
+    def is_passing(value: float) -> bool:
+        return is_target_met(value, target, direction) == (comparator == "goal_met")
+
     description = (
-        f"{'met' if is_met else 'missed'} your {get_noun(metric)} goal "
+        f"{comparator.removeprefix('goal_')} your {get_noun(metric)} goal "
         f"({DIRECTION_WORDS[direction]} {format_value(metric, target)})"
     )
-    return Condition(
-        description, unit, values, lambda value: is_target_met(value, target, direction) == is_met
-    )
+    return Condition(description, unit, values, is_passing, target)
 
 
 def require_goal(sample: Sample, period: str) -> Goal:

@@ -3,19 +3,25 @@
 from chalkline.analytics.formulas.consistency import compute_streaks
 from chalkline.coach.answers.figures.conditions import Condition, build_condition
 from chalkline.coach.answers.figures.sample import Finding, Sample
-from chalkline.coach.answers.wording import describe_activity, format_value, get_day_noun, get_noun
+from chalkline.coach.answers.wording import (
+    describe_difference,
+    format_value,
+    get_day_noun,
+    get_noun,
+)
 from chalkline.coach.formatting import emphasize_text, format_count, format_date, format_list
 from chalkline.core.date_range import DAYS_PER_WEEK, get_week_start
 from chalkline.parsing.commands.questions import QueryMetric
 
-MAX_LISTED_DAY_COUNT = 5
+MAX_LISTED_DAY_COUNT = 6
 
 
 def count_matches(sample: Sample, query: QueryMetric) -> Finding:
     condition = build_condition(sample, query)
     matches = condition.list_matches()
-    if sample.date_range.day_count == 1:
-        return Finding([judge_single_day(sample, condition)], len(matches), list(sample.values))
+    is_one_week = condition.unit == "week" and sample.date_range.day_count <= DAYS_PER_WEEK
+    if len(condition.values) == 1 and (sample.date_range.day_count == 1 or is_one_week):
+        return Finding([judge_single_value(sample, condition)], len(matches), list(sample.values))
     if condition.unit == "week":
         total, noun = len(set(map(get_week_start, sample.days))), "week"
     elif query.threshold and not sample.metric.is_day_count:
@@ -31,16 +37,19 @@ def count_matches(sample: Sample, query: QueryMetric) -> Finding:
     return Finding([f"{sentence}.", *list_count_remarks(sample, query)], len(matches))
 
 
-def judge_single_day(sample: Sample, condition: Condition) -> str:
-    metric = sample.metric
-    if not any(sample.values.values()):
-        return f"Nothing in your logbook says that you {condition.description} {sample.label}."
-    if metric.is_day_count:
-        return f"Yes, you {describe_activity(metric)} {sample.label}."
-    figure = emphasize_text(format_value(metric, sum(sample.values.values())))
-    if condition.list_matches():
-        return f"Yes, you {condition.description} {sample.label}, with {figure}."
-    return f"No. Your {get_noun(metric)} came to {figure} {sample.label}."
+def judge_single_value(sample: Sample, condition: Condition) -> str:
+    metric, [value] = sample.metric, condition.values.values()
+    if condition.limit is None:
+        opening = "Yes," if condition.list_matches() else "Nothing in your logbook says that"
+        return f"{opening} you {condition.description} {sample.label}."
+    figure = emphasize_text(format_value(metric, value))
+    margin = describe_difference(metric, value - condition.limit, ("{} over", "{} under"))
+    verdict = f" You {condition.description}." if condition.list_matches() else ""
+    return (
+        f"Your {get_noun(metric)} came to {figure} {sample.label}. "
+        f"Against {format_value(metric, condition.limit)}, that’s {margin}."
+        f"{verdict if 'goal' in condition.description else ''}"
+    )
 
 
 def list_count_remarks(sample: Sample, query: QueryMetric) -> list[str]:
@@ -55,28 +64,29 @@ def list_count_remarks(sample: Sample, query: QueryMetric) -> list[str]:
 
 
 def count_missed_days(sample: Sample, query: QueryMetric) -> Finding:
-    condition = build_condition(sample, query)
-    done_count = len(condition.list_matches())
-    missed_count = len(sample.days) - done_count
-    noun = "rest day" if sample.metric.key == "training_days" else "day"
-    sentence = (
-        f"You {condition.description} on {done_count} of {format_count(len(sample.days), 'day')} "
-        f"{sample.label}, which leaves {emphasize_text(format_count(missed_count, noun))}"
-        f"{'' if noun == 'rest day' else ' without'}."
-    )
-    return Finding([sentence], missed_count)
+    condition, today = build_condition(sample, query), sample.context.today
+    done_days = set(condition.list_matches())
+    missed_days = [day for day in sample.days if day not in done_days and day != today]
+    is_rest = sample.metric.key == "training_days"
+    figure = emphasize_text(format_count(len(missed_days), "rest day" if is_rest else "day"))
+    sentences = [
+        f"You {condition.description} on {format_count(len(done_days), 'day')} {sample.label}, "
+        f"which leaves {figure}{'' if is_rest else ' without'}"
+        f"{' before today' if today in sample.days else ''}."
+    ]
+    if missed_days:
+        gap = format_count(compute_streaks(missed_days, today).longest_length, "day")
+        latest = sample.describe_day(missed_days[-1])
+        sentences.append(f"The latest was {latest}, and the longest gap was {gap}.")
+    return Finding(sentences, len(missed_days))
 
 
 def find_streak(sample: Sample, query: QueryMetric) -> Finding:
-    conditions = [build_condition(sample, query)]
+    queries = [query]
     # Rest days break a daily training streak, so the weekly one says more.
-    if (
-        sample.metric.entry_kind == "workout"
-        and conditions[0].unit == "day"
-        and not query.threshold
-    ):
-        conditions.append(build_condition(sample, query.model_copy(update={"per": "week"})))
-    return Finding([describe_streak(sample, condition) for condition in conditions])
+    if sample.metric.entry_kind == "workout" and query.per == "day" and not query.threshold:
+        queries.append(query.model_copy(update={"per": "week"}))
+    return Finding([describe_streak(sample, build_condition(sample, item)) for item in queries])
 
 
 def describe_streak(sample: Sample, condition: Condition) -> str:
@@ -86,7 +96,7 @@ def describe_streak(sample: Sample, condition: Condition) -> str:
     )
     streaks = compute_streaks(condition.list_matches(), current_day, step_days)
     if streaks.longest_end is None:
-        return f"There’s no {unit} {sample.label} when you {condition.description}."
+        return condition.describe_absence(sample)
     longest = format_count(streaks.longest_length, unit)
     if unit == "day" and streaks.longest_length > streaks.current_length:
         longest += f", up to {format_date(streaks.longest_end, today)}"

@@ -1,77 +1,92 @@
 """Single readings, and how a level such as weight has changed."""
 
 from dataclasses import replace
+from datetime import date
 
-from chalkline.analytics.formulas.daily_values import DailyValues, get_span_days
+from chalkline.analytics.formulas.daily_values import DailyValues, get_net_change, get_span_days
 from chalkline.analytics.formulas.trend import RATE_WINDOW_DAYS, compute_weekly_rate
-from chalkline.coach.answers.figures.conditions import build_condition
+from chalkline.analytics.metrics.definitions import Metric
+from chalkline.coach.answers.figures.conditions import Condition, build_condition
 from chalkline.coach.answers.figures.sample import Finding, Sample
+from chalkline.coach.answers.periods import describe_age
 from chalkline.coach.answers.wording import describe_difference, format_value, get_noun
 from chalkline.coach.formatting import emphasize_text, format_date, format_quantity
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.commands.questions import QueryMetric
 
 MAX_SAFE_WEEKLY_LOSS = 0.01
-UP_OR_DOWN = ("up {}", "down {}")
 
 
 def find_reading(sample: Sample, query: QueryMetric) -> Finding:
-    """Return the first day that meets the query's condition, or for any other operation the last."""
-    metric, condition = sample.metric, build_condition(sample, query)
+    """Return the last day that meets the query's condition, or for `first` the first."""
+    condition = build_condition(sample, query)
     matches = condition.list_matches()
     if not matches:
-        return Finding(
-            [f"There’s no {condition.unit} {sample.label} when you {condition.description}."]
-        )
-    order, day = ("first", matches[0]) if query.operation == "first" else ("last", matches[-1])
-    value, today = condition.values[day], sample.context.today
-    when = (
-        sample.describe_day(day)
-        if condition.unit == "day"
-        else f"in the week of {format_date(day, today)}"
-    )
-    figure = emphasize_text(format_value(metric, value))
-    if metric.is_day_count or query.threshold:
-        age = f", {(today - day).days} days ago" if (today - day).days > 1 else ""
-        detail = "" if metric.is_day_count else f", with {figure}"
-        sentence = f"You {order} {condition.description} {emphasize_text(when)}{age}{detail}."
-    elif sample.date_range.day_count == 1:
-        sentence = f"Your {get_noun(metric)} was {figure} {when}."
+        return Finding([condition.describe_absence(sample)])
+    day = matches[0 if query.operation == "first" else -1]
+    if sample.metric.is_day_count or query.threshold:
+        sentence = describe_occurrence(sample, query, condition, day)
     else:
-        sentence = f"Your {order} {get_noun(metric)}{f' {sample.label}' if query.periods else ''} was {figure}, {when}."
-    return Finding([sentence], value, [day])
+        sentence = describe_reading(sample, query, day)
+    return Finding([sentence], condition.values[day], [day])
+
+
+def describe_occurrence(sample: Sample, query: QueryMetric, condition: Condition, day: date) -> str:
+    metric, today = sample.metric, sample.context.today
+    week = f"in the week of {format_date(day, today)}"
+    when = emphasize_text(sample.describe_day(day) if condition.unit == "day" else week)
+    figure = emphasize_text(format_value(metric, condition.values[day]))
+    return (
+        f"You {'first' if query.operation == 'first' else 'last'} {condition.description} "
+        f"{when}{describe_age(day, today)}{'' if metric.is_day_count else f', with {figure}'}."
+    )
+
+
+def describe_reading(sample: Sample, query: QueryMetric, day: date) -> str:
+    noun, when = get_noun(sample.metric), sample.describe_day(day)
+    figure = emphasize_text(format_value(sample.metric, sample.values[day]))
+    if sample.date_range.day_count == 1:
+        return f"Your {noun} was {figure} {when}."
+    order = "first" if query.operation == "first" else "latest"
+    period = f" {sample.label}" if query.periods else ""
+    return f"Your {order} {noun}{period} was {figure}, {when}."
 
 
 def find_change(sample: Sample, query: QueryMetric) -> Finding:
-    metric, values = sample.metric, sample.values
+    metric, values, today = sample.metric, sample.values, sample.context.today
+    if len(values) < 2 and (earlier := load_earlier_reading(sample)):
+        date_range = DateRange(min(earlier), sample.date_range.end)
+        return find_change(replace(sample, values=earlier | values, date_range=date_range), query)
     if len(values) < 2:
-        reading = find_reading(sample, query)
-        remark = f"That’s the only one {sample.label}, so there’s no change to give."
-        return replace(reading, sentences=[*reading.sentences, remark], value=None)
-    first_day, last_day, today = min(values), max(values), sample.context.today
-    difference = values[last_day] - values[first_day]
-    change = emphasize_text(describe_difference(metric, difference, UP_OR_DOWN))
-    sentence = (
-        f"Your {get_noun(metric)} {'is' if today in sample.date_range else 'was'} {change} {sample.label}, "
-        f"from {format_value(metric, values[first_day])} on {format_date(first_day, today)} "
-        f"to {format_value(metric, values[last_day])} on {format_date(last_day, today)}."
+        remark = "It’s the only one in that time, so there’s no change to give."
+        return Finding([describe_reading(sample, query, max(values)), remark], days=list(values))
+    first, last = (
+        f"{format_value(metric, values[day])} on {format_date(day, today)}"
+        for day in (min(values), max(values))
     )
-    return Finding([sentence, *describe_related_change(sample)], difference)
+    change = emphasize_text(describe_net_change(metric, values))
+    verb = "is" if today in sample.date_range else "was"
+    sentence = f"Your {get_noun(metric)} {verb} {change} {sample.label}, from {first} to {last}."
+    return Finding([sentence, *describe_related_change(sample)], get_net_change(values))
+
+
+def describe_net_change(metric: Metric, values: DailyValues) -> str:
+    return describe_difference(metric, get_net_change(values), ("up {}", "down {}"))
 
 
 def describe_related_change(sample: Sample) -> list[str]:
     """Add the trend to scale weight, and the load on the bar to an estimated 1RM."""
     metric = sample.metric
     related = {
-        "weight": ("weight_trend", "Trend weight, which evens out daily swings,"),
-        "e1rm": (f"top_load:{metric.subject}", "Your top set"),
+        "weight": ("weight_trend", "Trend weight"),
+        "e1rm": (f"top_load:{metric.subject}", "Top set"),
     }
     if metric.name not in related:
         return []
     key, subject = related[metric.name]
-    first, *_, last = sample.load_related(key).values()
-    change = describe_difference(metric, last - first, UP_OR_DOWN)
-    return [f"{subject} is {change}, at {format_value(metric, last)}."]
+    values = sample.load_related(key)
+    latest = format_value(metric, values[max(values)])
+    return [f"{subject}: {describe_net_change(metric, values)}, at {latest}."]
 
 
 def find_rate(sample: Sample, query: QueryMetric) -> Finding:
@@ -116,10 +131,7 @@ def find_earlier_reading(sample: Sample) -> Finding:
     """Report that the period is empty, with the reading just before it if there is one."""
     metric = sample.metric
     sentence = f"You have no {get_noun(metric)} logged {sample.label}."
-    nearby_range = sample.date_range.get_preceding(2 * DAYS_PER_WEEK)
-    values: DailyValues = (
-        {} if sample.is_additive else sample.load_related(metric.key, nearby_range)
-    )
+    values = load_earlier_reading(sample)
     if not values:
         return Finding([sentence])
     day = max(values)
@@ -127,3 +139,11 @@ def find_earlier_reading(sample: Sample) -> Finding:
     return Finding(
         [sentence, f"The last before that was {figure}, {sample.describe_day(day)}."], days=[day]
     )
+
+
+def load_earlier_reading(sample: Sample) -> DailyValues:
+    """Return the last reading of the two weeks before `sample`. An amount does not carry over."""
+    if sample.is_additive:
+        return {}
+    nearby_range = sample.date_range.get_preceding(2 * DAYS_PER_WEEK)
+    return dict(list(sample.load_related(sample.metric.key, nearby_range).items())[-1:])

@@ -13,6 +13,7 @@ from chalkline.parsing.commands.questions import DaySelection, Period
 from chalkline.parsing.dates import WEEKDAYS
 from chalkline.parsing.questions.calendar import get_calendar_range
 
+NIGHT_NAMES = {"today": "last night", "yesterday": "the night before last"}
 WEEKDAYS_BY_SELECTION: dict[str, Sequence[int]] = {
     "all_days": range(7),
     "weekdays": range(5),
@@ -57,7 +58,7 @@ class Sample:
         text = describe_day(day, self.context.today)
         if self.metric.entry_kind != "sleep":
             return text
-        return "last night" if text == "today" else f"in the night to {text.removeprefix('on ')}"
+        return NIGHT_NAMES.get(text, f"in the night to {text.removeprefix('on ')}")
 
     def exclude_today(self) -> "Sample":
         values = {day: value for day, value in self.values.items() if day != self.context.today}

@@ -5,11 +5,11 @@ from chalkline.parsing.commands.questions import (
     ExplainPlateau,
     FindPatterns,
     Period,
-    ProjectWeight,
     QueryConsistency,
     QueryExpenditure,
     QueryGoal,
     QueryMetric,
+    QueryTarget,
     ReviewPeriod,
     SuggestFood,
     SuggestLift,
@@ -18,9 +18,11 @@ from chalkline.parsing.questions.calendar import get_rolling_range
 from chalkline.parsing.questions.qualifiers import (
     take_current_period,
     take_period,
+    take_periods,
     take_weight_unit,
 )
 from chalkline.parsing.questions.question import Question
+from chalkline.parsing.questions.rules.comparisons import add_baseline
 from chalkline.parsing.questions.subjects import NUTRIENT_KEYS, take_metric_keys
 
 
@@ -28,8 +30,6 @@ def build_expenditure_query(question: Question) -> list[Command]:
     if not question.take("expenditure") or question.take_values("metric") not in ([], ["kcal"]):
         return []
     question.take("per_day", "average", "total", "eat", "should", "remaining", "weight")
-    if question.get_values("unknown") in (["energy"], ["big"]):
-        question.take("unknown")
     return [QueryExpenditure()]
 
 
@@ -38,7 +38,7 @@ def build_plateau_queries(question: Question) -> list[Command]:
     if not (question.take("plateau") or is_not_changing or question.has("why")):
         return []
     question.take("why", "change", "lift", "exercises", "strength", "duration", "e1rm", "workout")
-    question.take("should", "new", "week")
+    question.take("should", "new", "week", "how_to")
     exercises = question.take_values("exercise")
     if question.take("weight", "body_weight", "loss", "gain") and not exercises:
         return [
@@ -52,7 +52,8 @@ def build_plateau_queries(question: Question) -> list[Command]:
 
 def build_pattern_query(question: Question) -> list[Command]:
     is_conditional = question.has("condition") and question.has("comparative")
-    if not (question.take("pattern") or is_conditional):
+    is_about_benefit = question.has("benefit") and question.has("metric")
+    if not (question.take("pattern") or is_conditional or is_about_benefit):
         return []
     question.take("condition", "comparative", "change", "loss", "next", "days", "all_time")
     is_about_lifting = not question.has("exercise") and question.take(
@@ -63,13 +64,15 @@ def build_pattern_query(question: Question) -> list[Command]:
         if is_about_lifting
         else take_metric_keys(question)
     )
-    return [FindPatterns(metric_keys=keys)] if len(keys) == 2 or not is_conditional else []
+    return [FindPatterns(metric_keys=keys)] if len(keys) == 2 or question.has("pattern") else []
 
 
 def build_food_suggestion(question: Question) -> list[Command]:
     nutrients = question.take_values("metric")
     is_about_food = question.take("eat", "meal", "meal_time", "snack") or "protein_g" in nutrients
-    if not (question.take("should") and is_about_food) or question.has("how_much", "how_many"):
+    if not (question.take("should", "how_to") and is_about_food) or question.has(
+        "how_much", "how_many"
+    ):
         return []
     question.take("goal", "remaining", "next", "comparative", "change")
     take_current_period(question)
@@ -85,20 +88,25 @@ def build_lift_suggestions(question: Question) -> list[Command]:
     if question.has("when") or (question.has("how_many") and not exercises):
         return []
     question.take("weight", "reps", "sets", "intent", "goal", "change", "add", "gain", "future")
+    question.take("week", "quantity")
     take_current_period(question)
     return [SuggestLift(exercise=exercise) for exercise in exercises or [None]]
 
 
-def build_weight_projection(question: Question) -> list[Command]:
+def build_target_query(question: Question) -> list[Command]:
     target = question.take_value("quantity")
     if not (question.take("future", "remaining") and target and target.unit in ("", "kg", "lb")):
         return []
-    question.take("weight", "body_weight", "goal", "duration", "week", "days", "change")
-    return [ProjectWeight(target=target.value, unit=take_weight_unit(question, target.unit))]
+    [key, *other_keys] = take_metric_keys(question) or ["weight"]
+    if other_keys or not key.startswith(("weight", "top_load", "e1rm")):
+        return []
+    question.take("goal", "duration", "week", "days", "change", "period", "loss", "gain")
+    unit = take_weight_unit(question, target.unit)
+    return [QueryTarget(metric_key=key, target=target.value, unit=unit)]
 
 
 def build_goal_queries(question: Question) -> list[Command]:
-    is_asking_target = question.has("how_much", "how_many") and question.take("should")
+    is_asking_target = question.has("metric") and question.take("should")
     is_implied = (
         question.has("met") and question.has("metric") and not question.has("how_much", "how_many")
     )
@@ -107,21 +115,25 @@ def build_goal_queries(question: Question) -> list[Command]:
     if question.has("when") and not question.has("future"):
         return []
     if question.take("future"):
-        question.take("duration", "week", "days")
+        question.take("duration", "week", "days", "period")
     keys = take_metric_keys(question)
     is_daily = any(key in (*NUTRIENT_KEYS, "sleep_hours") or "custom:" in key for key in keys)
     take_current_period(question, *([] if is_daily else ["week"]))
     question.take(
         "per_day", "per_week", "loss", "gain", "change", "comparator", "compare", "review"
     )
+    question.take("percentage")
     if question.get_values("unit") == [question.context.units]:
         question.take("unit")
     return [QueryGoal(metric_key=key) for key in keys] or [QueryGoal()]
 
 
 def build_consistency_queries(question: Question) -> list[Command]:
-    if not question.take("consistency"):
+    is_about_plan = question.has("workout", "lift") and question.take("missed")
+    is_habitual = not question.has("period") and question.take("frequency")
+    if not (question.take("consistency") or is_about_plan or is_habitual):
         return []
+    question.take("per_week", "average")
     period = take_period(question)
     keys = ["kcal"] if question.take("meal") else take_metric_keys(question) or ["training_days"]
     return [QueryConsistency(metric_key=key, period=period) for key in keys]
@@ -137,14 +149,16 @@ def build_streak_queries(question: Question) -> list[Command]:
     return [QueryMetric(metric_key=key, operation="streak") for key in keys]
 
 
-def build_review(question: Question) -> list[Command]:
-    if not question.take("review", "summary", "status", "change"):
+def build_reviews(question: Question) -> list[Command]:
+    periods = take_periods(question)
+    if not question.take("review", "summary", "status", "change") and len(periods) < 2:
         return []
-    question.take("per_week", "week", "workout")
-    period = take_period(question)
+    question.take("per_week", "week", *([] if question.has("compare") else ["workout"]))
     today = question.context.today
-    if period is None and question.take("per_month", "month"):
-        period = Period(start=get_rolling_range("month", 1, today).start)
-    elif period is None and question.take("per_day", "day"):
-        period = Period(start=today)
-    return [ReviewPeriod(period=period)]
+    if not periods and question.take("per_month", "month"):
+        periods = [Period(start=get_rolling_range("month", 1, today).start)]
+    elif not periods and question.take("per_day", "day"):
+        periods = [Period(start=today)]
+    if question.take("compare", "comparative", "preceding"):
+        return [ReviewPeriod(period=period) for period in add_baseline(question, periods)]
+    return [] if len(periods) > 1 else [ReviewPeriod(period=next(iter(periods), None))]

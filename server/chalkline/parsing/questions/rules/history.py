@@ -17,41 +17,47 @@ MEAL_TIMES_BY_DAY_PART = {
 MEAL_SELECTIONS = {kind: kind for kind in ("frequent", "latest", "first", "highest", "lowest")}
 
 
-def build_meal_search(question: Question) -> list[SearchMeals]:
+def build_meal_searches(question: Question) -> list[SearchMeals]:
     nutrients = question.take_values("metric")
-    food = _take_food(question)
+    foods = _take_foods(question)
     meal_time = question.take_value("meal_time")
     meal_time = meal_time or MEAL_TIMES_BY_DAY_PART.get(question.take_value("day_part"))
-    is_about_meals = question.take("meal") or food or question.has("meal_time")
-    is_about_food = question.take("eat") or nutrients
-    is_listing = question.has("what", "when") and not nutrients and not question.has("day")
+    is_about_meals = question.take("meal") or foods or question.has("meal_time")
+    is_about_food = question.take("eat", *(["snack"] if not nutrients else [])) or nutrients
+    is_listing = (
+        question.has("what", "when", "history")
+        and not nutrients
+        and not question.has("day", "week", "month", "weekday")
+    )
     if not (is_about_meals or (is_about_food and (meal_time or is_listing))):
         return []
     period = take_period(question)
     # "How much protein is in an egg?" is not about the logbook.
-    is_general = food and nutrients and not (period or question.has("eat", "latest"))
+    is_general = foods and nutrients and not (period or question.has("eat", "latest"))
     if is_general or not set(nutrients) <= set(NUTRIENT_KEYS):
         return []
     question.take("count", "frequency", "total", "days", "search", "day_part")
+    if period and period.is_one_day:
+        question.take("missed")
     search = {
-        "food": food,
         "meal_time": meal_time,
         "selection": _take_selection(question, has_nutrients=bool(nutrients)),
         "nutrients": nutrients,
         "period": period or _get_default_period(question),
     }
-    return [SearchMeals.model_validate(search)]
+    return [SearchMeals.model_validate({"food": food or None, **search}) for food in foods or [""]]
 
 
-def _take_food(question: Question) -> str | None:
-    if question.has("conjunction") and len(question.get_values("food")) > 2:
-        return None
+def _take_foods(question: Question) -> list[str]:
+    """Return one food for "eggs on toast", and two for "salmon or tuna"."""
     words = question.take_values("food")
-    unknown_words = question.get_values("unknown")
-    is_food_word = [stem_word(word) in list_food_stems() for word in unknown_words]
+    is_food_word = [stem_word(word) in list_food_stems() for word in question.get_values("unknown")]
     if question.has("eat", "food") and all(is_food_word):
         words += question.take_values("unknown")
-    return " ".join(words) or None
+    if len(words) > 1 and question.has("conjunction", "compare"):
+        question.take("compare", "comparative")
+        return words
+    return [" ".join(words)] if words else []
 
 
 def _take_selection(question: Question, *, has_nutrients: bool) -> str:
@@ -77,6 +83,9 @@ def build_entry_search(question: Question) -> list[SearchEntries]:
     if text := question.take_value("search_text"):
         question.take("search", "workout", "latest", "count", "meal")
         return [SearchEntries(text=text, period=period or Period())]
+    if question.has("item_count") and question.take("body_weight", "weight"):
+        question.take("item_count", "latest")
+        return [SearchEntries(kind="weight", period=period or Period())]
     if question.has("what") and question.take("habits") and period:
         return [SearchEntries(kind="habit", period=period)]
     return [SearchEntries(period=period or Period())] if question.has("log") else []

@@ -42,8 +42,8 @@ def build_chart_request(question: Question) -> list[Command]:
 def build_dashboard_request(question: Question) -> list[Command]:
     if not question.take("dashboard") or question.has("pause", "what", "status"):
         return []
-    title = question.take_value("title") or ""
-    if question.take("destination"):
+    title = question.take_value("title") or question.take_value("destination") or ""
+    if question.has("destination"):
         fields = _take_chart_fields(question)
         if not fields["metric_keys"]:
             return [_take_metric_suggestion(question)]
@@ -106,6 +106,7 @@ def build_goal_request(question: Question) -> list[Command]:
     if quantity is None:
         return []
     question.take("new", "add", "change", "count", "days", "review", "comparative", "should")
+    question.take("deadline")
     target, unit = quantity.resolve_for(keys[0])
     if keys[0] == "weight":
         return [_take_weight_change(question, target, unit, period)]

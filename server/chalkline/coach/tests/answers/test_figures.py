@@ -1,0 +1,96 @@
+import re
+
+import pytest
+
+from chalkline.accounts.tests.builders import set_profile
+from chalkline.coach.tests.answers.helpers import get_answer, get_reply
+from chalkline.logbook.tests.builders import build_sleep, build_workout, create_entries
+
+EXPECTED_TEXTS = {
+    "How many calories did I eat yesterday?": "2,000 kcal yesterday",
+    "What were my average calories last week?": "2,500 kcal a day last week",
+    "Total protein this week?": "230 g of protein this week",
+    "What was my lowest calorie day?": "2,000 kcal, yesterday",
+    "Calories this week vs last week": "1,050 kcal less this week",
+    "How many calories do I eat on weekends?": "2,800 kcal a day on weekends",
+    "How many days did I hit my protein goal last week?": "on 1 of 2 logged days",
+    "How much protein is left?": "60 g of 160 g, 100 g left",
+    "How much fat do I have left?": "20 g of 69 g, 49 g left",
+    "How much salmon have I eaten?": "The salmon came to 200 g",
+    "How did I sleep last night?": "6.5 h last night",
+    "How many nights under 7 hours this week?": "on 2 of 3 logged nights",
+    "How much have I lost since December?": "down 3 kg since 1 December",
+    "How fast am I losing weight?": "fell by 0.7 kg a week",
+    "When will I reach my goal weight?": "around 7 February",
+    "What do I weigh in pounds?": "176.4 lb",
+    "What's my bench PR?": "110 kg for 2",
+    "What's my bench 1RM?": "120 kg, from 90 kg for 10",
+    "What's my 5 rep max on bench?": "90 kg for 10",
+    "When did I last bench?": "Tuesday 5 January, 3 days ago: 110 kg × 2, 2, 2",
+    "How much did I lift this week?": "660 kg of volume",
+    "How many workouts this week?": "2 of 5 days",
+    "How consistent have I been?": "25% of your goal of 3 a week",
+    "What's my fastest 5k?": "5:00 per km",
+    "Sets per muscle this week?": "chest (3 sets)",
+    "What's my meditation streak?": "3 days in a row",
+    "Find notes about felt strong": "1 entry",
+    "How was my week?": "2 training days, 660 kg of volume",
+}
+
+
+@pytest.mark.parametrize(("question", "expected"), EXPECTED_TEXTS.items())
+def test_answer_gives_its_figure_with_evidence(api_client, history, question, expected):
+    reply = get_reply(api_client, question)
+
+    assert expected in reply["text"].replace("**", "")
+    assert reply["cards"]
+
+
+def test_every_follow_up_is_understood(api_client, user, history):
+    set_profile(user, plan="basic")
+    replies = [get_reply(api_client, question) for question in EXPECTED_TEXTS]
+    texts = {follow_up["text"] for reply in replies for follow_up in reply["followUps"]}
+
+    unanswered = [
+        text
+        for text in texts
+        if re.match("I (can’t answer|couldn’t)", get_answer(api_client, text))
+    ]
+
+    assert texts
+    assert unanswered == []
+
+
+def test_empty_logbook_gives_no_figure(other_api_client, history):
+    answers = [get_answer(other_api_client, question) for question in EXPECTED_TEXTS]
+
+    assert [answer for answer in answers if re.search(r"\d (kg|lb|g|h|kcal)\b", answer)] == []
+
+
+def test_sleep_question_with_no_entries_says_so(api_client):
+    expected = "You have no sleep logged in the last 7 days."
+
+    assert get_answer(api_client, "How did I sleep?") == expected
+
+
+def test_evidence_row_opens_the_entry_behind_the_figure(api_client, user):
+    _, shortest = create_entries(user, build_sleep(8), build_sleep(5, days_ago=2))
+
+    [card] = get_reply(api_client, "What was my worst night?")["cards"]
+
+    assert [row["entryId"] for row in card["rows"]] == [str(shortest.id)]
+
+
+def test_load_asked_in_pounds_matches_the_set_logged_in_pounds(api_client, user):
+    set_profile(user, units="lb")
+    create_entries(user, build_workout(load=225, reps=8, unit="lb"))
+
+    answer = get_answer(api_client, "How many reps can I bench at 225?")
+
+    assert answer.startswith("Your most reps on bench press at 225 lb or more so far: 225 lb for 8")
+
+
+def test_short_question_continues_the_previous_one(api_client, history):
+    get_reply(api_client, "Total protein this week?")
+
+    assert "260 g of protein last week" in get_answer(api_client, "And last week?")

@@ -1,0 +1,48 @@
+"""Questions that only make sense after another: "and last week?", "what about squats?"."""
+
+import re
+
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.normalize import normalize_text
+from chalkline.parsing.questions import cues
+from chalkline.parsing.questions.lexicon import clean_text
+from chalkline.parsing.questions.question import OPTIONAL_KINDS, Question, Term
+from chalkline.parsing.questions.terms import read_terms
+
+# A new term replaces the earlier question's terms of the same group.
+KIND_GROUPS = (
+    {"period", "day_part", "all_time", "recent"},
+    {"selected_days"},
+    {"metric", "exercise", "muscle", "food", "body_weight", "weight", "meal_time"},
+)
+_OPENING = re.compile(r"(?:and|what about|how about)\b")
+
+
+def is_continuation(cleaned_text: str, terms: list[Term]) -> bool:
+    kinds = {term.kind for term in terms} - OPTIONAL_KINDS
+    return bool(_OPENING.match(cleaned_text) and kinds and kinds <= set().union(*KIND_GROUPS))
+
+
+def merge_with_previous(terms: list[Term], context: ParseContext) -> list[Term]:
+    """Return `terms` with the rest of the question that they continue, or none if there is none."""
+    merged = _merge_terms([], terms, skipped_kinds=OPTIONAL_KINDS)
+    for text in map(normalize_text, context.list_previous_texts()):
+        cleaned_text = clean_text(text[: cues.MAX_SENTENCE_LENGTH], context)
+        earlier_terms = read_terms(cleaned_text, context)
+        if is_continuation(cleaned_text, earlier_terms):
+            merged = _merge_terms(merged, earlier_terms, skipped_kinds=OPTIONAL_KINDS)
+            continue
+        question = Question(earlier_terms, context)
+        is_query = cues.is_asked(text, cleaned_text) or cues.is_keyword_query(
+            cleaned_text, question
+        )
+        return _merge_terms(merged, earlier_terms, skipped_kinds=frozenset()) if is_query else []
+    return []
+
+
+def _merge_terms(
+    newer_terms: list[Term], earlier_terms: list[Term], skipped_kinds: frozenset[str]
+) -> list[Term]:
+    newer_kinds = {term.kind for term in newer_terms}
+    skipped_kinds = skipped_kinds.union(*(group for group in KIND_GROUPS if group & newer_kinds))
+    return newer_terms + [term for term in earlier_terms if term.kind not in skipped_kinds]

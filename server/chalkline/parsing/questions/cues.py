@@ -1,0 +1,78 @@
+"""Whether a sentence asks for something. Anything else is left to the parsers of entries."""
+
+import re
+
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.questions.question import Question
+
+MAX_SENTENCE_LENGTH = 300
+# With no question word, one of these still makes a query: "bench pr", "avg sleep last week".
+KEYWORD_KINDS = (
+    *("average", "total", "highest", "lowest", "best", "worst", "heaviest", "lightest", "longest"),
+    *("fastest", "record", "records", "e1rm", "streak", "remaining", "compare", "review"),
+    *("summary", "expenditure", "consistency", "volume", "latest", "current", "history", "rate"),
+    *("pattern", "sets", "distance", "plateau", "count", "trend", "selected_days", "chart"),
+)
+# A number makes a note ("bench pr 100") unless the sentence starts with one of these.
+NUMERIC_KEYWORDS = ("best", "fastest", "heaviest", "days", "nights", "weeks", "max reps")
+
+_PREAMBLE = r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick question|btw|now) )*"
+_INTERROGATIVE = re.compile(
+    rf"{_PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? )|how|when(?! i )|why|which|where"
+    r"|(?:is|are|has|does|did|was) (?:my|there|it)|(?:did|do|have|am|was|should|will|can) i)\b"
+)
+_REQUEST = re.compile(
+    rf"^{_PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
+    r"|recommend|check|(?:can|could|would|do) you|remind me (?:what|when|how))\b"
+    r"|\bto (?:know|see)\b|\b(?:wonder|curious|how (?:much|many|often|far|long))"
+    r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am) (?:i|my)\b"
+)
+_STATEMENT = re.compile(
+    r"(?:i|just|new|had|ate|did|went|ran|hit|got|slept|felt|feeling|no|(?!estimated)\w+ed)\b"
+)
+_GOAL_NOUN = "(?:goal|target|limit|budget)"
+_GOAL = re.compile(
+    r"\b(?:aim(?:ing)? (?:for|to|at)|(?:want|would like|trying) to(?! know| see)|wanna)\b"
+    rf"|\b{_GOAL_NOUN}(?: weight)? (?:(?:is|of|to|at|should be)\b|\d)"
+    rf"|^{_PREAMBLE}(?:(?:new )?{_GOAL_NOUN}|keep|cap)\b"
+    r"|\b(?:set|change|update|make|add|lower|raise|pause|stop|remove|delete|cancel|resume) "
+    rf".*\b{_GOAL_NOUN}"
+)
+
+
+def is_interrogative(cleaned_text: str) -> bool:
+    return _INTERROGATIVE.match(cleaned_text) is not None
+
+
+def is_goal_request(cleaned_text: str) -> bool:
+    is_report = re.match(r"(?:i )?(?:hit|met|missed|reached|smashed)\b", cleaned_text)
+    return bool(_GOAL.search(cleaned_text)) and not is_interrogative(cleaned_text) and not is_report
+
+
+def is_asked(text: str, cleaned_text: str) -> bool:
+    has_cue = is_interrogative(cleaned_text) or _REQUEST.search(cleaned_text) is not None
+    return has_cue or text.endswith("?")
+
+
+def is_only_question(text: str, cleaned_text: str) -> bool:
+    """Return whether the sentence is a question with nothing in it that could be an entry."""
+    is_fragment = not has_digit(text) and not _STATEMENT.match(cleaned_text)
+    return is_interrogative(cleaned_text) or (text.endswith("?") and is_fragment)
+
+
+def is_keyword_query(cleaned_text: str, question: Question) -> bool:
+    """Tell "protein yesterday" from notes such as "meditated yesterday" and "protein 150"."""
+    if _STATEMENT.match(cleaned_text) or question.has("food"):
+        return False
+    if question.has("quantity", "rep_count"):
+        return cleaned_text.startswith(NUMERIC_KEYWORDS) or cleaned_text.endswith(("rm", "k pb"))
+    has_measurement = question.has("weight", "body_weight") or any(
+        not key.startswith("habit:") for key in question.get_values("metric")
+    )
+    has_long_period = any(item.start != item.end for item in question.get_values("period"))
+    is_habit_note = has_digit(cleaned_text) and question.has("streak")
+    return not is_habit_note and (
+        question.has(*KEYWORD_KINDS)
+        or has_long_period
+        or (has_measurement and question.has("period", "goal"))
+    )

@@ -1,0 +1,62 @@
+"""Fills in the side of a comparison that a question leaves out: "am I sleeping better?"."""
+
+from datetime import date
+from typing import Any
+
+from chalkline.core.date_range import DateRange
+from chalkline.parsing.commands.questions import Period, QueryMetric
+from chalkline.parsing.questions.calendar import ONE_DAY, get_previous_range, get_rolling_range
+from chalkline.parsing.questions.question import Question
+
+OPPOSITE_DAYS = (["weekends", "weekdays"], ["training_days", "rest_days"])
+
+
+def complete_comparison(question: Question, query: QueryMetric, *, is_level: bool) -> QueryMetric:
+    is_compared = question.take("compare", "comparative", "preceding")
+    changes: dict[str, Any] = {}
+    if is_compared and len(query.days) == 1 and len(query.periods) < 2:
+        default_pair = [query.days[0], "all_days"]
+        changes["days"] = next(
+            (pair for pair in OPPOSITE_DAYS if query.days[0] in pair), default_pair
+        )
+    elif is_level and query.operation in ("summary", "change") and not query.days:
+        changes = _compare_levels(question, query, is_compared=is_compared)
+    elif len(query.days) < 2 and (is_compared or query.operation == "change"):
+        changes["operation"] = "summary" if query.operation == "change" else query.operation
+        changes["periods"] = add_baseline(question, query.periods)
+    return QueryMetric.model_validate(dict(query) | changes)
+
+
+def _compare_levels(question: Question, query: QueryMetric, *, is_compared: bool) -> dict[str, Any]:
+    """Two periods compare a lift's best, or a measurement's mean. One period gives a change."""
+    periods, is_lift = query.periods, question.has("exercise", "strength")
+    if len(periods) == 2 and not question.has("loss", "gain"):
+        return {"operation": "highest" if is_lift else "average"}
+    if len(periods) == 1 and (end := _get_past_end(question, periods[0])):
+        if periods[0].is_one_day:
+            return {"operation": "change", "periods": [Period(start=end)]}
+        operation = "highest" if is_lift else "latest"
+        return {"operation": operation, "periods": [Period(start=end + ONE_DAY), periods[0]]}
+    is_about_progress = question.has("status") and not any(item.is_one_day for item in periods)
+    return {"operation": "change"} if is_compared or is_about_progress else {}
+
+
+def add_baseline(question: Question, periods: list[Period]) -> list[Period]:
+    today = question.context.today
+    if len(periods) == 2:
+        return periods
+    if periods and (end := _get_past_end(question, periods[0])):
+        return [Period(start=end + ONE_DAY), periods[0]]
+    named_range = get_rolling_range("month", 1, today)
+    if periods and periods[0].start:
+        named_range = DateRange(periods[0].start, periods[0].end or today)
+    ranges = [named_range, get_previous_range(named_range, today)]
+    return [Period(start=item.start, end=item.end) for item in ranges]
+
+
+def _get_past_end(question: Question, period: Period) -> date | None:
+    """Return the end of `period` when it is the baseline: "more than last month"."""
+    is_baseline = question.has("compare") and not question.has("preceding")
+    return (
+        period.end if is_baseline and period.end and period.end < question.context.today else None
+    )

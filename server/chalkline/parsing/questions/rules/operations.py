@@ -1,0 +1,104 @@
+"""What a question wants computed from a metric, and against which threshold."""
+
+from chalkline.parsing.commands.questions import Comparator, Grouping, Operation, Threshold
+from chalkline.parsing.questions.question import Question
+from chalkline.parsing.questions.subjects import NUTRIENT_KEYS
+
+CHANGE_KINDS = ("change", "loss", "gain")
+COUNTED_KINDS = ("days", "count", "frequency", "week", "workout")
+LOWER_IS_BETTER_KEYS = ("kcal", "carbs_g", "fat_g", "weight", "weight_trend")
+OPERATIONS_BY_KIND = {
+    **dict.fromkeys(("highest", "longest", "heaviest", "record", "frequent"), "highest"),
+    **dict.fromkeys(("lowest", "lightest"), "lowest"),
+    **{kind: kind for kind in ("average", "total", "first", "latest")},
+}
+NEGATIONS: dict[Comparator, Comparator] = {
+    "above": "at_most",
+    "at_least": "below",
+    "below": "at_least",
+    "at_most": "above",
+    "goal_met": "goal_missed",
+}
+
+
+def take_threshold(question: Question, key: str) -> Threshold | None:
+    threshold = _take_quantity(question, key) or _take_goal(question, key)
+    is_short_of_goal = threshold and threshold.value is None and question.take("remaining")
+    if threshold and (question.take("missed", "negation") or is_short_of_goal):
+        return threshold.model_copy(update={"comparator": NEGATIONS[threshold.comparator]})
+    # "Is my average over 150?" is answered by the average.
+    return None if question.has("average") and not question.has(*COUNTED_KINDS) else threshold
+
+
+def _take_quantity(question: Question, key: str) -> Threshold | None:
+    # "How many sets over 100?" filters sets, not days.
+    asks_amount = question.has("sets", "reps") or (
+        question.has("how_many", "how_much") and question.has("metric")
+    )
+    counts_days = question.has(*COUNTED_KINDS, "when")
+    quantity = None if asks_amount and not counts_days else question.take_value("quantity")
+    if quantity is None:
+        return None
+    value, unit = quantity.resolve_for(key)
+    question.take("goal", "new", *(CHANGE_KINDS if quantity.comparator else ()))
+    is_descent = key.startswith("weight") and not question.has("gain", "latest")
+    comparator = quantity.comparator or ("at_most" if is_descent else "at_least")
+    return Threshold(comparator=comparator, value=value, unit=unit)
+
+
+def _take_goal(question: Question, key: str) -> Threshold | None:
+    if comparator := question.take_value("comparator"):
+        question.take("goal")
+        return Threshold(comparator=comparator)
+    is_implied = (
+        key in NUTRIENT_KEYS
+        and question.has("met", "missed", "streak")
+        and not question.has("log", "how_much", "highest", "average")
+    )
+    return Threshold(comparator="goal_met") if question.take("goal") or is_implied else None
+
+
+def take_operation(
+    question: Question, key: str, threshold: Threshold | None, per: Grouping
+) -> Operation:
+    if question.take("streak"):
+        question.take("longest", "best", "highest", "record", "duration", "count")
+        return "streak"
+    if threshold:
+        question.take("count", "frequency", "percentage", "consistency", "total", "average")
+        return question.take_first({"first": "first", "latest": "latest"}) or "count_days"
+    if question.take("missed", "negation", "rest"):
+        question.take("count", "frequency", "latest", "total", "longest")
+        return "count_missed_days"
+    is_weekly_change = question.has(*CHANGE_KINDS) and question.has("ongoing", "per_week")
+    if key.startswith("weight") and (question.take("rate") or is_weekly_change):
+        question.take("average", *CHANGE_KINDS)
+        return "rate"
+    if question.take(*CHANGE_KINDS):
+        question.take("total", *(["highest"] if key.startswith("e1rm") else []))
+        return "change"
+    return _take_statistic(question, key, per)
+
+
+def _take_statistic(question: Question, key: str, per: Grouping) -> Operation:
+    best, worst = ("lowest", "highest") if key in LOWER_IS_BETTER_KEYS else ("highest", "lowest")
+    operation: Operation | None = question.take_first(
+        {"best": best, "worst": worst, **OPERATIONS_BY_KIND}
+    )
+    is_count = question.take("count", "frequency") or (
+        question.has("how_many", "percentage", "what") and question.has("days")
+    )
+    if per == "weekday" or (per != "day" and operation in ("highest", "lowest")):
+        question.take("average", "total")
+        return "lowest" if operation == "lowest" else "highest"
+    if operation not in (None, "total"):
+        return operation or "total"
+    if per != "day":
+        return "count_days" if question.has("week") and question.has("how_many") else "average"
+    if is_count or (key == "weight" and question.has("how_many") and not question.has("unit")):
+        question.take("percentage")
+        return "count_days"
+    if operation is None and question.has("per_day"):
+        return "average"
+    is_asking_date = question.has("when") and not question.has("period", "comparative")
+    return operation or ("latest" if is_asking_date else "summary")

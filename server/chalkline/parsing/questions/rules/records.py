@@ -1,0 +1,60 @@
+"""Questions about personal records and best sets."""
+
+from chalkline.parsing.commands.questions import ListRecords, Period, QueryRecord
+from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.questions.qualifiers import take_period, take_weight_unit
+from chalkline.parsing.questions.question import Question
+from chalkline.parsing.questions.subjects import is_timed, take_exercises
+
+BEST_KINDS = ("record", "records", "best", "highest", "heaviest", "e1rm", "one_set")
+
+
+def build_record_list(question: Question) -> list[ListRecords]:
+    is_about_events = question.has("new", "latest", "how_many", "count") or (
+        question.has("period", "recent") and question.has("records", "met", "set")
+    )
+    exercise = question.take_value("exercise")
+    is_named = question.take("record", "records") or (not exercise and question.take("e1rm"))
+    if not is_named or (exercise and not is_about_events):
+        return []
+    question.take("new", "latest", "count", "lift", "exercises", "highest", "best", "workout")
+    period = take_period(question) or Period()
+    is_standing = not is_about_events and period == Period()
+    return [ListRecords(exercise=exercise, period=None if is_standing else period)]
+
+
+def build_record_queries(question: Question) -> list[QueryRecord]:
+    exercises = take_exercises(question)
+    load = None if question.has("when") else question.take_value("quantity")
+    reps = question.take_value("rep_count")
+    # "What's my bench?" asks for the best. With a period or "when", it asks about sessions.
+    is_bare = not question.has("period", "recent", "when", "history", "status", "how_many")
+    is_best = question.take(*BEST_KINDS) or load or reps or is_bare
+    if not exercises or not is_best or any(map(is_timed, exercises)):
+        return []
+    if load and load.comparator not in (None, "at_least"):
+        return []
+    if load and not load.unit and get_load_type(exercises[0]) != "external":
+        reps, load = int(load.value), None
+    question.take("weight", "lift")
+    if len(exercises) > 1:
+        question.take("compare", "comparative")
+    fields = {
+        "measure": _take_measure(question),
+        "min_reps": reps,
+        "min_load": load and load.value,
+        "unit": take_weight_unit(question, load.unit if load else ""),
+        "period": take_period(question) or Period(),
+    }
+    return [QueryRecord.model_validate({"exercise": name, **fields}) for name in exercises]
+
+
+def _take_measure(question: Question) -> str:
+    is_unbroken = question.has("highest", "how_many") and question.take("streak")
+    if (
+        question.take("reps")
+        or is_unbroken
+        or (question.has("how_many") and not question.has("unit"))
+    ):
+        return "max_reps"
+    return "1rm_est" if question.has("e1rm") else "max_load"

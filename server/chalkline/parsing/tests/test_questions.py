@@ -1,0 +1,187 @@
+from dataclasses import replace
+from datetime import UTC, datetime
+
+import pytest
+
+from chalkline.parsing.commands import progress, questions
+from chalkline.parsing.commands.questions import DeclineQuestion, Period, QueryMetric, Threshold
+from chalkline.parsing.context import MetricDefinition, ParseContext
+from chalkline.parsing.message import parse_message
+
+FRIDAY_CONTEXT = ParseContext(
+    now=datetime(2027, 1, 8, 15, tzinfo=UTC),
+    exercise_names=frozenset({"bench press", "squat"}),
+    habit_keys=frozenset({"meditation"}),
+    custom_metrics=(
+        MetricDefinition("steps", "Steps", aggregation="sum"),
+        MetricDefinition("waist", "Waist", "cm"),
+    ),
+)
+THIS_WEEK = Period(start="2027-01-04", end="2027-01-10")
+LAST_WEEK = Period(start="2026-12-28", end="2027-01-03")
+
+
+def parse_command(text, context=FRIDAY_CONTEXT):
+    [command] = parse_message(text, context).commands
+    return command
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected_start", "expected_end"),
+    [
+        ("yesterday", "2027-01-07", "2027-01-07"),
+        ("on Tuesday", "2027-01-05", "2027-01-05"),
+        ("on Tuesday last week", "2026-12-29", "2026-12-29"),
+        ("on the 20th", "2026-12-20", "2026-12-20"),
+        ("on Dec 3rd", "2026-12-03", "2026-12-03"),
+        ("on 15/12", "2026-12-15", "2026-12-15"),
+        ("on Christmas day", "2026-12-25", "2026-12-25"),
+        ("last week", "2026-12-28", "2027-01-03"),
+        ("in the last week", "2027-01-02", "2027-01-08"),
+        ("over the past three weeks", "2026-12-19", "2027-01-08"),
+        ("two weeks ago", "2026-12-21", "2026-12-27"),
+        ("last weekend", "2027-01-02", "2027-01-03"),
+        ("in November", "2026-11-01", "2026-11-30"),
+        ("in the second half of November", "2026-11-16", "2026-11-30"),
+        ("since November", "2026-11-01", "2027-01-08"),
+        ("before November", None, "2026-10-31"),
+        ("between 1 and 15 December", "2026-12-01", "2026-12-15"),
+        ("from October to December", "2026-10-01", "2026-12-31"),
+        ("in 2026", "2026-01-01", "2026-12-31"),
+    ],
+)
+def test_period(phrase, expected_start, expected_end):
+    command = parse_command(f"How much protein did I eat {phrase}?")
+
+    assert command.periods == [Period(start=expected_start, end=expected_end)]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_key", "expected_operation"),
+    [
+        ("avg protien last wk", "protein_g", "average"),
+        ("Which day did I eat the most last week?", "kcal", "highest"),
+        ("Total number of sets last week?", "sets", "total"),
+        ("How many sets of chest this week?", "muscle_sets:chest", "summary"),
+        ("How much did I lift last week?", "volume", "summary"),
+        ("How many times did I squat in December?", "sessions:squat", "count_days"),
+        ("How far did I run last month?", "distance:running", "summary"),
+        ("How much has my bench gone up?", "e1rm:bench press", "change"),
+        ("What's my total weight loss?", "weight", "change"),
+        ("How many kg a week am I losing?", "weight", "rate"),
+        ("When was I lightest?", "weight", "lowest"),
+        ("worst night this month", "sleep_hours", "lowest"),
+        ("How many days in a row have I meditated?", "habit:meditation", "streak"),
+        ("How many rest days did I take?", "training_days", "count_missed_days"),
+        ("How many steps do I take a day?", "custom:steps", "average"),
+        ("How much have I lost off my waist?", "custom:waist", "change"),
+    ],
+)
+def test_subject_and_operation(text, expected_key, expected_operation):
+    command = parse_command(text)
+
+    assert (command.metric_key, command.operation) == (expected_key, expected_operation)
+
+
+@pytest.mark.parametrize(
+    ("text", "comparator", "value", "unit"),
+    [
+        ("How many days over 2,500 calories?", "above", 2500, ""),
+        ("How many nights of 8+ hours?", "at_least", 8, "h"),
+        ("How many days did I not hit 10k steps?", "below", 10_000, ""),
+        ("When did I first go under 180 lbs?", "below", 180, "lb"),
+        ("How many days did I miss my protein goal?", "goal_missed", None, ""),
+    ],
+)
+def test_threshold(text, comparator, value, unit):
+    assert parse_command(text).threshold == Threshold(comparator=comparator, value=value, unit=unit)
+
+
+def test_last_night_is_the_sleep_of_today():
+    expected = [Period(start="2027-01-08", end="2027-01-08")]
+
+    assert parse_command("How long did I sleep last night?").periods == expected
+
+
+@pytest.mark.parametrize(
+    "text", ["calories this week vs last week", "Am I eating less this week than last?"]
+)
+def test_comparison_of_periods(text):
+    assert parse_command(text).periods == [THIS_WEEK, LAST_WEEK]
+
+
+def test_weekends_are_compared_with_weekdays():
+    assert parse_command("Do I eat more on weekends?").days == ["weekends", "weekdays"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("What's my 5 rep max on squat?", questions.QueryRecord(exercise="squat", min_reps=5)),
+        ("squat 1rm", questions.QueryRecord(exercise="squat", measure="1rm_est")),
+        ("Any PRs last week?", questions.ListRecords(period=LAST_WEEK)),
+        ("fastest 5k", questions.QueryPace(operation="fastest", distance_m=5000)),
+        ("When did I last squat?", questions.SearchWorkouts(exercise="squat", day_count=1)),
+        ("When did I last eat salmon?", questions.SearchMeals(food="salmon", selection="latest")),
+        ('When did I write "felt strong"?', questions.SearchEntries(text="felt strong")),
+        ("Which lift has improved most?", questions.RankTraining(measure="progress")),
+        ("calories left", questions.QueryGoal(metric_key="kcal")),
+        ("When will I reach 78 kg?", questions.QueryTarget(target=78, unit="kg")),
+        ("Why isn't my squat going up?", questions.ExplainPlateau(exercise="squat")),
+        ("How did last week go?", questions.ReviewPeriod(period=LAST_WEEK)),
+        ("What should I squat next?", questions.SuggestLift(exercise="squat")),
+        (
+            "heatmap of my workouts",
+            progress.ShowChart(metric_keys=["training_days"], type="heatmap"),
+        ),
+        ("Chart my vibes", progress.SuggestMetrics(name="vibes")),
+        ("I want to squat 150", progress.SetGoal(metric_key="top_load:squat", target=150)),
+        (
+            "Keep calories under 2200",
+            progress.SetGoal(metric_key="kcal", target=2200, direction="atMost"),
+        ),
+        (
+            "Create a dashboard called Cut with steps and weight",
+            progress.CreateDashboard(title="cut", metric_keys=["custom:steps", "weight"]),
+        ),
+    ],
+)
+def test_command(text, expected):
+    assert parse_command(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "What's my median sleep?",
+        "What's my second best bench?",
+        "How many calories did I eat on holiday?",
+        "How many calories did I eat on days over 10,000 steps?",
+        "How many calories did I eat on the first Monday of December?",
+        "How many calories did I eat on 31 February?",
+        "How many squat sets over 100?",
+        "How much sugar did I eat?",
+        "How much fat have I lost?",
+        "How much protein is in an egg?",
+        "How do I squat?",
+        "What did my wife eat?",
+    ],
+)
+def test_question_with_an_unused_qualifier_is_declined(text):
+    assert isinstance(parse_command(text), DeclineQuestion)
+
+
+@pytest.mark.parametrize(
+    "text", ["meditated today", "steps today 8000", "bench pr 100x5", "Sleep last night\n7 hours"]
+)
+def test_note_is_not_read_as_a_question(text):
+    assert type(parse_command(text)).__name__.startswith("Log")
+
+
+def test_short_question_continues_the_ones_before_it():
+    previous_texts = ["and last week?", "What was my average protein this week?"]
+    context = replace(FRIDAY_CONTEXT, list_previous_texts=lambda: previous_texts)
+
+    command = parse_command("What about calories?", context)
+
+    assert command == QueryMetric(metric_key="kcal", operation="average", periods=[LAST_WEEK])
