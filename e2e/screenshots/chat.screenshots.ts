@@ -1,4 +1,4 @@
-import { attachPhoto, pressButton, sendMessage } from '../support/chat';
+import { attachPhoto, attachVideo, pressButton, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
 test('notes and answers', async ({ captureScreen, page, signIn }) => {
@@ -80,9 +80,25 @@ test('photo and voice', async ({ captureScreen, page, signIn }) => {
   await attachPhoto(page);
   await pressButton(page, 'Send');
   await captureScreen('coach-uploading');
+});
 
+test('video and spoken reply', async ({ captureScreen, page, signIn }) => {
+  await signIn({ plan: 'premium' });
+  await expect(page.getByText('0/1,000 messages today')).toBeVisible();
   await pressButton(page, 'Add a video');
   await captureScreen('coach-video-source');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await attachVideo(page);
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Allow');
+  await expect(page.getByText(/sample form notes/)).toBeVisible();
+  const speech = page.waitForResponse(
+    (response) => response.headers()['content-type'] === 'audio/wav',
+  );
+  await pressButton(page, 'Listen');
+  await speech;
+  await captureScreen('coach-video');
 });
 
 test('memory', async ({ captureScreen, page, signIn }) => {
@@ -96,4 +112,22 @@ test('memory', async ({ captureScreen, page, signIn }) => {
 
   await factRow.click();
   await captureScreen('memory-edit');
+
+  await page.route('**/facts', (route) => route.fulfill({ json: { results: [], next: null } }));
+  await pressButton(page, 'Forget this');
+  await captureScreen('memory-empty');
+});
+
+test('denied permissions', async ({ captureScreen, page, signIn }) => {
+  // The developer menu, which switches permissions, is hidden in the screenshot frame.
+  await page.addInitScript(() => localStorage.setItem('chalkline.dev.frame', 'off'));
+  await signIn();
+  await pressButton(page, 'Developer menu');
+  await page.getByRole('switch', { name: 'Allow camera' }).click();
+  await page.getByRole('switch', { name: 'Allow microphone' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await captureScreen('coach-permissions-denied');
+
+  await pressButton(page, 'Log by hand');
+  await captureScreen('coach-add');
 });

@@ -20,6 +20,13 @@ export async function sendMessage(page: Page, text: string): Promise<void> {
   await pressButton(page, 'Send');
 }
 
+async function chooseFile(page: Page, kind: string, mimeType: string, buffer: Buffer) {
+  await pressButton(page, `Add a ${kind}`);
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, `Choose a ${kind}`);
+  await (await fileChooser).setFiles({ name: kind, mimeType, buffer });
+}
+
 /** Attaches a drawing of a plate of food. */
 export async function attachPhoto(page: Page): Promise<void> {
   const drawingPage = await page.context().newPage();
@@ -27,8 +34,27 @@ export async function attachPhoto(page: Page): Promise<void> {
   const buffer = await drawingPage.locator('svg').screenshot();
   await drawingPage.close();
 
-  await pressButton(page, 'Add a photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a photo');
-  await (await fileChooser).setFiles({ name: 'plate.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, 'photo', 'image/png', buffer);
+}
+
+/** Attaches a one-second recording of a moving bar. */
+export async function attachVideo(page: Page): Promise<void> {
+  const bytes = await page.evaluate(async () => {
+    const canvas = document.createElement('canvas');
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+    const recording = new Promise<BlobEvent>((resolve) => (recorder.ondataavailable = resolve));
+    const context = Object.assign(canvas.getContext('2d', { alpha: false })!, {
+      fillStyle: 'gray',
+    });
+    recorder.start();
+    for (let frameIndex = 0; frameIndex < 60; frameIndex++) {
+      context.clearRect(0, 0, canvas.width, canvas.height);
+      context.fillRect(50, 100 - frameIndex, 200, 8);
+      await new Promise(requestAnimationFrame);
+    }
+    recorder.stop();
+    return [...new Uint8Array(await (await recording).data.arrayBuffer())];
+  });
+
+  await chooseFile(page, 'video', 'video/webm', Buffer.from(bytes));
 }

@@ -72,7 +72,8 @@ EQUIPMENT_FILLER = (
 )
 EQUIPMENT_PATTERN = re.compile(
     r"^(i|ive|all i|all ive|my (home )?gym|at home i|only)( (only|just|now|dont))*"
-    rf" (have|own|got|has|use|train|lift|work ?out)( ({'|'.join(EQUIPMENT.values())}|{EQUIPMENT_FILLER})\b)++$"
+    r" (have|own|got|has|use|train|lift|work ?out)"
+    rf"( ({'|'.join(EQUIPMENT.values())}|{EQUIPMENT_FILLER})\b)++$"
 )
 
 

@@ -17,8 +17,9 @@ import {
 } from '../state/composerSlice';
 
 const MAX_MESSAGE_LENGTH = 4_000;
-/** Below this width, three buttons would leave no room to type. Video stays under "+". */
-const MIN_WIDTH_FOR_VIDEO_BUTTON = 350;
+/** Below this width, three buttons would leave no room to type. Scanning stays under "+". */
+const MIN_WIDTH_FOR_BARCODE_BUTTON = 350;
+const MEDIA_KINDS = ['image', 'video'] as const;
 
 interface MessageBarProps {
   onAddEntry: () => void;
@@ -29,18 +30,19 @@ interface MessageBarProps {
 
 function CameraButtons({ onAddMedia }: Pick<MessageBarProps, 'onAddMedia'>) {
   const navigation = useNavigation();
-  const hasRoomForVideo = useWindowDimensions().width >= MIN_WIDTH_FOR_VIDEO_BUTTON;
-  const kinds: DraftAttachment['kind'][] = hasRoomForVideo ? ['image', 'video'] : ['image'];
+  const hasRoomForBarcode = useWindowDimensions().width >= MIN_WIDTH_FOR_BARCODE_BUTTON;
 
   return (
     <Row gap="none" style={styles.cameraButtons}>
-      <IconButton
-        icon="barcode-outline"
-        variant="plain"
-        accessibilityLabel={t('chat.composer.scanBarcode')}
-        onPress={() => navigation.navigate('BarcodeScanner')}
-      />
-      {kinds.map((kind) => (
+      {hasRoomForBarcode && (
+        <IconButton
+          icon="barcode-outline"
+          variant="plain"
+          accessibilityLabel={t('chat.composer.scanBarcode')}
+          onPress={() => navigation.navigate('BarcodeScanner')}
+        />
+      )}
+      {MEDIA_KINDS.map((kind) => (
         <IconButton
           key={kind}
           icon={MEDIA_ICONS[kind]}

@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState } from 'react';
 import { FlatList, type NativeScrollEvent, View } from 'react-native';
 
@@ -13,7 +12,7 @@ import { useLazyListMessagesQuery } from '../../../api';
 import { Column, IconButton, RiseIn, TextButton } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
-import { createThemedStyles, radius, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, radius, spacing } from '../../../theme';
 import { selectHasEarlierMessages, selectMessages } from '../state/threadSlice';
 
 const SCROLLED_BACK_OFFSET = 48;
@@ -28,7 +27,6 @@ interface ThreadProps {
 /** An inverted list, so that the latest message stays in place as the keyboard resizes it. */
 export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
   const styles = useStyles();
-  const { background } = useTheme().colors;
   const listRef = useRef<FlatList<ThreadItem>>(null);
   const items = useAppSelector(selectThreadItems);
   const messages = useAppSelector(selectMessages);
@@ -90,7 +88,6 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
-      <LinearGradient colors={[background, `${background}00`]} style={styles.topFade} />
       {isScrolledBack && (
         <RiseIn style={styles.jumpButton}>
           <IconButton
@@ -106,15 +103,8 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Messages fade out in the margin of whatever is above the thread.
-  container: { flex: 1, marginTop: -spacing.md },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    paddingHorizontal: spacing.page,
-    paddingBottom: spacing.md,
-  },
-  topFade: { position: 'absolute', width: '100%', height: spacing.md, pointerEvents: 'none' },
+  container: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.page },
   item: { paddingBottom: spacing.md },
   jumpButton: {
     position: 'absolute',
