@@ -1,8 +1,8 @@
 """Groups the tokens of a segment into names, amounts and nutrient figures."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from math import prod
+from functools import reduce
 from typing import Any
 
 import lark
@@ -13,9 +13,11 @@ from chalkline.parsing.meals.tokens import Token, parse_amount
 from chalkline.parsing.meals.vocabulary import Unit
 from chalkline.parsing.meals.words import is_plural
 
+MAX_COUNT = 1e9
+_FIGURE_BASES = {"EACH": 1, "PER_100": 100}
 _TERMINALS_BY_KIND = {
     **dict.fromkeys(("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND"), "NAME"),
-    **{kind: kind for kind in ("NUMBER", "FACTOR", "SIZE", "UNIT", "NUTRIENT", "EACH")},
+    **{kind: kind for kind in ("NUMBER", "FACTOR", "SIZE", "UNIT", "NUTRIENT", "EACH", "PER_100")},
     "TIMES": "_TIMES",
 }
 
@@ -37,9 +39,16 @@ class Amount:
 class Figure:
     nutrient: str
     value: float
+    # The count or weight that `value` is for. None means the whole amount.
+    basis: int | None = None
 
 
 Element = Name | Amount | Figure
+
+
+def multiply_counts(counts: Iterable[float]) -> float:
+    """Return the product of `counts`, capped so that it stays finite."""
+    return reduce(lambda product, count: min(product * count, MAX_COUNT), counts, 1.0)
 
 
 class _TokenLexer(lark.lexer.Lexer):
@@ -69,7 +78,7 @@ class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
 
     def count(self, children: list[lark.Token]) -> float:
         tokens: list[Token] = [child.value for child in children]
-        return prod(
+        return multiply_counts(
             vocabulary.FACTORS.get(token.key) or parse_amount(token.text) for token in tokens
         )
 
@@ -87,9 +96,10 @@ class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
     def figure(self, children: list[Any]) -> Figure | None:
         parts = _index_children(children)
         nutrient = vocabulary.NUTRIENTS[parts["NUTRIENT"]]
+        basis = next((value for kind, value in _FIGURE_BASES.items() if kind in parts), None)
         if nutrient == "kj":
-            return Figure("kcal", round(parts["count"] / KJ_PER_KCAL))
-        return None if nutrient == "other" else Figure(nutrient, parts["count"])
+            return Figure("kcal", round(parts["count"] / KJ_PER_KCAL), basis)
+        return None if nutrient == "other" else Figure(nutrient, parts["count"], basis)
 
     def stray(self, children: list[lark.Token]) -> None:
         return None

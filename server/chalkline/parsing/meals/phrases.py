@@ -1,9 +1,15 @@
 """Assigns the amounts and figures of a segment to its foods."""
 
 from dataclasses import dataclass, field, replace
-from math import prod
 
-from chalkline.parsing.meals.grammar import Amount, Element, Figure, Name, parse_elements
+from chalkline.parsing.meals.grammar import (
+    Amount,
+    Element,
+    Figure,
+    Name,
+    multiply_counts,
+    parse_elements,
+)
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.segments import Segment, has_kind
 from chalkline.parsing.meals.tokens import Token
@@ -32,7 +38,8 @@ class Phrase:
     def add_details(self, details: list[Amount | Figure]) -> None:
         for detail in details:
             if isinstance(detail, Figure):
-                self.figures.setdefault(detail.nutrient, detail.value)
+                factor = (self.amount.count or detail.basis) / detail.basis if detail.basis else 1
+                self.figures.setdefault(detail.nutrient, detail.value * factor)
             else:
                 self.amounts.append(detail)
 
@@ -43,13 +50,15 @@ def merge_amounts(amounts: list[Amount]) -> Amount:
     counts = [amount.count for amount in amounts if amount.count is not None and not amount.unit]
     measures = [amount for amount in amounts if amount.unit]
     if not measures:
-        return Amount(prod(counts) if counts else None, size=size)
+        return Amount(multiply_counts(counts) if counts else None, size=size)
     measure = max(measures, key=lambda amount: (_is_exact(amount), amount.count is not None))
     count = 1 if measure.count is None else measure.count
     if not _is_exact(measure):
-        return Amount(count * prod(counts), measure.unit, size)
+        return Amount(count * multiply_counts(counts), measure.unit, size)
     piece_counts = [other.count or 1 for other in amounts if not _is_exact(other)]
-    return Amount(count * prod(piece_counts) if measure.is_per_piece else count, measure.unit)
+    return Amount(
+        count * multiply_counts(piece_counts) if measure.is_per_piece else count, measure.unit
+    )
 
 
 def _is_exact(amount: Amount) -> bool:

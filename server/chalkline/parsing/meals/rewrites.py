@@ -29,6 +29,12 @@ _REWRITES = [
         (r'(?<=\d)"', " inch "),
         (r"(?<=\w)-(?=[^\W\d])", " "),
         (r"(?<=\d) (?:or|to) (?=\d)", "-"),
+        # Calorie totals: "2.1k calories", "1800/2000 cal", "hit 1900 kcal", "165 kcal/100g".
+        (r"\b(\d)\.(\d)k(?= k?cal)", r"\1\g<2>00"),
+        (r"\b(\d)k(?= k?cal)", r"\g<1>000"),
+        (r"(?<=\d{3}) ?/ ?\d{4}(?= ?k?cal)", ""),
+        (r"\bhit (?=\d+ ?k?cal)", "ate "),
+        (r"(?<=[a-z]) ?/ ?(?=100 ?(?:g|ml)\b(?! ?\w))", " per "),
         # Fat content: "93/7 beef", "5% mince", "0% fat yogurt".
         (r"\b(?:9\d/(?:10|\d)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
         (r"\b[78]\d/[123]\d\b", " "),

@@ -7,6 +7,8 @@ from chalkline.parsing.meals.tokens import Token
 PUNCTUATION_KINDS = ("COMMA", "COLON", "STOP")
 SEPARATOR_KINDS = (*PUNCTUATION_KINDS, "AND", "WITH", "ASIDE", "NEGATION", "EATING", "HAVING")
 AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
+# Longer than any real phrase. It keeps the time to rejoin fragments linear.
+MAX_PHRASE_TOKEN_COUNT = 40
 
 
 @dataclass
@@ -89,7 +91,11 @@ def _join_fragments(segments: list[Segment]) -> list[Segment]:
     """Rejoin the parts of one phrase: "skyr, 150g, 95 kcal", "a pizza, ate half", "2 - eggs"."""
     joined: list[Segment] = []
     for segment in segments:
-        if joined and _is_continuation(joined[-1], segment):
+        if (
+            joined
+            and len(joined[-1].tokens) < MAX_PHRASE_TOKEN_COUNT
+            and _is_continuation(joined[-1], segment)
+        ):
             joined[-1].tokens += segment.tokens
         else:
             joined.append(segment)

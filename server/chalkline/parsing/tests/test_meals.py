@@ -87,6 +87,8 @@ def test_chips_follow_the_users_dialect(units, expected):
     ("text", "expected"),
     [
         ("stew 1,200 kcal", Nutrients(kcal=1200)),
+        ("3 cookies (100 cal each)", Nutrients(kcal=300)),
+        ("200g stew, 120 kcal/100g", Nutrients(kcal=240)),
         ("stew 2000kJ", Nutrients(kcal=478)),
         ("stew, 520 cals 20g protein", Nutrients(kcal=520, protein_g=20)),
         ("stew 30p/55c/18f", Nutrients(protein_g=30, carbs_g=55, fat_g=18)),
@@ -159,6 +161,10 @@ def test_repeat_is_read(text, expected):
 )
 def test_correction_is_read(text, expected):
     assert parse_meal_correction(text, CONTEXT) == [expected]
+
+
+def test_run_of_huge_counts_gives_a_finite_quantity():
+    assert describe_items("999999999 " * 50 + "eggs") == ["1e+09 eggs"]
 
 
 def test_no_two_common_foods_share_a_name():
