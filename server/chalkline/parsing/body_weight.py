@@ -29,7 +29,8 @@ _CHANGE_BEFORE = re.compile(
     r"(?: (?:about|around|like|almost|nearly|of|a|just))*:? |(?:^|[ (])[+-])$"
 )
 _OTHER_QUANTITY_AFTER = re.compile(
-    r" ?(?:(?:down|up)(?! \d| from| a )|lighter|heavier|lost|gained|loss|gain|off|to go|less"
+    r" ?(?:(?:down|up)(?! \d| from| a )|lighter|heavier|lost|gained|loss|gain|off|to go|to lose"
+    r"|less"
     r"|more|away"
     r"|g|grams?|oz|cm|[ap]m|days?|weeks?|months?|years?|min\w*|hours?|times|k?cal\w*|percent)\b"
 )

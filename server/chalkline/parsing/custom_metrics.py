@@ -65,6 +65,8 @@ def parse_metric(segment: Segment, topic: Topic, context: ParseContext) -> Segme
     if head not in segment.clauses or not has_digit(before + after):
         clauses += [clause for clause in segment.reports if clause is not head][:1]
         before, after = "", clauses[-1].text
+        if not has_only_words(re.sub(_VALUE, "", after), COMMON_WORDS):
+            return SegmentResult()
     if topic.name == "blood_pressure":
         return SegmentResult(_read_blood_pressure(before + after, segment), clauses)
     metric = _get_metric(topic.name, context)
@@ -88,15 +90,16 @@ def parse_new_metric(clause: Clause, context: ParseContext) -> list[Command]:
     if not match or not is_unknown_word(list_words(match["label"])[-1]):
         return []
     is_score = re.search(r"/|out of", clause.text) is not None
+    label = "sleep quality" if match["label"] in ("sleep", "slept") else match["label"]
     units = (_UNITS.get((name, match["unit"])) for name in ("length", "rate", "concentration"))
     unit = next(filter(None, units), "")
     if not (is_score or unit or match["verb"]):
         return []
     command = LogMetric(
-        metric_key=normalize_key(match["label"]),
+        metric_key=normalize_key(label),
         value=parse_number(match["value"]),
         unit=unit or match["unit"] or "",
-        label=match["label"].capitalize(),
+        label=label.capitalize(),
         aggregation="avg" if is_score else "last",
         local_date=clause.local_date,
     )

@@ -69,7 +69,7 @@ _NOTATIONS: tuple[tuple[str, _Resolver], ...] = (
         _resolve_days_ago,
     ),
     (r"^(?P<first>\d\d?)[/.](?P<second>\d\d?)[/.](?:20)?(?P<year>\d\d)", _resolve_numeric_date),
-    (r"(?P<year>20\d\d)-(?P<month>\d\d)-(?P<day>\d\d)", _resolve_calendar_date),
+    (r"(?P<year>20\d\d)[-/](?P<month>\d\d)[-/](?P<day>\d\d)", _resolve_calendar_date),
     (rf"{_WEEKDAY_PREFIX}{_DAY} (?:of )?(?P<month>{_MONTH}){_YEAR}", _resolve_calendar_date),
     (rf"{_WEEKDAY_PREFIX}(?P<month>{_MONTH}) {_DAY}{_YEAR}(?! ?x|\.\d)", _resolve_calendar_date),
     (

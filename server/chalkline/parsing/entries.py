@@ -1,12 +1,12 @@
 """The fourth stage: one parser for each kind of entry."""
 
-import re
 from collections.abc import Callable, Iterator
 from itertools import groupby, takewhile
 
 from chalkline.parsing.body_weight import parse_unnamed_weight, parse_weight
 from chalkline.parsing.cardio.parser import parse_cardio, parse_unnamed_run
 from chalkline.parsing.clauses.classify import classify_sentences
+from chalkline.parsing.clauses.ranking import rank_topics
 from chalkline.parsing.clauses.segments import build_segments
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import (
@@ -22,14 +22,11 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.custom_metrics import parse_metric, parse_new_metric
 from chalkline.parsing.habits import parse_habit, parse_new_habit
 from chalkline.parsing.meals import is_food_text, parse_meals
-from chalkline.parsing.phrases import remove_span
 from chalkline.parsing.remarks import attach_remarks, is_remark
 from chalkline.parsing.result import ParseResult
 from chalkline.parsing.sleep import parse_sleep, parse_unnamed_sleep
-from chalkline.parsing.strength.notation import has_set_notation
 from chalkline.parsing.strength.parser import parse_strength
 
-# A clause with several topics goes to these in order, until one reads it.
 _TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], SegmentResult]] = {
     "metric": parse_metric,
     "strength": parse_strength,
@@ -40,10 +37,6 @@ _TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], Segment
 }
 _UNNAMED_PARSERS = (parse_unnamed_weight, parse_unnamed_sleep)
 _MAX_UNNAMED_CLAUSES = 3
-_NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
-_CIRCUMSTANCE = re.compile(
-    r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
-)
 
 
 def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResult:
@@ -73,36 +66,11 @@ def _store_result(parsed: SegmentResult, results: dict[Clause, ParseResult]) -> 
 
 
 def _parse_segment(segment: Segment, context: ParseContext) -> SegmentResult:
-    for topic in _list_candidate_topics(segment.head, context):
+    for topic in rank_topics(segment.head, context):
         parsed = _TOPIC_PARSERS[topic.kind](segment, topic, context)
         if parsed.commands:
             return attach_remarks(parsed, segment, context)
     return SegmentResult()
-
-
-def _list_candidate_topics(clause: Clause, context: ParseContext) -> list[Topic]:
-    if not clause.topics and context.last_exercise and has_set_notation(clause.text):
-        return [Topic("strength", context.last_exercise, 0, 0)]
-    # In "stretched 10 min after my run", the figures are not the run's.
-    topics = [
-        topic
-        for topic in clause.topics[:5]
-        if not _CIRCUMSTANCE.search(clause.text[: topic.start])
-        or (len(clause.topics) == 1 and has_set_notation(clause.text))
-    ]
-    # Without sets, the exercises in "the hike wrecked my calves" and "2 crunch bars" are chance.
-    kinds = {topic.kind for topic in topics}
-    is_doubtful = "strength" in kinds and not has_set_notation(clause.text)
-    if is_doubtful and "cardio" in kinds:
-        return sorted(topics, key=lambda topic: topic.kind not in ("metric", "cardio"))
-    if is_doubtful and _names_food(clause, topics[0], context):
-        return []
-    return sorted(topics, key=lambda topic: list(_TOPIC_PARSERS).index(topic.kind))
-
-
-def _names_food(clause: Clause, topic: Topic, context: ParseContext) -> bool:
-    other_words = remove_span(clause.text, topic.start, topic.end)
-    return is_food_text(_NOT_FOOD.sub("", other_words), context)
 
 
 def _parse_unnamed(segment: Segment, context: ParseContext) -> SegmentResult:

@@ -14,7 +14,8 @@ from chalkline.parsing.words import has_past_verb, is_unknown_word, list_words
 _MISSED = re.compile(r"\bmissed\b|\[ \]|\bnot done\b|[:=-] ?(?:no|nope|n)$|\bas skipped\b")
 _GENERAL_STATEMENT = re.compile(r"\b(?:is|are|makes?|helps?|love|hate|like|needs?|mat|pants)\b")
 _NOT_DONE_BEFORE = re.compile(
-    r"\b(?:no|not|zero|without|with|after|before|while|about|for) (?:my |\d\w* )?$"
+    r"\b(?:no|not|zero|without|with|after|before|while|about|for)"
+    r" (?:my |\d\w* )?$|(?<!managed )(?<!remembered )(?<!time )\bto $"
 )
 _DETAIL = re.compile(
     r"(?:about |for |day )?\d+ ?(?:m|min\w*|g|mg|iu|pages|days?(?: streak| in a row| straight)?)?"

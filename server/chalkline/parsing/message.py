@@ -4,7 +4,6 @@ import re
 from collections.abc import Iterator
 from dataclasses import replace
 
-from chalkline.parsing.clauses.cues import find_cue
 from chalkline.parsing.clauses.split import split_sentences
 from chalkline.parsing.clauses.types import Sentence
 from chalkline.parsing.commands.base import Command
@@ -14,7 +13,6 @@ from chalkline.parsing.normalize import normalize_text
 from chalkline.parsing.requests import (
     FOLLOW_UP_PARSERS,
     MESSAGE_PARSERS,
-    QUESTION_PARSERS,
     SENTENCE_PARSERS,
     parse_request,
 )
@@ -23,7 +21,7 @@ from chalkline.parsing.result import ParseResult
 MAX_MESSAGE_LENGTH = 4000
 
 _REQUEST_START = re.compile(
-    r"(?:[,;:]| -)? (?:(?:and|so|also|then|now|but) )*"
+    r"(?:[,;:]| -)? (?:(?:and|so|also|then|now|but) ){0,3}"
     r"(?=(?:what|what's|whats|how|how's|why|when (?:did|was|will)|(?:should|can|am|did|have) i"
     r"|is (?:that|this)|(?:can|could) you|(?:remind|show|tell) me|chart|graph|plot"
     r"|set (?:my|a) (?:\w+ )?(?:goal|target|reminder)|my (?:\w+ ){1,2}(?:is|hurts))\b)"
@@ -39,10 +37,9 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     note: list[Sentence] = []
     # These run after the entries are saved, so that an answer includes them.
     closing_commands: list[Command] = []
-    sentences = split_sentences(normalized_text)
-    for sentence in sentences:
+    for sentence in split_sentences(normalized_text):
         follow_ups = [] if note else parse_request(sentence.text, context, FOLLOW_UP_PARSERS)
-        for part in follow_ups or _separate_request(sentence, context, len(sentences) == 1):
+        for part in follow_ups or _separate_request(sentence, context):
             if isinstance(part, Sentence):
                 note.append(part)
             else:
@@ -52,30 +49,13 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     return result
 
 
-def _separate_request(
-    sentence: Sentence, context: ParseContext, is_whole_message: bool
-) -> Iterator[Sentence | Command]:
+def _separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Sentence | Command]:
     """Yield the part of `sentence` that is a note, then the commands of any request in it."""
-    all_parsers = SENTENCE_PARSERS + QUESTION_PARSERS
     if match := _REQUEST_START.search(sentence.text):
         note = replace(sentence, text=sentence.text[: match.start()])
         if parse_entries([note], context).commands:
-            commands = parse_request(sentence.text[match.end() :], context, all_parsers)
+            commands = parse_request(sentence.text[match.end() :], context, SENTENCE_PARSERS)
             yield note if commands else sentence
             yield from commands
             return
-    is_question = _is_asked(sentence.text) or (
-        is_whole_message and _can_be_query(sentence, context)
-    )
-    parsers = all_parsers if is_question else SENTENCE_PARSERS
-    yield from parse_request(sentence.text, context, parsers) or (sentence,)
-
-
-def _is_asked(text: str) -> bool:
-    cue = find_cue(text)
-    return text.endswith("?") or (cue is not None and cue.modality in ("question", "request"))
-
-
-def _can_be_query(sentence: Sentence, context: ParseContext) -> bool:
-    """Return whether keywords such as "bench pr" can be a query, not the heading of a note."""
-    return "," not in sentence.text or not parse_entries([sentence], context).commands
+    yield from parse_request(sentence.text, context, SENTENCE_PARSERS) or (sentence,)

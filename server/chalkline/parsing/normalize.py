@@ -34,6 +34,8 @@ _REWRITES = [
     for pattern, replacement in (
         (r"\[ ?(?:\[x\]|x) ?\]", CHECKED),
         (r"\*\*|__", ""),
+        (r"(?<=\d )twice\b", "2 times"),
+        (r"\ba couple (?:of )?(?=(?:more )?sets|singles|doubles|triples|hours|miles)", "2 "),
         (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
         (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
         (r"(?<![\w.])\.(?=\d)", "0."),

@@ -13,7 +13,7 @@ from chalkline.parsing.words import is_unknown_word, list_words
 _INCIDENTAL_NUMBER = re.compile(
     r"\b(?:week|wk|day|cycle|block|phase|session|workout|[wdc]) ?#?\d+|\d\d?:\d\d(?: ?[ap]m)?"
     r"|\d\d? ?[ap]m\b|\d+ (?:rounds|day streak)|\d+ ?(?:s|secs?|mins?) rest|rest \d+ ?\w*|5/3/1"
-    r"|\b(?:at|under|over|lost|down|up) \d+(?:\.\d+)?(?! ?x)|[\d.]+%"
+    r"|\b(?:at|under|over|lost|down|up) \d+(?:\.\d+)?(?! ?x)|[\d.]{1,5}%|(?:last|first|that) 1"
 )
 _MUSCLE_GROUPS = re.compile(r"\b(?:biceps?|triceps?|bis?|tris?|calves|cardio|clean|good morning)\b")
 

@@ -11,23 +11,26 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.follow_ups import parse_follow_up
 from chalkline.parsing.meals import parse_meal_repeat
 from chalkline.parsing.memory.requests import parse_memory_request
-from chalkline.parsing.questions.requests import parse_progress_request, parse_question
+from chalkline.parsing.questions.requests import (
+    parse_keyword_query,
+    parse_progress_request,
+    parse_question,
+)
 from chalkline.parsing.training import parse_training_request
 
 RequestParser = Callable[[str, ParseContext], Sequence[Command]]
 
 # Requests that can span sentences and lines.
-MESSAGE_PARSERS: tuple[RequestParser, ...] = (parse_training_request,)
+MESSAGE_PARSERS: tuple[RequestParser, ...] = (parse_training_request, parse_keyword_query)
 
 # Requests of one sentence, which can share a message with entries.
 SENTENCE_PARSERS: tuple[RequestParser, ...] = (
     parse_memory_request,
     parse_meal_repeat,
     parse_progress_request,
+    # Last, because it declines any question that it cannot answer.
+    parse_question,
 )
-
-# Tried after `SENTENCE_PARSERS`, because they decline any question that they cannot answer.
-QUESTION_PARSERS: tuple[RequestParser, ...] = (parse_question,)
 
 # Sentences about an earlier message's entry. After a note, "that" means the note instead.
 FOLLOW_UP_PARSERS: tuple[RequestParser, ...] = (parse_follow_up,)

@@ -21,7 +21,7 @@ _HEDGES = (
 )
 _TIME_AWAKE = re.compile(
     r"(?:\b(?:awake|up|woke|took(?: me)?|deep(?: sleep)?|rem(?: sleep)?|debt"
-    rf"|in by)[: ]+{_HEDGES}(?:{DURATION})"
+    rf"|in by)(?: at [\d:apm]+)?[: ]+{_HEDGES}(?:{DURATION})"
     rf"(?! (?:of )?sleep)|(?<![\d.])(?:{DURATION}) (?:of )?(?:deep|rem|light sleep|awake"
     r"|to (?:fall|get)|early|earlier|late|before|less|more))"
 )

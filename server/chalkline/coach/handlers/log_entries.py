@@ -1,6 +1,7 @@
 from collections.abc import Callable, Sequence
 from typing import Any
 
+from chalkline.coach.cards.confirmation import CONFIRMATION_PROMPTS
 from chalkline.coach.context import CommandContext
 from chalkline.coach.handlers import meals
 from chalkline.coach.notes import drafts
@@ -39,12 +40,13 @@ def handle_log_commands(commands: Sequence[LogCommand], context: CommandContext)
         if isinstance(command, LogWorkout) and command.alternative_sets:
             other_sets = drafts.build_sets(command.exercise, command.alternative_sets, context)
             questions.cards.append(build_choice_card(draft, other_sets, context.units))
-            questions.sentences.append(
-                f"I can read the {command.exercise} two ways, so it isn’t saved yet."
-            )
+            questions.sentences.append(f"I can read the {command.exercise} two ways.")
         else:
             entries.append(draft)
         if isinstance(command, LogWorkout) and 0 < len(command.phrase) <= MAX_KEY_LENGTH:
             entries_by_phrase[command.phrase] = draft
     link_exercise_phrases(user=context.user, entries_by_phrase=entries_by_phrase)
-    return merge_replies([save_drafts(entries, context), questions])
+    reply = save_drafts(entries, context)
+    if questions.cards:
+        questions.sentences.append(CONFIRMATION_PROMPTS["rest" if reply.entries else "all"])
+    return merge_replies([reply, questions])

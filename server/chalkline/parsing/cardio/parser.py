@@ -1,4 +1,5 @@
 import re
+from itertools import pairwise
 
 from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE
 from chalkline.parsing.cardio.figures import Figure, FigureKind, parse_figures
@@ -13,9 +14,9 @@ from chalkline.parsing.words import has_only_words, has_past_verb
 _Effort = dict[FigureKind, Figure]
 
 _CARDIO_WORDS = read_words("cardio_words.txt")
-_NEXT_EFFORT = re.compile(r"\n|then|\+|and|warm|cool")
+_NEXT_EFFORT = re.compile(r"\n|then|\+|and|warm|cool|tempo|steady")
 _SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
-_RUNNING_WORD = re.compile(r"\b(?:easy|tempo|long|track|5k|10k)\b")
+_RUNNING_WORD = re.compile(r"\b(?:easy|tempo|warm ?up|long|track|5k|10k)\b")
 _PACE_UNITS_M = {"rowing": 500, "ski erg": 500, "swimming": 100}
 _MAX_SPEEDS_M_PER_SEC = {"cycling": 25, "swimming": 3}
 _DEFAULT_MAX_SPEED_M_PER_SEC = 11
@@ -81,12 +82,21 @@ def _collect_efforts(clauses: list[Clause], exercise: str) -> list[_Effort]:
         if not has_time and not _SHORT_DISTANCES.search(f"{exercise} {clause.text}"):
             figures = [_read_m_as_minutes(figure) for figure in figures]
         if any(figure.kind in efforts[-1] for figure in figures[:2]):
-            if not _NEXT_EFFORT.search(clause.separator + clause.text):
+            if figures[0].could_be_hours or not _NEXT_EFFORT.search(clause.separator + clause.text):
                 continue
             efforts.append({})
-        for figure in figures:
+        for figure in _drop_inner_intervals(figures):
             efforts[-1].setdefault(figure.kind, figure)
     return efforts
+
+
+def _drop_inner_intervals(figures: list[Figure]) -> list[Figure]:
+    """Keep only the total of "8 miles including 6x400m"."""
+    for index, (figure, next_figure) in enumerate(pairwise(figures)):
+        if figure.kind == "repeats":
+            is_inner = any(earlier.kind == next_figure.kind for earlier in figures[:index])
+            return figures[:index] if is_inner else figures
+    return figures
 
 
 def _read_m_as_minutes(figure: Figure) -> Figure:

@@ -14,7 +14,8 @@ from chalkline.parsing.words import PAST_VERB, has_past_verb
 
 _PARENTHESES = re.compile(r"\(([^()]{1,80})\)")
 _FAILED_SET = re.compile(
-    r"(?<![\w.])\d[\d.]*(?: ?(?:kgs?|lbs?|k))?(?: ?(?:x|for|@) ?\d[\d.]*(?: ?(?:kgs?|lbs?"
+    r"(?<![\w.])(?:\d ?x ?\d\d? (?:at )?(?![\d.]+ ?\w{0,3} ?x))?"
+    r"\d[\d.]*(?: ?(?:kgs?|lbs?|k))?(?: ?(?:x|for|@) ?\d[\d.]*(?: ?(?:kgs?|lbs?"
     r"|k))?){0,2}"
     r"(?: ?x ?f\b|[ ,:(x-]{1,4}(?:but |and )?(?:(?:fail|miss|no lift)\b(?! (?:on|at|the|last|rep))"
     r"|(?:failed|missed|bailed|\[missed\])(?: it| attempt)?(?= ?(?:$|[,.;)!]))))\)?"
@@ -40,6 +41,7 @@ _SCOPE_ENDS: dict[Modality, re.Pattern[str]] = {
 }
 _RESUMPTIONS: dict[Modality, re.Pattern[str]] = {
     "plan": re.compile(rf"(?<!have )(?<!'ve ){_OUTCOME}(?=.{{0,30}}\d)"),
+    "comparison": re.compile(rf"(?<!than )\bi {_OUTCOME}(?=.{{0,30}}\d)"),
     "memory": re.compile(rf"{_PRESENT}(?=.{{0,30}}\d)"),
 }
 _PLAN_HEADING = re.compile(r"(?:\S+ )?(?:plan|tomorrow|goal|target|next|to[ -]?do)\D{0,25}")
@@ -72,7 +74,7 @@ def _replace_aside(match: re.Match[str]) -> str:
     """Drop parentheses that report nothing, such as "(last week 95)"."""
     if _BARE_CUE.fullmatch(match[1]):
         return f", {match[1]},"
-    return "" if find_cue(match[1]) or re.match(r"(?:was|from) \d", match[1]) else match[0]
+    return "" if find_cue(match[1]) or re.search(r"(?:^was|from) \d", match[1]) else match[0]
 
 
 def _split_at_cue(clause: Clause) -> Iterator[Clause]:

@@ -7,7 +7,11 @@ from itertools import groupby, takewhile, zip_longest
 
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
-from chalkline.parsing.clauses.unknown_exercises import extend_generic_name, find_unknown_exercise
+from chalkline.parsing.clauses.unknown_exercises import (
+    extend_generic_name,
+    find_shortened_name,
+    find_unknown_exercise,
+)
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.strength.notation import has_set_notation
@@ -56,8 +60,10 @@ def _revise_topics(
     awaits_sets = current and is_within_exercise and current.clauses == [current.head]
     if current and awaits_sets and current.head.is_report and not has_digit(current.head.text):
         return
-    if not any(topic.kind in ("strength", "cardio") for topic in clause.topics):
+    if all(topic.kind in ("metric", "weight") for topic in clause.topics):
         topic = find_unknown_exercise(clause, next_clause, is_within_exercise, context)
+        if current and is_within_exercise and not topic and has_digit(current.head.text):
+            topic = find_shortened_name(clause, current.head.topics[-1].name)
         clause.topics += [topic] if topic else []
 
 
@@ -76,13 +82,23 @@ def _is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
     if not _has_kind(segment, "strength"):
         return False
     if topic.kind == "weight":
-        is_label = is_same_paragraph and _SET_LABEL.search(segment.clauses[-1].text)
-        return bool(is_label) or has_set_notation(clause.text) or not _WEIGH_IN.search(clause.text)
+        is_label = is_same_paragraph and _labels_load(clause, segment)
+        return is_label or has_set_notation(clause.text) or not _WEIGH_IN.search(clause.text)
     if topic.kind == "strength" and _REMARK_NAMES.fullmatch(clause.text, topic.start, topic.end):
         is_aside = topic.name == "clean" and (topic.start > 0 or clause.separator != "\n")
         is_remark = is_aside or _REMARK.search(clause.text) is not None
         return is_remark and not has_digit(clause.text[topic.end :])
     return False
+
+
+def _labels_load(clause: Clause, segment: Segment) -> bool:
+    """Return whether `clause` is the "weight: 60" of an exercise that is written as a form."""
+    head, previous = segment.head, segment.clauses[-1]
+    awaits_load = previous is head and head.is_report and not has_digit(head.text)
+    is_first_label = (
+        awaits_load and clause.text.startswith("weight") and head.text != "good morning"
+    )
+    return is_first_label or _SET_LABEL.search(previous.text) is not None
 
 
 def _continues_night(segment: Segment, clause: Clause) -> bool:

@@ -42,7 +42,8 @@ _SEPARATOR = rf"""
 _UNSPLIT = r"""
     \([^()]{0,80}\)
     | \bcleans?\ (?:and|&|\+)\ (?:jerk|press) | \ and\ a\ (?:half|quarter)
-    | (?:hours?|hrs?|minutes?|mins?|stone)\ and\ (?=\d\d?\ (?:min|sec|pound|lb)\w*(?:$|[.,]))
+    | (?:hours?|hrs?|minutes?|mins?|stone)\ and[ ]
+      (?=\d\d?\ (?:min|sec|pound|lb)\w*\b(?!\ o[fn]\ |\ \w+ing))
     | (?:\d|[ap]m)\ -\ (?=\d) | \b(?:bw|body\ ?weight)\ (?:\+|plus)[ ]
     | plates?\ (?:and|\+)\ (?=a\ |\d)
     | ,\ (?=(?:wide|close|neutral|reverse)[ -]grip\ ?(?:$|[,:]))

@@ -4,7 +4,8 @@ from typing import Literal
 
 from chalkline.parsing.commands.base import Command
 
-TopicKind = Literal["metric", "strength", "cardio", "sleep", "weight", "habit", "meal"]
+# In order of precedence, for a clause that has several.
+TopicKind = Literal["metric", "strength", "cardio", "weight", "sleep", "habit", "meal"]
 
 # Only a "report", a statement of what the user did, can become an entry.
 Modality = Literal[

@@ -5,11 +5,11 @@ from itertools import dropwhile
 
 from chalkline.parsing.clauses.types import Clause, Topic
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises import TOKENIZER
+from chalkline.parsing.exercises import MODIFIERS, TOKENIZER, resolve_exercise_name
 from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.spelling import COMMON_WORDS
-from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set, has_set_notation
 from chalkline.parsing.words import is_unknown_word
 
 _NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
@@ -29,6 +29,7 @@ _EQUIPMENT_PLURALS = (
     "pins",
     "blocks",
 )
+_LINE_LABEL = re.compile(r"(?!belt)([a-z]+(?: [a-z]+)?):? \d")
 _MAX_NAME_WORDS = 5
 
 
@@ -53,6 +54,21 @@ def find_unknown_exercise(
         if topic and (is_plural or not is_within_exercise):
             return topic
     return None
+
+
+def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
+    """Read the start of a line such as "front 2x3" or "lats 3x10" as another exercise."""
+    label = _LINE_LABEL.match(clause.text)
+    if not label or clause.separator != "\n" or not has_complete_set(clause.text):
+        return None
+    words = label[1].split()
+    if not SET_WORDS.isdisjoint(words) or any(
+        word in COMMON_WORDS and word not in TOKENIZER for word in words
+    ):
+        return None
+    is_variation = all(word in MODIFIERS or word in ("front", "wide", "close") for word in words)
+    name = resolve_exercise_name(f"{label[1]} {previous_exercise}") if is_variation else label[1]
+    return Topic("strength", name, *label.span(1))
 
 
 def extend_generic_name(topic: Topic, text: str) -> Topic:

@@ -21,19 +21,27 @@ _SET_TYPES: dict[str, SetType] = {
     "failure": "failure",
 }
 _LINE_END = Marker("line_end")
-_COUNTED_NAME = Marker("counted_name")
+_COUNT_MARKERS = ([Marker("counted_name")], [Marker("total")])
+_LIST_BREAKS = frozenset({"total", "counted_name", "correction", "open_ended"})
 _LOOKAHEAD_TERMS = 4
 
 
 @dataclass
 class SetGroup:
-    """Sets written together. `is_bare_pair` means that they came from an "AxB" with no unit."""
+    """Sets written together.
+
+    Attributes:
+        markers: The names of the markers in the phrases that the group ends.
+        is_bare_pair: Two of the figures came from an "AxB" with no unit.
+        opens_with_set_count: The group starts like "3 sets:", which may count later groups too.
+    """
 
     roles: Roles = field(default_factory=dict)
     rpe: tuple[float, ...] = ()
     set_type: SetType = "working"
     markers: set[str] = field(default_factory=set)
     is_bare_pair: bool = False
+    opens_with_set_count: bool = False
 
     @property
     def has_effort(self) -> bool:
@@ -82,8 +90,8 @@ class _GroupBuilder:
                 self.groups[-1].rpe = term.values
             elif isinstance(term, Marker) and term.name in _SET_TYPES:
                 self._apply_set_type(_SET_TYPES[term.name], following)
-        for group in self._phrase_groups[-1:]:
-            group.markers |= markers
+        if self._phrase_groups or "missed_rep" in markers:
+            self.groups[-1].markers |= markers
         is_type_used = self.groups[-1].set_type == self._set_type
         if is_type_used and (_LINE_END in phrase or self._set_type != "warmup"):
             self._set_type = "working"
@@ -102,7 +110,7 @@ class _GroupBuilder:
         if self._is_rpe(chain):
             group.rpe = chain.amounts[0].values
             return
-        roles = self._read_roles(chain, next_chains, following[:1] == [_COUNTED_NAME])
+        roles = self._read_roles(chain, next_chains, following[:1] in _COUNT_MARKERS)
         if chain.is_bare and self._continues_reps(roles, next_chains, markers):
             reps = group.roles["reps"]
             group.roles["reps"] = replace(reps, values=reps.values + roles["reps"].values)
@@ -112,6 +120,8 @@ class _GroupBuilder:
             self.groups.append(group)
         if not group.roles:
             group.set_type = self._set_type
+            is_continued = bool(next_chains) and next_chains[0].preposition is not None
+            group.opens_with_set_count = roles.keys() == {"sets"} and not is_continued
         group.roles |= roles
         group.is_bare_pair |= [amount.role for amount in chain.amounts] == [None, None]
         self._phrase_groups.append(group)
@@ -141,7 +151,7 @@ class _GroupBuilder:
         group = self.groups[-1]
         if "reps" not in roles or "reps" not in group.roles or "sets" in group.roles:
             return False
-        is_set_apart = (markers | group.markers) & {"total", "counted_name", "correction"}
+        is_set_apart = (markers | group.markers) & _LIST_BREAKS
         has_own_load = bool(next_chains) and is_lone_load(next_chains[0])
         return not (is_set_apart or has_own_load or group.rpe or roles["reps"].is_list)
 

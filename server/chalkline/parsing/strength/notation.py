@@ -1,15 +1,36 @@
+"""Quick tests for set notation, used to classify a clause before the grammar reads it."""
+
 import re
 
-_SET_NOTATION = re.compile(
-    r"(?:\d ?(?:kgs?|lbs?|k|s|#)?|\bbw|\bbar) ?(?:x|by) ?(?:bw|\d+(?![\d.]| ?(?:g|ml|oz|m|km)\b))"
-    r"|\d (?:\w+ )?(?:sets?|reps?|singles|doubles|triples)\b|\d(?:sets|reps)\b|\b(?:sets"
-    r"|reps) ?[:=]"
-    r"|\d ?(?:kgs?|lbs?|k|s|kilos|pounds|plates?)? for (?:\d+(?![\d:]| ?(?:min|h|day|week))"
-    r"|an? (?:\w+ )?(?:single|double|triple))"
-    r"|(?:\d ?(?:kgs?|lbs?)|[\d.]\d) \d\d?(?:[,/]\d\d?)+\b|\d ?@ ?\d+(?![\d:]| ?[ap]m)"
+from chalkline.parsing.vocabulary import read_words
+
+SET_WORDS = read_words("set_words.txt")
+
+_LOAD_UNIT = r" ?(?:kgs?|lbs?|k|s|#|kilos|pounds|plates?)?"
+_COMPLETE_SET = re.compile(
+    "|".join(
+        (
+            # 3x5, but not the 2x150g of a food or the 6x400m of a run
+            rf"(?:\d{_LOAD_UNIT}|\bbw|\bbar) ?(?:x|by) ?(?:bw|\d+(?![\d.]| ?(?:g|ml|oz|m|km)\b))",
+            rf"\d{_LOAD_UNIT} for \d+(?![\d:]| ?(?:min|h|day|week))",
+            rf"\d{_LOAD_UNIT} for an? (?:\w+ )?(?:single|double|triple|set of \d)",
+            r"(?:\d ?(?:kgs?|lbs?)|[\d.]\d) \d\d?[,/]\d\d?\b",
+            r"\d ?@ ?\d+(?![\d:]| ?[ap]m)",
+            r"\d (?:\w+ )?sets? of \d",
+            r"\d (?:reps?|singles|doubles|triples) (?:at|with|of|@) ?\d",
+        )
+    )
+)
+_COUNT = re.compile(
+    r"\d(?: \w+ | ?)(?:sets?|reps?|singles|doubles|triples)\b|\b(?:sets|reps) ?[:=]"
 )
 
 
+def has_complete_set(text: str) -> bool:
+    """Return whether `text` relates two figures of a set, as in "3x5" or "100 for 5"."""
+    return _COMPLETE_SET.search(text) is not None
+
+
 def has_set_notation(text: str) -> bool:
-    """Return whether `text` has figures that can only be sets, such as "3x5" or "8 reps"."""
-    return _SET_NOTATION.search(text) is not None
+    """Return whether `text` has figures that can only be about sets, such as "8 reps"."""
+    return has_complete_set(text) or _COUNT.search(text) is not None

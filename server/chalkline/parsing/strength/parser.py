@@ -5,9 +5,8 @@ from chalkline.parsing.commands.entries import LogWorkout, SetValues
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises import can_stand_for, get_exercise
 from chalkline.parsing.numbers import has_digit
-from chalkline.parsing.spelling import COMMON_WORDS
+from chalkline.parsing.strength.clause_selection import select_set_clauses
 from chalkline.parsing.strength.groups import SetGroup, build_groups
-from chalkline.parsing.strength.notation import has_set_notation
 from chalkline.parsing.strength.revisions import (
     could_be_light_load,
     read_sets_as_load,
@@ -16,12 +15,7 @@ from chalkline.parsing.strength.revisions import (
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.sets import expand_groups
 from chalkline.parsing.strength.terms import COUNTED_NAME, parse_terms
-from chalkline.parsing.vocabulary import read_words
-from chalkline.parsing.words import has_only_words, is_unknown_word, list_words
 
-_SET_WORDS = read_words("set_words.txt")
-_FIGURE_WITH_UNIT = re.compile(r"\d ?(?:kgs?|lbs?|kilos|pounds|plates?|s|secs?|rm|rir)\b|rpe|@")
-_LIST_ITEM = re.compile(r"\d+ (\w+)")
 _COUNT_BEFORE_NAME = re.compile(r"\d ?(?:[a-z-]+ ){0,2}$")
 _CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
 _MIN_AMBIGUOUS_REPS = 8
@@ -29,7 +23,7 @@ _MIN_AMBIGUOUS_REPS = 8
 
 def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
     traits = _get_traits(topic.name, segment.head.text)
-    clauses = [clause for clause in segment.reports if _describes_sets(clause, segment)]
+    clauses = select_set_clauses(segment)
     groups = _read_groups(clauses, segment, topic, traits, context)
     _inherit_planned_load(groups, segment, topic, traits, context)
     sets = expand_groups(groups, traits, context.units)
@@ -60,24 +54,6 @@ def _get_traits(name: str, text: str) -> ExerciseTraits:
         allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
         has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,
     )
-
-
-def _describes_sets(clause: Clause, segment: Segment) -> bool:
-    """Return whether `clause` has figures of the exercise, as opposed to a remark or a meal."""
-    text = clause.text
-    if clause is segment.head or has_set_notation(text):
-        return True
-    is_same_paragraph = clause.sentence.paragraph_index == segment.head.sentence.paragraph_index
-    if not is_same_paragraph or clause.date_text == "this morning":
-        return False
-    if has_only_words(text, _SET_WORDS):
-        return True
-    if _FIGURE_WITH_UNIT.search(text):
-        return text[0].isdigit() or not any(map(is_unknown_word, list_words(text)))
-    # The last item of "8, 8, 7 elbow a bit sore".
-    item = _LIST_ITEM.match(text)
-    is_remark = item is not None and item[1] in COMMON_WORDS and not item[1].endswith("s")
-    return is_remark and clause.separator == ", " and len(list_words(text)) > 1
 
 
 def _read_groups(
@@ -122,7 +98,7 @@ def _inherit_planned_load(
     if not groups or any("load" in group.roles for group in groups):
         return
     first_figures = next(clause for clause in segment.clauses if has_digit(clause.text))
-    if first_figures.modality == "plan":
+    if first_figures.modality in ("plan", "negation"):
         planned_groups = _read_groups([first_figures], segment, topic, traits, context)
         if planned_groups and "load" in planned_groups[-1].roles:
             groups[0].roles["load"] = planned_groups[-1].roles["load"]

@@ -1,7 +1,8 @@
 """Rules that need all of an exercise's groups: totals, targets and corrections."""
 
+from collections.abc import Iterator
 from dataclasses import replace
-from itertools import pairwise
+from itertools import groupby, pairwise
 
 from chalkline.parsing.strength.groups import SetGroup
 from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, MAX_USUAL_SETS, ExerciseTraits
@@ -14,11 +15,15 @@ def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGro
     """Return the groups that were performed, each read in the light of the others."""
     if traits.is_loaded:
         _align_pairs(groups, traits)
+    else:
+        _read_added_loads(groups)
     revised: list[SetGroup] = []
-    for group in groups:
+    for group in _join_load_lists(groups):
         if not revised or not _amend_previous(revised[-1], group):
             revised.append(group)
+            _subtract_missed_rep(group)
     revised = _drop_total(revised, traits)
+    _drop_overall_set_count(revised)
     if traits.is_loaded:
         _share_closing_load(revised)
     return revised[1:] if _is_target(revised, traits) else revised
@@ -57,6 +62,27 @@ def _align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
             group.roles = read_sets_as_load(group).roles
 
 
+def _read_added_loads(groups: list[SetGroup]) -> None:
+    """Read the pairs after the first set of "BWx8, 10x5, 20x3" as added load by reps."""
+    if groups and list(groups[0].roles) == ["load", "reps"]:
+        for group in groups[1:]:
+            first, *others = group.roles.values()
+            if group.is_bare_pair and len(others) == 1 and first.largest >= MAX_USUAL_SETS:
+                group.roles = {"load": first, "reps": others[0]}
+
+
+def _join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
+    """Yield `groups` with each run of lone loads, such as "25kg, 30kg", as one list."""
+    for is_lone_load, run in groupby(groups, key=lambda group: group.roles.keys() == {"load"}):
+        first, *others = run
+        if is_lone_load:
+            values = tuple(
+                value for group in (first, *others) for value in group.roles["load"].values
+            )
+            first.roles["load"] = replace(first.roles["load"], values=values)
+        yield from [first] if is_lone_load else [first, *others]
+
+
 def _share_closing_load(groups: list[SetGroup]) -> None:
     """Give both schemes of "2x5, 1x8 @ 80" the load."""
     for group, previous in pairwise(reversed(groups)):
@@ -81,6 +107,10 @@ def _amend_previous(previous: SetGroup, group: SetGroup) -> bool:
         previous.roles |= group.roles
         return True
     set_count = count_sets(previous)
+    if previous.roles.keys() == {"load"} and group.roles.keys() == {"load", "reps"}:
+        loads = previous.roles["load"].values + group.roles["load"].values
+        if len(loads) == len(group.roles["reps"].values):  # "35s, 40s for 10, 8"
+            group.roles["load"] = replace(group.roles["load"], values=loads)
     is_last_set = "open_ended" in previous.markers or (
         "last_set" in group.markers and set_count > 1
     )
@@ -103,9 +133,18 @@ def _amend_values(
         return amount.values  # "5x5 (5,5,5,4,3)"
     if is_last_set and len(values) == 1:
         return values * (set_count - 1) + amount.values[:1]  # "3x5, last set 4"
-    if role == "load" and len(values) + len(amount.values) <= set_count:
+    is_similar_load = role == "load" and min(amount.values) >= values[-1] / 2
+    if is_similar_load and len(values) + len(amount.values) == set_count:
         return values + amount.values  # "3x10 20kg, 25kg, 30kg"
     return ()
+
+
+def _subtract_missed_rep(group: SetGroup) -> None:
+    """Read "3x5, missed the last rep" as 5, 5 and 4. A list of reps already says what was made."""
+    reps, set_count = group.roles.get("reps"), count_sets(group)
+    if "missed_rep" in group.markers and reps and not reps.is_list and 1 < set_count <= MAX_SETS:
+        values = reps.values * (set_count - 1) + (reps.largest - 1,)
+        group.roles["reps"] = replace(reps, values=values)
 
 
 def _keep_last(amount: Amount) -> Amount:
@@ -130,12 +169,22 @@ def _drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup
         is_marked = "total" in group.markers and len(group.roles) == 1
         is_counted = not load or ("counted_name" in group.markers and not group.is_bare_pair)
         has_other_load = any("load" in other.roles for other in others)
-        is_sum = _count_reps(group) * 2 == total and is_counted and not has_other_load
+        is_sum = (
+            0 < _count_reps(group) * 2 == total and is_counted and not (load and has_other_load)
+        )
         if is_marked or is_sum:
             if load and is_sum:
                 others[0].roles["load"] = load
             return others
     return groups
+
+
+def _drop_overall_set_count(groups: list[SetGroup]) -> None:
+    """Read "3 sets: 100x5, 105x5, 110x3" as three sets in all."""
+    if len(groups) > 1 and groups[0].opens_with_set_count:
+        later_set_count = sum(map(count_sets, groups[1:]))
+        if count_sets(groups[0]) == 1 + later_set_count:
+            groups[0].roles.pop("sets", None)
 
 
 def _is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:

@@ -139,6 +139,10 @@ class TermBuilder(Transformer[Token, list[Term]]):
         role: Role = "sets" if max(values) <= _MAX_REP_WORD_SETS else "load"
         return (Amount(values, role), *self.rep_word(word).amounts)
 
+    def reps_and_load(self, text: Token) -> _Amounts:
+        reps, load = find_numbers(text)
+        return Amount((reps,), "reps"), Amount((load,), "load")
+
     def bodyweight(self, _: Token) -> _Amounts:
         return (Amount((0,), "load"),)
 

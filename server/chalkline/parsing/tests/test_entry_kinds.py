@@ -17,6 +17,7 @@ from chalkline.parsing.tests.helpers import parse_command, parse_text
         ("run: 5.2 km, 28:10, avg hr 150", ("running", 5200, 1690)),
         ("Run\nDistance: 9 km\nTime: 47:00\nPace: 5:13/km", ("running", 9000, 2820)),
         ("marathon 3:50", ("running", 42195, 13800)),
+        ("ran 9 easy km including 5x200m", ("running", 9000, None)),
         ("25m run", ("running", None, 1500)),
         ("row 2500m 10:15", ("rowing", 2500, 615)),
         ("50 min bike 400 cal", ("cycling", None, 3000)),

@@ -126,6 +126,8 @@ def test_dates_each_entry(text, expected_days_ago):
         "I used to weigh 95kg",
         "I usually sleep 7 hours",
         "weight up 2 lbs",
+        "the pool is a 15 minute walk away",
+        "bench/row 3x8 80/60",
         "gym costs 30 a month",
     ],
 )

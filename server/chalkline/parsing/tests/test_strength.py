@@ -50,6 +50,12 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command, parse_te
         ("was meant to be 3x5 at 90 but got 5,4,3", "90x5 90x4 90x3"),
         ("90x5 100x3 110x1 fail", "90x5 100x3"),
         ("110x0, 100x2", "100x2"),
+        ("10/65; 8/75", "65x10 75x8"),
+        ("2 sets: 90x5, 95x3", "90x5 95x3"),
+        ("90 2x5, missed the last rep", "90x5 90x4"),
+        ("90 2x5, last 2 reps were slow", "90x5 90x5"),
+        ("90 2x5 (up 2.5)", "90x5 90x5"),
+        ("90 1x5\nMy grip slipped and the next 4 reps went up fine.", "90x5"),
         ("90x5 (last week 87.5x5)", "90x5"),
         ("90x5 going for 95 next time", "90x5"),
         ("1x5 90kg rest 120s", "90x5"),
@@ -130,6 +136,12 @@ def test_splits_a_session_into_exercises(text):
     sessions = {item.exercise: format_sets(item.sets) for item in parse_text(text).commands}
 
     assert sessions == {"overhead press": "45x6", "chin-up": "0x8"}
+
+
+def test_line_with_only_a_modifier_is_a_variation_of_the_line_above():
+    commands = parse_text("Squat 3x5 110\nfront 2x3 85").commands
+
+    assert [command.exercise for command in commands] == ["squat", "front squat"]
 
 
 def test_shares_a_scheme_between_exercises():

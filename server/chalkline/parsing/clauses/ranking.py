@@ -1,0 +1,55 @@
+"""Decides which of a clause's topics its figures belong to."""
+
+import re
+from itertools import pairwise
+from typing import get_args
+
+from chalkline.parsing.cardio.figures import parse_figures
+from chalkline.parsing.clauses.types import Clause, Topic, TopicKind
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.phrases import remove_span
+from chalkline.parsing.strength.notation import has_set_notation
+
+_CIRCUMSTANCE = re.compile(
+    r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
+)
+_NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
+_MAX_CANDIDATES = 5
+
+
+def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
+    """Return the topics that could explain `clause`, the likeliest first."""
+    text = clause.text
+    if not clause.topics and context.last_exercise and has_set_notation(text):
+        return [Topic("strength", context.last_exercise, 0, 0)]
+    # In "stretched 10 min after my run", the figures are not the run's.
+    topics = [
+        topic
+        for topic in clause.topics[:_MAX_CANDIDATES]
+        if not _CIRCUMSTANCE.search(text[: topic.start])
+        or (len(clause.topics) == 1 and has_set_notation(text))
+    ]
+    if _is_exercise_doubtful(text, topics, context):
+        topics = [topic for topic in topics if topic.kind != "strength"]
+
+    def get_rank(topic: Topic) -> tuple[int, int]:
+        # In "swapped bench for dips 3x8", the name nearest to the figures wins.
+        distance = topic.start if has_digit(text[: topic.start]) else -topic.start
+        return get_args(TopicKind).index(topic.kind), distance if topic.kind == "strength" else 0
+
+    return sorted(topics, key=get_rank)
+
+
+def _is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) -> bool:
+    """Detect "bench/row 3x8 80/60", "the hike wrecked my calves" and "2 crunch bars"."""
+    exercises = [topic for topic in topics if topic.kind == "strength"]
+    if any(text[first.end : second.start] == "/" for first, second in pairwise(exercises)):
+        return True
+    if not exercises or has_set_notation(text):
+        return False
+    start, end = exercises[0].start, exercises[0].end
+    if any(topic.kind == "cardio" for topic in topics):
+        return bool(parse_figures(text))
+    return is_food_text(_NOT_FOOD.sub("", remove_span(text, start, end)), context)

@@ -1,0 +1,52 @@
+"""Tells the clauses that give an exercise's sets from remarks that merely contain numbers."""
+
+import re
+
+from chalkline.parsing.clauses.types import Clause, Segment
+from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.spelling import COMMON_WORDS
+from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set, has_set_notation
+from chalkline.parsing.words import is_unknown_word, list_words
+
+_FIGURE_WITH_UNIT = re.compile(r"\d ?(?:kgs?|lbs?|kilos|pounds|plates?|s|secs?|rm|rir)\b|rpe|@")
+_LIST_ITEM = re.compile(r"\d+ (\w+)")
+_MAX_EXTRA_WORDS = 5
+
+
+def select_set_clauses(segment: Segment) -> list[Clause]:
+    selected: list[Clause] = []
+    has_figures = False
+    previous = None
+    for clause in segment.reports:
+        follows_selected = bool(selected) and selected[-1] is previous
+        if clause is segment.head or _gives_sets(clause, segment, has_figures, follows_selected):
+            selected.append(clause)
+            has_figures = has_figures or has_digit(clause.text)
+        previous = clause
+    return selected
+
+
+def _gives_sets(
+    clause: Clause, segment: Segment, has_figures: bool, follows_selected: bool
+) -> bool:
+    text, head = clause.text, segment.head
+    extra_words = [word for word in list_words(text) if word not in SET_WORDS]
+    if has_complete_set(text):
+        return text[0].isdigit() or not has_figures or len(extra_words) <= _MAX_EXTRA_WORDS
+    is_same_paragraph = clause.sentence.paragraph_index == head.sentence.paragraph_index
+    if (has_figures and not is_same_paragraph) or clause.date_text == "this morning":
+        return not extra_words and has_set_notation(text)
+    if not extra_words:
+        return has_digit(text) or follows_selected
+    if text[0].isdigit():
+        return has_set_notation(text) or bool(_FIGURE_WITH_UNIT.search(text)) or _ends_list(clause)
+    if clause.sentence is not head.sentence or any(map(is_unknown_word, extra_words)):
+        return False
+    return bool(_FIGURE_WITH_UNIT.search(text)) or (has_set_notation(text) and not has_figures)
+
+
+def _ends_list(clause: Clause) -> bool:
+    """Return whether `clause` is the last item of "8, 8, 7 elbow a bit sore"."""
+    item = _LIST_ITEM.match(clause.text)
+    is_remark = item is not None and item[1] in COMMON_WORDS and not item[1].endswith("s")
+    return is_remark and clause.separator == ", " and len(list_words(clause.text)) > 1
