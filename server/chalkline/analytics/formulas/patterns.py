@@ -28,10 +28,6 @@ class Pattern:
     high_count: int
     is_significant: bool
 
-    @property
-    def sample_size(self) -> int:
-        return self.low_count + self.high_count
-
 
 def pair_values(factor: DailyValues, outcome: DailyValues, lag_days: int = 0) -> list[Pair]:
     """Return each `factor` value with the `outcome` of `lag_days` later, where both are known."""

@@ -1,9 +1,9 @@
 """The charts, rows and follow-ups that go with an answer about a metric."""
 
 from chalkline.analytics.charts.builder import build_chart
-from chalkline.analytics.charts.types import RANGE_DAY_COUNTS, ChartSpec, get_covering_range
+from chalkline.analytics.charts.types import ChartSpec, get_covering_range
 from chalkline.analytics.metrics.definitions import Metric
-from chalkline.coach.answers.periods import get_range_label
+from chalkline.coach.answers.periods import get_range_label, limit_to_last_year
 from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.cards.base import Card
 from chalkline.coach.cards.progress import EvidenceRow, build_chart_card
@@ -21,11 +21,9 @@ def build_metric_chart_card(
     *,
     is_plateau: bool = False,
 ) -> Card:
-    chart_type = get_default_chart_type(metric)
-    if chart_type == "heatmap" and date_range.day_count > RANGE_DAY_COUNTS["1y"]:
-        chart_type = "bar"
+    date_range = limit_to_last_year(date_range)
     label = get_range_label(date_range, context.today)
-    spec = ChartSpec(chart_type, [metric.key], date_range, label, aggregation)
+    spec = ChartSpec(get_default_chart_type(metric), [metric.key], date_range, label, aggregation)
     return build_chart_card(build_chart(context.user, spec), context.today, is_plateau=is_plateau)
 
 

@@ -7,12 +7,17 @@ from chalkline.analytics.history import list_latest_entries
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
 from chalkline.coach.answers.evidence import build_follow_ups
 from chalkline.coach.answers.meal_search import MEAL_TIMES, MealMatch, search_meals
-from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
+from chalkline.coach.answers.periods import (
+    describe_day,
+    describe_searched_period,
+    limit_to_last_year,
+    resolve_period,
+)
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_count, format_list, format_quantity
 from chalkline.coach.reply import Reply
 from chalkline.logbook.models import Meal
-from chalkline.parsing.commands.questions import SearchMeals
+from chalkline.parsing.commands.questions import Period, SearchMeals
 
 NUTRIENT_NAMES = {"kcal": "calorie", "protein_g": "protein", "carbs_g": "carb", "fat_g": "fat"}
 NUTRIENT_UNITS = {
@@ -24,10 +29,11 @@ NUTRIENT_UNITS = {
 
 
 def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
-    date_range = resolve_period(command.period, context)
+    period = command.period or get_default_period(context)
+    date_range = resolve_period(period, context)
     food = f" with {command.food}" if command.food else ""
     hours = f" {MEAL_TIMES[command.meal_time].label}" if command.meal_time else ""
-    scope = f"{food}{hours} {describe_searched_period(command.period, date_range, context.today)}"
+    scope = f"{food}{hours} {describe_searched_period(period, date_range, context.today)}"
     matches = search_meals(command, date_range, context.user)
     if not matches:
         return Reply([f"You’ve logged no meal{scope}."])
@@ -44,6 +50,13 @@ def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
     meals = Meal.objects.filter(entry_id__in=[item.entry_id for item in matches[-MAX_ROW_COUNT:]])
     cards = build_entry_cards(list_latest_entries(context.user, meals, MAX_ROW_COUNT), context)
     return Reply(sentences, cards, follow_ups=build_follow_ups("What’s left today?"))
+
+
+def get_default_period(context: CommandContext) -> Period:
+    """Foods are matched in Python, so a history of several years is read only on request."""
+    history = resolve_period(Period(), context)
+    last_year = limit_to_last_year(history)
+    return Period() if last_year == history else Period(start=last_year.start)
 
 
 def select_meal(command: SearchMeals, matches: Sequence[MealMatch]) -> MealMatch:

@@ -11,6 +11,7 @@ from chalkline.parsing.commands.questions import Period
 from chalkline.parsing.questions.calendar import get_calendar_range
 
 MAX_ROLLING_LABEL_DAYS = 90
+MAX_YEAR_DAYS = 366
 
 
 class FuturePeriodError(ApiError):
@@ -30,6 +31,10 @@ def resolve_period(period: Period, context: CommandContext) -> DateRange:
     if period.start > end:
         raise FuturePeriodError
     return DateRange(period.start, end)
+
+
+def limit_to_last_year(date_range: DateRange) -> DateRange:
+    return DateRange.from_end(date_range.end, min(date_range.day_count, MAX_YEAR_DAYS))
 
 
 def describe_day(day: date, today: date) -> str:

@@ -7,7 +7,6 @@ from rapidfuzz import fuzz, process
 
 from chalkline.analytics.charts.builder import build_chart
 from chalkline.analytics.charts.types import (
-    RANGE_DAY_COUNTS,
     ChartSeries,
     ChartSpec,
     get_covering_range,
@@ -16,7 +15,12 @@ from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.listing import list_metrics
 from chalkline.analytics.metrics.registry import resolve_metrics
 from chalkline.coach.answers.evidence import build_follow_ups, list_metric_follow_ups
-from chalkline.coach.answers.periods import describe_period, get_range_label, resolve_period
+from chalkline.coach.answers.periods import (
+    describe_period,
+    get_range_label,
+    limit_to_last_year,
+    resolve_period,
+)
 from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.cards.progress import build_chart_card, build_dashboard_card
 from chalkline.coach.context import CommandContext
@@ -28,7 +32,6 @@ from chalkline.coach.formatting import (
     quote_text,
 )
 from chalkline.coach.reply import Reply
-from chalkline.core.date_range import DateRange
 from chalkline.core.text import format_key
 from chalkline.dashboards import services
 from chalkline.dashboards.models import MAX_TITLE_LENGTH
@@ -59,9 +62,7 @@ def handle_show_chart(command: ShowChart, context: CommandContext) -> Reply:
     if command.period:
         date_range = resolve_period(command.period, context)
         if spec.type == "heatmap":
-            date_range = DateRange.from_end(
-                date_range.end, min(date_range.day_count, RANGE_DAY_COUNTS["1y"] + 1)
-            )
+            date_range = limit_to_last_year(date_range)
         spec = replace(
             spec, date_range=date_range, range_label=get_range_label(date_range, context.today)
         )

@@ -149,7 +149,7 @@ class SearchMeals(Command):
     meal_time: MealTime | None = None
     selection: Literal["all", "latest", "first", "highest", "lowest", "frequent"] = "all"
     nutrients: list[Nutrient] = Field(default=[], description="The first ranks the meals.")
-    period: Period = Period()
+    period: Period | None = Field(default=None, description="Omit for the last year.")
 
 
 class SearchEntries(Command):

@@ -19,11 +19,12 @@ NUMERIC_KEYWORDS = ("best", "fastest", "heaviest", "days", "nights", "weeks", "m
 _PREAMBLE = r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick question|btw|now) )*"
 _INTERROGATIVE = re.compile(
     rf"{_PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? )|how|when(?! i )|why|which|where"
-    r"|(?:is|are|has|does|did|was) (?:my|there|it)|(?:did|do|have|am|was|should|will|can) i)\b"
+    r"|(?:is|are|has|does|was) (?:my|there|it)|(?:did|do|have|am|was|should|will|can) i)\b"
 )
 _REQUEST = re.compile(
     rf"^{_PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
     r"|recommend|check|(?:can|could|would|do) you|remind me (?:what|when|how))\b"
+    r"|^did my .+ (?:go|change|improve|increase|drop)\b"
     r"|\bto (?:know|see)\b|\b(?:wonder|curious|how (?:much|many|often|far|long))"
     r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am) (?:i|my)\b"
 )

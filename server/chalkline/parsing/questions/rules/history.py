@@ -68,12 +68,10 @@ def _take_selection(question: Question, *, has_nutrients: bool) -> str:
     return question.take_first(MEAL_SELECTIONS) or "all"
 
 
-def _get_default_period(question: Question) -> Period:
+def _get_default_period(question: Question) -> Period | None:
     is_about_history = question.has("food", "average", "how_many", "frequency", *MEAL_SELECTIONS)
     is_about_today = question.has("metric") and not question.has("average", *MEAL_SELECTIONS)
-    return (
-        Period(start=question.context.today) if is_about_today or not is_about_history else Period()
-    )
+    return Period(start=question.context.today) if is_about_today or not is_about_history else None
 
 
 def build_entry_search(question: Question) -> list[SearchEntries]:
