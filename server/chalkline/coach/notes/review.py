@@ -26,6 +26,8 @@ _Doubt = tuple[str, list[ConfirmationOption]]
 
 def review_draft(draft: EntryData, records: RecordValues, context: CommandContext) -> Card | None:
     """Return a confirmation card for `draft`, or None if it can be saved as it is."""
+    if [(item.reps, item.duration_sec, item.distance_m) for item in draft.sets] == [(None,) * 3]:
+        return _build_missing_reps_card(draft)
     doubt = _find_doubt(draft, records, context)
     if doubt is None:
         return None
@@ -42,6 +44,12 @@ def build_choice_card(draft: EntryData, other_sets: list[SetData], units: str) -
     ]
     reason = f"Was that (1) {options[0].label}, or (2) {options[1].label}?"
     return build_confirmation_card(draft, reason, options)
+
+
+def _build_missing_reps_card(draft: EntryData) -> Card:
+    single = replace(draft, sets=[replace(draft.sets[0], reps=1)])
+    options = [] if find_entry_error(single) else [ConfirmationOption("Use 1 rep", single)]
+    return build_confirmation_card(single, "Was that one rep? If not, tap Edit.", options)
 
 
 def _find_doubt(draft: EntryData, records: RecordValues, context: CommandContext) -> _Doubt | None:

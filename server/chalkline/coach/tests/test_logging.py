@@ -69,12 +69,13 @@ def test_meal_reply_gives_the_protein_left(api_client):
         ("Weighed 814 this morning", ["Use 81.4 kg"]),
         ("bench 1025x5", ["Use 102.5 kg", "Keep it"]),
         ("bench 9000x5", ["Use 900 kg"]),
+        ("deadlifted 180 today", ["Use 1 rep"]),
         ("300 push-ups", ["Save"]),
         ("slept 75 hours", ["Use 7 h 30 min"]),
         ("slept 25 hours", []),
     ],
 )
-def test_value_out_of_bounds_waits_for_confirmation(api_client, text, expected_labels):
+def test_doubtful_value_waits_for_confirmation(api_client, text, expected_labels):
     turn = send_message(api_client, text)
 
     assert list_option_labels(turn) == expected_labels

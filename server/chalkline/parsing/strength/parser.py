@@ -15,9 +15,11 @@ from chalkline.parsing.strength.revisions import (
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.sets import expand_groups
 from chalkline.parsing.strength.terms import COUNTED_NAME, parse_terms
+from chalkline.parsing.words import has_past_verb, list_words
 
 _COUNT_BEFORE_NAME = re.compile(r"\d ?(?:[a-z-]+ ){0,2}$")
 _CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
+_MAX_WORDS_WITHOUT_REPS = 7
 _MIN_AMBIGUOUS_REPS = 8
 
 
@@ -27,6 +29,9 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
     groups = _read_groups(clauses, segment, topic, traits, context)
     _inherit_planned_load(groups, segment, topic, traits, context)
     sets = expand_groups(groups, traits, context.units)
+    if not sets and segment.head.is_report and _is_lift_without_reps(groups, segment.head.text):
+        load = groups[0].roles["load"]
+        sets = [SetValues(load=load.largest, load_unit=load.unit or context.units)]
     if not sets:
         return SegmentResult()
     is_circuit_item = len(sets) == 1 and "sets" not in groups[0].roles
@@ -54,6 +59,14 @@ def _get_traits(name: str, text: str) -> ExerciseTraits:
         allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
         has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,
     )
+
+
+def _is_lift_without_reps(groups: list[SetGroup], text: str) -> bool:
+    """Detect "benched 100" and "deadlift PR 200kg", for which the coach asks about the reps."""
+    if [list(group.roles) for group in groups] != [["load"]] or not has_digit(text):
+        return False
+    is_load = groups[0].roles["load"].unit is not None or has_past_verb(text)
+    return is_load and len(list_words(text)) <= _MAX_WORDS_WITHOUT_REPS
 
 
 def _read_groups(
