@@ -1,3 +1,4 @@
+export * from './bounds';
 export {
   entriesReceived,
   entryCacheLoaded,

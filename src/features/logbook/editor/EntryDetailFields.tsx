@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { MAX_NOTE_LENGTH } from './bounds';
 import { DateTimeRow } from './DateTimeRow';
 import { Button, ListGroup, ListRow, Sheet, TextField } from '../../../components';
-import type { Entry } from '../../../entries';
+import { type Entry, MAX_NOTE_LENGTH } from '../../../entries';
 import { t } from '../../../i18n';
 import {
   combineDateAndTime,

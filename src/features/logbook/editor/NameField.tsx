@@ -1,5 +1,5 @@
-import { MAX_KEY_LENGTH } from './bounds';
 import { Chip, ChipRow, Column, TextField } from '../../../components';
+import { MAX_KEY_LENGTH } from '../../../entries';
 import { normalizeKey } from '../summary/formatting';
 
 const MAX_SUGGESTION_COUNT = 12;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Bounds, isWithinBounds } from './bounds';
+import { type Bounds, isWithinBounds } from '../../../entries';
 import { t } from '../../../i18n';
 import { formatNumber, parseDecimal } from '../../../lib';
 

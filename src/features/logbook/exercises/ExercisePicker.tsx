@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import {
   type ExerciseOption,
@@ -10,7 +9,6 @@ import {
 import { useListExercisesQuery, useUnits } from '../../../api';
 import {
   Banner,
-  Column,
   ListGroup,
   ListRow,
   ListSkeleton,
@@ -18,11 +16,10 @@ import {
   SectionHeader,
   Sheet,
 } from '../../../components';
-import { selectWorkoutsByExercise } from '../../../entries';
+import { MAX_KEY_LENGTH, selectWorkoutsByExercise } from '../../../entries';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
-import { MAX_KEY_LENGTH } from '../editor/bounds';
 import { describeSets } from '../summary/describeSets';
 import { KIND_ICONS } from '../summary/formatting';
 
@@ -101,14 +98,12 @@ function SearchResults({
 
 function ExerciseSearch({ onSelect }: SelectionProps) {
   const [query, setQuery] = useState('');
-  const { height } = useWindowDimensions();
   const { data: catalog, isError } = useListExercisesQuery();
   const workoutsByExercise = useAppSelector(selectWorkoutsByExercise);
   const options = listExerciseOptions([...workoutsByExercise.keys()], catalog?.results ?? []);
 
   return (
-    // The sheet stays at full height, so the field does not move as the results change.
-    <Column gap="gap" style={{ minHeight: height }}>
+    <>
       <SearchField
         label={t('logbook.exercises.search')}
         value={query}
@@ -140,7 +135,7 @@ function ExerciseSearch({ onSelect }: SelectionProps) {
           message={t('logbook.exercises.catalogUnavailableMessage')}
         />
       )}
-    </Column>
+    </>
   );
 }
 
@@ -155,7 +150,7 @@ export function ExercisePicker({
   }
 
   return (
-    <Sheet {...sheetProps} title={title}>
+    <Sheet {...sheetProps} title={title} isFullHeight>
       <ExerciseSearch onSelect={handleSelect} />
     </Sheet>
   );

@@ -22,6 +22,8 @@ import { spacing } from '../../../theme';
 import { QueuedBarcodeList } from '../../foods';
 import { useRecordEntryIds } from '../summary/useRecordEntryIds';
 
+// The first page is little more than a screenful, because each search keystroke renders it.
+const FIRST_PAGE_SIZE = 18;
 const PAGE_SIZE = 150;
 const NO_FILTER: LogbookFilter = { kind: 'all', query: '' };
 
@@ -29,7 +31,7 @@ export function EntryList({ today }: { today: LocalDate }) {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlatList<ListItem>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
-  const [itemLimit, setItemLimit] = useState(PAGE_SIZE);
+  const [itemLimit, setItemLimit] = useState(FIRST_PAGE_SIZE);
   const deferredFilter = useDeferredValue(filter);
   const entriesByMonth = useAppSelector(selectEntriesByMonth);
   const recordEntryIds = useRecordEntryIds();
@@ -40,7 +42,7 @@ export function EntryList({ today }: { today: LocalDate }) {
 
   function applyFilter(nextFilter: LogbookFilter) {
     setFilter(nextFilter);
-    setItemLimit(PAGE_SIZE);
+    setItemLimit(FIRST_PAGE_SIZE);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -75,10 +77,11 @@ export function EntryList({ today }: { today: LocalDate }) {
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
+        initialNumToRender={FIRST_PAGE_SIZE}
         windowSize={7}
         ListHeaderComponent={QueuedBarcodeList}
         onEndReached={() => setItemLimit(items.length + PAGE_SIZE)}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={itemLimit === FIRST_PAGE_SIZE ? 0.5 : 3}
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

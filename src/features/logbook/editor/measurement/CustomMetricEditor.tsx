@@ -10,12 +10,11 @@ import {
 } from './customMetricForm';
 import { MeasurementCard } from './MeasurementCard';
 import { Card, TextField } from '../../../../components';
-import { type CustomEntry, selectCustomEntries } from '../../../../entries';
+import { type CustomEntry, MAX_KEY_LENGTH, selectCustomEntries } from '../../../../entries';
 import { t } from '../../../../i18n';
 import { formatDecimalInput } from '../../../../lib';
 import { useAppSelector } from '../../../../store/hooks';
 import { formatKey } from '../../summary/formatting';
-import { MAX_KEY_LENGTH } from '../bounds';
 import type { EditorProps } from '../editorProps';
 import { EntryForm } from '../EntryForm';
 import { NameField } from '../NameField';

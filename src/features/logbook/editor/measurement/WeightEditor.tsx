@@ -10,7 +10,12 @@ import {
 } from './weightForm';
 import { useUnits } from '../../../../api';
 import { Badge, Button, SegmentedControl } from '../../../../components';
-import { selectWeightEntries, type WeightEntry } from '../../../../entries';
+import {
+  findLikelyValue,
+  isWithinBounds,
+  selectWeightEntries,
+  type WeightEntry,
+} from '../../../../entries';
 import { t } from '../../../../i18n';
 import {
   formatDecimalInput,
@@ -22,7 +27,6 @@ import {
 } from '../../../../lib';
 import { useAppSelector } from '../../../../store/hooks';
 import { getBodyWeight } from '../../summary/describeEntry';
-import { findLikelyValue, isWithinBounds } from '../bounds';
 import { usePreviousEntry } from '../EditedEntryContext';
 import type { EditorProps } from '../editorProps';
 import { EntryForm } from '../EntryForm';

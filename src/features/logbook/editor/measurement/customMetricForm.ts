@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import { type CustomMetric, useListCustomMetricsQuery, useUnits } from '../../../../api';
-import { type CustomEntry, selectCustomEntries } from '../../../../entries';
+import { CUSTOM_VALUE_BOUNDS, type CustomEntry, selectCustomEntries } from '../../../../entries';
 import { t } from '../../../../i18n';
 import { parseDecimal, uniqueBy } from '../../../../lib';
 import { useAppSelector } from '../../../../store/hooks';
 import { formatKey, normalizeKey } from '../../summary/formatting';
-import { CUSTOM_VALUE_BOUNDS } from '../bounds';
 import { BUILT_IN_METRIC_KEYS } from '../buildBlankEntry';
 import { buildNumberTextSchema } from '../numberSchemas';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { SleepEntry } from '../../../../entries';
+import { SLEEP_HOURS_BOUNDS, type SleepEntry } from '../../../../entries';
 import { t } from '../../../../i18n';
 import {
   addLocalDays,
@@ -11,7 +11,6 @@ import {
   parseDuration,
   toLocalDate,
 } from '../../../../lib';
-import { SLEEP_HOURS_BOUNDS } from '../bounds';
 import { buildNumberTextSchema } from '../numberSchemas';
 
 const MS_PER_HOUR = 3_600_000;

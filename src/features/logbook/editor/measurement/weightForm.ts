@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { WeightEntry } from '../../../../entries';
+import { BODY_WEIGHT_KG_BOUNDS, type Bounds, type WeightEntry } from '../../../../entries';
 import { t } from '../../../../i18n';
 import {
   convertWeight,
@@ -12,7 +12,6 @@ import {
 } from '../../../../lib';
 import { getBodyWeight } from '../../summary/describeEntry';
 import { getLoadFractionDigits } from '../../summary/describeSets';
-import { BODY_WEIGHT_KG_BOUNDS, type Bounds } from '../bounds';
 import { findNumberError } from '../numberSchemas';
 
 export function getBodyWeightBounds(unit: WeightUnit): Bounds {

@@ -20,8 +20,8 @@ import {
   type SheetOption,
   Text,
 } from '../../../../components';
+import { MAX_SET_COUNT } from '../../../../entries';
 import { t } from '../../../../i18n';
-import { MAX_SET_COUNT } from '../bounds';
 
 export function SetTable({ form }: { form: WorkoutForm }) {
   const { control } = form;

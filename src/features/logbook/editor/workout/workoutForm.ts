@@ -1,16 +1,16 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { WorkoutSet } from '../../../../entries';
-import { t } from '../../../../i18n';
-import { formatDuration, parseDecimal, parseDuration, WEIGHT_UNITS } from '../../../../lib';
 import {
   DISTANCE_BOUNDS,
   DURATION_SEC_BOUNDS,
   LOAD_BOUNDS,
   REPS_BOUNDS,
   RPE_BOUNDS,
-} from '../bounds';
+  type WorkoutSet,
+} from '../../../../entries';
+import { t } from '../../../../i18n';
+import { formatDuration, parseDecimal, parseDuration, WEIGHT_UNITS } from '../../../../lib';
 import { buildNumberTextSchema, type NumberRule } from '../numberSchemas';
 
 export type SetField = 'load' | 'reps' | 'rpe' | 'duration' | 'distance';

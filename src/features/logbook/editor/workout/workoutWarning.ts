@@ -1,7 +1,14 @@
-import { getSetLoad, getTopLoad, type WorkoutEntry, type WorkoutSet } from '../../../../entries';
+import {
+  findLikelyValue,
+  getSetLoad,
+  getTopLoad,
+  MAX_USUAL_LOAD,
+  MAX_USUAL_REPS,
+  type WorkoutEntry,
+  type WorkoutSet,
+} from '../../../../entries';
 import { t } from '../../../../i18n';
 import { formatNumber, formatQuantity } from '../../../../lib';
-import { findLikelyValue, MAX_USUAL_LOAD, MAX_USUAL_REPS } from '../bounds';
 import type { EntryWarning } from '../EntryWarningSheet';
 
 const MIN_SESSION_COUNT = 3;
