@@ -1,6 +1,7 @@
 """Body weight: "weight 71.4", "10st 6", "from 160 to 157"."""
 
 import re
+from dataclasses import replace
 
 from chalkline.core.units import WeightUnit, convert_to_kg
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
@@ -34,6 +35,10 @@ _OTHER_QUANTITY_AFTER = re.compile(
     r"|more|away"
     r"|g|grams?|oz|cm|[ap]m|days?|weeks?|months?|years?|min\w*|hours?|times|k?cal\w*|percent)\b"
 )
+_CIRCUMSTANCE = re.compile(
+    r" \(?(?:after|before|post|pre|on an empty|at the (?:doctor|clinic|gp)\S*|fully"
+    r"|(?:with|without|no|in) (?:my )?(?:clothes|shoes|underwear))\b.*"
+)
 _WEIGH_IN_CUE = re.compile(
     r"\b(?:morning|am|fasted|(?:down|up|back) to|woke|sitting at|(?:went|down|up) from)\b"
 )
@@ -52,7 +57,9 @@ def parse_weight(segment: Segment, topic: Topic, context: ParseContext) -> Segme
 
 def parse_unnamed_weight(clause: Clause, context: ParseContext) -> list[Command]:
     """Read a plausible weight that stands alone, such as "77.9kg" or "181 this morning"."""
-    command = _read_weight(clause, context) if has_only_words(clause.text, _WEIGHT_WORDS) else None
+    statement = replace(clause, text=_CIRCUMSTANCE.sub("", clause.text))
+    is_alone = has_only_words(statement.text, _WEIGHT_WORDS)
+    command = _read_weight(statement, context) if is_alone else None
     if command is None:
         return []
     has_unit_or_fraction = re.search(r"\d ?(?:kg|kilo|lb|pound|st)|\d[.,]\d", clause.text)

@@ -44,6 +44,7 @@ def test_reads_cardio(text, expected):
         ("down from 72 to 70", (70, "kg")),
         ("lost 1kg, weighed 69", (69, "kg")),
         ("scale says 69.9 (was 70.4 yesterday)", (69.9, "kg")),
+        ("67.2kg with shoes on", (67.2, "kg")),
         ("68 this morning", (68, "kg")),
     ],
 )
