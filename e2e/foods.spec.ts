@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { type Account, expect, test } from './support/fixtures';
+import { pressButton } from './support/entries';
+import { type Account, expect, openTab, test } from './support/fixtures';
 import type { MealEntry } from '../src/api';
 
 async function scanProduct(page: Page, productName: string) {
@@ -94,4 +95,19 @@ test('a UPC-E finds the product stored under its UPC-A', async ({ page, signIn }
   await typeBarcode(page, '04252614');
 
   await expect(page.getByRole('dialog', { name: 'Seed bar' })).toBeVisible();
+});
+
+test('a food found despite a typo is logged in its usual portion', async ({ page, signIn }) => {
+  const account = await signIn();
+  await openTab(page, 'Logbook');
+  await pressButton(page, 'Add an entry');
+  await pressButton(page, 'Meal');
+
+  await page.getByRole('searchbox', { name: 'Search foods and brands' }).fill('chiken brest');
+  await pressButton(page, 'Add Chicken breast, cooked');
+  await pressButton(page, 'Review and log');
+  await pressButton(page, 'Save');
+
+  await expectOnlyMeal(account, { grams: 150, kcal: 247.5 });
+  await expect(page.getByRole('tab', { name: 'Logbook' })).toBeVisible();
 });

@@ -4,7 +4,9 @@ from chalkline.parsing.meals.segments import Segment
 from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES
 
 # Units that measure loads and bodies more often than food.
-_BODY_UNITS = frozenset({"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "row", "round", "side"})
+_BODY_UNITS = frozenset(
+    {"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "plate", "row", "round", "side"}
+)
 
 
 def is_remark(segment: Segment) -> bool:
@@ -27,6 +29,8 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
         return len(candidates) == len(segments) or any(other.has("FOOD") for other in candidates)
     starts_with_heading = is_heading(segments[0])
     has_cue = any(segment.has("MEAL") or _has_verb(segment) for segment in candidates)
+    if not (has_cue or is_listed) and _is_mostly_unknown(segments, food_words):
+        return False
     is_listed |= len({key for segment in candidates for key in segment.list_keys("FOOD")}) > 1
     return starts_with_heading or any(
         _names_known_food(segment, has_cue=has_cue, is_listed=is_listed)
@@ -37,11 +41,18 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
 
 def names_unknown_food(segment: Segment) -> bool:
     """Return whether `segment`, in a line that reports food, names one outside the vocabulary."""
-    return segment.has("UNKNOWN") and not segment.has("PLAIN") and segment.separator != "ASIDE"
+    is_occasion = segment.separator == "ASIDE" or segment.tokens[-1].kind == "MEAL"
+    return segment.has("UNKNOWN") and not segment.has("PLAIN") and not is_occasion
 
 
-def has_food_unit(segment: Segment) -> bool:
+def _has_food_unit(segment: Segment) -> bool:
     return not _BODY_UNITS.issuperset(segment.list_keys("UNIT"))
+
+
+def _is_mostly_unknown(segments: list[Segment], food_words: frozenset[str]) -> bool:
+    others = [segment for segment in segments if not segment.has("FOOD")]
+    unknown_count = sum(not food_words.issuperset(other.list_keys("UNKNOWN")) for other in others)
+    return unknown_count > len(segments) - len(others)
 
 
 def _has_verb(segment: Segment) -> bool:
@@ -58,7 +69,7 @@ def _names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> bo
         return False
     if segment.separator == "EATING":
         return True
-    has_support = has_cue or has_food_unit(segment)
+    has_support = has_cue or _has_food_unit(segment)
     if AMBIGUOUS_NAMES.issuperset(food_keys):
         return (has_support or is_listed) and not segment.has("PLAIN", "UNKNOWN")
     is_bare_name = not segment.has("PLAIN") and len(segment.list_keys("UNKNOWN")) <= 2
@@ -70,6 +81,7 @@ def _names_rare_food(segment: Segment, food_words: frozenset[str], *, is_listed:
         return False
     if segment.separator == "EATING" or is_listed:
         return True
-    is_counted = segment.tokens[0].kind == "NUMBER"
     is_in_catalog = food_words.issuperset(segment.list_keys("UNKNOWN"))
-    return sum([is_in_catalog, _has_verb(segment), has_food_unit(segment), is_counted]) > 1
+    if _has_food_unit(segment):
+        return is_in_catalog or _has_verb(segment) or segment.has("NUMBER")
+    return is_in_catalog and _has_verb(segment) and segment.tokens[0].kind in ("NUMBER", "FACTOR")

@@ -9,6 +9,8 @@ from chalkline.parsing.meals.items import build_food_phrase
 from chalkline.parsing.meals.lines import Section, read_sections, read_segments
 from chalkline.parsing.result import ParseResult
 
+MACRO_COUNT = 3
+
 
 def is_food_text(text: str, context: ParseContext) -> bool:
     """Return whether normalized `text` names a food, a meal heading or nutrient figures."""
@@ -27,9 +29,11 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
                 result.unparsed += section.unparsed
         elif segments:
             result.unparsed.append(line)
-    result.commands += [
-        _build_command(meal, local_date, context) for meal in meals if meal.phrases or meal.totals
-    ]
+    for meal in meals:
+        if meal.phrases or "kcal" in meal.totals or len(meal.totals) == MACRO_COUNT:
+            result.commands.append(_build_command(meal, local_date, context))
+        elif meal.totals:
+            result.unparsed.append(text)  # "protein 150g" gives no calories to log.
     return result
 
 

@@ -126,6 +126,10 @@ def test_each_heading_starts_a_meal(text):
         "Lunch: none",
         "had a massage",
         "0 cookies",
+        "got the big wheels on (45lb plates)",
+        "Meta: backlogged from journal",
+        "it was Easter dinner",
+        "protein 150g",
         "t-bar row",
     ],
 )

@@ -6,6 +6,7 @@ import { FoodSelector } from './FoodSelector';
 import { buildQuickAddItem, QuickAddFields, useQuickAddForm } from './QuickAddFields';
 import { RecentMeals } from './RecentMeals';
 import { SelectionBar } from './SelectionBar';
+import { useDraftGuard } from './useDraftGuard';
 import { MAX_QUERY_LENGTH } from './useFoodSearch';
 import {
   Button,
@@ -17,15 +18,13 @@ import {
   SearchField,
   StackScreen,
   useBottomInset,
-  useUnsavedChangesGuard,
 } from '../../../components';
-import { type Meal, type MealItem, selectEntryById } from '../../../entries';
+import type { Meal, MealItem } from '../../../entries';
 import { t } from '../../../i18n';
-import { capitalizeFirst, createId } from '../../../lib';
+import { capitalizeFirst } from '../../../lib';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { usePermission } from '../../../services/usePermission';
-import { useAppSelector } from '../../../store/hooks';
 import { sizes, spacing } from '../../../theme';
 import { buildMeal, buildMealEntry } from '../meals/meals';
 import { useLogMeal } from '../meals/useLogMeal';
@@ -43,9 +42,7 @@ export function AddMealScreen({ navigation }: ScreenProps<'AddMeal'>) {
   const quickAddForm = useQuickAddForm();
   const { isDirty } = useFormState({ control: quickAddForm.control });
   const hasSelection = items.length > 0;
-  const [draftId] = useState(createId);
-  const isDraftSaved = useAppSelector((state) => selectEntryById(state, draftId) !== undefined);
-  const { disableGuard } = useUnsavedChangesGuard((hasSelection || isDirty) && !isDraftSaved);
+  const { draftId, disableGuard } = useDraftGuard(hasSelection || isDirty);
   const query = text.trim();
 
   function selectItems(nextItems: MealItem[]) {
