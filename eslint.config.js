@@ -16,6 +16,7 @@ const FEATURES = [
   'chat',
   'foods',
   'importExport',
+  'legal',
   'logbook',
   'onboarding',
   'progress',

@@ -3,6 +3,19 @@ info:
   title: Chalkline API
   version: '1'
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      description: Sign out every device now, and erase the account in the background.
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /assistant:
     post:
       operationId: sendAssistantMessage
@@ -43,6 +56,20 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /auth/providers:
+    get:
+      operationId: listIdentityProviders
+      tags:
+      - identityProviders
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IdentityProviderPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /auth/refresh:
     post:
       operationId: refreshTokens
@@ -73,6 +100,26 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/social:
+    post:
+      operationId: verifyIdToken
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /auth/verify:
@@ -220,6 +267,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ChatTurn'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /checkout-links:
+    post:
+      operationId: createCheckoutLink
+      description: Return a short-lived link to the web checkout, with the selection
+        filled in.
+      tags:
+      - checkout
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckoutSelectionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CheckoutLink'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -972,6 +1042,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /plans/current:
+    get:
+      operationId: getCurrentPlan
+      tags:
+      - usage
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /profile:
     get:
       operationId: getProfile
@@ -1007,6 +1093,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /promo-codes/lookup:
+    post:
+      operationId: findPromoCode
+      description: Return the discount of a code. Only the checkout redeems it.
+      tags:
+      - checkout
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PromoCodeLookupRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PromoCode'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1697,6 +1806,27 @@ components:
       - message
       - reply
       - status
+    CheckoutLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
+    CheckoutSelectionRequest:
+      type: object
+      properties:
+        plan:
+          enum:
+          - basic
+          - premium
+          type: string
+          x-spec-enum-id: f7e9a2842b8ab20e
+        promoCode:
+          type: string
+          minLength: 1
+          maxLength: 40
     ConfirmationCard:
       type: object
       properties:
@@ -1728,6 +1858,23 @@ components:
       required:
       - entry
       - label
+    CurrentPlan:
+      type: object
+      properties:
+        plan:
+          enum:
+          - free
+          - basic
+          - premium
+          type: string
+          x-spec-enum-id: be67c8912d8a7e31
+        subscription:
+          allOf:
+          - $ref: '#/components/schemas/Subscription'
+          nullable: true
+      required:
+      - plan
+      - subscription
     CustomEntry:
       type: object
       properties:
@@ -2655,6 +2802,54 @@ components:
       required:
       - done
       - habitKey
+    IdTokenRequest:
+      type: object
+      properties:
+        provider:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 9e14524ad698e4af
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8000
+      required:
+      - idToken
+      - provider
+    IdentityProvider:
+      type: object
+      properties:
+        name:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 9e14524ad698e4af
+        webClientId:
+          type: string
+          nullable: true
+        iosClientId:
+          type: string
+          nullable: true
+      required:
+      - iosClientId
+      - name
+      - webClientId
+    IdentityProviderPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/IdentityProvider'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     LoginCodeRequest:
       type: object
       properties:
@@ -3383,6 +3578,17 @@ components:
       - reps
       - restSec
       - sets
+    Price:
+      type: object
+      properties:
+        amount:
+          type: number
+          format: double
+        currency:
+          type: string
+      required:
+      - amount
+      - currency
     Profile:
       type: object
       properties:
@@ -3494,6 +3700,25 @@ components:
           minLength: 1
         llmConsent:
           type: boolean
+    PromoCode:
+      type: object
+      properties:
+        code:
+          type: string
+        percentOff:
+          type: integer
+      required:
+      - code
+      - percentOff
+    PromoCodeLookupRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
     RecordEvent:
       type: object
       properties:
@@ -3749,6 +3974,20 @@ components:
       required:
       - next
       - results
+    Subscription:
+      type: object
+      properties:
+        periodEndsAt:
+          type: string
+          format: date-time
+        isRenewing:
+          type: boolean
+        isPurchased:
+          type: boolean
+      required:
+      - isPurchased
+      - isRenewing
+      - periodEndsAt
     SubscriptionPlan:
       type: object
       properties:
@@ -3765,10 +4004,15 @@ components:
           $ref: '#/components/schemas/DailyLimits'
         entitlements:
           $ref: '#/components/schemas/Entitlements'
+        monthlyPrice:
+          allOf:
+          - $ref: '#/components/schemas/Price'
+          nullable: true
       required:
       - entitlements
       - key
       - limits
+      - monthlyPrice
       - name
     SubscriptionPlanPage:
       type: object

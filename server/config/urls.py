@@ -19,6 +19,7 @@ api_urlpatterns = [
 
 urlpatterns = [
     path("api/v1/", include(api_urlpatterns)),
+    path("checkout/", include("chalkline.billing.checkout_page.urls")),
     path("health/", include("chalkline.core.health")),
     path("admin/", admin.site.urls),
 ]

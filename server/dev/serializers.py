@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from chalkline.accounts.models import PlanKey
 from chalkline.accounts.serializers import ProfileChangesSerializer, TokenPairSerializer
+from chalkline.accounts.social import ProviderName
 from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
 from dev.seed.accounts import History
@@ -14,6 +15,10 @@ class NewAccountSerializer(ProfileChangesSerializer):
 
 class AccountSessionSerializer(TokenPairSerializer):
     email = serializers.EmailField()
+
+
+class ProviderChoiceSerializer(CamelCaseSerializer):
+    provider = serializers.ChoiceField(build_choices(ProviderName))
 
 
 class MailQuerySerializer(CamelCaseSerializer):

@@ -13,6 +13,7 @@ os.environ.setdefault("LOGIN_CODES_PER_IP_PER_HOUR", "10000")
 
 from config.env import BASE_DIR, env
 from config.settings import *
+from config.settings.auth import build_provider_settings
 from config.settings.llm import LLM_ENDPOINTS
 
 INSTALLED_APPS += ["corsheaders", "dev"]
@@ -39,6 +40,17 @@ if not LLM_ENDPOINTS:
         for role in ("vision", "transcription", "speech")
     }
     LLM_MEDIA_CONFIRMATION_REASON = "This is a sample, because no AI model is connected."
+
+SOCIALACCOUNT_ADAPTER = "dev.fakes.identity.FakeSocialAccountAdapter"
+SOCIALACCOUNT_PROVIDERS = {
+    "apple": build_provider_settings(ios="fake-bundle-id"),
+    "google": build_provider_settings(web="fake-web-client", ios="fake-ios-client"),
+}
+
+PAYMENT_PROVIDER = env.str("PAYMENT_PROVIDER", default="dev.fakes.payments.FakePaymentProvider")
+CHECKOUT_RETURN_URL = "/dev/checkout-return"
+# The preview needs its reference to the checkout's window, to see that window close.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 
 SECURE_SSL_REDIRECT = False
 SESSION_COOKIE_SECURE = False

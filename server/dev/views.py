@@ -11,6 +11,7 @@ from chalkline.accounts.sessions import start_session
 from chalkline.accounts.views import AuthenticatedView, PublicView
 from chalkline.billing.quotas import get_current_usage
 from chalkline.events.publishing import publish_event
+from dev.fakes.identity import build_claims, sign_id_token
 from dev.fakes.smtp import read_latest_subject
 from dev.seed.accounts import create_account, seed_demo_account
 from dev.serializers import (
@@ -18,6 +19,7 @@ from dev.serializers import (
     MailQuerySerializer,
     NewAccountSerializer,
     PlanChangeSerializer,
+    ProviderChoiceSerializer,
     UsageChangeSerializer,
 )
 
@@ -37,6 +39,12 @@ class DemoSessionView(PublicView):
         return build_session_response(seed_demo_account())
 
 
+class IdTokenView(PublicView):
+    def post(self, request: Request) -> Response:
+        claims = build_claims(**self.validate_body(ProviderChoiceSerializer))
+        return Response({"idToken": sign_id_token(claims)})
+
+
 class MailView(PublicView):
     def get(self, request: Request) -> Response:
         recipient = self.validate_query(MailQuerySerializer)["to"]
@@ -49,6 +57,7 @@ class MailView(PublicView):
 
 class PlanView(AuthenticatedView):
     def post(self, request: Request) -> Response:
+        self.user.subscriptions.all().delete()
         Profile.objects.filter(user=self.user).update(**self.validate_body(PlanChangeSerializer))
         publish_event(self.user.id, "profile")
         publish_event(self.user.id, "usage")

@@ -1,9 +1,11 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  "messages",
   "auth",
+  "messages",
+  "identityProviders",
   "capabilities",
   "metrics",
+  "checkout",
   "customMetrics",
   "dashboards",
   "entries",
@@ -14,9 +16,9 @@ export const addTagTypes = [
   "goals",
   "speech",
   "plans",
+  "usage",
   "profile",
   "uploads",
-  "usage",
   "workoutPlans",
   "starterPlans",
   "workoutSessions",
@@ -27,6 +29,13 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/account`, method: "DELETE" }),
+        invalidatesTags: ["auth"],
+      }),
       sendAssistantMessage: build.mutation<
         SendAssistantMessageApiResponse,
         SendAssistantMessageApiArg
@@ -49,6 +58,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["auth"],
       }),
+      listIdentityProviders: build.query<
+        ListIdentityProvidersApiResponse,
+        ListIdentityProvidersApiArg
+      >({
+        query: () => ({ url: `/auth/providers` }),
+        providesTags: ["identityProviders"],
+      }),
       refreshTokens: build.mutation<
         RefreshTokensApiResponse,
         RefreshTokensApiArg
@@ -62,6 +78,17 @@ const injectedRtkApi = api
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      verifyIdToken: build.mutation<
+        VerifyIdTokenApiResponse,
+        VerifyIdTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/social`,
+          method: "POST",
+          body: queryArg.idTokenRequest,
+        }),
         invalidatesTags: ["auth"],
       }),
       verifyLoginCode: build.mutation<
@@ -107,6 +134,17 @@ const injectedRtkApi = api
           url: `/chat/${encodeURIComponent(String(queryArg.messageId))}`,
         }),
         providesTags: ["messages"],
+      }),
+      createCheckoutLink: build.mutation<
+        CreateCheckoutLinkApiResponse,
+        CreateCheckoutLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkout-links`,
+          method: "POST",
+          body: queryArg.checkoutSelectionRequest,
+        }),
+        invalidatesTags: ["checkout"],
       }),
       listCustomMetrics: build.query<
         ListCustomMetricsApiResponse,
@@ -378,6 +416,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/plans` }),
         providesTags: ["plans"],
       }),
+      getCurrentPlan: build.query<
+        GetCurrentPlanApiResponse,
+        GetCurrentPlanApiArg
+      >({
+        query: () => ({ url: `/plans/current` }),
+        providesTags: ["usage"],
+      }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
         providesTags: ["profile"],
@@ -392,6 +437,17 @@ const injectedRtkApi = api
           body: queryArg.profileChangesRequest,
         }),
         invalidatesTags: ["profile"],
+      }),
+      findPromoCode: build.mutation<
+        FindPromoCodeApiResponse,
+        FindPromoCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/promo-codes/lookup`,
+          method: "POST",
+          body: queryArg.promoCodeLookupRequest,
+        }),
+        invalidatesTags: ["checkout"],
       }),
       listPersonalRecords: build.query<
         ListPersonalRecordsApiResponse,
@@ -525,6 +581,8 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type SendAssistantMessageApiResponse = /** status 200  */ AssistantReply;
 export type SendAssistantMessageApiArg = {
   assistantRequest: AssistantRequest;
@@ -533,12 +591,19 @@ export type RequestLoginCodeApiResponse = unknown;
 export type RequestLoginCodeApiArg = {
   loginEmailRequest: LoginEmailRequest;
 };
+export type ListIdentityProvidersApiResponse =
+  /** status 200  */ IdentityProviderPage;
+export type ListIdentityProvidersApiArg = void;
 export type RefreshTokensApiResponse = /** status 200  */ TokenPair;
 export type RefreshTokensApiArg = {
   refreshTokenRequest: RefreshTokenRequest;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type VerifyIdTokenApiResponse = /** status 200  */ TokenPair;
+export type VerifyIdTokenApiArg = {
+  idTokenRequest: IdTokenRequest;
+};
 export type VerifyLoginCodeApiResponse = /** status 200  */ TokenPair;
 export type VerifyLoginCodeApiArg = {
   loginCodeRequest: LoginCodeRequest;
@@ -559,6 +624,10 @@ export type SendMessageApiArg = {
 export type GetChatTurnApiResponse = /** status 200  */ ChatTurn;
 export type GetChatTurnApiArg = {
   messageId: string;
+};
+export type CreateCheckoutLinkApiResponse = /** status 200  */ CheckoutLink;
+export type CreateCheckoutLinkApiArg = {
+  checkoutSelectionRequest: CheckoutSelectionRequest;
 };
 export type ListCustomMetricsApiResponse = /** status 200  */ CustomMetricPage;
 export type ListCustomMetricsApiArg = void;
@@ -692,11 +761,17 @@ export type ListMetricsApiArg = void;
 export type ListSubscriptionPlansApiResponse =
   /** status 200  */ SubscriptionPlanPage;
 export type ListSubscriptionPlansApiArg = void;
+export type GetCurrentPlanApiResponse = /** status 200  */ CurrentPlan;
+export type GetCurrentPlanApiArg = void;
 export type GetProfileApiResponse = /** status 200  */ Profile;
 export type GetProfileApiArg = void;
 export type UpdateProfileApiResponse = /** status 200  */ Profile;
 export type UpdateProfileApiArg = {
   profileChangesRequest: ProfileChangesRequest;
+};
+export type FindPromoCodeApiResponse = /** status 200  */ PromoCode;
+export type FindPromoCodeApiArg = {
+  promoCodeLookupRequest: PromoCodeLookupRequest;
 };
 export type ListPersonalRecordsApiResponse =
   /** status 200  */ PersonalRecordPage;
@@ -749,17 +824,17 @@ export type SaveWorkoutSessionApiArg = {
   sessionId: string;
   workoutSessionRequest: WorkoutSessionRequest;
 };
-export type AssistantReply = {
-  status: "pending" | "done" | "failed";
-  /** Fit to be spoken. */
-  text: string;
-};
 export type ErrorBody = {
   code: string;
   message: string;
   fields?: {
     [key: string]: string;
   };
+};
+export type AssistantReply = {
+  status: "pending" | "done" | "failed";
+  /** Fit to be spoken. */
+  text: string;
 };
 export type AssistantRequest = {
   id?: string;
@@ -769,12 +844,25 @@ export type AssistantRequest = {
 export type LoginEmailRequest = {
   email: string;
 };
+export type IdentityProvider = {
+  name: "apple" | "google";
+  webClientId: string | null;
+  iosClientId: string | null;
+};
+export type IdentityProviderPage = {
+  results: IdentityProvider[];
+  next: string | null;
+};
 export type TokenPair = {
   accessToken: string;
   refreshToken: string;
 };
 export type RefreshTokenRequest = {
   refreshToken: string;
+};
+export type IdTokenRequest = {
+  provider: "apple" | "google";
+  idToken: string;
 };
 export type LoginCodeRequest = {
   email: string;
@@ -1187,6 +1275,13 @@ export type ChatRequest = {
   source?: "chat" | "voice";
   attachmentIds?: string[];
 };
+export type CheckoutLink = {
+  url: string;
+};
+export type CheckoutSelectionRequest = {
+  plan?: "basic" | "premium";
+  promoCode?: string;
+};
 export type CustomMetric = {
   key: string;
   label: string;
@@ -1560,15 +1655,29 @@ export type Entitlements = {
   voiceReplies: boolean;
   proModel: boolean;
 };
+export type Price = {
+  amount: number;
+  currency: string;
+};
 export type SubscriptionPlan = {
   key: "free" | "basic" | "premium";
   name: string;
   limits: DailyLimits;
   entitlements: Entitlements;
+  monthlyPrice: Price | null;
 };
 export type SubscriptionPlanPage = {
   results: SubscriptionPlan[];
   next: string | null;
+};
+export type Subscription = {
+  periodEndsAt: string;
+  isRenewing: boolean;
+  isPurchased: boolean;
+};
+export type CurrentPlan = {
+  plan: "free" | "basic" | "premium";
+  subscription: Subscription | null;
 };
 export type Profile = {
   userId: string;
@@ -1592,6 +1701,13 @@ export type ProfileChangesRequest = {
   proactiveEnabled?: boolean;
   timezone?: string;
   llmConsent?: boolean;
+};
+export type PromoCode = {
+  code: string;
+  percentOff: number;
+};
+export type PromoCodeLookupRequest = {
+  code: string;
 };
 export type PersonalRecord = {
   userId: string;
@@ -1753,10 +1869,14 @@ export type WorkoutSessionRequest = {
   updatedAt: string;
 };
 export const {
+  useDeleteAccountMutation,
   useSendAssistantMessageMutation,
   useRequestLoginCodeMutation,
+  useListIdentityProvidersQuery,
+  useLazyListIdentityProvidersQuery,
   useRefreshTokensMutation,
   useSignOutMutation,
+  useVerifyIdTokenMutation,
   useVerifyLoginCodeMutation,
   useGetCapabilitiesQuery,
   useLazyGetCapabilitiesQuery,
@@ -1765,6 +1885,7 @@ export const {
   useSendMessageMutation,
   useGetChatTurnQuery,
   useLazyGetChatTurnQuery,
+  useCreateCheckoutLinkMutation,
   useListCustomMetricsQuery,
   useLazyListCustomMetricsQuery,
   useSaveCustomMetricMutation,
@@ -1812,9 +1933,12 @@ export const {
   useLazyListMetricsQuery,
   useListSubscriptionPlansQuery,
   useLazyListSubscriptionPlansQuery,
+  useGetCurrentPlanQuery,
+  useLazyGetCurrentPlanQuery,
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,
+  useFindPromoCodeMutation,
   useListPersonalRecordsQuery,
   useLazyListPersonalRecordsQuery,
   useGetExerciseHistoryQuery,

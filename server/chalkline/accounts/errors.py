@@ -29,3 +29,13 @@ class AccountClosedError(ApiError):
     status_code = status.HTTP_403_FORBIDDEN
     code = "account_closed"
     message = "This account has been closed."
+
+
+class InvalidIdTokenError(ApiError):
+    code = "invalid_id_token"
+    message = "We couldn’t confirm that sign-in. Try again, or use your email address."
+
+
+class UnverifiedEmailError(ApiError):
+    code = "unverified_email"
+    message = "That account can’t confirm your email address. Ask for a code instead."

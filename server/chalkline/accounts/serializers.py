@@ -5,6 +5,7 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from chalkline.accounts.models import GoalType, PlanKey, ThemeName
+from chalkline.accounts.social import ProviderName
 from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.core.units import WeightUnit
@@ -31,6 +32,17 @@ class LoginCodeSerializer(LoginEmailSerializer):
 
     def validate_code(self, code: str) -> str:
         return "".join(code.replace("-", " ").split())
+
+
+class IdentityProviderSerializer(CamelCaseSerializer):
+    name = serializers.ChoiceField(build_choices(ProviderName))
+    web_client_id = serializers.CharField(allow_null=True)
+    ios_client_id = serializers.CharField(allow_null=True)
+
+
+class IdTokenSerializer(CamelCaseSerializer):
+    provider = serializers.ChoiceField(build_choices(ProviderName))
+    id_token = serializers.CharField(max_length=8_000)
 
 
 class RefreshTokenSerializer(CamelCaseSerializer):

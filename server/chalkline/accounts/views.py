@@ -9,6 +9,8 @@ from chalkline.accounts.authentication import BearerAuthentication
 from chalkline.accounts.login_codes import redeem_login_code, send_login_code
 from chalkline.accounts.models import DeviceSession, User
 from chalkline.accounts.serializers import (
+    IdentityProviderSerializer,
+    IdTokenSerializer,
     LoginCodeSerializer,
     LoginEmailSerializer,
     RefreshTokenSerializer,
@@ -16,7 +18,9 @@ from chalkline.accounts.serializers import (
 )
 from chalkline.accounts.services import sign_in
 from chalkline.accounts.sessions import refresh_session
-from chalkline.core.views import ApiView
+from chalkline.accounts.social import list_identity_providers, sign_in_with_id_token
+from chalkline.core.serializers import build_page_serializer
+from chalkline.core.views import ApiView, build_page_response
 
 
 class AuthenticatedView(ApiView):
@@ -24,6 +28,10 @@ class AuthenticatedView(ApiView):
     def user(self) -> User:
         # The default permission class has already refused an anonymous request.
         return cast(User, self.request.user)
+
+    @property
+    def device_session(self) -> DeviceSession:
+        return cast(DeviceSession, self.request.auth)
 
 
 class PublicView(ApiView):
@@ -62,6 +70,28 @@ class VerifyLoginCodeView(PublicView):
         return Response(TokenPairSerializer(sign_in(verified_email=body["email"])).data)
 
 
+class IdentityProviderListView(PublicView):
+    @extend_schema(
+        operation_id="list_identity_providers",
+        tags=["identityProviders"],
+        responses=build_page_serializer(IdentityProviderSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        return build_page_response(IdentityProviderSerializer, list_identity_providers())
+
+
+class VerifyIdTokenView(PublicView):
+    @extend_schema(
+        operation_id="verify_id_token",
+        tags=["auth"],
+        request=IdTokenSerializer,
+        responses=TokenPairSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        tokens = sign_in_with_id_token(request, **self.validate_body(IdTokenSerializer))
+        return Response(TokenPairSerializer(tokens).data)
+
+
 class RefreshTokensView(PublicView):
     @extend_schema(
         operation_id="refresh_tokens",
@@ -77,5 +107,5 @@ class RefreshTokensView(PublicView):
 class SignOutView(AuthenticatedView):
     @extend_schema(operation_id="sign_out", tags=["auth"], request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        cast(DeviceSession, request.auth).delete()
+        self.device_session.delete()
         return Response(status=status.HTTP_204_NO_CONTENT)

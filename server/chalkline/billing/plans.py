@@ -1,11 +1,14 @@
 """The subscription plans, with their daily limits and entitlements."""
 
 from dataclasses import dataclass
+from typing import Literal
 
 from rest_framework import status
 
 from chalkline.accounts.models import PlanKey, User
 from chalkline.core.errors import ApiError
+
+PaidPlanKey = Literal["basic", "premium"]
 
 BYTES_PER_GB = 1_000_000_000
 
@@ -39,6 +42,7 @@ class SubscriptionPlan:
     entitlements: Entitlements
 
 
+# In ascending order of entitlements.
 SUBSCRIPTION_PLANS: dict[str, SubscriptionPlan] = {
     plan.key: plan
     for plan in [

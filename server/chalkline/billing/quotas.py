@@ -13,7 +13,9 @@ from chalkline.billing.models import Usage
 from chalkline.billing.plans import get_subscription_plan
 from chalkline.core.errors import ApiError
 
-CounterName = Literal["flash_messages", "upload_bytes"]
+CounterName = Literal["flash_messages", "upload_bytes", "promo_attempts"]
+
+MAX_DAILY_PROMO_ATTEMPTS = 20
 
 
 class DailyLimitReachedError(ApiError):
@@ -26,6 +28,12 @@ class UploadLimitReachedError(ApiError):
     status_code = status.HTTP_429_TOO_MANY_REQUESTS
     code = "upload_limit_reached"
     message = "Daily upload allowance reached — resets at midnight or upgrade"
+
+
+class PromoAttemptLimitReachedError(ApiError):
+    status_code = status.HTTP_429_TOO_MANY_REQUESTS
+    code = "rate_limited"
+    message = "Too many codes were tried. Try again tomorrow."
 
 
 def get_current_usage(user: User) -> Usage:
@@ -53,12 +61,23 @@ def consume_upload_quota(user: User, byte_count: int) -> Usage:
     return increase_counter(user, "upload_bytes", byte_count, limit, UploadLimitReachedError)
 
 
+def consume_promo_attempt(user: User) -> Usage:
+    """Count one promo code lookup, so that codes cannot be found by enumeration."""
+    return increase_counter(
+        user, "promo_attempts", 1, MAX_DAILY_PROMO_ATTEMPTS, PromoAttemptLimitReachedError
+    )
+
+
 def refund_message_quota(user: User, day: date) -> None:
     decrease_counter(user, day, "flash_messages", 1)
 
 
 def refund_upload_quota(user: User, day: date, byte_count: int) -> None:
     decrease_counter(user, day, "upload_bytes", byte_count)
+
+
+def refund_promo_attempt(user: User, day: date) -> None:
+    decrease_counter(user, day, "promo_attempts", 1)
 
 
 def increase_counter(

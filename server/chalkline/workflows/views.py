@@ -1,13 +1,26 @@
+from django.db import transaction
 from drf_spectacular.utils import extend_schema
+from rest_framework import status
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chalkline.accounts.serializers import ProfileChangesSerializer, ProfileSerializer
 from chalkline.accounts.views import AuthenticatedView
+from chalkline.workflows.account_deletion import close_account
 from chalkline.workflows.exercises import rename_exercise
 from chalkline.workflows.profile import update_profile
 from chalkline.workflows.serializers import ExerciseRenameSerializer, RenamedExerciseSerializer
+from chalkline.workflows.tasks import erase_closed_account
+
+
+class AccountView(AuthenticatedView):
+    @extend_schema(operation_id="delete_account", tags=["auth"], responses={204: None})
+    def delete(self, request: Request) -> Response:
+        """Sign out every device now, and erase the account in the background."""
+        close_account(self.user)
+        transaction.on_commit(lambda: erase_closed_account.delay(self.user.id), robust=True)
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class ProfileView(AuthenticatedView):

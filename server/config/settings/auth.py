@@ -4,7 +4,29 @@ from datetime import timedelta
 
 from config.env import env
 
+
+def build_provider_settings(**client_ids_by_platform: str) -> dict[str, list[dict[str, str]]]:
+    """Return allauth's settings for a provider, with one app for each client ID that is set."""
+    apps = [
+        {"name": platform, "client_id": client_id}
+        for platform, client_id in client_ids_by_platform.items()
+        if client_id
+    ]
+    return {"APPS": apps}
+
+
 AUTH_USER_MODEL = "accounts.User"
+
+ACCOUNT_USER_MODEL_USERNAME_FIELD = None
+ACCOUNT_LOGIN_METHODS = {"email"}
+ACCOUNT_SIGNUP_FIELDS = ["email*"]
+SOCIALACCOUNT_PROVIDERS = {
+    "apple": build_provider_settings(ios=env.str("APPLE_BUNDLE_ID", default="")),
+    "google": build_provider_settings(
+        web=env.str("GOOGLE_WEB_CLIENT_ID", default=""),
+        ios=env.str("GOOGLE_IOS_CLIENT_ID", default=""),
+    ),
+}
 
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(hours=1),

@@ -19,6 +19,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "chalkline.accounts.tasks.delete_expired_credentials",
         "schedule": 60 * 60,
     },
+    "end-lapsed-subscriptions": {
+        "task": "chalkline.billing.tasks.end_lapsed_subscriptions",
+        "schedule": 5 * 60,
+    },
+    "enqueue-pending-erasures": {
+        "task": "chalkline.workflows.tasks.enqueue_pending_erasures",
+        "schedule": 60 * 60,
+    },
     "enqueue-pending-replies": {
         "task": "chalkline.coach.tasks.enqueue_pending_replies",
         "schedule": 30,

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { EmailForm } from './EmailForm';
 import { ExampleCard } from './ExampleCard';
+import { LegalLinks } from './LegalLinks';
+import { SocialSignIn } from './SocialSignIn';
 import {
   Column,
   Headline,
@@ -34,6 +36,10 @@ export function SignInScreen() {
         </Column>
         <Spacer />
         <EmailForm />
+        <Column>
+          <SocialSignIn />
+          <LegalLinks />
+        </Column>
       </ScrollContent>
     </Screen>
   );

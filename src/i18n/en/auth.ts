@@ -6,6 +6,7 @@ export const auth = {
     invalidEmail: 'Enter an email address, like sam@example.com.',
     submit: 'Email me a code',
   },
+  social: { divider: 'or', apple: 'Continue with Apple', google: 'Continue with Google' },
   example: {
     note: 'Bench 100 for 5',
     exercise: 'Bench press',

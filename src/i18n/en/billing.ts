@@ -1,1 +1,66 @@
-export const billing = {};
+export const billing = {
+  plans: { free: 'Free', basic: 'Basic', premium: 'Premium' },
+  planChanged: 'You’re on %{plan} now.',
+  summary: {
+    title: 'Your plan',
+    manage: 'Manage subscription',
+    renews: 'Renews on %{date}',
+    ends: 'Ends on %{date}',
+    messages: 'Messages today',
+    messageCount: '%{used}/%{limit}',
+    uploads: 'Uploads today',
+    uploadSize: '%{used} of %{limit}',
+    loadError: 'Couldn’t load today’s usage',
+  },
+  sizes: { megabytes: '%{size} MB', gigabytes: '%{size} GB' },
+  reasons: {
+    plans: {
+      headline: 'Get more from',
+      headlineAccent: 'your coach.',
+      description: 'Your logbook, charts, import and export are free on every plan.',
+    },
+    limit: {
+      headline: 'Keep talking to',
+      headlineAccent: 'your coach.',
+      description: 'Today’s allowance resets at midnight. A bigger plan raises it straight away.',
+    },
+    video: {
+      headline: 'Video is part of',
+      headlineAccent: 'Premium.',
+      description: 'Send a clip of your lift and keep it with your log.',
+    },
+    voice: {
+      headline: 'Hear replies with',
+      headlineAccent: 'Premium.',
+      description: 'Your coach answers out loud, so your hands stay on the bar.',
+    },
+    analysis: {
+      headline: 'Find patterns in',
+      headlineAccent: 'a whole year.',
+      description: 'On a paid plan, your coach looks further back and estimates what you burn.',
+    },
+  },
+  benefits: {
+    messages: '%{limit} messages a day',
+    analysis: 'Deeper analysis',
+    proAnalysis: 'Our deepest analysis',
+    photoUploads: 'Photo uploads, %{size} a day',
+    videoUploads: 'Video uploads, %{size} a day',
+    voiceReplies: 'Spoken replies',
+    earlyAccess: 'New features first',
+    limits: '%{limit} messages and %{size} a day',
+  },
+  upgrade: {
+    perMonth: 'a month',
+    currentPlan: 'Your plan',
+    submit: 'Continue to checkout',
+    footnote: 'Opens in your browser. Cancel any time.',
+    discountFootnote: '%{firstPrice} today, then %{price} a month. Cancel any time.',
+    loadError: 'Couldn’t load the plans',
+  },
+  promo: {
+    label: 'Promo code',
+    apply: 'Apply',
+    applied: '%{percent}% off your first month',
+  },
+};

@@ -1,0 +1,34 @@
+from rest_framework import status
+
+from chalkline.core.errors import ApiError
+
+
+class InvalidPromoCodeError(ApiError):
+    code = "invalid_promo_code"
+    message = "Code not valid"
+
+
+class PlanNotForSaleError(ApiError):
+    code = "plan_not_for_sale"
+    message = "This plan isn’t on sale at the moment."
+
+
+class AlreadySubscribedError(ApiError):
+    code = "already_subscribed"
+    message = "You already have a subscription. You can change it here."
+
+
+class SubscriptionEndedError(ApiError):
+    code = "subscription_ended"
+    message = "That subscription has ended."
+
+
+class PaymentProviderError(ApiError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    code = "payments_unavailable"
+    message = "Payments aren’t available right now, so your plan hasn’t changed."
+
+
+class InvalidPaymentEventError(ApiError):
+    code = "invalid_payment_event"
+    message = "The event’s signature is not valid."

@@ -1,0 +1,1 @@
+<footer><a class="button primary" href="{{ return_url }}">Back to Chalkline</a></footer>

@@ -1,0 +1,3 @@
+export { PlanSummaryCard } from './PlanSummaryCard';
+export { type BillingRoutes, billingScreens } from './routes';
+export { useTodayUsage } from './useTodayUsage';

@@ -1,0 +1,1 @@
+export { type LegalRoutes, legalScreens, signInLegalScreens } from './routes';

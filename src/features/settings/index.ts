@@ -1,0 +1,1 @@
+export { type SettingsRoutes, settingsScreens } from './routes';
