@@ -20,7 +20,7 @@ test('a chart from the thread can be saved to a dashboard', async ({ page, signI
   await sendMessage(page, 'Chart my deadlift this year');
   await expect(page.getByRole('button', { name: /^Deadlift estimated 1RM/ })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Save to a dashboard' }).last().click();
+  await page.getByRole('button', { name: /^Save Deadlift/ }).click();
   await page.getByRole('button', { name: /^Overview/ }).click();
   await openTab(page, 'Progress');
 

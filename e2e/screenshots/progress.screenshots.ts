@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { sendMessage } from '../support/chat';
 import { pressButton } from '../support/entries';
 import { openTab, test } from '../support/fixtures';
 
@@ -132,3 +133,20 @@ test('loading and failure', async ({ page, signIn, captureScreen }) => {
   await openSection(page, 'Records');
   await captureScreen('progress-error');
 });
+
+for (const theme of ['ocean', 'forest']) {
+  test(`the ${theme} theme`, async ({ page, createAccount, openApp, captureScreen }) => {
+    const account = await createAccount({ history: 'demo' });
+    await account.api.put('/profile', { theme });
+    await openApp(account);
+
+    await sendMessage(page, 'Why has my squat stalled?');
+    await page
+      .getByRole('button', { name: /^Save Squat/ })
+      .first()
+      .waitFor();
+    await captureScreen(`theme-${theme}-answer`);
+    await openTab(page, 'Progress');
+    await captureScreen(`theme-${theme}-dashboard`);
+  });
+}

@@ -21,7 +21,7 @@ export function Badge({ label, tone = 'neutral', icon, size = 'medium' }: BadgeP
   return (
     <Row gap="xs" style={[styles.badge, styles[size], { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <Text variant="badge" color={foreground} numberOfLines={1}>
+      <Text variant="badge" color={foreground} numberOfLines={2}>
         {label}
       </Text>
     </Row>
@@ -29,7 +29,7 @@ export function Badge({ label, tone = 'neutral', icon, size = 'medium' }: BadgeP
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', borderRadius: radius.full },
+  badge: { maxWidth: '100%', borderRadius: radius.tile },
   medium: { paddingHorizontal: 9, paddingVertical: spacing.xs },
   small: { paddingHorizontal: 6, paddingVertical: 1 },
 });

@@ -1,5 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Column } from '../layout/Flex';
 import { Text } from '../Text';
+
+const MIN_WIDTH_FOR_DISPLAY_TYPE = 360;
 
 interface HeadlineProps {
   text: string;
@@ -9,7 +13,14 @@ interface HeadlineProps {
   variant?: 'display' | 'title';
 }
 
-export function Headline({ text, accentText, description, variant = 'display' }: HeadlineProps) {
+export function Headline({
+  text,
+  accentText,
+  description,
+  variant: preferredVariant = 'display',
+}: HeadlineProps) {
+  const variant =
+    useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TYPE ? 'title' : preferredVariant;
   return (
     <Column gap="gap">
       <Text variant={variant} role="heading">

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { ColorName } from '../../theme';
 import { Column } from '../layout/Flex';
 import { Text } from '../Text';
@@ -23,13 +25,15 @@ export function MetricValue({
   label,
   align,
 }: MetricValueProps) {
+  // A phrase such as "kg a session" wraps; a number with a short unit shrinks instead.
+  const lineCount = unit?.includes(' ') ? 2 : 1;
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" style={styles.container}>
       <Text
         variant={SIZE_VARIANTS[size]}
         color={color}
         align={align}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         adjustsFontSizeToFit
       >
         {value}
@@ -43,3 +47,7 @@ export function MetricValue({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { maxWidth: '100%' },
+});

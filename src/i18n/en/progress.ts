@@ -59,6 +59,7 @@ export const progress = {
     noEntriesMessage: 'Try a longer range, or add the first one.',
     addEntry: 'Add an entry',
     saveToDashboard: 'Save to a dashboard',
+    saveNamedChart: 'Save %{title} to a dashboard',
     saved: 'Saved to %{title}.',
   },
   dashboards: {

@@ -19,7 +19,7 @@ export function ChartCard({ card: { chart, config, isPlateau } }: { card: CardDa
         onPress={() => navigation.navigate('Chart', config)}
         action={{
           icon: 'bookmark-outline',
-          label: t('progress.chart.saveToDashboard'),
+          label: t('progress.chart.saveNamedChart', { title: chart.title }),
           onPress: () => setIsSaveSheetOpen(true),
         }}
       />

@@ -71,7 +71,7 @@ export function ChartPanel(props: ChartPanelProps) {
       accessibilityLabel={onPress && describeChartPanel(chart)}
     >
       <View style={styles.title}>
-        <Text variant="overline" color="textSecondary" numberOfLines={2}>
+        <Text variant="overline" color="textSecondary" numberOfLines={4}>
           {title ?? defaultTitle}
         </Text>
       </View>

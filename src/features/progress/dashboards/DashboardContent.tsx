@@ -31,11 +31,11 @@ function DashboardWidgets({ dashboard }: { dashboard: DashboardDetail }) {
   };
   const editButton = (
     <Button
-      fill
       size="small"
       variant="secondary"
       icon="options-outline"
-      label={t('progress.dashboards.edit')}
+      label={t('common.edit')}
+      accessibilityLabel={t('progress.dashboards.edit')}
       onPress={() => navigation.navigate('DashboardEditor', { dashboardId })}
     />
   );
@@ -49,7 +49,7 @@ function DashboardWidgets({ dashboard }: { dashboard: DashboardDetail }) {
           message={t('progress.dashboards.noWidgetsMessage')}
           action={addWidget}
         />
-        <Row>{editButton}</Row>
+        {editButton}
       </>
     );
   }
