@@ -70,6 +70,9 @@ export const OCEAN_PALETTE: Palette = {
   brand: '#4db5ff',
   brandText: '#4db5ff',
   brandSubtle: '#19344c',
+  successSubtle: '#1a3f43',
+  warningSubtle: '#353a35',
+  dangerSubtle: '#332d42',
   series2: '#ff9f7a',
 };
 

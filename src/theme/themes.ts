@@ -46,6 +46,8 @@ export const THEMES: Record<Exclude<ThemeName, 'system'>, Theme> = {
       brand: '#5fd699',
       brandText: '#5fd699',
       brandSubtle: '#1b3b2b',
+      successSubtle: '#1b3b2b',
+      warningSubtle: '#2e361b',
     }),
   },
 };

@@ -5,7 +5,7 @@ import { GOAL_TYPES } from './onboardingSchema';
 import { Column, Field, OptionCard } from '../../components';
 import { t } from '../../i18n';
 
-const GOAL_ICONS = {
+export const GOAL_ICONS = {
   build_muscle: 'body-outline',
   lose_fat: 'flame-outline',
   strength: 'barbell',

@@ -1,1 +1,3 @@
+export { GOAL_ICONS } from './GoalStep';
+export { GOAL_TYPES } from './onboardingSchema';
 export { onboardingScreens, type OnboardingRoutes } from './routes';

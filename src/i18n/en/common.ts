@@ -20,6 +20,7 @@ export const common = {
   reminders: 'Reminders',
   settings: 'Settings',
   openSystemSettings: 'Open Settings',
+  nameRequired: 'Enter a name.',
   clearSearch: 'Clear search',
   decrease: 'Decrease %{label}',
   increase: 'Increase %{label}',

@@ -7,6 +7,7 @@ import { device } from './device';
 import { errors } from './errors';
 import { foods } from './foods';
 import { importExport } from './importExport';
+import { legal } from './legal';
 import { logbook } from './logbook';
 import { navigation } from './navigation';
 import { onboarding } from './onboarding';
@@ -26,6 +27,7 @@ export const en = {
   errors,
   foods,
   importExport,
+  legal,
   logbook,
   navigation,
   onboarding,

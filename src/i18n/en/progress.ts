@@ -2,7 +2,6 @@ export const progress = {
   title: 'Progress',
   sections: { dashboards: 'Dashboards', goals: 'Goals', records: 'Records' },
   showMore: 'Show more',
-  nameRequired: 'Enter a name.',
   rename: 'Rename',
   deleted: 'Deleted',
   loadError: {
@@ -79,7 +78,6 @@ export const progress = {
     noDataTitle: 'Your charts fill in as you log',
     noDataMessage: 'Start with a weigh-in or a set.',
     logNow: 'Log now',
-
     widgets: 'Widgets',
     widgetCount: { one: '1 widget', other: '%{count} widgets' },
   },

@@ -9,17 +9,17 @@ import {
   ListGroup,
   ListRow,
   ListSkeleton,
+  NameSheet,
   SectionHeader,
   Spacer,
   StackScreen,
   useConfirm,
+  useErrorToast,
 } from '../../../components';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { useDeleteDashboardMutation, useUpdateDashboardMutation } from '../progressApi';
-import { NameSheet } from '../shared/NameSheet';
 import { QueryContent } from '../shared/QueryContent';
-import { useErrorToast } from '../shared/useErrorToast';
 
 function DashboardName({ dashboard: { id, title } }: { dashboard: DashboardDetail }) {
   const [updateDashboard] = useUpdateDashboardMutation();

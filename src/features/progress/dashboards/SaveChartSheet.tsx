@@ -3,10 +3,16 @@ import { useState } from 'react';
 import { CreateDashboardSheet } from './CreateDashboardSheet';
 import type { ChartConfigRequest, Dashboard } from '../../../api';
 import { useAddWidgetMutation, useListDashboardsQuery } from '../../../api';
-import { ListGroup, ListRow, ListSkeleton, Sheet, useToast } from '../../../components';
+import {
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  Sheet,
+  useErrorToast,
+  useToast,
+} from '../../../components';
 import { t } from '../../../i18n';
 import { QueryContent } from '../shared/QueryContent';
-import { useErrorToast } from '../shared/useErrorToast';
 
 interface SaveChartSheetProps {
   config: ChartConfigRequest;

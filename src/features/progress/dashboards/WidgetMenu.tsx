@@ -9,7 +9,6 @@ import { t } from '../../../i18n';
 interface WidgetMenuProps {
   dashboard: DashboardDetail;
   widget: WidgetDetail;
-
   onClose: () => void;
 }
 

@@ -3,12 +3,11 @@ import { useStore } from 'react-redux';
 import { insertWidget } from './widgetLayout';
 import type { Widget } from '../../../api';
 import { api } from '../../../api';
-import { useToast } from '../../../components';
+import { useErrorToast, useToast } from '../../../components';
 import { t } from '../../../i18n';
 import type { RootState } from '../../../store/hooks';
 import { getChartConfig } from '../charts/chartModel';
 import { useUpdateDashboardMutation } from '../progressApi';
-import { useErrorToast } from '../shared/useErrorToast';
 
 /** Each action shows its own error, and resolves to whether it succeeded. */
 interface WidgetActions {

@@ -14,6 +14,7 @@ import {
   IconButton,
   StackScreen,
   useConfirm,
+  useErrorToast,
   useUnsavedChangesGuard,
 } from '../../../components';
 import { t } from '../../../i18n';
@@ -24,7 +25,6 @@ import {
   useDeleteGoalMutation,
   useUpdateGoalMutation,
 } from '../progressApi';
-import { useErrorToast } from '../shared/useErrorToast';
 
 /** Shows where the user stands now, which helps them choose a realistic target. */
 function RecentValues({ metric }: { metric: Metric | null }) {

@@ -2,19 +2,26 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { getErrorMessage } from '../../../api';
-import { Button, FormTextField, Sheet, useConfirmDiscard } from '../../../components';
-import { t } from '../../../i18n';
+import { getErrorMessage } from '../../api/apiFailure';
+import { Button } from '../buttons/Button';
+import { FormTextField } from '../fields/FormFields';
+import { Sheet } from './Sheet';
+import { useConfirmDiscard } from './useUnsavedChangesGuard';
+import { t } from '../../i18n';
 
 const MAX_NAME_LENGTH = 60;
-const nameFormSchema = z.object({ name: z.string().trim().min(1, t('progress.nameRequired')) });
+
+function buildNameFormSchema(isOptional: boolean) {
+  const nameSchema = z.string().trim();
+  return z.object({ name: isOptional ? nameSchema : nameSchema.min(1, t('common.nameRequired')) });
+}
 
 interface NameSheetProps {
   title: string;
   label: string;
-
   submitLabel: string;
   initialName?: string;
+  isOptional?: boolean;
   /** A rejection is shown under the field; otherwise the sheet closes. */
   onSubmit: (name: string) => Promise<unknown>;
   onClose: () => void;
@@ -24,15 +31,15 @@ interface NameSheetProps {
 export function NameSheet({
   title,
   label,
-
   submitLabel,
   initialName = '',
+  isOptional = false,
   onSubmit,
   onClose,
 }: NameSheetProps) {
   const confirmDiscard = useConfirmDiscard();
   const { control, formState, handleSubmit, setError } = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: zodResolver(buildNameFormSchema(isOptional)),
     defaultValues: { name: initialName },
   });
   const { isDirty, isSubmitting } = formState;

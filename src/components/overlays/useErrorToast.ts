@@ -1,5 +1,5 @@
-import { getErrorMessage } from '../../../api';
-import { useToast } from '../../../components';
+import { getErrorMessage } from '../../api/apiFailure';
+import { useToast } from './Toast';
 
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
