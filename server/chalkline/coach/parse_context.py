@@ -23,7 +23,7 @@ PREVIOUS_TEXT_COUNT = 5
 
 def build_parse_context(context: CommandContext) -> ParseContext:
     exercise_names, habit_keys = _list_logged_names(context)
-    last_entry_kind, last_exercise = _describe_last_entry(context)
+    last_entry_kind, last_exercise = _describe_last_note(context)
     return ParseContext(
         now=context.written_at,
         units=context.units,
@@ -68,15 +68,17 @@ def _list_logged_names(context: CommandContext) -> tuple[frozenset[str], frozens
     )
 
 
-def _describe_last_entry(context: CommandContext) -> tuple[str | None, str | None]:
-    """Return the kind of the last entry logged through chat, and its exercise if in progress."""
-    entry_ids = get_last_entry_ids(context.user)[-1:]
-    entries = Entry.objects.filter(user=context.user, client_id__in=entry_ids)
-    row = entries.values_list("kind", "sets__exercise", "updated_at").first()
-    if row is None:
-        return None, None
-    kind, exercise, updated_at = row
-    is_recent = context.written_at - updated_at < SESSION_TIMEOUT
-    return kind, exercise if exercise and is_recent and get_load_type(
+def _describe_last_note(context: CommandContext) -> tuple[str | None, str | None]:
+    """Return the kind of the last note's final entry, and its last lift if that is in progress."""
+    entries = Entry.objects.filter(
+        user=context.user, client_id__in=get_last_entry_ids(context.user)
+    )
+    rows = entries.order_by("-changed_at").values_list("kind", "sets__exercise", "updated_at")
+    lifts = (
         exercise
-    ) != "cardio" else None
+        for _, exercise, updated_at in rows
+        if exercise
+        and context.written_at - updated_at < SESSION_TIMEOUT
+        and get_load_type(exercise) != "cardio"
+    )
+    return next((kind for kind, *_ in rows), None), next(lifts, None)

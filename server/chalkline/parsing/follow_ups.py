@@ -43,6 +43,8 @@ _CORRECTION_CUE = re.compile(
     r"|^no\b"
 )
 _REJECTED_PART = re.compile(r"\b(?:not|instead of) ([^,]+?)(?=,| but | it was|$)")
+# After a note with both sets and a meal, these are not amounts of food.
+_LIFT_FIGURE = re.compile(r"\d\d(?:\.\d+)?(?: ?(?:kg|lb)s?)?$|\b(?:reps?|sets?)\b")
 _LAST_SET = re.compile(r"\b(?:last|that|final) set\b")
 _WEIGHT_UNIT = re.compile(r"(?<![a-z])(?:(kgs?|kilos?)|lbs?|pounds?)\b")
 _KINDS: dict[str, EntryKind] = {
@@ -65,7 +67,9 @@ def parse_follow_up(text: str, context: ParseContext) -> list[Command]:
     text = text.rstrip(".! ")
     if deletion := _parse_deletion(text, context):
         return [deletion]
-    if context.last_entry_kind == "meal" and (commands := parse_meal_correction(text, context)):
+    is_about_lift = context.last_exercise is not None and _LIFT_FIGURE.search(text) is not None
+    is_about_meal = context.last_entry_kind == "meal" and not is_about_lift
+    if is_about_meal and (commands := parse_meal_correction(text, context)):
         return list(commands)
     command = _parse_repeat(text, context) or _parse_correction(text, context)
     return [command] if command else []

@@ -21,7 +21,11 @@ from chalkline.parsing.training import parse_training_request
 RequestParser = Callable[[str, ParseContext], Sequence[Command]]
 
 # Requests that can span sentences and lines.
-MESSAGE_PARSERS: tuple[RequestParser, ...] = (parse_training_request, parse_keyword_query)
+MESSAGE_PARSERS: tuple[RequestParser, ...] = (
+    parse_training_request,
+    parse_meal_repeat,
+    parse_keyword_query,
+)
 
 # Requests of one sentence, which can share a message with entries.
 SENTENCE_PARSERS: tuple[RequestParser, ...] = (

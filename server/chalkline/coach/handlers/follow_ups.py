@@ -6,7 +6,11 @@ from chalkline.coach.cards.saved import SavedCardSerializer
 from chalkline.coach.context import CommandContext
 from chalkline.coach.notes.corrections import change_set, correct_entry
 from chalkline.coach.notes.drafts import build_entry
-from chalkline.coach.notes.last_entry import NoRecentEntryError, get_last_entry
+from chalkline.coach.notes.last_entry import (
+    NoRecentEntryError,
+    get_entry_with_closest_figure,
+    get_last_entry,
+)
 from chalkline.coach.notes.saving import save_deletion, save_drafts, save_revision
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import filter_finished_replies, get_last_entry_ids
@@ -27,9 +31,12 @@ def handle_repeat_set(command: RepeatSet, context: CommandContext) -> Reply:
 
 def handle_correct_entry(command: CorrectEntry, context: CommandContext) -> Reply:
     is_about_sets = command.reps or command.set_count or command.rpe or command.exercise
-    entry = get_last_entry(
-        context, kind="workout" if is_about_sets else None, exercise=command.target_exercise
-    )
+    value = command.replaced_value or command.value or command.load
+    if value and not is_about_sets and not command.target_exercise:
+        entry = get_entry_with_closest_figure(context, value)
+    else:
+        kind = "workout" if is_about_sets else None
+        entry = get_last_entry(context, kind=kind, exercise=command.target_exercise)
     return save_revision(correct_entry(entry, command), entry, context)
 
 

@@ -5,8 +5,8 @@ from datetime import timedelta
 
 from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
 from chalkline.parsing.commands.follow_ups import CorrectEntry, SetChange
-from chalkline.parsing.durations import SECONDS_PER_HOUR
-from chalkline.parsing.exercises import resolve_exercise_name
+from chalkline.parsing.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+from chalkline.parsing.exercises import get_load_type, resolve_exercise_name
 
 
 def change_set(workout_set: SetData, change: SetChange) -> SetData:
@@ -18,6 +18,7 @@ def change_set(workout_set: SetData, change: SetChange) -> SetData:
         reps=workout_set.reps if reps is None else reps,
         load_unit=change.unit or workout_set.load_unit,
         rpe=change.rpe or workout_set.rpe,
+        duration_sec=_resolve_duration(workout_set, change.value),
     )
 
 
@@ -43,6 +44,14 @@ def _resolve_value(workout_set: SetData, change: SetChange) -> tuple[float | Non
     return (value, change.reps) if is_load else (change.load, round(value))
 
 
+def _resolve_duration(workout_set: SetData, value: float | None) -> int | None:
+    """Read a bare `value` as the seconds of a hold, or the minutes of cardio with no distance."""
+    if not value or not workout_set.duration_sec or workout_set.reps or workout_set.distance_m:
+        return workout_set.duration_sec
+    is_cardio = get_load_type(workout_set.exercise) == "cardio"
+    return round(value * (SECONDS_PER_MINUTE if is_cardio else 1))
+
+
 def _correct_sets(sets: list[SetData], correction: CorrectEntry) -> list[SetData]:
     """Correct the set with the wrong figure, by default the last, and those that share it."""
     wrong_set = next(
@@ -57,9 +66,10 @@ def _correct_sets(sets: list[SetData], correction: CorrectEntry) -> list[SetData
         shares_figures = shares_load and (reps is None or item.reps == wrong_set.reps)
         if not (item is sets[-1] if correction.is_last_set_only else shares_figures):
             return item
+        changed_set = change_set(item, change)
         return replace(
-            change_set(item, change),
-            duration_sec=correction.duration_sec or item.duration_sec,
+            changed_set,
+            duration_sec=correction.duration_sec or changed_set.duration_sec,
             distance_m=correction.distance_m or item.distance_m,
         )
 

@@ -1,12 +1,14 @@
 """Finds what "that" and "it" refer to."""
 
+import math
+
 from chalkline.coach.context import CommandContext
-from chalkline.coach.selectors import filter_finished_replies
+from chalkline.coach.selectors import filter_finished_replies, get_last_entry_ids
 from chalkline.core.errors import ApiError
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.selectors import get_entries
 
-RECENT_REPLY_COUNT = 10
+RECENT_REPLY_COUNT = 50
 
 
 class NoRecentEntryError(ApiError):
@@ -26,3 +28,16 @@ def get_last_entry(
         if not entry.deleted and kind in (None, entry.kind) and has_exercise:
             return entry
     raise NoRecentEntryError
+
+
+def get_entry_with_closest_figure(context: CommandContext, value: float) -> EntryData:
+    """Return the entry of the last note that `value` most likely corrects."""
+
+    def get_distance(entry: EntryData) -> float:
+        figures = [figure for item in entry.sets for figure in (item.load, item.reps) if figure]
+        figures += [entry.measurement.value] if entry.measurement else []
+        return min((abs(figure - value) for figure in figures), default=math.inf)
+
+    entries = get_entries(context.user, reversed(get_last_entry_ids(context.user)))
+    live_entries = [entry for entry in entries if not entry.deleted]
+    return min(live_entries, key=get_distance) if live_entries else get_last_entry(context)

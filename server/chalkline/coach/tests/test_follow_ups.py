@@ -52,6 +52,19 @@ def test_follow_up_applies_to_the_last_set(api_client, follow_ups, expected):
     assert format_live_sets(api_client) == expected
 
 
+@pytest.mark.parametrize("other_part", ["lunch 600 kcal", "weight 80"])
+def test_correction_finds_its_entry_in_a_mixed_note(api_client, other_part):
+    send_messages(api_client, f"bench 100x5, {other_part}", "actually it was 102.5")
+
+    assert format_live_sets(api_client) == "102.5x5"
+
+
+def test_bare_number_corrects_the_seconds_of_a_hold(api_client):
+    turn = send_messages(api_client, "plank 60s", "actually 75")
+
+    assert turn["entries"][0]["sets"][0]["durationSec"] == 75
+
+
 def test_corrected_load_leaves_lighter_sets_alone(api_client):
     send_messages(api_client, "squat 60x5, 100x5x2", "actually it was 105")
 

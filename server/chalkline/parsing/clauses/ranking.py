@@ -10,7 +10,8 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.phrases import remove_span
-from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.strength.notation import SET_WORDS, has_set_notation
+from chalkline.parsing.words import has_only_words
 
 _CIRCUMSTANCE = re.compile(
     r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
@@ -23,7 +24,8 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
     """Return the topics that could explain `clause`, the likeliest first."""
     text = clause.text
     if not clause.topics and context.last_exercise and has_set_notation(text):
-        return [Topic("strength", context.last_exercise, 0, 0)]
+        is_continued = text[0].isdigit() or has_only_words(text, SET_WORDS)
+        return [Topic("strength", context.last_exercise, 0, 0)] if is_continued else []
     # In "stretched 10 min after my run", the figures are not the run's.
     topics = [
         topic

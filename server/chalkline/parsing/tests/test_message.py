@@ -3,7 +3,7 @@ from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
 from chalkline.parsing.commands.entries import LogMetric, LogSleep, LogWeight, LogWorkout
-from chalkline.parsing.commands.meals import LogMeal
+from chalkline.parsing.commands.meals import LogMeal, RepeatMeal
 from chalkline.parsing.commands.questions import QueryRecord
 from chalkline.parsing.message import MAX_MESSAGE_LENGTH
 from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_text
@@ -80,6 +80,7 @@ FRAGMENTS = [
         ("Bench PR\n120x1", [LogWorkout]),
         ("can you log squat 100x5?", [LogWorkout]),
         ("dave benched 140x3 and I did 100x5", [LogWorkout]),
+        ("my usual breakfast", [RepeatMeal]),
         ("flapjack, 300 cals", [LogMeal]),
     ],
 )
