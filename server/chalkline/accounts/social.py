@@ -52,7 +52,8 @@ def sign_in_with_id_token(request: HttpRequest, *, provider: str, id_token: str)
 def verify_id_token(request: HttpRequest, provider: str, id_token: str) -> SocialLogin:
     # The audience is the client ID of one platform, and each platform has its own app.
     for app in get_adapter().list_apps(request, provider=provider):
-        with suppress(ValidationError):
+        # PyJWT raises TypeError when the token names an HMAC algorithm for the provider's RSA key.
+        with suppress(ValidationError, TypeError):
             return app.get_provider(request).verify_token(request, {"id_token": id_token})
     raise InvalidIdTokenError
 
