@@ -8,7 +8,8 @@ from PIL import Image, ImageOps
 from chalkline.uploads.errors import FileTooLargeError, UnsupportedFileError
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
-MAX_DECODED_PIXELS = 16_000_000
+MIN_DECODED_SIZE = (1000, 1000)
+MAX_DECODED_PIXELS = 6_000_000
 STORED_SIZE = (1600, 1600)
 JPEG_QUALITY = 85
 
@@ -26,7 +27,7 @@ def sanitize_image(source: IO[bytes], destination: IO[bytes]) -> str:
     try:
         with Image.open(source, formats=ACCEPTED_FORMATS) as image:
             # A JPEG decodes at a fraction of its size, so any camera's photo fits in memory.
-            image.draft("RGB", STORED_SIZE)
+            image.draft("RGB", MIN_DECODED_SIZE)
             if image.width * image.height > MAX_DECODED_PIXELS:
                 raise FileTooLargeError("That photo has too many pixels. Send a smaller one.")
             ImageOps.exif_transpose(image, in_place=True)

@@ -25,14 +25,19 @@ function buildSavedCard(entry: Entry, isUndone = false): MessageCard {
   return { type: 'saved', entry, previousEntry: null, isUndone };
 }
 
-/** Shows `card` in the thread, and makes the server's `action` on it give `result` and `entry`. */
-function arrangeCardAction(card: MessageCard, action: string, result: MessageCard, entry: Entry) {
+/** Shows `card` in the thread, and makes the server's `action` on it give `result` and `entries`. */
+function arrangeCardAction(
+  card: MessageCard,
+  action: string,
+  result: MessageCard,
+  ...entries: Entry[]
+) {
   const message = buildMessage({ cards: [card] });
   chatBackend.messages = [message];
   server.use(
     handleRoute<CardUpdate>('post', `/messages/${message.id}/cards/0/${action}`, () => {
       message.cards = [result];
-      return { message, entries: storeEntries([entry]) };
+      return { message, entries: storeEntries(entries) };
     }),
   );
 }
@@ -154,6 +159,19 @@ describe('cards', () => {
     await user.press(await screen.findByRole('button', { name: 'Use 81.4 kg' }));
 
     expect(await screen.findByRole('button', { name: /^Body weight, 81.4 kg/ })).toBeOnTheScreen();
+  });
+
+  test('shows a draft as saved after it is corrected in the editor', async () => {
+    const draft = buildWeightEntry({ value: 814 });
+    const card = { type: 'needs_confirmation' as const, draft, options: [], reason: 'Too heavy.' };
+    arrangeCardAction({ ...card, isDiscarded: false }, 'discard', { ...card, isDiscarded: true });
+    const { user } = await renderApp();
+    await user.press(await screen.findByRole('button', { name: 'Edit' }));
+
+    fireEvent.changeText(await screen.findByDisplayValue('814'), '81');
+    await user.press(screen.getByRole('button', { name: /^Save/ }));
+
+    expect(await screen.findByRole('button', { name: /^Body weight, 81 kg/ })).toBeOnTheScreen();
   });
 });
 

@@ -9,13 +9,12 @@ import {
   useDiscardCardMutation,
   useUnits,
 } from '../../../api';
-import { Button, Card, ListRow, Row, Text } from '../../../components';
+import { Button, Card, ListRow, Row, Text, useErrorToast } from '../../../components';
 import { selectEntryById } from '../../../entries';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { describeEntry, joinDetails } from '../../logbook';
-import { useErrorToast } from '../useErrorToast';
 
 interface DraftEntryCardProps {
   card: ConfirmationCard;

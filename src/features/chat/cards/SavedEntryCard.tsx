@@ -1,12 +1,11 @@
 import type { CardLocation } from './cardLocation';
 import { EntryCard, InactiveEntryCard } from './EntryCard';
 import { type SavedCard, useUndoCardMutation, useUnits } from '../../../api';
-import { TextButton } from '../../../components';
+import { TextButton, useErrorToast } from '../../../components';
 import { selectEntryOrTombstone } from '../../../entries';
 import { t } from '../../../i18n';
 import { useAppSelector } from '../../../store/hooks';
 import { describeEntry } from '../../logbook';
-import { useErrorToast } from '../useErrorToast';
 
 export function SavedEntryCard({ card, location }: { card: SavedCard; location: CardLocation }) {
   const entry =

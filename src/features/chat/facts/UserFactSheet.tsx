@@ -9,9 +9,15 @@ import {
   type UserFact,
   useUpdateUserFactMutation,
 } from '../../../api';
-import { Button, FormTextField, Sheet, useConfirmDiscard, useToast } from '../../../components';
+import {
+  Button,
+  FormTextField,
+  Sheet,
+  useConfirmDiscard,
+  useToast,
+  useErrorToast,
+} from '../../../components';
 import { t } from '../../../i18n';
-import { useErrorToast } from '../useErrorToast';
 
 const MAX_FACT_LENGTH = 200;
 

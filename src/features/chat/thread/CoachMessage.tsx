@@ -4,12 +4,11 @@ import { splitByEmphasis } from './emphasis';
 import { ReplyActions } from './ReplyActions';
 import { TypingIndicator } from './TypingIndicator';
 import type { Message } from '../../../api';
-import { Banner, Column, RiseIn, Text } from '../../../components';
+import { Banner, Column, RiseIn, Text, useErrorToast } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { ReplyCard } from '../cards/ReplyCard';
 import { resendMessage } from '../state/chatThunks';
-import { useErrorToast } from '../useErrorToast';
 
 interface CoachMessageProps {
   message: Message;
