@@ -1,7 +1,6 @@
 export * from './bounds';
 export {
   entriesReceived,
-  entryCacheLoaded,
   entryCacheSlice,
   selectIsEntryCacheLoaded,
   selectNextSince,
@@ -17,8 +16,6 @@ export {
   barcodeLookupQueued,
   barcodeLookupRemoved,
   entriesSaved,
-  entryWriteDiscarded,
-  messageQueued,
   messageRetried,
   messageSent,
   outboxSlice,

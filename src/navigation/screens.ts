@@ -1,33 +1,40 @@
 import type { ScreenRegistry } from './types';
 import { type AuthRoutes, authScreens } from '../features/auth';
+import { type BillingRoutes, billingScreens } from '../features/billing';
 import { type ChatRoutes, chatScreens } from '../features/chat';
 import { type FoodRoutes, foodScreens } from '../features/foods';
+import { type LegalRoutes, legalScreens, signInLegalScreens } from '../features/legal';
 import { type LogbookRoutes, logbookScreens } from '../features/logbook';
 import { type OnboardingRoutes, onboardingScreens } from '../features/onboarding';
 import { type ProgressRoutes, progressScreens } from '../features/progress';
+import { type SettingsRoutes, settingsScreens } from '../features/settings';
 import { type TrainingRoutes, trainingScreens } from '../features/training';
 
 export type StackRoutes = AuthRoutes &
+  BillingRoutes &
   ChatRoutes &
   FoodRoutes &
+  LegalRoutes &
   LogbookRoutes &
   OnboardingRoutes &
   ProgressRoutes &
+  SettingsRoutes &
   TrainingRoutes & {
     Import: undefined;
     Reminders: undefined;
-    Settings: undefined;
-    Upgrade: { reason: string };
   };
 
-export const SIGNED_OUT_SCREENS: ScreenRegistry = authScreens;
+export const SIGNED_OUT_SCREENS: ScreenRegistry = { ...authScreens, ...signInLegalScreens };
 
 export const ONBOARDING_SCREENS: ScreenRegistry = onboardingScreens;
 
 export const SIGNED_IN_SCREENS: ScreenRegistry = {
+  ...billingScreens,
   ...chatScreens,
   ...foodScreens,
+  ...legalScreens,
   ...logbookScreens,
   ...progressScreens,
+  ...settingsScreens,
   ...trainingScreens,
 };

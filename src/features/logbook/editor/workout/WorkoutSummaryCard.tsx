@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import type { WorkoutForm } from './workoutForm';
 import { parseSets } from './workoutValues';
@@ -30,6 +31,7 @@ interface Statistic {
 }
 
 const NO_VALUE = '–';
+const MIN_WIDTH_FOR_LARGE_VALUES = 360;
 
 function listDistanceStatistics(sets: WorkoutSet[], unit: WeightUnit): Statistic[] {
   const { distanceM, durationSec, paceSec } = sumCardioSets(sets, unit);
@@ -76,6 +78,7 @@ export function WorkoutSummaryCard({ form }: { form: WorkoutForm }) {
     control: form.control,
     name: ['exercise', 'trackingMode', 'unit', 'sets'],
   });
+  const valueSize = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_VALUES ? 'medium' : 'large';
   const isRecord = useRecordEntryIds().has(useEditedEntry().id);
   const loadType = useCatalogExercises().get(exercise)?.loadType ?? 'external';
   const sets = getWorkingSets(parseSets({ exercise, trackingMode, unit, sets: setValues }));
@@ -102,7 +105,7 @@ export function WorkoutSummaryCard({ form }: { form: WorkoutForm }) {
     >
       <Row wrap align="flex-start" justify="space-between">
         {listStatistics().map((statistic) => (
-          <MetricValue key={statistic.label} size="large" {...statistic} />
+          <MetricValue key={statistic.label} size={valueSize} {...statistic} />
         ))}
       </Row>
     </EntrySummaryCard>
