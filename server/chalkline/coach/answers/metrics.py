@@ -92,7 +92,7 @@ def apply_unit(metric: Metric, unit: str) -> Metric:
 def choose_operation(query: QueryMetric, metric: Metric) -> str:
     if metric.is_day_count and query.operation in ("summary", "total", "change", "rate"):
         return "count_days"
-    if query.operation == "average" and [period.is_one_day for period in query.periods] == [True]:
+    if query.operation == "average" and {period.is_one_day for period in query.periods} == {True}:
         return "summary"
     return "average" if query.days and query.operation == "summary" else query.operation
 

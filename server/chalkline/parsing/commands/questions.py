@@ -18,6 +18,7 @@ DaySelection = Literal[
     "weekdays",
     "weekends",
     "training_days",
+    "lifting_days",
     "rest_days",
     "mondays",
     "tuesdays",

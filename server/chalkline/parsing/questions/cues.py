@@ -26,7 +26,7 @@ _REQUEST = re.compile(
     r"|recommend|check|(?:can|could|would|do) you|remind me (?:what|when|how))\b"
     r"|^did my .+ (?:go|change|improve|increase|drop)\b"
     r"|\bto (?:know|see)\b|\b(?:wonder|curious|how (?:much|many|often|far|long))"
-    r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am) (?:i|my)\b"
+    r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am|should) (?:i|my)\b"
 )
 _STATEMENT = re.compile(
     r"(?:i|just|new|had|ate|did|went|ran|hit|got|slept|felt|feeling|no|(?!estimated)\w+ed)\b"

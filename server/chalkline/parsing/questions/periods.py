@@ -23,7 +23,8 @@ _SHARED_MONTHS = [
 _PREPOSITION = re.compile(
     r"\b(since|before|after|until|up to|between|over|within|week of|week starting)(?: the)? $"
 )
-_DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)\b")
+_OVER_GOAL = r"\b(?:(?:was|am) i|go|went|gone) over $"
+_DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)(?:s ago)?\b")
 _DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
 
 
@@ -108,7 +109,9 @@ def _apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatc
         end_index = match.end_index + open_end.end()
         return PeriodMatch(PeriodMention(start, today), match.start_index, end_index)
     preposition = _PREPOSITION.search(text, 0, match.start_index)
-    if preposition is None or (preposition[1].startswith("week") and start != end):
+    # In "was I over last week?", "over" refers to the goal.
+    is_over_goal = re.search(r"\bover $" if start == end else _OVER_GOAL, text[: match.start_index])
+    if is_over_goal or preposition is None or (preposition[1].startswith("week") and start != end):
         return match
     week = get_calendar_range("week", end)
     mentions = {

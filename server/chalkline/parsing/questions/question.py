@@ -43,6 +43,9 @@ class Question:
         self._taken_kinds.update(kinds)
         return self.has(*kinds)
 
+    def take_if(self, condition: bool, *kinds: str) -> bool:
+        return condition and self.take(*kinds)
+
     def take_values(self, kind: str) -> list[Any]:
         self.take(kind)
         return self.get_values(kind)

@@ -18,6 +18,7 @@ from chalkline.parsing.questions.lexicon import clean_text
 from chalkline.parsing.questions.periods import PeriodMention, extract_periods
 from chalkline.parsing.questions.question import Question, Term
 from chalkline.parsing.questions.rules import (
+    adherence,
     coaching,
     history,
     metrics,
@@ -38,11 +39,11 @@ QUESTION_RULES: tuple[Rule, ...] = (
     coaching.build_pattern_query,
     coaching.build_food_suggestion,
     coaching.build_lift_suggestions,
-    coaching.build_target_query,
-    coaching.build_goal_queries,
-    coaching.build_consistency_queries,
-    coaching.build_streak_queries,
-    coaching.build_reviews,
+    adherence.build_target_query,
+    adherence.build_goal_queries,
+    adherence.build_consistency_queries,
+    adherence.build_streak_queries,
+    adherence.build_reviews,
     training.build_pace_query,
     records.build_record_list,
     records.build_record_queries,

@@ -6,6 +6,7 @@ from chalkline.parsing.questions.question import Question
 
 MAIN_LIFTS = ("squat", "bench press", "deadlift")
 NUTRIENT_KEYS = ("kcal", "protein_g", "carbs_g", "fat_g")
+DAY_COUNT_NAMES = ("training_days", "lifting_days", "cardio_days", "sessions", "habit")
 MEASURES_BY_UNIT = {"km": "distance", "mi": "distance", "h": "time", "min": "time"}
 TRAINING_MEASURES = {"volume": "volume", "sets": "sets", "reps": "reps"}
 EXTREME_KINDS = ("highest", "lowest", "best", "worst", "record", "longest")
@@ -56,12 +57,16 @@ def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
     if "weight_trend" in other_keys:
         question.take("body_weight", "weight")
         return []
-    is_load = question.has("exercise", "lift", "volume") and not question.has("conjunction")
+    is_lifted = question.has("exercise", "lift") or "volume" in other_keys
+    is_load = is_lifted and not question.has("conjunction")
     is_named = question.take("body_weight") or (not is_load and question.take("weight"))
     is_implied = not other_keys and (
         question.has("loss", "gain", "heaviest", "lightest")
         or any(item.unit in ("kg", "lb", "st") for item in question.get_values("quantity"))
-        or (question.has("change", "remaining") and {"kg", "lb"} & set(question.get_values("unit")))
+        or (
+            question.has("change", "remaining", "goal")
+            and {"kg", "lb"} & set(question.get_values("unit"))
+        )
     )
     return ["weight"] if is_named or is_implied else []
 
@@ -69,7 +74,8 @@ def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
 def _take_intake_keys(question: Question, other_keys: list[str]) -> list[str]:
     """Read "eat" as calories, unless it is the verb of a nutrient or of the user's own metric."""
     has_object = any(key in NUTRIENT_KEYS or key.startswith("custom:") for key in other_keys)
-    return ["kcal"] if question.take("eat") and not has_object else []
+    counts_food_days = question.take_if(question.has("streak", "negation"), "meal")
+    return ["kcal"] if (question.take("eat") or counts_food_days) and not has_object else []
 
 
 def _take_training_keys(question: Question) -> list[str]:
@@ -95,7 +101,9 @@ def _take_general_training_keys(question: Question) -> list[str]:
     if measure := question.take_first(TRAINING_MEASURES):
         return [measure]
     is_amount = question.has("how_much", "total", "unit") and not question.has("count", "days")
-    if question.has("lift") and is_amount and not question.has("workout"):
+    is_total_load = question.has("total") and question.has("weight")
+    is_total_load &= not question.has("change", "loss", "gain")
+    if is_total_load or (question.has("lift") and is_amount and not question.has("workout")):
         question.take("weight")
         return ["volume"]
     is_one_session = not question.has("week", "month", "weekday", "day", "per_week", "streak")

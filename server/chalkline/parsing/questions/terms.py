@@ -34,7 +34,13 @@ def read_terms(text: str, context: ParseContext) -> list[Term]:
     phrases, text = _extract_phrases(_LONG_PHRASE, text)
     exercises, text = _extract_exercises(text, context)
     words = _read_words(text.split(), context)
-    return [*numeric_terms, *periods, *quantities, *phrases, *exercises, *words]
+    return _remove_adverbs([*numeric_terms, *periods, *quantities, *phrases, *exercises, *words])
+
+
+def _remove_adverbs(terms: list[Term]) -> list[Term]:
+    """Beside another subject, "back" is no muscle: "what did I weigh back in May?"."""
+    has_subject = any(term.kind in ("exercise", "metric", "body_weight", "eat") for term in terms)
+    return [term for term in terms if not (has_subject and term == Term("muscle", "back"))]
 
 
 def _extract_phrases(pattern: re.Pattern[str], text: str) -> tuple[list[Term], str]:

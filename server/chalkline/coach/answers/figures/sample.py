@@ -99,6 +99,7 @@ def load_sample(
 def select_days(context: CommandContext, date_range: DateRange, selection: str) -> list[date]:
     if selection in WEEKDAYS_BY_SELECTION:
         return [day for day in date_range if day.weekday() in WEEKDAYS_BY_SELECTION[selection]]
-    metric = resolve_metric(context.user, "training_days")
-    training_days = load_daily_values(context.user, metric, date_range)
-    return [day for day in date_range if (day in training_days) == (selection == "training_days")]
+    is_rest = selection == "rest_days"
+    metric = resolve_metric(context.user, "training_days" if is_rest else selection)
+    active_days = load_daily_values(context.user, metric, date_range)
+    return [day for day in date_range if (day in active_days) != is_rest]

@@ -5,14 +5,19 @@ from typing import Any
 
 from chalkline.core.date_range import DateRange
 from chalkline.parsing.commands.questions import Period, QueryMetric
-from chalkline.parsing.questions.calendar import ONE_DAY, get_previous_range, get_rolling_range
+from chalkline.parsing.questions.calendar import ONE_DAY, get_previous_range
 from chalkline.parsing.questions.question import Question
 
+PRESENT_DAY_COUNT = 30
 OPPOSITE_DAYS = (["weekends", "weekdays"], ["training_days", "rest_days"])
 
 
 def complete_comparison(question: Question, query: QueryMetric, *, is_level: bool) -> QueryMetric:
     is_compared = question.take("compare", "comparative", "preceding")
+    if is_compared:
+        question.take("remaining")
+    if is_compared and (query.periods or is_level):
+        question.take("latest" if query.periods else "first")
     changes: dict[str, Any] = {}
     if is_compared and len(query.days) == 1 and len(query.periods) < 2:
         default_pair = [query.days[0], "all_days"]
@@ -36,7 +41,7 @@ def _compare_levels(question: Question, query: QueryMetric, *, is_compared: bool
         if periods[0].is_one_day:
             return {"operation": "change", "periods": [Period(start=end)]}
         operation = "highest" if is_lift else "latest"
-        return {"operation": operation, "periods": [Period(start=end + ONE_DAY), periods[0]]}
+        return {"operation": operation, "periods": [_get_present(question, end), periods[0]]}
     is_about_progress = question.has("status") and not any(item.is_one_day for item in periods)
     return {"operation": "change"} if is_compared or is_about_progress else {}
 
@@ -46,12 +51,24 @@ def add_baseline(question: Question, periods: list[Period]) -> list[Period]:
     if len(periods) == 2:
         return periods
     if periods and (end := _get_past_end(question, periods[0])):
-        return [Period(start=end + ONE_DAY), periods[0]]
-    named_range = get_rolling_range("month", 1, today)
+        return [_get_present(question, end), periods[0]]
+    named_range = DateRange.from_end(today, PRESENT_DAY_COUNT)
     if periods and periods[0].start:
         named_range = DateRange(periods[0].start, periods[0].end or today)
     ranges = [named_range, get_previous_range(named_range, today)]
+    # "Has it changed since November?" compares the two ends of its period.
+    if periods and periods[0].end == today and question.has("change") and named_range.day_count > 1:
+        day_count = min(PRESENT_DAY_COUNT, named_range.day_count // 2)
+        ranges = [
+            DateRange.from_end(today, day_count),
+            DateRange.from_start(named_range.start, day_count),
+        ]
     return [Period(start=item.start, end=item.end) for item in ranges]
+
+
+def _get_present(question: Question, baseline_end: date) -> Period:
+    recent_start = DateRange.from_end(question.context.today, PRESENT_DAY_COUNT).start
+    return Period(start=max(recent_start, baseline_end + ONE_DAY))
 
 
 def _get_past_end(question: Question, period: Period) -> date | None:

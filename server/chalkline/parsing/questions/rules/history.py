@@ -23,7 +23,8 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
     meal_time = question.take_value("meal_time")
     meal_time = meal_time or MEAL_TIMES_BY_DAY_PART.get(question.take_value("day_part"))
     is_about_meals = question.take("meal") or foods or question.has("meal_time")
-    is_about_food = question.take("eat", *(["snack"] if not nutrients else [])) or nutrients
+    is_about_snacks = question.take_if(not nutrients, "snack")
+    is_about_food = question.take("eat") or nutrients or is_about_snacks
     is_listing = (
         question.has("what", "when", "history")
         and not nutrients

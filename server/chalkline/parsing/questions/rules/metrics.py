@@ -6,10 +6,9 @@ from chalkline.parsing.questions.qualifiers import take_periods
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import complete_comparison
 from chalkline.parsing.questions.rules.operations import take_operation, take_threshold
-from chalkline.parsing.questions.subjects import NUTRIENT_KEYS, take_metric_keys
+from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS, take_metric_keys
 
 LEVEL_NAMES = ("weight", "e1rm", "top_load", "max_reps")
-DAY_COUNT_NAMES = ("training_days", "lifting_days", "cardio_days", "sessions", "habit")
 GROUPINGS_BY_KIND = {
     "weekday": "weekday",
     **dict.fromkeys(("per_week", "week"), "week"),
@@ -39,12 +38,21 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
     is_about_level = question.has("loss", "gain") and not question.has("change")
     if is_about_level and not all(_is_level(question, key) for key in keys):
         return []
-    return [
+    queries = [
         complete_comparison(
             question, _build_query(question, key), is_level=_is_level(question, key)
         )
         for key in keys
     ]
+    return queries if all(_is_meaningful(question, query) for query in queries) else []
+
+
+def _is_meaningful(question: Question, query: QueryMetric) -> bool:
+    """An operation that does not suit its metric is a sign that one of the two was misread."""
+    if _is_level(question, query.metric_key):
+        return query.operation != "total"
+    is_ordered = query.operation in ("first", "latest") and not query.threshold
+    return not (is_ordered and query.periods) or question.has("day", "when")
 
 
 def _build_query(question: Question, key: str) -> QueryMetric:

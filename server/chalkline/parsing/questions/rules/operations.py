@@ -2,7 +2,7 @@
 
 from chalkline.parsing.commands.questions import Comparator, Grouping, Operation, Threshold
 from chalkline.parsing.questions.question import Question
-from chalkline.parsing.questions.subjects import NUTRIENT_KEYS
+from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS
 
 CHANGE_KINDS = ("change", "loss", "gain")
 COUNTED_KINDS = ("days", "count", "frequency", "week", "workout")
@@ -10,8 +10,10 @@ LOWER_IS_BETTER_KEYS = ("kcal", "carbs_g", "fat_g", "weight", "weight_trend")
 OPERATIONS_BY_KIND = {
     **dict.fromkeys(("highest", "longest", "heaviest", "record", "frequent"), "highest"),
     **dict.fromkeys(("lowest", "lightest"), "lowest"),
-    **{kind: kind for kind in ("average", "total", "first", "latest")},
+    "average": "average",
+    "total": "total",
 }
+ORDER_OPERATIONS = {"first": "first", "latest": "latest"}
 NEGATIONS: dict[Comparator, Comparator] = {
     "above": "at_most",
     "at_least": "below",
@@ -31,12 +33,7 @@ def take_threshold(question: Question, key: str) -> Threshold | None:
 
 
 def _take_quantity(question: Question, key: str) -> Threshold | None:
-    # "How many sets over 100?" filters sets, not days.
-    asks_amount = question.has("sets", "reps") or (
-        question.has("how_many", "how_much") and question.has("metric")
-    )
-    counts_days = question.has(*COUNTED_KINDS, "when")
-    quantity = None if asks_amount and not counts_days else question.take_value("quantity")
+    quantity = question.take_value("quantity") if _can_be_threshold(question) else None
     if quantity is None:
         return None
     value, unit = quantity.resolve_for(key)
@@ -44,6 +41,18 @@ def _take_quantity(question: Question, key: str) -> Threshold | None:
     is_descent = key.startswith("weight") and not question.has("gain", "latest")
     comparator = quantity.comparator or ("at_most" if is_descent else "at_least")
     return Threshold(comparator=comparator, value=value, unit=unit)
+
+
+def _can_be_threshold(question: Question) -> bool:
+    """False for "how many sets over 100?", which filters sets, and for "calories in week 2"."""
+    if question.has("sets", "reps") or (
+        question.has("how_many", "how_much") and question.has("metric")
+    ):
+        return question.has(*COUNTED_KINDS, "when") and not question.has("how_much")
+    is_qualified = any(item.unit or item.comparator for item in question.get_values("quantity"))
+    return is_qualified or question.has(
+        "met", "how_many", "count", "frequency", "when", "streak", "period"
+    )
 
 
 def _take_goal(question: Question, key: str) -> Threshold | None:
@@ -66,8 +75,9 @@ def take_operation(
         return "streak"
     if threshold:
         question.take("count", "frequency", "percentage", "consistency", "total", "average")
-        return question.take_first({"first": "first", "latest": "latest"}) or "count_days"
-    if question.take("missed", "negation", "rest"):
+        return question.take_first(ORDER_OPERATIONS) or _get_threshold_operation(question, key)
+    counts_days = question.has(*COUNTED_KINDS, "day", "when", "longest", "latest")
+    if question.take("missed", "rest") or (counts_days and question.take("negation")):
         question.take("count", "frequency", "latest", "total", "longest")
         return "count_missed_days"
     is_weekly_change = question.has(*CHANGE_KINDS) and question.has("ongoing", "per_week")
@@ -75,15 +85,25 @@ def take_operation(
         question.take("average", *CHANGE_KINDS)
         return "rate"
     if question.take(*CHANGE_KINDS):
-        question.take("total", *(["highest"] if key.startswith("e1rm") else []))
+        question.take("total")
+        question.take_if(key.startswith("e1rm"), "highest")
         return "change"
     return _take_statistic(question, key, per)
 
 
+def _get_threshold_operation(question: Question, key: str) -> Operation:
+    """With "when", a weight or a load is a milestone, so its first day is the one asked for."""
+    if not question.has("when") or question.has("period"):
+        return "count_days"
+    return "first" if key.startswith(("weight", "top_load", "e1rm")) else "latest"
+
+
 def _take_statistic(question: Question, key: str, per: Grouping) -> Operation:
     best, worst = ("lowest", "highest") if key in LOWER_IS_BETTER_KEYS else ("highest", "lowest")
+    # In a comparison, "last" and "first" name its other side: "this week or last?".
+    order_operations = {} if question.has("compare", "comparative") else ORDER_OPERATIONS
     operation: Operation | None = question.take_first(
-        {"best": best, "worst": worst, **OPERATIONS_BY_KIND}
+        {"best": best, "worst": worst, **OPERATIONS_BY_KIND, **order_operations}
     )
     is_count = question.take("count", "frequency") or (
         question.has("how_many", "percentage", "what") and question.has("days")
@@ -99,6 +119,6 @@ def _take_statistic(question: Question, key: str, per: Grouping) -> Operation:
         question.take("percentage")
         return "count_days"
     if operation is None and question.has("per_day"):
-        return "average"
+        return "count_days" if key.startswith(DAY_COUNT_NAMES) else "average"
     is_asking_date = question.has("when") and not question.has("period", "comparative")
     return operation or ("latest" if is_asking_date else "summary")

@@ -11,6 +11,7 @@ from chalkline.parsing.exercises import get_load_type
 from chalkline.parsing.questions.qualifiers import take_period, take_periods
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
+from chalkline.parsing.questions.rules.operations import ORDER_OPERATIONS
 from chalkline.parsing.questions.subjects import is_timed
 
 METERS_BY_UNIT = {"k": METERS_PER_KM, "km": METERS_PER_KM, "mi": METERS_PER_MILE}
@@ -21,6 +22,7 @@ PACE_OPERATIONS = {
     "latest": "latest",
 }
 RANKING_MEASURES = {
+    "frequent": "sessions",
     **dict.fromkeys(("change", "gain"), "progress"),
     "volume": "volume",
     "sets": "sets",
@@ -58,53 +60,71 @@ def build_pace_query(question: Question) -> list[QueryPace]:
 
 
 def build_ranking(question: Question) -> list[RankTraining]:
-    is_ranked = question.take("highest", "lowest", "frequent") or question.has(*RANKING_MEASURES)
-    is_about_lifts = question.has("lift") and question.has("heaviest", "best", "worst", "frequent")
-    is_about_lifts |= (
-        question.has("lift") and question.has("highest") and question.has("change", "weight")
-    )
     if question.take("muscles"):
         question.take("sets", "review")
         measure = "muscle_sets"
-    elif (question.take("exercises") and is_ranked) or is_about_lifts:
+    elif _is_exercise_ranking(question):
         default_measure = "e1rm" if question.has("item_count", "size") else "sessions"
-        measure = (
-            question.take_first({"frequent": "sessions", **RANKING_MEASURES}) or default_measure
-        )
+        measure = question.take_first(RANKING_MEASURES) or default_measure
     else:
         return []
-    question.take("workout", "lift", "strength", "item_count")
+    question.take("exercises", "workout", "lift", "strength")
+    question.take("highest", "lowest", "frequent", "item_count")
     fields = {"is_ascending": question.has("lowest", "worst"), "period": take_period(question)}
     return [RankTraining.model_validate({"measure": measure, **fields})]
 
 
+def _is_exercise_ranking(question: Question) -> bool:
+    if question.has("exercises"):
+        return question.has("highest", "lowest", *RANKING_MEASURES)
+    is_superlative = question.has("heaviest", "best", "worst", "frequent") or (
+        question.has("highest") and question.has("change", "weight")
+    )
+    return question.has("lift") and is_superlative
+
+
 def build_workout_searches(question: Question) -> list[SearchWorkouts]:
     exercises, muscle = question.take_values("exercise"), question.take_value("muscle")
-    period = take_period(question)
+    period, order = take_period(question), question.take_first(ORDER_OPERATIONS)
+    # "What did I do on Tuesday?" names no subject.
     is_open = question.has("what") and period and not question.has("log")
     if not (question.take("workout", "lift", "exercises") or exercises or muscle or is_open):
         return []
-    order = question.take_first({"latest": "latest", "first": "first"})
-    is_one_day = period is not None and period.is_one_day
-    is_listing = question.has("when", "history") or (period and question.has("what", "exercises"))
-    is_compared = order == "latest" and question.take(
-        "change", "compare", "comparative", "remaining"
-    )
-    if order or (is_one_day and exercises):
-        # The reply gives each of these for a single session.
-        question.take("weight", "sets", "reps", "volume", "distance", "rpe", "total")
-        question.take(*(["duration", "time"] if any(map(is_timed, exercises)) else []))
-    elif question.has("how_much") or not (
-        is_one_day or (is_listing and not question.has("how_many"))
-    ):
+    if order or (exercises and period and period.is_one_day):
+        _take_session_details(question, exercises)
+    elif not _is_listing(question, exercises, period):
         return []
-    question.take("day_part")
-    is_single = order or not (period or question.has("history"))
+    question.take("day_part", "weight")
     fields = {
         "muscle": muscle,
         "order": order or "latest",
-        "day_count": question.take_value("item_count") or (1 + is_compared if is_single else None),
+        "day_count": _take_day_count(question, order, period),
         "period": period or Period(),
     }
     names = exercises or [None]
     return [SearchWorkouts.model_validate({"exercise": name, **fields}) for name in names]
+
+
+def _take_session_details(question: Question, exercises: list[str]) -> None:
+    """Take the measures that the description of a single session includes."""
+    question.take("sets", "reps", "volume", "distance", "rpe", "total")
+    question.take_if(question.has("reps", "sets"), "quantity")
+    question.take_if(any(map(is_timed, exercises)), "duration", "time")
+
+
+def _is_listing(question: Question, exercises: list[str], period: Period | None) -> bool:
+    if question.has("how_much", "weight"):
+        return bool(period and exercises) and not any(map(is_timed, exercises))
+    if period and period.is_one_day:
+        return True
+    kinds = ("when", "history", "what", "exercises") if period else ("when", "history")
+    return question.has(*kinds) and not question.has("how_many")
+
+
+def _take_day_count(question: Question, order: str | None, period: Period | None) -> int | None:
+    if question.has("item_count"):
+        item_count: int | None = question.take_value("item_count")
+        return item_count
+    if question.take_if(order == "latest", "change", "compare", "comparative", "remaining"):
+        return 2
+    return 1 if order or not (period or question.has("history")) else None

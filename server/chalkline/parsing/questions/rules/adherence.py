@@ -1,0 +1,93 @@
+"""Questions about how things are going: goals, consistency, streaks and reviews."""
+
+from chalkline.parsing.commands.base import Command
+from chalkline.parsing.commands.questions import (
+    Period,
+    QueryConsistency,
+    QueryGoal,
+    QueryMetric,
+    QueryTarget,
+    ReviewPeriod,
+)
+from chalkline.parsing.questions.calendar import get_rolling_range
+from chalkline.parsing.questions.qualifiers import (
+    take_current_period,
+    take_period,
+    take_periods,
+    take_weight_unit,
+)
+from chalkline.parsing.questions.question import Question
+from chalkline.parsing.questions.rules.comparisons import add_baseline
+from chalkline.parsing.questions.subjects import NUTRIENT_KEYS, take_metric_keys
+
+
+def build_target_query(question: Question) -> list[Command]:
+    target = question.take_value("quantity")
+    if not (question.take("future", "remaining") and target and target.unit in ("", "kg", "lb")):
+        return []
+    [key, *other_keys] = take_metric_keys(question) or ["weight"]
+    if other_keys or not key.startswith(("weight", "top_load", "e1rm")):
+        return []
+    question.take("goal", "duration", "week", "days", "change", "period")
+    question.take_if(question.has("met", "absolute"), "loss", "gain")
+    unit = take_weight_unit(question, target.unit)
+    return [QueryTarget(metric_key=key, target=target.value, unit=unit)]
+
+
+def build_goal_queries(question: Question) -> list[Command]:
+    asks_amount = question.has("metric") and question.has("how_much", "how_many")
+    is_asking_target = asks_amount and question.take("should")
+    is_implied = (
+        question.has("met") and question.has("metric") and not question.has("how_much", "how_many")
+    )
+    if not (question.take("goal", "remaining") or is_asking_target or is_implied):
+        return []
+    if question.has("when") and not question.has("future"):
+        return []
+    if question.take("future"):
+        question.take("duration", "week", "days", "period")
+    keys = take_metric_keys(question)
+    is_daily = any(key in (*NUTRIENT_KEYS, "sleep_hours") or "custom:" in key for key in keys)
+    take_current_period(question, *([] if is_daily else ["week"]))
+    question.take("per_day", "per_week", "loss", "gain", "change")
+    question.take("comparator", "compare", "review", "percentage")
+    question.take_if(question.get_values("unit") == [question.context.units], "unit")
+    return [QueryGoal(metric_key=key) for key in keys] or [QueryGoal()]
+
+
+def build_consistency_queries(question: Question) -> list[Command]:
+    is_about_plan = question.has("workout", "lift") and question.take("missed")
+    is_habitual = not question.has("period") and question.take("frequency")
+    if not (question.take("consistency") or is_about_plan or is_habitual):
+        return []
+    question.take("per_week", "average")
+    question.take_if(question.has("habits"), "highest", "lowest")
+    period = take_period(question)
+    keys = ["kcal"] if question.take("meal") else take_metric_keys(question) or ["training_days"]
+    return [QueryConsistency(metric_key=key, period=period) for key in keys]
+
+
+def build_streak_queries(question: Question) -> list[Command]:
+    """Answer "what's my streak?", which names no subject, for training and each habit."""
+    if not question.take("streak"):
+        return []
+    question.take("longest", "best", "duration", "days", "habits")
+    habit_keys = [f"habit:{key}" for key in sorted(question.context.habit_keys)]
+    keys = ["kcal"] if question.has("log") else [*habit_keys[:3], "training_days"]
+    return [QueryMetric(metric_key=key, operation="streak") for key in keys]
+
+
+def build_reviews(question: Question) -> list[Command]:
+    periods = take_periods(question)
+    if not question.take("review", "summary", "status", "change") and len(periods) < 2:
+        return []
+    question.take("per_week", "week")
+    question.take_if(not question.has("compare", "comparative"), "workout")
+    today = question.context.today
+    if not periods and question.take("per_month", "month"):
+        periods = [Period(start=get_rolling_range("month", 1, today).start)]
+    elif not periods and question.take("per_day", "day"):
+        periods = [Period(start=today)]
+    if question.take("compare", "comparative", "preceding"):
+        return [ReviewPeriod(period=period) for period in add_baseline(question, periods)]
+    return [] if len(periods) > 1 else [ReviewPeriod(period=next(iter(periods), None))]
