@@ -82,9 +82,8 @@ test('editing a set during the rest keeps the deadline', async ({ page, account 
 });
 
 test('reopened after 5 minutes, the workout is at the same step and set', async ({ page }) => {
-  await page.goto('about:blank');
   await setElapsedSec(page, 5 * 60);
-  await page.goto('/');
+  await page.reload();
 
   await pressButton(page, /^Back to Upper A, Bench press, Set 2 of 3/);
 
@@ -94,9 +93,8 @@ test('reopened after 5 minutes, the workout is at the same step and set', async 
 test('reopened the next day, the workout is abandoned and its set is in the Logbook', async ({
   page,
 }) => {
-  await page.goto('about:blank');
   await setElapsedSec(page, 24 * 60 * 60);
-  await page.goto('/');
+  await page.reload();
 
   await openTab(page, 'Train');
   await expect(page.getByText('Upper A wasn’t finished')).toBeVisible();
@@ -136,10 +134,10 @@ baseTest(
   async ({ page, createAccount, openApp }) => {
     const account = await createAccount();
     await account.api.post('/workout-plans', PLAN);
-    const plansResponse = page.waitForResponse('**/workout-plans');
     await openApp(account);
-    await plansResponse;
-    await page.waitForLoadState('networkidle');
+    await expect
+      .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+      .toContain(PLAN.title);
 
     await page.route('**/api/v1/**', (route) => route.abort());
     await page.reload();

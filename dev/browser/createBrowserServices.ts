@@ -1,4 +1,5 @@
 import { audioPlayer, createSilentRecording } from './audio';
+import { createBillingService } from '../../src/services/billing';
 import { createDocumentPicker } from '../../src/services/documentPicker';
 import { createMediaPicker } from '../../src/services/mediaPicker';
 import { speechSynthesizer } from '../../src/services/speechSynthesizer';
@@ -6,22 +7,28 @@ import { buildApiUrl } from '../apiUrl';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { fileSharing, fileStore, persistFile, readFile } from './files';
 import { indexedDbStorage } from './indexedDb';
+import { openPopup } from './openPopup';
 import { tokenStorage } from './tokenStorage';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createFakeAudioRecorder } from '../fakes/fakeAudioRecorder';
+import { createFakeIdentityService } from '../fakes/fakeIdentityService';
 import { createFetchUploader } from '../fakes/fetchUploader';
 
 /** Builds the fakes, backed by the browser wherever it has an equivalent capability. */
 export function createBrowserServices(): FakeServices {
+  const apiUrl = buildApiUrl(location.hostname, localStorage.getItem('chalkline.dev.apiPort'));
+
   return {
     ...createFakeServices(),
-    apiUrl: buildApiUrl(location.hostname, localStorage.getItem('chalkline.dev.apiPort')),
+    apiUrl,
     audioPlayer,
     audioRecorder: createFakeAudioRecorder(createSilentRecording),
     crashReporter: { captureError: (error, source) => console.warn(`[${source}]`, error) },
+    createBillingService: (dispatch) => createBillingService(dispatch, openPopup),
     documentPicker: createDocumentPicker(persistFile),
     fileSharing,
     fileStore,
+    identity: createFakeIdentityService(apiUrl),
     mediaPicker: createMediaPicker(persistFile),
     speechSynthesizer,
     storage: indexedDbStorage,

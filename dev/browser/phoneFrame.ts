@@ -1,7 +1,7 @@
 import { THEMES } from '../../src/theme';
 import { Observable } from '../fakes/Observable';
 
-export const STATUS_BAR_HEIGHT = 47;
+const STATUS_BAR_HEIGHT = 47;
 const HOME_INDICATOR_HEIGHT = 34;
 const WIDE_WINDOW_QUERY = '(min-width: 600px) and (min-height: 500px)';
 const { light, dark } = THEMES;
@@ -15,22 +15,20 @@ const STYLE_SHEET = `
   * { scrollbar-width: none; }
   textarea { field-sizing: content; } /* A phone's multiline input grows with its text. */
   #root { position: relative; overflow: clip; }
-  #root > * { isolation: isolate; }
   @media ${WIDE_WINDOW_QUERY} {
-    body {
-      display: grid;
-      place-items: center;
+    body { display: grid; place-items: center; }
+    #root, body::after { grid-area: 1 / 1; width: 390px; height: min(844px, 100vh - 32px); }
+    /* The bezel is painted over the corners: Chromium misdraws a rounded clip around a blend. */
+    body::after {
+      content: '';
+      z-index: 1;
+      pointer-events: none;
       color-scheme: light dark;
-      background: light-dark(${light.colors.outline}, ${dark.colors.outline});
-    }
-    #root {
-      width: 390px;
-      height: min(844px, 100vh - 32px);
       border-radius: 48px;
       box-shadow: 0 0 0 8px ${dark.colors.background}, 0 0 0 10px ${light.colors.textSecondary},
-        0 30px 80px ${dark.colors.shadow};
+        0 30px 80px ${dark.colors.shadow},
+        0 0 0 100vmax light-dark(${light.colors.outline}, ${dark.colors.outline});
     }
-    #root > * { clip-path: inset(0 round 48px); }
   }
 `;
 

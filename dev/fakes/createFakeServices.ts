@@ -1,7 +1,9 @@
 import { FakeAppStateService } from './FakeAppStateService';
 import { createFakeAudioRecorder } from './fakeAudioRecorder';
 import { FakeBarcodeCamera } from './FakeBarcodeCamera';
+import { FakeBillingService } from './FakeBillingService';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakeIdentityService } from './fakeIdentityService';
 import { FakeLiveActivityService } from './FakeLiveActivityService';
 import { FakeNetworkService } from './FakeNetworkService';
 import { FakePermissionService } from './FakePermissionService';
@@ -14,6 +16,7 @@ import type { Services } from '../../src/services/Services';
 
 export interface FakeServices extends Services {
   appState: FakeAppStateService;
+  billing: FakeBillingService;
   liveActivity: FakeLiveActivityService;
   network: FakeNetworkService;
   permissions: FakePermissionService;
@@ -26,21 +29,26 @@ async function buildFile(name: string, mimeType: string): Promise<LocalFile> {
 
 /** Builds in-memory services. A test observes a stateless one with `jest.spyOn`. */
 export function createFakeServices(): FakeServices {
+  const apiUrl = 'http://localhost/api/v1';
+  const billing = new FakeBillingService();
   const permissions = new FakePermissionService();
 
   return {
-    apiUrl: 'http://localhost/api/v1',
+    apiUrl,
     appearance: { applyTheme() {} },
     appState: new FakeAppStateService(),
     audioPlayer: { async play() {} },
     audioRecorder: createFakeAudioRecorder(() => buildFile('voice.m4a', 'audio/mp4')),
     BarcodeCamera: FakeBarcodeCamera,
+    billing,
     crashReporter: { captureError() {} },
+    createBillingService: () => billing,
     DateTimePicker: FakeDateTimePicker,
     documentPicker: { pickDocument: () => buildFile('workouts.csv', 'text/csv') },
     fileSharing: { async downloadAndShare() {} },
     fileStore: { async deleteFile() {} },
     haptics: { play() {} },
+    identity: createFakeIdentityService(apiUrl),
     keepAwake: { activate: () => () => {} },
     liveActivity: new FakeLiveActivityService(),
     mediaPicker: {

@@ -3,12 +3,14 @@ import type { AppStateService } from './appState';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioRecorder } from './audioRecorder';
 import type { BarcodeCameraComponent } from './BarcodeCamera';
+import type { BillingService } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerComponent } from './DateTimePicker';
 import type { DocumentPicker } from './documentPicker';
 import type { FileSharing } from './fileSharing';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
+import type { IdentityService } from './identity';
 import type { KeepAwake } from './keepAwake';
 import type { LiveActivityService } from './liveActivity';
 import type { MediaPicker } from './mediaPicker';
@@ -21,6 +23,7 @@ import type { KeyValueStorage } from './storage';
 import type { TokenStorage } from './tokenStorage';
 import type { Uploader } from './uploader';
 import type { VideoPlayerComponent } from './VideoPlayer';
+import type { AppDispatch } from '../store/hooks';
 
 /** Every device capability that the app uses. An entry point passes one instance to `createApp`. */
 export interface Services {
@@ -32,11 +35,13 @@ export interface Services {
   audioRecorder: AudioRecorder;
   BarcodeCamera: BarcodeCameraComponent;
   crashReporter: CrashReporter;
+  createBillingService: (dispatch: AppDispatch) => BillingService;
   DateTimePicker: DateTimePickerComponent;
   documentPicker: DocumentPicker;
   fileSharing: FileSharing;
   fileStore: FileStore;
   haptics: Haptics;
+  identity: IdentityService;
   keepAwake: KeepAwake;
   liveActivity: LiveActivityService;
   mediaPicker: MediaPicker;

@@ -5,12 +5,14 @@ import { appState } from './appState';
 import { audioPlayer } from './audioPlayer';
 import { audioRecorder } from './audioRecorder';
 import { BarcodeCamera } from './BarcodeCamera';
+import { createBillingService } from './billing';
 import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { createDocumentPicker } from './documentPicker';
 import { fileSharing } from './fileSharing';
 import { fileStore, persistFile } from './fileStore';
 import { haptics } from './haptics';
+import { identity } from './identity';
 import { keepAwake } from './keepAwake';
 import { liveActivity } from './liveActivity';
 import { createMediaPicker } from './mediaPicker';
@@ -39,11 +41,13 @@ export function createServices(apiUrl = process.env.EXPO_PUBLIC_API_URL): Servic
     audioRecorder,
     BarcodeCamera,
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, network),
+    createBillingService,
     DateTimePicker,
     documentPicker: createDocumentPicker(persistFile),
     fileSharing,
     fileStore,
     haptics,
+    identity,
     keepAwake,
     liveActivity,
     mediaPicker: createMediaPicker(persistFile),

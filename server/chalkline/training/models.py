@@ -23,8 +23,10 @@ class WorkoutPlan(models.Model):
     title = models.CharField(max_length=MAX_TITLE_LENGTH)
     created_at = models.DateTimeField(default=now)
 
-    # Annotated by `list_workout_plans`.
-    last_completed_at: datetime | None = None
+    @property
+    def last_completed_at(self) -> datetime | None:
+        """Read the annotation of `list_workout_plans`. A plan that was just created has none."""
+        return getattr(self, "latest_session_end", None)
 
 
 class WorkoutPlanStep(models.Model):

@@ -14,9 +14,9 @@ RECENT_HISTORY = timedelta(days=90)
 
 
 def list_workout_plans(user: User) -> QuerySet[WorkoutPlan]:
-    last_completed_at = Max("sessions__ended_at", filter=Q(sessions__state="completed"))
+    latest_session_end = Max("sessions__ended_at", filter=Q(sessions__state="completed"))
     return (
-        user.workout_plans.annotate(last_completed_at=last_completed_at)
+        user.workout_plans.annotate(latest_session_end=latest_session_end)
         .prefetch_related("steps")
         .order_by("created_at", "title")
     )

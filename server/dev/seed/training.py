@@ -10,7 +10,7 @@ from chalkline.logbook.models import WorkoutSet
 from chalkline.parsing.commands.training import PlanStepValues
 from chalkline.training.models import WorkoutPlan
 from chalkline.training.services import create_workout_plan
-from dev.seed.workouts import LIFTS_BY_CYCLE_DAY, WORKING_SET_RPES, Lift
+from dev.seed.workouts import LIFTS_BY_CYCLE_DAY, SQUAT, Lift
 
 TITLES_BY_CYCLE_DAY = {4: "Upper A", 5: "Lower A", 1: "Upper B", 2: "Lower B"}
 SUPERSET_EXERCISES = {"triceps pushdown", "lateral raise"}
@@ -29,7 +29,7 @@ def seed_training(user: User) -> None:
 def build_step(lift: Lift) -> PlanStepValues:
     return PlanStepValues(
         exercise=lift.exercise,
-        sets=len(WORKING_SET_RPES),
+        sets=4 if lift is SQUAT else 3,
         reps=lift.reps,
         rest_sec=150 if lift.has_warmup else 90,
         is_superset_with_next=lift.exercise in SUPERSET_EXERCISES,

@@ -10,7 +10,11 @@ import {
   toWorkoutSession,
 } from './sessions/sessionSync';
 import { selectWorkout, selectWorkoutInProgress } from './trainingSlice';
-import { updateLiveActivity, updateRestNotification } from './workout/lockScreen';
+import {
+  requestRestNotifications,
+  updateLiveActivity,
+  updateRestNotification,
+} from './workout/lockScreen';
 import { saveChangedSets } from './workout/saveChangedSets';
 import { clockAdvanced, setCompleted } from './workout/workoutEvents';
 import { getNextDeadlineMs } from './workout/workoutStatus';
@@ -74,7 +78,10 @@ export function startTrainingListeners(startListening: AppStartListening): void 
 
   startListening({
     actionCreator: setCompleted,
-    effect: (_action, { extra }) => extra.haptics.play('setCompleted'),
+    async effect(_action, { dispatch, extra }) {
+      extra.haptics.play('setCompleted');
+      await dispatch(requestRestNotifications());
+    },
   });
 
   startListening({

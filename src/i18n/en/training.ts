@@ -171,7 +171,7 @@ export const training = {
     same: 'Same',
     firstTime: 'First time',
     nextTarget: '%{exercise} goes to %{target}',
-    progressed: 'Where you made every set, next time moves on: %{targets}.',
+    progressed: 'You earned a step up. Next time, %{targets}.',
     deloaded: 'After three sessions short of the target, %{targets} so you can rebuild.',
     unchanged: 'Your targets stay the same next time. Make every set to move them up.',
     offline: {

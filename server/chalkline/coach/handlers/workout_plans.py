@@ -54,7 +54,7 @@ def handle_generate_workout_plan(command: GenerateWorkoutPlan, context: CommandC
     if avoided_areas:
         reply.sentences.append(f"I left out what loads your {avoided_areas}.")
     if any(step.exercise in criteria.session_counts for step in steps):
-        reply.closing_sentences.append("The loads come from your last sessions.")
+        reply.closing_sentences.append("Your last sessions set the loads of lifts you’ve done.")
     return reply
 
 

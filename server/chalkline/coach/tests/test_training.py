@@ -106,3 +106,12 @@ def test_workout_in_progress_is_not_replaced(api_client):
     turn = send_message(api_client, "start Upper A")
 
     assert "Legs is still going." in turn["reply"]["text"]
+
+
+def test_next_target_question_gets_the_last_top_set_and_a_target_card(api_client, user):
+    create_entries(user, build_workout("squat", load=120, days_ago=1))
+
+    reply = send_message(api_client, "what should I squat next?")["reply"]
+
+    assert "120 kg for 5" in reply["text"]
+    assert {"type": "exercise_target", "exercise": "squat"} in reply["cards"]

@@ -29,6 +29,7 @@ def parse_steps(text):
         ("Can you create a workout named “Lower B” with squat 3x5", "Lower B"),
         ("New routine Leg day\n- squat 3x5", "Leg day"),
         ("make me a legs plan: squat 3x5", "Legs"),
+        ("create a workout: squat 3x5", ""),
         ("Save a plan: squat 3x5", ""),
     ],
 )
@@ -80,6 +81,9 @@ def test_dictated_superset():
             {"focuses": ["push"], "duration_min": 40, "equipment": ["dumbbell"]},
         ),
         ("Give me a workout", {}),
+        ("I want to do a leg workout today", {"focuses": ["legs"]}),
+        ("start a 30 minute leg workout", {"focuses": ["legs"], "duration_min": 30}),
+        ("I have a kettlebell, what workout can I do?", {"equipment": ["kettlebell"]}),
         ("I have half an hour, build me a leg day", {"focuses": ["legs"], "duration_min": 30}),
         ("can you make me a chest and triceps session?", {"focuses": ["chest", "triceps"]}),
         ("I need a workout with no equipment", {"equipment": ["bodyweight"]}),
@@ -89,6 +93,12 @@ def test_dictated_superset():
 )
 def test_generation_request(text, expected):
     assert parse_command(text) == GenerateWorkoutPlan(**expected)
+
+
+def test_split_gives_a_plan_for_each_day():
+    commands = parse_training_request("build me an upper lower split", CONTEXT)
+
+    assert [command.focuses for command in commands] == [["upper"], ["legs"]]
 
 
 @pytest.mark.parametrize(
@@ -110,6 +120,7 @@ def test_start_request(text, expected_title):
     [
         "did a 40 minute push workout",
         "a leg workout felt great",
+        "add a workout: bench 3x5 at 100",
         "push workout: bench 3x5 at 100",
         "remind me to start Upper A at 6",
         "make a dashboard for my workouts",

@@ -28,6 +28,8 @@ _HEADINGS = [
         rf"(?:{_TITLE_END}|[,.] | with )",
         rf"{_VERB} {_ARTICLE}{PLAN_NOUN}(?: (?:for )?{_TITLE})?{_TITLE_END}",
         rf"{_VERB} {_ARTICLE}{_TITLE} {PLAN_NOUN}{_TITLE_END}",
+        # "Add a workout" and "save this workout" introduce sets to log, so they are left out.
+        rf"(?:create|make|build)(?: me)? {_ARTICLE}(?:{_TITLE} )?{WORKOUT_NOUN}{_TITLE_END}",
     )
 ]
 _SUPERSET = r"\b(?:super ?set(?:ted)?|ss|paired)(?: with| w/)? "
@@ -70,8 +72,9 @@ def _find_exercise(text: str, context: ParseContext, *, has_sets: bool) -> str |
 
 
 def _build_step(fields: dict[str, Any]) -> PlanStepValues:
-    fields.setdefault("sets", DEFAULT_SET_COUNT)
-    if get_load_type(fields["exercise"]) == "timed":
+    load_type = get_load_type(fields["exercise"])
+    fields.setdefault("sets", 1 if load_type == "cardio" else DEFAULT_SET_COUNT)
+    if load_type == "timed":
         fields.setdefault("duration_sec", fields.pop("reps", DEFAULT_DURATION_SEC))
     if "duration_sec" not in fields:
         fields.setdefault("reps", DEFAULT_REPS)

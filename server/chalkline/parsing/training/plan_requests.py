@@ -45,20 +45,21 @@ _EQUIPMENT_PATTERNS: dict[EquipmentName, str] = {
 
 _REQUEST = re.compile(
     r"(?:^|[,.] )(?:give|make|build|create|generate|design|write|suggest|recommend|put together"
-    r"|plan (?:me|an?)|(?:i )?(?:need|want) an?|i(?:'d| would) like an?|can i (?:get|have) an?"
-    r"|what(?:'s| is) a good)\b"
+    r"|plan (?:me|an?)|(?:i )?(?:need|want)(?: to do)? an?|i(?:'d| would) like an?|start an?"
+    r"|can i (?:get|have) an?|what(?:'s| is) a good|what (?:\w+ )?workout can i do)\b"
 )
 # With no verb, only a noun phrase counts: "a push workout", but not "a push workout felt great".
 _NOUN_PHRASE = re.compile(
     rf"an? (?:[\w-]+ ){{1,6}}{WORKOUT_NOUN}(?:,? (?:with|without|using|no|at home|for)\b.*)?\??"
 )
 _WORKOUT = re.compile(r"\b(?:work ?out|(?:training|gym|lifting|strength) (?:plan|routine|program))")
-_GENERAL_NOUN = re.compile(rf"\b(?:{WORKOUT_NOUN}|day)\b")
+_GENERAL_NOUN = re.compile(rf"\b(?:{WORKOUT_NOUN}|day|split)\b")
 _OTHER_SUBJECT = re.compile(
     r"\b(?:remind\w*|dashboard|chart|graph|heat ?map|widget|goal|summary|review|history|streak"
     r"|meal|snack|note|log\w*|did|done|had|was|felt|yesterday|last|(?:pre|post)[ -]?workout)\b"
     r"|\d ?x ?\d"
 )
+_SPLIT = re.compile(r"\b(?:split|program(?:me)?|\d[ -]days?)\b")
 _COMPLAINT = re.compile(r"\b(?:bad|sore|injured|easy on|spares?|avoid\w*)(?: my| the| lower)* \w+")
 _EXCLUSION = re.compile(r"\b(?:no|without|except)(?: an?| any| the)? (?!equipment|weights|kit)\w+")
 _START = re.compile(
@@ -73,7 +74,15 @@ def _find_names(patterns: Mapping[Name, str], text: str) -> list[Name]:
     return [name for name, pattern in patterns.items() if re.search(rf"\b(?:{pattern})\b", text)]
 
 
-def parse_generation_request(text: str) -> GenerateWorkoutPlan | None:
+def parse_generation_requests(text: str) -> list[GenerateWorkoutPlan]:
+    """Return one command, or for a split such as "push pull legs" one for each focus."""
+    command = _parse_generation_request(text)
+    if command and _SPLIT.search(text):
+        return [command.model_copy(update={"focuses": [focus]}) for focus in command.focuses]
+    return [command] if command else []
+
+
+def _parse_generation_request(text: str) -> GenerateWorkoutPlan | None:
     has_request_verb = _REQUEST.search(text) is not None
     if not (has_request_verb or _NOUN_PHRASE.fullmatch(text)) or _OTHER_SUBJECT.search(text):
         return None
@@ -105,5 +114,7 @@ def parse_start_request(text: str, context: ParseContext) -> StartWorkout | None
         return StartWorkout()
     if find_matching_titles(phrase, context.workout_plan_titles):
         return StartWorkout(plan_title=phrase)
+    if find_durations(title):
+        return None
     is_focus = re.fullmatch(rf"(?:{'|'.join(_FOCUS_PATTERNS.values())})(?: day| body| \w)?", title)
     return StartWorkout(plan_title=title) if is_focus or title != phrase else None

@@ -9,6 +9,7 @@ import {
   Badge,
   Banner,
   Button,
+  Column,
   Headline,
   ListGroup,
   ListRow,
@@ -35,18 +36,20 @@ export function WorkoutSummary({ workout }: { workout: Workout }) {
       leading="close"
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
-      <Headline
-        text={t(isAbandoned ? 'training.summary.ended' : 'training.summary.done', {
-          title: workout.title,
-        })}
-        accentText={
-          records.length > 0
-            ? t('training.summary.records', { count: records.length })
-            : t('training.summary.saved')
-        }
-        description={isAbandoned ? t('training.workout.abandoned.message') : undefined}
-      />
-      <TotalsCard workout={workout} records={records} />
+      <Column gap="lg">
+        <Headline
+          text={t(isAbandoned ? 'training.summary.ended' : 'training.summary.done', {
+            title: workout.title,
+          })}
+          accentText={
+            records.length > 0
+              ? t('training.summary.records', { count: records.length })
+              : t('training.summary.saved')
+          }
+          description={isAbandoned ? t('training.workout.abandoned.message') : undefined}
+        />
+        <TotalsCard workout={workout} records={records} />
+      </Column>
       {!isOnline && (
         <Banner
           tone="neutral"

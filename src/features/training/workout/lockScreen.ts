@@ -32,10 +32,8 @@ export function updateLiveActivity(): AppThunk<Promise<void>> {
 
 /** Keeps one notification scheduled for the deadline of the current rest. */
 export function updateRestNotification(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { permissions, push }) => {
-    const isResting = selectWorkoutInProgress(getState())?.state === 'resting';
-    const isAllowed = isResting && (await permissions.request('notifications')) === 'granted';
-    // The rest can end or move while the permission prompt is open.
+  return async (_dispatch, getState, { push }) => {
+    const isAllowed = (await push.getPermissionStatus()) === 'granted';
     const workout = selectWorkoutInProgress(getState());
     if (!workout?.rest || !isAllowed) return push.cancel(REST_NOTIFICATION_ID);
 
@@ -48,5 +46,15 @@ export function updateRestNotification(): AppThunk<Promise<void>> {
       fireAtMs: workout.rest.endsAtMs,
       url: WORKOUT_URL,
     });
+  };
+}
+
+/** Asks once a workout, after its first set, when the reason for notifications is plain. */
+export function requestRestNotifications(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { permissions }) => {
+    const workout = selectWorkoutInProgress(getState());
+    if (!workout || countSets(workout).completedCount !== 1) return;
+    await permissions.request('notifications');
+    await dispatch(updateRestNotification());
   };
 }
