@@ -59,10 +59,12 @@ def _correct_sets(sets: list[SetData], correction: CorrectEntry) -> list[SetData
         sets[-1],
     )
     load, reps = _resolve_value(wrong_set, correction)
-    change = correction.model_copy(update={"value": None, "load": load, "reps": reps})
+    is_resolved = load is not None or reps is not None
+    resolved_fields = {"value": None, "load": load, "reps": reps} if is_resolved else {}
+    change = correction.model_copy(update=resolved_fields)
 
     def correct_set(item: SetData) -> SetData:
-        shares_load = item.load == wrong_set.load or (load is None and reps is None)
+        shares_load = item.load == wrong_set.load or not is_resolved
         shares_figures = shares_load and (reps is None or item.reps == wrong_set.reps)
         if not (item is sets[-1] if correction.is_last_set_only else shares_figures):
             return item
