@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { getErrorMessage } from '../../api/apiFailure';
-import { Button } from '../buttons/Button';
-import { FormTextField } from '../fields/FormFields';
 import { Sheet } from './Sheet';
 import { useConfirmDiscard } from './useUnsavedChangesGuard';
+import { getErrorMessage } from '../../api/apiFailure';
 import { t } from '../../i18n';
+import { Button } from '../buttons/Button';
+import { FormTextField } from '../fields/FormFields';
 
 const MAX_NAME_LENGTH = 60;
 

@@ -1,5 +1,5 @@
-import { getErrorMessage } from '../../api/apiFailure';
 import { useToast } from './Toast';
+import { getErrorMessage } from '../../api/apiFailure';
 
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();

@@ -1,13 +1,13 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
+import { BODY_WEIGHT_KG_BOUNDS } from '../../entries';
 import { t } from '../../i18n';
 import type { WeightUnit } from '../../lib';
 import { convertWeight, formatNumber, parseDecimal } from '../../lib';
 
 export const GOAL_TYPES = ['build_muscle', 'lose_fat', 'strength', 'health'] as const;
 export const MAX_NAME_LENGTH = 60;
-const BODY_WEIGHT_KG = { min: 20, max: 400 };
 
 /** Parses a numeric field that may be left empty, which gives null. */
 function buildOptionalNumberSchema(min: number, max: number, { isInteger = false } = {}) {
@@ -25,8 +25,8 @@ function buildOptionalNumberSchema(min: number, max: number, { isInteger = false
 
 function buildUnitSchema(units: WeightUnit) {
   const weightSchema = buildOptionalNumberSchema(
-    Math.ceil(convertWeight(BODY_WEIGHT_KG.min, 'kg', units)),
-    Math.floor(convertWeight(BODY_WEIGHT_KG.max, 'kg', units)),
+    Math.ceil(convertWeight(BODY_WEIGHT_KG_BOUNDS.minimum, 'kg', units)),
+    Math.floor(convertWeight(BODY_WEIGHT_KG_BOUNDS.maximum, 'kg', units)),
   );
   return z.object({
     goalType: z.enum(GOAL_TYPES, t('onboarding.goal.required')),

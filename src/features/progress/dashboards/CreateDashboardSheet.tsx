@@ -1,7 +1,7 @@
 import type { ChartConfigRequest, DashboardDetail } from '../../../api';
+import { NameSheet } from '../../../components';
 import { t } from '../../../i18n';
 import { useCreateDashboardMutation } from '../progressApi';
-import { NameSheet } from '../../../components';
 
 interface CreateDashboardSheetProps {
   widgets?: ChartConfigRequest[];
