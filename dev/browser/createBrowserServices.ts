@@ -4,6 +4,7 @@ import { createDocumentPicker } from '../../src/services/documentPicker';
 import { createMediaPicker } from '../../src/services/mediaPicker';
 import { speechSynthesizer } from '../../src/services/speechSynthesizer';
 import { buildApiUrl } from '../apiUrl';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { fileSharing, fileStore, persistFile, readFile } from './files';
 import { indexedDbStorage } from './indexedDb';
@@ -25,6 +26,7 @@ export function createBrowserServices(): FakeServices {
     audioRecorder: createFakeAudioRecorder(createSilentRecording),
     crashReporter: { captureError: (error, source) => console.warn(`[${source}]`, error) },
     createBillingService: (dispatch) => createBillingService(dispatch, openPopup),
+    DateTimePicker: BrowserDateTimePicker,
     documentPicker: createDocumentPicker(persistFile),
     fileSharing,
     fileStore,

@@ -80,3 +80,15 @@ test('repeats the last workout with a new target', async () => {
 
   expect(await screen.findByLabelText('Load, kg')).toHaveDisplayValue('102.5');
 });
+
+test('repeats a workout that was cut short with the same target', async () => {
+  const entries = [
+    buildWorkoutEntry([{}, {}, { reps: 4 }], { daysAgo: 5 }),
+    buildWorkoutEntry([{}], { daysAgo: 2 }),
+  ];
+  const pressButtons = await openTrainTab({ entries });
+
+  await pressButtons(/^Repeat last workout/);
+
+  expect(await screen.findByLabelText('Load, kg')).toHaveDisplayValue('100');
+});

@@ -81,9 +81,12 @@ export function buildUnplannedStep(exercise: string, context: TrainingContext): 
   const lastSet = context.entriesByExercise.get(exercise)?.[0]?.sets.at(-1);
   const isTimed = lastSet ? lastSet.reps === null : ['timed', 'cardio'].includes(traits.loadType);
   const measure = isTimed ? 'seconds' : 'reps';
-  const lastSession = getHistory(exercise, measure, context).at(-1);
+  const history = getHistory(exercise, measure, context);
+  const lastSession = history.at(-1);
+  // Two sessions count, so that one cut short neither lowers the set count nor passes as complete.
+  const setCounts = history.slice(-2).map(({ sets }) => sets.length);
   const prescription: Prescription = {
-    setCount: lastSession?.sets.length ?? DEFAULT_SET_COUNT,
+    setCount: lastSession ? Math.max(...setCounts) : DEFAULT_SET_COUNT,
     amount: getTopSet(lastSession?.sets ?? [])?.amount ?? DEFAULT_AMOUNTS[measure],
     measure,
     load: null,
