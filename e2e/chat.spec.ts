@@ -61,7 +61,7 @@ test('the video button shows a free user the upgrade prompt and uploads nothing'
 
   await pressButton(page, 'Add a video');
 
-  await expect(page.getByText(/Premium/).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: /Video is part of\s+Premium/ })).toBeVisible();
   expect(await api.get<Usage>('/usage')).toMatchObject({ uploadBytes: 0 });
 });
 

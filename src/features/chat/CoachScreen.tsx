@@ -9,7 +9,6 @@ import { Thread } from './thread/Thread';
 import { selectThreadItems } from './thread/threadItems';
 import { ThreadSkeleton } from './thread/ThreadSkeleton';
 import { TodaySummary } from './today/TodaySummary';
-import { useMessageUsage } from './useMessageUsage';
 import { useRecentReply } from './useRecentReply';
 import { getErrorMessage, useListMessagesQuery } from '../../api';
 import { ErrorState, ScrollContent, TabScreen } from '../../components';
@@ -17,10 +16,11 @@ import { selectEntriesOnDate } from '../../entries';
 import { t } from '../../i18n';
 import { formatDate, formatNumber, useToday } from '../../lib';
 import { useAppSelector } from '../../store/hooks';
+import { useTodayUsage } from '../billing';
 
 export function CoachScreen() {
   const today = useToday();
-  const usage = useMessageUsage();
+  const usage = useTodayUsage();
   const { error, refetch } = useListMessagesQuery({});
   const isLoaded = useAppSelector(selectIsThreadLoaded);
   const hasMessages = useAppSelector((state) => selectThreadItems(state).length > 0);
@@ -32,7 +32,10 @@ export function CoachScreen() {
   const [isScrolledBack, setIsScrolledBack] = useState(false);
 
   const subtitle = usage
-    ? t('chat.usage', { used: formatNumber(usage.usedCount), limit: formatNumber(usage.limit) })
+    ? t('chat.usage', {
+        used: formatNumber(usage.flashMessages),
+        limit: formatNumber(usage.limits.messages),
+      })
     : formatDate(today, 'long');
 
   function renderPlaceholder() {
@@ -59,7 +62,7 @@ export function CoachScreen() {
           <ScrollContent>{renderPlaceholder()}</ScrollContent>
         )}
         <Composer
-          isAtLimit={usage !== undefined && usage.usedCount >= usage.limit}
+          isAtLimit={usage !== undefined && usage.flashMessages >= usage.limits.messages}
           hasMessages={hasMessages}
         />
       </TabScreen>

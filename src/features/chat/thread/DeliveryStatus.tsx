@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../../api';
+import { getErrorCode, getErrorMessage } from '../../../api';
 import {
   Column,
   Icon,
@@ -33,6 +34,21 @@ function StatusLine({ icon, text, color = 'textSecondary' }: StatusLineProps) {
   );
 }
 
+/** Shows only when a higher plan would have accepted the upload. */
+function UpgradeButton({ failure }: Pick<QueuedMessage, 'failure'>) {
+  const navigation = useNavigation();
+  const code = getErrorCode(failure);
+  if (code !== 'upgrade_required' && code !== 'upload_limit_reached') return null;
+  const reason = code === 'upgrade_required' ? 'video' : 'limit';
+
+  return (
+    <TextButton
+      label={t('chat.composer.seePlans')}
+      onPress={() => navigation.navigate('Upgrade', { reason })}
+    />
+  );
+}
+
 /** Why a message has not been delivered yet, and what the user can do about it. */
 export function DeliveryStatus({ message }: { message: QueuedMessage }) {
   const dispatch = useAppDispatch();
@@ -58,6 +74,7 @@ export function DeliveryStatus({ message }: { message: QueuedMessage }) {
       <>
         <StatusLine icon="alert-circle-outline" color="danger" text={getErrorMessage(failure)} />
         <Row gap="sm" style={styles.actions}>
+          <UpgradeButton failure={failure} />
           <TextButton label={t('common.retry')} onPress={() => dispatch(messageRetried(id))} />
           <TextButton label={t('common.delete')} color="textSecondary" onPress={cancel} />
         </Row>
@@ -72,7 +89,8 @@ export function DeliveryStatus({ message }: { message: QueuedMessage }) {
         text={t(`chat.thread.${status}`)}
       />
       {(attachments.length > 0 || failure?.kind === 'server') && (
-        <Row style={styles.actions}>
+        <Row gap="sm" style={styles.actions}>
+          <UpgradeButton failure={failure} />
           <TextButton label={t('common.cancel')} color="textSecondary" onPress={cancel} />
         </Row>
       )}
