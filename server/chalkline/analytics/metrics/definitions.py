@@ -103,6 +103,7 @@ _EXERCISE_METRICS = {
 SUBJECT_METRICS = {
     **{name: replace(metric, group="exercise") for name, metric in _EXERCISE_METRICS.items()},
     "muscle_sets": replace(_SETS, label="{} sets", group="muscle"),
+    "muscle_volume": replace(_VOLUME, label="{} volume", group="muscle"),
     "muscle_sessions": replace(_DAYS, label="{} sessions", group="muscle"),
     "habit": replace(_DAYS, label="{}", group="habit", entry_kind="habit"),
     "custom": Metric("{}", "custom", "custom", decimals=1),

@@ -1,8 +1,10 @@
 import pytest
 
 from chalkline.accounts.tests.builders import set_profile
+from chalkline.analytics.tests.helpers import post_goal
 from chalkline.dashboards.models import MAX_WIDGET_COUNT
-from chalkline.logbook.tests.builders import build_meal, build_sleep, create_entries
+from chalkline.logbook.tests.builders import build_meal, build_sleep, build_workout, create_entries
+from chalkline.workflows.exercises import rename_exercise
 
 URL = "/api/v1/dashboards"
 
@@ -114,3 +116,14 @@ def test_dashboard_of_another_user_is_not_found(api_client, other_api_client, me
     url = create_dashboard(api_client)
 
     assert getattr(other_api_client, method)(url + suffix).status_code == 404
+
+
+def test_widgets_and_goals_follow_a_renamed_exercise(api_client, user):
+    create_entries(user, build_workout("sled shove"))
+    url = create_dashboard(api_client, build_widget("e1rm:sled shove"))
+    post_goal(api_client, "e1rm:sled shove", 150)
+
+    rename_exercise(user=user, exercise="sled shove", new_name="leg press")
+
+    [series] = api_client.get(url).json()["widgets"][0]["chart"]["series"]
+    assert (series["metric"]["key"], series["goal"]) == ("e1rm:leg press", 150)

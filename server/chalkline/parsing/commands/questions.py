@@ -81,8 +81,8 @@ class QueryMetric(Command):
 
     Metric keys: kcal, protein_g, carbs_g, fat_g, weight, weight_trend, sleep_hours, training_days,
     lifting_days, volume, sets, reps, cardio_distance, cardio_time, habit:<key>, custom:<key>,
-    muscle_sets:<muscle>, muscle_sessions:<muscle>, and <name>:<exercise>, where the name is e1rm,
-    top_load, max_reps, volume, sets, reps, sessions, distance or time.
+    muscle_sets:<muscle>, muscle_volume:<muscle>, muscle_sessions:<muscle>, and <name>:<exercise>,
+    where the name is e1rm, top_load, max_reps, volume, sets, reps, sessions, distance or time.
     """
 
     metric_key: Name

@@ -96,6 +96,10 @@ def _resolve_edge(match: Match, today: date) -> DateRange:
     return DateRange.from_start(whole_range.start, day_count)
 
 
+def _resolve_middle(match: Match, today: date) -> DateRange:
+    return DateRange.from_start(_resolve_month(match, today).start.replace(day=12), DAYS_PER_WEEK)
+
+
 def _resolve_holiday(match: Match, today: date) -> DateRange:
     month_and_day = HOLIDAYS[match["holiday"]]
     year = today.year - (month_and_day > (today.month, today.day))
@@ -124,6 +128,7 @@ def _resolve_numeric_date(match: Match, today: date) -> DateRange:
 
 _NOTATIONS: tuple[tuple[str, Callable[[Match, date], DateRange]], ...] = (
     (rf"{_EDGE} {_MONTH}", _resolve_edge),
+    (rf"(?:mid|the middle of) {_MONTH}", _resolve_middle),
     (rf"{_EDGE} {_RELATIVE} {_CALENDAR_UNIT}", _resolve_edge),
     (rf"{_WEEKDAY} (?:of )?{_RELATIVE} (?P<unit>week)", _resolve_weekday),
     (rf"{_RELATIVE} (?P<unit>week) (?:on )?{_WEEKDAY}", _resolve_weekday),

@@ -29,15 +29,11 @@ def take_period(question: Question) -> Period | None:
     return next(iter(take_periods(question)), None)
 
 
-def take_current_period(question: Question, *units: str) -> bool:
-    """Take the period if it is today, or the current one of `units`. False if it is another."""
-    today = question.context.today
-    current_ranges = [get_calendar_range(unit, today) for unit in ("day", *units)]
-    current_mentions = {PeriodMention(item.start, item.end) for item in current_ranges}
-    if not current_mentions.issuperset(question.get_values("period")):
-        return False
-    question.take("period", "day_part")
-    return True
+def take_current_period(question: Question, unit: str = "day") -> None:
+    """Take the period if it is today or the current `unit`. Any other stays unused."""
+    ranges = [get_calendar_range(item, question.context.today) for item in ("day", unit)]
+    mentions = {PeriodMention(item.start, item.end) for item in ranges}
+    question.take_if(mentions.issuperset(question.get_values("period")), "period", "day_part")
 
 
 def take_weight_unit(question: Question, stated_unit: str = "") -> WeightUnit | None:

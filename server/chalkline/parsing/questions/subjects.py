@@ -82,8 +82,9 @@ def _take_training_keys(question: Question) -> list[str]:
     if exercises := take_exercises(question):
         keys = [_take_exercise_key(question, exercise) for exercise in exercises]
     elif muscles := question.take_values("muscle"):
-        has_sets = question.take("sets") or not _is_count(question)
-        keys = [f"muscle_{'sets' if has_sets else 'sessions'}:{muscle}" for muscle in muscles]
+        measure = question.take_first({"sets": "sets", "volume": "volume"})
+        measure = measure or ("sessions" if _is_count(question) else "sets")
+        keys = [f"muscle_{measure}:{muscle}" for muscle in muscles]
     else:
         keys = _take_general_training_keys(question)
     if keys:

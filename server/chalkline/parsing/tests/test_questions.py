@@ -63,6 +63,7 @@ def test_period(phrase, expected_start, expected_end):
         ("Which day did I eat the most last week?", "kcal", "highest"),
         ("Total number of sets last week?", "sets", "total"),
         ("How many sets of chest this week?", "muscle_sets:chest", "summary"),
+        ("How much total weight did I move last week?", "volume", "total"),
         ("How much did I lift last week?", "volume", "summary"),
         ("How many times did I squat in December?", "sessions:squat", "count_days"),
         ("How far did I run last month?", "distance:running", "summary"),
@@ -104,7 +105,12 @@ def test_last_night_is_the_sleep_of_today():
 
 
 @pytest.mark.parametrize(
-    "text", ["calories this week vs last week", "Am I eating less this week than last?"]
+    "text",
+    [
+        "calories this week vs last week",
+        "Am I eating less this week than last?",
+        "Were my calories higher this week or last?",
+    ],
 )
 def test_comparison_of_periods(text):
     assert parse_command(text).periods == [THIS_WEEK, LAST_WEEK]
@@ -125,6 +131,11 @@ def test_weekends_are_compared_with_weekdays():
         ("When did I last eat salmon?", questions.SearchMeals(food="salmon", selection="latest")),
         ('When did I write "felt strong"?', questions.SearchEntries(text="felt strong")),
         ("Which lift has improved most?", questions.RankTraining(measure="progress")),
+        ("Am I over my calories?", questions.QueryGoal(metric_key="kcal")),
+        (
+            "What's my main source of protein?",
+            questions.SearchMeals(selection="frequent", nutrients=["protein_g"]),
+        ),
         ("calories left", questions.QueryGoal(metric_key="kcal")),
         ("When will I reach 78 kg?", questions.QueryTarget(target=78, unit="kg")),
         ("Why isn't my squat going up?", questions.ExplainPlateau(exercise="squat")),
@@ -163,6 +174,8 @@ def test_command(text, expected):
         "How much sugar did I eat?",
         "How much fat have I lost?",
         "How much protein is in an egg?",
+        "How many push workouts have I done?",
+        "How many good nights did I have?",
         "How do I squat?",
         "What did my wife eat?",
     ],
@@ -172,7 +185,14 @@ def test_question_with_an_unused_qualifier_is_declined(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["meditated today", "steps today 8000", "bench pr 100x5", "Sleep last night\n7 hours"]
+    "text",
+    [
+        "meditated today",
+        "did my stretches",
+        "steps today 8000",
+        "bench pr 100x5",
+        "Sleep last night\n7 hours",
+    ],
 )
 def test_note_is_not_read_as_a_question(text):
     assert type(parse_command(text)).__name__.startswith("Log")

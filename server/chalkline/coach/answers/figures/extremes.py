@@ -7,7 +7,7 @@ from statistics import fmean
 
 from chalkline.coach.answers.figures.sample import Finding, Sample
 from chalkline.coach.answers.wording import format_value, get_noun
-from chalkline.coach.formatting import emphasize_text, format_date
+from chalkline.coach.formatting import emphasize_text, format_date, format_list
 from chalkline.parsing.commands.questions import QueryMetric
 from chalkline.parsing.questions.calendar import get_calendar_range
 
@@ -63,10 +63,11 @@ def find_weekday(sample: Sample, query: QueryMetric) -> Finding:
     scores = {
         name: sum(item) if metric.is_day_count else fmean(item) for name, item in groups.items()
     }
-    name = SELECTORS[query.operation](scores, key=scores.__getitem__)
-    figure = format_value(metric, scores[name])
+    score = SELECTORS[query.operation](scores.values())
+    names = format_list([name for name in day_name if scores.get(name) == score])
     sentence = (
-        f"{emphasize_text(name)} is your {query.operation} day for {get_noun(metric)} "
-        f"{sample.label}, {'with' if metric.is_day_count else 'averaging'} {figure}."
+        f"Your {query.operation} day of the week for {get_noun(metric)} {sample.label}: "
+        f"{emphasize_text(names)}, {'with' if metric.is_day_count else 'averaging'} "
+        f"{format_value(metric, score)}."
     )
-    return Finding([sentence], scores[name])
+    return Finding([sentence], score)

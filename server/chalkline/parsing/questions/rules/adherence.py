@@ -48,7 +48,7 @@ def build_goal_queries(question: Question) -> list[Command]:
         question.take("duration", "week", "days", "period")
     keys = take_metric_keys(question)
     is_daily = any(key in (*NUTRIENT_KEYS, "sleep_hours") or "custom:" in key for key in keys)
-    take_current_period(question, *([] if is_daily else ["week"]))
+    take_current_period(question, "day" if is_daily else "week")
     question.take("per_day", "per_week", "loss", "gain", "change")
     question.take("comparator", "compare", "review", "percentage")
     question.take_if(question.get_values("unit") == [question.context.units], "unit")
@@ -82,7 +82,8 @@ def build_reviews(question: Question) -> list[Command]:
     if not question.take("review", "summary", "status", "change") and len(periods) < 2:
         return []
     question.take("per_week", "week")
-    question.take_if(not question.has("compare", "comparative"), "workout")
+    is_one_session = any(period.is_one_day for period in periods)
+    question.take_if(not is_one_session and not question.has("compare", "comparative"), "workout")
     today = question.context.today
     if not periods and question.take("per_month", "month"):
         periods = [Period(start=get_rolling_range("month", 1, today).start)]

@@ -22,7 +22,7 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
     foods = _take_foods(question)
     meal_time = question.take_value("meal_time")
     meal_time = meal_time or MEAL_TIMES_BY_DAY_PART.get(question.take_value("day_part"))
-    is_about_meals = question.take("meal") or foods or question.has("meal_time")
+    is_about_meals = question.take("meal") or foods or question.has("meal_time", "food_source")
     is_about_snacks = question.take_if(not nutrients, "snack")
     is_about_food = question.take("eat") or nutrients or is_about_snacks
     is_listing = (
@@ -37,7 +37,7 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
     is_general = foods and nutrients and not (period or question.has("eat", "latest"))
     if is_general or not set(nutrients) <= set(NUTRIENT_KEYS):
         return []
-    question.take("count", "frequency", "total", "days", "search", "day_part")
+    question.take("count", "frequency", "total", "days", "search", "day_part", "food_source")
     if period and period.is_one_day:
         question.take("missed")
     search = {

@@ -8,7 +8,7 @@ CHANGE_KINDS = ("change", "loss", "gain")
 COUNTED_KINDS = ("days", "count", "frequency", "week", "workout")
 LOWER_IS_BETTER_KEYS = ("kcal", "carbs_g", "fat_g", "weight", "weight_trend")
 OPERATIONS_BY_KIND = {
-    **dict.fromkeys(("highest", "longest", "heaviest", "record", "frequent"), "highest"),
+    **dict.fromkeys(("highest", "longest", "heaviest", "record"), "highest"),
     **dict.fromkeys(("lowest", "lightest"), "lowest"),
     "average": "average",
     "total": "total",
@@ -71,7 +71,7 @@ def take_operation(
     question: Question, key: str, threshold: Threshold | None, per: Grouping
 ) -> Operation:
     if question.take("streak"):
-        question.take("longest", "best", "highest", "record", "duration", "count")
+        question.take("longest", "best", "highest", "record", "duration", "count", "new")
         return "streak"
     if threshold:
         question.take("count", "frequency", "percentage", "consistency", "total", "average")
@@ -109,7 +109,7 @@ def _take_statistic(question: Question, key: str, per: Grouping) -> Operation:
         question.has("how_many", "percentage", "what") and question.has("days")
     )
     if per == "weekday" or (per != "day" and operation in ("highest", "lowest")):
-        question.take("average", "total")
+        question.take("average", "total", "frequent")
         return "lowest" if operation == "lowest" else "highest"
     if operation not in (None, "total"):
         return operation or "total"

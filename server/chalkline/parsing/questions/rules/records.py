@@ -56,5 +56,5 @@ def _take_measure(question: Question) -> str:
         or is_unbroken
         or (question.has("how_many") and not question.has("unit"))
     ):
-        return "max_reps"
+        return "max_load" if question.has("heaviest") else "max_reps"
     return "1rm_est" if question.has("e1rm") else "max_load"

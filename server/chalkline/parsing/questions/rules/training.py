@@ -38,9 +38,9 @@ def build_pace_query(question: Question) -> list[QueryPace]:
     if exercise and get_load_type(exercise) != "cardio":
         return []
     asks_time = distance and (question.take("duration", "time") or question.has(*PACE_OPERATIONS))
-    if not (question.take("rate") or question.has("fastest", "slowest") or asks_time):
+    if not (question.has("pace", "fastest", "slowest") or asks_time):
         return []
-    question.take("time")
+    question.take("rate", "time")
     if question.get_values("unit") == ["mi" if question.context.units == "lb" else "km"]:
         question.take("unit")
     periods = take_periods(question)
