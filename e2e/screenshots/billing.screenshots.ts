@@ -1,0 +1,56 @@
+import { pressButton } from '../support/chat';
+import { expect, test } from '../support/fixtures';
+
+test('upgrade prompt', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+  await pressButton(page, 'Add a video');
+  await page.getByLabel('Promo code').waitFor();
+  await captureScreen('upgrade-video');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Plans and prices');
+  await page.getByRole('radio', { name: /^Basic/ }).click();
+  await page.getByLabel('Promo code').fill('TEST11');
+  await pressButton(page, 'Apply');
+  await captureScreen('upgrade-promo-invalid');
+  await page.getByLabel('Promo code').fill('TEST10');
+  await pressButton(page, 'Apply');
+  await captureScreen('upgrade-promo-applied');
+});
+
+test('upgrade prompt without plans', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+  await page.route('**/plans', async (route) => {
+    await captureScreen('upgrade-loading');
+    await route.abort();
+  });
+  await pressButton(page, 'Add a video');
+  await page.getByText('Couldn’t load the plans').waitFor();
+  await captureScreen('upgrade-error');
+});
+
+test('web checkout', async ({ page, createAccount, captureScreen }) => {
+  const { api } = await createAccount();
+  const { url } = await api.post<{ url: string }>('/checkout-links', { promoCode: 'TEST11' });
+  await page.goto(url);
+  await captureScreen('checkout-promo-invalid');
+  await page.getByLabel('Promo code').fill('TEST10');
+  await pressButton(page, 'Apply');
+  await captureScreen('checkout');
+  await pressButton(page, 'Continue to payment');
+  await captureScreen('checkout-fake-payment');
+  await pressButton(page, 'Pay £8.99');
+  await captureScreen('checkout-completed');
+
+  await page.goto(url);
+  await captureScreen('checkout-manage');
+  await pressButton(page, 'Switch to Basic');
+  await expect(page.getByText('Your subscription is now Basic.')).toBeVisible();
+  await pressButton(page, 'Cancel subscription');
+  await captureScreen('checkout-canceled');
+
+  await page.context().clearCookies();
+  await page.reload();
+  await captureScreen('checkout-expired');
+});

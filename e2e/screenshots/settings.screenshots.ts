@@ -1,0 +1,47 @@
+import { pressButton, sendMessage } from '../support/chat';
+import { test } from '../support/fixtures';
+
+test('settings in each theme', async ({ page, createAccount, openApp, captureScreen }) => {
+  const account = await createAccount();
+  await account.api.post('/dev/usage', { flashMessages: 12 });
+  await openApp(account);
+  await pressButton(page, 'Settings');
+
+  for (const name of ['System', 'Light', 'Dark', 'Ocean', 'Forest']) {
+    await page.getByRole('radio', { name }).click();
+    await captureScreen(`settings-${name.toLowerCase()}`);
+  }
+});
+
+test('profile, legal and deletion screens', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+  await pressButton(page, 'Settings');
+
+  await page.getByRole('button', { name: /^Goal,/ }).click();
+  await captureScreen('settings-goal');
+  await page.getByRole('button', { name: /^Lose fat/ }).click();
+  await page.getByRole('button', { name: /^Name,/ }).click();
+  await page
+    .getByLabel('Your name')
+    .fill('Alexandria Featherstonehaugh-Cholmondeley of Northumberland');
+  await captureScreen('settings-name');
+  await pressButton(page, 'Save');
+
+  for (const name of ['Privacy', 'Terms', 'Data credits', 'Delete account']) {
+    await pressButton(page, name);
+    await captureScreen(`settings-${name.toLowerCase().replace(' ', '-')}`);
+    await pressButton(page, 'Back');
+  }
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  await captureScreen('settings-account');
+});
+
+test('settings while offline', async ({ page, context, signIn, captureScreen }) => {
+  await signIn();
+  await context.setOffline(true);
+  await sendMessage(page, 'Weight 80 kg');
+  await pressButton(page, 'Settings');
+  await captureScreen('settings-offline');
+  await pressButton(page, 'Sign out');
+  await captureScreen('settings-sign-out');
+});
