@@ -35,7 +35,7 @@ export function Plates({ load, unit }: { load: number; unit: WeightUnit }) {
   const plates = calculatePlates(load, unit);
 
   return (
-    <Row>
+    <Row wrap justify="space-between">
       <Row aria-hidden gap="xxs" style={styles.barbell}>
         <View style={[styles.bar, styles.shaft]} />
         {plates?.slice(0, MAX_DRAWN_COUNT).map((plate, index) => (
@@ -43,7 +43,7 @@ export function Plates({ load, unit }: { load: number; unit: WeightUnit }) {
         ))}
         <View style={styles.bar} />
       </Row>
-      <Text variant="caption" color="textSecondary" align="right" fill>
+      <Text variant="caption" color="textSecondary">
         {plates?.length ? (
           <>
             {t('training.plates.eachSide')}{' '}
