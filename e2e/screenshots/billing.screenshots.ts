@@ -1,5 +1,12 @@
 import { pressButton } from '../support/chat';
+import { openCheckout, returnToApp } from '../support/checkout';
 import { expect, test } from '../support/fixtures';
+
+/** The fake payment page's URL ends with its order, as `<base64 JSON>:<signature>`. */
+function readSuccessUrl(paymentUrl: string): string {
+  const encodedOrder = /\/payment\/([^:]+)/.exec(paymentUrl)?.[1] ?? '';
+  return JSON.parse(Buffer.from(encodedOrder, 'base64url').toString()).success_url;
+}
 
 test('upgrade prompt', async ({ page, signIn, captureScreen }) => {
   await signIn();
@@ -30,6 +37,18 @@ test('upgrade prompt without plans', async ({ page, signIn, captureScreen }) => 
   await captureScreen('upgrade-error');
 });
 
+test('a subscriber’s screens', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+  await pressButton(page, 'Settings');
+  const checkoutPage = await openCheckout(page, 'Manage subscription');
+  await pressButton(checkoutPage, 'Continue to payment');
+  await pressButton(checkoutPage, 'Pay £9.99');
+  await returnToApp(checkoutPage);
+  await captureScreen('settings-subscriber');
+  await pressButton(page, 'Plans and prices');
+  await captureScreen('upgrade-subscriber');
+});
+
 test('web checkout', async ({ page, createAccount, captureScreen }) => {
   const { api } = await createAccount();
   const { url } = await api.post<{ url: string }>('/checkout-links', { promoCode: 'TEST11' });
@@ -40,6 +59,9 @@ test('web checkout', async ({ page, createAccount, captureScreen }) => {
   await captureScreen('checkout');
   await pressButton(page, 'Continue to payment');
   await captureScreen('checkout-fake-payment');
+  await page.goto(readSuccessUrl(page.url()));
+  await captureScreen('checkout-pending');
+  await page.goBack();
   await pressButton(page, 'Pay £8.99');
   await captureScreen('checkout-completed');
 

@@ -47,9 +47,13 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>) {
   const { reason } = route.params;
   const { data: planPage, error, refetch } = useListSubscriptionPlansQuery();
   const { data: currentPlan } = useGetCurrentPlanQuery();
-  const { openCheckout, isCheckoutOpen } = useCheckout(navigation.goBack);
+  const { openCheckout, isCheckoutOpen } = useCheckout(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
   const promoInput = usePromoCode();
-  const [selectedKey, setSelectedKey] = useState<PaidPlan['key']>('premium');
+  const [selectedKey, setSelectedKey] = useState<PaidPlan['key']>(
+    reason === 'analysis' ? 'basic' : 'premium',
+  );
 
   const paidPlans = planPage?.results.filter(isPaidPlan).reverse();
   const selectedPlan = paidPlans?.find(({ key }) => key === selectedKey);

@@ -37,6 +37,7 @@ export const settings = {
   },
   signOut: {
     action: 'Sign out',
+    inProgress: 'Signing out…',
     synced: {
       title: 'Sign out?',
       message: 'Your logbook is removed from this phone. It stays safe in your account.',

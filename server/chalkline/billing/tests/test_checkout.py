@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from django.contrib.staticfiles import finders
 from django.test import Client
 from django.utils import timezone
 
@@ -105,3 +106,7 @@ def test_nothing_is_sold_without_a_payment_provider(user, browser, settings):
 
     assert "Payments aren’t available" in submit_order(browser, promo_code="TEST10").text
     assert not user.checkouts.exists()
+
+
+def test_typeface_of_the_pages_is_a_static_file():
+    assert finders.find("inter/Inter[opsz,wght].ttf")

@@ -157,3 +157,11 @@ def test_lapsed_grant_returns_to_the_purchased_plan(
 )
 def test_admin_list_opens(staff_browser, subscription, path):
     assert staff_browser.get(f"/admin/{path}/").status_code == 200
+
+
+def test_admin_ends_a_subscription(api_client, staff_browser, subscription):
+    fields = {"plan": "basic", "period_ends_at_0": "2020-01-01", "period_ends_at_1": "00:00"}
+
+    staff_browser.post(f"/admin/billing/subscription/{subscription.id}/change/", fields)
+
+    assert get_plan(api_client) == "free"

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { type Profile, signOut } from '../../../api';
-import { ListRow, useConfirm } from '../../../components';
+import { ListRow, useConfirm, useErrorToast } from '../../../components';
 import { selectUnsyncedCount } from '../../../entries';
 import { t } from '../../../i18n';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -22,10 +23,15 @@ export function AccountSection({ profile: { email } }: { profile: Profile }) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const showError = useErrorToast();
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
+  const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function confirmSignOut() {
-    if (await confirm(buildSignOutPrompt(unsyncedCount))) await dispatch(signOut());
+    if (!(await confirm(buildSignOutPrompt(unsyncedCount)))) return;
+    setIsSigningOut(true);
+    await dispatch(signOut()).catch(showError);
+    setIsSigningOut(false);
   }
 
   return (
@@ -39,7 +45,8 @@ export function AccountSection({ profile: { email } }: { profile: Profile }) {
       <ListRow
         variant="menu"
         icon="log-out-outline"
-        title={t('settings.signOut.action')}
+        title={t(isSigningOut ? 'settings.signOut.inProgress' : 'settings.signOut.action')}
+        isDisabled={isSigningOut}
         onPress={confirmSignOut}
       />
       <NavigationRow

@@ -4,7 +4,7 @@
 
 {% block content %}
   <h1>You’re on <em>{{ offer.plan.name }}.</em></h1>
-  <p class="introduction">Thank you. You can change or cancel it in Settings.</p>
+  <p class="introduction">Thank you. You can manage it in Settings.</p>
   <section class="card summary">
     <p class="overline">Ready to use</p>
     {% include "billing/_benefits.html" %}
