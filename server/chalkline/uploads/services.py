@@ -60,10 +60,3 @@ def sanitize_media(source: IO[bytes], destination: IO[bytes], kind: str) -> str:
     if kind == AttachmentKind.IMAGE:
         return sanitize_image(source, destination)
     return sanitize_recording(source, destination, kind)
-
-
-def delete_attachments(*, user: User) -> None:
-    """Delete the user's attachments with their files, which a cascade would leave in storage."""
-    for attachment in Attachment.objects.filter(user=user).iterator():
-        attachment.file.delete(save=False)
-        attachment.delete()
