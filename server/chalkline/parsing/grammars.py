@@ -4,9 +4,16 @@ from lark import Lark
 
 from chalkline.parsing.durations import DURATION
 
+_SHARED_TERMINALS_PATH = Path(__file__).with_name("terminals.lark")
 
-def load_grammar(path: Path) -> Lark:
-    """Return an LALR parser, whose time is linear, with `DURATION_WITH_UNIT` as a terminal."""
+
+def load_grammar(directory: Path) -> Lark:
+    """Return an LALR parser, whose time is linear, for the two grammar files in `directory`.
+
+    They can use everything in terminals.lark, and `DURATION` as `DURATION_WITH_UNIT`.
+    """
+    paths = (directory / "grammar.lark", directory / "ignored.lark", _SHARED_TERMINALS_PATH)
+    sources = [path.read_text(encoding="utf-8") for path in paths]
     duration_pattern = DURATION.replace("/", r"\/")
-    grammar = f"{path.read_text(encoding='utf-8')}\nDURATION_WITH_UNIT: /(?:{duration_pattern})/\n"
-    return Lark(grammar, parser="lalr")
+    sources.append(f"DURATION_WITH_UNIT: /(?:{duration_pattern})/")
+    return Lark("\n".join(sources), parser="lalr")

@@ -21,7 +21,7 @@ FigureKind = Literal[
     "distance", "named_distance", "lengths", "pool", "duration", "pace", "speed", "repeats"
 ]
 
-_PARSER = load_grammar(Path(__file__).with_name("grammar.lark"))
+_PARSER = load_grammar(Path(__file__).parent)
 _METERS_PER_YARD = 0.9144
 _NAMED_DISTANCES_M = {"marathon": 42_195, "mile": METERS_PER_MILE, "parkrun": 5000}
 _PACE_DISTANCE = re.compile(r"([15]00) ?[a-z]*$|(km?s?|kilomet\w+|mi|miles?)(?: pace)?$")

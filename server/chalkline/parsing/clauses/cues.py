@@ -2,20 +2,22 @@
 
 import re
 from dataclasses import dataclass
-from typing import cast
 
+from chalkline.parsing.clauses.cue_phrases import CUE_GROUPS
 from chalkline.parsing.clauses.types import Modality
 from chalkline.parsing.spelling import COMMON_WORDS, correct_word
-from chalkline.parsing.vocabulary import read_lines, read_words
+from chalkline.parsing.vocabulary import read_words
 from chalkline.parsing.words import is_unknown_word
 
-_HEADING = re.compile(r"\[(\w+) (rest|clause)\]")
+_SUBJECT_POSITION = r"^(?:(?:today|yesterday|saw|watched) )?|(?<=while )|(?<=when )"
+_PERSON = rf"(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?(?:{'|'.join(read_words('people.txt'))})"
+_PRONOUN = r"he|she|they|someone|somebody|his|her"
+_POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|doing|been))"
+# In "my wife and I ran" and "mum made lasagne", the result is still the user's.
+_SHARED_ACTION = r" (?:and (?:i|me)|made|cooked|baked|brought|woke|kept|walk|\w+ (?:me|us))\b"
 _OTHER_PERSON = re.compile(
-    r"(?:^(?:(?:today|yesterday|saw|watched) )?|(?<=while )|(?<=when ))"
-    r"(?:(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?"
-    rf"(?:{'|'.join(read_words('people.txt'))})|my coach|he|she|they|someone|somebody|his|her)"
-    r"(?:'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|doing|been))|(?= [a-z]))"
-    r"(?! (?:and (?:i|me)|made|cooked|baked|brought|woke|kept|walk|\w+ (?:me|us))\b)"
+    rf"(?:{_SUBJECT_POSITION})(?:{_PERSON}|my coach|{_PRONOUN})"
+    rf"(?:{_POSSESSED_RESULT}|(?= [a-z]))(?!{_SHARED_ACTION})"
 )
 _NAMED_PERSON = re.compile(
     r"([a-z]+) (?:just |only |finally )?"
@@ -31,33 +33,12 @@ class Cue:
     end: int
 
 
-def _load_patterns() -> list[tuple[Modality, bool, re.Pattern[str]]]:
-    sections: dict[tuple[str, ...], list[str]] = {}
-    lines: list[str] = []
-    for line in read_lines("cues.txt"):
-        if heading := _HEADING.fullmatch(line):
-            lines = sections.setdefault(heading.groups(), [])
-        else:
-            lines.append(line)
-    return [
-        (
-            cast(Modality, modality),
-            scope == "clause",
-            re.compile(rf"(?<![\w'])(?:{'|'.join(lines)})(?![\w'])"),
-        )
-        for (modality, scope), lines in sections.items()
-    ]
-
-
-_PATTERNS = _load_patterns()
-
-
 def find_cue(text: str) -> Cue | None:
     """Return the first cue in `text`, and the longest of those that start together."""
     cues = [
-        Cue(modality, covers_clause, *match.span())
-        for modality, covers_clause, pattern in _PATTERNS
-        if (match := pattern.search(text))
+        Cue(group.modality, group.covers_clause, *match.span())
+        for group in CUE_GROUPS
+        if (match := group.find_phrase(text))
     ]
     if match := _OTHER_PERSON.search(text) or _match_named_person(text):
         cues.append(Cue("hearsay", False, *match.span()))

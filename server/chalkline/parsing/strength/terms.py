@@ -19,7 +19,7 @@ Preposition = Literal["at", "for", "times"]
 COUNTED_NAME = "§"
 MAX_RPE = 10
 
-_PARSER = load_grammar(Path(__file__).with_name("grammar.lark"))
+_PARSER = load_grammar(Path(__file__).parent)
 _BAR_LOADS = {"kg": 20, "lb": 45}
 _QUARTER_PLATE_LOADS = {"kg": 10, "lb": 25}
 _MAX_PLATES_A_SIDE = 9
