@@ -2,6 +2,7 @@ import { audioPlayer, createSilentRecording } from './audio';
 import { createBillingService } from '../../src/services/billing';
 import { createDocumentPicker } from '../../src/services/documentPicker';
 import { createMediaPicker } from '../../src/services/mediaPicker';
+import { socket } from '../../src/services/socket';
 import { speechSynthesizer } from '../../src/services/speechSynthesizer';
 import { buildApiUrl } from '../apiUrl';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -32,6 +33,7 @@ export function createBrowserServices(): FakeServices {
     fileStore,
     identity: createFakeIdentityService(apiUrl),
     mediaPicker: createMediaPicker(persistFile),
+    socket,
     speechSynthesizer,
     storage: indexedDbStorage,
     tokenStorage,

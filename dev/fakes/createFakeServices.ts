@@ -1,13 +1,16 @@
 import { FakeAppStateService } from './FakeAppStateService';
 import { createFakeAudioRecorder } from './fakeAudioRecorder';
+import { FakeBackgroundTaskService } from './FakeBackgroundTaskService';
 import { FakeBarcodeCamera } from './FakeBarcodeCamera';
 import { FakeBillingService } from './FakeBillingService';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeHomeWidgetService } from './FakeHomeWidgetService';
 import { createFakeIdentityService } from './fakeIdentityService';
 import { FakeLiveActivityService } from './FakeLiveActivityService';
 import { FakeNetworkService } from './FakeNetworkService';
 import { FakePermissionService } from './FakePermissionService';
 import { FakePushService } from './FakePushService';
+import { FakeSocketService } from './FakeSocketService';
 import { createFetchUploader } from './fetchUploader';
 import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
 import { createId } from '../../src/lib';
@@ -16,11 +19,14 @@ import type { Services } from '../../src/services/Services';
 
 export interface FakeServices extends Services {
   appState: FakeAppStateService;
+  backgroundTask: FakeBackgroundTaskService;
   billing: FakeBillingService;
+  homeWidgets: FakeHomeWidgetService;
   liveActivity: FakeLiveActivityService;
   network: FakeNetworkService;
   permissions: FakePermissionService;
   push: FakePushService;
+  socket: FakeSocketService;
 }
 
 async function buildFile(name: string, mimeType: string): Promise<LocalFile> {
@@ -39,6 +45,7 @@ export function createFakeServices(): FakeServices {
     appState: new FakeAppStateService(),
     audioPlayer: { async play() {} },
     audioRecorder: createFakeAudioRecorder(() => buildFile('voice.m4a', 'audio/mp4')),
+    backgroundTask: new FakeBackgroundTaskService(),
     BarcodeCamera: FakeBarcodeCamera,
     billing,
     crashReporter: { captureError() {} },
@@ -48,6 +55,7 @@ export function createFakeServices(): FakeServices {
     fileSharing: { async downloadAndShare() {} },
     fileStore: { async deleteFile() {} },
     haptics: { play() {} },
+    homeWidgets: new FakeHomeWidgetService(),
     identity: createFakeIdentityService(apiUrl),
     keepAwake: { activate: () => () => {} },
     liveActivity: new FakeLiveActivityService(),
@@ -59,6 +67,7 @@ export function createFakeServices(): FakeServices {
     async openSystemSettings() {},
     permissions,
     push: new FakePushService(permissions),
+    socket: new FakeSocketService(),
     speechRecognizer: { transcribe: async () => null },
     speechSynthesizer: { async speak() {} },
     storage: createMemoryStorage(),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { DeviceSection } from './DeviceSection';
 import { DevMenuButton } from './DevMenuButton';
+import { HomeWidgetsSection } from './HomeWidgetsSection';
 import { LiveActivitySection } from './LiveActivitySection';
 import { NotificationsSection } from './NotificationsSection';
 import { PlanSection } from './PlanSection';
@@ -24,6 +25,7 @@ export function DevMenu({ isInStatusBar }: { isInStatusBar: boolean }) {
         <PlanSection />
         <DeviceSection />
         <NotificationsSection onFire={closeMenu} />
+        <HomeWidgetsSection />
       </Sheet>
     </>
   );

@@ -30,4 +30,5 @@ export { cancelMessage } from './sync/messageSync';
 export * from './sync/queuedMessages';
 export * from './sync/syncStatusSlice';
 export * from './sync/syncWorker';
+export * from './targets';
 export * from './workoutSets';

@@ -11,7 +11,7 @@ import { useAppDispatch } from '../store/hooks';
 const LINK_PATTERN = /^chalkline:\/\/([^?#]+)/;
 
 const PATHS_BY_ROUTE: Record<string, string> = Object.fromEntries([
-  ...TABS.map(({ name }) => [name, name.toLowerCase()]),
+  ...TABS.map(({ name, path }) => [name, path]),
   ...Object.entries(SIGNED_IN_SCREENS).flatMap(([name, { path }]) => (path ? [[name, path]] : [])),
 ]);
 

@@ -7,7 +7,7 @@ import { ProgressScreen, type ProgressTabParams } from '../features/progress';
 import { TrainScreen } from '../features/training';
 
 export type TabRoutes = {
-  Coach: undefined;
+  Coach: { draft?: string } | undefined;
   Logbook: undefined;
   Train: undefined;
   Progress: ProgressTabParams;
@@ -20,10 +20,10 @@ export const TAB_ICONS: Record<keyof TabRoutes, { default: IconName; selected: I
   Progress: { default: 'stats-chart-outline', selected: 'stats-chart' },
 };
 
-/** In display order. `chalkline://<name in lower case>` opens a tab. */
-export const TABS: { name: keyof TabRoutes; component: ComponentType }[] = [
-  { name: 'Coach', component: CoachScreen },
-  { name: 'Logbook', component: LogbookScreen },
-  { name: 'Train', component: TrainScreen },
-  { name: 'Progress', component: ProgressScreen },
+/** In display order. `path` is that of the `chalkline://` link that opens the tab. */
+export const TABS: { name: keyof TabRoutes; component: ComponentType; path: string }[] = [
+  { name: 'Coach', component: CoachScreen, path: 'coach/:draft?' },
+  { name: 'Logbook', component: LogbookScreen, path: 'logbook' },
+  { name: 'Train', component: TrainScreen, path: 'train' },
+  { name: 'Progress', component: ProgressScreen, path: 'progress' },
 ];

@@ -3,6 +3,7 @@ import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication
 import { Platform } from 'react-native';
 
 import type { IdentityProvider } from '../api';
+import { hasErrorCode } from './nativeErrors';
 
 export interface IdentityService {
   /** Tests whether `provider` is configured for this platform. */
@@ -15,8 +16,7 @@ async function requestAppleIdToken(): Promise<string | null> {
   try {
     return (await signInAsync({ requestedScopes: [AppleAuthenticationScope.EMAIL] })).identityToken;
   } catch (error) {
-    const errorCode = error instanceof Error && 'code' in error ? error.code : undefined;
-    if (errorCode === 'ERR_REQUEST_CANCELED') return null;
+    if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
     throw error;
   }
 }

@@ -1,5 +1,3 @@
-import * as Notifications from 'expo-notifications';
-
 /** What the lock screen shows of a guided workout. Text is translated and in the user's units. */
 export interface LiveActivityState {
   /** "Upper A" */
@@ -23,17 +21,3 @@ export interface LiveActivityService {
   /** Ends the running activity, if any. */
   end(): Promise<void>;
 }
-
-const NOTIFICATION_ID = 'live-activity';
-
-/** Shows the workout as a silent, ongoing notification. */
-export const liveActivity: LiveActivityService = {
-  async show({ exerciseName, detail }) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: NOTIFICATION_ID,
-      content: { title: exerciseName, body: detail, sticky: true, interruptionLevel: 'passive' },
-      trigger: null,
-    });
-  },
-  end: () => Notifications.dismissNotificationAsync(NOTIFICATION_ID),
-};

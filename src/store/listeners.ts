@@ -5,7 +5,7 @@ import { startEntryListeners } from '../entries';
 import { startChatListeners } from '../features/chat';
 import { startFoodListeners } from '../features/foods';
 import { startLogbookListeners } from '../features/logbook';
-import { startProgressListeners } from '../features/progress';
+import { startHomeScreenListeners, startProgressListeners } from '../features/progress';
 import { startTrainingListeners } from '../features/training';
 
 export function startListeners(startListening: AppStartListening): void {
@@ -14,6 +14,7 @@ export function startListeners(startListening: AppStartListening): void {
   startEntryListeners(startListening);
   startChatListeners(startListening);
   startFoodListeners(startListening);
+  startHomeScreenListeners(startListening);
   startLogbookListeners(startListening);
   startProgressListeners(startListening);
   startTrainingListeners(startListening);

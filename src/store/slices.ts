@@ -1,6 +1,7 @@
 import { api, connectivitySlice, profileSlice, sessionSlice } from '../api';
 import { entryCacheSlice, outboxSlice, syncStatusSlice } from '../entries';
 import { composerSlice, threadSlice } from '../features/chat';
+import { homeScreenSlice } from '../features/progress';
 import { trainingSlice } from '../features/training';
 import { navigationSlice } from '../navigation/navigationSlice';
 
@@ -12,6 +13,7 @@ export const PERSISTED_SLICES = [
   composerSlice,
   threadSlice,
   trainingSlice,
+  homeScreenSlice,
 ] as const;
 
 export const TRANSIENT_SLICES = [

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Composer } from './composer/Composer';
+import { useLinkedDraft } from './composer/useLinkedDraft';
 import { selectIsThreadLoaded } from './state/threadSlice';
 import { EmptyThread } from './thread/EmptyThread';
 import { Thread } from './thread/Thread';
@@ -30,6 +31,7 @@ export function CoachScreen() {
   const endsWithChart = useRecentReply()?.cards.some(({ type }) => type === 'chart') ?? false;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
+  useLinkedDraft();
 
   const subtitle = usage
     ? t('chat.usage', {

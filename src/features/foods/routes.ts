@@ -9,5 +9,9 @@ export type FoodRoutes = {
 
 export const foodScreens = {
   AddMeal: { component: AddMealScreen, options: { animation: 'slide_from_bottom' } },
-  BarcodeScanner: { component: BarcodeScannerScreen, options: { animation: 'slide_from_bottom' } },
+  BarcodeScanner: {
+    component: BarcodeScannerScreen,
+    options: { animation: 'slide_from_bottom' },
+    path: 'scan',
+  },
 } satisfies ScreenList<FoodRoutes>;

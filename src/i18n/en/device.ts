@@ -3,5 +3,6 @@ export const device = {
     coach: 'Messages from your coach',
     reminders: 'Reminders',
     restTimer: 'Rest timer',
+    workout: 'Workout in progress',
   },
 };

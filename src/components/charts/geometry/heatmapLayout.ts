@@ -131,7 +131,7 @@ function buildGrid(range: DateRange, width: number): Grid {
     : buildBandGrid(mondays, firstMonday, width);
 }
 
-function getIntensitiesByDate({
+export function getIntensitiesByDate({
   points,
   secondaryPoints = [],
 }: ChartSeries): Map<LocalDate, number> {

@@ -21,6 +21,9 @@ export const composerSlice = createSlice({
     draftEdited(state, { payload }: PayloadAction<string>) {
       state.text = payload;
     },
+    draftAppended(state, { payload }: PayloadAction<string>) {
+      state.text = `${state.text}\n${payload}`.trim();
+    },
     attachmentPicked(state, { payload }: PayloadAction<DraftAttachment>) {
       state.attachment = payload;
     },
@@ -42,7 +45,13 @@ export const composerSlice = createSlice({
   },
 });
 
-export const { attachmentPicked, attachmentRemoved, consentDeclined, draftEdited, draftSubmitted } =
-  composerSlice.actions;
+export const {
+  attachmentPicked,
+  attachmentRemoved,
+  consentDeclined,
+  draftAppended,
+  draftEdited,
+  draftSubmitted,
+} = composerSlice.actions;
 export const { selectDraftAttachment, selectDraftText, selectHasDeclinedConsent } =
   composerSlice.selectors;

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SummaryLayout } from './SummaryLayout';
-import type { NutrientTargets } from './targets';
 import { Column, Icon, ProgressBar, Row, Text } from '../../../components';
-import { selectEntriesOnDate, sumNutrients } from '../../../entries';
+import {
+  MACRO_NAMES,
+  type NutrientTargets,
+  selectEntriesOnDate,
+  sumEntryNutrients,
+} from '../../../entries';
 import { t } from '../../../i18n';
 import { formatNumber, useToday } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
-
-const MACRO_NAMES = ['proteinG', 'carbsG', 'fatG'] as const;
 
 interface MacroRowProps {
   label: string;
@@ -39,9 +41,7 @@ export function NutritionSummary({ targets }: { targets: NutrientTargets }) {
   const navigation = useNavigation();
   const today = useToday();
   const entries = useAppSelector((state) => selectEntriesOnDate(state, today));
-  const totals = sumNutrients(
-    entries.flatMap((entry) => (entry.kind === 'meal' ? entry.meal : [])),
-  );
+  const totals = sumEntryNutrients(entries);
 
   function handlePress() {
     if (targets.kcal) navigation.navigate('Tabs', { screen: 'Logbook' });

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { NutritionSummary } from './NutritionSummary';
-import { findTarget, getNutrientTargets } from './targets';
 import { TrainingSummary } from './TrainingSummary';
 import { useListGoalsQuery } from '../../../api';
-import { selectMealEntries, selectWorkoutEntries } from '../../../entries';
+import {
+  findTarget,
+  getNutrientTargets,
+  selectMealEntries,
+  selectWorkoutEntries,
+} from '../../../entries';
 import { addLocalDays, useToday } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { durationsMs, spacing } from '../../../theme';

@@ -5,7 +5,7 @@ import { getChartConfig } from './chartModel';
 import { ChartPanel } from './ChartPanel';
 import { ChartStatistics } from './ChartStatistics';
 import { RangeControl } from './RangeControl';
-import { useGetChartQuery } from '../../../api';
+import { type ChartConfigRequest, useGetChartQuery } from '../../../api';
 import { IconButton, ListSkeleton, StackScreen } from '../../../components';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
@@ -13,12 +13,17 @@ import { SaveChartSheet } from '../dashboards/SaveChartSheet';
 import { CardSkeleton } from '../shared/CardSkeleton';
 import { QueryContent, StaleDataBanner } from '../shared/QueryContent';
 
-export function ChartScreen({ route: { params } }: ScreenProps<'Chart'>) {
-  const [range, setRange] = useState(params.range);
+export function ChartScreen({ route }: ScreenProps<'Chart'>) {
+  return <ChartDetail initialConfig={route.params} />;
+}
+
+export function ChartDetail({ initialConfig }: { initialConfig: ChartConfigRequest }) {
+  const [range, setRange] = useState(initialConfig.range);
   const [isSaveSheetOpen, setIsSaveSheetOpen] = useState(false);
   // A stat or summary has no plot of its own, so it opens as the line behind its numbers.
-  const type = params.type === 'stat' || params.type === 'summary' ? 'line' : params.type;
-  const config = getChartConfig({ ...params, type, range });
+  const type =
+    initialConfig.type === 'stat' || initialConfig.type === 'summary' ? 'line' : initialConfig.type;
+  const config = getChartConfig({ ...initialConfig, type, range });
   const query = useGetChartQuery(config);
 
   return (

@@ -9,6 +9,8 @@ import { t } from '../../../i18n';
 import { getChartConfig } from '../charts/chartModel';
 import type { ChartPanelVariant } from '../charts/ChartPanel';
 import { ChartTile } from '../charts/ChartTile';
+import { HomeScreenSheet } from '../homeScreen/HomeScreenSheet';
+import { useHomeScreenFlow } from '../homeScreen/useHomeScreenFlow';
 
 function getRowVariant(row: WidgetDetail[], rowIndex: number): ChartPanelVariant {
   if (rowIndex === 0) return 'summary';
@@ -18,6 +20,7 @@ function getRowVariant(row: WidgetDetail[], rowIndex: number): ChartPanelVariant
 export function WidgetGrid({ dashboard }: { dashboard: DashboardDetail }) {
   const navigation = useNavigation();
   const [menuWidget, setMenuWidget] = useState<WidgetDetail | null>(null);
+  const homeScreenFlow = useHomeScreenFlow(dashboard.id);
 
   const rows = groupWidgetRows(dashboard.widgets).map((row, rowIndex) => {
     const Container = row.length > 1 ? Row : Column;
@@ -46,8 +49,14 @@ export function WidgetGrid({ dashboard }: { dashboard: DashboardDetail }) {
     <>
       {rows}
       {menuWidget && (
-        <WidgetMenu dashboard={dashboard} widget={menuWidget} onClose={() => setMenuWidget(null)} />
+        <WidgetMenu
+          dashboard={dashboard}
+          widget={menuWidget}
+          onAddToHomeScreen={() => homeScreenFlow.addWidget(menuWidget)}
+          onClose={() => setMenuWidget(null)}
+        />
       )}
+      <HomeScreenSheet {...homeScreenFlow} />
     </>
   );
 }

@@ -9,10 +9,11 @@ import { t } from '../../../i18n';
 interface WidgetMenuProps {
   dashboard: DashboardDetail;
   widget: WidgetDetail;
+  onAddToHomeScreen: () => void;
   onClose: () => void;
 }
 
-export function WidgetMenu({ dashboard, widget, onClose }: WidgetMenuProps) {
+export function WidgetMenu({ dashboard, widget, onAddToHomeScreen, onClose }: WidgetMenuProps) {
   const navigation = useNavigation();
   const { saveWidget, removeWidget } = useWidgetActions(dashboard.id);
   const isFirst = dashboard.widgets[0]?.id === widget.id;
@@ -23,6 +24,7 @@ export function WidgetMenu({ dashboard, widget, onClose }: WidgetMenuProps) {
     onPress: () => saveWidget(widget, 0),
   };
   const options: SheetOption[] = [
+    { icon: 'apps-outline', label: t('widgets.add'), onPress: onAddToHomeScreen },
     {
       icon: 'create-outline',
       label: t('progress.widgets.edit'),

@@ -1,5 +1,5 @@
-import type { Goal } from '../../../api';
-import type { NutrientTotals } from '../../../entries';
+import type { Goal } from '../api';
+import type { NutrientTotals } from './nutrients';
 
 const DEFAULT_FAT_SHARE = 0.27;
 const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
