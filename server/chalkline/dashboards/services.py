@@ -39,6 +39,22 @@ def ensure_starter_dashboard(user: User) -> None:
             create_widgets(dashboard, STARTER_WIDGETS[user.profile.goal_type])
 
 
+def delete_unedited_starter(user: User) -> None:
+    """Make way for restored dashboards, which can include a starter of their own."""
+    DashboardSetup.objects.get_or_create(user=user)
+    starter = user.dashboards.filter(title=STARTER_TITLE, created_at=user.profile.created_at)
+    starter_configs = STARTER_WIDGETS[user.profile.goal_type]
+    configs = Widget.objects.filter(dashboard__in=starter).values(*starter_configs[0])
+    if list(configs) == starter_configs:
+        starter.delete()
+
+
+def reset_starter_dashboard(user: User) -> None:
+    """Give the starter back to a user who is left with no dashboard."""
+    if not user.dashboards.exists():
+        DashboardSetup.objects.filter(user=user).delete()
+
+
 @transaction.atomic
 def create_dashboard(*, user: User, title: str, widgets: Sequence[WidgetConfig] = ()) -> Dashboard:
     lock_dashboards(user)
