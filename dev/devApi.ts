@@ -10,6 +10,9 @@ export const devApi = api.injectEndpoints({
     getMailedCode: build.query<{ code: string }, string>({
       query: (email) => ({ url: '/dev/mail', params: { to: email } }),
     }),
+    runNudgeScan: build.mutation<{ nudges: unknown[] }, void>({
+      query: () => ({ url: '/dev/nudge-scan', method: 'POST' }),
+    }),
     setSubscriptionPlan: build.mutation<unknown, Usage['plan']>({
       query: (plan) => ({ url: '/dev/plan', method: 'POST', body: { plan } }),
       invalidatesTags: ['profile', 'usage'],

@@ -1026,6 +1026,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /notifications:
+    get:
+      operationId: getNotifications
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notifications'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /plans:
     get:
       operationId: listSubscriptionPlans
@@ -1184,6 +1200,139 @@ paths:
               schema:
                 $ref: '#/components/schemas/RecordsOverview'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /reminders:
+    get:
+      operationId: listReminders
+      tags:
+      - reminders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createReminder
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReminderInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /reminders/{id}:
+    get:
+      operationId: getReminder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reminders
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: replaceReminder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReminderInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateReminder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReminderInputRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteReminder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reminders
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /uploads:
@@ -3333,6 +3482,7 @@ components:
       - $ref: '#/components/schemas/EvidenceCard'
       - $ref: '#/components/schemas/DashboardCard'
       - $ref: '#/components/schemas/GoalCard'
+      - $ref: '#/components/schemas/ReminderCard'
       discriminator:
         propertyName: type
         mapping:
@@ -3345,6 +3495,7 @@ components:
           evidence: '#/components/schemas/EvidenceCard'
           dashboard: '#/components/schemas/DashboardCard'
           goal: '#/components/schemas/GoalCard'
+          reminder: '#/components/schemas/ReminderCard'
     MessagePage:
       type: object
       properties:
@@ -3432,6 +3583,52 @@ components:
       required:
       - next
       - results
+    Notifications:
+      type: object
+      properties:
+        occurrences:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReminderOccurrence'
+          description: The earliest 60, in order.
+        nudges:
+          type: array
+          items:
+            $ref: '#/components/schemas/Nudge'
+          description: From the last 24 hours of this sign-in.
+      required:
+      - nudges
+      - occurrences
+    Nudge:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - recovery
+          - new_pr
+          - plateau
+          - missed_goal
+          - inconsistent
+          type: string
+          x-spec-enum-id: 9a66eed2839576b2
+        sentAt:
+          type: string
+          format: date-time
+        messageId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - messageId
+      - reason
+      - sentAt
+      - text
     PatchedDashboardChangesRequest:
       type: object
       properties:
@@ -3473,6 +3670,32 @@ components:
           x-spec-enum-id: 3adeccb8e433d898
         active:
           type: boolean
+    PatchedReminderInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        rrule:
+          type: string
+          nullable: true
+          minLength: 1
+          description: In the profile's time zone. Null for a one-time reminder.
+          maxLength: 300
+        nextFireAt:
+          type: string
+          format: date-time
+          description: The time of a one-time reminder, or the DTSTART of `rrule`.
+        adaptive:
+          type: boolean
+        active:
+          type: boolean
+        conditionMetricKey:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 200
     PersonalRecord:
       type: object
       properties:
@@ -3804,6 +4027,186 @@ components:
       - code
       - id
       - message
+    Reminder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        text:
+          type: string
+        rrule:
+          type: string
+          nullable: true
+        nextFireAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null once it has ended.
+        adaptive:
+          type: boolean
+        active:
+          type: boolean
+        schedule:
+          $ref: '#/components/schemas/ReminderSchedule'
+        condition:
+          allOf:
+          - $ref: '#/components/schemas/ReminderCondition'
+          nullable: true
+      required:
+      - active
+      - adaptive
+      - condition
+      - id
+      - nextFireAt
+      - rrule
+      - schedule
+      - text
+      - userId
+    ReminderCard:
+      type: object
+      properties:
+        type:
+          type: string
+        reminder:
+          $ref: '#/components/schemas/Reminder'
+      required:
+      - reminder
+      - type
+    ReminderCondition:
+      type: object
+      properties:
+        metricKey:
+          type: string
+        metricLabel:
+          type: string
+      required:
+      - metricKey
+      - metricLabel
+    ReminderInputRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        rrule:
+          type: string
+          nullable: true
+          minLength: 1
+          description: In the profile's time zone. Null for a one-time reminder.
+          maxLength: 300
+        nextFireAt:
+          type: string
+          format: date-time
+          description: The time of a one-time reminder, or the DTSTART of `rrule`.
+        adaptive:
+          type: boolean
+        active:
+          type: boolean
+        conditionMetricKey:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 200
+      required:
+      - text
+    ReminderOccurrence:
+      type: object
+      properties:
+        reminderId:
+          type: string
+          format: uuid
+        fireAt:
+          type: string
+          format: date-time
+        text:
+          type: string
+        entryKind:
+          enum:
+          - workout
+          - meal
+          - weight
+          - sleep
+          - habit
+          - custom
+          - null
+          type: string
+          x-spec-enum-id: ba2bd2ffe5019d02
+          nullable: true
+          description: What the reminder is about.
+      required:
+      - entryKind
+      - fireAt
+      - reminderId
+      - text
+    ReminderPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reminder'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ReminderSchedule:
+      type: object
+      properties:
+        frequency:
+          enum:
+          - once
+          - daily
+          - weekly
+          - monthly
+          - yearly
+          type: string
+          x-spec-enum-id: 3fa7d857b91063b8
+        interval:
+          type: integer
+        hours:
+          type: array
+          items:
+            type: integer
+        minute:
+          type: integer
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: Monday is 0.
+        monthDays:
+          type: array
+          items:
+            type: integer
+          description: -1 is last.
+        weekOfMonth:
+          type: integer
+          nullable: true
+          description: -1 is last.
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - endDate
+      - frequency
+      - hours
+      - interval
+      - minute
+      - monthDays
+      - startDate
+      - weekOfMonth
+      - weekdays
     RenamedExercise:
       type: object
       properties:

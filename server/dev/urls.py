@@ -13,6 +13,7 @@ dev_urlpatterns = [
     path("demo-session", views.DemoSessionView.as_view()),
     path("id-token", views.IdTokenView.as_view()),
     path("mail", views.MailView.as_view()),
+    path("nudge-scan", views.NudgeScanView.as_view()),
     path("plan", views.PlanView.as_view()),
     path("usage", views.UsageView.as_view()),
 ]

@@ -1,6 +1,7 @@
 import re
 
 from django.conf import settings
+from django.utils import timezone
 from rest_framework import status
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
@@ -11,6 +12,8 @@ from chalkline.accounts.sessions import start_session
 from chalkline.accounts.views import AuthenticatedView, PublicView
 from chalkline.billing.quotas import get_current_usage
 from chalkline.events.publishing import publish_event
+from chalkline.nudges.serializers import NudgeSerializer
+from chalkline.nudges.services import send_nudge
 from dev.fakes.identity import build_claims, sign_id_token
 from dev.fakes.smtp import read_latest_subject
 from dev.seed.accounts import create_account, seed_demo_account
@@ -53,6 +56,12 @@ class MailView(PublicView):
         if match is None:
             raise NotFound
         return Response({"code": match[0]})
+
+
+class NudgeScanView(AuthenticatedView):
+    def post(self, request: Request) -> Response:
+        nudge = send_nudge(user=self.user, now=timezone.now())
+        return Response({"nudges": [NudgeSerializer(nudge).data] if nudge else []})
 
 
 class PlanView(AuthenticatedView):

@@ -15,9 +15,11 @@ export const addTagTypes = [
   "foods",
   "goals",
   "speech",
+  "notifications",
   "plans",
   "usage",
   "profile",
+  "reminders",
   "uploads",
   "workoutPlans",
   "starterPlans",
@@ -409,6 +411,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/metrics` }),
         providesTags: ["metrics"],
       }),
+      getNotifications: build.query<
+        GetNotificationsApiResponse,
+        GetNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications` }),
+        providesTags: ["notifications"],
+      }),
       listSubscriptionPlans: build.query<
         ListSubscriptionPlansApiResponse,
         ListSubscriptionPlansApiArg
@@ -475,6 +484,61 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/records/overview` }),
         providesTags: ["records"],
+      }),
+      listReminders: build.query<ListRemindersApiResponse, ListRemindersApiArg>(
+        {
+          query: () => ({ url: `/reminders` }),
+          providesTags: ["reminders"],
+        },
+      ),
+      createReminder: build.mutation<
+        CreateReminderApiResponse,
+        CreateReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reminders`,
+          method: "POST",
+          body: queryArg.reminderInputRequest,
+        }),
+        invalidatesTags: ["reminders"],
+      }),
+      getReminder: build.query<GetReminderApiResponse, GetReminderApiArg>({
+        query: (queryArg) => ({
+          url: `/reminders/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["reminders"],
+      }),
+      replaceReminder: build.mutation<
+        ReplaceReminderApiResponse,
+        ReplaceReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reminders/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.reminderInputRequest,
+        }),
+        invalidatesTags: ["reminders"],
+      }),
+      updateReminder: build.mutation<
+        UpdateReminderApiResponse,
+        UpdateReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reminders/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.patchedReminderInputRequest,
+        }),
+        invalidatesTags: ["reminders"],
+      }),
+      deleteReminder: build.mutation<
+        DeleteReminderApiResponse,
+        DeleteReminderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reminders/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["reminders"],
       }),
       createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>(
         {
@@ -758,6 +822,8 @@ export type RequestSpeechApiArg = {
 };
 export type ListMetricsApiResponse = /** status 200  */ MetricPage;
 export type ListMetricsApiArg = void;
+export type GetNotificationsApiResponse = /** status 200  */ Notifications;
+export type GetNotificationsApiArg = void;
 export type ListSubscriptionPlansApiResponse =
   /** status 200  */ SubscriptionPlanPage;
 export type ListSubscriptionPlansApiArg = void;
@@ -783,6 +849,30 @@ export type GetExerciseHistoryApiArg = {
 };
 export type GetRecordsOverviewApiResponse = /** status 200  */ RecordsOverview;
 export type GetRecordsOverviewApiArg = void;
+export type ListRemindersApiResponse = /** status 200  */ ReminderPage;
+export type ListRemindersApiArg = void;
+export type CreateReminderApiResponse = /** status 201  */ Reminder;
+export type CreateReminderApiArg = {
+  reminderInputRequest: ReminderInputRequest;
+};
+export type GetReminderApiResponse = /** status 200  */ Reminder;
+export type GetReminderApiArg = {
+  id: string;
+};
+export type ReplaceReminderApiResponse = /** status 200  */ Reminder;
+export type ReplaceReminderApiArg = {
+  id: string;
+  reminderInputRequest: ReminderInputRequest;
+};
+export type UpdateReminderApiResponse = /** status 200  */ Reminder;
+export type UpdateReminderApiArg = {
+  id: string;
+  patchedReminderInputRequest: PatchedReminderInputRequest;
+};
+export type DeleteReminderApiResponse = unknown;
+export type DeleteReminderApiArg = {
+  id: string;
+};
 export type CreateUploadApiResponse = /** status 201  */ Attachment;
 export type CreateUploadApiArg = {
   uploadRequest: UploadRequest;
@@ -1210,6 +1300,40 @@ export type GoalCard = {
   type: string;
   goal: Goal;
 };
+export type ReminderSchedule = {
+  frequency: "once" | "daily" | "weekly" | "monthly" | "yearly";
+  interval: number;
+  hours: number[];
+  minute: number;
+  /** Monday is 0. */
+  weekdays: number[];
+  /** -1 is last. */
+  monthDays: number[];
+  /** -1 is last. */
+  weekOfMonth: number | null;
+  startDate: string;
+  endDate: string | null;
+};
+export type ReminderCondition = {
+  metricKey: string;
+  metricLabel: string;
+};
+export type Reminder = {
+  id: string;
+  userId: string;
+  text: string;
+  rrule: string | null;
+  /** Null once it has ended. */
+  nextFireAt: string | null;
+  adaptive: boolean;
+  active: boolean;
+  schedule: ReminderSchedule;
+  condition: ReminderCondition | null;
+};
+export type ReminderCard = {
+  type: string;
+  reminder: Reminder;
+};
 export type MessageCard =
   | ({
       type: "saved";
@@ -1237,7 +1361,10 @@ export type MessageCard =
     } & DashboardCard)
   | ({
       type: "goal";
-    } & GoalCard);
+    } & GoalCard)
+  | ({
+      type: "reminder";
+    } & ReminderCard);
 export type FollowUp = {
   label: string;
   text: string;
@@ -1644,6 +1771,28 @@ export type MetricPage = {
   results: Metric[];
   next: string | null;
 };
+export type ReminderOccurrence = {
+  reminderId: string;
+  fireAt: string;
+  text: string;
+  /** What the reminder is about. */
+  entryKind:
+    | ("workout" | "meal" | "weight" | "sleep" | "habit" | "custom" | null)
+    | null;
+};
+export type Nudge = {
+  id: string;
+  reason: "recovery" | "new_pr" | "plateau" | "missed_goal" | "inconsistent";
+  sentAt: string;
+  messageId: string;
+  text: string;
+};
+export type Notifications = {
+  /** The earliest 60, in order. */
+  occurrences: ReminderOccurrence[];
+  /** From the last 24 hours of this sign-in. */
+  nudges: Nudge[];
+};
 export type DailyLimits = {
   messages: number;
   uploadBytes: number;
@@ -1764,6 +1913,30 @@ export type RecordsOverview = {
   latestRecord: RecordEvent | null;
   latestRecordChart: Chart | null;
   exercises: ExerciseSummary[];
+};
+export type ReminderPage = {
+  results: Reminder[];
+  next: string | null;
+};
+export type ReminderInputRequest = {
+  text: string;
+  /** In the profile's time zone. Null for a one-time reminder. */
+  rrule?: string | null;
+  /** The time of a one-time reminder, or the DTSTART of `rrule`. */
+  nextFireAt?: string;
+  adaptive?: boolean;
+  active?: boolean;
+  conditionMetricKey?: string | null;
+};
+export type PatchedReminderInputRequest = {
+  text?: string;
+  /** In the profile's time zone. Null for a one-time reminder. */
+  rrule?: string | null;
+  /** The time of a one-time reminder, or the DTSTART of `rrule`. */
+  nextFireAt?: string;
+  adaptive?: boolean;
+  active?: boolean;
+  conditionMetricKey?: string | null;
 };
 export type Attachment = {
   id: string;
@@ -1931,6 +2104,8 @@ export const {
   useRequestSpeechMutation,
   useListMetricsQuery,
   useLazyListMetricsQuery,
+  useGetNotificationsQuery,
+  useLazyGetNotificationsQuery,
   useListSubscriptionPlansQuery,
   useLazyListSubscriptionPlansQuery,
   useGetCurrentPlanQuery,
@@ -1945,6 +2120,14 @@ export const {
   useLazyGetExerciseHistoryQuery,
   useGetRecordsOverviewQuery,
   useLazyGetRecordsOverviewQuery,
+  useListRemindersQuery,
+  useLazyListRemindersQuery,
+  useCreateReminderMutation,
+  useGetReminderQuery,
+  useLazyGetReminderQuery,
+  useReplaceReminderMutation,
+  useUpdateReminderMutation,
+  useDeleteReminderMutation,
   useCreateUploadMutation,
   useDownloadUploadQuery,
   useLazyDownloadUploadQuery,

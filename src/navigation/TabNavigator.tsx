@@ -21,8 +21,8 @@ function renderFooter(props: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderFooter} screenOptions={{ headerShown: false }}>
-      {TABS.map((tab) => (
-        <Tab.Screen key={tab.name} {...tab} />
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
       ))}
     </Tab.Navigator>
   );

@@ -7,6 +7,7 @@ import { type LegalRoutes, legalScreens, signInLegalScreens } from '../features/
 import { type LogbookRoutes, logbookScreens } from '../features/logbook';
 import { type OnboardingRoutes, onboardingScreens } from '../features/onboarding';
 import { type ProgressRoutes, progressScreens } from '../features/progress';
+import { type ReminderRoutes, reminderScreens } from '../features/reminders';
 import { type SettingsRoutes, settingsScreens } from '../features/settings';
 import { type TrainingRoutes, trainingScreens } from '../features/training';
 
@@ -18,10 +19,10 @@ export type StackRoutes = AuthRoutes &
   LogbookRoutes &
   OnboardingRoutes &
   ProgressRoutes &
+  ReminderRoutes &
   SettingsRoutes &
   TrainingRoutes & {
     Import: undefined;
-    Reminders: undefined;
   };
 
 export const SIGNED_OUT_SCREENS: ScreenRegistry = { ...authScreens, ...signInLegalScreens };
@@ -35,6 +36,7 @@ export const SIGNED_IN_SCREENS: ScreenRegistry = {
   ...legalScreens,
   ...logbookScreens,
   ...progressScreens,
+  ...reminderScreens,
   ...settingsScreens,
   ...trainingScreens,
 };

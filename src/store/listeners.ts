@@ -1,21 +1,30 @@
+import { startBackgroundSync } from './backgroundSync';
 import type { AppStartListening } from './hooks';
 import { startQueryPersistence } from './queryPersistence';
 import { startSessionListeners } from '../api';
-import { startEntryListeners } from '../entries';
+import { startEntryListeners, startLiveUpdates } from '../entries';
 import { startChatListeners } from '../features/chat';
 import { startFoodListeners } from '../features/foods';
 import { startLogbookListeners } from '../features/logbook';
+<<<<<<< Updated upstream
 import { startHomeScreenListeners, startProgressListeners } from '../features/progress';
+=======
+import { startProgressListeners } from '../features/progress';
+import { startNotificationListeners } from '../features/reminders';
+>>>>>>> Stashed changes
 import { startTrainingListeners } from '../features/training';
 
 export function startListeners(startListening: AppStartListening): void {
   startSessionListeners(startListening);
   startQueryPersistence(startListening);
   startEntryListeners(startListening);
+  startLiveUpdates(startListening);
+  startBackgroundSync(startListening);
   startChatListeners(startListening);
   startFoodListeners(startListening);
   startHomeScreenListeners(startListening);
   startLogbookListeners(startListening);
+  startNotificationListeners(startListening);
   startProgressListeners(startListening);
   startTrainingListeners(startListening);
 }

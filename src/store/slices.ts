@@ -1,7 +1,11 @@
 import { api, connectivitySlice, profileSlice, sessionSlice } from '../api';
 import { entryCacheSlice, outboxSlice, syncStatusSlice } from '../entries';
 import { composerSlice, threadSlice } from '../features/chat';
+<<<<<<< Updated upstream
 import { homeScreenSlice } from '../features/progress';
+=======
+import { notificationsSlice } from '../features/reminders';
+>>>>>>> Stashed changes
 import { trainingSlice } from '../features/training';
 import { navigationSlice } from '../navigation/navigationSlice';
 
@@ -12,6 +16,7 @@ export const PERSISTED_SLICES = [
   profileSlice,
   composerSlice,
   threadSlice,
+  notificationsSlice,
   trainingSlice,
   homeScreenSlice,
 ] as const;

@@ -1,0 +1,1 @@
+"""What the coach says unprompted: nudges, and the text of adaptive reminders."""

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.nudges import views
+
+urlpatterns = [path("notifications", views.NotificationsView.as_view())]

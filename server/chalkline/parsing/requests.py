@@ -16,6 +16,7 @@ from chalkline.parsing.questions.requests import (
     parse_progress_request,
     parse_question,
 )
+from chalkline.parsing.reminders.requests import parse_reminder_follow_up, parse_reminder_request
 from chalkline.parsing.training import parse_training_request
 
 RequestParser = Callable[[str, ParseContext], Sequence[Command]]
@@ -29,6 +30,7 @@ MESSAGE_PARSERS: tuple[RequestParser, ...] = (
 
 # Requests of one sentence, which can share a message with entries.
 SENTENCE_PARSERS: tuple[RequestParser, ...] = (
+    parse_reminder_request,
     parse_memory_request,
     parse_meal_repeat,
     parse_progress_request,
@@ -37,7 +39,7 @@ SENTENCE_PARSERS: tuple[RequestParser, ...] = (
 )
 
 # Sentences about an earlier message's entry. After a note, "that" means the note instead.
-FOLLOW_UP_PARSERS: tuple[RequestParser, ...] = (parse_follow_up,)
+FOLLOW_UP_PARSERS: tuple[RequestParser, ...] = (parse_reminder_follow_up, parse_follow_up)
 
 
 def parse_request(

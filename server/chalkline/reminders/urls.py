@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.reminders import views
+
+urlpatterns = [
+    path("reminders", views.ReminderListView.as_view()),
+    path("reminders/<uuid:id>", views.ReminderView.as_view()),
+]

@@ -13,6 +13,7 @@ from chalkline.workflows.profile import update_profile
 from dev.seed.chat import seed_chat
 from dev.seed.logbook import FIVE_YEARS_IN_DAYS, seed_logbook
 from dev.seed.progress import seed_progress
+from dev.seed.reminders import seed_nudge, seed_reminders
 from dev.seed.training import seed_training
 
 History = Literal["demo", "large"]
@@ -21,7 +22,13 @@ DEMO_EMAIL = "demo@example.com"
 DEMO_PROFILE = {"display_name": "Sam", "goal_type": "lose_fat"}
 
 # Each runs once for a new account, in this order, after its logbook is filled.
-FEATURE_SEEDS: list[Callable[[User], None]] = [seed_progress, seed_training, seed_chat]
+FEATURE_SEEDS: list[Callable[[User], None]] = [
+    seed_progress,
+    seed_training,
+    seed_reminders,
+    seed_chat,
+    seed_nudge,
+]
 
 
 @transaction.atomic

@@ -33,7 +33,7 @@ const isLifecycleTrigger = isAnyOf(
 );
 
 /** Exponential, with jitter so that phones do not all return at once after an outage. */
-function getRetryDelayMs(failureCount: number): number {
+export function getRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** failureCount);
   return delayMs * (0.5 + Math.random() / 2);
 }

@@ -12,6 +12,7 @@ from chalkline.coach.cards.progress import (
     EvidenceCardSerializer,
     GoalCardSerializer,
 )
+from chalkline.coach.cards.reminders import ReminderCardSerializer
 from chalkline.coach.cards.saved import SavedCardSerializer
 from chalkline.coach.cards.training import ExerciseTargetCardSerializer, WorkoutPlanCardSerializer
 
@@ -25,6 +26,7 @@ CARD_SERIALIZERS: list[type[CardSerializer]] = [
     EvidenceCardSerializer,
     DashboardCardSerializer,
     GoalCardSerializer,
+    ReminderCardSerializer,
 ]
 
 

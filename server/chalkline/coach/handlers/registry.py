@@ -11,6 +11,8 @@ from chalkline.coach.handlers import (
     follow_ups,
     meals,
     memory,
+    reminder_changes,
+    reminder_creation,
     workout_plans,
     workouts,
 )
@@ -25,6 +27,12 @@ from chalkline.parsing.commands.entries import LogHabit, LogMetric, LogSleep, Lo
 from chalkline.parsing.commands.follow_ups import CorrectEntry, DeleteEntry, RepeatSet, UndoChange
 from chalkline.parsing.commands.meals import CorrectMeal, LogMeal, RepeatMeal
 from chalkline.parsing.commands.memory import ForgetFact, ListFacts, RememberFact
+from chalkline.parsing.commands.reminders import (
+    ChangeReminderStatus,
+    CreateReminder,
+    ListReminders,
+    MoveReminder,
+)
 from chalkline.parsing.commands.training import CreateWorkoutPlan, GenerateWorkoutPlan, StartWorkout
 
 Handler = Callable[[Any, CommandContext], Reply]
@@ -52,6 +60,9 @@ WRITE_HANDLERS: dict[type[Command], Handler] = {
     CreateWorkoutPlan: workout_plans.handle_create_workout_plan,
     GenerateWorkoutPlan: workout_plans.handle_generate_workout_plan,
     StartWorkout: workouts.handle_start_workout,
+    CreateReminder: reminder_creation.handle_create_reminder,
+    MoveReminder: reminder_changes.handle_move_reminder,
+    ChangeReminderStatus: reminder_changes.handle_change_reminder_status,
     **PROGRESS_WRITE_HANDLERS,
 }
 
@@ -60,5 +71,6 @@ QUERY_HANDLERS: dict[type[Command], Handler] = {
     ReferToProfessional: conversation.handle_referral,
     AnswerSmallTalk: conversation.handle_small_talk,
     ListFacts: memory.handle_list_facts,
+    ListReminders: reminder_changes.handle_list_reminders,
     **PROGRESS_QUERY_HANDLERS,
 }

@@ -6,6 +6,7 @@ import { RememberedFactsCard } from './RememberedFactsCard';
 import { SavedEntryCard } from './SavedEntryCard';
 import type { MessageCard } from '../../../api';
 import { ChartCard, DashboardCard, EvidenceCard, GoalCard } from '../../progress';
+import { ReminderReplyCard } from '../../reminders';
 import { ExerciseTargetCard, WorkoutPlanCard } from '../../training';
 
 interface ReplyCardProps {
@@ -30,6 +31,8 @@ export function ReplyCard({ card, location }: ReplyCardProps): ReactElement {
       return <DashboardCard card={card} />;
     case 'goal':
       return <GoalCard card={card} />;
+    case 'reminder':
+      return <ReminderReplyCard card={card} />;
     case 'workout_plan':
       return <WorkoutPlanCard card={card} />;
     case 'exercise_target':

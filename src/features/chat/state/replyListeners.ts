@@ -17,6 +17,7 @@ const CHAT_WRITABLE_TAGS = [
   'dashboards',
   'facts',
   'goals',
+  'reminders',
   'usage',
   'workoutPlans',
   'workoutSessions',

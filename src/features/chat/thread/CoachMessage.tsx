@@ -7,6 +7,7 @@ import type { Message } from '../../../api';
 import { Banner, Column, RiseIn, Text, useErrorToast } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
+import { NudgePermissionOffer } from '../../reminders';
 import { ReplyCard } from '../cards/ReplyCard';
 import { resendMessage } from '../state/chatThunks';
 
@@ -61,6 +62,7 @@ export function CoachMessage({ message, isLatest, isNew }: CoachMessageProps) {
       ))}
       <Paragraph text={message.closingText} />
       {isLatest && <ReplyActions reply={message} />}
+      {isLatest && !message.inReplyTo && <NudgePermissionOffer />}
     </Column>
   );
 }

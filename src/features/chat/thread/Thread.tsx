@@ -7,6 +7,7 @@ import { DayLabel } from './DayLabel';
 import { selectThreadItems, type ThreadItem } from './threadItems';
 import { ThreadSkeleton } from './ThreadSkeleton';
 import { useAutoScroll } from './useAutoScroll';
+import { useLinkedMessage } from './useLinkedMessage';
 import { DeliveredUserMessage, QueuedUserMessage } from './UserMessage';
 import { useLazyListMessagesQuery } from '../../../api';
 import { Column, IconButton, RiseIn, TextButton } from '../../../components';
@@ -38,6 +39,7 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
 
   useScrollToTop(listRef);
   useAutoScroll(listRef, items.find(isNew), isScrolledBack);
+  useLinkedMessage(listRef, items);
 
   function loadEarlierMessages() {
     if (hasEarlierMessages) void fetchPage({ before: messages.at(-1)?.sequence });
@@ -83,6 +85,9 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
         ListFooterComponent={renderEarlierMessagesRow()}
         onEndReached={isError ? undefined : loadEarlierMessages}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onScrollToIndexFailed={({ averageItemLength, index }) =>
+          listRef.current?.scrollToOffset({ offset: averageItemLength * index })
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { DateTimeRow } from './DateTimeRow';
+import { DateTimeRow } from '../../../services/DateTimeRow';
 import { Button, ListGroup, ListRow, Sheet, TextField } from '../../../components';
 import { type Entry, MAX_NOTE_LENGTH } from '../../../entries';
 import { t } from '../../../i18n';

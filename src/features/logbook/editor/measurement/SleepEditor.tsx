@@ -15,7 +15,7 @@ import { selectSleepEntries, type SleepEntry } from '../../../../entries';
 import { t } from '../../../../i18n';
 import { formatDecimalInput } from '../../../../lib';
 import { useAppSelector } from '../../../../store/hooks';
-import { DateTimeRow } from '../DateTimeRow';
+import { DateTimeRow } from '../../../../services/DateTimeRow';
 import { useEditedEntry } from '../EditedEntryContext';
 import type { EditorProps } from '../editorProps';
 import { EntryForm } from '../EntryForm';

@@ -1,6 +1,6 @@
-import { type IconName, ListRow } from '../../../components';
-import type { DateTimePickerProps } from '../../../services/DateTimePicker';
-import { useServices } from '../../../services/ServicesContext';
+import { type IconName, ListRow } from '../components';
+import type { DateTimePickerProps } from './DateTimePicker';
+import { useServices } from './ServicesContext';
 
 export function DateTimeRow({ icon, ...pickerProps }: DateTimePickerProps & { icon: IconName }) {
   const { DateTimePicker } = useServices();

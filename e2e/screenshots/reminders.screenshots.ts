@@ -1,0 +1,77 @@
+import { sendMessage } from '../support/chat';
+import { pressButton } from '../support/entries';
+import { expect, test } from '../support/fixtures';
+import { CARDIO_REQUEST, pressDevMenuButton, pushPlateau } from '../support/reminders';
+
+const UNUSUAL_REMINDERS = [
+  {
+    text: 'Take progress photos in the same light, then measure your waist',
+    rrule: 'FREQ=MONTHLY;BYDAY=1MO;BYHOUR=7;BYMINUTE=30',
+  },
+  {
+    text: 'Drink water',
+    rrule: 'FREQ=DAILY;BYHOUR=9,11,13,15,17;BYMINUTE=0',
+    adaptive: true,
+    conditionMetricKey: 'custom:water',
+  },
+  { text: 'Book a massage', nextFireAt: new Date(Date.now() + 86_400_000).toISOString() },
+];
+
+test('reminder list and editor', async ({ page, signIn, captureScreen }) => {
+  await signIn({ history: 'demo' });
+  await captureScreen('reminders-demo-nudge');
+  await pressButton(page, 'Reminders');
+  await captureScreen('reminders-list');
+
+  await pressButton(page, /^Do cardio/);
+  await captureScreen('reminders-editor');
+  await pressButton(page, /^Only if I’m behind/);
+  await captureScreen('reminders-condition');
+  await page.getByText('Protein', { exact: true }).last().click();
+  await pressButton(page, 'Save changes');
+
+  await pressButton(page, 'Developer menu');
+  await page.getByRole('switch', { name: 'Allow notifications' }).click();
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await captureScreen('reminders-denied');
+});
+
+test('reminder list states', async ({ page, context, signIn, captureScreen }) => {
+  const { api } = await signIn();
+  await pressButton(page, 'Reminders');
+  await captureScreen('reminders-empty');
+
+  await pressButton(page, 'Add a reminder');
+  await page.getByText('Once', { exact: true }).click();
+  await pressButton(page, 'Add reminder');
+  await captureScreen('reminders-editor-invalid');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
+
+  for (const reminder of UNUSUAL_REMINDERS) await api.post('/reminders', reminder);
+  await expect(page.getByRole('switch')).toHaveCount(UNUSUAL_REMINDERS.length);
+  await context.setOffline(true);
+  await captureScreen('reminders-offline');
+});
+
+test('reminder list loading and error', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+  await page.route('**/reminders', async (route) => {
+    await captureScreen('reminders-loading');
+    await route.abort();
+  });
+  await pressButton(page, 'Reminders');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('reminders-error');
+});
+
+test('reminder and nudge in chat', async ({ page, signIn, captureScreen }) => {
+  const { api } = await signIn();
+  await sendMessage(page, CARDIO_REQUEST);
+  await captureScreen('reminders-chat');
+
+  await pushPlateau(api);
+  await pressDevMenuButton(page, 'Run the nudge scan');
+  await expect(page.getByRole('button', { name: /^Notification/ })).toBeVisible();
+  await captureScreen('reminders-nudge');
+});

@@ -1,0 +1,89 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from chalkline.reminders.errors import MAX_REMINDER_COUNT
+from chalkline.reminders.models import Reminder
+from chalkline.reminders.tasks import advance_due_reminders
+from chalkline.reminders.tests.helpers import list_reminders, post_reminder
+
+
+def create_reminder_url(api_client, **fields):
+    return f"/api/v1/reminders/{post_reminder(api_client, **fields).json()['id']}"
+
+
+def test_rule_takes_its_time_of_day_from_the_given_start(api_client):
+    post_reminder(api_client, "FREQ=WEEKLY;BYDAY=MO", nextFireAt="2027-01-01T07:15:00Z")
+
+    assert list_reminders(api_client)[0]["nextFireAt"] == "2027-01-11T07:15:00Z"
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_code"),
+    [
+        ({"rrule": "FREQ=MINUTELY"}, "schedule_too_frequent"),
+        ({"rrule": "whenever"}, "invalid_schedule"),
+        ({"rrule": None, "nextFireAt": "2027-01-08T14:00:00Z"}, "schedule_in_past"),
+        ({"rrule": None}, "invalid_input"),
+        ({"text": " "}, "invalid_input"),
+        ({"conditionMetricKey": "luck"}, "unknown_metric"),
+    ],
+)
+def test_invalid_reminder_is_refused(api_client, fields, expected_code):
+    response = post_reminder(api_client, **fields)
+
+    assert (response.status_code, response.json()["code"]) == (400, expected_code)
+
+
+def test_reminder_over_the_limit_is_refused(api_client):
+    for _ in range(MAX_REMINDER_COUNT):
+        post_reminder(api_client)
+
+    assert post_reminder(api_client).json()["code"] == "reminder_limit_reached"
+
+
+def test_pausing_keeps_the_schedule(api_client):
+    reminder = api_client.patch(create_reminder_url(api_client), {"active": False}).json()
+
+    assert (reminder["active"], reminder["schedule"]["hours"]) == (False, [18])
+
+
+def test_deleted_reminder_leaves_the_list(api_client):
+    api_client.delete(create_reminder_url(api_client))
+
+    assert list_reminders(api_client) == []
+
+
+@pytest.mark.parametrize("method", ["GET", "PUT", "PATCH", "DELETE"])
+def test_reminder_of_another_user_is_not_found(api_client, other_api_client, method):
+    assert other_api_client.generic(method, create_reminder_url(api_client)).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("rule", "zone", "expected"),
+    [
+        ("FREQ=DAILY", "America/New_York", "2027-01-08T23:00:00Z"),
+        ("FREQ=DAILY", "Asia/Tokyo", "2027-01-09T09:00:00Z"),
+        (None, "America/New_York", "2027-01-08T23:00:00Z"),
+        pytest.param(None, "Asia/Tokyo", "2027-01-08T18:00:00Z", id="unless that is past"),
+    ],
+)
+def test_travel_keeps_the_wall_clock_time(api_client, rule, zone, expected):
+    post_reminder(api_client, rule, nextFireAt="2027-01-08T18:00:00Z")
+
+    api_client.put("/api/v1/profile", {"timezone": zone})
+
+    assert list_reminders(api_client)[0]["nextFireAt"] == expected
+
+
+@pytest.mark.parametrize(
+    ("rule", "expected"),
+    [("FREQ=DAILY", (datetime(2027, 1, 11, 18, tzinfo=UTC), True)), (None, (None, False))],
+)
+def test_poll_advances_past_every_missed_occurrence(api_client, time_machine, rule, expected):
+    post_reminder(api_client, rule, nextFireAt="2027-01-08T18:00:00Z")
+    time_machine.shift(timedelta(days=3))
+
+    advance_due_reminders()
+
+    assert Reminder.objects.values_list("next_fire_at", "active").get() == expected
