@@ -1,6 +1,7 @@
 import type { AppStartListening, AppThunk, RootState } from './hooks';
 import { appLaunched, selectAccountId, selectSessionStatus } from '../api';
 import { selectIsEntryCacheLoaded, sendQueuedMessages, syncEntries } from '../entries';
+import { refreshHomeWidgets } from '../features/progress';
 import { syncNotifications } from '../features/reminders';
 
 /** These run in order, and one that fails stops no other. */
@@ -8,6 +9,7 @@ const SYNC_STEPS: (() => AppThunk<Promise<unknown>>)[] = [
   syncEntries,
   sendQueuedMessages,
   syncNotifications,
+  refreshHomeWidgets,
 ];
 
 function selectIsLaunchFinished(state: RootState): boolean {

@@ -6,12 +6,8 @@ import { startEntryListeners, startLiveUpdates } from '../entries';
 import { startChatListeners } from '../features/chat';
 import { startFoodListeners } from '../features/foods';
 import { startLogbookListeners } from '../features/logbook';
-<<<<<<< Updated upstream
 import { startHomeScreenListeners, startProgressListeners } from '../features/progress';
-=======
-import { startProgressListeners } from '../features/progress';
 import { startNotificationListeners } from '../features/reminders';
->>>>>>> Stashed changes
 import { startTrainingListeners } from '../features/training';
 
 export function startListeners(startListening: AppStartListening): void {

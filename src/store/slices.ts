@@ -1,11 +1,8 @@
 import { api, connectivitySlice, profileSlice, sessionSlice } from '../api';
 import { entryCacheSlice, outboxSlice, syncStatusSlice } from '../entries';
 import { composerSlice, threadSlice } from '../features/chat';
-<<<<<<< Updated upstream
 import { homeScreenSlice } from '../features/progress';
-=======
 import { notificationsSlice } from '../features/reminders';
->>>>>>> Stashed changes
 import { trainingSlice } from '../features/training';
 import { navigationSlice } from '../navigation/navigationSlice';
 
