@@ -5,12 +5,11 @@ import os
 from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
-from chalkline.core.body_limit import BodyLimitMiddleware
-
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 django_application = get_asgi_application()
 
-# Consumers import models, so they load after Django is set up.
+# These import models, so they load after Django is set up.
+from chalkline.accounts.body_limit import BodyLimitMiddleware  # noqa: E402
 from chalkline.events.routing import websocket_router  # noqa: E402
 
 application = ProtocolTypeRouter(

@@ -8,7 +8,12 @@ os.environ.setdefault("DATABASE_URL", "postgres:///chalkline")
 os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")
 os.environ.setdefault("LOG_FORMAT", "text")
 os.environ.setdefault("LOG_LEVEL", "WARNING")
+os.environ.setdefault("LOG_REDACTION", "false")
+# Scripts and tests send requests faster than a person can.
+os.environ.setdefault("USER_REQUESTS_PER_MINUTE", "100000")
+os.environ.setdefault("FILE_REQUESTS_PER_MINUTE", "100000")
 # Every local client has the same IP address.
+os.environ.setdefault("ANONYMOUS_REQUESTS_PER_MINUTE", "100000")
 os.environ.setdefault("LOGIN_CODES_PER_IP_PER_HOUR", "10000")
 
 from config.env import BASE_DIR, env

@@ -1,6 +1,5 @@
 """Sign-in by a one-time code sent by e-mail."""
 
-import ipaddress
 import logging
 import secrets
 from datetime import timedelta
@@ -18,7 +17,9 @@ from chalkline.accounts.errors import (
     TooManyLoginCodesError,
 )
 from chalkline.accounts.models import LoginCode
+from chalkline.core.connections import release_database_connection
 from chalkline.core.locks import acquire_transaction_lock
+from chalkline.core.rate_limits import get_client_network
 
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
@@ -35,6 +36,7 @@ def send_login_code(*, email: str, ip_address: str) -> None:
         f"Enter {code} in Chalkline to sign in. It works once, for {CODE_LIFETIME_MINUTES} minutes."
         "\n\nIf you didn’t ask for it, you can ignore this e-mail.\n"
     )
+    release_database_connection()
     try:
         send_mail(f"{code} is your Chalkline code", body, None, [email])
     except (OSError, ValueError) as error:
@@ -92,12 +94,3 @@ def is_redeemable(login_code: LoginCode) -> bool:
 def hash_code(email: str, code: str) -> str:
     # A keyed hash, because an unkeyed hash of six digits is reversed by enumeration.
     return salted_hmac("login-code", f"{email}:{code}", algorithm="sha256").hexdigest()
-
-
-def get_client_network(ip_address: str) -> str:
-    """Return the rate limit key of `ip_address`. An IPv6 client controls a whole /64."""
-    try:
-        address = ipaddress.IPv6Address(ip_address)
-    except ValueError:
-        return ip_address
-    return str(address.ipv4_mapped or ipaddress.IPv6Network((int(address), 64), strict=False))

@@ -11,6 +11,7 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 from chalkline.accounts.models import DeviceSession, User
 
 SESSION_ID_CLAIM = "sid"
+MAX_SESSION_COUNT = 100
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,9 @@ class TokenPair:
 
 
 def start_session(user: User) -> TokenPair:
+    """Add a session. At `MAX_SESSION_COUNT`, it replaces the least recently refreshed one."""
+    excess_sessions = user.device_sessions.order_by("-refreshed_at")[MAX_SESSION_COUNT - 1 :]
+    DeviceSession.objects.filter(id__in=excess_sessions).delete()
     return issue_tokens(DeviceSession.objects.create(user=user))
 
 

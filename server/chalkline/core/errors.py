@@ -1,8 +1,11 @@
 """The API's one error shape: `{code, message, fields?}`."""
 
+import logging
 from collections.abc import Iterator
 from typing import Any
 
+from botocore import exceptions as storage_errors
+from django.db import InterfaceError, OperationalError
 from django.http import HttpRequest, JsonResponse
 from rest_framework import exceptions, status
 from rest_framework.response import Response
@@ -16,10 +19,27 @@ ERRORS_BY_STATUS = {
     404: {"code": "not_found", "message": "We couldn’t find that."},
     405: {"code": "method_not_allowed", "message": "That method isn’t allowed here."},
     406: {"code": "not_acceptable", "message": "Responses are only available as JSON."},
+    413: {"code": "request_too_large", "message": "That’s too large to send."},
     415: {"code": "unsupported_media_type", "message": "That content type isn’t supported."},
     429: {"code": "rate_limited", "message": "Too many tries. Wait a moment and try again."},
     500: {"code": "server_error", "message": "Something went wrong on our side. Try again."},
+    503: {"code": "service_unavailable", "message": "Chalkline is briefly unavailable. Try again."},
 }
+# PostgreSQL or the S3 storage is unreachable or overloaded, so a retry can succeed.
+OUTAGE_ERRORS = (
+    InterfaceError,
+    OperationalError,
+    storage_errors.ConnectionError,
+    storage_errors.HTTPClientError,
+)
+
+logger = logging.getLogger(__name__)
+
+
+class ServiceUnavailableError(exceptions.APIException):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    # DRF sends `wait` as Retry-After, in seconds.
+    wait = 5
 
 
 class ApiError(Exception):
@@ -60,6 +80,9 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         return Response({"code": error.code, "message": error.message}, error.status_code)
     if isinstance(error, exceptions.ValidationError):
         return Response(build_validation_error(error.detail), error.status_code)
+    if isinstance(error, OUTAGE_ERRORS):
+        logger.error("A backing service is unavailable", exc_info=error)
+        error = ServiceUnavailableError()
     response = exception_handler(error, context)
     if response is not None:
         response.data = ERRORS_BY_STATUS[response.status_code]

@@ -10,6 +10,9 @@ from chalkline.core.serializers import CamelCaseSerializer
 
 
 class ApiView(APIView):
+    # The methods that read or build a whole file, which have a lower rate limit.
+    file_methods: tuple[str, ...] = ()
+
     def validate_body(
         self, serializer_class: type[CamelCaseSerializer], *, partial: bool = False
     ) -> dict[str, Any]:

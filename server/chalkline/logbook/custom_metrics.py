@@ -3,16 +3,26 @@
 from collections.abc import Sequence
 
 from chalkline.accounts.models import User
+from chalkline.core.errors import ApiError
 from chalkline.core.text import format_key
 from chalkline.logbook.models import CustomMetricDef
 from chalkline.logbook.payloads import Aggregation, EntryData
 
 DEFAULT_AGGREGATIONS: dict[str, Aggregation] = {"steps": "sum", "water": "sum", "mood": "avg"}
+MAX_CUSTOM_METRIC_COUNT = 500
+
+
+class CustomMetricLimitError(ApiError):
+    code = "metric_limit_reached"
+    message = f"You can track up to {MAX_CUSTOM_METRIC_COUNT} metrics of your own."
 
 
 def save_custom_metric(
     *, user: User, key: str, label: str, unit: str, aggregation: Aggregation
 ) -> CustomMetricDef:
+    other_metrics = CustomMetricDef.objects.filter(user=user).exclude(key=key)
+    if other_metrics.count() >= MAX_CUSTOM_METRIC_COUNT:
+        raise CustomMetricLimitError
     metric, _ = CustomMetricDef.objects.update_or_create(
         user=user, key=key, defaults={"label": label, "unit": unit, "aggregation": aggregation}
     )

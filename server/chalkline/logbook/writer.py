@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from chalkline.accounts.models import User
 from chalkline.catalog.services import remember_foods
+from chalkline.core.errors import ApiError
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
 from chalkline.logbook.custom_metrics import define_missing_metrics
@@ -28,6 +29,13 @@ from chalkline.logbook.rows import (
 BATCH_SIZE = 2_000
 CURSOR_STEP = timedelta(microseconds=1)
 VERSION_STEP = timedelta(milliseconds=1)
+MAX_ENTRY_COUNT = 500_000
+MAX_UNCOUNTED_BATCH_SIZE = 20
+
+
+class LogbookFullError(ApiError):
+    code = "entry_limit_reached"
+    message = f"Your logbook holds up to {MAX_ENTRY_COUNT:,} entries, and these won’t fit."
 
 
 def lock_logbook(user: User) -> None:
@@ -63,6 +71,7 @@ def write_entries(
     """
     if not entries:
         return []
+    check_capacity(user, sum(entry.id not in stored_rows for entry in entries))
     first_cursor = get_next_cursor(user)
     saved_entries = [
         replace(normalize_entry(entry), changed_at=first_cursor + index * CURSOR_STEP)
@@ -77,6 +86,14 @@ def write_entries(
     remember_foods(user=user, meals=map(get_meal_values, meals))
     publish_event(user.id, "entries")
     return saved_entries
+
+
+def check_capacity(user: User, new_entry_count: int) -> None:
+    # Everyday logging is exempt, because counting takes longer as the logbook grows.
+    if new_entry_count <= MAX_UNCOUNTED_BATCH_SIZE:
+        return
+    if Entry.objects.filter(user=user).count() + new_entry_count > MAX_ENTRY_COUNT:
+        raise LogbookFullError
 
 
 def get_next_cursor(user: User) -> datetime:

@@ -16,6 +16,7 @@ from chalkline.training.services import lock_training
 
 SESSIONS_TAG = "workoutSessions"
 INACTIVITY_TIMEOUT = timedelta(hours=3)
+MAX_SESSION_COUNT = 5_000
 
 
 class WorkoutInProgressError(ApiError):
@@ -42,9 +43,12 @@ def save_workout_session(
         return later_version
     # The plan may have been deleted while the phone was offline.
     plan = user.workout_plans.filter(id=plan_id).first() if plan_id else None
-    session, _ = sessions.update_or_create(
+    session, is_created = sessions.update_or_create(
         client_id=session_id, defaults={"plan": plan, "updated_at": updated_at, **fields}
     )
+    if is_created:
+        # A session holds only a workout's position. Its sets stay in the logbook.
+        sessions.filter(id__in=sessions.order_by("-updated_at")[MAX_SESSION_COUNT:]).delete()
     return session
 
 

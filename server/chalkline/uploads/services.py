@@ -9,6 +9,7 @@ from django.db import IntegrityError
 from chalkline.accounts.models import User
 from chalkline.billing.plans import UpgradeRequiredError, get_subscription_plan
 from chalkline.billing.quotas import consume_upload_quota, refund_upload_quota
+from chalkline.core.connections import release_database_connection
 from chalkline.uploads.errors import FileTooLargeError
 from chalkline.uploads.models import Attachment, AttachmentKind
 from chalkline.uploads.selectors import get_attachment, list_attachments
@@ -47,6 +48,7 @@ def validate_upload(user: User, kind: str, byte_count: int) -> None:
 
 
 def store_attachment(attachment: Attachment, source: IO[bytes]) -> None:
+    release_database_connection()
     with TemporaryFile() as sanitized:
         attachment.content_type = sanitize_media(source, sanitized, attachment.kind)
         attachment.file.save(attachment.kind, File(sanitized))

@@ -8,6 +8,7 @@ from django.db.models.fields.files import FieldFile
 from django.http import StreamingHttpResponse
 from rest_framework import status
 
+from chalkline.core.connections import release_database_connection
 from chalkline.uploads.models import Attachment
 
 CHUNK_BYTES = 256 * 1024
@@ -26,12 +27,14 @@ def parse_byte_range(header: str, file_size: int) -> range | None:
 async def read_chunks(file: FieldFile, offsets: range) -> AsyncIterator[bytes]:
     # Under ASGI, Django reads a synchronous iterator whole before it sends any of it.
     with await sync_to_async(file.open)("rb"):
-        file.seek(offsets.start)
+        # On S3, the first access downloads the object, which must not block the event loop.
+        await sync_to_async(lambda: file.seek(offsets.start))()
         for offset in offsets[::CHUNK_BYTES]:
             yield await sync_to_async(file.read)(min(CHUNK_BYTES, offsets.stop - offset))
 
 
 def build_file_response(attachment: Attachment, range_header: str) -> StreamingHttpResponse:
+    release_database_connection()
     file_size = attachment.file.size
     requested_offsets = parse_byte_range(range_header, file_size)
     offsets = requested_offsets or range(file_size)

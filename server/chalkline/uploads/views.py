@@ -18,6 +18,7 @@ from chalkline.uploads.streaming import build_file_response
 
 class UploadListView(AuthenticatedView):
     parser_classes = [MultiPartParser]
+    file_methods = ("POST",)
 
     @extend_schema(
         operation_id="create_upload",

@@ -6,4 +6,5 @@ from config.settings.base import *
 from config.settings.billing import *
 from config.settings.jobs import *
 from config.settings.llm import *
+from config.settings.logs import *
 from config.settings.storage import *

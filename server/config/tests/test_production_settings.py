@@ -65,6 +65,14 @@ def test_server_refuses_to_start_without_a_secret_key():
     assert "SECRET_KEY" in result.stderr
 
 
+def test_deployment_checks_give_no_warning():
+    script = "from django.core import management; management.call_command('check', '--deploy')"
+
+    result = run_script(script, ENVIRONMENT)
+
+    assert result.stdout == "System check identified no issues (0 silenced).\n", result.stderr
+
+
 def test_no_dev_route_is_served(report):
     assert set(report["dev_statuses"]) == {404}
 

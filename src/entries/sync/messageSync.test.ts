@@ -76,6 +76,16 @@ test('the daily limit pauses messages but not entry writes', async () => {
   expect(backend.entries).toHaveLength(1);
 });
 
+test('a per-minute rate limit is not shown as the daily limit', async () => {
+  handleChat(() => buildErrorResponse(429, 'rate_limited'));
+  const { store } = await launchSyncedStore();
+
+  await store.dispatch(queueMessage({ text: 'too fast' }));
+  await waitForState(store, (state) => !hasStatus('sending')(state));
+
+  expect(selectQueuedMessages(store.getState())).toMatchObject([{ status: 'offline' }]);
+});
+
 test('a refused message blocks no later one', async () => {
   const requests = handleChat(({ text }) => text === 'invalid' && buildErrorResponse(400));
   const { store } = await launchSyncedStore();

@@ -13,7 +13,8 @@ export interface QueuedMessage extends OutboxMessage {
 }
 
 function getQueueStatus(isOnline: boolean, failure: ApiFailure | null): QueuedMessage['status'] {
-  if (failure?.kind === 'rateLimited') return 'limited';
+  // `rate_limited` passes within a minute. The other codes are daily quotas.
+  if (failure?.kind === 'rateLimited' && failure.body?.code !== 'rate_limited') return 'limited';
   return isOnline && !failure ? 'sending' : 'offline';
 }
 

@@ -5,9 +5,9 @@ import pytest
 from django.core import mail
 from rest_framework.test import APIClient
 
-from chalkline.accounts.login_codes import get_client_network
 from chalkline.accounts.models import LoginCode, User
 from chalkline.accounts.tests.builders import build_bearer_client
+from chalkline.core.rate_limits import get_client_network
 from chalkline.core.tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db

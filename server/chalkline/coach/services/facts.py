@@ -7,6 +7,7 @@ from chalkline.accounts.models import User
 from chalkline.coach.errors import TooManyFactsError
 from chalkline.coach.models import UserFact
 from chalkline.coach.selectors import list_user_facts
+from chalkline.core.locks import acquire_transaction_lock
 from chalkline.parsing.conversation.phrases import simplify_text
 from chalkline.parsing.memory.facts import classify_fact
 
@@ -17,6 +18,7 @@ STOP_WORDS = {"a", "am", "an", "have", "i", "im", "is", "my", "the"}
 @transaction.atomic
 def create_user_fact(*, user: User, text: str) -> UserFact:
     """Store `text`, replacing the facts that it restates."""
+    acquire_transaction_lock(f"facts:{user.id}")
     fact = UserFact(user=user)
     set_fact_text(fact, text)
     existing_facts = list_user_facts(user)
@@ -28,8 +30,9 @@ def create_user_fact(*, user: User, text: str) -> UserFact:
     return fact
 
 
+@transaction.atomic
 def update_user_fact(*, user: User, fact_id: UUID, text: str) -> UserFact:
-    fact = get_object_or_404(UserFact, user=user, id=fact_id)
+    fact = get_object_or_404(UserFact.objects.select_for_update(), user=user, id=fact_id)
     set_fact_text(fact, text)
     fact.save()
     return fact

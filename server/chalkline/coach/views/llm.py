@@ -26,6 +26,8 @@ class CapabilitiesView(AuthenticatedView):
 
 @extend_schema(tags=["speech"])
 class SpeechView(AuthenticatedView):
+    file_methods = ("POST",)
+
     @extend_schema(operation_id="request_speech", request=None, responses={202: None})
     def post(self, request: Request, message_id: UUID) -> Response:
         reply = get_coach_message(self.user, message_id)
