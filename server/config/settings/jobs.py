@@ -20,6 +20,18 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
+    "advance-due-reminders": {
+        "task": "chalkline.reminders.tasks.advance_due_reminders",
+        "schedule": 60,
+    },
+    "enqueue-adaptive-texts": {
+        "task": "chalkline.nudges.tasks.enqueue_adaptive_texts",
+        "schedule": 60,
+    },
+    "enqueue-due-scans": {
+        "task": "chalkline.nudges.tasks.enqueue_due_scans",
+        "schedule": 5 * 60,
+    },
     "delete-expired-credentials": {
         "task": "chalkline.accounts.tasks.delete_expired_credentials",
         "schedule": 60 * 60,
