@@ -36,6 +36,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "chalkline.accounts.tasks.delete_expired_credentials",
         "schedule": 60 * 60,
     },
+    "delete-expired-import-previews": {
+        "task": "chalkline.import_export.tasks.delete_expired_previews",
+        "schedule": 60 * 60,
+    },
     "end-lapsed-subscriptions": {
         "task": "chalkline.billing.tasks.end_lapsed_subscriptions",
         "schedule": 5 * 60,
@@ -43,6 +47,10 @@ CELERY_BEAT_SCHEDULE = {
     "enqueue-pending-erasures": {
         "task": "chalkline.workflows.tasks.enqueue_pending_erasures",
         "schedule": 60 * 60,
+    },
+    "enqueue-pending-imports": {
+        "task": "chalkline.import_export.tasks.enqueue_pending_imports",
+        "schedule": 30,
     },
     "enqueue-pending-replies": {
         "task": "chalkline.coach.tasks.enqueue_pending_replies",
