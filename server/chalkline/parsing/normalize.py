@@ -1,9 +1,15 @@
 """The first stage: one spelling for symbols and numbers, whatever was typed or dictated."""
 
+import math
 import re
 import unicodedata
 
+from chalkline.core.units import convert_to_kg
 from chalkline.parsing.number_words import replace_number_words
+from chalkline.parsing.numbers import NUMBER
+from chalkline.parsing.rewriting import apply_rewrites, compile_rewrites
+from chalkline.parsing.self_corrections import apply_self_corrections
+from chalkline.parsing.tables import flatten_tables
 
 CHECKED = "[x]"
 CROSSED = "[missed]"
@@ -21,54 +27,78 @@ _SYMBOLS = str.maketrans(
     | {"—": " - ", "⁄": "/", "°": " degrees ", "\t": " ", "\r": "\n"}
     | {"⚖": " weight ", "💤": " sleep "}
 )
-_UNIT = (
-    r" ?(?:kgs?|kilo\w*|lbs?|pounds?|k|km|mi|miles?|h|hrs?|hours?|cm|in|l|dl|ml|lit\w+|g|oz|%|st)"
-    r"(?![a-wyz])"
-)
-_LONE = r"(?<![\d,.])"
-_NOT_REPS = r"(?<!x)(?<!x )"
-_PLATE_FRACTION = r"(5|25|75)(?!\d|,\d+(?:,|$))"
 
-_REWRITES = [
-    (re.compile(pattern, re.MULTILINE), replacement)
-    for pattern, replacement in (
-        (r"\[ ?(?:\[x\]|x) ?\]", CHECKED),
-        (r"\*\*|__", ""),
-        (r"(?<=\d )twice\b", "2 times"),
-        (r"\ba couple (?:of )?(?=(?:more )?sets|singles|doubles|triples|hours|miles)", "2 "),
-        (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
-        (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
-        (r"(?<![\w.])\.(?=\d)", "0."),
-        # Thousands: "7,400 steps", but not the next load in "100x5,110x3" or "5,110 for 3".
-        (rf"{_LONE}{_NOT_REPS}(?<!@)(\d{{1,2}}),(\d{{3}})(?![\d.]|,\d| ?x ?\d| for \d)", r"\1\2"),
-        # Decimal commas: before a unit, where a load or RPE is expected, or in a typical load.
-        (rf"{_LONE}{_NOT_REPS}(\d+),(\d\d?)(?={_UNIT})(?<![1346-9][05])(?<!20)", r"\1.\2"),
-        (rf"{_LONE}(\d+),(\d|25|75)(?={_UNIT})", r"\1.\2"),
-        (rf"{_LONE}{_NOT_REPS}(?<!\d )(\d+),{_PLATE_FRACTION}(?= ?x| \d| for )", r"\1.\2"),
-        (rf"((?:@|\+|\bat|\brpe|\bwith) ?\d+),{_PLATE_FRACTION}(?! ?[x@] ?\d\d)", r"\1.\2"),
-        (rf"{_LONE}(17|[2-9][27]|\d\d[27]),(5)(?!\d)", r"\1.\2"),
-        (r" {2,}", " "),
-        (r"^ | $", ""),
-    )
-]
-# Case is the only difference between a tablespoon and a teaspoon, so this precedes lowercasing.
-_TABLESPOON = re.compile(r"(?<=[\d½¼¾]) ?T\b(?![- ]?[Bb]ar)")
-_ATTACHED_FRACTIONS = {"½": ".5", "¼": ".25", "¾": ".75"}
-_ATTACHED_FRACTION = re.compile(r"(?<=\d) ?([½¼¾])")
-# No quantity has ten digits, and a longer run would overflow integer fields.
-_EXCESS_DIGITS = re.compile(r"(?<=\d{9})\d+")
+# These need the letter case or the characters that folding removes.
+_RAW_TEXT_REWRITES = compile_rewrites(
+    (r"\r\n", "\n"),
+    # "1 T" is a tablespoon, and "1 t" is a teaspoon.
+    (r"(?<=[\d½¼¾]) ?T\b(?![- ]?[Bb]ar)", " tbsp"),
+    # The point of "1 c. rice" and "25 lb. plate" ends no sentence.
+    (r"([\d½¼¾] ?(?:c|lbs?))\.(?=,| [a-z(–-])", r"\1"),
+    (r"(?<=\d) ?½", ".5"),
+    (r"(?<=\d) ?¼", ".25"),
+    (r"(?<=\d) ?¾", ".75"),
+)
+
+_SPELLING_REWRITES = compile_rewrites(
+    (r"\[ ?(?:\[x\]|x) ?\]", CHECKED),
+    (r"\*\*|__", ""),
+    (r"(?<=[\w)])--+(?=\w)", " - "),
+    (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
+    (r"(?<=\d )twice\b", "2 times"),
+    (r"\ba couple (?:of )?(?=(?:more )?sets|singles|doubles|triples|hours|miles)", "2 "),
+    # "3*5" and "dipsx8"
+    (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
+    (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
+    # ".5"
+    (r"(?<![\w.])\.(?=\d)", "0."),
+    # No quantity has ten digits, and a longer run would overflow integer fields.
+    (r"(?<=\d{9})\d+", ""),
+    (r" {2,}", " "),
+    (r"^ | $", ""),
+)
+
+_NUMBER_START = r"(?<![\d,.])"
+_NOT_REPS = rf"{_NUMBER_START}(?<!x)(?<!x )"
+_BEFORE_UNIT = (
+    r"(?= ?(?:kgs?|kilo\w*|lbs?|pounds?|k|km|mi|miles?|h|hrs?|hours?|cm|in|l|dl|ml|lit\w+|g|oz|%"
+    r"|st)(?![a-wyz]))"
+)
+_NOT_A_ROUND_LOAD = r"(?<![1346-9][05])(?<!20)"
+_PLATE_FRACTION = r"(5|25|75)(?!\d|,\d+(?:,|$))"
+_COMMA_REWRITES = compile_rewrites(
+    # Thousands: "7,400 steps", but not the next load in "100x5,110x3" or "5,110 for 3".
+    (rf"{_NOT_REPS}(?<!@)(\d\d?),(\d{{3}})(?![\d.]|,\d| ?x ?\d| for \d)", r"\1\2"),
+    # A decimal before a unit: "71,42 kg" and "5x72,5kg", but not the list "50,60kg".
+    (rf"{_NOT_REPS}(\d+),(\d\d?){_BEFORE_UNIT}{_NOT_A_ROUND_LOAD}", r"\1.\2"),
+    (rf"{_NUMBER_START}(\d+),(\d|25|75){_BEFORE_UNIT}", r"\1.\2"),
+    # A decimal where a load or RPE is expected: "61,25 x 5", "@ 8,5".
+    (rf"{_NOT_REPS}(?<!\d )(\d+),{_PLATE_FRACTION}(?= ?x| \d| for )", r"\1.\2"),
+    (rf"((?:@|\+|\bat|\brpe|\bwith) ?\d+),{_PLATE_FRACTION}(?! ?[x@] ?\d\d)", r"\1.\2"),
+    # A multiple of 2.5: "17,5", "102,5".
+    (rf"{_NUMBER_START}(17|[2-9][27]|\d\d[27]),(5)(?!\d)", r"\1.\2"),
+)
+
+_WEIGHT_UNIT = r" ?(?:kgs?|kilo[a-z]*|lbs?|pounds|#)"
+_WEIGHT_IN_TWO_UNITS = re.compile(
+    rf"{_NUMBER_START}(?P<weight>(?P<value>{NUMBER}){_WEIGHT_UNIT})"
+    rf" ?[/(] ?(?P<converted>{NUMBER}){_WEIGHT_UNIT}\)?"
+)
+_CONVERSION_TOLERANCE = 0.03
 
 
 def normalize_text(text: str) -> str:
     """Return `text` in lowercase, with digits for number words and points for decimal commas."""
-    text = _TABLESPOON.sub(" tbsp", text.replace("\r\n", "\n"))
-    text = _ATTACHED_FRACTION.sub(lambda match: _ATTACHED_FRACTIONS[match[1]], text)
+    text = _fold_characters(apply_rewrites(text, _RAW_TEXT_REWRITES))
+    text = apply_rewrites(replace_number_words(text), _SPELLING_REWRITES)
+    text = apply_rewrites(flatten_tables(text), _COMMA_REWRITES)
+    text = _WEIGHT_IN_TWO_UNITS.sub(_drop_conversion, text)
+    return apply_self_corrections(text).strip()
+
+
+def _fold_characters(text: str) -> str:
     text = unicodedata.normalize("NFKC", text.translate(_SYMBOLS)).lower().translate(_SYMBOLS)
-    text = re.sub(" +", " ", "".join(map(_replace_symbol, text)))
-    text = replace_number_words(text)
-    for pattern, replacement in _REWRITES:
-        text = pattern.sub(replacement, text)
-    return _EXCESS_DIGITS.sub("", text).strip()
+    return re.sub(" +", " ", "".join(map(_replace_symbol, text)))
 
 
 def _replace_symbol(character: str) -> str:
@@ -78,3 +108,10 @@ def _replace_symbol(character: str) -> str:
         return str(unicodedata.digit(character))
     is_noise = category in ("So", "Sk", "Mn", "Me") or category[0] in "CZ"
     return " " if is_noise and character != "\n" else character
+
+
+def _drop_conversion(match: re.Match[str]) -> str:
+    """Keep the first weight of "100 kg (220 lb)", and all of "100kg/110kg"."""
+    kilograms, pounds = sorted((float(match["value"]), float(match["converted"])))
+    is_same = math.isclose(convert_to_kg(pounds, "lb"), kilograms, rel_tol=_CONVERSION_TOLERANCE)
+    return match["weight"] if is_same else match[0]

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import replace
 from datetime import date
-from itertools import groupby, pairwise
+from itertools import groupby, pairwise, takewhile
 
 from chalkline.parsing.clauses.cues import Cue, find_cue
 from chalkline.parsing.clauses.split import split_clauses
@@ -12,14 +12,17 @@ from chalkline.parsing.clauses.types import Clause, Modality, Sentence
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.words import PAST_VERB, has_past_verb
 
-_PARENTHESES = re.compile(r"\(([^()]{1,80})\)")
-_FAILED_SET = re.compile(
-    r"(?<![\w.])(?:\d ?x ?\d\d? (?:at )?(?![\d.]+ ?\w{0,3} ?x))?"
-    r"\d[\d.]*(?: ?(?:kgs?|lbs?|k))?(?: ?(?:x|for|@) ?\d[\d.]*(?: ?(?:kgs?|lbs?"
-    r"|k))?){0,2}"
-    r"(?: ?x ?f\b|[ ,:(x-]{1,4}(?:but |and )?(?:(?:fail|miss|no lift)\b(?! (?:on|at|the|last|rep))"
-    r"|(?:failed|missed|bailed|\[missed\])(?: it| attempt)?(?= ?(?:$|[,.;)!]))))\)?"
+_PARENTHESES = re.compile(r"\(([^()]{1,200})\)")
+_EARLIER_VALUE = re.compile(r"(?:^was|from) \d")
+_FIGURE = r"\d[\d.]*(?: ?(?:kgs?|lbs?|k))?"
+_LEADING_SCHEME = r"\d ?x ?\d\d? (?:at )?(?![\d.]+ ?\w{0,3} ?x)"
+_SET = rf"(?<![\w.])(?:{_LEADING_SCHEME})?{_FIGURE}(?: ?(?:x|for|@) ?{_FIGURE}){{0,2}}"
+# "Failed on the last rep" is not a failed set.
+_FAILURE = (
+    r"(?:fail|miss|no lift)\b(?! (?:on|at|the|last|rep))"
+    r"|(?:failed|missed|bailed|\[missed\])(?: it| attempt)?(?= ?(?:$|[,.;)!]))"
 )
+_FAILED_SET = re.compile(rf"{_SET}(?: ?x ?f\b|[ ,:(x-]{{1,4}}(?:but |and )?(?:{_FAILURE}))\)?")
 _BARE_CUE = re.compile(
     r"(?:(?:that's|thats|is) the (?:plan|goal)|planned|tomorrow|next (?:week|time)"
     r"|(?:skipped|cancell?ed|failed|missed|not done|didn'?t (?:do|happen|get|go))(?: it| today)?)"
@@ -74,7 +77,12 @@ def _replace_aside(match: re.Match[str]) -> str:
     """Drop parentheses that report nothing, such as "(last week 95)"."""
     if _BARE_CUE.fullmatch(match[1]):
         return f", {match[1]},"
-    return "" if find_cue(match[1]) or re.search(r"(?:^was|from) \d", match[1]) else match[0]
+    reports = list(takewhile(_is_report, match[1].split(", ")))
+    return f"({', '.join(reports)})" if reports else ""
+
+
+def _is_report(text: str) -> bool:
+    return not find_cue(text) and not _EARLIER_VALUE.search(text)
 
 
 def _split_at_cue(clause: Clause) -> Iterator[Clause]:

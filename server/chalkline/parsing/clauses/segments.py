@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import replace
 from itertools import groupby, takewhile, zip_longest
 
-from chalkline.parsing.clauses.split import join_clauses
+from chalkline.parsing.clauses.shared_figures import assign_rounds, share_figures
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.clauses.unknown_exercises import (
     extend_generic_name,
@@ -16,10 +16,6 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.strength.notation import has_set_notation
 
-_ROUNDS = re.compile(
-    r"(?<![\d.])(\d\d?) ?(?:rounds|rds|circuits|times through)\b|(?:circuit|superset) ?x ?(\d)\b"
-)
-_SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)")
 _WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
 _SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
 _REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
@@ -37,8 +33,8 @@ def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment
         else:
             leading_clauses = _take_leading_clauses(current, clause, next_clause) if current else []
             segments.append(Segment(clause, [*leading_clauses, clause]))
-    _share_schemes(segments)
-    _assign_rounds(segments)
+    share_figures(segments)
+    assign_rounds(segments)
     return [part for segment in segments for part in _split_by_date(segment)]
 
 
@@ -126,35 +122,6 @@ def _take_leading_clauses(
     leading_clauses = list(takewhile(is_leading, reversed(previous.clauses)))[::-1]
     del previous.clauses[len(previous.clauses) - len(leading_clauses) :]
     return leading_clauses
-
-
-def _share_schemes(segments: list[Segment]) -> None:
-    """Copy the sets of "pull-ups and dips 3x10 each" to each exercise that is named."""
-    for _, group in groupby(segments, key=lambda segment: id(segment.head.sentence)):
-        *earlier_segments, last = group
-        name_end = max((topic.end for topic in last.head.topics), default=0)
-        scheme = join_clauses(last.clauses)[name_end:]
-        if _SHARED_SCHEME.fullmatch(scheme):
-            for segment in earlier_segments:
-                if _has_kind(segment, "strength") and not has_digit(join_clauses(segment.clauses)):
-                    segment.head.text += scheme
-
-
-def _assign_rounds(segments: list[Segment]) -> None:
-    """Apply "3 rounds" to the rest of its paragraph, or to the start if it closes the paragraph."""
-    for _, group in groupby(segments, key=lambda segment: segment.head.sentence.paragraph_index):
-        paragraph = list(group)
-        round_count = 1
-        for segment in paragraph:
-            for clause in segment.clauses:
-                if match := _ROUNDS.search(clause.text):
-                    round_count = int(match[1] or match[2])
-                if clause is segment.head:
-                    segment.round_count = round_count
-        is_closing = all(segment.round_count == 1 for segment in paragraph[:-1])
-        if is_closing and not _ROUNDS.match(paragraph[-1].head.text):
-            for segment in paragraph:
-                segment.round_count = round_count
 
 
 def _split_by_date(segment: Segment) -> Iterator[Segment]:

@@ -5,50 +5,42 @@ from collections.abc import Iterable, Iterator
 from datetime import date
 
 from chalkline.parsing.clauses.types import Clause, Sentence
+from chalkline.parsing.vocabulary import read_words
 
-_LIST_MARKER = re.compile(
-    r"^(?:(?:[*•>#=_|]+|-+(?!\d+(?:\.\d+)? ?(?:kg|lb))|\+(?= )"
-    r"|\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\)|\.(?= |[a-z]{2}))|[a-h]\d:? (?=[a-z])) ?)+"
-)
-_ABBREVIATIONS = (
-    "oz",
-    "fl",
-    "tbs",
-    "approx",
-    "tbsp",
-    "tsp",
-    "vs",
-    "incl",
-    "inc",
-    "ext",
-    "a.m",
-    "p.m",
-    "avg",
-)
+_BULLET = r"[*•>#=_|]+|\+(?= )|-+(?![\d.]+ ?(?:kg|lb))"  # The minus of "-20kg" is assistance.
+_ITEM_LABEL = r"\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\)|\.(?= |[a-z]{2}))"  # 1.    (2a)    b)
+_SUPERSET_LABEL = r"[a-h]\d:? (?=[a-z])"  # a1
+_LIST_MARKER = re.compile(rf"^(?:(?:{_BULLET}|{_ITEM_LABEL}|{_SUPERSET_LABEL}) ?)+")
 _SENTENCE_END = re.compile(
-    "".join(rf"(?<!\b{re.escape(word)}\.)" for word in _ABBREVIATIONS)
+    "".join(rf"(?<!\b{re.escape(word)}\.)" for word in read_words("abbreviations.txt"))
     + r"(?<=[.!?]) (?!x ?\d|for \d|@|of )"
 )
 _MARK = r"\[(?:x|missed| )\]"
-_CONJUNCTION = r"(?:and|then|but|so|plus|also|followed\ by|because|although|though)\ "
-_SEPARATOR = rf"""
-    (?: ,\  | ,(?!\d) | (?<!\d), | [;|•] | \.\.+ | \ -+\  | \ &\  | \ (?={_CONJUNCTION})
-      | \ (?:after|before)\ (?=(?:my\ |a\ |the\ )?\d+(?![\d:]|\ ?[ap]m|$))
-      | \ /+\ (?=[a-z]) | \ \+\ (?!\d+\ ?(?:kg|lb|x)) | (?<=\d)\ \+\ (?=\w+\ ?x)
-    )
-    \ ?(?:{_CONJUNCTION})*
-"""
-# A match of the first group is skipped, so that no separator is found inside it.
-_UNSPLIT = r"""
-    \([^()]{0,80}\)
-    | \bcleans?\ (?:and|&|\+)\ (?:jerk|press) | \ and\ a\ (?:half|quarter)
-    | (?:hours?|hrs?|minutes?|mins?|stone)\ and[ ]
-      (?=\d\d?\ (?:min|sec|pound|lb)\w*\b(?!\ o[fn]\ |\ \w+ing))
-    | (?:\d|[ap]m)\ -\ (?=\d) | \b(?:bw|body\ ?weight)\ (?:\+|plus)[ ]
-    | plates?\ (?:and|\+)\ (?=a\ |\d)
-    | ,\ (?=(?:wide|close|neutral|reverse)[ -]grip\ ?(?:$|[,:]))
-"""
-_CLAUSE_BOUNDARY = re.compile(rf"({_UNSPLIT})|{_SEPARATOR}", re.VERBOSE)
+_CONJUNCTION = r"(?:and|then|but|so|plus|also|followed by|because|although|though) "
+_SEPARATORS = (
+    r", |,(?!\d)|(?<!\d),",  # A comma, unless it is between digits.
+    r"[;|•]|\.\.+| -+ | & ",
+    rf" (?={_CONJUNCTION})",
+    r" (?:after|before) (?=(?:my |a |the )?\d+(?![\d:]| ?[ap]m|$))",  # a banana after my 5k
+    r" /+ (?=[a-z])",
+    r" \+ (?!\d+ ?(?:kg|lb|x))",  # A plus sign, unless it adds a load.
+    r"(?:(?<=\d)|(?<=bar)) \+ (?=\w+ ?x)",  # 5x100 + 3x110
+)
+# Spans within which no separator counts.
+_UNSPLIT_SPANS = (
+    r"\([^()]{0,200}\)",
+    r"\bcleans? (?:and|&|\+) (?:jerk|press)",
+    r" and a (?:half|quarter)",
+    # 1 hour and 20 minutes, but not "1 hour and 20 minutes of rowing"
+    r"(?:hours?|hrs?|minutes?|mins?|stone) and (?=\d\d? (?:min|sec|pound|lb)\w*\b(?! o[fn] | \w+ing))",
+    r"(?:\d|[ap]m) - (?=\d)",
+    r"\b(?:bw|body ?weight) (?:\+|plus) ",
+    r"plates? (?:and|\+) (?=a |\d)",
+    r", (?=(?:wide|close|neutral|reverse)[ -]grip ?(?:$|[,:]))",
+)
+_CLAUSE_BOUNDARY = re.compile(
+    rf"(?P<unsplit>{'|'.join(_UNSPLIT_SPANS)})|(?:{'|'.join(_SEPARATORS)}) ?(?:{_CONJUNCTION})*"
+)
 
 
 def split_sentences(text: str) -> list[Sentence]:
@@ -65,7 +57,7 @@ def split_sentences(text: str) -> list[Sentence]:
 
 def split_clauses(sentence: Sentence, text: str, today: date) -> Iterator[Clause]:
     """Yield the clauses of `text`, which is the text of `sentence` without its asides."""
-    boundaries = [match for match in _CLAUSE_BOUNDARY.finditer(text) if not match[1]]
+    boundaries = [match for match in _CLAUSE_BOUNDARY.finditer(text) if not match["unsplit"]]
     starts = [0, *(match.end() for match in boundaries)]
     ends = [*(match.start() for match in boundaries), len(text)]
     separators = ["\n", *(match[0] for match in boundaries)]

@@ -12,6 +12,7 @@ from chalkline.parsing.exercise_mentions import find_exercise_mentions
 from chalkline.parsing.exercises import get_load_type
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.phrases import compile_phrases
+from chalkline.parsing.strength.commentary import blank_asides
 from chalkline.parsing.vocabulary import read_rows, split_cell
 
 _PhraseTable = dict[str, tuple[str, str]]
@@ -58,7 +59,7 @@ def find_topics(text: str, context: ParseContext) -> list[Topic]:
 
 def split_at_topics(clause: Clause, context: ParseContext) -> Iterator[Clause]:
     """Yield `clause` with its topics, in parts if it runs on: "squat 100x5 bench 80x5"."""
-    topics = find_topics(clause.text, context)
+    topics = find_topics(blank_asides(clause.text), context)
     starts = [0, *_find_cuts(clause.text, topics)] if clause.is_report else [0]
     for start, end in zip(starts, [*starts[1:], len(clause.text)], strict=True):
         yield replace(
@@ -105,7 +106,7 @@ def _find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
         yield weight.end()
     for index, topic in enumerate(topics):
         owner = topics[owner_index]
-        if topic.start < owner.end or (topic.name == owner.name and topic.kind != "strength"):
+        if _is_same_activity(owner, topic, text):
             continue
         later_starts = (
             item.start for item in topics[index : index + 4] if item.start > topic.start
@@ -118,6 +119,12 @@ def _find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
             yield start
         elif not has_digit(before):
             owner_index = index
+
+
+def _is_same_activity(owner: Topic, topic: Topic, text: str) -> bool:
+    is_alternative = topic.kind == "cardio" and text[owner.end : topic.start] == "/"  # "jog/walk"
+    is_repeated = topic.name == owner.name and topic.kind != "strength"
+    return topic.start < owner.end or is_alternative or is_repeated
 
 
 def _find_cut_offset(before: str, after: str, owner: Topic, topic: Topic) -> int | None:

@@ -18,19 +18,11 @@ _TRAILING_TEXT = re.compile(
     r"\d(?:\w*| (?:kgs?|lbs?|reps?)) (?:o[fn] )?([a-z' -]{3,}?)(?= at | with |$| ?[@(\d])"
 )
 _GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
-_EQUIPMENT_PLURALS = (
-    "dumbbells",
-    "dbs",
-    "kettlebells",
-    "kbs",
-    "bands",
-    "cables",
-    "rings",
-    "pins",
-    "blocks",
-)
+_EQUIPMENT_PLURAL = re.compile(r"(?:dumbbell|db|kettlebell|kb|band|cable|ring|pin|block)s")
 _LINE_LABEL = re.compile(r"(?!belt)([a-z]+(?: [a-z]+)?):? \d")
 _MAX_NAME_WORDS = 5
+# With more words around it, an unknown word is part of a remark.
+_MAX_SURROUNDING_WORDS = 5
 
 
 def find_unknown_exercise(
@@ -92,8 +84,11 @@ def _read_name(text: str, start: int, end: int, context: ParseContext) -> Topic 
     def is_filler(word: re.Match[str]) -> bool:
         return not is_unknown_word(word[0]) and word[0] not in TOKENIZER
 
-    words = list(dropwhile(is_filler, _NAME_WORD.finditer(text, start, end)))
+    all_words = list(_NAME_WORD.finditer(text, start, end))
+    words = list(dropwhile(is_filler, all_words))
     words = list(dropwhile(is_filler, reversed(words)))[::-1]
+    if len(all_words) - len(words) > _MAX_SURROUNDING_WORDS:
+        return None
     has_name = any(is_unknown_word(word[0]) or _is_plural_noun(word[0]) for word in words)
     if not has_name or len(words) > _MAX_NAME_WORDS or sum(map(is_filler, words)) > 1:
         return None
@@ -104,4 +99,4 @@ def _read_name(text: str, start: int, end: int, context: ParseContext) -> Topic 
 
 
 def _is_plural_noun(word: str) -> bool:
-    return word.endswith("s") and word not in COMMON_WORDS and word not in _EQUIPMENT_PLURALS
+    return word.endswith("s") and word not in COMMON_WORDS and not _EQUIPMENT_PLURAL.fullmatch(word)

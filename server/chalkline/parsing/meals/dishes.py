@@ -3,15 +3,17 @@
 from itertools import pairwise
 
 from chalkline.parsing.meals.grammar import Amount
+from chalkline.parsing.meals.names import split_food_names
 from chalkline.parsing.meals.phrases import Phrase
-from chalkline.parsing.meals.tokens import Token
-from chalkline.parsing.meals.vocabulary import CATEGORY_NAMES, DISH_INGREDIENTS, UNITS
+from chalkline.parsing.meals.tokens import Token, tokenize_line
+from chalkline.parsing.meals.vocabulary import CATEGORY_NAMES, DISH_INGREDIENTS, DISH_SHELLS, UNITS
 from chalkline.parsing.meals.words import is_plural
 
 FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
 
 
 def combine_phrases(phrases: list[Phrase]) -> list[Phrase]:
+    read_shells(phrases)
     courses: list[list[Phrase]] = []
     for phrase in _join_fillings(_drop_labels(phrases)):
         if courses and _is_addition(courses[-1], phrase):
@@ -19,6 +21,16 @@ def combine_phrases(phrases: list[Phrase]) -> list[Phrase]:
         else:
             courses.append([phrase])
     return [phrase for main, *additions in courses for phrase in _combine_course(main, additions)]
+
+
+def read_shells(phrases: list[Phrase]) -> None:
+    """Read the "wrap" of "120g chicken, 30g cheese, wrap" as a tortilla, not as a filled wrap."""
+    if not any(phrase.group in FILLING_GROUPS and phrase.amount.unit for phrase in phrases):
+        return
+    for phrase in phrases:
+        shell = DISH_SHELLS.get(phrase.name.head.key)
+        if shell and sum(token.kind == "FOOD" for token in phrase.name.tokens) == 1:
+            [phrase.name] = split_food_names(tokenize_line(shell))
 
 
 def _is_addition(course: list[Phrase], phrase: Phrase) -> bool:
@@ -71,16 +83,31 @@ def _is_label(phrase: Phrase, following: Phrase) -> bool:
 
 
 def _join_fillings(phrases: list[Phrase]) -> list[Phrase]:
-    """Make one phrase of "turkey and swiss sandwich"."""
+    """Make one phrase of "turkey and swiss sandwich" and "ham, onion and olive pizza"."""
     joined: list[Phrase] = []
     for phrase in phrases:
         if joined and _is_filling(joined[-1], phrase):
-            filling = joined.pop()
-            phrase.name.tokens[:0] = [*filling.name.tokens, Token("AND", "and", "and")]
-            phrase.amounts += filling.amounts
-            phrase.separator = filling.separator
+            _prepend_filling(joined.pop(), phrase)
+            while joined and _is_listed_topping(joined[-1], phrase):
+                _prepend_filling(joined.pop(), phrase)
         joined.append(phrase)
     return joined
+
+
+def _prepend_filling(filling: Phrase, dish: Phrase) -> None:
+    dish.name.tokens[:0] = [*filling.name.tokens, Token("AND", "and", "and")]
+    dish.amounts += filling.amounts
+    dish.separator = filling.separator
+
+
+def _is_listed_topping(phrase: Phrase, dish: Phrase) -> bool:
+    """Return whether `phrase`, which precedes a comma, has no amount that only it can have."""
+    dish_units = {portion.unit for portion in dish.name.food.portions} if dish.name.food else set()
+    has_own_amount = any(
+        not item.unit or item.unit.name not in dish_units for item in phrase.amounts
+    )
+    is_listed = dish.separator == "COMMA" and not dish.amounts
+    return is_listed and _can_fill_dish(phrase) and not has_own_amount
 
 
 def _is_filling(phrase: Phrase, dish: Phrase) -> bool:
@@ -90,7 +117,13 @@ def _is_filling(phrase: Phrase, dish: Phrase) -> bool:
         and dish.group == "dish"
         and has_first_filling
         and not dish.has_leading_amount
-        and phrase.separator != "WITH"
+        and _can_fill_dish(phrase)
+    )
+
+
+def _can_fill_dish(phrase: Phrase) -> bool:
+    return (
+        phrase.separator != "WITH"
         and phrase.group in FILLING_GROUPS
         and not (phrase.figures or is_plural(phrase.name.text))
         and not any(amount.unit and amount.unit.is_exact for amount in phrase.amounts)

@@ -1,7 +1,7 @@
 """Decides whether a line reports food, and which of its segments do."""
 
 from chalkline.parsing.meals.segments import Segment
-from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES
+from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES, DISH_SHELLS
 
 # Units that measure loads and bodies more often than food.
 _BODY_UNITS = frozenset(
@@ -71,7 +71,8 @@ def _names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> bo
         return True
     has_support = has_cue or _has_food_unit(segment)
     if AMBIGUOUS_NAMES.issuperset(food_keys):
-        return (has_support or is_listed) and not segment.has("PLAIN", "UNKNOWN")
+        is_counted = segment.tokens[0].kind == "NUMBER" and food_keys[0] in DISH_SHELLS
+        return (has_support or is_listed or is_counted) and not segment.has("PLAIN", "UNKNOWN")
     is_bare_name = not segment.has("PLAIN") and len(segment.list_keys("UNKNOWN")) <= 2
     return has_support or (is_bare_name and (is_listed or segment.separator != "ASIDE"))
 

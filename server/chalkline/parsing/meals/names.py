@@ -12,6 +12,7 @@ _FOODS_BY_WORD_SET = {
 }
 # Heads that only give the shape of the food before them: "snickers bar", "swordfish steak".
 _SHAPE_GROUPS = {"bar": ("sweet", "supplement"), "steak": ("fish",), "biscuit": ("sweet", "snack")}
+_FLAVOR_WORDS = ("flavor", "flavour", "flavored", "flavoured")
 _STAPLE_GROUPS = ("bread", "dish", "egg", "fish", "grain", "meat")
 
 
@@ -49,6 +50,8 @@ def split_food_names(tokens: list[Token]) -> list[FoodName]:
     if not names:
         return [FoodName(modifiers)]
     names[-1].tokens += modifiers
+    if tokens[-1].key in _FLAVOR_WORDS:
+        return [FoodName(tokens, names[0].food)]  # "oatmeal, maple flavor"
     return [
         FoodName(name.tokens, name.food and _refine_food(name.food, name.tokens)) for name in names
     ]

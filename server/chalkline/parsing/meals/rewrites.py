@@ -1,55 +1,50 @@
 """Replaces the shorthand of food diaries with words that the tokenizer knows."""
 
-import re
+from chalkline.parsing.rewriting import apply_rewrites, compile_rewrites
 
 _CLAUSE_START = r"(?:^|(?<=[,;.|/] ))"
 
-_REWRITES = [
-    (re.compile(pattern), replacement)
-    for pattern, replacement in (
-        # List markers, clock times, prices and numbered headings are not amounts.
-        (r"^\W*\d+[.)] |^[^\w(]+", ""),
-        (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
-        (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)", r"\1"),
-        (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
-        # Headings.
-        (rf"{_CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
-        (rf"{_CLAUSE_START}l ?[:=-] ", "lunch: "),
-        (rf"{_CLAUSE_START}d ?[:=-] |^tea: ", "dinner: "),
-        (rf"{_CLAUSE_START}s\d? ?[:=-] ", "snack: "),
-        (r"\bfor tea\b", "for dinner"),
-        (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
-        # Symbols, abbreviations and spoken amounts.
-        (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx)\.", r"\1 "),
-        (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
-        (r"\b(small|medium|large) fry\b", r"\1 fries"),
-        (r"\bw/o(?:ut)?\b", " without "),
-        (r"\bw/", " with "),
-        (r"&", " and "),
-        (r'(?<=\d)"', " inch "),
-        (r"(?<=\w)-(?=[^\W\d])", " "),
-        (r"(?<=\d) (?:or|to) (?=\d)", "-"),
-        # Calorie totals: "2.1k calories", "1800/2000 cal", "hit 1900 kcal", "165 kcal/100g".
-        (r"\b(\d)\.(\d)k(?= k?cal)", r"\1\g<2>00"),
-        (r"\b(\d)k(?= k?cal)", r"\g<1>000"),
-        (r"(?<=\d{3}) ?/ ?\d{4}(?= ?k?cal)", ""),
-        (r"\bhit (?=\d+ ?k?cal)", "ate "),
-        (r"(?<=[a-z]) ?/ ?(?=100 ?(?:g|ml)\b(?! ?\w))", " per "),
-        # Fat content: "93/7 beef", "5% mince", "0% fat yogurt".
-        (r"\b(?:9\d/(?:10|\d)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
-        (r"\b[78]\d/[123]\d\b", " "),
-        (r"(?<=\d) ?%(?: fat)?", "%"),
-        # Normalization turns "coke zero" and "zero sugar" into digits.
-        (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
-        # Foods that go without saying.
-        (r"\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
-        (r"(burger|mac|pounder|whopper|nuggets|mcchicken) (?:meal|combo)\b", r"\1, fries, cola"),
-        (r"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?)(?=$|[,.]| at | with )", r"\1 beer"),
-    )
-]
+_REWRITES = compile_rewrites(
+    # List markers, clock times, prices and numbered headings are not amounts.
+    (r"^\W*\d+[.)] |^[^\w(]+", ""),
+    (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
+    (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)", r"\1"),
+    (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
+    # Headings.
+    (rf"{_CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
+    (rf"{_CLAUSE_START}l ?[:=-] ", "lunch: "),
+    (rf"{_CLAUSE_START}d ?[:=-] |^tea: ", "dinner: "),
+    (rf"{_CLAUSE_START}s\d? ?[:=-] ", "snack: "),
+    (r"\bfor tea\b", "for dinner"),
+    (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
+    # Symbols, abbreviations and spoken amounts.
+    (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx)\.", r"\1 "),
+    (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
+    (r"\b(small|medium|large) fry\b", r"\1 fries"),
+    (r"\bw/o(?:ut)?\b", " without "),
+    (r"\bw/", " with "),
+    (r"&", " and "),
+    (r'(?<=\d)"', " inch "),
+    (r"(?<=\w)-(?=[^\W\d])", " "),
+    (r"(?<=\d) (?:or|to) (?=\d)", "-"),
+    # Calorie totals: "2.1k calories", "1800/2000 cal", "hit 1900 kcal", "165 kcal/100g".
+    (r"\b(\d)\.(\d)k(?= k?cal)", r"\1\g<2>00"),
+    (r"\b(\d)k(?= k?cal)", r"\g<1>000"),
+    (r"(?<=\d{3}) ?/ ?\d{4}(?= ?k?cal)", ""),
+    (r"\bhit (?=\d+ ?k?cal)", "ate "),
+    (r"(?<=[a-z]) ?/ ?(?=100 ?(?:g|ml)\b(?! ?\w))", " per "),
+    # Fat content: "93/7 beef", "5% mince", "0% fat yogurt".
+    (r"\b(?:9\d/(?:10|\d)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
+    (r"\b[78]\d/[123]\d\b", " "),
+    (r"(?<=\d) ?%(?: fat)?", "%"),
+    # Normalization turns "coke zero" and "zero sugar" into digits.
+    (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
+    # Foods that go without saying.
+    (r"\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
+    (r"(burger|mac|pounder|whopper|nuggets|mcchicken) (?:meal|combo)\b", r"\1, fries, cola"),
+    (r"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?)(?=$|[,.]| at | with )", r"\1 beer"),
+)
 
 
 def expand_shorthand(line: str) -> str:
-    for pattern, replacement in _REWRITES:
-        line = pattern.sub(replacement, line)
-    return line
+    return apply_rewrites(line, _REWRITES)

@@ -9,6 +9,7 @@ SEPARATOR_KINDS = (*PUNCTUATION_KINDS, "AND", "WITH", "ASIDE", "NEGATION", "EATI
 AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
 # Longer than any real phrase. It keeps the time to rejoin fragments linear.
 MAX_PHRASE_TOKEN_COUNT = 40
+_CORRECTION_LOOKAHEAD = 6
 
 
 @dataclass
@@ -36,9 +37,12 @@ def has_kind(tokens: list[Token], *kinds: str) -> bool:
 def split_segments(tokens: list[Token]) -> list[Segment]:
     """Return the segments of `tokens`, without the negated ones."""
     segments = [Segment("STOP")]
-    for token in _remove_brackets(tokens):
+    tokens = _remove_brackets(tokens)
+    for index, token in enumerate(tokens):
         current = segments[-1]
-        if token.kind in SEPARATOR_KINDS:
+        if token.kind == "CORRECTION":
+            _retract_food(segments, tokens[index + 1 : index + _CORRECTION_LOOKAHEAD])
+        elif token.kind in SEPARATOR_KINDS:
             if current.tokens or not _is_outranked(token.kind, current.separator):
                 segments.append(Segment(token.kind))
         elif token.kind == "MEAL" and current.has("FOOD", "NUTRIENT") and token is not tokens[-1]:
@@ -48,6 +52,15 @@ def split_segments(tokens: list[Token]) -> list[Segment]:
     return _join_fragments(
         [segment for segment in segments if segment.tokens and segment.separator != "NEGATION"]
     )
+
+
+def _retract_food(segments: list[Segment], following: list[Token]) -> None:
+    """Remove the "a latte" of "a latte, no wait a mocha", if `following` has its replacement."""
+    if not has_kind(following, "FOOD") or has_kind(following, "PLAIN", "REMARK"):
+        return
+    if len(segments) > 1 and not segments[-1].tokens:
+        segments.pop()
+    segments[-1].tokens = [token for token in segments[-1].tokens if token.kind == "MEAL"]
 
 
 def _is_outranked(separator: str, previous_separator: str) -> bool:

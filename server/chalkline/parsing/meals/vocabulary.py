@@ -52,6 +52,7 @@ SOURCED_NAMES = frozenset(_split_keys(_WORDS["foods"]["sourced"]))
 FLAVORED_GROUPS = frozenset(_split_keys(_WORDS["foods"]["flavored_groups"]))
 FLAVORED_NAMES = frozenset(_split_keys(_WORDS["foods"]["flavored_names"]))
 BRITISH_MEANINGS: dict[str, str] = _WORDS["british_meanings"]
+DISH_SHELLS: dict[str, str] = _WORDS["dish_shells"]
 DISH_INGREDIENTS = {
     build_food_key(word): _split_keys(groups) for word, groups in _WORDS["dish_ingredients"].items()
 }

@@ -5,6 +5,7 @@ import re
 from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.spelling import COMMON_WORDS
+from chalkline.parsing.strength.commentary import blank_asides
 from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set, has_set_notation
 from chalkline.parsing.words import is_unknown_word, list_words
 
@@ -29,7 +30,7 @@ def select_set_clauses(segment: Segment) -> list[Clause]:
 def _gives_sets(
     clause: Clause, segment: Segment, has_figures: bool, follows_selected: bool
 ) -> bool:
-    text, head = clause.text, segment.head
+    text, head = blank_asides(clause.text), segment.head
     extra_words = [word for word in list_words(text) if word not in SET_WORDS]
     if has_complete_set(text):
         return text[0].isdigit() or not has_figures or len(extra_words) <= _MAX_EXTRA_WORDS

@@ -110,7 +110,7 @@ class _GroupBuilder:
         if self._is_rpe(chain):
             group.rpe = chain.amounts[0].values
             return
-        roles = self._read_roles(chain, next_chains, following[:1] in _COUNT_MARKERS)
+        roles = self._read_roles(chain, next_chains, _precedes_name(following))
         if chain.is_bare and self._continues_reps(roles, next_chains, markers):
             reps = group.roles["reps"]
             group.roles["reps"] = replace(reps, values=reps.values + roles["reps"].values)
@@ -168,6 +168,13 @@ class _GroupBuilder:
         if "sets" in roles and next_chain and "load" in group.roles:
             return has_own_reps or (is_lone_load(next_chain) and not _could_be_rpe(next_chain))
         return has_own_reps and (not self._phrase_groups or "sets" in roles)
+
+
+def _precedes_name(following: list[Term]) -> bool:
+    """Return whether `following` starts with the name of "30 push-ups" or "30 5kg curls"."""
+    first = following[0] if following else None
+    has_load = isinstance(first, Chain) and not first.preposition and is_lone_load(first)
+    return following[has_load : has_load + 1] in _COUNT_MARKERS
 
 
 def _could_be_rpe(chain: Chain) -> bool:

@@ -6,6 +6,7 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises import can_stand_for, get_exercise
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.strength.clause_selection import select_set_clauses
+from chalkline.parsing.strength.commentary import blank_commentary
 from chalkline.parsing.strength.groups import SetGroup, build_groups
 from chalkline.parsing.strength.revisions import (
     could_be_light_load,
@@ -78,7 +79,9 @@ def _read_groups(
 ) -> list[SetGroup]:
     text = "".join(
         _get_separator(clause)
-        + (_mask_name(clause.text, topic) if clause is segment.head else clause.text)
+        + blank_commentary(
+            _mask_name(clause.text, topic) if clause is segment.head else clause.text
+        )
         for clause in clauses
     )
     if not has_digit(text):

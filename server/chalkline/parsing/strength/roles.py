@@ -1,6 +1,7 @@
 """Decides which numbers of a product such as "100x5x3" are the load, the reps and the sets."""
 
 from dataclasses import dataclass
+from statistics import median
 
 from chalkline.parsing.strength.terms import Amount, Chain, Role
 
@@ -31,7 +32,7 @@ class ExerciseTraits:
 
     def is_load(self, amount: Amount) -> bool:
         """Return whether `amount` is implausible as a rep count."""
-        return amount.is_fractional or (self.is_loaded and amount.largest > MAX_USUAL_REPS)
+        return amount.is_fractional or (self.is_loaded and median(amount.values) > MAX_USUAL_REPS)
 
 
 def assign_roles(chain: Chain, traits: ExerciseTraits, has_separate_load: bool) -> Roles:

@@ -11,6 +11,7 @@ from chalkline.core.units import WeightUnit
 from chalkline.parsing.durations import parse_duration, parse_stopwatch_time
 from chalkline.parsing.grammars import load_grammar
 from chalkline.parsing.numbers import find_numbers
+from chalkline.parsing.words import list_words
 
 Role = Literal["load", "reps", "sets", "duration", "distance"]
 Preposition = Literal["at", "for", "times"]
@@ -24,6 +25,7 @@ _BAR_LOADS = {"kg": 20, "lb": 45}
 _QUARTER_PLATE_LOADS = {"kg": 10, "lb": 25}
 _MAX_PLATES_A_SIDE = 9
 _MAX_REP_WORD_SETS = 15
+_MAX_ADJECTIVES = 2
 _REPS_BY_WORD = {"single": 1, "double": 2, "triple": 3}
 _WEIGHT_UNITS: dict[str, WeightUnit] = {"KG": "kg", "LB": "lb"}
 _ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
@@ -102,8 +104,9 @@ _Amounts = tuple[Amount, ...]
 class TermBuilder(Transformer[Token, list[Term]]):
     """Lark calls the method that has the name of each rule in grammar.lark."""
 
-    def __init__(self, units: WeightUnit, is_timed: bool) -> None:
+    def __init__(self, text: str, units: WeightUnit, is_timed: bool) -> None:
         super().__init__()
+        self._text = text
         self._units = units
         self._is_timed = is_timed
 
@@ -124,7 +127,7 @@ class TermBuilder(Transformer[Token, list[Term]]):
 
     def amount(self, numbers: Token, unit: Token | None = None) -> _Amounts:
         values = find_numbers(numbers)
-        if unit is None:
+        if unit is None or not self._is_attached(numbers, unit):
             return (Amount(values),)
         # "45s" is a pair of dumbbells, unless the exercise is held for time.
         unit_type = "SECONDS" if unit.type == "PLURAL" and self._is_timed else unit.type
@@ -191,9 +194,14 @@ class TermBuilder(Transformer[Token, list[Term]]):
     def marker(self, token: Token) -> Marker:
         return Marker(token.type.lower())
 
+    def _is_attached(self, numbers: Token, unit: Token) -> bool:
+        """Return True for "3 heavy sets", and False for "100x5 last rep was slow"."""
+        word_count = len(list_words(self._text[numbers.end_pos : unit.start_pos]))
+        return word_count <= (0 if numbers.type == "REP_COUNTS" else _MAX_ADJECTIVES)
+
 
 def parse_terms(text: str, units: WeightUnit, *, is_timed: bool = False) -> list[Term]:
-    return TermBuilder(units, is_timed).transform(_PARSER.parse(text))
+    return TermBuilder(text, units, is_timed).transform(_PARSER.parse(text))
 
 
 def _flatten(groups: tuple[_Amounts, ...]) -> _Amounts:
