@@ -47,6 +47,9 @@ _SPELLING_REWRITES = compile_rewrites(
     (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
     (r"(?<=\d )twice\b", "2 times"),
     (r"\ba couple (?:of )?(?=(?:more )?sets|singles|doubles|triples|hours|miles)", "2 "),
+    (r"\b(?:a|1) (mile|km|kilomet[er]+) and (?:a )?half\b", r"1.5 \1"),
+    # "8 glorious hours"
+    (r"(?<=\d )(?!more|less|extra|fewer)[a-z]{4,} (?=(?:hours|minutes) (?:of|on) )", ""),
     # "3*5" and "dipsx8"
     (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
     (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),

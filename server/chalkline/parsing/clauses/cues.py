@@ -5,6 +5,8 @@ from dataclasses import dataclass
 
 from chalkline.parsing.clauses.cue_phrases import CUE_GROUPS
 from chalkline.parsing.clauses.types import Modality
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import build_food_key
 from chalkline.parsing.spelling import COMMON_WORDS, correct_word
 from chalkline.parsing.vocabulary import read_words
 from chalkline.parsing.words import is_unknown_word
@@ -40,9 +42,19 @@ def find_cue(text: str) -> Cue | None:
         for group in CUE_GROUPS
         if (match := group.find_phrase(text))
     ]
-    if match := _OTHER_PERSON.search(text) or _match_named_person(text):
+    if match := _find_other_person(text) or _match_named_person(text):
         cues.append(Cue("hearsay", False, *match.span()))
     return min(cues, key=lambda cue: (cue.start, -cue.end), default=None)
+
+
+def _find_other_person(text: str) -> re.Match[str] | None:
+    """Return a mention of someone else, as opposed to "baby carrots" or "a hot dog"."""
+    match = _OTHER_PERSON.search(text)
+    if not match:
+        return None
+    names = (match[0].split()[-2:], text[match.end() :].split()[:1])
+    is_food = any(build_food_key(" ".join(words)) in COMMON_FOODS_BY_KEY for words in names)
+    return None if is_food else match
 
 
 def _match_named_person(text: str) -> re.Match[str] | None:

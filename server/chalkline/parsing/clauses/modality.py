@@ -28,6 +28,7 @@ _BARE_CUE = re.compile(
     r"|(?:skipped|cancell?ed|failed|missed|not done|didn'?t (?:do|happen|get|go))(?: it| today)?)"
 )
 _SUBJECT = r"(?:(?:i|we|just|only|actually|still|instead|finally|already) )*"
+_PAST_ACTION = rf"^\W*(?:(?:and|then|even|though|although|because) )*{_SUBJECT}{PAST_VERB}"
 _OUTCOME = r"\b(?:ended up|(?:only |actually )?(?:managed|got|did)(?! not| to\b)|actual)\b"
 _PRESENT = r"\b(?:today|now|this (?:morning|week|time)|tonight|yesterday|last night|currently)\b"
 # A modality continues through the sentence's later clauses until one matches its pattern here.
@@ -36,8 +37,7 @@ _SCOPE_ENDS: dict[Modality, re.Pattern[str]] = {
     "request": re.compile(r"\bbut\b"),
     "hypothesis": re.compile(r"\bbut\b"),
     "plan": re.compile(
-        rf"\b(?:but|so|current(?:ly)?|now|this morning)\b|{_OUTCOME}|^\W*(?:and "
-        rf"|then )*{_SUBJECT}{PAST_VERB}"
+        rf"\b(?:but|so|current(?:ly)?|now|this morning)\b|{_OUTCOME}|{_PAST_ACTION}"
     ),
     "memory": re.compile(rf"\bbut\b|{_PRESENT}"),
     "hearsay": re.compile(r"\b(?:i|i'm|me|my|mine|we)\b"),

@@ -39,7 +39,9 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
     def get_rank(topic: Topic) -> tuple[int, int]:
         # In "swapped bench for dips 3x8", the name nearest to the figures wins.
         distance = topic.start if has_digit(text[: topic.start]) else -topic.start
-        return get_args(TopicKind).index(topic.kind), distance if topic.kind == "strength" else 0
+        is_generic = topic.name == "cardio"  # "cardio on the bike"
+        precedence = get_args(TopicKind).index(topic.kind)
+        return precedence, distance if topic.kind == "strength" else is_generic
 
     return sorted(topics, key=get_rank)
 

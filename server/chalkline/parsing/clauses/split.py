@@ -3,20 +3,25 @@
 import re
 from collections.abc import Iterable, Iterator
 from datetime import date
+from itertools import pairwise
 
 from chalkline.parsing.clauses.types import Clause, Sentence
+from chalkline.parsing.strength.notation import is_set_line
 from chalkline.parsing.vocabulary import read_words
 
 _BULLET = r"[*•>#=_|]+|\+(?= )|-+(?![\d.]+ ?(?:kg|lb))"  # The minus of "-20kg" is assistance.
 _ITEM_LABEL = r"\(?(?:\d\d?[a-d]?|[a-h]\d?)(?:\)|\.(?= |[a-z]{2}))"  # 1.    (2a)    b)
 _SUPERSET_LABEL = r"[a-h]\d:? (?=[a-z])"  # a1
 _LIST_MARKER = re.compile(rf"^(?:(?:{_BULLET}|{_ITEM_LABEL}|{_SUPERSET_LABEL}) ?)+")
-_SENTENCE_END = re.compile(
-    "".join(rf"(?<!\b{re.escape(word)}\.)" for word in read_words("abbreviations.txt"))
-    + r"(?<=[.!?]) (?!x ?\d|for \d|@|of )"
+_BARE_ITEM_NUMBER = re.compile(r"^\d[a-d]? (?=(?:1 )?[a-z]\D*$)")
+_PARENTHESES = r"\([^()]{0,200}\)"
+_NOT_ABBREVIATION = "".join(
+    rf"(?<!\b{re.escape(word)}\.)" for word in read_words("abbreviations.txt")
 )
+_SENTENCE_END = rf"{_NOT_ABBREVIATION}(?<=[.!?]) (?!x ?\d|for \d|@|of )"
+_SENTENCE = re.compile(rf"((?:{_PARENTHESES}|.)+?)(?:{_SENTENCE_END}|$)")
 _MARK = r"\[(?:x|missed| )\]"
-_CONJUNCTION = r"(?:and|then|but|so|plus|also|followed by|because|although|though) "
+_CONJUNCTION = r"(?:and|then|but|so|plus|also|followed by|because|although|even though|though) "
 _SEPARATORS = (
     r", |,(?!\d)|(?<!\d),",  # A comma, unless it is between digits.
     r"[;|•]|\.\.+| -+ | & ",
@@ -28,11 +33,12 @@ _SEPARATORS = (
 )
 # Spans within which no separator counts.
 _UNSPLIT_SPANS = (
-    r"\([^()]{0,200}\)",
+    _PARENTHESES,
     r"\bcleans? (?:and|&|\+) (?:jerk|press)",
     r" and a (?:half|quarter)",
     # 1 hour and 20 minutes, but not "1 hour and 20 minutes of rowing"
-    r"(?:hours?|hrs?|minutes?|mins?|stone) and (?=\d\d? (?:min|sec|pound|lb)\w*\b(?! o[fn] | \w+ing))",
+    r"(?:hours?|hrs?|minutes?|mins?|stone) and "
+    r"(?=\d\d? (?:min|sec|pound|lb)\w*\b(?! o[fn] | \w+ing))",
     r"(?:\d|[ap]m) - (?=\d)",
     r"\b(?:bw|body ?weight) (?:\+|plus) ",
     r"plates? (?:and|\+) (?=a |\d)",
@@ -47,10 +53,13 @@ def split_sentences(text: str) -> list[Sentence]:
     """Return the sentences of normalized `text`, without bullets and list numbers."""
     sentences = []
     paragraph_index = 0
-    for line_index, line in enumerate(text.split("\n")):
+    for line_index, (line, next_line) in enumerate(pairwise([*text.split("\n"), ""])):
         content = _separate_check_marks(_LIST_MARKER.sub("", line))
+        if is_set_line(next_line):
+            # Above its sets, "2 front squats" is the second exercise.
+            content = _BARE_ITEM_NUMBER.sub("", content)
         paragraph_index += not content
-        parts = filter(None, _SENTENCE_END.split(content))
+        parts = _SENTENCE.findall(content)
         sentences += [Sentence(part, line_index, paragraph_index) for part in parts]
     return sentences
 

@@ -26,6 +26,7 @@ BUILT_IN_PHRASES: _PhraseTable = {
 _BUILT_IN_PATTERN = compile_phrases(BUILT_IN_PHRASES)
 _ROWING_NAMES = ("row", "row machine")
 _UNIT = r"(?:kgs?|lbs?|k|km|mi|miles?|m|mins?|minutes?|h|hrs?|hours?|l|lit\w+|sets?|reps?|secs?|%)"
+_TRAINING_CYCLE = re.compile(rf"cycle #?\d\d?(?![\d.:]| ?{_UNIT}\b)")
 _FIGURE = rf"\d[\w.,:/%]*(?: {_UNIT}\b)?"
 _LEADING_FIGURES = re.compile(
     rf"(?<![^ (]){_FIGURE}(?: (?:x|@|at|for|of|with) {_FIGURE}){{0,3}} (?:(?:of|on|the) )*$"
@@ -94,6 +95,8 @@ def _compile_own_phrases(
 
 def _find_exercise_topics(text: str, context: ParseContext) -> Iterator[Topic]:
     for mention in find_exercise_mentions(text, context):
+        if _TRAINING_CYCLE.match(text, mention.start):
+            continue
         kind: TopicKind = "cardio" if get_load_type(mention.name) == "cardio" else "strength"
         yield Topic(kind, mention.name, mention.start, mention.end)
         if text[mention.start : mention.end] in _ROWING_NAMES:

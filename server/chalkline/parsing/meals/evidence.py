@@ -42,7 +42,9 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
 def names_unknown_food(segment: Segment) -> bool:
     """Return whether `segment`, in a line that reports food, names one outside the vocabulary."""
     is_occasion = segment.separator == "ASIDE" or segment.tokens[-1].kind == "MEAL"
-    return segment.has("UNKNOWN") and not segment.has("PLAIN") and not is_occasion
+    words = segment.list_keys("UNKNOWN")
+    ends_with_noun = bool(words) and not words[-1].endswith(("ed", "ly"))
+    return ends_with_noun and not segment.has("PLAIN") and not is_occasion
 
 
 def _has_food_unit(segment: Segment) -> bool:

@@ -16,7 +16,6 @@ PACKAGE_UNITS = ("bag", "pack", "handful", "oz")
 
 
 def build_food_phrase(phrase: Phrase, context: ParseContext) -> FoodPhrase:
-    phrase = _label_trailing_number(phrase, context)
     amount = _infer_amount(phrase)
     return FoodPhrase.model_validate(
         {
@@ -30,7 +29,7 @@ def build_food_phrase(phrase: Phrase, context: ParseContext) -> FoodPhrase:
     )
 
 
-def _label_trailing_number(phrase: Phrase, context: ParseContext) -> Phrase:
+def label_trailing_number(phrase: Phrase, context: ParseContext) -> Phrase:
     """Read "rice 150" as grams for metric users, and "burrito 650" as calories."""
     trailing_amounts = phrase.amounts[phrase.has_leading_amount :]
     if not trailing_amounts or trailing_amounts[-1].unit:

@@ -5,9 +5,11 @@ from dataclasses import dataclass, field
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import evidence
 from chalkline.parsing.meals.dishes import combine_phrases
+from chalkline.parsing.meals.items import label_trailing_number
+from chalkline.parsing.meals.names import FoodName
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
 from chalkline.parsing.meals.segments import Segment, split_segments
-from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.tokens import Token, tokenize_line
 from chalkline.parsing.meals.vocabulary import MEAL_TYPES
 
 
@@ -36,6 +38,8 @@ def read_sections(segments: list[Segment], context: ParseContext) -> list[Sectio
             sections.append(Section())
         if not evidence.is_remark(segment):
             _add_segment(sections[-1], segment, context)
+    if segments[-1].has_detached_figures and all(item.separator != "COMMA" for item in segments):
+        _join_course(sections[-1].phrases)
     for section in sections:
         section.phrases = combine_phrases(section.phrases)
         _share_figures(section.phrases)
@@ -58,7 +62,8 @@ def _apply_heading(sections: list[Section], segment: Segment) -> None:
 def _add_segment(section: Section, segment: Segment, context: ParseContext) -> None:
     phrases = parse_phrases(segment)
     if _names_food(section, segment, context):
-        section.phrases += filter(_is_intake, phrases)
+        labeled_phrases = (label_trailing_number(phrase, context) for phrase in phrases)
+        section.phrases += filter(_is_intake, labeled_phrases)
     elif figures := phrases[-1].figures:
         is_total = segment.has("TOTAL") or not section.phrases
         (section.totals if is_total else section.phrases[-1].figures).update(figures)
@@ -80,6 +85,19 @@ def _names_food(section: Section, segment: Segment, context: ParseContext) -> bo
 def _is_intake(phrase: Phrase) -> bool:
     is_water = phrase.name.food is not None and phrase.name.food.keys[0] == "water"
     return phrase.amount.count != 0 and (bool(phrase.figures) or not is_water)
+
+
+def _join_course(phrases: list[Phrase]) -> None:
+    """Make one phrase of "toast with jam and butter: 210 kcal", whose figure covers all of it."""
+    has_side = any(phrase.separator == "WITH" for phrase in phrases[1:])
+    if not has_side or [phrase for phrase in phrases if "kcal" in phrase.figures] != phrases[-1:]:
+        return
+    tokens: list[Token] = []
+    for phrase in phrases:
+        if tokens and phrase.separator in ("WITH", "AND"):
+            tokens += tokenize_line(phrase.separator.lower())
+        tokens += phrase.name.tokens
+    phrases[:] = [Phrase(FoodName(tokens), figures=phrases[-1].figures)]
 
 
 def _share_figures(phrases: list[Phrase]) -> None:

@@ -31,6 +31,7 @@ _REWRITES = compile_rewrites(
     (r"\b(\d)\.(\d)k(?= k?cal)", r"\1\g<2>00"),
     (r"\b(\d)k(?= k?cal)", r"\g<1>000"),
     (r"(?<=\d{3}) ?/ ?\d{4}(?= ?k?cal)", ""),
+    (r"(\(\d+(?: ?k?cal\w*)?\)) ?= ?(?=\d+ ?k?cal)", r"\1, total "),
     (r"\bhit (?=\d+ ?k?cal)", "ate "),
     (r"(?<=[a-z]) ?/ ?(?=100 ?(?:g|ml)\b(?! ?\w))", " per "),
     # Fat content: "93/7 beef", "5% mince", "0% fat yogurt".

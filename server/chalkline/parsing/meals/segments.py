@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.tokens import Token
 
 PUNCTUATION_KINDS = ("COMMA", "COLON", "STOP")
@@ -10,6 +11,7 @@ AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
 # Longer than any real phrase. It keeps the time to rejoin fragments linear.
 MAX_PHRASE_TOKEN_COUNT = 40
 _CORRECTION_LOOKAHEAD = 6
+_MIXED_GROUPS = ("dish", "drink", "snack", "sweet")
 
 
 @dataclass
@@ -18,6 +20,8 @@ class Segment:
 
     separator: str
     tokens: list[Token] = field(default_factory=list)
+    # Set when a colon or dash precedes its last figures: "toast: 90 kcal".
+    has_detached_figures: bool = False
 
     def has(self, *kinds: str) -> bool:
         return has_kind(self.tokens, *kinds)
@@ -97,7 +101,17 @@ def _inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]
         return [*previous, *([] if is_remark else details), comma]
     if has_kind(previous, "FOOD") and not has_kind(content, *SEPARATOR_KINDS, *AMOUNT_KINDS):
         return [*content, *previous]  # A flavour or a type: "yogurt (strawberry)".
+    if _lists_ingredients(previous, content):
+        return [*previous, comma]
     return [*previous, Token("COLON", ":", ":"), *content, comma]
+
+
+def _lists_ingredients(previous: list[Token], content: list[Token]) -> bool:
+    """Return whether a bracket only says what a mixed food contains: "trail mix (nuts, dates)"."""
+    food = COMMON_FOODS_BY_KEY.get(previous[0].key) if previous else None
+    is_mixed = food is not None and food.group in _MIXED_GROUPS
+    is_addition = content[0].kind in ("AND", "WITH")
+    return is_mixed and not is_addition and not has_kind(content, "NUMBER", "UNIT")
 
 
 def _join_fragments(segments: list[Segment]) -> list[Segment]:
@@ -110,6 +124,7 @@ def _join_fragments(segments: list[Segment]) -> list[Segment]:
             and _is_continuation(joined[-1], segment)
         ):
             joined[-1].tokens += segment.tokens
+            joined[-1].has_detached_figures |= segment.separator == "COLON"
         else:
             joined.append(segment)
     return joined

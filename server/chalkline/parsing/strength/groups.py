@@ -12,7 +12,7 @@ from chalkline.parsing.strength.lone_amounts import (
     split_mixed_list,
 )
 from chalkline.parsing.strength.roles import EFFORT_ROLES, ExerciseTraits, Roles, assign_roles
-from chalkline.parsing.strength.terms import MAX_RPE, Chain, Marker, RepMax, Rpe, Term
+from chalkline.parsing.strength.terms import MAX_RPE, Amount, Chain, Marker, RepMax, Rpe, Term
 
 _SET_TYPES: dict[str, SetType] = {
     "warmup": "warmup",
@@ -63,11 +63,23 @@ def _split_phrases(terms: list[Term], traits: ExerciseTraits) -> Iterator[list[T
     """Yield the runs of `terms` up to and including each separator."""
     phrase: list[Term] = []
     for term in terms:
+        if phrase and (product := _join_around_load(phrase[-1], term)):
+            phrase[-1] = product
+            continue
         phrase += split_mixed_list(term) if isinstance(term, Chain) and traits.is_loaded else [term]
         if term in (_LINE_END, Marker("separator")):
             yield phrase
             phrase = []
     yield phrase
+
+
+def _join_around_load(first: Term, second: Term) -> Chain | None:
+    """Return "8 @ 40 x 3" as the product "8 x 40 x 3"."""
+    match first, second:
+        case Chain((Amount((_,), None) as count,), None), Chain((load, factor), "at"):
+            is_load = load.largest > max(count.largest, MAX_RPE)
+            return Chain((count, replace(load, role="load"), factor)) if is_load else None
+    return None
 
 
 class _GroupBuilder:
@@ -99,7 +111,8 @@ class _GroupBuilder:
     def _apply_set_type(self, set_type: SetType, following: list[Term]) -> None:
         """Apply `set_type` to the sets after it, or to those before it at the end of a phrase."""
         is_suffix = set_type == "failure" or not any(isinstance(term, Chain) for term in following)
-        if is_suffix and self._phrase_groups:
+        follows_set_count = self.groups[-1].roles.keys() == {"sets"}  # "2 warm-up sets"
+        if (is_suffix or follows_set_count) and self._phrase_groups:
             self._phrase_groups[-1].set_type = set_type
         else:
             self._set_type = set_type

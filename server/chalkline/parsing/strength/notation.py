@@ -3,6 +3,7 @@
 import re
 
 from chalkline.parsing.vocabulary import read_words
+from chalkline.parsing.words import has_only_words
 
 SET_WORDS = read_words("set_words.txt")
 
@@ -22,8 +23,9 @@ _COMPLETE_SET = re.compile(
     )
 )
 _COUNT = re.compile(
-    r"\d(?: \w+ | ?)(?:sets?|reps?|singles|doubles|triples)\b|\b(?:sets|reps) ?[:=]"
+    r"\d(?: \w+ | ?)(?:sets?|reps?|singles|doubles|triples)\b|\b(?:sets|reps) ?[:=]|^x ?\d"
 )
+_REP_LIST = re.compile(r"\d\d?(?:(?:, ?|/)\d\d?)+")
 
 
 def has_complete_set(text: str) -> bool:
@@ -34,3 +36,10 @@ def has_complete_set(text: str) -> bool:
 def has_set_notation(text: str) -> bool:
     """Return whether `text` has figures that can only be about sets, such as "8 reps"."""
     return has_complete_set(text) or _COUNT.search(text) is not None
+
+
+def is_set_line(line: str) -> bool:
+    """Return whether `line` has sets and, before any remark, no name."""
+    text = re.split(r" - | \(", line)[0]
+    is_sets = has_complete_set(text) or _REP_LIST.fullmatch(text) is not None
+    return is_sets and has_only_words(text, SET_WORDS)

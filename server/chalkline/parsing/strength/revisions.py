@@ -15,6 +15,7 @@ def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGro
     """Return the groups that were performed, each read in the light of the others."""
     if traits.is_loaded:
         _align_pairs(groups, traits)
+        _align_products(groups)
     else:
         _read_added_loads(groups)
     revised: list[SetGroup] = []
@@ -60,6 +61,15 @@ def _align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
     if len(pairs) > 1 and is_light:
         for group in filter(could_be_light_load, pairs):
             group.roles = read_sets_as_load(group).roles
+
+
+def _align_products(groups: list[SetGroup]) -> None:
+    """Read the end of "3 @ 60, 3 @ 70 x 6" as reps first too."""
+    for previous, group in pairwise(groups):
+        follows_reps_first = list(previous.roles)[:2] == ["reps", "load"]
+        if follows_reps_first and list(group.roles) == ["sets", "load", "reps"]:
+            reps, load, sets = group.roles.values()
+            group.roles = {"reps": reps, "load": load, "sets": sets}
 
 
 def _read_added_loads(groups: list[SetGroup]) -> None:

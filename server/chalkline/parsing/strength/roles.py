@@ -11,6 +11,8 @@ MAX_USUAL_SETS = 10
 MAX_USUAL_REPS = 30
 # In "15x2" with a separate load, a second number up to this is the set count.
 MAX_TRAILING_SETS = 5
+# Singles and doubles are done for many sets: "8 x 140 x 2".
+_MAX_HEAVY_REPS = 2
 EFFORT_ROLES: frozenset[Role] = frozenset({"reps", "duration", "distance"})
 
 
@@ -36,7 +38,7 @@ class ExerciseTraits:
 
 
 def assign_roles(chain: Chain, traits: ExerciseTraits, has_separate_load: bool) -> Roles:
-    """Return the amounts of `chain`, which has two or three, by role. Empty if they conflict."""
+    """Return the amounts of `chain`, by role and in order. Empty if their roles conflict."""
     roles: Roles = {amount.role: amount for amount in chain.amounts if amount.role}
     unknown = [amount for amount in chain.amounts if not amount.role]
     order: tuple[Role, ...] = ()
@@ -48,8 +50,10 @@ def assign_roles(chain: Chain, traits: ExerciseTraits, has_separate_load: bool) 
         order = _order_pair(unknown[0], unknown[1], traits, has_separate_load)
     elif len(unknown) == 3:
         order = _order_triple(*unknown)
-    roles |= zip(order, unknown, strict=False)
-    return roles if len(roles) == len(chain.amounts) else {}
+    if len({*roles, *order}) != len(chain.amounts):
+        return {}
+    inferred_roles = iter(order)
+    return {amount.role or next(inferred_roles): amount for amount in chain.amounts}
 
 
 def _order_scheme(first: Amount, second: Amount) -> tuple[Role, Role]:
@@ -60,6 +64,11 @@ def _order_scheme(first: Amount, second: Amount) -> tuple[Role, Role]:
 def _order_after_load(first: Amount, second: Amount) -> tuple[Role, Role]:
     is_reversed = second.is_list or second.largest > MAX_USUAL_SETS >= first.largest
     return ("sets", "reps") if is_reversed else ("reps", "sets")
+
+
+def _order_around_load(first: Amount, last: Amount) -> tuple[Role, Role]:
+    is_reversed = first.largest > MAX_TRAILING_SETS >= last.largest > _MAX_HEAVY_REPS
+    return ("reps", "sets") if is_reversed else _order_scheme(first, last)
 
 
 def _order_pair(
@@ -85,7 +94,8 @@ def _order_triple(first: Amount, second: Amount, third: Amount) -> tuple[Role, .
     if second.is_fractional or second.largest > max(
         MAX_USUAL_REPS, first.largest, 4 * third.largest
     ):
-        return "sets", "load", "reps"
+        first_role, third_role = _order_around_load(first, third)
+        return first_role, "load", third_role
     if third.is_fractional or (third.largest > first.largest and not first.is_fractional):
         return *_order_scheme(first, second), "load"
     return "load", *_order_after_load(second, third)
@@ -94,6 +104,8 @@ def _order_triple(first: Amount, second: Amount, third: Amount) -> tuple[Role, .
 def _order_remaining_pair(
     first: Amount, second: Amount, roles: Roles, chain: Chain
 ) -> tuple[Role, Role]:
+    if chain.amounts[1].role == "load":
+        return _order_around_load(first, second)
     if "load" in roles:
         is_load_first = chain.amounts[0].role == "load"
         return _order_after_load(first, second) if is_load_first else _order_scheme(first, second)

@@ -183,6 +183,9 @@ class TermBuilder(Transformer[Token, list[Term]]):
     def repeat(self, _: Token) -> Chain:
         return Chain((Amount((1,), "sets", is_repeat=True),))
 
+    def typed_sets(self, text: Token) -> Chain:
+        return Chain((Amount(find_numbers(text), "sets"),))
+
     def rpe(self, text: Token) -> Rpe:
         values = find_numbers(text)
         return Rpe((sum(values) / len(values),) if text.count("-") == 1 else values)
