@@ -1112,6 +1112,27 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+    patch:
+      operationId: patchProfile
+      description: The same as PUT.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileChangesRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /promo-codes/lookup:
     post:
       operationId: findPromoCode
@@ -1458,7 +1479,7 @@ paths:
         default:
           $ref: '#/components/responses/Error'
     put:
-      operationId: updateWorkoutPlan
+      operationId: replaceWorkoutPlan
       parameters:
       - in: path
         name: planId
@@ -1474,6 +1495,33 @@ paths:
             schema:
               $ref: '#/components/schemas/WorkoutPlanRequest'
         required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkoutPlan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateWorkoutPlan
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workoutPlans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWorkoutPlanChangesRequest'
       security:
       - bearerAuth: []
       responses:
@@ -1623,6 +1671,9 @@ components:
         id:
           type: string
           format: uuid
+        userId:
+          type: string
+          format: uuid
         kind:
           enum:
           - image
@@ -1640,6 +1691,7 @@ components:
       - createdAt
       - id
       - kind
+      - userId
     Capabilities:
       type: object
       properties:
@@ -2207,6 +2259,9 @@ components:
         id:
           type: string
           format: uuid
+        userId:
+          type: string
+          format: uuid
         title:
           type: string
         widgets:
@@ -2216,6 +2271,7 @@ components:
       required:
       - id
       - title
+      - userId
       - widgets
     DashboardCard:
       type: object
@@ -2242,6 +2298,9 @@ components:
         id:
           type: string
           format: uuid
+        userId:
+          type: string
+          format: uuid
         title:
           type: string
         widgets:
@@ -2251,6 +2310,7 @@ components:
       required:
       - id
       - title
+      - userId
       - widgets
     DashboardInputRequest:
       type: object
@@ -2669,6 +2729,9 @@ components:
         id:
           type: string
           format: uuid
+        userId:
+          type: string
+          format: uuid
         metric:
           type: string
         target:
@@ -2705,6 +2768,7 @@ components:
       - progress
       - target
       - unit
+      - userId
     GoalCard:
       type: object
       properties:
@@ -3631,6 +3695,7 @@ components:
       - text
     PatchedDashboardChangesRequest:
       type: object
+      description: '`widgets` replaces the whole ordered list.'
       properties:
         title:
           type: string
@@ -3670,6 +3735,44 @@ components:
           x-spec-enum-id: 3adeccb8e433d898
         active:
           type: boolean
+    PatchedProfileChangesRequest:
+      type: object
+      description: An omitted field keeps its value, so one device does not undo another's
+        change.
+      properties:
+        displayName:
+          type: string
+          maxLength: 60
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        goalType:
+          enum:
+          - build_muscle
+          - lose_fat
+          - strength
+          - health
+          type: string
+          x-spec-enum-id: 9ec1c7d16632a59b
+        theme:
+          enum:
+          - system
+          - light
+          - dark
+          - ocean
+          - forest
+          type: string
+          x-spec-enum-id: 98ede09154179a3f
+        proactiveEnabled:
+          type: boolean
+        timezone:
+          type: string
+          minLength: 1
+        llmConsent:
+          type: boolean
     PatchedReminderInputRequest:
       type: object
       properties:
@@ -3696,6 +3799,18 @@ components:
           nullable: true
           minLength: 1
           maxLength: 200
+    PatchedWorkoutPlanChangesRequest:
+      type: object
+      description: '`steps` replaces the whole ordered list.'
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkoutPlanStepRequest'
     PersonalRecord:
       type: object
       properties:
@@ -3765,7 +3880,7 @@ components:
       properties:
         exercise:
           type: string
-          maxLength: 300
+          maxLength: 100
         sets:
           type: integer
         reps:
@@ -4912,6 +5027,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
         title:
           type: string
           maxLength: 80
@@ -4933,6 +5052,7 @@ components:
       - lastCompletedAt
       - steps
       - title
+      - userId
     WorkoutPlanCard:
       type: object
       properties:
@@ -4979,7 +5099,7 @@ components:
       properties:
         exercise:
           type: string
-          maxLength: 300
+          maxLength: 100
         sets:
           type: integer
         reps:
@@ -5041,7 +5161,7 @@ components:
         exercise:
           type: string
           minLength: 1
-          maxLength: 300
+          maxLength: 100
         sets:
           type: integer
         reps:

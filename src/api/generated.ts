@@ -447,6 +447,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["profile"],
       }),
+      patchProfile: build.mutation<PatchProfileApiResponse, PatchProfileApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/profile`,
+            method: "PATCH",
+            body: queryArg.patchedProfileChangesRequest,
+          }),
+          invalidatesTags: ["profile"],
+        },
+      ),
       findPromoCode: build.mutation<
         FindPromoCodeApiResponse,
         FindPromoCodeApiArg
@@ -590,14 +600,25 @@ const injectedRtkApi = api
         }),
         providesTags: ["workoutPlans"],
       }),
+      replaceWorkoutPlan: build.mutation<
+        ReplaceWorkoutPlanApiResponse,
+        ReplaceWorkoutPlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workout-plans/${encodeURIComponent(String(queryArg.planId))}`,
+          method: "PUT",
+          body: queryArg.workoutPlanRequest,
+        }),
+        invalidatesTags: ["workoutPlans"],
+      }),
       updateWorkoutPlan: build.mutation<
         UpdateWorkoutPlanApiResponse,
         UpdateWorkoutPlanApiArg
       >({
         query: (queryArg) => ({
           url: `/workout-plans/${encodeURIComponent(String(queryArg.planId))}`,
-          method: "PUT",
-          body: queryArg.workoutPlanRequest,
+          method: "PATCH",
+          body: queryArg.patchedWorkoutPlanChangesRequest,
         }),
         invalidatesTags: ["workoutPlans"],
       }),
@@ -835,6 +856,10 @@ export type UpdateProfileApiResponse = /** status 200  */ Profile;
 export type UpdateProfileApiArg = {
   profileChangesRequest: ProfileChangesRequest;
 };
+export type PatchProfileApiResponse = /** status 200  */ Profile;
+export type PatchProfileApiArg = {
+  patchedProfileChangesRequest: PatchedProfileChangesRequest;
+};
 export type FindPromoCodeApiResponse = /** status 200  */ PromoCode;
 export type FindPromoCodeApiArg = {
   promoCodeLookupRequest: PromoCodeLookupRequest;
@@ -893,10 +918,15 @@ export type GetWorkoutPlanApiResponse = /** status 200  */ WorkoutPlan;
 export type GetWorkoutPlanApiArg = {
   planId: string;
 };
+export type ReplaceWorkoutPlanApiResponse = /** status 200  */ WorkoutPlan;
+export type ReplaceWorkoutPlanApiArg = {
+  planId: string;
+  workoutPlanRequest: WorkoutPlanRequest;
+};
 export type UpdateWorkoutPlanApiResponse = /** status 200  */ WorkoutPlan;
 export type UpdateWorkoutPlanApiArg = {
   planId: string;
-  workoutPlanRequest: WorkoutPlanRequest;
+  patchedWorkoutPlanChangesRequest: PatchedWorkoutPlanChangesRequest;
 };
 export type DeleteWorkoutPlanApiResponse = unknown;
 export type DeleteWorkoutPlanApiArg = {
@@ -1287,6 +1317,7 @@ export type GoalProgress = {
 };
 export type Goal = {
   id: string;
+  userId: string;
   metric: string;
   target: number;
   unit: string;
@@ -1434,6 +1465,7 @@ export type Widget = {
 };
 export type Dashboard = {
   id: string;
+  userId: string;
   title: string;
   widgets: Widget[];
 };
@@ -1451,6 +1483,7 @@ export type WidgetDetail = {
 };
 export type DashboardDetail = {
   id: string;
+  userId: string;
   title: string;
   widgets: WidgetDetail[];
 };
@@ -1851,6 +1884,15 @@ export type ProfileChangesRequest = {
   timezone?: string;
   llmConsent?: boolean;
 };
+export type PatchedProfileChangesRequest = {
+  displayName?: string;
+  units?: "kg" | "lb";
+  goalType?: "build_muscle" | "lose_fat" | "strength" | "health";
+  theme?: "system" | "light" | "dark" | "ocean" | "forest";
+  proactiveEnabled?: boolean;
+  timezone?: string;
+  llmConsent?: boolean;
+};
 export type PromoCode = {
   code: string;
   percentOff: number;
@@ -1940,6 +1982,7 @@ export type PatchedReminderInputRequest = {
 };
 export type Attachment = {
   id: string;
+  userId: string;
   kind: "image" | "audio" | "video";
   bytes: number;
   createdAt: string;
@@ -1975,6 +2018,7 @@ export type WorkoutPlanStep = {
 };
 export type WorkoutPlan = {
   id: string;
+  userId: string;
   title: string;
   steps: WorkoutPlanStep[];
   lastCompletedAt: string | null;
@@ -1997,6 +2041,10 @@ export type WorkoutPlanStepRequest = {
 export type WorkoutPlanRequest = {
   title: string;
   steps: WorkoutPlanStepRequest[];
+};
+export type PatchedWorkoutPlanChangesRequest = {
+  title?: string;
+  steps?: WorkoutPlanStepRequest[];
 };
 export type PlanStepValues = {
   exercise: string;
@@ -2113,6 +2161,7 @@ export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,
+  usePatchProfileMutation,
   useFindPromoCodeMutation,
   useListPersonalRecordsQuery,
   useLazyListPersonalRecordsQuery,
@@ -2138,6 +2187,7 @@ export const {
   useCreateWorkoutPlanMutation,
   useGetWorkoutPlanQuery,
   useLazyGetWorkoutPlanQuery,
+  useReplaceWorkoutPlanMutation,
   useUpdateWorkoutPlanMutation,
   useDeleteWorkoutPlanMutation,
   useListStarterPlansQuery,

@@ -1,3 +1,5 @@
+from itertools import chain
+
 from chalkline.accounts.models import User
 from chalkline.catalog.barcodes import list_barcode_variants
 from chalkline.catalog.models import Product, UserFood
@@ -22,6 +24,14 @@ def find_product(*, user: User, barcode: str) -> FoodRecord | None:
     parameters = {"user_id": user.pk, "barcodes": list_barcode_variants(barcode)}
     products = Product.objects.raw(PRODUCT_LOOKUP_SQL, parameters)
     return next(map(build_product_record, products), None)
+
+
+def find_unknown_barcodes(barcodes: set[str]) -> set[str]:
+    """Return those of `barcodes` that no spelling matches in the product table."""
+    variants = {barcode: list_barcode_variants(barcode) for barcode in barcodes}
+    products = Product.objects.filter(barcode__in=list(chain.from_iterable(variants.values())))
+    stored_barcodes = set(products.values_list("barcode", flat=True))
+    return {barcode for barcode in barcodes if stored_barcodes.isdisjoint(variants[barcode])}
 
 
 def list_user_food_keys(user: User) -> frozenset[str]:

@@ -7,6 +7,7 @@ from chalkline.accounts.models import User
 from chalkline.catalog.barcodes import MAX_LENGTH, normalize_barcode
 from chalkline.catalog.models import UserFood
 from chalkline.catalog.records import DEFAULT_SERVING_G, NUTRIENT_FIELDS, SERVING_UNIT
+from chalkline.catalog.selectors import find_unknown_barcodes
 from chalkline.parsing.commands.meals import MAX_FOOD_NAME_LENGTH
 from chalkline.parsing.meals.words import build_food_key, build_search_text
 
@@ -39,14 +40,21 @@ def build_user_food(user: User, serving: Serving, *, key: str, barcode: str = ""
     )
 
 
-def extract_user_foods(user: User, meal: Serving) -> Iterator[UserFood]:
+def list_servings(meal: Serving) -> list[Serving]:
+    """Return the items of `meal` with known calories, and `meal` if only it has the barcode."""
     items = meal["items"]
     is_barcode_on_item = any(item["barcode"] == meal["barcode"] for item in items)
-    for serving in items if is_barcode_on_item else [meal, *items]:
-        if serving["kcal"] is None:
-            continue
+    servings = items if is_barcode_on_item else [meal, *items]
+    return [serving for serving in servings if serving["kcal"] is not None]
+
+
+def extract_user_foods(user: User, servings: list[Serving]) -> Iterator[UserFood]:
+    new_barcodes = find_unknown_barcodes(
+        {item["barcode"] for item in servings if item["barcode"] and not item.get("food_id")}
+    )
+    for serving in servings:
         is_corrected = serving.get("corrected")
-        if serving["barcode"] and (is_corrected or not serving.get("food_id")):
+        if serving["barcode"] and (is_corrected or serving["barcode"] in new_barcodes):
             barcode = normalize_barcode(serving["barcode"])
             if len(barcode) <= MAX_LENGTH:
                 yield build_user_food(user, serving, key=barcode, barcode=barcode)
@@ -56,7 +64,8 @@ def extract_user_foods(user: User, meal: Serving) -> Iterator[UserFood]:
 
 def remember_foods(*, user: User, meals: Iterable[Serving]) -> None:
     """Store the corrected items and hand-entered products in `meals` as the user's own foods."""
-    foods = {food.key: food for meal in meals for food in extract_user_foods(user, meal)}
+    servings = [serving for meal in meals for serving in list_servings(meal)]
+    foods = {food.key: food for food in extract_user_foods(user, servings)}
     UserFood.objects.bulk_create(
         foods.values(),
         update_conflicts=True,

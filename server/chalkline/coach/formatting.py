@@ -72,8 +72,8 @@ def capitalize_first(text: str) -> str:
 
 
 def emphasize_text(text: str) -> str:
-    """Mark `text` for the app to show in bold."""
-    return f"{EMPHASIS_MARKER}{text}{EMPHASIS_MARKER}"
+    """Mark `text` for the app to show in bold. An asterisk in a user's title would end that."""
+    return f"{EMPHASIS_MARKER}{text.replace('*', '')}{EMPHASIS_MARKER}"
 
 
 def remove_emphasis(text: str) -> str:

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from chalkline.analytics.serializers.charts import ChartConfigSerializer, ChartSerializer
-from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.core.serializers import CamelCaseSerializer, ChangesSerializer
 from chalkline.dashboards.models import MAX_TITLE_LENGTH, MAX_WIDGET_COUNT
 from chalkline.dashboards.services import WidgetLimitError
 from chalkline.dashboards.starters import WidgetConfig
@@ -27,9 +27,8 @@ class DashboardInputSerializer(CamelCaseSerializer):
         return widgets
 
 
-class DashboardChangesSerializer(DashboardInputSerializer):
-    # DRF's `partial` would also make the fields of each widget optional.
-    title = serializers.CharField(max_length=MAX_TITLE_LENGTH, required=False)
+class DashboardChangesSerializer(ChangesSerializer, DashboardInputSerializer):
+    """`widgets` replaces the whole ordered list."""
 
 
 class WidgetSerializer(ChartConfigSerializer):
@@ -42,6 +41,7 @@ class WidgetDetailSerializer(WidgetSerializer):
 
 class DashboardSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
+    user_id = serializers.UUIDField()
     title = serializers.CharField()
     widgets = WidgetSerializer(many=True)
 

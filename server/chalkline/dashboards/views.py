@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -10,9 +9,8 @@ from chalkline.accounts.views import AuthenticatedView
 from chalkline.analytics.serializers.charts import ChartConfigSerializer
 from chalkline.core.serializers import build_page_serializer
 from chalkline.core.views import build_page_response
-from chalkline.dashboards import services
+from chalkline.dashboards import selectors, services
 from chalkline.dashboards.models import Dashboard
-from chalkline.dashboards.selectors import load_dashboard
 from chalkline.dashboards.serializers import (
     DashboardChangesSerializer,
     DashboardDetailSerializer,
@@ -22,7 +20,9 @@ from chalkline.dashboards.serializers import (
 
 
 def build_detail_response(dashboard: Dashboard, status_code: int = status.HTTP_200_OK) -> Response:
-    return Response(DashboardDetailSerializer(load_dashboard(dashboard)).data, status_code)
+    return Response(
+        DashboardDetailSerializer(selectors.load_dashboard(dashboard)).data, status_code
+    )
 
 
 @extend_schema(tags=["dashboards"])
@@ -50,7 +50,7 @@ class DashboardListView(AuthenticatedView):
 class DashboardView(AuthenticatedView):
     @extend_schema(operation_id="get_dashboard")
     def get(self, request: Request, id: UUID) -> Response:
-        return build_detail_response(get_object_or_404(self.user.dashboards, id=id))
+        return build_detail_response(selectors.get_dashboard(self.user, id))
 
     @extend_schema(operation_id="replace_dashboard", request=DashboardInputSerializer)
     def put(self, request: Request, id: UUID) -> Response:
@@ -63,13 +63,13 @@ class DashboardView(AuthenticatedView):
 
     @extend_schema(operation_id="delete_dashboard", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:
-        get_object_or_404(self.user.dashboards, id=id).delete()
+        selectors.get_dashboard(self.user, id).delete()
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     def update_dashboard(
         self, dashboard_id: UUID, serializer_class: type[DashboardInputSerializer]
     ) -> Response:
-        dashboard = get_object_or_404(self.user.dashboards, id=dashboard_id)
+        dashboard = selectors.get_dashboard(self.user, dashboard_id)
         services.update_dashboard(dashboard=dashboard, **self.validate_body(serializer_class))
         return build_detail_response(dashboard)
 
@@ -82,6 +82,6 @@ class WidgetListView(AuthenticatedView):
         responses={201: DashboardDetailSerializer},
     )
     def post(self, request: Request, id: UUID) -> Response:
-        dashboard = get_object_or_404(self.user.dashboards, id=id)
+        dashboard = selectors.get_dashboard(self.user, id)
         services.add_widget(dashboard=dashboard, config=self.validate_body(ChartConfigSerializer))
         return build_detail_response(dashboard, status.HTTP_201_CREATED)

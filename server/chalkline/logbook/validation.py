@@ -1,12 +1,13 @@
 """The rules that every saved entry meets, whether it comes from sync, chat or an import."""
 
 from collections.abc import Iterator
+from typing import get_args
 
 from chalkline.core import bounds
 from chalkline.core.bounds import Bounds
 from chalkline.core.errors import ApiError
 from chalkline.core.text import normalize_key, normalize_name
-from chalkline.core.units import convert_from_kg, convert_to_kg
+from chalkline.core.units import WeightUnit, convert_from_kg, convert_to_kg
 from chalkline.logbook.payloads import (
     SLEEP_METRIC_KEY,
     WEIGHT_METRIC_KEY,
@@ -17,7 +18,8 @@ from chalkline.logbook.payloads import (
     SetData,
 )
 
-WEIGHT_UNITS = ("kg", "lb")
+WEIGHT_UNITS = get_args(WeightUnit)
+SLEEP_UNITS = ("", "h", "hr", "hrs", "hour", "hours")
 
 
 class InvalidEntryError(ApiError):
@@ -99,6 +101,8 @@ def check_weight(weight: MeasurementData) -> Iterator[str]:
 
 
 def check_sleep(sleep: MeasurementData) -> Iterator[str]:
+    if sleep.unit.lower() not in SLEEP_UNITS:
+        yield "Sleep must be in hours."
     yield from check_number("Hours of sleep", sleep.value, bounds.SLEEP_HOURS)
     if any(time and time.year not in bounds.YEAR for time in (sleep.started_at, sleep.ended_at)):
         yield "Check the dates on which this sleep started and ended."

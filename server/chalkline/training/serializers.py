@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from chalkline.core import bounds
 from chalkline.core.choices import build_choices
-from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.core.serializers import CamelCaseSerializer, ChangesSerializer
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.training import DEFAULT_REST_SEC, PlanStepValues
 from chalkline.parsing.exercises import LoadType
@@ -16,7 +16,7 @@ MAX_POSITION_INDEX = 1_000
 
 
 class PlanStepValuesSerializer(CamelCaseSerializer):
-    exercise = serializers.CharField(max_length=bounds.MAX_NAME_LENGTH)
+    exercise = serializers.CharField(max_length=bounds.MAX_KEY_LENGTH)
     sets = serializers.IntegerField()
     reps = serializers.IntegerField(allow_null=True, default=None)
     duration_sec = serializers.IntegerField(allow_null=True, default=None)
@@ -37,6 +37,7 @@ class WorkoutPlanStepSerializer(PlanStepValuesSerializer):
 
 class WorkoutPlanSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(read_only=True)
+    user_id = serializers.UUIDField(read_only=True)
     title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
     steps = serializers.ListSerializer[Any](
         child=WorkoutPlanStepSerializer(), max_length=MAX_STEP_COUNT
@@ -46,6 +47,10 @@ class WorkoutPlanSerializer(CamelCaseSerializer):
 
     def get_duration_min(self, plan: WorkoutPlan) -> int:
         return round_duration_min(estimate_duration_min(plan.steps.all()))
+
+
+class WorkoutPlanChangesSerializer(ChangesSerializer, WorkoutPlanSerializer):
+    """`steps` replaces the whole ordered list."""
 
 
 class StarterPlanSerializer(CamelCaseSerializer):

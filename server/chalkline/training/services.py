@@ -11,7 +11,12 @@ from chalkline.parsing.commands.training import PlanStepValues
 from chalkline.parsing.exercises import resolve_exercise_name
 from chalkline.training.models import WorkoutPlan, WorkoutPlanStep
 from chalkline.training.selectors import get_workout_plan
-from chalkline.training.validation import MAX_PLAN_COUNT, PlanLimitError, validate_plan
+from chalkline.training.validation import (
+    MAX_PLAN_COUNT,
+    PlanLimitError,
+    validate_steps,
+    validate_title,
+)
 
 PLANS_TAG = "workoutPlans"
 
@@ -39,28 +44,35 @@ def replace_steps(plan: WorkoutPlan, steps: Sequence[PlanStepValues]) -> None:
     new_steps[-1].is_superset_with_next = False
     previous_steps.delete()
     WorkoutPlanStep.objects.bulk_create(new_steps)
-    publish_event(plan.user_id, PLANS_TAG)
 
 
 @transaction.atomic
 def create_workout_plan(*, user: User, title: str, steps: Sequence[PlanStepValues]) -> WorkoutPlan:
-    validate_plan(title, steps)
+    validate_title(title)
+    validate_steps(steps)
     lock_training(user)
     if user.workout_plans.count() >= MAX_PLAN_COUNT:
         raise PlanLimitError
     plan = user.workout_plans.create(title=title)
     replace_steps(plan, steps)
+    publish_event(user.id, PLANS_TAG)
     return plan
 
 
 @transaction.atomic
 def update_workout_plan(
-    *, plan: WorkoutPlan, title: str, steps: Sequence[PlanStepValues]
+    *, plan: WorkoutPlan, title: str | None = None, steps: Sequence[PlanStepValues] | None = None
 ) -> WorkoutPlan:
-    validate_plan(title, steps)
-    plan.title = title
-    plan.save(update_fields=["title"])
-    replace_steps(plan, steps)
+    """Change the fields that are given. `steps` replaces the whole ordered list."""
+    lock_training(plan.user)
+    if title is not None:
+        validate_title(title)
+        plan.title = title
+        plan.save(update_fields=["title"])
+    if steps is not None:
+        validate_steps(steps)
+        replace_steps(plan, steps)
+    publish_event(plan.user_id, PLANS_TAG)
     return get_workout_plan(plan.user, plan.id)
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from chalkline.core.bounds import LOAD, MAX_NAME_LENGTH, REPS, Bounds
+from chalkline.core.bounds import LOAD, MAX_KEY_LENGTH, REPS, Bounds
 from chalkline.core.errors import ApiError
 from chalkline.parsing.commands.training import PlanStepValues
 from chalkline.training.models import MAX_TITLE_LENGTH
@@ -24,8 +24,8 @@ class PlanLimitError(ApiError):
 
 
 def validate_step(step: PlanStepValues) -> None:
-    if not 0 < len(step.exercise.strip()) <= MAX_NAME_LENGTH:
-        raise InvalidPlanError(f"Give each exercise a name of up to {MAX_NAME_LENGTH} characters.")
+    if not 0 < len(step.exercise.strip()) <= MAX_KEY_LENGTH:
+        raise InvalidPlanError(f"Give each exercise a name of up to {MAX_KEY_LENGTH} characters.")
     if (step.reps is None) == (step.duration_sec is None):
         raise InvalidPlanError(f"Give either reps or seconds for {step.exercise}.")
     for label, value, limits in (
@@ -41,9 +41,12 @@ def validate_step(step: PlanStepValues) -> None:
             )
 
 
-def validate_plan(title: str, steps: Sequence[PlanStepValues]) -> None:
+def validate_title(title: str) -> None:
     if not 0 < len(title) <= MAX_TITLE_LENGTH:
         raise InvalidPlanError(f"Give the plan a name of up to {MAX_TITLE_LENGTH} characters.")
+
+
+def validate_steps(steps: Sequence[PlanStepValues]) -> None:
     if not 0 < len(steps) <= MAX_STEP_COUNT:
         raise InvalidPlanError(f"A plan needs from 1 to {MAX_STEP_COUNT} exercises.")
     for step in steps:

@@ -11,6 +11,7 @@ from chalkline.core.views import build_page_response
 from chalkline.training import selectors, services, sessions
 from chalkline.training.serializers import (
     StarterPlanSerializer,
+    WorkoutPlanChangesSerializer,
     WorkoutPlanSerializer,
     WorkoutSessionQuerySerializer,
     WorkoutSessionSerializer,
@@ -37,26 +38,29 @@ class WorkoutPlanListView(AuthenticatedView):
         return Response(WorkoutPlanSerializer(plan).data, status.HTTP_201_CREATED)
 
 
-@extend_schema(tags=[services.PLANS_TAG])
+@extend_schema(tags=[services.PLANS_TAG], responses=WorkoutPlanSerializer)
 class WorkoutPlanView(AuthenticatedView):
-    @extend_schema(operation_id="get_workout_plan", responses=WorkoutPlanSerializer)
+    @extend_schema(operation_id="get_workout_plan")
     def get(self, request: Request, plan_id: UUID) -> Response:
         return Response(WorkoutPlanSerializer(selectors.get_workout_plan(self.user, plan_id)).data)
 
-    @extend_schema(
-        operation_id="update_workout_plan",
-        request=WorkoutPlanSerializer,
-        responses=WorkoutPlanSerializer,
-    )
+    @extend_schema(operation_id="replace_workout_plan", request=WorkoutPlanSerializer)
     def put(self, request: Request, plan_id: UUID) -> Response:
-        plan = selectors.get_workout_plan(self.user, plan_id)
-        plan = services.update_workout_plan(plan=plan, **self.validate_body(WorkoutPlanSerializer))
-        return Response(WorkoutPlanSerializer(plan).data)
+        return self.update_plan(plan_id, WorkoutPlanSerializer)
+
+    @extend_schema(operation_id="update_workout_plan", request=WorkoutPlanChangesSerializer)
+    def patch(self, request: Request, plan_id: UUID) -> Response:
+        return self.update_plan(plan_id, WorkoutPlanChangesSerializer)
 
     @extend_schema(operation_id="delete_workout_plan", responses={204: None})
     def delete(self, request: Request, plan_id: UUID) -> Response:
         services.delete_workout_plan(plan=selectors.get_workout_plan(self.user, plan_id))
         return Response(status=status.HTTP_204_NO_CONTENT)
+
+    def update_plan(self, plan_id: UUID, serializer_class: type[WorkoutPlanSerializer]) -> Response:
+        plan = selectors.get_workout_plan(self.user, plan_id)
+        plan = services.update_workout_plan(plan=plan, **self.validate_body(serializer_class))
+        return Response(WorkoutPlanSerializer(plan).data)
 
 
 class StarterPlanListView(AuthenticatedView):

@@ -12,6 +12,7 @@ class UploadSerializer(CamelCaseSerializer):
 
 class AttachmentSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="client_id")
+    user_id = serializers.UUIDField()
     kind = serializers.ChoiceField(AttachmentKind.choices)
     bytes = serializers.IntegerField(source="byte_count")
     created_at = serializers.DateTimeField()

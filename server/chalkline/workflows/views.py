@@ -23,24 +23,25 @@ class AccountView(AuthenticatedView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
+@extend_schema(tags=["profile"], responses=ProfileSerializer)
 class ProfileView(AuthenticatedView):
-    @extend_schema(operation_id="get_profile", tags=["profile"], responses=ProfileSerializer)
+    @extend_schema(operation_id="get_profile")
     def get(self, request: Request) -> Response:
         """Return the profile, or 404 before onboarding."""
         if not self.user.profile.is_onboarded:
             raise NotFound
         return Response(ProfileSerializer(self.user.profile).data)
 
-    @extend_schema(
-        operation_id="update_profile",
-        tags=["profile"],
-        request=ProfileChangesSerializer,
-        responses=ProfileSerializer,
-    )
+    @extend_schema(operation_id="update_profile", request=ProfileChangesSerializer)
     def put(self, request: Request) -> Response:
         """Change the given fields. The first call completes onboarding."""
         changes = self.validate_body(ProfileChangesSerializer)
         return Response(ProfileSerializer(update_profile(user=self.user, changes=changes)).data)
+
+    @extend_schema(operation_id="patch_profile", request=ProfileChangesSerializer)
+    def patch(self, request: Request) -> Response:
+        """The same as PUT."""
+        return self.put(request)
 
 
 class ExerciseRenameView(AuthenticatedView):

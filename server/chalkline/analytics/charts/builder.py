@@ -23,6 +23,7 @@ from chalkline.analytics.formulas.daily_values import (
 from chalkline.analytics.formulas.goals import is_target_met
 from chalkline.analytics.formulas.trend import RATE_WINDOW_DAYS
 from chalkline.analytics.goals.progress import filter_goals, get_target
+from chalkline.analytics.goals.selectors import list_active_goals
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import resolve_metrics
 from chalkline.analytics.metrics.series import load_series
@@ -105,8 +106,7 @@ def build_charts(user: User, specs: Sequence[ChartSpec]) -> list[Chart]:
         max(spec.date_range.end for spec in specs),
     )
     series = load_series(user, metrics.values(), date_range)
-    goals = list(user.goals.filter(active=True))
-    builder = ChartBuilder(metrics, series, goals, user.profile.goal_type)
+    builder = ChartBuilder(metrics, series, list_active_goals(user), user.profile.goal_type)
     return [builder.build_chart(spec) for spec in specs]
 
 

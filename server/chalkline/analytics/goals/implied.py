@@ -3,25 +3,22 @@
 from collections.abc import Sequence
 
 from chalkline.analytics.models import Goal
+from chalkline.parsing.meals.energy import KCAL_PER_G_CARBS, KCAL_PER_G_FAT, compute_kcal
 
 FAT_ENERGY_SHARE = 0.27
-KCAL_PER_G_FAT = 9
-KCAL_PER_G_CARBS = KCAL_PER_G_PROTEIN = 4
 
 
 def list_implied_goals(goals: Sequence[Goal]) -> list[Goal]:
-    """Return unsaved goals: 27% of the calories for fat, and for carbs what protein leaves."""
+    """Return unsaved goals: 27% of the calories for fat, and for carbs the remainder."""
     daily_targets = {goal.metric: goal.target for goal in goals if goal.period == "day"}
     if "kcal" not in daily_targets:
         return []
-    fat_kcal = daily_targets["kcal"] * FAT_ENERGY_SHARE
-    protein_kcal = daily_targets.get("protein_g", 0) * KCAL_PER_G_PROTEIN
-    targets = {
-        "fat_g": fat_kcal / KCAL_PER_G_FAT,
-        "carbs_g": (daily_targets["kcal"] - fat_kcal - protein_kcal) / KCAL_PER_G_CARBS,
-    }
+    kcal, protein_g = daily_targets["kcal"], daily_targets.get("protein_g", 0)
+    fat_g = daily_targets.get("fat_g", round(kcal * FAT_ENERGY_SHARE / KCAL_PER_G_FAT))
+    carbs_kcal = kcal - compute_kcal(protein_g=protein_g, carbs_g=0, fat_g=fat_g)
+    targets = {"fat_g": fat_g, "carbs_g": carbs_kcal / KCAL_PER_G_CARBS}
     return [
         Goal(metric=key, target=round(target), unit="g", direction="toward", period="day")
         for key, target in targets.items()
-        if target >= 1
+        if target >= 1 and key not in daily_targets
     ]

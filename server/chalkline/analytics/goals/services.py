@@ -12,7 +12,9 @@ from chalkline.core import bounds
 from chalkline.core.date_range import DAYS_PER_WEEK
 from chalkline.core.errors import ApiError
 from chalkline.core.locks import acquire_transaction_lock
+from chalkline.events.publishing import publish_event
 
+GOALS_TAG = "goals"
 MAX_GOAL_COUNT = 50
 TARGET_BOUNDS = bounds.Bounds(0.01, 1_000_000)
 
@@ -40,6 +42,11 @@ def update_goal(*, goal: Goal, **fields: Any) -> Goal:
     lock_goals(goal.user)
     has_new_quantity = "target" in fields or fields.get("metric", goal.metric) != goal.metric
     return save_goal(goal, {"unit": "", **fields} if has_new_quantity else fields)
+
+
+def delete_goal(*, goal: Goal) -> None:
+    goal.delete()
+    publish_event(goal.user_id, GOALS_TAG)
 
 
 @transaction.atomic
@@ -70,6 +77,7 @@ def save_goal(goal: Goal, fields: dict[str, Any]) -> Goal:
         raise ValidationError({"target": message})
     pause_conflicting_goal(goal)
     goal.save()
+    publish_event(user.id, GOALS_TAG)
     return goal
 
 

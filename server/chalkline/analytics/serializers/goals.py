@@ -43,6 +43,7 @@ class GoalProgressSerializer(CamelCaseSerializer):
 
 class GoalSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="goal.id")
+    user_id = serializers.UUIDField(source="goal.user_id")
     metric = serializers.CharField(source="goal.metric")
     target = serializers.FloatField(source="goal.target")
     unit = serializers.CharField(source="goal.unit")

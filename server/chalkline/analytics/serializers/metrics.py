@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from chalkline.analytics.formulas.daily_values import Aggregation
 from chalkline.analytics.metrics.definitions import MetricGroup
+from chalkline.analytics.metrics.listing import list_own_metric_keys
 from chalkline.analytics.metrics.registry import UnknownMetricError, is_metric_key
 from chalkline.core.bounds import MAX_KEY_LENGTH, MAX_NAME_LENGTH
 from chalkline.core.choices import build_choices
@@ -19,9 +20,14 @@ class MetricKeyField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         key = super().to_internal_value(data)
-        if not is_metric_key(key):
-            raise serializers.ValidationError(UnknownMetricError.message)
-        return key
+        if is_metric_key(key):
+            return key
+        # Entries name a habit or a custom metric without its prefix, so that form is accepted too.
+        own_keys = list_own_metric_keys(self.context["user"]) if "user" in self.context else []
+        for own_key in own_keys:
+            if own_key.partition(":")[2] == key:
+                return own_key
+        raise serializers.ValidationError(UnknownMetricError.message)
 
 
 class QuantityField(serializers.FloatField):

@@ -1,8 +1,11 @@
 import pytest
 
 from chalkline.accounts.tests.builders import set_profile
+from chalkline.analytics.goals.implied import list_implied_goals
+from chalkline.analytics.models import Goal
 from chalkline.analytics.tests.helpers import post_goal
 from chalkline.logbook.tests.builders import (
+    build_custom,
     build_habit,
     build_meal,
     build_weight,
@@ -116,3 +119,26 @@ def test_weight_goal_is_met_once_the_trend_passes_it(api_client, user):
     user.goals.update(start_date="2026-12-09")
 
     assert list_goals(api_client)[0]["progress"]["isMet"]
+
+
+@pytest.mark.parametrize(
+    ("own_targets", "expected"),
+    [
+        ({"protein_g": 150}, {}),
+        ({"kcal": 2000, "protein_g": 150}, {"fat_g": 60, "carbs_g": 215}),
+        ({"kcal": 2000, "protein_g": 150, "fat_g": 100}, {"carbs_g": 125}),
+    ],
+)
+def test_calorie_goal_implies_the_missing_macro_targets(own_targets, expected):
+    goals = [Goal(metric=key, target=target, period="day") for key, target in own_targets.items()]
+
+    assert {goal.metric: goal.target for goal in list_implied_goals(goals)} == expected
+
+
+@pytest.mark.parametrize(
+    ("key", "expected"), [("steps", "custom:steps"), ("stretch", "habit:stretch")]
+)
+def test_goal_accepts_the_key_that_entries_use(user, api_client, key, expected):
+    create_entries(user, build_custom("steps"), build_habit("stretch"))
+
+    assert post_goal(api_client, key, 1).json()["metric"] == expected

@@ -76,3 +76,11 @@ def test_only_a_corrected_item_overrides_a_known_product(api_client, corrected, 
     sync_product_meal(api_client, barcode, items=[item])
 
     assert get_product(api_client, barcode).json()["kcal100"] == expected_kcal100
+
+
+def test_amount_eaten_does_not_become_the_serving_of_a_known_product(api_client):
+    create_product("0049000028911", serving_g=40)
+
+    sync_product_meal(api_client, "049000028911", grams=50)
+
+    assert get_product(api_client, "049000028911").json()["servingG"] == 40

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from typing import cast
 
 from chalkline.coach.context import CommandContext
@@ -74,7 +74,10 @@ def build_sleep_draft(command: LogSleep, context: CommandContext) -> EntryData:
             for time in (command.start_time, command.end_time)
         )
         started_at -= timedelta(days=1 if started_at >= ended_at else 0)
-        measurement = replace(measurement, started_at=started_at, ended_at=ended_at)
+        # `command.hours` is by the wall clock, which skips or repeats an hour at a clock change.
+        elapsed = ended_at.astimezone(UTC) - started_at.astimezone(UTC)
+        hours = command.hours + (elapsed - (ended_at - started_at)) / timedelta(hours=1)
+        measurement = replace(measurement, value=hours, started_at=started_at, ended_at=ended_at)
     return replace(entry, measurement=measurement)
 
 

@@ -20,6 +20,7 @@ from chalkline.core.units import convert_from_kg, convert_to_kg
 from chalkline.logbook.models import Habit, Meal, Measurement, WorkoutSet
 from chalkline.logbook.payloads import SLEEP_METRIC_KEY, EntryData, SetData
 from chalkline.logbook.records import get_estimated_1rm_kg, get_load_kg
+from chalkline.parsing.exercises import get_load_type
 
 WEEK = timedelta(days=6)
 MAX_STREAK = timedelta(days=1000)
@@ -74,7 +75,7 @@ def _describe_last_session(entry: EntryData, context: CommandContext) -> str | N
     if not sets:
         return None
     gain_kg = max(map(get_load_kg, entry.sets)) - max(map(get_load_kg, sets))
-    if gain_kg >= 0.1 and "assisted" not in sets[0].exercise:
+    if gain_kg >= 0.1 and get_load_type(sets[0].exercise) != "assisted":
         return f"That’s {format_weight(gain_kg, context.units)} more than last time."
     return f"Last time it was {describe_sets(sets, context.units)}."
 

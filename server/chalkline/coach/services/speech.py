@@ -1,6 +1,7 @@
 import logging
 
 from django.core.files.base import ContentFile
+from django.db import IntegrityError
 
 from chalkline.coach.llm.client import LlmClient, LlmError
 from chalkline.coach.llm.endpoints import LlmRole, can_use_llm
@@ -23,13 +24,15 @@ def store_reply_speech(reply_id: int) -> None:
         # The app falls back to the phone's voice.
         logger.warning("No speech for reply %d: %s", reply_id, error)
         return
-    Attachment.objects.get_or_create(
+    attachment = Attachment(
         user=reply.user,
         client_id=reply.client_id,
-        defaults={
-            "kind": AttachmentKind.AUDIO,
-            "content_type": "audio/wav",
-            "byte_count": len(wav),
-            "file": ContentFile(wav, "speech.wav"),
-        },
+        kind=AttachmentKind.AUDIO,
+        content_type="audio/wav",
+        byte_count=len(wav),
     )
+    try:
+        attachment.file.save("speech.wav", ContentFile(wav))
+    except IntegrityError:
+        # Another worker stored the same speech first.
+        attachment.file.delete(save=False)

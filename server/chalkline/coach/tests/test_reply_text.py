@@ -15,6 +15,7 @@ TODAY = date(2027, 1, 8)
         (formatting.format_number, [1580.0], "1,580"),
         (formatting.format_number, [-0.01], "0"),
         (formatting.format_weight, [68.49209, "lb"], "151 lb"),
+        (formatting.emphasize_text, ["Legs **B*"], "**Legs B**"),
         (formatting.format_distance, [5000, "lb"], "3.11 mi"),
         (formatting.format_duration, [3900], "1 h 5 min"),
         (formatting.format_relative_day, [date(2027, 1, 5), TODAY], "on Tuesday"),

@@ -43,8 +43,8 @@ def build_weight(value=80, *, unit="kg", **fields):
     return build_entry("weight", measurement=measurement, **fields)
 
 
-def build_sleep(hours=8, **fields):
-    measurement = MeasurementData(metric_key="sleep_hours", value=hours, unit="h")
+def build_sleep(hours=8, *, unit="h", **fields):
+    measurement = MeasurementData(metric_key="sleep_hours", value=hours, unit=unit)
     return build_entry("sleep", measurement=measurement, **fields)
 
 

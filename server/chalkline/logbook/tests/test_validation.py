@@ -122,3 +122,12 @@ def test_malformed_entry_is_rejected(api_client, fields):
 @pytest.mark.parametrize("body", [[], {}, {"entries": [5]}, {"entries": [{}] * 501}])
 def test_malformed_or_oversized_batch_is_refused(api_client, body):
     assert api_client.post(SYNC_URL, body).json()["code"] == "invalid_input"
+
+
+@pytest.mark.parametrize(
+    ("unit", "expected"), [("hours", None), ("min", "Sleep must be in hours.")]
+)
+def test_sleep_must_be_in_hours(unit, expected):
+    entry = build_sleep(20, unit=unit)
+
+    assert find_entry_error(entry) == expected

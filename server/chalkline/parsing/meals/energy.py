@@ -1,8 +1,11 @@
 """Food energy conversions."""
 
 KJ_PER_KCAL = 4.184
+KCAL_PER_G_PROTEIN = 4
+KCAL_PER_G_CARBS = 4
+KCAL_PER_G_FAT = 9
 
 
 def compute_kcal(*, protein_g: float, carbs_g: float, fat_g: float) -> float:
     """Return the energy of the given macros by the Atwater factors."""
-    return 4 * protein_g + 4 * carbs_g + 9 * fat_g
+    return protein_g * KCAL_PER_G_PROTEIN + carbs_g * KCAL_PER_G_CARBS + fat_g * KCAL_PER_G_FAT

@@ -65,3 +65,9 @@ def test_llm_consent_can_be_withdrawn(api_client):
 )
 def test_invalid_value_gets_a_field_error(api_client, field, value):
     assert list(api_client.put(PROFILE_URL, {field: value}).json()["fields"]) == [field]
+
+
+def test_patch_changes_the_profile(api_client):
+    api_client.patch("/api/v1/profile", {"units": "lb"})
+
+    assert api_client.get("/api/v1/profile").json()["units"] == "lb"

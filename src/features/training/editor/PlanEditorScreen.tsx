@@ -8,7 +8,7 @@ import {
   useDeleteWorkoutPlanMutation,
   useListWorkoutPlansQuery,
   useUnits,
-  useUpdateWorkoutPlanMutation,
+  useReplaceWorkoutPlanMutation,
 } from '../../../api';
 import {
   Banner,
@@ -32,7 +32,7 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
   // Every screen that opens the editor has loaded the list.
   const plan = useListWorkoutPlansQuery().data?.results.find(({ id }) => id === planId);
   const [createPlan] = useCreateWorkoutPlanMutation();
-  const [updatePlan] = useUpdateWorkoutPlanMutation();
+  const [replacePlan] = useReplaceWorkoutPlanMutation();
   const [deletePlan] = useDeleteWorkoutPlanMutation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
@@ -50,7 +50,7 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
 
   async function savePlan(values: PlanFormValues) {
     const request = { workoutPlanRequest: toPlanRequest(values) };
-    handleResult(await (planId ? updatePlan({ planId, ...request }) : createPlan(request)));
+    handleResult(await (planId ? replacePlan({ planId, ...request }) : createPlan(request)));
   }
 
   async function confirmDeletion() {
