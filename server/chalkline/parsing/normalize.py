@@ -53,6 +53,8 @@ _SPELLING_REWRITES = compile_rewrites(
     # "3*5" and "dipsx8"
     (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
     (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
+    # "the 30's"
+    (r"(?<=\d)'s", "s"),
     # ".5"
     (r"(?<![\w.])\.(?=\d)", "0."),
     # No quantity has ten digits, and a longer run would overflow integer fields.

@@ -23,7 +23,8 @@ _OTHER_PERSON = re.compile(
 )
 _NAMED_PERSON = re.compile(
     r"([a-z]+) (?:just |only |finally )?"
-    r"(?:benched|squatted|deadlifted|pulled|pressed|hit|did|ran|swam|ate|slept|weighed|can)\b"
+    r"(?:benched|squatted|deadlifted|pulled|pressed|lifted|hit|did|broke|set a|managed|can"
+    r"|ran|swam|ate|slept|weighed)\b"
 )
 
 

@@ -17,6 +17,7 @@ _CIRCUMSTANCE = re.compile(
     r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
 )
 _NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
+_EQUIPMENT_LINK = re.compile(r" \(?(?:with |w/ ?|on |in |using )(?:[a-z]+ ){0,2}")
 _MAX_CANDIDATES = 5
 
 
@@ -33,6 +34,7 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
         if not _CIRCUMSTANCE.search(text[: topic.start])
         or (len(clause.topics) == 1 and has_set_notation(text))
     ]
+    topics = [topic for topic in topics if not _is_equipment(topic, topics[0], text)]
     if _is_exercise_doubtful(text, topics, context):
         topics = [topic for topic in topics if topic.kind != "strength"]
 
@@ -44,6 +46,12 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
         return precedence, distance if topic.kind == "strength" else is_generic
 
     return sorted(topics, key=get_rank)
+
+
+def _is_equipment(topic: Topic, first: Topic, text: str) -> bool:
+    """Return whether `topic` only qualifies `first`: "shrugs on the calf machine"."""
+    is_qualifier = _EQUIPMENT_LINK.fullmatch(text[first.end : topic.start]) is not None
+    return is_qualifier and first.kind == topic.kind == "strength"
 
 
 def _is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) -> bool:

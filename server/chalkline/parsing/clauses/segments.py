@@ -19,6 +19,7 @@ from chalkline.parsing.strength.notation import has_set_notation
 _WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
 _SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
 _REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
+_STYLE_NAMES = re.compile(r"(?:close|narrow)[ -]?grip|cg|conventional|hammer|overhead")
 _REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 
 
@@ -80,6 +81,8 @@ def _is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
     if topic.kind == "weight":
         is_label = is_same_paragraph and _labels_load(clause, segment)
         return is_label or has_set_notation(clause.text) or not _WEIGH_IN.search(clause.text)
+    if clause.text[0].isdigit() and _STYLE_NAMES.fullmatch(clause.text, topic.start, topic.end):
+        return True  # "60kg close grip x 10"
     if topic.kind == "strength" and _REMARK_NAMES.fullmatch(clause.text, topic.start, topic.end):
         is_aside = topic.name == "clean" and (topic.start > 0 or clause.separator != "\n")
         is_remark = is_aside or _REMARK.search(clause.text) is not None

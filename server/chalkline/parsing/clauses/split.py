@@ -16,7 +16,7 @@ _LIST_MARKER = re.compile(rf"^(?:(?:{_BULLET}|{_ITEM_LABEL}|{_SUPERSET_LABEL}) ?
 _BARE_ITEM_NUMBER = re.compile(r"^\d[a-d]? (?=(?:1 )?[a-z]\D*$)")
 _PARENTHESES = r"\([^()]{0,200}\)"
 _NOT_ABBREVIATION = "".join(
-    rf"(?<!\b{re.escape(word)}\.)" for word in read_words("abbreviations.txt")
+    rf"(?<!(?<![a-z]){re.escape(word)}\.)" for word in read_words("abbreviations.txt")
 )
 _SENTENCE_END = rf"{_NOT_ABBREVIATION}(?<=[.!?]) (?!x ?\d|for \d|@|of )"
 _SENTENCE = re.compile(rf"((?:{_PARENTHESES}|.)+?)(?:{_SENTENCE_END}|$)")

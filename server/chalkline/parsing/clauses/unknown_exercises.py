@@ -65,15 +65,13 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
 
 def extend_generic_name(topic: Topic, text: str) -> Topic:
     """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
-    words = text[: topic.start].split()
     is_generic = topic.kind == "strength" and _GENERIC_NAME.fullmatch(text, topic.start, topic.end)
-    if (
-        is_generic
-        and 0 < len(words) <= 2
-        and all(word.isalpha() and is_unknown_word(word) for word in words)
-    ):
-        return Topic("strength", text[: topic.end], 0, topic.end)
-    return topic
+    words = list(dropwhile(COMMON_WORDS.__contains__, text[: topic.start].split()))
+    is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
+    if not (is_generic and is_name and 0 < len(words) <= 2):
+        return topic
+    start = text.rindex(" ".join(words), 0, topic.start)
+    return Topic("strength", text[start : topic.end], start, topic.end)
 
 
 def _starts_with_sets(text: str) -> bool:

@@ -33,6 +33,17 @@ def read_shells(phrases: list[Phrase]) -> None:
             [phrase.name] = split_food_names(tokenize_line(shell))
 
 
+def is_recipe(title: Phrase, phrases: list[Phrase]) -> bool:
+    """Return whether `phrases` measure the ingredients of the dish that `title` names."""
+    groups = _list_ingredient_groups(title)
+    ingredient_count = sum(phrase.group in groups and _is_measured(phrase) for phrase in phrases)
+    return ingredient_count > 1 and not (title.amounts or title.figures)
+
+
+def _list_ingredient_groups(dish: Phrase) -> tuple[str, ...]:
+    return DISH_INGREDIENTS.get(dish.name.food.keys[0].split()[-1], ()) if dish.name.food else ()
+
+
 def _is_addition(course: list[Phrase], phrase: Phrase) -> bool:
     """Return whether `phrase` starts or continues the "with" list of `course`."""
     if phrase.group in ("dish", "hot drink"):
@@ -43,13 +54,14 @@ def _is_addition(course: list[Phrase], phrase: Phrase) -> bool:
 
 
 def _combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
-    dish_word = main.name.food.keys[0].split()[-1] if main.name.food else ""
-    base_group, *other_groups = DISH_INGREDIENTS.get(dish_word, [None])
+    base_group, *other_groups = _list_ingredient_groups(main) or [None]
     included = [phrase for phrase in additions if phrase.group in (base_group, *other_groups)]
     has_base = any(phrase.group == base_group for phrase in included)
     names_filling = base_group == "bread" and " " in main.name.text
-    is_recipe = (has_base and any(map(_is_measured, included))) or _is_itemized(main, additions)
-    if is_recipe and not (main.figures or names_filling):
+    is_spelled_out = (has_base and any(map(_is_measured, included))) or _is_itemized(
+        main, additions
+    )
+    if is_spelled_out and not (main.figures or names_filling):
         return additions  # "omelette with 3 eggs and 30g cheese"
     for phrase in additions:
         if main.group == "hot drink" and phrase.group == "milk" and not phrase.amounts:

@@ -56,7 +56,8 @@ def _infer_amount(phrase: Phrase) -> Amount:
         # "a large fries" and "half the noodles" count servings.
         return replace(amount, unit=UNITS["serving"]) if amount.count <= 1 else amount
     is_served_singly = food.portions[0].grams == food.piece_g and not is_plural(food.names[0])
-    return replace(amount, count=PLURAL_COUNT) if is_served_singly else amount
+    is_topping = phrase.separator == "WITH" and food.group in ("fruit", "vegetable")
+    return replace(amount, count=PLURAL_COUNT) if is_served_singly and not is_topping else amount
 
 
 def _localize_name(phrase: Phrase, context: ParseContext) -> str:

@@ -1,6 +1,6 @@
 """Reads one line into its meal headings and food phrases."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import evidence
@@ -9,7 +9,7 @@ from chalkline.parsing.meals.items import label_trailing_number
 from chalkline.parsing.meals.names import FoodName
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
 from chalkline.parsing.meals.segments import Segment, split_segments
-from chalkline.parsing.meals.tokens import Token, tokenize_line
+from chalkline.parsing.meals.tokens import tokenize_line
 from chalkline.parsing.meals.vocabulary import MEAL_TYPES
 
 
@@ -38,8 +38,7 @@ def read_sections(segments: list[Segment], context: ParseContext) -> list[Sectio
             sections.append(Section())
         if not evidence.is_remark(segment):
             _add_segment(sections[-1], segment, context)
-    if segments[-1].has_detached_figures and all(item.separator != "COMMA" for item in segments):
-        _join_course(sections[-1].phrases)
+    _apply_line_figures(sections[-1], segments)
     for section in sections:
         section.phrases = combine_phrases(section.phrases)
         _share_figures(section.phrases)
@@ -87,17 +86,27 @@ def _is_intake(phrase: Phrase) -> bool:
     return phrase.amount.count != 0 and (bool(phrase.figures) or not is_water)
 
 
-def _join_course(phrases: list[Phrase]) -> None:
-    """Make one phrase of "toast with jam and butter: 210 kcal", whose figure covers all of it."""
-    has_side = any(phrase.separator == "WITH" for phrase in phrases[1:])
-    if not has_side or [phrase for phrase in phrases if "kcal" in phrase.figures] != phrases[-1:]:
-        return
-    tokens: list[Token] = []
-    for phrase in phrases:
-        if tokens and phrase.separator in ("WITH", "AND"):
+def _apply_line_figures(section: Section, segments: list[Segment]) -> None:
+    """Make one food of "toast with jam: 210 kcal" and of "210 kcal - toast, jam"."""
+    phrases = section.phrases
+    stated_phrases = [phrase for phrase in phrases if "kcal" in phrase.figures]
+    separators = {segment.separator for segment in segments}
+    is_one_course = "WITH" in separators and "COMMA" not in separators and len(phrases) > 1
+    opens_with_figures = segments[0].has("NUTRIENT") and not segments[0].has("FOOD", "TOTAL")
+    if is_one_course and segments[-1].has_detached_figures and stated_phrases == phrases[-1:]:
+        section.phrases = [_join_phrases(phrases, phrases[-1].figures)]
+    elif opens_with_figures and phrases and not (stated_phrases or section.meal_type):
+        section.phrases, section.totals = [_join_phrases(phrases, section.totals)], {}
+
+
+def _join_phrases(phrases: list[Phrase], figures: dict[str, float]) -> Phrase:
+    first, *others = phrases
+    tokens = list(first.name.tokens)
+    for phrase in others:
+        if phrase.separator in ("WITH", "AND"):
             tokens += tokenize_line(phrase.separator.lower())
         tokens += phrase.name.tokens
-    phrases[:] = [Phrase(FoodName(tokens), figures=phrases[-1].figures)]
+    return Phrase(FoodName(tokens), figures=figures) if others else replace(first, figures=figures)
 
 
 def _share_figures(phrases: list[Phrase]) -> None:

@@ -4,7 +4,12 @@ from dataclasses import dataclass, field
 
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY, CommonFood
 from chalkline.parsing.meals.tokens import Token
-from chalkline.parsing.meals.vocabulary import FLAVORED_GROUPS, FLAVORED_NAMES, GENERIC_NAMES
+from chalkline.parsing.meals.vocabulary import (
+    ADJECTIVE_NAMES,
+    FLAVORED_GROUPS,
+    FLAVORED_NAMES,
+    GENERIC_NAMES,
+)
 
 # Reversed, so that the earlier food keeps a set of words that two foods share.
 _FOODS_BY_WORD_SET = {
@@ -13,6 +18,7 @@ _FOODS_BY_WORD_SET = {
 # Heads that only give the shape of the food before them: "snickers bar", "swordfish steak".
 _SHAPE_GROUPS = {"bar": ("sweet", "supplement"), "steak": ("fish",), "biscuit": ("sweet", "snack")}
 _FLAVOR_WORDS = ("flavor", "flavour", "flavored", "flavoured")
+_BAKED_GROUPS = ("bread", "cereal", "grain", "snack", "sweet")
 _STAPLE_GROUPS = ("bread", "dish", "egg", "fish", "grain", "meat")
 
 
@@ -84,7 +90,8 @@ def _combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
         return reordered
     if modifier.food.group in _SHAPE_GROUPS.get(head_key, ()):
         return modifier.food
-    if is_same_group and modifier.head.key in GENERIC_NAMES:
+    is_grain_type = modifier.head.key in ADJECTIVE_NAMES and name.food.group in _BAKED_GROUPS
+    if is_grain_type or (is_same_group and modifier.head.key in GENERIC_NAMES):
         return name.food
     if modifier.food is name.food or (is_same_group and head_key in GENERIC_NAMES):
         return modifier.food

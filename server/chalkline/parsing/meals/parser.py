@@ -4,7 +4,7 @@ from datetime import date
 
 from chalkline.parsing.commands.meals import LogMeal
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.meals.dishes import read_shells
+from chalkline.parsing.meals.dishes import is_recipe, read_shells
 from chalkline.parsing.meals.evidence import reports_food
 from chalkline.parsing.meals.items import build_food_phrase
 from chalkline.parsing.meals.lines import Section, read_sections, read_segments
@@ -32,6 +32,8 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
             result.unparsed.append(line)
     for meal in meals:
         read_shells(meal.phrases)
+        if meal.phrases and is_recipe(meal.phrases[0], meal.phrases[1:]):
+            del meal.phrases[0]
         if meal.phrases or "kcal" in meal.totals or len(meal.totals) == MACRO_COUNT:
             result.commands.append(_build_command(meal, local_date, context))
         elif meal.totals:

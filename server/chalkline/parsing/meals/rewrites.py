@@ -18,7 +18,7 @@ _REWRITES = compile_rewrites(
     (r"\bfor tea\b", "for dinner"),
     (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
     # Symbols, abbreviations and spoken amounts.
-    (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx)\.", r"\1 "),
+    (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx|dr)\.", r"\1 "),
     (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
     (r"\b(small|medium|large) fry\b", r"\1 fries"),
     (r"\bw/o(?:ut)?\b", " without "),
@@ -36,6 +36,7 @@ _REWRITES = compile_rewrites(
     (r"(?<=[a-z]) ?/ ?(?=100 ?(?:g|ml)\b(?! ?\w))", " per "),
     # Fat content: "93/7 beef", "5% mince", "0% fat yogurt".
     (r"\b(?:9\d/(?:10|\d)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
+    (r"(?:\d/\d|\d+%) less fat", " light "),
     (r"\b[78]\d/[123]\d\b", " "),
     (r"(?<=\d) ?%(?: fat)?", "%"),
     # Normalization turns "coke zero" and "zero sugar" into digits.

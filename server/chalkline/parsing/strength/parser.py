@@ -30,9 +30,8 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
     groups = _read_groups(clauses, segment, topic, traits, context)
     _inherit_planned_load(groups, segment, topic, traits, context)
     sets = expand_groups(groups, traits, context.units)
-    if not sets and segment.head.is_report and _is_lift_without_reps(groups, segment.head.text):
-        load = groups[0].roles["load"]
-        sets = [SetValues(load=load.largest, load_unit=load.unit or context.units)]
+    if not sets and segment.head.is_report:
+        sets = _build_doubtful_sets(groups, segment.head.text, context)
     if not sets:
         return SegmentResult()
     is_circuit_item = len(sets) == 1 and "sets" not in groups[0].roles
@@ -62,12 +61,18 @@ def _get_traits(name: str, text: str) -> ExerciseTraits:
     )
 
 
-def _is_lift_without_reps(groups: list[SetGroup], text: str) -> bool:
-    """Detect "benched 100" and "deadlift PR 200kg", for which the coach asks about the reps."""
-    if [list(group.roles) for group in groups] != [["load"]] or not has_digit(text):
-        return False
-    is_load = groups[0].roles["load"].unit is not None or has_past_verb(text)
-    return is_load and len(list_words(text)) <= _MAX_WORDS_WITHOUT_REPS
+def _build_doubtful_sets(
+    groups: list[SetGroup], text: str, context: ParseContext
+) -> list[SetValues]:
+    """Return the set of "benched 100" or "bench 100x0", for which the coach asks about the reps."""
+    if len(groups) != 1 or not has_digit(text) or len(list_words(text)) > _MAX_WORDS_WITHOUT_REPS:
+        return []
+    match groups[0].roles:
+        case {"load": load, "reps": reps} if reps.values == (0,):
+            return [SetValues(reps=0, load=load.largest, load_unit=load.unit or context.units)]
+        case {"load": load, **others} if not others and (load.unit or has_past_verb(text)):
+            return [SetValues(load=load.largest, load_unit=load.unit or context.units)]
+    return []
 
 
 def _read_groups(
