@@ -16,12 +16,16 @@ class ApiView(APIView):
     def validate_body(
         self, serializer_class: type[CamelCaseSerializer], *, partial: bool = False
     ) -> dict[str, Any]:
-        serializer = serializer_class(data=self.request.data, partial=partial)
-        serializer.is_valid(raise_exception=True)
-        return dict(serializer.validated_data)
+        return self.validate_data(serializer_class, self.request.data, partial=partial)
 
     def validate_query(self, serializer_class: type[CamelCaseSerializer]) -> dict[str, Any]:
-        serializer = serializer_class(data=self.request.query_params)
+        return self.validate_data(serializer_class, self.request.query_params)
+
+    def validate_data(
+        self, serializer_class: type[CamelCaseSerializer], data: Any, *, partial: bool = False
+    ) -> dict[str, Any]:
+        context = {"user": self.request.user}
+        serializer = serializer_class(data=data, partial=partial, context=context)
         serializer.is_valid(raise_exception=True)
         return dict(serializer.validated_data)
 

@@ -118,7 +118,7 @@ def upsert_entry_rows(
         batch_size=BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["user", "client_id"],
-        update_fields=ENTRY_COLUMNS,
+        update_fields=[*ENTRY_COLUMNS, "import_id"] if import_id else ENTRY_COLUMNS,
     )
 
 

@@ -37,13 +37,15 @@ class UploadListView(AuthenticatedView):
         return Response(AttachmentSerializer(attachment).data, status.HTTP_201_CREATED)
 
 
-class UploadContentView(AuthenticatedView):
+class DownloadView(AuthenticatedView):
     def perform_content_negotiation(
         self, request: Request, force: bool = False
     ) -> tuple[BaseRenderer, str]:
-        # Media loaders send `Accept: image/*`, which the JSON renderer would refuse.
+        # Clients send types such as `Accept: image/*`, which the JSON renderer would refuse.
         return super().perform_content_negotiation(request, force=True)
 
+
+class UploadContentView(DownloadView):
     @extend_schema(
         operation_id="download_upload",
         tags=["uploads"],

@@ -1,8 +1,8 @@
 import json
 
 import pytest
+from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
-from channels.testing import HttpCommunicator
 
 from chalkline.accounts.sessions import start_session
 from config.asgi import application
@@ -25,16 +25,22 @@ def build_length_header(byte_count):
     return b"content-length", str(byte_count).encode()
 
 
+def start_request(path, headers):
+    # The communicators of Channels disable connection cleanup, which would leak a connection.
+    scope = {"type": "http", "method": "POST", "path": path, "headers": headers}
+    return ApplicationCommunicator(application, scope)
+
+
 async def post_body(path, byte_count, headers):
-    communicator = HttpCommunicator(application, "POST", path, b"x" * byte_count, headers)
-    response = await communicator.get_response(timeout=10)
-    await communicator.wait(timeout=10)
-    return json.loads(response["body"])["code"]
+    request = start_request(path, headers)
+    await request.send_input({"type": "http.request", "body": b"x" * byte_count})
+    _, body_message = [await request.receive_output(timeout=10) for _ in range(2)]
+    await request.wait(timeout=10)
+    return json.loads(body_message["body"])["code"]
 
 
 async def post_headers_only(path, headers):
-    communicator = HttpCommunicator(application, "POST", path, headers=headers)
-    return (await communicator.receive_output(timeout=10))["status"]
+    return (await start_request(path, headers).receive_output(timeout=10))["status"]
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])

@@ -18,7 +18,7 @@ def list_plans(api_client):
     return api_client.get(PLANS_URL).json()["results"]
 
 
-def save_session(api_client, session_id, **fields):
+def build_session(**fields):
     defaults = {
         "planId": None,
         "title": "Legs",
@@ -29,7 +29,11 @@ def save_session(api_client, session_id, **fields):
         "endedAt": None,
         "updatedAt": now(),
     }
-    response = api_client.put(f"{SESSIONS_URL}/{session_id}", defaults | fields)
+    return defaults | fields
+
+
+def save_session(api_client, session_id, **fields):
+    response = api_client.put(f"{SESSIONS_URL}/{session_id}", build_session(**fields))
     assert response.status_code == 200, response.content
     return response.json()
 
