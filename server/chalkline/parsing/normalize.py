@@ -55,6 +55,8 @@ _SPELLING_REWRITES = compile_rewrites(
     (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
     # "the 30's"
     (r"(?<=\d)'s", "s"),
+    # 24'30" is a time, and 5'10" is not.
+    (r"\b(\d\d)'([0-5]\d)\b\"?", r"\1:\2"),
     # ".5"
     (r"(?<![\w.])\.(?=\d)", "0."),
     # No quantity has ten digits, and a longer run would overflow integer fields.

@@ -19,7 +19,10 @@ from chalkline.parsing.strength.notation import has_set_notation
 _WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
 _SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
 _REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
-_STYLE_NAMES = re.compile(r"(?:close|narrow)[ -]?grip|cg|conventional|hammer|overhead")
+_STYLE_NAMES = re.compile(
+    r"(?:close|narrow)[ -]?grip|cg|conventional|sumo|hammer|overhead|incline|decline"
+    r"|ssb|(?:safety|trap|hex|high|low)[ -]bar"
+)
 _REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 
 
@@ -81,13 +84,22 @@ def _is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
     if topic.kind == "weight":
         is_label = is_same_paragraph and _labels_load(clause, segment)
         return is_label or has_set_notation(clause.text) or not _WEIGH_IN.search(clause.text)
-    if clause.text[0].isdigit() and _STYLE_NAMES.fullmatch(clause.text, topic.start, topic.end):
-        return True  # "60kg close grip x 10"
+    if _is_style(topic, clause, segment.head):
+        return True
     if topic.kind == "strength" and _REMARK_NAMES.fullmatch(clause.text, topic.start, topic.end):
         is_aside = topic.name == "clean" and (topic.start > 0 or clause.separator != "\n")
         is_remark = is_aside or _REMARK.search(clause.text) is not None
         return is_remark and not has_digit(clause.text[topic.end :])
     return False
+
+
+def _is_style(topic: Topic, clause: Clause, head: Clause) -> bool:
+    """Detect a grip or bar that is also an exercise's short name: "shrugs, trap bar 3x8"."""
+    is_in_set_line = clause.text[0].isdigit()
+    follows_name = clause.line_index == head.line_index and not has_digit(head.text)
+    is_variation = head.topics[-1].name in topic.name  # "deadlift, trap bar"
+    is_style = _STYLE_NAMES.fullmatch(clause.text, topic.start, topic.end) is not None
+    return is_style and (is_in_set_line or follows_name) and not is_variation
 
 
 def _labels_load(clause: Clause, segment: Segment) -> bool:

@@ -1,6 +1,7 @@
 """Reads one line into its meal headings and food phrases."""
 
 from dataclasses import dataclass, field, replace
+from itertools import takewhile
 
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import evidence
@@ -60,10 +61,15 @@ def _apply_heading(sections: list[Section], segment: Segment) -> None:
 
 def _add_segment(section: Section, segment: Segment, context: ParseContext) -> None:
     phrases = parse_phrases(segment)
+    figures = phrases[-1].figures
     if _names_food(section, segment, context):
         labeled_phrases = (label_trailing_number(phrase, context) for phrase in phrases)
         section.phrases += filter(_is_intake, labeled_phrases)
-    elif figures := phrases[-1].figures:
+    elif figures and segment.has("BRAND", "DESCRIPTOR") and not segment.has("MEAL", "TOTAL"):
+        # A product whose name has no food word: "starbucks double shot 70 kcal".
+        name_tokens = list(takewhile(lambda token: token.kind != "NUMBER", segment.tokens))
+        section.phrases.append(Phrase(FoodName(name_tokens or segment.tokens), figures=figures))
+    elif figures:
         is_total = segment.has("TOTAL") or not section.phrases
         (section.totals if is_total else section.phrases[-1].figures).update(figures)
     elif evidence.names_unknown_food(segment) or segment.tokens[-1].kind == "DESCRIPTOR":

@@ -73,7 +73,18 @@ def tokenize_line(
         for text in _TOKEN_PATTERN.findall(expand_shorthand(line))
     ]
     tokens = _match_phrases(normalize_words(texts), food_names)
-    return _tag_nutrients([token for token in tokens if token.kind != "FILLER"])
+    tokens = [token for token in tokens if token.kind != "FILLER"]
+    return _tag_nutrients(_drop_unit_adjectives(tokens))
+
+
+def _drop_unit_adjectives(tokens: list[Token]) -> list[Token]:
+    """Drop the unknown word of "2 wonky slices of bread", which would be read as a food."""
+    kinds = [token.kind for token in tokens]
+    return [
+        token
+        for index, token in enumerate(tokens)
+        if kinds[index : index + 3] != ["UNKNOWN", "UNIT", "FOOD"]
+    ]
 
 
 def _correct(text: str) -> str:

@@ -3,6 +3,7 @@
 import re
 
 from chalkline.parsing.clauses.types import Clause, Segment
+from chalkline.parsing.exercises import MODIFIERS
 from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.spelling import COMMON_WORDS
 from chalkline.parsing.strength.commentary import blank_asides
@@ -11,6 +12,7 @@ from chalkline.parsing.words import is_unknown_word, list_words
 
 _FIGURE_WITH_UNIT = re.compile(r"\d ?(?:kgs?|lbs?|kilos|pounds|plates?|s|secs?|rm|rir)\b|rpe|@")
 _LIST_ITEM = re.compile(r"\d+ (\w+)")
+_FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 _MAX_EXTRA_WORDS = 5
 
 
@@ -32,6 +34,8 @@ def _gives_sets(
 ) -> bool:
     text, head = blank_asides(clause.text), segment.head
     extra_words = [word for word in list_words(text) if word not in SET_WORDS]
+    if _starts_other_exercise(clause, head):
+        return False
     if has_complete_set(text):
         return text[0].isdigit() or not has_figures or len(extra_words) <= _MAX_EXTRA_WORDS
     is_same_paragraph = clause.sentence.paragraph_index == head.sentence.paragraph_index
@@ -44,6 +48,14 @@ def _gives_sets(
     if clause.sentence is not head.sentence or any(map(is_unknown_word, extra_words)):
         return False
     return bool(_FIGURE_WITH_UNIT.search(text)) or (has_set_notation(text) and not has_figures)
+
+
+def _starts_other_exercise(clause: Clause, head: Clause) -> bool:
+    """Return whether `clause` opens with an unread name, in a log with one exercise a line."""
+    first_word = _FIRST_WORD.match(clause.text)
+    if not first_word or clause.line_index == head.line_index or not has_complete_set(head.text):
+        return False
+    return clause.separator == "\n" and first_word[0] not in COMMON_WORDS | SET_WORDS | MODIFIERS
 
 
 def _ends_list(clause: Clause) -> bool:
