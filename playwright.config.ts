@@ -18,6 +18,12 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screenshots.ts' },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+      timeout: 600_000,
+    },
   ],
   use: {
     baseURL: PREVIEW_URL,

@@ -1,5 +1,4 @@
-import { pressButton } from './support/chat';
-import { expect, test } from './support/fixtures';
+import { expect, pressButton, test } from './support/fixtures';
 
 test('signs up with Apple', async ({ page }) => {
   await page.goto('/');

@@ -1,4 +1,4 @@
-import { expect, openTab, test } from './support/fixtures';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 import { requestLoginCode } from './support/signInFlow';
 
 test('a new user signs in with a mailed code, and onboarding saves their weight and goals', async ({
@@ -10,13 +10,13 @@ test('a new user signs in with a mailed code, and onboarding saves their weight 
   await page.keyboard.type(code);
 
   await page.getByRole('radio', { name: 'Lose fat' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await page.getByRole('radio', { name: 'Pounds' }).click();
   await page.getByLabel('Current weight').fill('185,5');
   await page.getByLabel('Target weight').fill('170');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await page.getByLabel('Protein a day').fill('160');
-  await page.getByRole('button', { name: 'Start logging' }).click();
+  await pressButton(page, 'Start logging');
 
   await openTab(page, 'Logbook');
   await expect(page.getByRole('button', { name: 'Body weight, 185.5 lb' })).toBeVisible();

@@ -1,6 +1,6 @@
-import { pressButton, sendMessage } from './support/chat';
+import { sendMessage } from './support/chat';
 import { openCheckout, returnToApp } from './support/checkout';
-import { expect, test } from './support/fixtures';
+import { expect, pressButton, test } from './support/fixtures';
 
 test('reaches the limit, upgrades with a promo code, chats again and cancels', async ({
   page,

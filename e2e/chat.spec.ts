@@ -1,20 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
-import { attachPhoto, pressButton, sendMessage } from './support/chat';
-import { expect, openTab, test } from './support/fixtures';
+import { attachPhoto, sendMessage } from './support/chat';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 import type { Usage } from '../src/api';
+import { requestLoginCode } from './support/signInFlow';
 
 test('a new user tells the coach a set and finds it in the Logbook after a restart', async ({
   anonymousApi,
   page,
 }) => {
-  const email = `${randomUUID()}@example.com`;
   const entryRow = page.getByRole('button', { name: /^Bench press, 100 kg/ });
   await page.goto('/');
-  await page.getByLabel('Email address').fill(email);
-  await pressButton(page, 'Email me a code');
-  await page.getByLabel('Six-digit code').waitFor();
-  const { code } = await anonymousApi.get<{ code: string }>(`/dev/mail?to=${email}`);
+  const code = await requestLoginCode(page, anonymousApi);
   await page.getByLabel('Six-digit code').fill(code);
   await page.getByText('Get stronger').click();
   await pressButton(page, 'Continue');
@@ -48,7 +43,7 @@ test('the daily limit blocks the composer and leaves manual logging open', async
     .getByRole('button', { name: /weight/i })
     .click();
   await page.getByRole('textbox', { name: /weight/i }).fill('80');
-  await page.getByRole('button', { name: /^Save/ }).click();
+  await pressButton(page, /^Save/);
   await openTab(page, 'Logbook');
   await expect(page.getByRole('button', { name: /^Body weight, 80 kg/ })).toBeVisible();
 });

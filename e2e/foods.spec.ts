@@ -1,32 +1,29 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './support/entries';
-import { type Account, expect, openTab, test } from './support/fixtures';
-import type { MealEntry } from '../src/api';
+import { listEntries } from './support/entries';
+import { type Account, expect, openTab, pressButton, test } from './support/fixtures';
 
 async function scanProduct(page: Page, productName: string) {
-  await page.getByRole('button', { name: 'Scan a barcode' }).click();
-  await page.getByRole('button', { name: `Scan ${productName}` }).click();
+  await pressButton(page, 'Scan a barcode');
+  await pressButton(page, `Scan ${productName}`);
 }
 
 async function typeBarcode(page: Page, barcode: string) {
-  await page.getByRole('button', { name: 'Scan a barcode' }).click();
-  await page.getByRole('button', { name: 'Type a barcode' }).click();
+  await pressButton(page, 'Scan a barcode');
+  await pressButton(page, 'Type a barcode');
   await page.getByRole('textbox', { name: 'Barcode' }).fill(barcode);
-  await page.getByRole('button', { name: 'Look up' }).click();
+  await pressButton(page, 'Look up');
 }
 
 async function fillProductForm(page: Page) {
   await page.getByRole('textbox', { name: 'Name' }).fill('Seed bar');
   await page.getByRole('textbox', { name: 'Calories' }).fill('150');
   await page.getByRole('textbox', { name: 'Amount' }).fill('30');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(page, 'Save');
 }
 
 async function expectOnlyMeal({ api }: Account, meal: object) {
-  await expect
-    .poll(async () => (await api.get<{ entries: MealEntry[] }>('/entries')).entries)
-    .toMatchObject([{ meal }]);
+  await expect.poll(() => listEntries(api)).toMatchObject([{ meal }]);
 }
 
 test('50 g of a scanned product has half of its per-100 g figures', async ({ page, signIn }) => {
@@ -34,7 +31,7 @@ test('50 g of a scanned product has half of its per-100 g figures', async ({ pag
 
   await scanProduct(page, 'Oat bar');
   await page.getByRole('textbox', { name: 'Amount eaten' }).fill('50');
-  await page.getByRole('button', { name: 'Log 205 kcal' }).click();
+  await pressButton(page, 'Log 205 kcal');
 
   await expectOnlyMeal(account, { grams: 50, kcal: 205, proteinG: 4, carbsG: 31, fatG: 7 });
 });
@@ -43,9 +40,9 @@ test('1.5 servings of a scanned product are logged by weight', async ({ page, si
   const account = await signIn();
 
   await scanProduct(page, 'Oat bar');
-  await page.getByRole('button', { name: '1 serving, 40 g' }).click();
-  await page.getByRole('button', { name: 'Increase Amount eaten' }).click();
-  await page.getByRole('button', { name: 'Log 246 kcal' }).click();
+  await pressButton(page, '1 serving, 40 g');
+  await pressButton(page, 'Increase Amount eaten');
+  await pressButton(page, 'Log 246 kcal');
 
   await expectOnlyMeal(account, { grams: 60, kcal: 246 });
 });

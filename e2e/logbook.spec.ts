@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiClient } from './support/apiClient';
-import { listEntries, pressButton, pushEntries, startEntry, swipeLeft } from './support/entries';
-import { expect, openTab, test } from './support/fixtures';
+import { listEntries, pushEntries, startEntry, swipeLeft } from './support/entries';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 import type { PersonalRecordPage } from '../src/api/generated';
 
 function buildBenchPress(load: number) {

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, pressButton, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1280, height: 900 }, isMobile: false });
 
@@ -12,7 +12,7 @@ test('a wide window frames the app at phone size', async ({ page }) => {
 test('one tap signs in to the demo account', async ({ page }) => {
   await page.goto('/');
 
-  await page.getByRole('button', { name: 'Use demo account' }).click();
+  await pressButton(page, 'Use demo account');
 
   await expect(page.getByRole('tab', { name: 'Logbook' })).toBeVisible();
 });
@@ -21,7 +21,7 @@ test('the e-mailed code is shown over Sign-in', async ({ page }) => {
   await page.goto('/');
 
   await page.getByRole('textbox').fill(`preview-${Date.now()}@example.com`);
-  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await pressButton(page, 'Email me a code');
 
   await expect(page.getByText(/^Code \d{6}$/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { sendMessage } from './support/chat';
-import { expect, openTab, test } from './support/fixtures';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 
 test('a dashboard asked for in chat opens with its macro and weight widgets', async ({
   page,
@@ -8,7 +8,7 @@ test('a dashboard asked for in chat opens with its macro and weight widgets', as
   await signIn({ history: 'demo' });
 
   await sendMessage(page, 'Make a dashboard for my macros and weight');
-  await page.getByRole('button', { name: /^Macros and weight/ }).click();
+  await pressButton(page, /^Macros and weight/);
 
   await expect(page.getByRole('heading', { name: 'Progress' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Options for .*carbs/i })).toBeVisible();
@@ -20,8 +20,8 @@ test('a chart from the thread can be saved to a dashboard', async ({ page, signI
   await sendMessage(page, 'Chart my deadlift this year');
   await expect(page.getByRole('button', { name: /^Deadlift estimated 1RM/ })).toBeVisible();
 
-  await page.getByRole('button', { name: /^Save Deadlift/ }).click();
-  await page.getByRole('button', { name: /^Overview/ }).click();
+  await pressButton(page, /^Save Deadlift/);
+  await pressButton(page, /^Overview/);
   await openTab(page, 'Progress');
 
   await expect(page.getByRole('button', { name: /^Options for Deadlift/ })).toBeVisible();
@@ -37,21 +37,21 @@ test('editing an entry behind a chart updates the chart and its dashboard', asyn
   await openApp(account);
   await sendMessage(page, 'Weighed 82 kg');
   await openTab(page, 'Progress');
-  await page.getByRole('button', { name: /^Trend weight, 82 kg/ }).click();
+  await pressButton(page, /^Trend weight, 82 kg/);
 
-  await page.getByRole('button', { name: /^Body weight, 82 kg/ }).click();
+  await pressButton(page, /^Body weight, 82 kg/);
   await page.getByRole('textbox', { name: 'Weight' }).fill('80');
-  await page.getByRole('button', { name: 'Save changes' }).click();
+  await pressButton(page, 'Save changes');
 
   await expect(page.getByRole('img', { name: /^Trend weight: 80 kg/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /^Trend weight, 80 kg/ })).toBeVisible();
 });
 
 test('dragging a sheet down closes it', async ({ page, signIn }) => {
   await signIn();
   await openTab(page, 'Progress');
-  await page.getByRole('button', { name: 'New dashboard' }).click();
+  await pressButton(page, 'New dashboard');
 
   await page.getByRole('heading', { name: 'New dashboard' }).hover();
   await page.mouse.down();

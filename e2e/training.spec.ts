@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import type { WorkoutEntry } from '../src/api';
-import { type Account, test as baseTest, expect, openTab } from './support/fixtures';
+import { sendMessage } from './support/chat';
+import { listEntries } from './support/entries';
+import { type Account, expect, openTab, pressButton, test as baseTest } from './support/fixtures';
 
 const PLAN = {
   title: 'Upper A',
@@ -24,7 +25,7 @@ const test = baseTest.extend<{ account: Account }>({
       await openTab(page, 'Train');
       await pressButton(page, 'Start workout');
       await pressButton(page, 'Next');
-      await expect.poll(() => listEntries(account)).toHaveLength(1);
+      await expect.poll(() => listEntries(account.api)).toHaveLength(1);
       await provide(account);
     },
     { auto: true },
@@ -35,16 +36,8 @@ function setElapsedSec(page: Page, elapsedSec: number) {
   return page.clock.setFixedTime(START_TIME_MS + elapsedSec * 1000);
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function getCountdown(page: Page, time: string) {
   return page.getByRole('progressbar', { name: `Rest, ${time} left` });
-}
-
-async function listEntries({ api }: Account) {
-  return (await api.get<{ entries: WorkoutEntry[] }>('/entries')).entries;
 }
 
 test('a finished set starts a 90 s countdown in the app and in the live activity', async ({
@@ -78,7 +71,7 @@ test('editing a set during the rest keeps the deadline', async ({ page, account 
   await pressButton(page, 'Save');
 
   await expect(getCountdown(page, '0:40')).toBeVisible();
-  await expect.poll(() => listEntries(account)).toMatchObject([{ sets: [{ reps: 6 }] }]);
+  await expect.poll(() => listEntries(account.api)).toMatchObject([{ sets: [{ reps: 6 }] }]);
 });
 
 test('reopened after 5 minutes, the workout is at the same step and set', async ({ page }) => {
@@ -111,20 +104,15 @@ test('sets on both sides of midnight belong to the start date', async ({ page, a
   await pressButton(page, 'Next');
 
   await expect
-    .poll(() => listEntries(account))
+    .poll(() => listEntries(account.api))
     .toMatchObject([{ localDate: START_DATE }, { localDate: START_DATE }]);
 });
 
 baseTest('a plan is dictated to the coach and started from the chat', async ({ page, signIn }) => {
   await signIn();
 
-  for (const text of [
-    'plan called Legs: squat 3x5 at 100, leg curl 3x12, 90s rest',
-    'start Legs',
-  ]) {
-    await page.getByRole('textbox').fill(text);
-    await pressButton(page, /^Send/);
-  }
+  await sendMessage(page, 'plan called Legs: squat 3x5 at 100, leg curl 3x12, 90s rest');
+  await sendMessage(page, 'start Legs');
 
   await expect(page.getByRole('heading', { name: 'Squat' })).toBeVisible();
 });

@@ -1,6 +1,5 @@
-import { pressButton } from '../support/chat';
 import { openCheckout, returnToApp } from '../support/checkout';
-import { expect, test } from '../support/fixtures';
+import { expect, pressButton, test } from '../support/fixtures';
 
 /** The fake payment page's URL ends with its order, as `<base64 JSON>:<signature>`. */
 function readSuccessUrl(paymentUrl: string): string {

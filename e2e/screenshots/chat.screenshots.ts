@@ -1,5 +1,5 @@
-import { attachPhoto, attachVideo, pressButton, sendMessage } from '../support/chat';
-import { expect, test } from '../support/fixtures';
+import { attachPhoto, attachVideo, sendMessage } from '../support/chat';
+import { expect, pressButton, test } from '../support/fixtures';
 
 test('notes and answers', async ({ captureScreen, page, signIn }) => {
   await signIn({ history: 'demo' });

@@ -1,5 +1,4 @@
-import { pressButton } from '../support/entries';
-import { openTab, test } from '../support/fixtures';
+import { openTab, pressButton, test } from '../support/fixtures';
 
 test('adding a meal', async ({ page, signIn, captureScreen }) => {
   await signIn({ history: 'demo' });

@@ -1,5 +1,5 @@
-import { pressButton, startEntry, swipeLeft } from '../support/entries';
-import { expect, openTab, test } from '../support/fixtures';
+import { startEntry, swipeLeft } from '../support/entries';
+import { expect, openTab, pressButton, test } from '../support/fixtures';
 
 test('logbook with a history', async ({ captureScreen, context, page, signIn }) => {
   await signIn({ history: 'demo' });

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { sendMessage } from '../support/chat';
-import { pressButton } from '../support/entries';
-import { openTab, test } from '../support/fixtures';
+import { openTab, pressButton, test } from '../support/fixtures';
 
 const WIDGET_SETS = {
   Lines: [

@@ -1,5 +1,5 @@
-import { pressButton, sendMessage } from '../support/chat';
-import { test } from '../support/fixtures';
+import { sendMessage } from '../support/chat';
+import { pressButton, test } from '../support/fixtures';
 
 test('settings in each theme', async ({ page, createAccount, openApp, captureScreen }) => {
   const account = await createAccount();

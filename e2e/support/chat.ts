@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './fixtures';
+
 const PLATE_SVG = `
   <svg viewBox="0 0 320 240" width="320">
     <rect width="320" height="240" fill="burlywood" />
@@ -10,10 +12,6 @@ const PLATE_SVG = `
     <circle cx="168" cy="164" r="19" fill="forestgreen" />
     <circle cx="194" cy="156" r="16" fill="olivedrab" />
   </svg>`;
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);

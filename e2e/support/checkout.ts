@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './chat';
+import { pressButton } from './fixtures';
 
 /** Presses the app's button `buttonName`, and returns the checkout page that it opens. */
 export async function openCheckout(page: Page, buttonName: string): Promise<Page> {

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { ApiClient } from './apiClient';
+import { pressButton } from './fixtures';
 import type { Entry, EntryChanges, SyncResult } from '../../src/api/generated';
 
 /** Saves entries as another phone would. Each of `payloads` has a `kind` and that kind's payload. */
@@ -20,10 +21,6 @@ export async function pushEntries(api: ApiClient, payloads: object[]): Promise<v
 export async function listEntries(api: ApiClient): Promise<Entry[]> {
   const { entries } = await api.get<EntryChanges>('/entries');
   return entries.filter((entry) => !entry.deleted);
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).first().click();
 }
 
 /** Opens the editor for a new entry, from the Logbook. */

@@ -37,6 +37,11 @@ const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/
 // Reanimated's animations run in JavaScript, where Playwright cannot observe their end.
 const ANIMATION_DURATION_MS = 700;
 
+/** A string `name` is the button's whole label. */
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).first().click();
+}
+
 export async function openTab(
   page: Page,
   name: 'Coach' | 'Logbook' | 'Train' | 'Progress',
