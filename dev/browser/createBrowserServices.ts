@@ -2,6 +2,7 @@ import { audioPlayer, createSilentRecording } from './audio';
 import { createBillingService } from '../../src/services/billing';
 import { createDocumentPicker } from '../../src/services/documentPicker';
 import { createMediaPicker } from '../../src/services/mediaPicker';
+import type { Services } from '../../src/services/Services';
 import { socket } from '../../src/services/socket';
 import { speechSynthesizer } from '../../src/services/speechSynthesizer';
 import { buildApiUrl } from '../apiUrl';
@@ -17,7 +18,8 @@ import { createFakeIdentityService } from '../fakes/fakeIdentityService';
 import { createFetchUploader } from '../fakes/fetchUploader';
 
 /** Builds the fakes, backed by the browser wherever it has an equivalent capability. */
-export function createBrowserServices(): FakeServices {
+export function createBrowserServices(): Services &
+  Pick<FakeServices, 'appState' | 'network' | 'push'> {
   const apiUrl = buildApiUrl(location.hostname, localStorage.getItem('chalkline.dev.apiPort'));
 
   return {

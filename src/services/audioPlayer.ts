@@ -27,6 +27,8 @@ export const audioPlayer: AudioPlayer = {
     } finally {
       player.pause();
       player.remove();
+      // `remove` leaves the native player and its decoder allocated until garbage collection.
+      player.release();
     }
   },
 };

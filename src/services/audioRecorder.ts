@@ -5,6 +5,7 @@ import {
   RecordingPresets,
   setAudioModeAsync,
 } from 'expo-audio';
+import { File } from 'expo-file-system';
 
 import { type LocalFile, persistFile } from './fileStore';
 
@@ -31,13 +32,17 @@ const RECORDING_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
+async function releaseRecorder(recorder: NativeRecorder): Promise<void> {
+  recorder.release();
+  await setAudioModeAsync({ allowsRecording: false });
+}
+
 async function stopRecorder(recorder: NativeRecorder): Promise<string | null> {
   try {
     await recorder.stop();
     return recorder.uri;
   } finally {
-    recorder.release();
-    await setAudioModeAsync({ allowsRecording: false });
+    await releaseRecorder(recorder);
   }
 }
 
@@ -49,8 +54,14 @@ export const audioRecorder: AudioRecorder = {
       ...RECORDING_OPTIONS,
       ...(process.env.EXPO_OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android),
     });
-    await recorder.prepareToRecordAsync();
-    recorder.record();
+    try {
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+    } catch (error) {
+      // The microphone is unavailable, for example during a call.
+      await releaseRecorder(recorder);
+      throw error;
+    }
 
     return {
       getLevel() {
@@ -63,7 +74,8 @@ export const audioRecorder: AudioRecorder = {
         return persistFile(uri, 'audio/mp4');
       },
       async cancel() {
-        await stopRecorder(recorder);
+        const uri = await stopRecorder(recorder);
+        if (uri) new File(uri).delete();
       },
     };
   },

@@ -8,11 +8,16 @@ export interface SpeechRecognizer {
   transcribe(file: LocalFile): Promise<string | null>;
 }
 
-function getEnglishLanguageTag(): string {
-  return getLocales().find(({ languageCode }) => languageCode === 'en')?.languageTag ?? 'en-US';
+/** A phone's locale, such as `en-DE`, need not have a model. Android 12 and earlier list none. */
+async function findEnglishLocale(): Promise<string | undefined> {
+  const { installedLocales } = await Recognition.getSupportedLocales({});
+  const preferredTags = getLocales().map(({ languageTag }) => languageTag);
+  return [...preferredTags, 'en-US', ...installedLocales].find(
+    (tag) => tag.startsWith('en-') && installedLocales.includes(tag),
+  );
 }
 
-function recognizeFile(uri: string): Promise<string> {
+function recognizeFile(uri: string, lang: string): Promise<string> {
   return new Promise((resolve) => {
     const segments: string[] = [];
     const subscriptions = [
@@ -26,7 +31,7 @@ function recognizeFile(uri: string): Promise<string> {
       }),
     ];
     Recognition.start({
-      lang: getEnglishLanguageTag(),
+      lang,
       requiresOnDeviceRecognition: true,
       audioSource: { uri },
     });
@@ -36,7 +41,8 @@ function recognizeFile(uri: string): Promise<string> {
 export const speechRecognizer: SpeechRecognizer = {
   async transcribe(file) {
     if (!Recognition.supportsOnDeviceRecognition()) return null;
-    const { granted } = await Recognition.requestPermissionsAsync();
-    return granted ? (await recognizeFile(resolveFile(file).uri)) || null : null;
+    // On-device recognition needs only the microphone permission, which recording has obtained.
+    const locale = await findEnglishLocale();
+    return locale ? (await recognizeFile(resolveFile(file).uri, locale)) || null : null;
   },
 };

@@ -10,6 +10,14 @@ export const speechSynthesizer: SpeechSynthesizer = {
     new Promise((resolve, reject) => {
       if (signal.aborted) return resolve();
       signal.addEventListener('abort', () => void Speech.stop().then(resolve));
-      Speech.speak(text, { language: 'en', onDone: () => resolve(), onError: reject });
+      // Android calls no callback for text over its limit.
+      Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
+        language: 'en',
+        // The app's own audio session is muted by the iPhone's silent switch.
+        useApplicationAudioSession: false,
+        onDone: () => resolve(),
+        onStopped: () => resolve(),
+        onError: reject,
+      });
     }),
 };

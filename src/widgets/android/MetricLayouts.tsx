@@ -13,6 +13,8 @@ const LIST_WIDTH_RATIO = 0.56;
 const PLOT_GAP = 16;
 const SWATCH_SIZE = 7;
 const SWATCH_GAP = 6;
+const UNIT_CHARACTER_WIDTH = 5.5;
+const DIGIT_WIDTH_RATIO = 0.58;
 
 function Plot({ plot, size, colors }: { plot: WidgetPlot; size: Size; colors: Palette }) {
   const labels = plot.type === 'bar' ? plot.labels : [];
@@ -29,6 +31,12 @@ function Plot({ plot, size, colors }: { plot: WidgetPlot; size: Size; colors: Pa
       </FlexWidget>
     </FlexWidget>
   );
+}
+
+/** Estimates the widths: Android cannot shrink text to fit a view that wraps its content. */
+function fitFontSize({ value, unit, plot }: MetricContent, width: number): number {
+  const valueWidth = Math.max(width / 2, width - (unit.length + 1) * UNIT_CHARACTER_WIDTH);
+  return Math.min(plot ? 28 : 44, Math.floor(valueWidth / value.length / DIGIT_WIDTH_RATIO));
 }
 
 export function MetricLayout({ content, colors, size, isSmall }: LayoutProps<MetricContent>) {
@@ -48,7 +56,9 @@ export function MetricLayout({ content, colors, size, isSmall }: LayoutProps<Met
       {!plot && spacer}
       <SplitRow
         width={size.width}
-        leading={<Value quantity={content} colors={colors} fontSize={plot ? 28 : 34} />}
+        leading={
+          <Value quantity={content} colors={colors} fontSize={fitFontSize(content, size.width)} />
+        }
         trailing={!isSmall && change}
       />
       {!plot && isSmall && content.change !== '' && change}

@@ -195,7 +195,7 @@ export function HomeWidget(
       </HStack>
       {!metric.plot && <Spacer />}
       <HStack alignment="firstTextBaseline" spacing={0}>
-        {renderValue(metric, metric.plot ? 28 : 36)}
+        {renderValue(metric, metric.plot ? 28 : 44)}
         <Spacer minLength={0} />
         {!isSmall && renderText(metric.change, 13, 'bold')}
       </HStack>
@@ -211,7 +211,9 @@ export function HomeWidget(
         {renderOverline(range)}
         {rows.map((row, index) => (
           <HStack key={index} spacing={5} modifiers={[frame({ maxHeight: Infinity })]}>
-            {!isSmall && <Image systemName="circle.fill" size={7} color={row.color} />}
+            {plot !== undefined && !isSmall && (
+              <Image systemName="circle.fill" size={7} color={row.color} />
+            )}
             {renderRow(row)}
           </HStack>
         ))}

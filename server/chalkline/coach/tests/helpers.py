@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from django.utils import timezone
 
+from chalkline.billing.quotas import consume_message_quota
 from chalkline.coach.tasks import generate_pending_reply
 from chalkline.logbook.tests.builders import pull_entries
 
@@ -24,6 +25,11 @@ def send_message(api_client, text, **fields):
 def post_card_action(api_client, turn, action, card_index=0, **body):
     path = f"/api/v1/messages/{turn['reply']['id']}/cards/{card_index}/{action}"
     return api_client.post(path, body)
+
+
+def use_messages(user, count):
+    for _ in range(count):
+        consume_message_quota(user)
 
 
 def get_message_count(api_client):

@@ -4,7 +4,6 @@ import pytest
 from django.utils import timezone
 
 from chalkline.accounts.tests.builders import create_api_client
-from chalkline.billing.quotas import consume_message_quota
 from chalkline.coach.reply import Reply
 from chalkline.coach.services.replies import post_coach_message
 from chalkline.coach.tests.helpers import (
@@ -13,15 +12,11 @@ from chalkline.coach.tests.helpers import (
     list_live_entries,
     post_message,
     send_message,
+    use_messages,
 )
 from chalkline.core.tests.concurrency import run_concurrently
 
 BENCH_NOTE = "Bench press 100 kg for 5"
-
-
-def use_messages(user, count):
-    for _ in range(count):
-        consume_message_quota(user)
 
 
 def test_note_is_saved_as_an_entry_with_a_card(api_client):

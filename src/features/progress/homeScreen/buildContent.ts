@@ -86,7 +86,10 @@ export function buildChartContent(chart: Chart, date: LocalDate, colors: Palette
     unit: item.value === null ? '' : item.metric.unit,
     color: getSeriesColor(colors, index),
   }));
-  return { type: 'metricList', ...common, rows };
+  // Rows have no room for units such as "g a day", so the heading names the aggregation.
+  const heading = `${t(`progress.aggregations.${series.aggregation}`)} · ${common.range}`;
+  const hasOneAggregation = chart.series.every((item) => item.aggregation === series.aggregation);
+  return { type: 'metricList', ...common, range: hasOneAggregation ? heading : common.range, rows };
 }
 
 function describeQuantity({ label, value, unit }: Quantity): string {

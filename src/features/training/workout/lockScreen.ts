@@ -55,6 +55,7 @@ export function requestRestNotifications(): AppThunk<Promise<void>> {
     const workout = selectWorkoutInProgress(getState());
     if (!workout || countSets(workout).completedCount !== 1) return;
     await permissions.request('notifications');
-    await dispatch(updateRestNotification());
+    // Android's live activity is a notification too.
+    await Promise.all([dispatch(updateRestNotification()), dispatch(updateLiveActivity())]);
   };
 }
