@@ -1,6 +1,10 @@
 """One log stream on stderr for Django, Uvicorn and Celery."""
 
+import logging
+
 from config.env import env
+
+logging.captureWarnings(True)
 
 LOG_LEVEL = env.str("LOG_LEVEL", default="INFO")
 
