@@ -1643,7 +1643,7 @@ components:
           - done
           - failed
           type: string
-          x-spec-enum-id: 6e39befb9b1c0d71
+          x-spec-enum-id: 5a1057bc3e9c2981
         text:
           type: string
           description: Fit to be spoken.
@@ -1680,7 +1680,7 @@ components:
           - audio
           - video
           type: string
-          x-spec-enum-id: abc5b2c1384c5b92
+          x-spec-enum-id: c70f0305b015c180
         bytes:
           type: integer
         createdAt:
@@ -1993,7 +1993,7 @@ components:
           - done
           - failed
           type: string
-          x-spec-enum-id: 6e39befb9b1c0d71
+          x-spec-enum-id: 5a1057bc3e9c2981
         message:
           $ref: '#/components/schemas/Message'
         reply:
@@ -3455,7 +3455,7 @@ components:
           - user
           - coach
           type: string
-          x-spec-enum-id: cf9aa502c491beea
+          x-spec-enum-id: 6e1fbf6dcfffe7cd
         text:
           type: string
           description: In the coach's text, `**` encloses emphasis.
@@ -3469,7 +3469,7 @@ components:
           - photo
           - assistant
           type: string
-          x-spec-enum-id: 81287b743fd193e2
+          x-spec-enum-id: fd0693a59f6ace63
         attachments:
           type: array
           items:
@@ -3484,7 +3484,7 @@ components:
           - done
           - failed
           type: string
-          x-spec-enum-id: 6e39befb9b1c0d71
+          x-spec-enum-id: 5a1057bc3e9c2981
         model:
           type: string
           description: Empty when no model was used.
@@ -3531,7 +3531,7 @@ components:
           - audio
           - video
           type: string
-          x-spec-enum-id: abc5b2c1384c5b92
+          x-spec-enum-id: c70f0305b015c180
       required:
       - id
       - kind
@@ -4582,7 +4582,7 @@ components:
           - audio
           - video
           type: string
-          x-spec-enum-id: abc5b2c1384c5b92
+          x-spec-enum-id: c70f0305b015c180
         file:
           type: string
           format: binary

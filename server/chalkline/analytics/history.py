@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import date
 from typing import Any
 
-from django.db.models import Min, Q, QuerySet
+from django.db.models import Q, QuerySet
 
 from chalkline.accounts.models import User
 from chalkline.analytics.metrics.definitions import Metric
@@ -21,10 +21,8 @@ NEWEST_FIRST = ("-local_date", "-occurred_at", "-id")
 
 
 def get_first_entry_date(user: User) -> date | None:
-    first_date: date | None = Entry.objects.filter_live(user).aggregate(day=Min("local_date"))[
-        "day"
-    ]
-    return first_date
+    dates = Entry.objects.filter_live(user).values_list("local_date", flat=True)
+    return dates.order_by("local_date").first()
 
 
 def list_latest_entries(user: User, payload_rows: QuerySet[Any], limit: int) -> list[EntryData]:

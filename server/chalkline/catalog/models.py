@@ -1,14 +1,15 @@
-from django.conf import settings
+from typing import Literal
+
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 
+from chalkline.accounts.models import User
+from chalkline.core.choices import build_choices
 
-class FoodSource(models.TextChoices):
-    USDA = "usda"
-    OPEN_FOOD_FACTS = "off"
-    USER = "user"
+# "off" is Open Food Facts.
+FoodSource = Literal["usda", "off", "user"]
 
 
 class NutritionFacts(models.Model):
@@ -51,7 +52,7 @@ class Product(NutritionFacts):
     barcode = models.CharField(primary_key=True, max_length=14)
     brand = models.TextField()
     serving_g = models.FloatField(null=True)
-    source = models.CharField(max_length=4, choices=FoodSource)
+    source = models.CharField(max_length=4, choices=build_choices(FoodSource))
 
     class Meta:
         indexes = [GinIndex(fields=["search_vector"], name="product_search")]
@@ -60,7 +61,7 @@ class Product(NutritionFacts):
 class UserFood(NutritionFacts):
     """A food that a user entered or corrected. The ODbL keeps these out of `Product`."""
 
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, db_index=False)
     # A normalized barcode, or the normalized words that the user writes for this food.
     key = models.TextField()
     barcode = models.CharField(max_length=14, blank=True)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from chalkline.catalog.models import Food, FoodSource, NutritionFacts, Product, UserFood
+from chalkline.catalog.models import Food, NutritionFacts, Product, UserFood
 from chalkline.parsing.meals.common_foods import Portion
 
 SERVING_UNIT = "serving"
@@ -43,7 +43,7 @@ def get_nutrition_fields(row: NutritionFacts) -> dict[str, Any]:
 def build_food_record(food: Food) -> FoodRecord:
     return FoodRecord(
         id=food.id,
-        source=FoodSource.USDA,
+        source="usda",
         portions=tuple(Portion(**portion) for portion in food.portions),
         **get_nutrition_fields(food),
     )
@@ -63,7 +63,7 @@ def build_product_record(product: Product) -> FoodRecord:
 def build_user_food_record(food: UserFood) -> FoodRecord:
     return FoodRecord(
         id=f"user-{food.pk}",
-        source=FoodSource.USER,
+        source="user",
         portions=(Portion(food.portion_quantity, food.portion_unit, food.portion_g),),
         barcode=food.barcode or None,
         **get_nutrition_fields(food),

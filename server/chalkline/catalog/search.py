@@ -7,7 +7,7 @@ from django.db.models import BooleanField, ExpressionWrapper, OrderBy, Q
 from django.db.models.functions import Length
 
 from chalkline.accounts.models import User
-from chalkline.catalog.models import Food, FoodSource, Product, UserFood
+from chalkline.catalog.models import Food, Product, UserFood
 from chalkline.catalog.records import (
     FoodRecord,
     build_food_record,
@@ -87,5 +87,5 @@ def search_foods(*, user: User, query: str) -> list[FoodRecord]:
         if corrected_words != words:
             limit = RESULT_LIMIT - min(len(records), UNCORRECTED_RESULT_LIMIT)
             records = [*search_all_sources(user, corrected_words)[:limit], *records]
-            records.sort(key=lambda record: record.source != FoodSource.USER)
+            records.sort(key=lambda record: record.source != "user")
     return remove_duplicates(records)[:RESULT_LIMIT]

@@ -1,8 +1,7 @@
-from typing import get_args
-
 from rest_framework import serializers
 
 from chalkline.catalog.models import FoodSource
+from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.parsing.exercises import Equipment, LoadType
 
@@ -22,7 +21,7 @@ class FoodSerializer(CamelCaseSerializer):
     barcode = serializers.CharField(allow_null=True)
     name = serializers.CharField()
     brand = serializers.CharField(allow_blank=True)
-    data_source = serializers.ChoiceField(FoodSource.values, source="source")
+    data_source = serializers.ChoiceField(build_choices(FoodSource), source="source")
     serving_g = serializers.FloatField(allow_null=True)
     kcal100 = serializers.FloatField()
     protein100 = serializers.FloatField(allow_null=True)
@@ -33,8 +32,8 @@ class FoodSerializer(CamelCaseSerializer):
 
 class ExerciseSerializer(CamelCaseSerializer):
     name = serializers.CharField(help_text="The canonical lowercase name that a set stores.")
-    load_type = serializers.ChoiceField(get_args(LoadType))
-    equipment = serializers.ChoiceField(get_args(Equipment))
+    load_type = serializers.ChoiceField(build_choices(LoadType))
+    equipment = serializers.ChoiceField(build_choices(Equipment))
     muscles = serializers.ListField(child=serializers.CharField())
     aliases = serializers.ListField(child=serializers.CharField())
     is_common = serializers.BooleanField()

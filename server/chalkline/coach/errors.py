@@ -39,3 +39,16 @@ class InvalidOptionError(ApiError):
 class TooManyFactsError(ApiError):
     code = "too_many_facts"
     message = "That’s as much as I can remember. Delete something to make room."
+
+
+class MealCorrectionError(ApiError):
+    code = "invalid_meal_correction"
+
+
+class MealNotFoundError(ApiError):
+    code = "meal_not_found"
+
+
+class NoRecentEntryError(ApiError):
+    code = "no_recent_entry"
+    message = "I can’t tell which entry you mean, so nothing was changed."

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from itertools import groupby
+from typing import cast
 
 from django.db import transaction
 
@@ -14,12 +15,11 @@ from chalkline.parsing.commands.base import Command, LogCommand
 def execute_commands(commands: Sequence[Command], context: CommandContext) -> Reply:
     """Run `commands` in order. Consecutive log commands share one write to the logbook."""
     replies = []
-    for _, group in groupby(commands, key=lambda command: isinstance(command, LogCommand)):
-        batch = list(group)
-        if log_commands := [command for command in batch if isinstance(command, LogCommand)]:
-            replies.append(handle_log_commands(log_commands, context))
+    for is_log, group in groupby(commands, key=lambda command: isinstance(command, LogCommand)):
+        if is_log:
+            replies.append(handle_log_commands(cast(list[LogCommand], list(group)), context))
         else:
-            replies += [execute_command(command, context) for command in batch]
+            replies += [execute_command(command, context) for command in group]
     return merge_replies(replies)
 
 

@@ -2,11 +2,12 @@
 
 import re
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, timedelta
 
 from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE, convert_from_kg
 
 EMPHASIS_MARKER = "**"
+HALF_YEAR = timedelta(days=183)
 MAX_QUOTE_LENGTH = 80
 RELATIVE_DAY_NAMES = {0: "today", 1: "yesterday", -1: "tomorrow"}
 
@@ -42,15 +43,27 @@ def format_duration(duration_sec: float) -> str:
     return " ".join(f"{value} {unit}" for value, unit in parts if value) or "0 min"
 
 
+def format_effort(distance_m: float | None, duration_sec: float | None, units: str) -> str:
+    """Return the known parts of a set that has no reps: `5 km in 24 min 30 s`, `45 s`."""
+    distance = format_distance(distance_m, units) if distance_m else ""
+    duration = format_duration(duration_sec) if duration_sec else ""
+    return " in ".join(filter(None, [distance, duration]))
+
+
 def format_count(count: int, singular: str, plural: str | None = None) -> str:
     noun = singular if count == 1 else plural or f"{singular}s"
     return f"{count:,} {noun}"
 
 
 def format_date(day: date, today: date) -> str:
-    """Return `3 January`, with the year when it differs from that of `today`."""
-    year_suffix = "" if day.year == today.year else f" {day.year}"
-    return f"{day.day} {day:%B}{year_suffix}"
+    """Return `3 January`, with the year where `format_month` gives it."""
+    return f"{day.day} {format_month(day, today)}"
+
+
+def format_month(day: date, today: date) -> str:
+    """Return `January`, with the year unless `day` is in this year or within six months."""
+    is_near = day.year == today.year or abs(day - today) <= HALF_YEAR
+    return f"{day:%B}" if is_near else f"{day:%B %Y}"
 
 
 def format_relative_day(day: date, today: date) -> str:
@@ -61,6 +74,11 @@ def format_relative_day(day: date, today: date) -> str:
     return f"on {day:%A}" if 0 < age_days < 7 else f"on {format_date(day, today)}"
 
 
+def format_day_name(day: date, today: date) -> str:
+    """Return a noun: `today`, `yesterday`, `Tuesday` or `3 January`."""
+    return format_relative_day(day, today).removeprefix("on ")
+
+
 def format_list(items: Sequence[str], conjunction: str = "and") -> str:
     if len(items) < 2:
         return "".join(items)
@@ -69,6 +87,11 @@ def format_list(items: Sequence[str], conjunction: str = "and") -> str:
 
 def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
+
+
+def lowercase_first(text: str) -> str:
+    """Return `text` for use inside a sentence. An acronym, such as "HRV", keeps its capitals."""
+    return text if text[1:2].isupper() else text[:1].lower() + text[1:]
 
 
 def emphasize_text(text: str) -> str:

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field, replace
 from chalkline.coach.context import CommandContext, build_command_context
 from chalkline.coach.execution import is_query
 from chalkline.coach.formatting import format_list, quote_text
-from chalkline.coach.models import Message, MessageSource
+from chalkline.coach.models import Message
 from chalkline.coach.parse_context import build_parse_context
 from chalkline.coach.reply import FollowUp, Reply
 from chalkline.coach.selectors import is_awaiting_meal_description
@@ -17,7 +17,6 @@ from chalkline.parsing.conversation.safety import detect_safety_topic
 from chalkline.parsing.conversation.short_replies import parse_short_reply
 from chalkline.parsing.message import parse_message
 from chalkline.parsing.result import ParseResult
-from chalkline.uploads.models import AttachmentKind
 
 MAX_QUOTED_PARTS = 3
 NOTHING_SAVED = "Nothing was saved to your logbook."
@@ -42,12 +41,12 @@ class Interpretation:
 def interpret_message(message: Message) -> Interpretation:
     context = build_command_context(message)
     result = parse_text(message.text, context)
-    if message.has_attachment(AttachmentKind.VIDEO):
+    if message.has_attachment("video"):
         return Interpretation(context, result.commands, Reply([VIDEO_NOTICE]))
-    if message.has_attachment(AttachmentKind.IMAGE) and not result.commands:
+    if message.has_attachment("image") and not result.commands:
         return Interpretation(context, [], Reply([PHOTO_QUESTION]), awaits_meal_description=True)
     if describes_photo(message, result):
-        context = replace(context, source=MessageSource.PHOTO)
+        context = replace(context, source="photo")
     is_declined = any(isinstance(command, DeclineQuestion) for command in result.commands)
     is_complete = result.is_complete and not is_declined
     return Interpretation(context, result.commands, describe_unparsed(result), is_complete)
@@ -68,7 +67,7 @@ def parse_text(text: str, context: CommandContext) -> ParseResult:
 
 def describes_photo(message: Message, result: ParseResult) -> bool:
     return any(isinstance(command, LogMeal) for command in result.commands) and (
-        message.has_attachment(AttachmentKind.IMAGE) or is_awaiting_meal_description(message.user)
+        message.has_attachment("image") or is_awaiting_meal_description(message.user)
     )
 
 

@@ -1,50 +1,37 @@
 import uuid
+from typing import Literal
 
-from django.conf import settings
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
+from chalkline.accounts.models import User
 from chalkline.core.choices import build_choices
 from chalkline.parsing.commands.memory import MAX_FACT_LENGTH
 from chalkline.parsing.memory.facts import FactCategory
 from chalkline.uploads.models import AttachmentKind
 
-
-class MessageRole(models.TextChoices):
-    USER = "user"
-    COACH = "coach"
-
-
-class MessageStatus(models.TextChoices):
-    PENDING = "pending"
-    DONE = "done"
-    FAILED = "failed"
-
-
-class MessageSource(models.TextChoices):
-    CHAT = "chat"
-    VOICE = "voice"
-    PHOTO = "photo"
-    ASSISTANT = "assistant"
+MessageRole = Literal["user", "coach"]
+MessageStatus = Literal["pending", "done", "failed"]
+MessageSource = Literal["chat", "voice", "photo", "assistant"]
 
 
 class Message(models.Model):
     """A user's message is stored together with its reply, so the primary key orders the thread."""
 
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, db_index=False)
     client_id = models.UUIDField(default=uuid.uuid4)
-    role = models.CharField(choices=MessageRole)
+    role = models.CharField(choices=build_choices(MessageRole))
     text = models.TextField(blank=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     # Fields of a user's message. `attachments` holds their API representations.
-    source = models.CharField(choices=MessageSource, default=MessageSource.CHAT)
+    source = models.CharField(choices=build_choices(MessageSource), default="chat")
     attachments = models.JSONField(default=list)
 
     # Fields of a coach's message. `in_reply_to` is a `client_id`, and is null on a nudge.
     in_reply_to = models.UUIDField(null=True)
-    status = models.CharField(choices=MessageStatus, default=MessageStatus.DONE)
+    status = models.CharField(choices=build_choices(MessageStatus), default="done")
     cards = models.JSONField(default=list)
     closing_text = models.TextField(blank=True)
     follow_ups = models.JSONField(default=list)
@@ -66,16 +53,16 @@ class Message(models.Model):
             models.Index(fields=["user", "-id"], name="message_thread"),
             models.Index(
                 fields=["lease_expires_at"],
-                condition=models.Q(status=MessageStatus.PENDING),
+                condition=models.Q(status="pending"),
                 name="message_pending",
             ),
         ]
 
     @property
     def needs_transcription(self) -> bool:
-        return self.has_attachment(AttachmentKind.AUDIO) and not self.text
+        return self.has_attachment("audio") and not self.text
 
-    def has_attachment(self, kind: str) -> bool:
+    def has_attachment(self, kind: AttachmentKind) -> bool:
         return any(attachment["kind"] == kind for attachment in self.attachments)
 
 
@@ -83,7 +70,7 @@ class UserFact(models.Model):
     """A lasting fact in the user's words. `category` and `subjects` are derived from `text`."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE)
+    user = models.ForeignKey(User, models.CASCADE)
     text = models.CharField(max_length=MAX_FACT_LENGTH)
     category = models.CharField(choices=build_choices(FactCategory))
     subjects = ArrayField(models.CharField(), default=list)
@@ -97,7 +84,7 @@ class ExerciseAlias(models.Model):
     undo, changes the alias too. With no such entry, it means `exercise`.
     """
 
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, db_index=False)
     phrase = models.CharField()
     exercise = models.CharField()
     entry_id = models.UUIDField(null=True)

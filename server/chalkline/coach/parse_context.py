@@ -6,7 +6,7 @@ from django.db.models import Value
 from chalkline.catalog.selectors import list_user_food_keys
 from chalkline.catalog.vocabulary import load_food_word_set
 from chalkline.coach.context import CommandContext
-from chalkline.coach.models import Message, MessageRole
+from chalkline.coach.models import Message
 from chalkline.coach.notes.exercise_aliases import get_exercise_aliases
 from chalkline.coach.selectors import get_last_entry_ids
 from chalkline.logbook.models import Entry, Habit, PersonalRecord
@@ -22,8 +22,8 @@ PREVIOUS_TEXT_COUNT = 5
 
 
 def build_parse_context(context: CommandContext) -> ParseContext:
-    exercise_names, habit_keys = _list_logged_names(context)
-    last_entry_kind, last_exercise = _describe_last_note(context)
+    exercise_names, habit_keys = list_logged_names(context)
+    last_entry_kind, last_exercise = describe_last_note(context)
     return ParseContext(
         now=context.written_at,
         units=context.units,
@@ -39,21 +39,21 @@ def build_parse_context(context: CommandContext) -> ParseContext:
         workout_plan_titles=tuple(context.user.workout_plans.values_list("title", flat=True)),
         last_entry_kind=last_entry_kind,
         last_exercise=last_exercise,
-        list_previous_texts=lambda: _list_previous_texts(context),
+        list_previous_texts=lambda: list_previous_texts(context),
     )
 
 
-def _list_previous_texts(context: CommandContext) -> list[str]:
+def list_previous_texts(context: CommandContext) -> list[str]:
     messages = Message.objects.filter(
         user=context.user,
-        role=MessageRole.USER,
+        role="user",
         created_at__gt=context.written_at - SESSION_TIMEOUT,
         created_at__lt=context.written_at,
     )
     return list(messages.order_by("-id").values_list("text", flat=True)[:PREVIOUS_TEXT_COUNT])
 
 
-def _list_logged_names(context: CommandContext) -> tuple[frozenset[str], frozenset[str]]:
+def list_logged_names(context: CommandContext) -> tuple[frozenset[str], frozenset[str]]:
     """Return the user's exercise names and habit keys, read in one query."""
     records = PersonalRecord.objects.filter(user=context.user)
     habits = Habit.objects.filter_live(context.user).filter(
@@ -68,7 +68,7 @@ def _list_logged_names(context: CommandContext) -> tuple[frozenset[str], frozens
     )
 
 
-def _describe_last_note(context: CommandContext) -> tuple[str | None, str | None]:
+def describe_last_note(context: CommandContext) -> tuple[str | None, str | None]:
     """Return the kind of the last note's final entry, and its last lift if that is in progress."""
     entries = Entry.objects.filter(
         user=context.user, client_id__in=get_last_entry_ids(context.user)

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from chalkline.accounts.models import User
 from chalkline.coach.errors import MessageIdConflictError
-from chalkline.coach.models import Message, MessageRole, MessageStatus, UserFact
+from chalkline.coach.models import Message, UserFact
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.selectors import get_entries
 from chalkline.parsing.memory.facts import FactCategory
@@ -25,7 +25,7 @@ class ChatTurn:
 
     @property
     def has_failed(self) -> bool:
-        return self.reply.status == MessageStatus.FAILED
+        return self.reply.status == "failed"
 
 
 @dataclass(frozen=True)
@@ -56,7 +56,7 @@ def list_messages(user: User, *, before: int | None = None, limit: int) -> list[
 
 
 def get_coach_message(user: User, message_id: UUID) -> Message:
-    return get_object_or_404(Message, user=user, client_id=message_id, role=MessageRole.COACH)
+    return get_object_or_404(Message, user=user, client_id=message_id, role="coach")
 
 
 def list_message_attachments(message: Message, kind: str) -> list[Attachment]:
@@ -72,13 +72,11 @@ def has_speech(reply: Message) -> bool:
 
 def filter_unclaimed_replies() -> QuerySet[Message]:
     """Return every user's pending replies that no worker is generating."""
-    return Message.objects.filter(
-        status=MessageStatus.PENDING, lease_expires_at__lte=timezone.now()
-    )
+    return Message.objects.filter(status="pending", lease_expires_at__lte=timezone.now())
 
 
 def filter_finished_replies(user: User) -> QuerySet[Message]:
-    replies = Message.objects.filter(user=user, role=MessageRole.COACH, status=MessageStatus.DONE)
+    replies = Message.objects.filter(user=user, role="coach", status="done")
     return replies.order_by("-id")
 
 

@@ -4,7 +4,7 @@ import re
 
 from chalkline.coach.cards.confirmation import is_open_confirmation
 from chalkline.coach.formatting import remove_emphasis
-from chalkline.coach.models import Message, MessageStatus
+from chalkline.coach.models import Message
 
 PENDING_TEXT = "I’m working on that. You’ll find my answer in Chalkline."
 CONFIRMATION_PROMPT = "Check it in Chalkline to save it."
@@ -27,7 +27,7 @@ QUANTITY_PATTERN = re.compile(rf"(\d[\d.,]*) ({'|'.join(SPOKEN_UNITS)})\b")
 
 
 def build_spoken_text(reply: Message) -> str:
-    if reply.status == MessageStatus.PENDING:
+    if reply.status == "pending":
         return PENDING_TEXT
     reasons = [card["reason"] for card in reply.cards if is_open_confirmation(card)]
     sentences = [reply.text, *reasons, CONFIRMATION_PROMPT if reasons else "", reply.closing_text]

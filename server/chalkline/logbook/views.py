@@ -55,10 +55,10 @@ class PersonalRecordListView(AuthenticatedView):
         return build_page_response(PersonalRecordSerializer, list_personal_records(self.user))
 
 
+@extend_schema(tags=["customMetrics"])
 class CustomMetricListView(AuthenticatedView):
     @extend_schema(
         operation_id="list_custom_metrics",
-        tags=["customMetrics"],
         responses=build_page_serializer(CustomMetricSerializer),
     )
     def get(self, request: Request) -> Response:
@@ -66,7 +66,6 @@ class CustomMetricListView(AuthenticatedView):
 
     @extend_schema(
         operation_id="save_custom_metric",
-        tags=["customMetrics"],
         request=CustomMetricSerializer,
         responses=CustomMetricSerializer,
     )

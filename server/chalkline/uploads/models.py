@@ -1,13 +1,12 @@
 import uuid
+from typing import Literal
 
-from django.conf import settings
 from django.db import models
 
+from chalkline.accounts.models import User
+from chalkline.core.choices import build_choices
 
-class AttachmentKind(models.TextChoices):
-    IMAGE = "image"
-    AUDIO = "audio"
-    VIDEO = "video"
+AttachmentKind = Literal["image", "audio", "video"]
 
 
 def build_storage_key(attachment: "Attachment", filename: str) -> str:
@@ -15,9 +14,9 @@ def build_storage_key(attachment: "Attachment", filename: str) -> str:
 
 
 class Attachment(models.Model):
-    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, db_index=False)
     client_id = models.UUIDField()
-    kind = models.CharField(choices=AttachmentKind)
+    kind = models.CharField(choices=build_choices(AttachmentKind))
     content_type = models.CharField()
     byte_count = models.PositiveBigIntegerField()
     file = models.FileField(upload_to=build_storage_key)

@@ -11,7 +11,7 @@ from chalkline.billing.plans import UpgradeRequiredError, get_subscription_plan
 from chalkline.billing.quotas import consume_upload_quota, refund_upload_quota
 from chalkline.core.connections import release_database_connection
 from chalkline.uploads.errors import FileTooLargeError
-from chalkline.uploads.models import Attachment, AttachmentKind
+from chalkline.uploads.models import Attachment
 from chalkline.uploads.selectors import get_attachment, list_attachments
 
 BYTES_PER_MEGABYTE = 1_000_000
@@ -40,7 +40,7 @@ def create_attachment(
 
 
 def validate_upload(user: User, kind: str, byte_count: int) -> None:
-    if kind == AttachmentKind.VIDEO and not get_subscription_plan(user).entitlements.video:
+    if kind == "video" and not get_subscription_plan(user).entitlements.video:
         raise UpgradeRequiredError("Video is part of Premium.")
     max_megabytes = MAX_MEGABYTES_BY_KIND[kind]
     if byte_count > max_megabytes * BYTES_PER_MEGABYTE:
@@ -59,6 +59,6 @@ def sanitize_media(source: IO[bytes], destination: IO[bytes], kind: str) -> str:
     from chalkline.uploads.images import sanitize_image
     from chalkline.uploads.recordings import sanitize_recording
 
-    if kind == AttachmentKind.IMAGE:
+    if kind == "image":
         return sanitize_image(source, destination)
     return sanitize_recording(source, destination, kind)

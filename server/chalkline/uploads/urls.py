@@ -1,8 +1,8 @@
 from django.urls import path
 
-from chalkline.uploads.views import UploadContentView, UploadListView
+from chalkline.uploads import views
 
 urlpatterns = [
-    path("uploads", UploadListView.as_view()),
-    path("uploads/<uuid:attachment_id>", UploadContentView.as_view()),
+    path("uploads", views.UploadListView.as_view()),
+    path("uploads/<uuid:attachment_id>", views.UploadContentView.as_view()),
 ]

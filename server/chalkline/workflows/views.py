@@ -1,12 +1,12 @@
-from django.db import transaction
+from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chalkline.accounts.serializers import ProfileChangesSerializer, ProfileSerializer
 from chalkline.accounts.views import AuthenticatedView
+from chalkline.core.tasks import enqueue_task
 from chalkline.workflows.account_deletion import close_account
 from chalkline.workflows.exercises import rename_exercise
 from chalkline.workflows.profile import update_profile
@@ -19,7 +19,7 @@ class AccountView(AuthenticatedView):
     def delete(self, request: Request) -> Response:
         """Sign out every device now, and erase the account in the background."""
         close_account(self.user)
-        transaction.on_commit(lambda: erase_closed_account.delay(self.user.id), robust=True)
+        enqueue_task(erase_closed_account, self.user.id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -29,7 +29,7 @@ class ProfileView(AuthenticatedView):
     def get(self, request: Request) -> Response:
         """Return the profile, or 404 before onboarding."""
         if not self.user.profile.is_onboarded:
-            raise NotFound
+            raise Http404
         return Response(ProfileSerializer(self.user.profile).data)
 
     @extend_schema(operation_id="update_profile", request=ProfileChangesSerializer)

@@ -7,7 +7,7 @@ from chalkline.coach.cards.saved import build_saved_card
 from chalkline.coach.context import build_command_context
 from chalkline.coach.formatting import capitalize_first, format_number
 from chalkline.coach.interpretation import interpret_message
-from chalkline.coach.models import Message, MessageRole
+from chalkline.coach.models import Message
 from chalkline.coach.notes.descriptions import describe_saved_entries
 from chalkline.coach.reply import Reply
 from chalkline.coach.services.replies import apply_interpretation, set_reply_content
@@ -45,10 +45,8 @@ def seed_chat(user: User) -> None:
 
 
 def build_empty_turn(user: User, text: str, created_at: datetime) -> tuple[Message, Message]:
-    message = Message(user=user, role=MessageRole.USER, text=text, created_at=created_at)
-    reply = Message(
-        user=user, role=MessageRole.COACH, in_reply_to=message.client_id, created_at=created_at
-    )
+    message = Message(user=user, role="user", text=text, created_at=created_at)
+    reply = Message(user=user, role="coach", in_reply_to=message.client_id, created_at=created_at)
     return message, reply
 
 

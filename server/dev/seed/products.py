@@ -1,5 +1,4 @@
 from chalkline.catalog.loading.products import build_product
-from chalkline.catalog.models import FoodSource
 
 
 def seed_sample_product() -> None:
@@ -9,7 +8,7 @@ def seed_sample_product() -> None:
         name="Oat bar",
         brand="",
         serving_g=40,
-        source=FoodSource.OPEN_FOOD_FACTS,
+        source="off",
         kcal100=410,
         protein100=8,
         carbs100=62,

@@ -73,12 +73,18 @@ def find_improvements(
         if not is_main_type or value <= (previous or 0):
             continue
         best_values[exercise, record_type] = value
-        scale, unit = (convert_from_kg(1, units), units) if estimate_kg else (1, "reps")
-        gain = (value - previous) * scale if previous else None
-        load = convert_from_kg(load_kg, units)
+        unit = units if estimate_kg else "reps"
         events.append(
             RecordEvent(
-                exercise, record_type, day, entry_id, value * scale, gain, unit, reps or 0, load
+                exercise=exercise,
+                type=record_type,
+                date=day,
+                entry_id=entry_id,
+                value=convert_from_kg(value, unit),
+                improvement=convert_from_kg(value - previous, unit) if previous else None,
+                unit=unit,
+                reps=reps or 0,
+                load=convert_from_kg(load_kg, units),
             )
         )
     return events

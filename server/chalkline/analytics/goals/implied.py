@@ -15,7 +15,7 @@ def list_implied_goals(goals: Sequence[Goal]) -> list[Goal]:
         return []
     kcal, protein_g = daily_targets["kcal"], daily_targets.get("protein_g", 0)
     fat_g = daily_targets.get("fat_g", round(kcal * FAT_ENERGY_SHARE / KCAL_PER_G_FAT))
-    carbs_kcal = kcal - compute_kcal(protein_g=protein_g, carbs_g=0, fat_g=fat_g)
+    carbs_kcal = kcal - compute_kcal(protein_g=protein_g, fat_g=fat_g)
     targets = {"fat_g": fat_g, "carbs_g": carbs_kcal / KCAL_PER_G_CARBS}
     return [
         Goal(metric=key, target=round(target), unit="g", direction="toward", period="day")

@@ -9,7 +9,7 @@ from pathlib import Path
 from chalkline.catalog.barcodes import MAX_LENGTH, SHORT_LENGTH, normalize_barcode
 from chalkline.catalog.loading.files import Row
 from chalkline.catalog.loading.products import build_product
-from chalkline.catalog.models import FoodSource, Product
+from chalkline.catalog.models import Product
 from chalkline.parsing.meals.energy import KJ_PER_KCAL
 
 REQUIRED_COLUMNS = {"code", "product_name", "energy-kcal_100g"}
@@ -75,7 +75,7 @@ def parse_product(row: Row) -> Product | None:
         name=name,
         brand=clean_text(row.get("brands", "").split(",")[0]),
         serving_g=serving_g if serving_g and serving_g <= MAX_SERVING_G else None,
-        source=FoodSource.OPEN_FOOD_FACTS,
+        source="off",
         kcal100=kcal100,
         **macros,
     )

@@ -121,9 +121,8 @@ def handle_suggest_metrics(command: SuggestMetrics, context: CommandContext) -> 
     matches = process.extract(
         command.name, nouns, scorer=fuzz.token_set_ratio, score_cutoff=MIN_SIMILARITY
     )
-    nearest = list(dict.fromkeys([*(match[0] for match in matches), *COMMON_NOUNS]))[
-        :SUGGESTION_COUNT
-    ]
+    candidates = dict.fromkeys([*(match[0] for match in matches), *COMMON_NOUNS])
+    nearest = list(candidates)[:SUGGESTION_COUNT]
     opening = (
         f"You don’t track {quote_text(command.name)} yet."
         if command.name
@@ -137,9 +136,8 @@ def handle_suggest_metrics(command: SuggestMetrics, context: CommandContext) -> 
 
 def build_widget_config(command: ShowChart, context: CommandContext) -> WidgetConfig:
     metrics = list(resolve_metrics(context.user, command.metric_keys).values())
-    config = build_default_config(metrics, command.type) | get_range_override(
-        command.period, context
-    )
+    config = build_default_config(metrics, command.type)
+    config |= get_range_override(command.period, context)
     return config | {"aggregation": command.aggregation or config["aggregation"]}
 
 

@@ -4,13 +4,10 @@ from dataclasses import replace
 
 from chalkline.coach.cards.saved import SavedCardSerializer
 from chalkline.coach.context import CommandContext
+from chalkline.coach.errors import NoRecentEntryError
 from chalkline.coach.notes.corrections import change_set, correct_entry
 from chalkline.coach.notes.drafts import build_entry
-from chalkline.coach.notes.last_entry import (
-    NoRecentEntryError,
-    get_entry_with_closest_figure,
-    get_last_entry,
-)
+from chalkline.coach.notes.last_entry import get_entry_with_closest_figure, get_last_entry
 from chalkline.coach.notes.saving import save_deletion, save_drafts, save_revision
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import filter_finished_replies, get_last_entry_ids

@@ -7,7 +7,7 @@ from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     emphasize_text,
     format_count,
-    format_duration,
+    format_effort,
     format_list,
     format_relative_day,
     format_weight,
@@ -75,17 +75,16 @@ def describe_first_step(step: WorkoutPlanStep, context: CommandContext) -> str:
     text = f"First up: {step.exercise}, {format_count(step.sets, 'set')} of {amount}"
     last_set = find_last_top_set(context.user, step.exercise)
     if step.load and (last_set is None or last_set.occurred_at < step.prescribed_at):
-        return (
-            f"{text} at {format_weight(convert_to_kg(step.load, step.load_unit), context.units)}."
-        )
-    return (
-        f"{text}. Last time you did {describe_set(last_set, context)}." if last_set else f"{text}."
-    )
+        load_kg = convert_to_kg(step.load, step.load_unit)
+        return f"{text} at {format_weight(load_kg, context.units)}."
+    if last_set is None:
+        return f"{text}."
+    return f"{text}. Last time you did {describe_set(last_set, context)}."
 
 
 def describe_set(workout_set: WorkoutSet, context: CommandContext) -> str:
     if workout_set.reps is None:
-        return format_duration(workout_set.duration_sec or 0)
+        return format_effort(workout_set.distance_m, workout_set.duration_sec, context.units)
     if not workout_set.load_kg:
         return format_count(workout_set.reps, "rep")
     return f"{format_weight(workout_set.load_kg, context.units)} for {workout_set.reps}"

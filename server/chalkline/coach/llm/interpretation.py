@@ -12,8 +12,7 @@ from chalkline.coach.llm.endpoints import LlmRole
 from chalkline.coach.llm.media import interpret_photos, interpret_video, transcribe_recording
 from chalkline.coach.llm.routing import select_llm_role
 from chalkline.coach.llm.tool_loop import interpret_with_tools
-from chalkline.coach.models import Message, MessageSource
-from chalkline.uploads.models import AttachmentKind
+from chalkline.coach.models import Message
 
 logger = logging.getLogger(__name__)
 
@@ -22,9 +21,9 @@ def interpret_with_llm(message: Message) -> Interpretation:
     """Interpret `message`. A recording's transcript becomes its `text`, unsaved."""
     if message.needs_transcription:
         message.text = transcribe_recording(message)
-        message.source = MessageSource.VOICE
+        message.source = "voice"
     interpretation = refine_interpretation(message, interpret_message(message))
-    if message.has_attachment(AttachmentKind.AUDIO) or interpretation.llm_role == LlmRole.VISION:
+    if message.has_attachment("audio") or interpretation.llm_role == LlmRole.VISION:
         reason = settings.LLM_MEDIA_CONFIRMATION_REASON
         context = replace(interpretation.context, confirmation_reason=reason)
         return replace(interpretation, context=context)
@@ -39,7 +38,7 @@ def refine_interpretation(message: Message, parsed: Interpretation) -> Interpret
     try:
         if role != LlmRole.VISION:
             return interpret_with_tools(message, parsed.context, role)
-        if message.has_attachment(AttachmentKind.VIDEO):
+        if message.has_attachment("video"):
             return interpret_video(message, parsed)
         return interpret_photos(message, parsed)
     except (LlmError, SoftTimeLimitExceeded) as error:

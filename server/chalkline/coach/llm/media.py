@@ -11,12 +11,11 @@ from chalkline.coach.interpretation import Interpretation
 from chalkline.coach.llm.client import LlmClient, LlmError
 from chalkline.coach.llm.endpoints import LlmRole, can_use_llm
 from chalkline.coach.llm.output_filter import filter_remarks
-from chalkline.coach.models import Message, MessageSource
+from chalkline.coach.models import Message
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import list_message_attachments
 from chalkline.parsing.commands.meals import FoodPhrase, LogMeal, Nutrients
 from chalkline.parsing.message import MAX_MESSAGE_LENGTH
-from chalkline.uploads.models import AttachmentKind
 from chalkline.uploads.recordings import convert_to_wav, sample_video_frames
 
 VIDEO_FRAME_COUNT = 6
@@ -66,7 +65,7 @@ def estimate_photo_items(jpeg_images: list[bytes], caption: str) -> list[PhotoIt
 def interpret_photos(message: Message, parsed: Interpretation) -> Interpretation:
     """Log the meal in the photos, in place of any meal that the parser read from the caption."""
     images = []
-    for attachment in list_message_attachments(message, AttachmentKind.IMAGE):
+    for attachment in list_message_attachments(message, "image"):
         with attachment.file.open("rb") as file:
             images.append(file.read())
     items = estimate_photo_items(images, message.text)
@@ -80,7 +79,7 @@ def interpret_photos(message: Message, parsed: Interpretation) -> Interpretation
             meal = command.model_copy(update={"items": meal.items})
         else:
             commands.append(command)
-    context = replace(parsed.context, source=MessageSource.PHOTO)
+    context = replace(parsed.context, source="photo")
     return Interpretation(context, [meal, *commands], llm_role=LlmRole.VISION)
 
 
@@ -90,7 +89,7 @@ def convert_photo_item(item: PhotoItem) -> FoodPhrase:
 
 
 def interpret_video(message: Message, parsed: Interpretation) -> Interpretation:
-    attachment = list_message_attachments(message, AttachmentKind.VIDEO)[0]
+    attachment = list_message_attachments(message, "video")[0]
     try:
         with attachment.file.open("rb") as file:
             frames = sample_video_frames(file, VIDEO_FRAME_COUNT)
@@ -104,7 +103,7 @@ def transcribe_recording(message: Message) -> str:
     """Return the words of the message's recording, or raise `TranscriptionError`."""
     if not can_use_llm(message.user, LlmRole.TRANSCRIPTION):
         raise TranscriptionError
-    attachment = list_message_attachments(message, AttachmentKind.AUDIO)[0]
+    attachment = list_message_attachments(message, "audio")[0]
     try:
         with attachment.file.open("rb") as file:
             transcript = LlmClient(LlmRole.TRANSCRIPTION).transcribe_audio(convert_to_wav(file))

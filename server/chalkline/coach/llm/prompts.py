@@ -6,7 +6,7 @@ from typing import Any
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import remove_emphasis
 from chalkline.coach.llm.user_summary import build_user_summary
-from chalkline.coach.models import Message, MessageRole
+from chalkline.coach.models import Message
 from chalkline.coach.selectors import list_messages
 
 HISTORY_MESSAGE_COUNT = 12
@@ -40,6 +40,6 @@ def build_prompt(message: Message, context: CommandContext) -> list[dict[str, An
 
 
 def convert_history_message(message: Message) -> dict[str, Any]:
-    role = "user" if message.role == MessageRole.USER else "assistant"
+    role = "user" if message.role == "user" else "assistant"
     text = remove_emphasis(f"{message.text} {message.closing_text}".strip())
     return {"role": role, "content": text[:MAX_HISTORY_TEXT_LENGTH]}

@@ -6,7 +6,6 @@ from chalkline.coach.interpretation import Interpretation
 from chalkline.coach.llm.endpoints import LlmRole, can_use_llm, is_llm_configured
 from chalkline.coach.models import Message
 from chalkline.parsing.commands.conversation import ReferToProfessional
-from chalkline.uploads.models import AttachmentKind
 
 
 def select_llm_role(message: Message, interpretation: Interpretation) -> LlmRole | None:
@@ -21,7 +20,7 @@ def get_required_role(message: Message, interpretation: Interpretation) -> LlmRo
     if any(isinstance(command, ReferToProfessional) for command in interpretation.commands):
         # A referral is immediate, and no model rewords it.
         return None
-    if message.has_attachment(AttachmentKind.IMAGE) or message.has_attachment(AttachmentKind.VIDEO):
+    if message.has_attachment("image") or message.has_attachment("video"):
         return LlmRole.VISION
     return None if interpretation.is_complete else select_text_role(message.user)
 

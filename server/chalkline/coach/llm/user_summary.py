@@ -4,6 +4,8 @@ from statistics import fmean
 from typing import Any
 
 from chalkline.analytics.goals.progress import list_goal_progress
+from chalkline.analytics.goals.selectors import list_active_goals
+from chalkline.analytics.history import NEWEST_FIRST
 from chalkline.analytics.metrics.registry import resolve_metrics
 from chalkline.analytics.metrics.series import load_series
 from chalkline.coach.context import CommandContext
@@ -12,7 +14,8 @@ from chalkline.coach.notes.descriptions import describe_entry
 from chalkline.coach.selectors import list_user_facts
 from chalkline.core.date_range import DateRange
 from chalkline.logbook.models import Entry
-from chalkline.logbook.selectors import get_entries, list_custom_metrics
+from chalkline.logbook.rows import load_entries
+from chalkline.logbook.selectors import list_custom_metrics
 
 AVERAGED_METRIC_KEYS = ["kcal", "protein_g", "weight", "sleep_hours"]
 AVERAGED_DAY_COUNT = 14
@@ -34,7 +37,7 @@ def build_user_summary(context: CommandContext) -> dict[str, Any]:
 
 
 def describe_goals(context: CommandContext) -> list[dict[str, Any]]:
-    goals = list(context.user.goals.filter(active=True)[:MAX_LIST_LENGTH])
+    goals = list_active_goals(context.user)[:MAX_LIST_LENGTH]
     return [
         {
             "metric": progress.metric.label,
@@ -59,6 +62,6 @@ def describe_averages(context: CommandContext) -> dict[str, str]:
 
 
 def describe_latest_entries(context: CommandContext) -> list[str]:
-    rows = Entry.objects.filter_live(context.user).order_by("-local_date", "-occurred_at")
-    entries = get_entries(context.user, rows.values_list("client_id", flat=True)[:MAX_LIST_LENGTH])
+    rows = Entry.objects.filter_live(context.user).order_by(*NEWEST_FIRST)
+    entries = load_entries(rows[:MAX_LIST_LENGTH])
     return [f"{entry.local_date}: {describe_entry(entry, context)}" for entry in entries]

@@ -3,16 +3,12 @@
 from dataclasses import replace
 
 from chalkline.accounts.models import User
+from chalkline.coach.errors import MealCorrectionError
 from chalkline.coach.formatting import quote_text
 from chalkline.coach.meals.assembly import resolve_items
-from chalkline.core.errors import ApiError
 from chalkline.logbook.payloads import MealItemData
 from chalkline.parsing.commands.meals import CorrectMeal, FoodPhrase
 from chalkline.parsing.meals.words import split_words
-
-
-class MealCorrectionError(ApiError):
-    code = "invalid_meal_correction"
 
 
 def find_item_index(items: list[MealItemData], name: str) -> int | None:

@@ -4,19 +4,15 @@ from collections import Counter
 from datetime import timedelta
 
 from chalkline.coach.context import CommandContext
+from chalkline.coach.errors import MealNotFoundError
 from chalkline.coach.formatting import format_relative_day
 from chalkline.coach.meals.times import MEAL_WINDOWS
-from chalkline.core.errors import ApiError
 from chalkline.logbook.models import Entry
 from chalkline.logbook.payloads import MealData
 from chalkline.logbook.selectors import load_entries
 from chalkline.parsing.commands.meals import RepeatMeal
 
 USUAL_MEAL_DAYS = 28
-
-
-class MealNotFoundError(ApiError):
-    code = "meal_not_found"
 
 
 def list_candidate_meals(command: RepeatMeal, context: CommandContext) -> list[MealData]:

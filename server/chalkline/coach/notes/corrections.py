@@ -11,28 +11,28 @@ from chalkline.parsing.exercises import get_load_type, resolve_exercise_name
 
 def change_set(workout_set: SetData, change: SetChange) -> SetData:
     """Return `workout_set` with the figures that `change` gives."""
-    load, reps = _resolve_value(workout_set, change)
+    load, reps = resolve_value(workout_set, change)
     return replace(
         workout_set,
         load=workout_set.load if load is None else load,
         reps=workout_set.reps if reps is None else reps,
         load_unit=change.unit or workout_set.load_unit,
         rpe=change.rpe or workout_set.rpe,
-        duration_sec=_resolve_duration(workout_set, change.value),
+        duration_sec=resolve_duration(workout_set, change.value),
     )
 
 
 def correct_entry(entry: EntryData, correction: CorrectEntry) -> EntryData:
     if correction.local_date:
-        entry = _move_entry(entry, correction.local_date - entry.local_date)
+        entry = move_entry(entry, correction.local_date - entry.local_date)
     if entry.sets:
-        return replace(entry, sets=_correct_sets(entry.sets, correction))
+        return replace(entry, sets=correct_sets(entry.sets, correction))
     if entry.measurement:
-        return replace(entry, measurement=_correct_measurement(entry.measurement, correction))
+        return replace(entry, measurement=correct_measurement(entry.measurement, correction))
     return entry
 
 
-def _resolve_value(workout_set: SetData, change: SetChange) -> tuple[float | None, int | None]:
+def resolve_value(workout_set: SetData, change: SetChange) -> tuple[float | None, int | None]:
     """Return the new load and reps. A bare number replaces whichever it is closer to, by ratio."""
     value = change.value
     if not value or workout_set.reps is None:
@@ -44,7 +44,7 @@ def _resolve_value(workout_set: SetData, change: SetChange) -> tuple[float | Non
     return (value, change.reps) if is_load else (change.load, round(value))
 
 
-def _resolve_duration(workout_set: SetData, value: float | None) -> int | None:
+def resolve_duration(workout_set: SetData, value: float | None) -> int | None:
     """Read a bare `value` as the seconds of a hold, or the minutes of cardio with no distance."""
     if not value or not workout_set.duration_sec or workout_set.reps or workout_set.distance_m:
         return workout_set.duration_sec
@@ -52,13 +52,13 @@ def _resolve_duration(workout_set: SetData, value: float | None) -> int | None:
     return round(value * (SECONDS_PER_MINUTE if is_cardio else 1))
 
 
-def _correct_sets(sets: list[SetData], correction: CorrectEntry) -> list[SetData]:
+def correct_sets(sets: list[SetData], correction: CorrectEntry) -> list[SetData]:
     """Correct the set with the wrong figure, by default the last, and those that share it."""
     wrong_set = next(
         (item for item in sets if (correction.replaced_value or -1) in (item.load, item.reps)),
         sets[-1],
     )
-    load, reps = _resolve_value(wrong_set, correction)
+    load, reps = resolve_value(wrong_set, correction)
     is_resolved = load is not None or reps is not None
     resolved_fields = {"value": None, "load": load, "reps": reps} if is_resolved else {}
     change = correction.model_copy(update=resolved_fields)
@@ -82,7 +82,7 @@ def _correct_sets(sets: list[SetData], correction: CorrectEntry) -> list[SetData
     return [replace(item, exercise=exercise) for item in corrected_sets]
 
 
-def _correct_measurement(measurement: MeasurementData, correction: CorrectEntry) -> MeasurementData:
+def correct_measurement(measurement: MeasurementData, correction: CorrectEntry) -> MeasurementData:
     value = correction.load if correction.value is None else correction.value
     if correction.duration_sec and measurement.unit == "h":
         value = round(correction.duration_sec / SECONDS_PER_HOUR, 2)
@@ -93,7 +93,7 @@ def _correct_measurement(measurement: MeasurementData, correction: CorrectEntry)
     return replace(measurement, value=value, started_at=None, ended_at=None)
 
 
-def _move_entry(entry: EntryData, offset: timedelta) -> EntryData:
+def move_entry(entry: EntryData, offset: timedelta) -> EntryData:
     sleep = entry.measurement
     if sleep and sleep.started_at and sleep.ended_at:
         sleep = replace(

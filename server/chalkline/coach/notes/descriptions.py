@@ -6,11 +6,12 @@ from itertools import groupby
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     format_count,
-    format_distance,
+    format_day_name,
     format_duration,
+    format_effort,
     format_list,
     format_quantity,
-    format_relative_day,
+    lowercase_first,
     quote_text,
 )
 from chalkline.core.text import format_key
@@ -33,8 +34,9 @@ def describe_entry(entry: EntryData, context: CommandContext) -> str:
     if entry.sets:
         name, detail = entry.sets[0].exercise, describe_sets(entry.sets, context.units)
     elif entry.meal:
-        name = entry.meal.name[:1].lower() + entry.meal.name[1:]
-        detail = "about " * entry.meal.estimated + format_quantity(entry.meal.kcal, "kcal", 0)
+        name = lowercase_first(entry.meal.name)
+        energy = format_quantity(entry.meal.kcal, "kcal", 0)
+        detail = f"about {energy}" if entry.meal.estimated else energy
     elif entry.habit:
         name = format_key(entry.habit.habit_key).lower()
         detail = "done" if entry.habit.done else "missed"
@@ -47,7 +49,7 @@ def describe_entry(entry: EntryData, context: CommandContext) -> str:
 
 def describe_dates(entries: Sequence[EntryData], context: CommandContext) -> str:
     dates = sorted({entry.local_date for entry in entries})
-    days = [format_relative_day(day, context.today).removeprefix("on ") for day in dates]
+    days = [format_day_name(day, context.today) for day in dates]
     return "" if dates == [context.today] else f" for {format_list(days)}"
 
 
@@ -62,10 +64,12 @@ def describe_sets(sets: Sequence[SetData], units: str) -> str:
     top_set = max(sets, key=get_load_kg)
     load = format_quantity(top_set.load, top_set.load_unit, 2)
     if len({item.load for item in sets}) > 1:
-        return f"{len(sets)} sets, up to {load} for {_describe_effort(top_set, units)}"
-    efforts = [effort for effort, _ in groupby(_describe_effort(item, units) for item in sets)]
-    if len(efforts) == 1:
-        summary = f"{len(sets)} sets of {top_set.reps or efforts[0]}" if sets[1:] else efforts[0]
+        return f"{len(sets)} sets, up to {load} for {describe_effort(top_set, units)}"
+    efforts = [effort for effort, _ in groupby(describe_effort(item, units) for item in sets)]
+    if len(sets) == 1:
+        summary = efforts[0]
+    elif len(efforts) == 1:
+        summary = f"{len(sets)} sets of {top_set.reps or efforts[0]}"
     elif len(sets) <= MAX_LISTED_SETS and all(item.reps for item in sets):
         summary = f"{format_list([str(item.reps) for item in sets])} reps"
     else:
@@ -85,11 +89,7 @@ def describe_unknown_foods(entries: Sequence[EntryData]) -> list[str]:
     ]
 
 
-def _describe_effort(workout_set: SetData, units: str) -> str:
+def describe_effort(workout_set: SetData, units: str) -> str:
     if workout_set.reps:
         return format_count(workout_set.reps, "rep")
-    parts = (
-        workout_set.distance_m and format_distance(workout_set.distance_m, units),
-        workout_set.duration_sec and format_duration(workout_set.duration_sec),
-    )
-    return " in ".join(str(part) for part in parts if part)
+    return format_effort(workout_set.distance_m, workout_set.duration_sec, units)

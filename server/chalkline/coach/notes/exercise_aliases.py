@@ -26,7 +26,7 @@ def get_exercise_aliases(user: User) -> dict[str, str]:
 
 
 def link_exercise_phrases(*, user: User, entries_by_phrase: Mapping[str, EntryData]) -> None:
-    _upsert_aliases(
+    upsert_aliases(
         [
             ExerciseAlias(
                 user=user, phrase=phrase, exercise=entry.sets[0].exercise, entry_id=entry.id
@@ -39,11 +39,11 @@ def link_exercise_phrases(*, user: User, entries_by_phrase: Mapping[str, EntryDa
 def rename_exercise_in_aliases(*, user: User, old_name: str, new_name: str) -> None:
     aliases = ExerciseAlias.objects.filter(user=user)
     aliases.filter(exercise=old_name).update(exercise=new_name)
-    _upsert_aliases([ExerciseAlias(user=user, phrase=old_name, exercise=new_name)])
+    upsert_aliases([ExerciseAlias(user=user, phrase=old_name, exercise=new_name)])
     aliases.filter(phrase=new_name).delete()
 
 
-def _upsert_aliases(aliases: list[ExerciseAlias]) -> None:
+def upsert_aliases(aliases: list[ExerciseAlias]) -> None:
     ExerciseAlias.objects.bulk_create(
         aliases,
         update_conflicts=True,

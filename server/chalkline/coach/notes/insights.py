@@ -6,9 +6,9 @@ from datetime import timedelta
 from django.db.models import Subquery, Sum
 
 from chalkline.analytics.formulas.consistency import compute_streaks
-from chalkline.analytics.models import Goal
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
+    format_day_name,
     format_distance,
     format_quantity,
     format_relative_day,
@@ -22,7 +22,6 @@ from chalkline.logbook.payloads import SLEEP_METRIC_KEY, EntryData, SetData
 from chalkline.logbook.records import get_estimated_1rm_kg, get_load_kg
 from chalkline.parsing.exercises import get_load_type
 
-WEEK = timedelta(days=6)
 MAX_STREAK = timedelta(days=1000)
 MIN_NIGHTS_FOR_AVERAGE = 3
 SET_FIELDS = ("exercise", "reps", "load", "load_unit", "duration_sec", "distance_m")
@@ -33,16 +32,16 @@ def find_insight(
 ) -> str | None:
     """Return a new record among the saved `entries`, or else a fact about the first of a kind."""
     for entry in entries:
-        if entry.sets and (sentence := _describe_record(entry, previous_records, context)):
+        if entry.sets and (sentence := describe_record(entry, previous_records, context)):
             return sentence
-    for kind, describe_history in _DESCRIBERS:
+    for kind, describe_history in DESCRIBERS:
         first_entry = next((entry for entry in entries if entry.kind == kind), None)
         if first_entry and (sentence := describe_history(first_entry, context)):
             return sentence
     return None
 
 
-def _describe_record(
+def describe_record(
     entry: EntryData, previous_records: RecordValues, context: CommandContext
 ) -> str | None:
     exercise = entry.sets[0].exercise
@@ -63,7 +62,7 @@ def _describe_record(
     return None
 
 
-def _describe_last_session(entry: EntryData, context: CommandContext) -> str | None:
+def describe_last_session(entry: EntryData, context: CommandContext) -> str | None:
     earlier_sets = (
         WorkoutSet.objects.filter_live(context.user)
         .filter(exercise=entry.sets[0].exercise, local_date__lt=entry.local_date)
@@ -80,12 +79,12 @@ def _describe_last_session(entry: EntryData, context: CommandContext) -> str | N
     return f"Last time it was {describe_sets(sets, context.units)}."
 
 
-def _describe_weekly_distance(entry: EntryData, context: CommandContext) -> str | None:
+def describe_weekly_distance(entry: EntryData, context: CommandContext) -> str | None:
     distance_m = sum(item.distance_m or 0 for item in entry.sets)
     if not distance_m:
         return None
     sets = WorkoutSet.objects.filter_live(context.user).filter(
-        exercise=entry.sets[0].exercise, local_date__gte=context.today - WEEK
+        exercise=entry.sets[0].exercise, local_date__gt=context.today - timedelta(weeks=1)
     )
     total_m = sets.aggregate(total=Sum("distance_m", default=0))["total"]
     if total_m <= distance_m:
@@ -93,10 +92,10 @@ def _describe_weekly_distance(entry: EntryData, context: CommandContext) -> str 
     return f"That makes {format_distance(total_m, context.units)} in the last 7 days."
 
 
-def _describe_intake(entry: EntryData, context: CommandContext) -> str | None:
+def describe_intake(entry: EntryData, context: CommandContext) -> str | None:
     meals = Meal.objects.filter_live(context.user).filter(local_date=entry.local_date)
     totals = meals.aggregate(kcal=Sum("kcal"), protein_g=Sum("protein_g", default=0))
-    goals = Goal.objects.filter(user=context.user, active=True, period="day")
+    goals = context.user.goals.filter(active=True, period="day")
     targets = (
         dict(goals.values_list("metric", "target")) if entry.local_date == context.today else {}
     )
@@ -113,7 +112,7 @@ def _describe_intake(entry: EntryData, context: CommandContext) -> str | None:
     return None
 
 
-def _describe_change(entry: EntryData, context: CommandContext) -> str | None:
+def describe_change(entry: EntryData, context: CommandContext) -> str | None:
     if (measurement := entry.measurement) is None:
         return None
     previous = (
@@ -129,16 +128,16 @@ def _describe_change(entry: EntryData, context: CommandContext) -> str | None:
         return None
     previous_value = convert_from_kg(convert_to_kg(previous.value, previous.unit), measurement.unit)
     change = round(measurement.value - previous_value, 1)
-    day = format_relative_day(previous.local_date, context.today).removeprefix("on ")
+    day = format_day_name(previous.local_date, context.today)
     if not change:
         return f"No change since {day}."
     amount = describe_measurement(measurement, abs(change))
     return f"That’s {'up' if change > 0 else 'down'} {amount} since {day}."
 
 
-def _describe_sleep_average(entry: EntryData, context: CommandContext) -> str | None:
+def describe_sleep_average(entry: EntryData, context: CommandContext) -> str | None:
     rows = Measurement.objects.filter_live(context.user).filter(
-        metric_key=SLEEP_METRIC_KEY, local_date__gte=context.today - WEEK
+        metric_key=SLEEP_METRIC_KEY, local_date__gt=context.today - timedelta(weeks=1)
     )
     nights = rows.values("local_date").annotate(hours=Sum("value")).values_list("hours", flat=True)
     if entry.measurement is None or len(nights) < MIN_NIGHTS_FOR_AVERAGE:
@@ -147,7 +146,7 @@ def _describe_sleep_average(entry: EntryData, context: CommandContext) -> str | 
     return f"You’ve averaged {average} over your last {len(nights)} nights."
 
 
-def _describe_streak(entry: EntryData, context: CommandContext) -> str | None:
+def describe_streak(entry: EntryData, context: CommandContext) -> str | None:
     if entry.habit is None or not entry.habit.done:
         return None
     rows = Habit.objects.filter_live(context.user).filter(
@@ -158,12 +157,12 @@ def _describe_streak(entry: EntryData, context: CommandContext) -> str | None:
     return f"That’s {streak} days in a row." if streak > 1 else None
 
 
-_DESCRIBERS: tuple[tuple[str, Callable[[EntryData, CommandContext], str | None]], ...] = (
-    ("workout", _describe_weekly_distance),
-    ("workout", _describe_last_session),
-    ("meal", _describe_intake),
-    ("weight", _describe_change),
-    ("sleep", _describe_sleep_average),
-    ("habit", _describe_streak),
-    ("custom", _describe_change),
+DESCRIBERS: tuple[tuple[str, Callable[[EntryData, CommandContext], str | None]], ...] = (
+    ("workout", describe_weekly_distance),
+    ("workout", describe_last_session),
+    ("meal", describe_intake),
+    ("weight", describe_change),
+    ("sleep", describe_sleep_average),
+    ("habit", describe_streak),
+    ("custom", describe_change),
 )

@@ -3,17 +3,12 @@
 import math
 
 from chalkline.coach.context import CommandContext
+from chalkline.coach.errors import NoRecentEntryError
 from chalkline.coach.selectors import filter_finished_replies, get_last_entry_ids
-from chalkline.core.errors import ApiError
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.selectors import get_entries
 
 RECENT_REPLY_COUNT = 50
-
-
-class NoRecentEntryError(ApiError):
-    code = "no_recent_entry"
-    message = "I can’t tell which entry you mean, so nothing was changed."
 
 
 def get_last_entry(

@@ -1,7 +1,8 @@
 """Decides whether a draft needs the user's confirmation, and what its likely fix is."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from typing import NamedTuple
 
 from chalkline.coach.cards.base import Card
 from chalkline.coach.cards.confirmation import ConfirmationOption, build_confirmation_card
@@ -20,21 +21,23 @@ SUSPICIOUS_LOAD_RATIO = 2
 MIN_SESSIONS_FOR_LOAD_CHECK = 3
 LIKELY_RANGES = {"kg": (35, 200), "lb": (80, 450), "h": (3, 14)}
 
-# The reason to ask, and the fixes to offer.
-_Doubt = tuple[str, list[ConfirmationOption]]
+
+class Anomaly(NamedTuple):
+    reason: str
+    fixes: Sequence[ConfirmationOption] = ()
 
 
 def review_draft(draft: EntryData, records: RecordValues, context: CommandContext) -> Card | None:
     """Return a confirmation card for `draft`, or None if it can be saved as it is."""
-    if [(item.reps, item.duration_sec, item.distance_m) for item in draft.sets] == [(None,) * 3]:
-        return _build_missing_reps_card(draft)
-    doubt = _find_doubt(draft, records, context)
-    if doubt is None:
+    if len(draft.sets) == 1 and has_only_load(draft.sets[0]):
+        return build_missing_reps_card(draft)
+    anomaly = find_anomaly(draft, records, context)
+    if anomaly is None:
         return None
-    reason, fixes = doubt
+    reason, fixes = anomaly
     options = [*fixes, ConfirmationOption("Keep it" if fixes else "Save", draft)]
     valid_options = [option for option in options if not find_entry_error(option.entry)]
-    return build_confirmation_card(draft, reason, [] if _is_unknown_meal(draft) else valid_options)
+    return build_confirmation_card(draft, reason, [] if is_unknown_meal(draft) else valid_options)
 
 
 def build_choice_card(draft: EntryData, other_sets: list[SetData], units: str) -> Card:
@@ -46,34 +49,40 @@ def build_choice_card(draft: EntryData, other_sets: list[SetData], units: str) -
     return build_confirmation_card(draft, reason, options)
 
 
-def _build_missing_reps_card(draft: EntryData) -> Card:
+def has_only_load(item: SetData) -> bool:
+    return item.reps is None and item.duration_sec is None and item.distance_m is None
+
+
+def build_missing_reps_card(draft: EntryData) -> Card:
     single = replace(draft, sets=[replace(draft.sets[0], reps=1)])
     options = [] if find_entry_error(single) else [ConfirmationOption("Use 1 rep", single)]
     return build_confirmation_card(single, "Was that one rep? If not, tap Edit.", options)
 
 
-def _find_doubt(draft: EntryData, records: RecordValues, context: CommandContext) -> _Doubt | None:
-    if draft.sets and (doubt := _check_reps(draft) or _check_load(draft, records, context)):
-        return doubt
-    if draft.meal and _is_unknown_meal(draft):
+def find_anomaly(
+    draft: EntryData, records: RecordValues, context: CommandContext
+) -> Anomaly | None:
+    if draft.sets and (anomaly := check_reps(draft) or check_load(draft, records, context)):
+        return anomaly
+    if draft.meal and is_unknown_meal(draft):
         names = format_list([quote_text(item.name) for item in draft.meal.items], "or")
-        return f"I couldn’t find {names}. Tap Edit to add the calories.", []
+        return Anomaly(f"I couldn’t find {names}. Tap Edit to add the calories.")
     if error := find_entry_error(draft):
-        fixes = _suggest_values(draft, draft.measurement) if draft.measurement else ()
-        return error, list(fixes)[:1]
+        fixes = suggest_values(draft, draft.measurement) if draft.measurement else ()
+        return Anomaly(error, list(fixes)[:1])
     if draft.local_date > context.today:
-        return "That date is in the future.", []
-    return (context.confirmation_reason, []) if context.confirmation_reason else None
+        return Anomaly("That date is in the future.")
+    return Anomaly(context.confirmation_reason) if context.confirmation_reason else None
 
 
-def _is_unknown_meal(draft: EntryData) -> bool:
+def is_unknown_meal(draft: EntryData) -> bool:
     meal = draft.meal
     if meal is None or meal.kcal or not meal.items:
         return False
     return all(item.kcal is None for item in meal.items)
 
 
-def _check_reps(draft: EntryData) -> _Doubt | None:
+def check_reps(draft: EntryData) -> Anomaly | None:
     def is_unusual(item: SetData) -> bool:
         return item.reps is not None and item.reps not in bounds.REPS
 
@@ -87,35 +96,35 @@ def _check_reps(draft: EntryData) -> _Doubt | None:
             for item in draft.sets
         ]
         label = f"Use {unusual_set.reps // 10} reps"
-        return reason, [ConfirmationOption(label, replace(draft, sets=sets))]
-    return reason, []
+        return Anomaly(reason, [ConfirmationOption(label, replace(draft, sets=sets))])
+    return Anomaly(reason)
 
 
-def _check_load(draft: EntryData, records: RecordValues, context: CommandContext) -> _Doubt | None:
+def check_load(draft: EntryData, records: RecordValues, context: CommandContext) -> Anomaly | None:
     top_set = max(draft.sets, key=get_load_kg)
     best_kg = records.get((top_set.exercise, "max_load"), 0)
     limit = convert_from_kg(best_kg * SUSPICIOUS_LOAD_RATIO, top_set.load_unit)
-    if 0 < limit < top_set.load and _has_enough_sessions(top_set.exercise, context):
+    if 0 < limit < top_set.load and has_enough_sessions(top_set.exercise, context):
         reason = f"That’s over twice your best of {format_weight(best_kg, context.units)}."
     elif top_set.load not in bounds.LOAD:
         limit = bounds.LOAD.maximum
         reason = f"A load is usually no more than {format_quantity(limit, top_set.load_unit)}."
     else:
         return None
-    sets = [_fix_load(item, limit) for item in draft.sets]
-    fixed_set = _fix_load(top_set, limit)
+    sets = [fix_load(item, limit) for item in draft.sets]
+    fixed_set = fix_load(top_set, limit)
     label = f"Use {format_quantity(fixed_set.load, fixed_set.load_unit, 2)}"
-    return reason, [ConfirmationOption(label, replace(draft, sets=sets))]
+    return Anomaly(reason, [ConfirmationOption(label, replace(draft, sets=sets))])
 
 
-def _has_enough_sessions(exercise: str, context: CommandContext) -> bool:
+def has_enough_sessions(exercise: str, context: CommandContext) -> bool:
     sets = WorkoutSet.objects.filter_live(context.user).filter(exercise=exercise)
     dates = sets.exclude(set_type="warmup").values("local_date").distinct()
     return dates[:MIN_SESSIONS_FOR_LOAD_CHECK].count() == MIN_SESSIONS_FOR_LOAD_CHECK
 
 
-def _fix_load(workout_set: SetData, limit: float) -> SetData:
-    """Undo the likeliest slip: pounds taken for kilos, a doubled digit or a lost decimal point."""
+def fix_load(workout_set: SetData, limit: float) -> SetData:
+    """Undo the likeliest typo: pounds taken for kilos, a doubled digit or a lost decimal point."""
     load = workout_set.load
     if load <= limit:
         return workout_set
@@ -128,7 +137,7 @@ def _fix_load(workout_set: SetData, limit: float) -> SetData:
     return replace(workout_set, load=load / 10 if load / 10 <= limit else load / 100)
 
 
-def _suggest_values(draft: EntryData, measurement: MeasurementData) -> Iterator[ConfirmationOption]:
+def suggest_values(draft: EntryData, measurement: MeasurementData) -> Iterator[ConfirmationOption]:
     """Yield the likely values that a lost decimal point would explain: 81.4 for 814."""
     minimum, maximum = LIKELY_RANGES.get(measurement.unit, (0, 0))
     for value in (measurement.value / 10, measurement.value / 100, measurement.value * 10):

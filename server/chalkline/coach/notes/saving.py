@@ -8,14 +8,13 @@ from uuid import UUID
 from chalkline.coach.cards.confirmation import CONFIRMATION_PROMPTS
 from chalkline.coach.cards.saved import build_saved_card
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import format_count
+from chalkline.coach.errors import NoRecentEntryError
 from chalkline.coach.notes.descriptions import (
     describe_entry,
     describe_saved_entries,
     describe_unknown_foods,
 )
 from chalkline.coach.notes.insights import find_insight
-from chalkline.coach.notes.last_entry import NoRecentEntryError
 from chalkline.coach.notes.records import get_record_values
 from chalkline.coach.notes.review import review_draft
 from chalkline.coach.reply import Reply
@@ -37,9 +36,11 @@ def save_drafts(entries: Sequence[EntryData], context: CommandContext) -> Reply:
     reply = Reply()
     if accepted_entries:
         reply.entries = save_entries(user=context.user, entries=accepted_entries)
-        insight = find_insight(reply.entries, previous_records, context)
         reply.sentences.append(describe_saved_entries(reply.entries, context))
-        reply.sentences += describe_unknown_foods(reply.entries) or filter(None, [insight])
+        if unknown_food_sentences := describe_unknown_foods(reply.entries):
+            reply.sentences += unknown_food_sentences
+        elif insight := find_insight(reply.entries, previous_records, context):
+            reply.sentences.append(insight)
     if confirmation_cards:
         reply.sentences.append(CONFIRMATION_PROMPTS["rest" if accepted_entries else "all"])
     reply.cards = [*map(build_saved_card, reply.entries), *confirmation_cards]
@@ -66,9 +67,11 @@ def save_deletion(entry_ids: Sequence[UUID], context: CommandContext) -> Reply:
     entries = delete_entries(user=context.user, entry_ids=entry_ids)
     if not entries:
         raise NoRecentEntryError
-    count = format_count(len(entries), "entry", "entries")
+    subject = (
+        describe_entry(entries[0], context) if len(entries) == 1 else f"{len(entries)} entries"
+    )
     return Reply(
-        sentences=[f"Deleted {count if entries[1:] else describe_entry(entries[0], context)}."],
+        sentences=[f"Deleted {subject}."],
         cards=[build_saved_card(entry, replace(entry, deleted=False)) for entry in entries],
         entries=entries,
     )

@@ -41,7 +41,7 @@ def undo_card(*, user: User, message_id: UUID, card_index: int) -> CardUpdate:
     entry_ids = [UUID(card["entry"]["id"])]
     if not card["isUndone"]:
         if card["previousEntry"]:
-            save_entries(user=user, entries=[parse_entry(card["previousEntry"])])
+            save_entries(user=user, entries=[deserialize_entry(card["previousEntry"])])
         else:
             delete_entries(user=user, entry_ids=entry_ids)
         replace_card(message, card_index, {**card, "isUndone": True})
@@ -58,7 +58,7 @@ def confirm_card(*, user: User, message_id: UUID, card_index: int, option_index:
         raise CardStateError
     if option_index >= len(card["options"]):
         raise InvalidOptionError
-    draft = parse_entry(card["options"][option_index]["entry"])
+    draft = deserialize_entry(card["options"][option_index]["entry"])
     previous_entry = next(iter(get_entries(user, [draft.id])), None)
     [entry] = save_entries(user=user, entries=[draft])
     message.entry_ids.append(entry.id)
@@ -92,6 +92,6 @@ def replace_card(message: Message, card_index: int, card: Card) -> None:
     message.save(update_fields=["cards", "entry_ids", "text"])
 
 
-def parse_entry(representation: dict[str, Any]) -> EntryData:
+def deserialize_entry(representation: dict[str, Any]) -> EntryData:
     entry: EntryData = EntrySerializer().run_validation(representation)
     return entry

@@ -12,10 +12,11 @@ from chalkline.billing.quotas import DailyLimitReachedError, consume_message_quo
 from chalkline.coach.errors import AttachmentNotFoundError, TranscriptionError
 from chalkline.coach.interpretation import interpret_message
 from chalkline.coach.llm.routing import select_llm_role
-from chalkline.coach.models import Message, MessageRole, MessageSource, MessageStatus
+from chalkline.coach.models import Message, MessageSource
 from chalkline.coach.selectors import ChatTurn, find_chat_turn
 from chalkline.coach.services.replies import apply_interpretation
 from chalkline.coach.tasks import generate_pending_reply
+from chalkline.core.tasks import enqueue_task
 from chalkline.uploads.selectors import list_attachments
 
 
@@ -25,7 +26,7 @@ def receive_message(
     message_id: UUID,
     text: str,
     created_at: datetime,
-    source: str = MessageSource.CHAT,
+    source: MessageSource = "chat",
     attachment_ids: Sequence[UUID] = (),
 ) -> ChatTurn:
     """Store and answer a message. A repeated `message_id` has no effect unless it had failed."""
@@ -35,7 +36,7 @@ def receive_message(
     message = Message(
         user=user,
         client_id=message_id,
-        role=MessageRole.USER,
+        role="user",
         text=text,
         created_at=min(created_at, timezone.now()),
         source=source,
@@ -69,18 +70,17 @@ def create_chat_turn(message: Message) -> ChatTurn:
     usage = consume_message_quota(message.user)
     reply = Message(
         user=message.user,
-        role=MessageRole.COACH,
+        role="coach",
         in_reply_to=message.client_id,
-        status=MessageStatus.PENDING,
+        status="pending",
         usage_day=usage.day,
     )
     interpretation = interpret_message(message)
-    entries = []
-    if select_llm_role(message, interpretation):
-        transaction.on_commit(lambda: generate_pending_reply.delay(reply.pk), robust=True)
-    elif message.needs_transcription:
+    needs_llm = select_llm_role(message, interpretation) is not None
+    if message.needs_transcription and not needs_llm:
         raise TranscriptionError
-    else:
-        entries = apply_interpretation(reply, interpretation)
+    entries = [] if needs_llm else apply_interpretation(reply, interpretation)
     Message.objects.bulk_create([message, reply])
+    if needs_llm:
+        enqueue_task(generate_pending_reply, reply.pk)
     return ChatTurn(message, reply, entries)

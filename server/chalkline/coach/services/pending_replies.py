@@ -47,7 +47,7 @@ def claim_reply(reply_id: int) -> bool:
 
 @transaction.atomic
 def finish_reply(message: Message, reply: Message, interpretation: Interpretation) -> None:
-    if leave_pending_status(reply, MessageStatus.DONE):
+    if transition_pending_reply(reply, "done"):
         apply_interpretation(reply, interpretation)
         reply.save()
         # A voice message now has its transcript.
@@ -56,12 +56,12 @@ def finish_reply(message: Message, reply: Message, interpretation: Interpretatio
 
 @transaction.atomic
 def fail_reply(reply: Message, text: str) -> None:
-    if leave_pending_status(reply, MessageStatus.FAILED, text) and reply.usage_day:
+    if transition_pending_reply(reply, "failed", text) and reply.usage_day:
         refund_message_quota(reply.user, reply.usage_day)
 
 
-def leave_pending_status(reply: Message, status: MessageStatus, text: str = "") -> bool:
+def transition_pending_reply(reply: Message, status: MessageStatus, text: str = "") -> bool:
     """Move `reply` to `status`. Return False when another worker has already moved it."""
-    pending_reply = Message.objects.filter(id=reply.id, status=MessageStatus.PENDING)
+    pending_reply = Message.objects.filter(id=reply.id, status="pending")
     publish_event(reply.user_id, "messages")
     return pending_reply.update(status=status, text=text) == 1

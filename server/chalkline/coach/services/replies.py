@@ -5,7 +5,7 @@ from dataclasses import asdict
 from chalkline.accounts.models import User
 from chalkline.coach.execution import execute_commands
 from chalkline.coach.interpretation import Interpretation
-from chalkline.coach.models import Message, MessageRole, MessageStatus
+from chalkline.coach.models import Message
 from chalkline.coach.reply import Reply, merge_replies
 from chalkline.events.publishing import publish_event
 from chalkline.logbook.payloads import EntryData
@@ -15,7 +15,7 @@ MAX_FOLLOW_UPS = 3
 
 def post_coach_message(*, user: User, reply: Reply) -> Message:
     """Add a message that answers nothing, such as a nudge, to the user's thread."""
-    message = Message(user=user, role=MessageRole.COACH)
+    message = Message(user=user, role="coach")
     set_reply_content(message, reply)
     message.save()
     publish_event(user.id, "messages")
@@ -34,7 +34,7 @@ def apply_interpretation(message: Message, interpretation: Interpretation) -> li
 
 def set_reply_content(message: Message, reply: Reply) -> None:
     follow_ups = list(dict.fromkeys(reply.follow_ups))[:MAX_FOLLOW_UPS]
-    message.status = MessageStatus.DONE
+    message.status = "done"
     message.text = " ".join(dict.fromkeys(reply.sentences))
     message.cards = reply.cards
     message.closing_text = " ".join(dict.fromkeys(reply.closing_sentences))

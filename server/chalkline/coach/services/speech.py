@@ -8,7 +8,7 @@ from chalkline.coach.llm.endpoints import LlmRole, can_use_llm
 from chalkline.coach.models import Message
 from chalkline.coach.selectors import has_speech
 from chalkline.coach.spoken_text import build_spoken_text
-from chalkline.uploads.models import Attachment, AttachmentKind
+from chalkline.uploads.models import Attachment
 
 logger = logging.getLogger(__name__)
 
@@ -27,7 +27,7 @@ def store_reply_speech(reply_id: int) -> None:
     attachment = Attachment(
         user=reply.user,
         client_id=reply.client_id,
-        kind=AttachmentKind.AUDIO,
+        kind="audio",
         content_type="audio/wav",
         byte_count=len(wav),
     )

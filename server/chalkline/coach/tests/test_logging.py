@@ -99,12 +99,17 @@ def test_plausible_part_of_a_note_is_saved(api_client):
     assert [entry["kind"] for entry in list_live_entries(api_client)] == ["sleep"]
 
 
-def test_answer_to_an_ambiguous_note_saves_one_entry(api_client):
+def test_ambiguous_note_offers_both_readings(api_client):
     turn = send_message(api_client, "lateral raise 10x12")
+
+    assert list_option_labels(turn) == ["12 reps at 10 kg", "10 sets of 12"]
+
+
+def test_answer_to_an_ambiguous_note_saves_one_entry(api_client):
+    send_message(api_client, "lateral raise 10x12")
 
     send_message(api_client, "1")
 
-    assert list_option_labels(turn) == ["12 reps at 10 kg", "10 sets of 12"]
     [entry] = list_live_entries(api_client)
     assert [(item["load"], item["reps"]) for item in entry["sets"]] == [(10, 12)]
 

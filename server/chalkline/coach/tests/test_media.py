@@ -74,12 +74,18 @@ def test_transcript_is_shown_and_handled_like_typed_text(api_client, llm_server,
     assert [(entry["kind"], entry["source"]) for entry in turn["entries"]] == [("workout", "voice")]
 
 
-def test_failed_transcription_is_refunded_and_can_be_retried(api_client, llm_server, recording_id):
+def test_failed_transcription_is_refunded(api_client, llm_server, recording_id):
     llm_server.queue_responses(FakeResponse(status=400))
-    failed_turn = send_llm_message(api_client, "", attachmentIds=[recording_id])
-    assert (failed_turn["status"], get_message_count(api_client)) == ("failed", 0)
 
-    message_id = failed_turn["message"]["id"]
+    turn = send_llm_message(api_client, "", attachmentIds=[recording_id])
+
+    assert (turn["status"], get_message_count(api_client)) == ("failed", 0)
+
+
+def test_failed_transcription_can_be_retried(api_client, llm_server, recording_id):
+    llm_server.queue_responses(FakeResponse(status=400))
+    message_id = send_llm_message(api_client, "", attachmentIds=[recording_id])["message"]["id"]
+
     turn = send_llm_message(api_client, "", attachmentIds=[recording_id], id=message_id)
 
     assert (turn["status"], get_message_count(api_client)) == ("done", 1)

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db import transaction
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -13,6 +12,7 @@ from chalkline.coach.llm.endpoints import LlmRole, can_use_llm, is_llm_configure
 from chalkline.coach.selectors import get_coach_message, has_speech
 from chalkline.coach.serializers import CapabilitiesSerializer, SpeechSerializer
 from chalkline.coach.tasks import generate_reply_speech
+from chalkline.core.tasks import enqueue_task
 
 
 class CapabilitiesView(AuthenticatedView):
@@ -35,7 +35,7 @@ class SpeechView(AuthenticatedView):
             raise UpgradeRequiredError("Spoken replies are part of Premium.")
         if not can_use_llm(self.user, LlmRole.SPEECH):
             raise SpeechUnavailableError
-        transaction.on_commit(lambda: generate_reply_speech.delay(reply.pk), robust=True)
+        enqueue_task(generate_reply_speech, reply.pk)
         return Response(status=status.HTTP_202_ACCEPTED)
 
     @extend_schema(operation_id="get_speech", responses=SpeechSerializer)

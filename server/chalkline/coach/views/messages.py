@@ -1,12 +1,11 @@
 from uuid import UUID
 
+from django.http import Http404
 from drf_spectacular.utils import extend_schema
-from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chalkline.accounts.views import AuthenticatedView
-from chalkline.coach.models import MessageSource
 from chalkline.coach.selectors import find_chat_turn, list_messages
 from chalkline.coach.serializers import (
     AssistantReplySerializer,
@@ -40,7 +39,7 @@ class ChatTurnView(AuthenticatedView):
     def get(self, request: Request, message_id: UUID) -> Response:
         turn = find_chat_turn(self.user, message_id)
         if turn is None:
-            raise NotFound
+            raise Http404
         return Response(ChatTurnSerializer(turn).data)
 
 
@@ -54,7 +53,7 @@ class AssistantView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         """Answer a voice assistant. While `status` is `pending`, repeat the request to poll."""
         body = self.validate_body(AssistantSerializer)
-        reply = receive_message(user=self.user, source=MessageSource.ASSISTANT, **body).reply
+        reply = receive_message(user=self.user, source="assistant", **body).reply
         publish_event(self.user.id, "messages")
         return Response({"status": reply.status, "text": build_spoken_text(reply)})
 

@@ -8,6 +8,7 @@ from chalkline.parsing.commands.memory import MAX_FACT_LENGTH, ForgetFact, ListF
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.conversation.phrases import simplify_text
 from chalkline.parsing.memory.facts import BODY_AREAS, DIETS, classify_fact, find_subjects
+from chalkline.parsing.numbers import has_digit
 
 LIST_PATTERN = re.compile(r"what (do )?you (remember|know)( about me)?$")
 REMEMBER_PATTERN = re.compile(r"(?:please )?(?:remember|keep in mind)(?: that|:|,)? (?!to )(.+)")
@@ -36,7 +37,7 @@ def parse_memory_request(sentence: str, context: ParseContext) -> Sequence[Comma
 
 
 def parse_retraction(phrase: str) -> Sequence[Command]:
-    if has_digits(phrase) or not RETRACTION_PATTERN.search(phrase):
+    if has_digit(phrase) or not RETRACTION_PATTERN.search(phrase):
         return []
     subjects = find_subjects(BODY_AREAS | DIETS, re.sub(r"\b(no longer|not)\b", "", phrase))
     return [ForgetFact(subject=subject) for subject in subjects]
@@ -52,11 +53,7 @@ def parse_facts(statement: str) -> Sequence[Command]:
 
 def is_lasting_fact(text: str) -> bool:
     category = classify_fact(text).category
-    return category == "equipment" or (category != "other" and not has_digits(text))
-
-
-def has_digits(text: str) -> bool:
-    return any(character.isdigit() for character in text)
+    return category == "equipment" or (category != "other" and not has_digit(text))
 
 
 def build_remember_command(normalized_text: str) -> RememberFact:
