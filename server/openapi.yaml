@@ -585,6 +585,29 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /export:
+    get:
+      operationId: downloadExport
+      parameters:
+      - in: query
+        name: includeMedia
+        schema:
+          type: boolean
+          default: true
+      tags:
+      - export
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /facts:
     get:
       operationId: listUserFacts
@@ -848,6 +871,177 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /imports:
+    get:
+      operationId: listImports
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJobPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createImport
+      description: Preview a file. No entry is saved before the commit.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}:
+    get:
+      operationId: getImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateImport
+      description: Answer the questions of a preview.
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedImportOptionsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}/commit:
+    post:
+      operationId: commitImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}/skipped-rows:
+    get:
+      operationId: listSkippedRows
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,18}$
+        description: A page's `next`.
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SkippedRowPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /imports/{importId}/undo:
+    post:
+      operationId: undoImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /messages:
@@ -3063,6 +3257,209 @@ components:
       required:
       - next
       - results
+    ImportCount:
+      type: object
+      properties:
+        name:
+          enum:
+          - trainingDays
+          - sets
+          - meal
+          - weight
+          - sleep
+          - habit
+          - custom
+          - goals
+          - workoutPlans
+          - reminders
+          - dashboards
+          - facts
+          type: string
+          x-spec-enum-id: a7d59958ef732477
+        count:
+          type: integer
+      required:
+      - count
+      - name
+    ImportJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - preview
+          - running
+          - done
+          - failed
+          - undoing
+          - undone
+          type: string
+          x-spec-enum-id: 5875c7c8efe5e649
+        format:
+          enum:
+          - strong
+          - hevy
+          - fitnotes
+          - myfitnesspal
+          - cronometer
+          - weight_csv
+          - chalkline
+          type: string
+          x-spec-enum-id: bdf4518e2e3bec01
+        fileName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        questions:
+          type: array
+          items:
+            enum:
+            - units
+            - distanceUnit
+            - dateOrder
+            type: string
+            x-spec-enum-id: 8cc53ba7d437f52d
+          description: The options that the file does not settle.
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        distanceUnit:
+          enum:
+          - km
+          - mi
+          type: string
+          x-spec-enum-id: ab61d9e2f060e552
+        dateOrder:
+          enum:
+          - dmy
+          - mdy
+          - null
+          type: string
+          x-spec-enum-id: 9a9bff0671ef585c
+          nullable: true
+        counts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportCount'
+          description: What is new, without zero counts.
+        entryCount:
+          type: integer
+          description: New entries.
+        duplicateCount:
+          type: integer
+          description: Entries that the logbook already has.
+        replacedCount:
+          type: integer
+          description: Superseded entries of earlier imports.
+        skippedCount:
+          type: integer
+        firstDate:
+          type: string
+          format: date
+          nullable: true
+        lastDate:
+          type: string
+          format: date
+          nullable: true
+        samples:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+        failureMessage:
+          type: string
+          description: Why the status is `failed`.
+        progress:
+          type: number
+          format: double
+          description: From 0 to 1.
+      required:
+      - counts
+      - createdAt
+      - dateOrder
+      - distanceUnit
+      - duplicateCount
+      - entryCount
+      - failureMessage
+      - fileName
+      - firstDate
+      - format
+      - id
+      - lastDate
+      - progress
+      - questions
+      - replacedCount
+      - samples
+      - skippedCount
+      - status
+      - units
+    ImportJobPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportJob'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ImportOptionsRequest:
+      type: object
+      properties:
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+          description: By default, the profile's.
+        distanceUnit:
+          enum:
+          - km
+          - mi
+          type: string
+          x-spec-enum-id: ab61d9e2f060e552
+        dateOrder:
+          enum:
+          - dmy
+          - mdy
+          type: string
+          x-spec-enum-id: 9a9bff0671ef585c
+    ImportUploadRequest:
+      type: object
+      properties:
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+          description: By default, the profile's.
+        distanceUnit:
+          enum:
+          - km
+          - mi
+          type: string
+          x-spec-enum-id: ab61d9e2f060e552
+        dateOrder:
+          enum:
+          - dmy
+          - mdy
+          type: string
+          x-spec-enum-id: 9a9bff0671ef585c
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     LoginCodeRequest:
       type: object
       properties:
@@ -3735,6 +4132,28 @@ components:
           x-spec-enum-id: 3adeccb8e433d898
         active:
           type: boolean
+    PatchedImportOptionsRequest:
+      type: object
+      properties:
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+          description: By default, the profile's.
+        distanceUnit:
+          enum:
+          - km
+          - mi
+          type: string
+          x-spec-enum-id: ab61d9e2f060e552
+        dateOrder:
+          enum:
+          - dmy
+          - mdy
+          type: string
+          x-spec-enum-id: 9a9bff0671ef585c
     PatchedProfileChangesRequest:
       type: object
       description: An omitted field keeps its value, so one device does not undo another's
@@ -4353,6 +4772,39 @@ components:
       - isUndone
       - previousEntry
       - type
+    SkippedRow:
+      type: object
+      properties:
+        id:
+          type: integer
+        fileName:
+          type: string
+        lineNumber:
+          type: integer
+          nullable: true
+        text:
+          type: string
+        reason:
+          type: string
+      required:
+      - fileName
+      - id
+      - lineNumber
+      - reason
+      - text
+    SkippedRowPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SleepEntry:
       type: object
       properties:

@@ -11,9 +11,11 @@ export const addTagTypes = [
   "entries",
   "exercises",
   "records",
+  "export",
   "facts",
   "foods",
   "goals",
+  "imports",
   "speech",
   "notifications",
   "plans",
@@ -265,6 +267,18 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["records"],
       }),
+      downloadExport: build.query<
+        DownloadExportApiResponse,
+        DownloadExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/export`,
+          params: {
+            includeMedia: queryArg.includeMedia,
+          },
+        }),
+        providesTags: ["export"],
+      }),
       listUserFacts: build.query<ListUserFactsApiResponse, ListUserFactsApiArg>(
         {
           query: () => ({ url: `/facts` }),
@@ -358,6 +372,65 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["goals"],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: () => ({ url: `/imports` }),
+        providesTags: ["imports"],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.importUploadRequest,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}`,
+        }),
+        providesTags: ["imports"],
+      }),
+      updateImport: build.mutation<UpdateImportApiResponse, UpdateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/${encodeURIComponent(String(queryArg.importId))}`,
+            method: "PATCH",
+            body: queryArg.patchedImportOptionsRequest,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      commitImport: build.mutation<CommitImportApiResponse, CommitImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/${encodeURIComponent(String(queryArg.importId))}/commit`,
+            method: "POST",
+            body: queryArg.importOptionsRequest,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      listSkippedRows: build.query<
+        ListSkippedRowsApiResponse,
+        ListSkippedRowsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/skipped-rows`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.importId))}/undo`,
+          method: "POST",
+        }),
+        invalidatesTags: ["imports"],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
@@ -764,6 +837,10 @@ export type RenameExerciseApiResponse = /** status 200  */ RenamedExercise;
 export type RenameExerciseApiArg = {
   exerciseRenameRequest: ExerciseRenameRequest;
 };
+export type DownloadExportApiResponse = /** status 200  */ Blob;
+export type DownloadExportApiArg = {
+  includeMedia?: boolean;
+};
 export type ListUserFactsApiResponse = /** status 200  */ UserFactPage;
 export type ListUserFactsApiArg = void;
 export type CreateUserFactApiResponse = /** status 201  */ UserFact;
@@ -810,6 +887,36 @@ export type UpdateGoalApiArg = {
 export type DeleteGoalApiResponse = unknown;
 export type DeleteGoalApiArg = {
   id: string;
+};
+export type ListImportsApiResponse = /** status 200  */ ImportJobPage;
+export type ListImportsApiArg = void;
+export type CreateImportApiResponse = /** status 201  */ ImportJob;
+export type CreateImportApiArg = {
+  importUploadRequest: ImportUploadRequest;
+};
+export type GetImportApiResponse = /** status 200  */ ImportJob;
+export type GetImportApiArg = {
+  importId: string;
+};
+export type UpdateImportApiResponse = /** status 200  */ ImportJob;
+export type UpdateImportApiArg = {
+  importId: string;
+  patchedImportOptionsRequest: PatchedImportOptionsRequest;
+};
+export type CommitImportApiResponse = /** status 200  */ ImportJob;
+export type CommitImportApiArg = {
+  importId: string;
+  importOptionsRequest: ImportOptionsRequest;
+};
+export type ListSkippedRowsApiResponse = /** status 200  */ SkippedRowPage;
+export type ListSkippedRowsApiArg = {
+  /** A page's `next`. */
+  cursor?: string;
+  importId: string;
+};
+export type UndoImportApiResponse = /** status 200  */ ImportJob;
+export type UndoImportApiArg = {
+  importId: string;
 };
 export type ListMessagesApiResponse = /** status 200  */ MessagePage;
 export type ListMessagesApiArg = {
@@ -1785,6 +1892,91 @@ export type PatchedGoalInputRequest = {
   period?: "day" | "week";
   active?: boolean;
 };
+export type ImportCount = {
+  name:
+    | "trainingDays"
+    | "sets"
+    | "meal"
+    | "weight"
+    | "sleep"
+    | "habit"
+    | "custom"
+    | "goals"
+    | "workoutPlans"
+    | "reminders"
+    | "dashboards"
+    | "facts";
+  count: number;
+};
+export type ImportJob = {
+  id: string;
+  status: "preview" | "running" | "done" | "failed" | "undoing" | "undone";
+  format:
+    | "strong"
+    | "hevy"
+    | "fitnotes"
+    | "myfitnesspal"
+    | "cronometer"
+    | "weight_csv"
+    | "chalkline";
+  fileName: string;
+  createdAt: string;
+  /** The options that the file does not settle. */
+  questions: ("units" | "distanceUnit" | "dateOrder")[];
+  units: "kg" | "lb";
+  distanceUnit: "km" | "mi";
+  dateOrder: ("dmy" | "mdy" | null) | null;
+  /** What is new, without zero counts. */
+  counts: ImportCount[];
+  /** New entries. */
+  entryCount: number;
+  /** Entries that the logbook already has. */
+  duplicateCount: number;
+  /** Superseded entries of earlier imports. */
+  replacedCount: number;
+  skippedCount: number;
+  firstDate: string | null;
+  lastDate: string | null;
+  samples: Entry[];
+  /** Why the status is `failed`. */
+  failureMessage: string;
+  /** From 0 to 1. */
+  progress: number;
+};
+export type ImportJobPage = {
+  results: ImportJob[];
+  next: string | null;
+};
+export type ImportUploadRequest = {
+  /** By default, the profile's. */
+  units?: "kg" | "lb";
+  distanceUnit?: "km" | "mi";
+  dateOrder?: "dmy" | "mdy";
+  file: Blob;
+};
+export type PatchedImportOptionsRequest = {
+  /** By default, the profile's. */
+  units?: "kg" | "lb";
+  distanceUnit?: "km" | "mi";
+  dateOrder?: "dmy" | "mdy";
+};
+export type ImportOptionsRequest = {
+  /** By default, the profile's. */
+  units?: "kg" | "lb";
+  distanceUnit?: "km" | "mi";
+  dateOrder?: "dmy" | "mdy";
+};
+export type SkippedRow = {
+  id: number;
+  fileName: string;
+  lineNumber: number | null;
+  text: string;
+  reason: string;
+};
+export type SkippedRowPage = {
+  results: SkippedRow[];
+  next: string | null;
+};
 export type MessagePage = {
   results: Message[];
   next: string | null;
@@ -2125,6 +2317,8 @@ export const {
   useListExercisesQuery,
   useLazyListExercisesQuery,
   useRenameExerciseMutation,
+  useDownloadExportQuery,
+  useLazyDownloadExportQuery,
   useListUserFactsQuery,
   useLazyListUserFactsQuery,
   useCreateUserFactMutation,
@@ -2142,6 +2336,16 @@ export const {
   useReplaceGoalMutation,
   useUpdateGoalMutation,
   useDeleteGoalMutation,
+  useListImportsQuery,
+  useLazyListImportsQuery,
+  useCreateImportMutation,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useUpdateImportMutation,
+  useCommitImportMutation,
+  useListSkippedRowsQuery,
+  useLazyListSkippedRowsQuery,
+  useUndoImportMutation,
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useConfirmCardMutation,

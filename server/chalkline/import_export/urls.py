@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from chalkline.import_export import views
+
+urlpatterns = [
+    path("export", views.ExportView.as_view()),
+    path("imports", views.ImportListView.as_view()),
+    path("imports/<uuid:import_id>", views.ImportDetailView.as_view()),
+    path("imports/<uuid:import_id>/commit", views.ImportCommitView.as_view()),
+    path("imports/<uuid:import_id>/skipped-rows", views.SkippedRowListView.as_view()),
+    path("imports/<uuid:import_id>/undo", views.ImportUndoView.as_view()),
+]

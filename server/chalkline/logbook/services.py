@@ -20,7 +20,7 @@ def save_entries(
 ) -> list[EntryData]:
     """Create or replace `entries`, all or none, and return them as stored.
 
-    New entries are tagged with `import_id`. Raises `InvalidEntryError` for an invalid entry.
+    `import_id`, when given, tags them. Raises `InvalidEntryError` for an invalid entry.
     """
     unique_entries = {entry.id: entry for entry in entries}.values()
     for entry in unique_entries:
@@ -41,8 +41,9 @@ def delete_entries(*, user: User, entry_ids: Iterable[UUID]) -> list[EntryData]:
     return mark_deleted(user, Entry.objects.filter_live(user).filter(client_id__in=entry_ids))
 
 
-def delete_imported_entries(*, user: User, import_id: UUID) -> list[EntryData]:
-    return mark_deleted(user, Entry.objects.filter_live(user).filter(import_id=import_id))
+def delete_imported_entries(*, user: User, import_id: UUID, max_count: int) -> list[EntryData]:
+    entries = Entry.objects.filter_live(user).filter(import_id=import_id)
+    return mark_deleted(user, entries[:max_count])
 
 
 @transaction.atomic

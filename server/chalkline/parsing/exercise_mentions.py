@@ -11,6 +11,7 @@ from chalkline.parsing.exercises import (
     MODIFIERS,
     TOKENIZER,
     Exercise,
+    find_logged_name,
     match_exercise,
     match_variation,
 )
@@ -30,7 +31,9 @@ class ExerciseMention:
 def find_exercise_mentions(text: str, context: ParseContext) -> list[ExerciseMention]:
     """Return the exercises named in normalized `text`, in order, under the user's own names."""
     common_mentions = [
-        ExerciseMention(exercise.name, words[0].start, words[-1].end)
+        ExerciseMention(
+            find_logged_name(exercise.name, context.exercise_names), words[0].start, words[-1].end
+        )
         for words in _group_adjacent_words(text, context)
         if (exercise := _match_words(words))
     ]

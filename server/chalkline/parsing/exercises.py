@@ -1,6 +1,7 @@
 """The common exercises, and the resolution of any spelling to a canonical name."""
 
-from collections.abc import Sequence
+import re
+from collections.abc import Hashable, Sequence
 from dataclasses import dataclass, replace
 from functools import lru_cache
 from typing import Literal, cast, get_args
@@ -44,6 +45,10 @@ MODIFIERS = read_words("exercise_modifiers.txt")
 TOKENIZER = ExerciseTokenizer([*_EXERCISES_BY_PHRASE, *MODIFIERS])
 _EQUIPMENT_WORDS = MODIFIERS.intersection(get_args(Equipment))
 _IGNORED_WORDS = frozenset({"and", "the", "weighted"})
+# Numbers and non-Latin letters, which the tokenizer drops: "plank 1:00" is not "plank".
+_UNTOKENIZED_TEXT = re.compile(r"(?<![a-z])\d(?!-?(?:arm|leg))|[^\W\d_a-z]")
+# Other apps bracket the equipment. Loads on these three are not comparable with any other's.
+_BRACKETED_EQUIPMENT = re.compile(r"\((machine|cable|band)\)")
 
 
 @lru_cache(maxsize=4096)
@@ -111,9 +116,34 @@ def _rank_base(key: frozenset[str], tokens: Sequence[str]) -> tuple[int, int, in
 def resolve_exercise_name(text: str) -> str:
     """Return the canonical name for `text`, or `text` in lowercase if it is no common exercise."""
     name = " ".join(text.lower().split())
-    has_number = any(word.strip("()").isdigit() for word in name.split())
-    exercise = None if has_number else match_exercise(_tokenize_name(name))
-    return exercise.name if exercise else name
+    exercise = None if _UNTOKENIZED_TEXT.search(name) else match_exercise(_tokenize_name(name))
+    equipment = _BRACKETED_EQUIPMENT.search(name)
+    if exercise is None or (equipment and equipment[1] != exercise.equipment):
+        return name
+    return exercise.name
+
+
+def find_logged_name(name: str, logged_names: frozenset[str]) -> str:
+    """Return the logged spelling of `name`, such as "hip thrust (machine)", or else `name`."""
+    if name in logged_names or name in _EXERCISES_BY_PHRASE:
+        return name
+    return _index_names(logged_names).get(_build_name_key(name), name)
+
+
+@lru_cache(maxsize=256)
+def _index_names(names: frozenset[str]) -> dict[Hashable, str]:
+    return {_build_name_key(name): name for name in sorted(names)}
+
+
+def _build_name_key(name: str) -> Hashable:
+    if _UNTOKENIZED_TEXT.search(name):
+        return name
+    tokens = _tokenize_name(name)
+    # Word order matters in "high to low fly".
+    if "to" in tokens or not tokens:
+        return tokens or name
+    exercise = get_exercise(name)
+    return frozenset([*tokens, exercise.equipment] if exercise else tokens)
 
 
 @lru_cache(maxsize=4096)

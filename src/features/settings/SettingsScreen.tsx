@@ -1,6 +1,7 @@
 import { AccountSection } from './sections/AccountSection';
 import { AppearanceSection } from './sections/AppearanceSection';
 import { CoachSection } from './sections/CoachSection';
+import { DataSection } from './sections/DataSection';
 import { LegalSection } from './sections/LegalSection';
 import { PlansSection } from './sections/PlansSection';
 import { ProfileSection } from './sections/ProfileSection';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
       <PlanSummaryCard plan={profile.plan} />
       <AppearanceSection profile={profile} />
       <CoachSection profile={profile} />
+      <DataSection />
       <ProfileSection profile={profile} />
       <PlansSection />
       <LegalSection />

@@ -55,6 +55,6 @@ def test_deleting_an_import_leaves_other_entries(user):
     save_entries(user=user, entries=[build_meal(), build_weight()], import_id=import_id)
     (manual_entry,) = create_entries(user, build_meal())
 
-    delete_imported_entries(user=user, import_id=import_id)
+    delete_imported_entries(user=user, import_id=import_id, max_count=10)
 
     assert Entry.objects.filter_live(user).get().client_id == manual_entry.id

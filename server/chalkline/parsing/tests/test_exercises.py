@@ -29,6 +29,11 @@ def test_every_exercise_has_a_known_load_type_and_equipment():
         ("Pull Up (Assisted)", "assisted pull-up"),
         ("Squat (Smith Machine)", "smith machine squat"),
         ("Decline Bench Press", "decline bench press"),
+        ("Triceps Pushdown (Cable - Straight Bar)", "triceps pushdown"),
+        ("Lat Pulldown (Cable)", "lat pulldown"),
+        ("Lat Pulldown (Machine)", "lat pulldown (machine)"),
+        ("Bench Press 30°", "bench press 30°"),
+        ("Squat сумо", "squat сумо"),
         ("  Mace   Swing ", "mace swing"),
     ],
 )

@@ -1,0 +1,2 @@
+export { ExportSheet } from './export/ExportSheet';
+export { type ImportExportRoutes, importExportScreens } from './routes';
