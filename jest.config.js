@@ -6,7 +6,6 @@ process.env.TZ = 'Europe/Berlin';
 const ESM_PACKAGES = [
   '@open-draft',
   '@reduxjs/toolkit',
-  '@shopify/flash-list',
   'd3-',
   'immer',
   'internmap',

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { http } from 'msw';
 
 import { buildErrorResponse, TEST_API_URL } from './http';
@@ -6,7 +6,18 @@ import { server } from './server';
 
 /** Waits for the button named `name`, then presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  // `userEvent.press` would hold each press for 130 ms of real time.
+  await act(async () => fireEvent.press(button));
+}
+
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(name);
+}
+
+/** Waits for the field labeled `label`, then replaces its text. */
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Answers the next matching request with a 500, and later ones as usual. */

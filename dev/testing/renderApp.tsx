@@ -3,7 +3,7 @@ import { act, configure, render, userEvent } from '@testing-library/react-native
 import { buildProfile } from './accountBuilders';
 import { backend, storeEntries } from './backend';
 import { launchStore, launchSyncedStore } from './launchStore';
-import type { Profile } from '../../src/api';
+import { api, type Profile } from '../../src/api';
 import { App } from '../../src/App';
 import type { Entry } from '../../src/entries';
 import { navigationRequested } from '../../src/navigation/navigationSlice';
@@ -51,6 +51,7 @@ export async function renderApp<Name extends keyof AppRoutes>({
   if (initialRoute) store.dispatch(navigationRequested({ name: initialRoute, params }));
 
   const { unmount } = render(<App services={services} store={store} />);
-  await act(async () => {});
+  // A test's first step must not race the queries of the first screen.
+  await act(() => Promise.all(store.dispatch(api.util.getRunningQueriesThunk())));
   return { services, store, unmount, user: userEvent.setup() };
 }

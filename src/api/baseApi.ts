@@ -7,6 +7,9 @@ import { sendRequest } from './sendRequest';
 
 const STALE_AFTER_SEC = 60;
 
+/** The `initiate` options of a thunk that needs the server's current response. */
+export const UNCACHED = { forceRefetch: true, subscribe: false };
+
 const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiFailure> = (request, context) => {
   if (!selectIsOnline(context.getState() as Parameters<typeof selectIsOnline>[0])) {
     return { error: { kind: 'offline', isRetryable: true } };

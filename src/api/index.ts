@@ -6,6 +6,7 @@ export {
   isApiFailure,
   isConnectionFailure,
 } from './apiFailure';
+export { UNCACHED } from './baseApi';
 export * from './connectivitySlice';
 export * from './generated';
 export * from './hooks';

@@ -37,8 +37,12 @@ async function refreshTokens(
   if (error?.kind === 'unauthorized') context.dispatch(sessionExpired());
   if (error) return { error };
 
+  // A sign-out clears the tokens first, and resets the account only once storage is erased.
+  const { tokenStorage } = context.extra as Services;
+  if (!(await tokenStorage.getTokens())) return CANCELED_RESULT;
+
   const tokens = data as AuthTokens;
-  await (context.extra as Services).tokenStorage.setTokens(tokens);
+  await tokenStorage.setTokens(tokens);
   return { data: tokens };
 }
 

@@ -10,10 +10,12 @@ import type { Services } from '../services/Services';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-function classifyFetchError(error: FetchBaseQueryError): ApiFailure {
+function classifyFetchError(error: FetchBaseQueryError, elapsedMs: number): ApiFailure {
   if (typeof error.status === 'number') return buildHttpFailure(error.status, error.data);
   if (error.status === 'PARSING_ERROR') return buildHttpFailure(error.originalStatus, error.data);
-  return { kind: error.status === 'TIMEOUT_ERROR' ? 'timeout' : 'offline', isRetryable: true };
+  // On a phone, `fetch` drops the reason of an abort, so a timeout arrives as a `FETCH_ERROR`.
+  const isTimeout = error.status === 'TIMEOUT_ERROR' || elapsedMs >= REQUEST_TIMEOUT_MS;
+  return { kind: isTimeout ? 'timeout' : 'offline', isRetryable: true };
 }
 
 /** Repeats the name of an array parameter for each item, where RTK Query would join with commas. */
@@ -35,6 +37,7 @@ export async function sendRequest(
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: serializeParams,
   });
+  const startedAtMs = Date.now();
   const { data, error } = await fetchJson(request, context, {});
-  return error ? { error: classifyFetchError(error) } : { data };
+  return error ? { error: classifyFetchError(error, Date.now() - startedAtMs) } : { data };
 }

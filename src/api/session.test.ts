@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { api, selectSessionStatus, selectUnits, signIn, signOut } from '.';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import {
   backend,
   buildErrorResponse,
@@ -8,6 +9,7 @@ import {
   buildTokens,
   buildWeightEntry,
   handleRoute,
+  launchStore,
   launchSyncedStore,
   server,
   storeEntries,
@@ -108,6 +110,32 @@ test('signing out clears the phone', async () => {
 
   expect(await services.tokenStorage.getTokens()).toBeNull();
   expect(await services.storage.getAllKeys()).toEqual([]);
+});
+
+test('a refresh that ends during sign-out stores no tokens', async () => {
+  const { services, store } = await launchSyncedStore();
+  server.use(
+    handleRoute('get', '/plans', refuseToken),
+    handleRoute('post', '/auth/refresh', async () => {
+      await services.tokenStorage.clearTokens();
+      return buildTokens();
+    }),
+  );
+
+  await store.dispatch(api.endpoints.listSubscriptionPlans.initiate());
+
+  expect(await services.tokenStorage.getTokens()).toBeNull();
+});
+
+test('a session that a locked keychain withheld at launch is restored in the foreground', async () => {
+  const services = createFakeServices();
+  await services.tokenStorage.setTokens(buildTokens());
+  jest.spyOn(services.tokenStorage, 'getTokens').mockRejectedValueOnce(new Error('locked'));
+  const store = await launchStore(services);
+
+  services.appState.setForeground(true);
+
+  await waitFor(() => expect(selectSessionStatus(store.getState())).toBe('signedIn'));
 });
 
 test('a profile change that fails is reverted', async () => {

@@ -1,10 +1,16 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { UNCACHED } from './baseApi';
 import { appForegrounded, networkConnected } from './connectivitySlice';
 import { api } from './generated';
 import { selectNeedsOnboarding } from './profileSlice';
-import { selectAccountId, sessionExpired, sessionStarted } from './sessionSlice';
-import { endSession } from './sessionThunks';
+import {
+  selectAccountId,
+  selectSessionStatus,
+  sessionExpired,
+  sessionStarted,
+} from './sessionSlice';
+import { endSession, restoreSession } from './sessionThunks';
 import { getTimeZone } from '../lib';
 import type { AppStartListening, AppThunk } from '../store/hooks';
 
@@ -12,9 +18,7 @@ import type { AppStartListening, AppThunk } from '../store/hooks';
 function refreshProfile(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { getProfile, updateProfile } = api.endpoints;
-    const { data: profile, isSuccess } = await dispatch(
-      getProfile.initiate(undefined, { forceRefetch: true, subscribe: false }),
-    );
+    const { data: profile, isSuccess } = await dispatch(getProfile.initiate(undefined, UNCACHED));
     const timezone = getTimeZone();
     if (!isSuccess || selectNeedsOnboarding(getState()) || profile.timezone === timezone) return;
     await dispatch(
@@ -28,6 +32,14 @@ export function startSessionListeners(startListening: AppStartListening): void {
     actionCreator: sessionExpired,
     effect: (_action, { dispatch }) => dispatch(endSession({ keepOutbox: true })),
   });
+  // iOS can launch the app in the background while its keychain is still locked.
+  startListening({
+    actionCreator: appForegrounded,
+    async effect(_action, { dispatch, getState }) {
+      if (selectSessionStatus(getState()) === 'restoreFailed') await dispatch(restoreSession());
+    },
+  });
+
   startListening({
     matcher: isAnyOf(sessionStarted, appForegrounded, networkConnected),
     async effect(_action, { dispatch, getState }) {

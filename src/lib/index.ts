@@ -10,4 +10,4 @@ export * from './numbers';
 export * from './parseJson';
 export * from './text';
 export * from './units';
-export * from './useToday';
+export * from './useClock';

@@ -1,11 +1,18 @@
-import { addDays, differenceInCalendarDays, format, parseISO, set, startOfISOWeek } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  formatISO,
+  parseISO,
+  set,
+  startOfISOWeek,
+} from 'date-fns';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as a string. */
 export type LocalDate = string;
 
 /** Returns the calendar date of `date` in the device's time zone. */
 export function toLocalDate(date: Date | number | string): LocalDate {
-  return format(new Date(date), 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 export function getToday(): LocalDate {

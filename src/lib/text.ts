@@ -1,15 +1,26 @@
+/** Shown in place of a number that is unknown. */
+export const MISSING_VALUE = '–';
+
+/** Joins the `details` that are not empty: "640 kcal · 52 g protein". */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Removes letter case, diacritics and word separators, so that "Pull-Up" matches "pull up". */
 export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[\s_-]+/g, ' ')
-    .trim();
+  return (
+    text
+      .toLowerCase()
+      // Hermes on Android calls into Java for `normalize`, so ASCII text skips it.
+      .replace(/[^ -~]+/g, (characters) => characters.normalize('NFD'))
+      .replace(/[\u0300-\u036f'’]/g, '')
+      .replace(/[\s_-]+/g, ' ')
+      .trim()
+  );
 }
 
 /** Returns a predicate that tests whether a normalized text contains every word of `query`. */

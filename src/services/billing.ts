@@ -1,6 +1,12 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-import { api, type CheckoutSelectionRequest, type CurrentPlan, type PromoCode } from '../api';
+import {
+  api,
+  type CheckoutSelectionRequest,
+  type CurrentPlan,
+  type PromoCode,
+  UNCACHED,
+} from '../api';
 import type { AppDispatch } from '../store/hooks';
 
 /** Each method rejects with an `ApiFailure`, and then leaves the plan unchanged. */
@@ -29,7 +35,7 @@ export function createBillingService(
 ): BillingService {
   return {
     async getPlan() {
-      const query = getCurrentPlan.initiate(undefined, { forceRefetch: true, subscribe: false });
+      const query = getCurrentPlan.initiate(undefined, UNCACHED);
       return (await dispatch(query).unwrap()).plan;
     },
     async openManage(checkoutSelectionRequest = {}) {

@@ -1,9 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Column } from '../layout/Flex';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Text } from '../Text';
-
-const MIN_WIDTH_FOR_DISPLAY_TYPE = 360;
 
 interface HeadlineProps {
   text: string;
@@ -19,8 +16,7 @@ export function Headline({
   description,
   variant: preferredVariant = 'display',
 }: HeadlineProps) {
-  const variant =
-    useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TYPE ? 'title' : preferredVariant;
+  const variant = useIsNarrowWindow() ? 'title' : preferredVariant;
   return (
     <Column gap="gap">
       <Text variant={variant} role="heading">

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Sheet } from './Sheet';
-import { useConfirmDiscard } from './useUnsavedChangesGuard';
+import { useGuardedClose } from './useUnsavedChangesGuard';
 import { getErrorMessage } from '../../api/apiFailure';
 import { t } from '../../i18n';
 import { Button } from '../buttons/Button';
@@ -37,7 +37,6 @@ export function NameSheet({
   onSubmit,
   onClose,
 }: NameSheetProps) {
-  const confirmDiscard = useConfirmDiscard();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(buildNameFormSchema(isOptional)),
     defaultValues: { name: initialName },
@@ -50,9 +49,7 @@ export function NameSheet({
     ),
   );
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet

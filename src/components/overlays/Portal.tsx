@@ -35,6 +35,11 @@ export function PortalHost({ children }: PropsWithChildren) {
   );
 }
 
+function removeLayer(layers: Layers, id: string): Layers {
+  const { [id]: _removedLayer, ...otherLayers } = layers;
+  return otherLayers;
+}
+
 /** Renders `children` in the PortalHost. They read the host's contexts, not the caller's. */
 export function Portal({ children }: PropsWithChildren) {
   const id = useId();
@@ -44,10 +49,7 @@ export function Portal({ children }: PropsWithChildren) {
     setLayers((layers) => ({ ...layers, [id]: children }));
   }, [children, id, setLayers]);
 
-  useLayoutEffect(
-    () => () => setLayers(({ [id]: _removedLayer, ...otherLayers }) => otherLayers),
-    [id, setLayers],
-  );
+  useLayoutEffect(() => () => setLayers((layers) => removeLayer(layers, id)), [id, setLayers]);
 
   return null;
 }

@@ -4,8 +4,7 @@ import { useRef } from 'react';
 import { useConfirm } from './ConfirmDialog';
 import { t } from '../../i18n';
 
-/** Returns a function that asks whether to drop unsaved edits. Sheets call it before closing. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+function useConfirmDiscard(): () => Promise<boolean> {
   const confirm = useConfirm();
   return () =>
     confirm({
@@ -15,6 +14,17 @@ export function useConfirmDiscard(): () => Promise<boolean> {
       cancelLabel: t('common.unsavedChanges.keepEditing'),
       isDestructive: true,
     });
+}
+
+/** Returns a function that calls a sheet's `onClose`, after a question if `hasUnsavedChanges`. */
+export function useGuardedClose(
+  hasUnsavedChanges: boolean,
+  onClose: () => void,
+): () => Promise<void> {
+  const confirmDiscard = useConfirmDiscard();
+  return async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  };
 }
 
 /**

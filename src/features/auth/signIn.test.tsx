@@ -1,17 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse, handleRoute, renderApp, server } from '../../../dev/testing';
 import { VALID_LOGIN_CODE } from '../../../dev/testing/handlers/auth';
+import { fillField, pressButton } from '../../../dev/testing/interactions';
 
 async function submitEmail(email = 'sam@example.com') {
-  const app = await renderApp({ isSignedIn: false });
-  await app.user.paste(await screen.findByLabelText('Email address'), email);
-  await app.user.press(screen.getByRole('button', { name: 'Email me a code' }));
-  return app;
+  await renderApp({ isSignedIn: false });
+  await fillField('Email address', email);
+  await pressButton('Email me a code');
 }
 
 async function enterCode(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), text);
+  await fillField('Six-digit code', text);
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -69,11 +69,11 @@ test('keeps a code that the server failed to check', async () => {
 });
 
 test('sends a new code after the cooldown', async () => {
-  const { user } = await submitEmail();
+  await submitEmail();
   await screen.findByText(/You can ask for a new code in/);
 
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
-  await user.press(await screen.findByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
 });

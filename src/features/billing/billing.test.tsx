@@ -1,22 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { formatByteCount, formatPrice } from './formatting';
 import { renderApp } from '../../../dev/testing';
-import { failNextRequest, pressButton } from '../../../dev/testing/interactions';
+import { failNextRequest, fillField, pressButton } from '../../../dev/testing/interactions';
 
 function renderUpgradeScreen() {
   return renderApp({ initialRoute: 'Upgrade', params: { reason: 'limit' } });
-}
-
-async function typePromoCode(code: string) {
-  fireEvent.changeText(await screen.findByLabelText('Promo code'), code);
 }
 
 test('opens the checkout with the selected plan and the typed promo code', async () => {
   const { services, user } = await renderUpgradeScreen();
 
   await user.press(await screen.findByRole('radio', { name: 'Basic' }));
-  await typePromoCode('test10 ');
+  await fillField('Promo code', 'test10 ');
   await pressButton('Continue to checkout');
 
   expect(services.billing.openedCheckouts).toEqual([{ plan: 'basic', promoCode: 'TEST10' }]);
@@ -25,7 +20,7 @@ test('opens the checkout with the selected plan and the typed promo code', async
 test('shows the discounted first payment once a promo code is applied', async () => {
   await renderUpgradeScreen();
 
-  await typePromoCode('TEST10');
+  await fillField('Promo code', 'TEST10');
   await pressButton('Apply');
 
   expect(await screen.findByText(/£8\.99 today, then £9\.99 a month/)).toBeOnTheScreen();
@@ -34,7 +29,7 @@ test('shows the discounted first payment once a promo code is applied', async ()
 test('does not open the checkout with an unknown promo code', async () => {
   const { services } = await renderUpgradeScreen();
 
-  await typePromoCode('TEST11');
+  await fillField('Promo code', 'TEST11');
   await pressButton('Continue to checkout');
 
   expect(await screen.findByText('Code not valid')).toBeOnTheScreen();
@@ -69,17 +64,4 @@ test('loads the plans on retry', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByRole('radio', { name: /Premium/ })).toBeChecked();
-});
-
-test.each([
-  [0, '0 MB'],
-  [20_000, '1 MB'],
-  [38_000_000, '38 MB'],
-  [1_500_000_000, '1.5 GB'],
-])('formats %d bytes as %s', (byteCount, expected) => {
-  expect(formatByteCount(byteCount)).toBe(expected);
-});
-
-test('rounds a discounted price down', () => {
-  expect(formatPrice({ amount: 9.99, currency: 'GBP' }, 50)).toBe('£4.99');
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, type userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   backend,
@@ -12,13 +12,14 @@ import {
   storeEntries,
 } from '../../../dev/testing';
 import { buildMessage, chatBackend } from '../../../dev/testing/handlers/chat';
+import { fillField, pressButton } from '../../../dev/testing/interactions';
 import type { CardUpdate, Entry, MessageCard } from '../../api';
 
 const LATER = '2100-01-01T00:00:00Z';
 
-async function sendMessage(user: ReturnType<typeof userEvent.setup>, text: string) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await user.press(screen.getByRole('button', { name: 'Send' }));
+async function sendMessage(text: string) {
+  await fillField('Message', text);
+  await pressButton('Send');
 }
 
 function buildSavedCard(entry: Entry, isUndone = false): MessageCard {
@@ -47,9 +48,9 @@ describe('sending', () => {
     const entry = buildWorkoutEntry();
     chatBackend.reply = { text: 'That is **your best** yet.', cards: [buildSavedCard(entry)] };
     chatBackend.replyEntries = [entry];
-    const { user } = await renderApp();
+    await renderApp();
 
-    await sendMessage(user, 'Bench 100 for 5');
+    await sendMessage('Bench 100 for 5');
 
     expect(await screen.findByText('That is your best yet.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Bench press, 100 kg/ })).toBeOnTheScreen();
@@ -57,8 +58,8 @@ describe('sending', () => {
   });
 
   test('keeps an offline note and sends it on reconnection', async () => {
-    const { services, user } = await renderApp({ isOnline: false });
-    await sendMessage(user, 'Chicken wrap');
+    const { services } = await renderApp({ isOnline: false });
+    await sendMessage('Chicken wrap');
     expect(screen.getByText('Offline — saved as note, will process when online')).toBeOnTheScreen();
 
     act(() => services.network.setOnline(true));
@@ -73,19 +74,19 @@ describe('sending', () => {
         return buildErrorResponse(400, 'invalid_input', 'Check the date on your phone.');
       }),
     );
-    const { user } = await renderApp();
-    await sendMessage(user, 'Slept 8h');
+    await renderApp();
+    await sendMessage('Slept 8h');
     await screen.findByText('Check the date on your phone.');
 
-    await user.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('Noted.')).toBeOnTheScreen();
   });
 
   test('shows the coach typing until a pending reply is done', async () => {
     chatBackend.reply = { status: 'pending' };
-    const { user } = await renderApp();
-    await sendMessage(user, 'Any advice?');
+    await renderApp();
+    await sendMessage('Any advice?');
     await screen.findByText('1/50 messages today');
     expect(screen.getByLabelText('The coach is typing')).toBeOnTheScreen();
 
@@ -95,17 +96,17 @@ describe('sending', () => {
   });
 
   test('keeps a message over the length limit in the composer', async () => {
-    const { user } = await renderApp();
+    await renderApp();
 
-    await sendMessage(user, 'a'.repeat(4_001));
+    await sendMessage('a'.repeat(4_001));
 
     expect(screen.getByText(/over 4,000 characters/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(4_001));
   });
 
   test('restores the draft after a restart', async () => {
-    const { services, unmount, user } = await renderApp();
-    await user.press(await screen.findByRole('button', { name: 'Oatmeal and a banana' }));
+    const { services, unmount } = await renderApp();
+    await pressButton('Oatmeal and a banana');
     unmount();
 
     await renderApp({ services });
@@ -137,9 +138,9 @@ describe('cards', () => {
     const entry = buildWeightEntry();
     const tombstone = { ...entry, deleted: true, updatedAt: LATER };
     arrangeCardAction(buildSavedCard(entry), 'undo', buildSavedCard(entry, true), tombstone);
-    const { user } = await renderApp({ entries: [entry] });
+    await renderApp({ entries: [entry] });
 
-    await user.press(await screen.findByRole('button', { name: 'Undo Body weight' }));
+    await pressButton('Undo Body weight');
 
     expect(await screen.findByText('Removed from your logbook')).toBeOnTheScreen();
   });
@@ -154,9 +155,9 @@ describe('cards', () => {
       buildSavedCard(entry),
       entry,
     );
-    const { user } = await renderApp();
+    await renderApp();
 
-    await user.press(await screen.findByRole('button', { name: 'Use 81.4 kg' }));
+    await pressButton('Use 81.4 kg');
 
     expect(await screen.findByRole('button', { name: /^Body weight, 81.4 kg/ })).toBeOnTheScreen();
   });
@@ -165,11 +166,11 @@ describe('cards', () => {
     const draft = buildWeightEntry({ value: 814 });
     const card = { type: 'needs_confirmation' as const, draft, options: [], reason: 'Too heavy.' };
     arrangeCardAction({ ...card, isDiscarded: false }, 'discard', { ...card, isDiscarded: true });
-    const { user } = await renderApp();
-    await user.press(await screen.findByRole('button', { name: 'Edit' }));
+    await renderApp();
+    await pressButton('Edit');
 
     fireEvent.changeText(await screen.findByDisplayValue('814'), '81');
-    await user.press(screen.getByRole('button', { name: /^Save/ }));
+    await pressButton(/^Save/);
 
     expect(await screen.findByRole('button', { name: /^Body weight, 81 kg/ })).toBeOnTheScreen();
   });
@@ -179,9 +180,9 @@ test('logs a usual meal into today’s total without using a message', async () 
   const entries = [1, 2].map((daysAgo) =>
     buildMealEntry({ name: 'Porridge', kcal: 415 }, { daysAgo }),
   );
-  const { user } = await renderApp({ entries });
+  await renderApp({ entries });
 
-  await user.press(await screen.findByRole('button', { name: 'Log Porridge again' }));
+  await pressButton('Log Porridge again');
 
   await waitFor(() => expect(backend.entries).toHaveLength(3));
   expect(screen.getByText('415')).toBeOnTheScreen();

@@ -1,25 +1,14 @@
-import { useSyncExternalStore } from 'react';
-
 import { selectMessages } from './state/threadSlice';
 import type { Message } from '../../api';
+import { useClock } from '../../lib';
 import { useAppSelector } from '../../store/hooks';
 
-const MS_PER_MINUTE = 60_000;
-const RECENT_REPLY_MS = 5 * MS_PER_MINUTE;
-
-function subscribeToClock(onTick: () => void): () => void {
-  const timer = setInterval(onTick, MS_PER_MINUTE);
-  return () => clearInterval(timer);
-}
-
-/** Returns the start of the current minute, and re-renders when it changes. */
-export function useCurrentMinuteMs(): number {
-  return useSyncExternalStore(subscribeToClock, () => new Date().setSeconds(0, 0));
-}
+const RECENT_REPLY_MS = 5 * 60_000;
 
 /** Returns the latest reply while the user is likely to be reading it. */
 export function useRecentReply(): Message | undefined {
-  const nowMs = useCurrentMinuteMs();
   const reply = useAppSelector((state) => selectMessages(state)[0]);
-  return reply && nowMs - Date.parse(reply.createdAt) < RECENT_REPLY_MS ? reply : undefined;
+  const createdAtMs = reply ? Date.parse(reply.createdAt) : 0;
+  const isRecent = useClock((nowMs) => nowMs - createdAtMs < RECENT_REPLY_MS);
+  return isRecent ? reply : undefined;
 }

@@ -12,19 +12,12 @@ import {
   server,
 } from '../../../dev/testing';
 import { OAT_BAR_BARCODE, WHITE_RICE } from '../../../dev/testing/handlers/foods';
+import { fillField, pressButton } from '../../../dev/testing/interactions';
 import type { MealItem } from '../../entries';
 
 const OFFLINE_TEXT = 'Offline — saved as note, will process when online';
 const UNKNOWN_BARCODE = '2000000000008';
 const SEARCH_LABEL = 'Search foods and brands';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function expectSyncedMeals(...meals: object[]) {
   await waitFor(() => expect(backend.entries).toMatchObject(meals.map((meal) => ({ meal }))));

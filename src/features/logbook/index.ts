@@ -1,6 +1,7 @@
 export { AddEntrySheet } from './add/AddEntrySheet';
 export { entryDraftSaved } from './editor/entryDraftSaved';
 export { ExercisePicker } from './exercises/ExercisePicker';
+export { useCatalogExercises, useExerciseCatalog } from './exercises/useCatalogExercises';
 export { useRenameExercise } from './exercises/useRenameExercise';
 export { LogbookScreen } from './list/LogbookScreen';
 export { startLogbookListeners } from './logbookListeners';
@@ -8,4 +9,4 @@ export { type LogbookRoutes, logbookScreens } from './routes';
 export { describeEntry } from './summary/describeEntry';
 export { describeSets } from './summary/describeSets';
 export { EntryRow } from './summary/EntryRow';
-export { formatDayName, joinDetails, KIND_ICONS } from './summary/formatting';
+export { formatDayName, KIND_ICONS } from './summary/formatting';

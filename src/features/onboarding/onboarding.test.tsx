@@ -1,8 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { backend, renderApp } from '../../../dev/testing';
 import { progressBackend } from '../../../dev/testing/handlers/progress';
-import { failNextRequest, pressButton } from '../../../dev/testing/interactions';
+import { failNextRequest, fillField, pressButton } from '../../../dev/testing/interactions';
 import { selectEntries } from '../../entries';
 
 async function openProfileStep() {
@@ -11,12 +11,6 @@ async function openProfileStep() {
   await pressButton('Continue');
   await screen.findByLabelText('Your name');
   return app;
-}
-
-async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
-  }
 }
 
 async function finishOnboarding() {
@@ -45,9 +39,10 @@ test('saves only the profile when the optional fields are skipped', async () => 
 test('creates one goal for each target', async () => {
   const { user } = await openProfileStep();
   await user.press(screen.getByRole('radio', { name: 'Pounds' }));
-  await fillFields({ 'Target weight': '170' });
+  await fillField('Target weight', '170');
   await pressButton('Continue');
-  await fillFields({ 'Calories a day': '2,300', 'Workouts a week': '4' });
+  await fillField('Calories a day', '2,300');
+  await fillField('Workouts a week', '4');
 
   await finishOnboarding();
 
@@ -61,7 +56,7 @@ test('creates one goal for each target', async () => {
 test('gives the weight range in the chosen units', async () => {
   const { user } = await openProfileStep();
   await user.press(screen.getByRole('radio', { name: 'Pounds' }));
-  await fillFields({ 'Current weight': '30' });
+  await fillField('Current weight', '30');
 
   await pressButton('Continue');
 
@@ -70,7 +65,7 @@ test('gives the weight range in the chosen units', async () => {
 
 test('logs the first weight once when saving is retried', async () => {
   const { store } = await openProfileStep();
-  await fillFields({ 'Current weight': '65,5' });
+  await fillField('Current weight', '65,5');
   await pressButton('Continue');
   failNextRequest('put', '/profile');
   await pressButton('Start logging');

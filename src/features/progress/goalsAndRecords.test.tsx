@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildWorkoutEntry, handleRoute, renderApp, server } from '../../../dev/testing';
 import { progressBackend } from '../../../dev/testing/handlers/progress';
-import { failNextRequest, pressButton } from '../../../dev/testing/interactions';
+import { failNextRequest, fillField, pressButton } from '../../../dev/testing/interactions';
 import {
   buildExerciseSummary,
   buildGoal,
@@ -39,11 +39,11 @@ describe('goals', () => {
   });
 
   test('creates a goal with the usual direction for its metric', async () => {
-    const { user } = await renderGoals();
+    await renderGoals();
     await pressButton('New goal');
     await pressButton('Choose a metric');
     await pressButton('Calories, kcal');
-    await user.paste(screen.getByLabelText('Target'), '2,300');
+    await fillField('Target', '2,300');
 
     await pressButton('Set goal');
 
@@ -61,9 +61,9 @@ describe('goals', () => {
   });
 
   test('keeps the typed target when saving fails', async () => {
-    const { user } = await renderGoals(buildGoal());
+    await renderGoals(buildGoal());
     await pressButton(/^Protein/);
-    await user.paste(await screen.findByLabelText('Target'), '180');
+    await fillField('Target', '180');
     failNextRequest('patch', '/goals/:id');
 
     await pressButton('Save changes');

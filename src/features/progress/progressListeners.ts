@@ -1,7 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api } from '../../api';
-import { messageSent } from '../../entries';
 import type { AppStartListening } from '../../store/hooks';
 
 const { createGoal, deleteGoal, updateGoal, updateProfile } = api.endpoints;
@@ -22,12 +21,6 @@ export function startProgressListeners(startListening: AppStartListening): void 
     matcher: updateProfile.matchFulfilled,
     effect(_action, { dispatch }) {
       dispatch(api.util.invalidateTags(['dashboards', 'goals', 'metrics', 'records']));
-    },
-  });
-  startListening({
-    actionCreator: messageSent,
-    effect(_action, { dispatch }) {
-      dispatch(api.util.invalidateTags(['dashboards', 'goals']));
     },
   });
 }

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { backend, buildUsage, renderApp } from '../../../dev/testing';
-import { failNextRequest, pressButton } from '../../../dev/testing/interactions';
+import { failNextRequest, fillField, pressButton } from '../../../dev/testing/interactions';
 import { queueMessage } from '../../entries';
 import { THEMES } from '../../theme';
 
@@ -52,7 +52,7 @@ test('shows a changed name', async () => {
   await renderSettings();
 
   await pressButton('Name, Sam');
-  fireEvent.changeText(screen.getByLabelText('Your name'), ' Alex ');
+  await fillField('Your name', ' Alex ');
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Name, Alex' })).toBeOnTheScreen();
@@ -96,12 +96,20 @@ test('withdraws LLM consent with one press', async () => {
   await waitFor(() => expect(backend.profile?.llmConsent).toBe(false));
 });
 
-test('warns of unsynced items, then clears the phone on sign-out', async () => {
+test('warns of unsynced items before sign-out', async () => {
+  const { store } = await renderSettings({ isOnline: false });
+  await store.dispatch(queueMessage({ text: 'Bench 100 for 5' }));
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('1 item hasn’t synced yet')).toBeOnTheScreen();
+});
+
+test('erases unsynced items once sign-out is confirmed', async () => {
   const { services, store } = await renderSettings({ isOnline: false });
   await store.dispatch(queueMessage({ text: 'Bench 100 for 5' }));
 
   await pressButton('Sign out');
-  expect(screen.getByText('1 item hasn’t synced yet')).toBeOnTheScreen();
   await pressButton('Sign out anyway');
 
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();

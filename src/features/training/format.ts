@@ -46,9 +46,9 @@ export function formatExerciseList(exercises: string[]): string {
 /** Returns the coach's one line on why `step` has its target. */
 export function explainTarget(step: PlannedStep): string {
   const { reason, change } = step.target;
-  const isHelpChanged = step.loadKind === 'assisted' && change.load !== 0;
-  const helpReason = reason === 'progressed' ? 'lessHelp' : 'moreHelp';
-  return t(`training.reason.${isHelpChanged ? helpReason : reason}`, {
+  const isAssistanceChanged = step.loadKind === 'assisted' && change.load !== 0;
+  const assistanceReason = reason === 'progressed' ? 'lessHelp' : 'moreHelp';
+  return t(`training.reason.${isAssistanceChanged ? assistanceReason : reason}`, {
     change: formatLoadOrAmount(change, step),
   });
 }

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { backend, buildWorkoutEntry, renderApp } from '../../../dev/testing';
 import { buildWorkoutPlan, trainingBackend } from '../../../dev/testing/handlers/training';
+import { pressButton } from '../../../dev/testing/interactions';
 import * as textModule from '../../components/Text';
 
 const PLAN = buildWorkoutPlan({
@@ -17,10 +18,8 @@ async function startWorkout(services = createFakeServices()) {
   trainingBackend.plans = [PLAN];
   const entries = [buildWorkoutEntry([{}, {}, {}], { daysAgo: 3 })];
   const app = await renderApp({ initialRoute: 'Train', entries, services });
-  const pressButton = async (name: string | RegExp) =>
-    app.user.press(await screen.findByRole('button', { name }));
   await pressButton('Start workout');
-  return { ...app, pressButton };
+  return app;
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -36,7 +35,7 @@ test('shows the raised target with its reason, last time’s set and the plates'
 });
 
 test('saves the adjusted set as soon as it is done', async () => {
-  const { pressButton } = await startWorkout();
+  await startWorkout();
 
   await pressButton('Decrease Reps');
   await pressButton('Next');
@@ -51,7 +50,7 @@ test('saves the adjusted set as soon as it is done', async () => {
 
 test('a timer tick re-renders only the timers', async () => {
   const textSpy = jest.spyOn(textModule, 'Text');
-  const { pressButton, services, store } = await startWorkout();
+  const { services, store } = await startWorkout();
   await act(async () => services.network.setOnline(false));
   await pressButton('Next');
   await screen.findByRole('button', { name: 'Skip rest' });
@@ -68,7 +67,7 @@ test('a timer tick re-renders only the timers', async () => {
 });
 
 test('moves the notification with the end of the rest', async () => {
-  const { pressButton, services } = await startWorkout();
+  const { services } = await startWorkout();
 
   await pressButton('Next');
   await pressButton('Rest 15 seconds more');
@@ -80,7 +79,7 @@ test('moves the notification with the end of the rest', async () => {
 test('asks for notifications at the first rest and not before', async () => {
   const services = createFakeServices();
   services.permissions.setStatus('notifications', 'undetermined');
-  const { pressButton } = await startWorkout(services);
+  await startWorkout(services);
   expect(await services.push.getPermissionStatus()).toBe('undetermined');
 
   await pressButton('Next');
@@ -89,7 +88,7 @@ test('asks for notifications at the first rest and not before', async () => {
 });
 
 test('finishing shows the summary and clears the lock screen', async () => {
-  const { pressButton, services } = await startWorkout();
+  const { services } = await startWorkout();
 
   await pressButton('Next');
   await pressButton('Finish');
@@ -101,7 +100,7 @@ test('finishing shows the summary and clears the lock screen', async () => {
 });
 
 test('syncs a session that changed offline once the phone is back online', async () => {
-  const { pressButton, services } = await startWorkout();
+  const { services } = await startWorkout();
   await act(async () => services.network.setOnline(false));
   await pressButton('Next');
 
@@ -112,7 +111,7 @@ test('syncs a session that changed offline once the phone is back online', async
   );
 });
 
-test('takes up a workout that the voice assistant started', async () => {
+test('starts a workout that the voice assistant requested', async () => {
   const { services } = await renderApp({ initialRoute: 'Logbook' });
   const startedAt = new Date().toISOString();
   const session = {

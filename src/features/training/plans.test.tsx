@@ -8,13 +8,7 @@ import {
   server,
 } from '../../../dev/testing';
 import { buildWorkoutPlan, trainingBackend } from '../../../dev/testing/handlers/training';
-
-async function openTrainTab(options?: Parameters<typeof renderApp>[0]) {
-  const { user } = await renderApp({ ...options, initialRoute: 'Train' });
-  return async (...names: (string | RegExp)[]) => {
-    for (const name of names) await user.press(await screen.findByRole('button', { name }));
-  };
-}
+import { pressButton, pressButtons } from '../../../dev/testing/interactions';
 
 function storeLegsPlan() {
   const steps = ['squat', 'leg curl'].map((exercise) => ({ exercise, sets: 3, reps: 5 }));
@@ -22,15 +16,15 @@ function storeLegsPlan() {
 }
 
 test('a starter plan is up next once it is added', async () => {
-  const pressButtons = await openTrainTab();
+  await renderApp({ initialRoute: 'Train' });
 
-  await pressButtons('Add Full body A');
+  await pressButton('Add Full body A');
 
   expect(await screen.findByRole('heading', { name: 'Full body A' })).toBeOnTheScreen();
 });
 
 test('an empty plan is not saved', async () => {
-  const pressButtons = await openTrainTab();
+  await renderApp({ initialRoute: 'Train' });
 
   await pressButtons('New plan', 'Save plan');
 
@@ -40,7 +34,7 @@ test('an empty plan is not saved', async () => {
 
 test('saves a new order and set count', async () => {
   storeLegsPlan();
-  const pressButtons = await openTrainTab();
+  await renderApp({ initialRoute: 'Train' });
 
   await pressButtons(
     /^Legs/,
@@ -63,7 +57,7 @@ test('saves a new order and set count', async () => {
 test('a failed save keeps the editor open and says why', async () => {
   storeLegsPlan();
   server.use(handleRoute('put', '/workout-plans/:id', () => buildErrorResponse(500)));
-  const pressButtons = await openTrainTab();
+  await renderApp({ initialRoute: 'Train' });
 
   await pressButtons(/^Legs/, 'Edit', 'Save plan');
 
@@ -74,9 +68,9 @@ test('repeats the last workout with a new target', async () => {
   const entries = [
     buildWorkoutEntry([{ exercise: 'squat' }, { exercise: 'squat' }], { daysAgo: 2 }),
   ];
-  const pressButtons = await openTrainTab({ entries });
+  await renderApp({ initialRoute: 'Train', entries });
 
-  await pressButtons(/^Repeat last workout/);
+  await pressButton(/^Repeat last workout/);
 
   expect(await screen.findByLabelText('Load, kg')).toHaveDisplayValue('102.5');
 });
@@ -86,9 +80,9 @@ test('repeats a workout that was cut short with the same target', async () => {
     buildWorkoutEntry([{}, {}, { reps: 4 }], { daysAgo: 5 }),
     buildWorkoutEntry([{}], { daysAgo: 2 }),
   ];
-  const pressButtons = await openTrainTab({ entries });
+  await renderApp({ initialRoute: 'Train', entries });
 
-  await pressButtons(/^Repeat last workout/);
+  await pressButton(/^Repeat last workout/);
 
   expect(await screen.findByLabelText('Load, kg')).toHaveDisplayValue('100');
 });

@@ -1,12 +1,12 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { api, appForegrounded, sessionStarted } from '../../api';
-import { messageSent, startSyncWorker } from '../../entries';
+import { appForegrounded, sessionStarted } from '../../api';
+import { startSyncWorker } from '../../entries';
 import { workoutSessionChanged } from './sessions/sessionsReducer';
 import {
   isSessionInvalidation,
   pushSessions,
-  takeUpServerSession,
+  startRequestedWorkout,
   toWorkoutSession,
 } from './sessions/sessionSync';
 import { selectWorkout, selectWorkoutInProgress } from './trainingSlice';
@@ -84,14 +84,6 @@ export function startTrainingListeners(startListening: AppStartListening): void 
     },
   });
 
-  startListening({
-    actionCreator: messageSent,
-    effect({ payload }, { dispatch }) {
-      const hasPlanCard = payload.response.reply.cards.some(({ type }) => type === 'workout_plan');
-      if (hasPlanCard) dispatch(api.util.invalidateTags(['workoutPlans', 'workoutSessions']));
-    },
-  });
-
   startSyncWorker(startListening, { isTrigger: workoutSessionChanged.match, run: pushSessions });
-  startSyncWorker(startListening, { isTrigger: isSessionInvalidation, run: takeUpServerSession });
+  startSyncWorker(startListening, { isTrigger: isSessionInvalidation, run: startRequestedWorkout });
 }

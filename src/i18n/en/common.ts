@@ -20,6 +20,8 @@ export const common = {
   reminders: 'Reminders',
   settings: 'Settings',
   openSystemSettings: 'Open Settings',
+  moveDown: 'Move %{name} down',
+  moveUp: 'Move %{name} up',
   nameRequired: 'Enter a name.',
   clearSearch: 'Clear search',
   decrease: 'Decrease %{label}',

@@ -87,8 +87,6 @@ export const progress = {
     new: 'New widget',
     edit: 'Edit widget',
     options: 'Options for %{title}',
-    moveUp: 'Move %{title} up',
-    moveDown: 'Move %{title} down',
     moveToTop: 'Move to the top',
     remove: 'Remove from dashboard',
     removed: 'Widget removed.',

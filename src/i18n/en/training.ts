@@ -47,8 +47,6 @@ export const training = {
     loadHint: 'The load is where your coach starts from. Leave it at 0 to go by your history.',
     supersetWith: 'Superset with %{exercise}',
     supersetSummary: 'superset with next',
-    moveUp: 'Move %{exercise} up',
-    moveDown: 'Move %{exercise} down',
     remove: 'Remove',
     save: 'Save plan',
     failed: 'Your plan wasn’t changed',

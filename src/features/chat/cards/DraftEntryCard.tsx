@@ -12,9 +12,10 @@ import {
 import { Button, Card, ListRow, Row, Text, useErrorToast } from '../../../components';
 import { selectEntryById } from '../../../entries';
 import { t } from '../../../i18n';
+import { joinDetails } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
-import { describeEntry, joinDetails } from '../../logbook';
+import { describeEntry } from '../../logbook';
 
 interface DraftEntryCardProps {
   card: ConfirmationCard;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ComposerField } from './ComposerField';
-import { Banner, IconButton, Row, TextInput } from '../../../components';
+import { Banner, IconButton, Row, TextInput, useIsNarrowWindow } from '../../../components';
 import { t } from '../../../i18n';
 import { formatNumber } from '../../../lib';
 import { usePermission } from '../../../services/usePermission';
@@ -17,8 +17,6 @@ import {
 } from '../state/composerSlice';
 
 const MAX_MESSAGE_LENGTH = 4_000;
-/** Below this width, three buttons would leave no room to type. Scanning stays under "+". */
-const MIN_WIDTH_FOR_BARCODE_BUTTON = 350;
 const MEDIA_KINDS = ['image', 'video'] as const;
 
 interface MessageBarProps {
@@ -30,7 +28,8 @@ interface MessageBarProps {
 
 function CameraButtons({ onAddMedia }: Pick<MessageBarProps, 'onAddMedia'>) {
   const navigation = useNavigation();
-  const hasRoomForBarcode = useWindowDimensions().width >= MIN_WIDTH_FOR_BARCODE_BUTTON;
+  // In a narrow window, three buttons would leave no room to type. Scanning stays under "+".
+  const hasRoomForBarcode = !useIsNarrowWindow();
 
   return (
     <Row gap="none" style={styles.cameraButtons}>

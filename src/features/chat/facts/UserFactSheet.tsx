@@ -13,7 +13,7 @@ import {
   Button,
   FormTextField,
   Sheet,
-  useConfirmDiscard,
+  useGuardedClose,
   useToast,
   useErrorToast,
 } from '../../../components';
@@ -30,7 +30,6 @@ interface UserFactSheetProps {
 }
 
 export function UserFactSheet({ fact, onClose }: UserFactSheetProps) {
-  const confirmDiscard = useConfirmDiscard();
   const showToast = useToast();
   const showError = useErrorToast();
   const [createFact] = useCreateUserFactMutation();
@@ -45,42 +44,41 @@ export function UserFactSheet({ fact, onClose }: UserFactSheetProps) {
 
   const showFieldError = (error: unknown) => setError('text', { message: getErrorMessage(error) });
 
-  const save = handleSubmit(async (userFactTextRequest) => {
+  const saveFact = handleSubmit(async (userFactTextRequest) => {
     const request = fact
       ? updateFact({ factId: fact.id, userFactTextRequest })
       : createFact({ userFactTextRequest });
     await request.unwrap().then(onClose, showFieldError);
   });
 
-  async function forget({ id, text }: UserFact) {
+  async function removeFact({ id, text }: UserFact) {
     const { error } = await deleteFact({ factId: id });
     if (error) return showFieldError(error);
-    const restore = () => createFact({ userFactTextRequest: { text } }).unwrap().catch(showError);
+    const restoreFact = () =>
+      createFact({ userFactTextRequest: { text } }).unwrap().catch(showError);
     onClose();
     showToast({
       message: t('chat.facts.forgotten'),
-      action: { label: t('common.undo'), onPress: restore },
+      action: { label: t('common.undo'), onPress: restoreFact },
     });
   }
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty, onClose);
 
   return (
     <Sheet
       isVisible
-      onClose={requestClose}
+      onClose={handleClose}
       title={t(fact ? 'chat.facts.editTitle' : 'chat.facts.addTitle')}
       footer={
         <>
-          <Button label={t('common.save')} isLoading={isSubmitting} onPress={save} />
+          <Button label={t('common.save')} isLoading={isSubmitting} onPress={saveFact} />
           {fact && (
             <Button
               label={t('chat.facts.forget')}
               variant="danger"
               isLoading={isDeleting}
-              onPress={() => forget(fact)}
+              onPress={() => removeFact(fact)}
             />
           )}
         </>

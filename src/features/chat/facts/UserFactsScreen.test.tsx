@@ -1,28 +1,28 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../../dev/testing';
 import { buildUserFact, chatBackend } from '../../../../dev/testing/handlers/chat';
+import { fillField, pressButton } from '../../../../dev/testing/interactions';
 
 async function openFact() {
   chatBackend.facts = [buildUserFact('I’m vegan')];
-  const { user } = await renderApp({ initialRoute: 'UserFacts' });
-  await user.press(await screen.findByRole('button', { name: /^I’m vegan/ }));
-  return user;
+  await renderApp({ initialRoute: 'UserFacts' });
+  await pressButton(/^I’m vegan/);
 }
 
 test('lists a fact with its edited text', async () => {
-  const user = await openFact();
+  await openFact();
 
-  fireEvent.changeText(screen.getByLabelText('In your own words'), 'I’m vegetarian');
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await fillField('In your own words', 'I’m vegetarian');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: /^I’m vegetarian/ })).toBeOnTheScreen();
 });
 
 test('shows the empty state after the last fact is forgotten', async () => {
-  const user = await openFact();
+  await openFact();
 
-  await user.press(screen.getByRole('button', { name: 'Forget this' }));
+  await pressButton('Forget this');
 
   expect(await screen.findByText('Nothing remembered yet')).toBeOnTheScreen();
 });

@@ -17,12 +17,12 @@ interface ConsentSheetProps {
 export function ConsentSheet({ isVisible, onAnswer }: ConsentSheetProps) {
   const [updateProfile, { error, isLoading, reset }] = useUpdateProfileMutation();
 
-  async function allow() {
+  async function handleAllow() {
     const result = await updateProfile({ profileChangesRequest: { llmConsent: true } });
     if (result.data) onAnswer(true);
   }
 
-  function decline() {
+  function handleDecline() {
     reset();
     onAnswer(false);
   }
@@ -30,17 +30,17 @@ export function ConsentSheet({ isVisible, onAnswer }: ConsentSheetProps) {
   return (
     <Sheet
       isVisible={isVisible}
-      onClose={decline}
+      onClose={handleDecline}
       title={t('chat.consent.title')}
       footer={
         <>
           {error && <Banner tone="danger" title={getErrorMessage(error)} />}
-          <Button label={t('chat.consent.allow')} isLoading={isLoading} onPress={allow} />
+          <Button label={t('chat.consent.allow')} isLoading={isLoading} onPress={handleAllow} />
           <Button
             label={t('chat.consent.decline')}
             variant="secondary"
             isDisabled={isLoading}
-            onPress={decline}
+            onPress={handleDecline}
           />
         </>
       }

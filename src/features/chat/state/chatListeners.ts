@@ -1,7 +1,8 @@
+import { removeDraftAttachment } from './chatThunks';
 import { startReplyListeners } from './replyListeners';
 import { speakReply } from './speakReply';
 import { isCardUpdate, selectSpokenMessageId, speechStarted, speechStopped } from './threadSlice';
-import { api } from '../../../api';
+import { api, signOutRequested } from '../../../api';
 import { entriesReceived, messageQueuePaused } from '../../../entries';
 import type { AppStartListening } from '../../../store/hooks';
 import { entryDraftSaved } from '../../logbook';
@@ -15,6 +16,11 @@ export function startChatListeners(startListening: AppStartListening): void {
     effect({ payload }, { dispatch }) {
       if (payload.kind === 'rateLimited') dispatch(api.util.invalidateTags(['usage']));
     },
+  });
+
+  startListening({
+    actionCreator: signOutRequested,
+    effect: (_action, { dispatch }) => dispatch(removeDraftAttachment()),
   });
 
   startListening({

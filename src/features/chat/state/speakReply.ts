@@ -1,4 +1,4 @@
-import { api, type Message } from '../../../api';
+import { api, type Message, UNCACHED } from '../../../api';
 import type { AppThunk } from '../../../store/hooks';
 import { getAttachmentSource } from '../media/attachmentSource';
 import { splitByEmphasis } from '../thread/emphasis';
@@ -21,9 +21,7 @@ function playServerSpeech(
     await dispatch(requestSpeech.initiate({ messageId }, { track: false })).unwrap();
     for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
       await delay(POLL_INTERVAL_MS);
-      const { attachmentId } = await dispatch(
-        getSpeech.initiate({ messageId }, { forceRefetch: true, subscribe: false }),
-      ).unwrap();
+      const { attachmentId } = await dispatch(getSpeech.initiate({ messageId }, UNCACHED)).unwrap();
       if (attachmentId) {
         return services.audioPlayer.play(await getAttachmentSource(services, attachmentId), signal);
       }

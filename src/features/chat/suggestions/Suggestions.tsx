@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { findUsualEntries } from './usualEntries';
+import { copyEntry, findUsualEntries } from './usualEntries';
 import { useUnits } from '../../../api';
 import { Chip, ChipRow, useToast } from '../../../components';
 import {
-  buildEntryFields,
   deleteEntry,
   type Entry,
   queueMessage,
@@ -12,12 +11,12 @@ import {
   selectEntries,
 } from '../../../entries';
 import { t } from '../../../i18n';
-import { useToday } from '../../../lib';
+import { useClock, useToday } from '../../../lib';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { describeEntry } from '../../logbook';
 import { NextPlanChip } from '../../training';
-import { useCurrentMinuteMs, useRecentReply } from '../useRecentReply';
+import { useRecentReply } from '../useRecentReply';
 
 const MIN_ENTRY_COUNT_FOR_REVIEW = 5;
 
@@ -30,8 +29,8 @@ function UsualEntryChip({ entry }: { entry: Entry }) {
   const { title } = describeEntry(entry, useUnits());
   const { kind } = entry;
 
-  async function logAgain() {
-    const copy = { ...entry, ...buildEntryFields('manual') };
+  async function saveCopy() {
+    const copy = copyEntry(entry);
     await dispatch(saveEntries([copy]));
     haptics.play('saved');
     showToast({
@@ -50,7 +49,7 @@ function UsualEntryChip({ entry }: { entry: Entry }) {
       icon="add"
       label={title}
       accessibilityLabel={t('chat.suggestions.repeat', { name: title })}
-      onPress={logAgain}
+      onPress={saveCopy}
     />
   );
 }
@@ -59,7 +58,7 @@ export function Suggestions({ hasMessages }: { hasMessages: boolean }) {
   const dispatch = useAppDispatch();
   const entries = useAppSelector(selectEntries);
   const today = useToday();
-  const hour = new Date(useCurrentMinuteMs()).getHours();
+  const hour = useClock((nowMs) => new Date(nowMs).getHours());
   const hasFollowUps = Boolean(useRecentReply()?.followUps.length);
   const hasHistory = entries.length >= MIN_ENTRY_COUNT_FOR_REVIEW;
   const usualEntries = findUsualEntries(entries, today, hour);

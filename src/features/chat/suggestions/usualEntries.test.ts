@@ -1,5 +1,6 @@
-import { findUsualEntries } from './usualEntries';
+import { copyEntry, findUsualEntries } from './usualEntries';
 import { buildMealEntry } from '../../../../dev/testing/entryBuilders';
+import { BLANK_ITEM } from '../../foods/meals/mealItems';
 
 const TODAY = '2027-01-08';
 
@@ -26,4 +27,10 @@ test.each([
   ['last eaten months ago', '08:00', ['2026-10-02', '2026-10-01']],
 ])('does not suggest a meal that was %s', (_description, time, localDates) => {
   expect(findUsualEntries(buildMeals('Oats', time, localDates), TODAY, 8)).toEqual([]);
+});
+
+test('a copied meal does not repeat an earlier correction', () => {
+  const entry = buildMealEntry({ items: [{ ...BLANK_ITEM, kcal: 100, corrected: true }] });
+
+  expect(copyEntry(entry)).toMatchObject({ meal: { items: [{ kcal: 100, corrected: false }] } });
 });

@@ -1,5 +1,6 @@
-import type { Entry } from '../../../entries';
+import { buildEntryFields, type Entry } from '../../../entries';
 import { addLocalDays, groupBy, type LocalDate, normalizeSearchText } from '../../../lib';
+import { copyMeal } from '../../foods';
 
 const HISTORY_DAY_COUNT = 28;
 const MAX_HOUR_DISTANCE = 1;
@@ -40,4 +41,10 @@ export function findUsualEntries(
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_SUGGESTION_COUNT)
     .flatMap((group) => group.slice(0, 1));
+}
+
+/** Returns a new entry, dated now, with the payload of `entry`. */
+export function copyEntry(entry: Entry): Entry {
+  const copy = { ...entry, ...buildEntryFields('manual') };
+  return copy.kind === 'meal' ? { ...copy, meal: copyMeal(copy.meal) } : copy;
 }

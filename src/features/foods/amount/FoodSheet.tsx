@@ -7,8 +7,7 @@ import type { Food } from '../../../api';
 import { Button, Card, Row, Sheet } from '../../../components';
 import type { MealItem } from '../../../entries';
 import { t } from '../../../i18n';
-import { formatNumber } from '../../../lib';
-import { joinDetails } from '../meals/formatting';
+import { formatNumber, joinDetails } from '../../../lib';
 import { buildFoodItem } from '../meals/mealItems';
 import { type Portion, REFERENCE_PORTION } from '../meals/portions';
 

@@ -1,13 +1,13 @@
 import { Column, MetricValue, Row } from '../../../components';
+import { type NutrientName } from '../../../entries';
 import { t } from '../../../i18n';
-import { formatNumber } from '../../../lib';
-import { NUTRIENT_NAMES, type NutrientName } from '../meals/mealItems';
+import { formatNumber, MISSING_VALUE } from '../../../lib';
+import { NUTRIENT_NAMES } from '../meals/mealItems';
 
-const UNKNOWN_VALUE = '–';
 const MAX_FRACTIONAL_VALUE = 10;
 
 function formatNutrient(value: number | null): string {
-  return value === null ? UNKNOWN_VALUE : formatNumber(value, value < MAX_FRACTIONAL_VALUE ? 1 : 0);
+  return value === null ? MISSING_VALUE : formatNumber(value, value < MAX_FRACTIONAL_VALUE ? 1 : 0);
 }
 
 export function NutrientRow({ nutrients }: { nutrients: Record<NutrientName, number | null> }) {

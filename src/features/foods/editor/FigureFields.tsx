@@ -1,8 +1,9 @@
 import { useFormContext } from 'react-hook-form';
 
 import { FormNumberField, Row } from '../../../components';
+import { MACRO_NAMES } from '../../../entries';
 import { t } from '../../../i18n';
-import { type FigureName, type Figures, MACRO_NAMES } from '../meals/mealItems';
+import { type FigureName, type Figures } from '../meals/mealItems';
 
 function FigureField({ name }: { name: FigureName }) {
   const { control } = useFormContext<Figures<string>>();

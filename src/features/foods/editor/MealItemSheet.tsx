@@ -12,7 +12,7 @@ import {
   Row,
   Sheet,
   TextButton,
-  useConfirmDiscard,
+  useGuardedClose,
 } from '../../../components';
 import type { MealItem } from '../../../entries';
 import { t } from '../../../i18n';
@@ -53,7 +53,6 @@ export function MealItemSheet({
   onRemove,
   onClose,
 }: MealItemSheetProps) {
-  const confirmDiscard = useConfirmDiscard();
   const portions = useItemPortions(initialItem);
   const [item, setItem] = useState(initialItem);
   const form = useForm({ resolver: zodResolver(itemSchema), values: buildItemValues(item) });
@@ -64,9 +63,7 @@ export function MealItemSheet({
     setItem(resizeItem(applyItemValues(item, form.getValues()), portion));
   }
 
-  async function handleClose() {
-    if ((!isDirty && item === initialItem) || (await confirmDiscard())) onClose();
-  }
+  const handleClose = useGuardedClose(isDirty || item !== initialItem, onClose);
 
   return (
     <Sheet

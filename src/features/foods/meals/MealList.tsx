@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { describeMeal } from './formatting';
-import { buildMeal, copyMealItems } from './meals';
+import { copyMeal } from './meals';
 import { Icon, ListGroup, ListRow, SectionHeader } from '../../../components';
 import type { Meal } from '../../../entries';
 import { t } from '../../../i18n';
@@ -36,7 +36,7 @@ export function MealList({ title, meals, onSelect }: MealListProps) {
                 <Icon name="add" size={20} />
               </View>
             }
-            onPress={() => onSelect(buildMeal(copyMealItems(meal), meal.name))}
+            onPress={() => onSelect(copyMeal(meal))}
           />
         ))}
       </ListGroup>

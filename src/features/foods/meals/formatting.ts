@@ -1,7 +1,7 @@
 import { buildGramPortion, GRAM_UNIT, type Portion } from './portions';
 import type { Meal } from '../../../entries';
 import { t } from '../../../i18n';
-import { formatNumber } from '../../../lib';
+import { formatNumber, joinDetails } from '../../../lib';
 
 // Abbreviations, sizes and phrases such as "cup, sliced".
 const INVARIANT_UNIT = /^(.{1,2}|tbsp|tsp|small|medium|large|whole|regular|.*\W.*)$/;
@@ -9,10 +9,6 @@ const INVARIANT_UNIT = /^(.{1,2}|tbsp|tsp|small|medium|large|whole|regular|.*\W.
 function pluralizeUnit(unit: string): string {
   if (INVARIANT_UNIT.test(unit) || /[^s]s$/.test(unit)) return unit;
   return /(ss|x|ch|sh|ato)$/.test(unit) ? `${unit}es` : `${unit.replace(/([^aeo])y$/, '$1ie')}s`;
-}
-
-export function joinDetails(...details: (string | false)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function formatPortion({ quantity, unit }: Portion): string {

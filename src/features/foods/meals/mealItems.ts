@@ -1,11 +1,9 @@
 import { getItemPortion, getUsualPortion, type Portion, REFERENCE_PORTION } from './portions';
 import type { Food } from '../../../api';
-import type { MealItem } from '../../../entries';
+import { MACRO_NAMES, type MealItem, type NutrientName } from '../../../entries';
 
-export const MACRO_NAMES = ['proteinG', 'carbsG', 'fatG'] as const;
 export const NUTRIENT_NAMES = ['kcal', ...MACRO_NAMES] as const;
 
-export type NutrientName = (typeof NUTRIENT_NAMES)[number];
 export type FigureName = NutrientName | 'grams';
 export type Figures<Value = number | null> = Record<FigureName, Value>;
 

@@ -57,6 +57,10 @@ export function copyMealItems({ items, ...totals }: Meal): MealItem[] {
   return items.map((item) => ({ ...item, corrected: false }));
 }
 
+export function copyMeal(meal: Meal): Meal {
+  return buildMeal(copyMealItems(meal), meal.name);
+}
+
 export function buildMealEntry(meal: Meal, source: EntrySource): MealEntry {
   return { ...buildEntryFields(source), kind: 'meal', meal };
 }

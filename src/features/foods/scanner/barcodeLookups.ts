@@ -1,4 +1,4 @@
-import { api, type Food, isApiFailure } from '../../../api';
+import { api, type Food, isApiFailure, UNCACHED } from '../../../api';
 import {
   type BarcodeLookup,
   barcodeLookupNotFound,
@@ -19,9 +19,8 @@ import { buildMeal, buildMealEntry } from '../meals/meals';
 /** Resolves to null for an unknown `barcode`, and rejects when the lookup can be retried. */
 export function fetchProduct(barcode: string): AppThunk<Promise<Food | null>> {
   return async (dispatch) => {
-    const options = { subscribe: false, forceRefetch: true };
     try {
-      return await dispatch(api.endpoints.getProduct.initiate({ barcode }, options)).unwrap();
+      return await dispatch(api.endpoints.getProduct.initiate({ barcode }, UNCACHED)).unwrap();
     } catch (error) {
       if (isApiFailure(error) && !error.isRetryable) return null;
       throw error;

@@ -33,6 +33,6 @@ function expandUpcE(code: string): string {
 /** Tests whether `text` has a barcode's length but fails its check digit. */
 export function hasInvalidCheckDigit(text: string): boolean {
   const digits = extractDigits(text);
-  const readings = /^[01]\d{7}$/.test(digits) ? [digits, expandUpcE(digits)] : [digits];
-  return BARCODE_PATTERN.test(digits) && !readings.some(hasValidGtinChecksum);
+  const candidates = /^[01]\d{7}$/.test(digits) ? [digits, expandUpcE(digits)] : [digits];
+  return BARCODE_PATTERN.test(digits) && !candidates.some(hasValidGtinChecksum);
 }

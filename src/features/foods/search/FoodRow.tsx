@@ -4,7 +4,8 @@ import type { Food } from '../../../api';
 import { Badge, ListRow } from '../../../components';
 import type { MealItem } from '../../../entries';
 import { t } from '../../../i18n';
-import { formatKcal, formatPortion, formatWeighedPortion, joinDetails } from '../meals/formatting';
+import { joinDetails } from '../../../lib';
+import { formatKcal, formatPortion, formatWeighedPortion } from '../meals/formatting';
 import { buildFoodItem } from '../meals/mealItems';
 import { getItemPortion, SERVING_UNIT } from '../meals/portions';
 

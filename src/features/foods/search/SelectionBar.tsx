@@ -1,8 +1,8 @@
 import { Button, Column, MetricValue, RiseIn, Row, SummaryCard } from '../../../components';
 import type { Meal } from '../../../entries';
 import { t } from '../../../i18n';
-import { formatNumber } from '../../../lib';
-import { formatProtein, joinDetails } from '../meals/formatting';
+import { formatNumber, joinDetails } from '../../../lib';
+import { formatProtein } from '../meals/formatting';
 
 export function SelectionBar({ meal, onReview }: { meal: Meal; onReview: () => void }) {
   const itemCount = t('foods.add.itemCount', { count: meal.items.length });

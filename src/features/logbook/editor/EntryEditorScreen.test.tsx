@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCustomEntry,
@@ -9,11 +9,11 @@ import {
   renderApp,
   server,
 } from '../../../../dev/testing';
+import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { selectEntries } from '../../../entries';
 
 async function renderEditor(params, options = {}) {
-  const { store, user } = await renderApp({ initialRoute: 'EntryEditor', params, ...options });
-  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+  const { store } = await renderApp({ initialRoute: 'EntryEditor', params, ...options });
   const getEntries = () => selectEntries(store.getState());
 
   async function saveEntry(buttonName = /^Save( changes)?$/) {
@@ -22,24 +22,20 @@ async function renderEditor(params, options = {}) {
     return getEntries()[0];
   }
 
-  return { getEntries, pressButton, saveEntry, user };
+  return { getEntries, saveEntry };
 }
 
 function renderExistingEntry(entry, otherEntries = []) {
   return renderEditor({ entryId: entry.id }, { entries: [entry, ...otherEntries] });
 }
 
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 describe('any entry', () => {
   test('moves to the chosen date and time', async () => {
-    const { pressButton, saveEntry } = await renderExistingEntry(buildWeightEntry());
+    const { saveEntry } = await renderExistingEntry(buildWeightEntry());
 
     await pressButton(/^When/);
-    fillField('Date', '2026-08-26');
-    fillField('Time', '00:30');
+    await fillField('Date', '2026-08-26');
+    await fillField('Time', '00:30');
     await pressButton('Done');
 
     expect(await saveEntry()).toMatchObject({
@@ -49,8 +45,8 @@ describe('any entry', () => {
   });
 
   test('asks before dropping an edit', async () => {
-    const { pressButton } = await renderExistingEntry(buildWeightEntry());
-    fillField('Body weight', '79');
+    await renderExistingEntry(buildWeightEntry());
+    await fillField('Body weight', '79');
 
     await pressButton('Back');
 
@@ -58,7 +54,7 @@ describe('any entry', () => {
   });
 
   test('can be deleted', async () => {
-    const { getEntries, pressButton } = await renderExistingEntry(buildWeightEntry());
+    const { getEntries } = await renderExistingEntry(buildWeightEntry());
 
     await pressButton('Delete entry');
 
@@ -74,8 +70,8 @@ describe('any entry', () => {
 
 describe('body weight', () => {
   test('out of range is not saved', async () => {
-    const { getEntries, pressButton } = await renderEditor({ kind: 'weight' });
-    fillField('Body weight', '814');
+    const { getEntries } = await renderEditor({ kind: 'weight' });
+    await fillField('Body weight', '814');
 
     await pressButton('Save');
 
@@ -87,7 +83,7 @@ describe('body weight', () => {
 
   test('in a draft can be corrected to the likely value', async () => {
     const draft = buildWeightEntry({ value: 814 });
-    const { pressButton, saveEntry } = await renderEditor({ draft });
+    const { saveEntry } = await renderEditor({ draft });
 
     await pressButton('Use 81.4 kg');
 
@@ -99,10 +95,7 @@ describe('a workout', () => {
   test('is prefilled from the previous session', async () => {
     const sets = [{ load: 60, setType: 'warmup' as const }, { load: 97.5 }];
     const entries = [buildWorkoutEntry(sets, { daysAgo: 3 })];
-    const { getEntries, pressButton, saveEntry } = await renderEditor(
-      { kind: 'workout' },
-      { entries },
-    );
+    const { getEntries, saveEntry } = await renderEditor({ kind: 'workout' }, { entries });
 
     await pressButton(/^Bench press/);
     await saveEntry();
@@ -113,16 +106,16 @@ describe('a workout', () => {
   test('shows the estimated max of the sets as they are typed', async () => {
     await renderExistingEntry(buildWorkoutEntry([{ load: 90 }]));
 
-    fillField('Set 1 Load', '100');
+    await fillField('Set 1 Load', '100');
 
     expect(await screen.findByText(/^116\.7/)).toBeOnTheScreen();
   });
 
   test('takes an added drop set with its RPE', async () => {
-    const { pressButton, saveEntry } = await renderExistingEntry(buildWorkoutEntry());
+    const { saveEntry } = await renderExistingEntry(buildWorkoutEntry());
 
     await pressButton('Add set');
-    fillField('Set 2 RPE', '9,5');
+    await fillField('Set 2 RPE', '9,5');
     await pressButton('Set 2, Working set');
     await pressButton('Drop set');
 
@@ -135,11 +128,11 @@ describe('a workout', () => {
   });
 
   test('takes a distance and a time for a run', async () => {
-    const { pressButton, saveEntry } = await renderEditor({ kind: 'workout' });
+    const { saveEntry } = await renderEditor({ kind: 'workout' });
 
     await pressButton('Run');
-    fillField('Set 1 Distance', '5');
-    fillField('Set 1 Time', '24:30');
+    await fillField('Set 1 Distance', '5');
+    await fillField('Set 1 Time', '24:30');
 
     expect((await saveEntry()).sets).toMatchObject([
       { distanceM: 5000, durationSec: 1470, reps: null },
@@ -151,14 +144,14 @@ describe('a workout', () => {
       buildWorkoutEntry([{ load: 225, loadUnit: 'lb' }]),
     );
 
-    fillField('Set 1 Reps', '6');
+    await fillField('Set 1 Reps', '6');
 
     expect((await saveEntry()).sets).toMatchObject([{ load: 225, loadUnit: 'lb', reps: 6 }]);
   });
 
   test('with over 100 reps is saved once confirmed', async () => {
-    const { pressButton, saveEntry } = await renderExistingEntry(buildWorkoutEntry());
-    fillField('Set 1 Reps', '150');
+    const { saveEntry } = await renderExistingEntry(buildWorkoutEntry());
+    await fillField('Set 1 Reps', '150');
 
     await pressButton('Save changes');
 
@@ -166,8 +159,8 @@ describe('a workout', () => {
   });
 
   test('with an empty set is not saved', async () => {
-    const { pressButton } = await renderExistingEntry(buildWorkoutEntry());
-    fillField('Set 1 Reps', '');
+    await renderExistingEntry(buildWorkoutEntry());
+    await fillField('Set 1 Reps', '');
 
     await pressButton('Save changes');
 
@@ -178,7 +171,7 @@ describe('a workout', () => {
     const renameExercise = jest.fn(({ body }) => ({ exercise: body.newName, entryCount: 1 }));
     server.use(handleRoute('post', '/exercises/rename', renameExercise));
     const entry = buildWorkoutEntry([{ exercise: 'bnech' }]);
-    const { pressButton } = await renderExistingEntry(entry, [buildWorkoutEntry()]);
+    await renderExistingEntry(entry, [buildWorkoutEntry()]);
 
     await pressButton('Exercise options');
     await pressButton('Rename or merge');
@@ -197,8 +190,8 @@ test('sleep across midnight gets its hours from its times', async () => {
   const { saveEntry, user } = await renderEditor({ kind: 'sleep' });
 
   await user.press(screen.getByRole('switch', { name: 'Bed and wake times' }));
-  fillField('Went to bed', '20:00');
-  fillField('Woke up', '01:30');
+  await fillField('Went to bed', '20:00');
+  await fillField('Woke up', '01:30');
 
   expect((await saveEntry()).measurement.value).toBe(5.5);
 });
@@ -207,7 +200,7 @@ test('a habit continues its streak', async () => {
   const entries = [buildHabitEntry({ habitKey: 'cold_shower' }, { daysAgo: 1 })];
   const { saveEntry } = await renderEditor({ kind: 'habit' }, { entries });
 
-  fillField('Habit', ' Cold  Shower ');
+  await fillField('Habit', ' Cold  Shower ');
 
   expect(await screen.findByText('2 days in a row')).toBeOnTheScreen();
   expect((await saveEntry()).habit).toEqual({ habitKey: 'cold_shower', done: true });
@@ -216,9 +209,9 @@ test('a habit continues its streak', async () => {
 test('a new metric is defined by its first entry', async () => {
   const { saveEntry, user } = await renderEditor({ kind: 'custom' }, { isOnline: false });
 
-  fillField('Metric', 'Resting HR');
-  fillField('Unit', 'bpm');
-  fillField('Value', '52');
+  await fillField('Metric', 'Resting HR');
+  await fillField('Unit', 'bpm');
+  await fillField('Value', '52');
   await user.press(screen.getByRole('radio', { name: 'Average' }));
 
   expect((await saveEntry()).measurement).toMatchObject({
@@ -232,7 +225,7 @@ test('a new metric is defined by its first entry', async () => {
 
 test('choosing a known metric fills in its unit', async () => {
   const entries = [buildCustomEntry({ metricKey: 'water', unit: 'ml' })];
-  const { pressButton } = await renderEditor({ kind: 'custom' }, { entries });
+  await renderEditor({ kind: 'custom' }, { entries });
 
   await pressButton('Water');
 

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useEditedEntry } from './EditedEntryContext';
 import { Row, SummaryCard, Text } from '../../../components';
 import { t } from '../../../i18n';
-import { useToday } from '../../../lib';
+import { joinDetails, useToday } from '../../../lib';
 import { spacing } from '../../../theme';
-import { formatDayName, joinDetails } from '../summary/formatting';
+import { formatDayName } from '../summary/formatting';
 
 /** The dark card at the top of an editor, headed by the entry's day and source. */
 export function EntrySummaryCard({ badge, children }: PropsWithChildren<{ badge?: ReactNode }>) {

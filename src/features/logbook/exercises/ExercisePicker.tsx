@@ -6,7 +6,8 @@ import {
   listExerciseOptions,
   searchExercises,
 } from './searchExercises';
-import { useListExercisesQuery, useUnits } from '../../../api';
+import { useExerciseCatalog } from './useCatalogExercises';
+import { useUnits } from '../../../api';
 import {
   Banner,
   ListGroup,
@@ -98,7 +99,7 @@ function SearchResults({
 
 function ExerciseSearch({ onSelect }: SelectionProps) {
   const [query, setQuery] = useState('');
-  const { data: catalog, isError } = useListExercisesQuery();
+  const { data: catalog, isError } = useExerciseCatalog();
   const workoutsByExercise = useAppSelector(selectWorkoutsByExercise);
   const options = listExerciseOptions([...workoutsByExercise.keys()], catalog?.results ?? []);
 

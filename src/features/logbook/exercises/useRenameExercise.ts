@@ -1,5 +1,5 @@
-import { api, getErrorMessage } from '../../../api';
-import { useConfirm, useToast } from '../../../components';
+import { api } from '../../../api';
+import { useConfirm, useErrorToast, useToast } from '../../../components';
 import { pushEntryWrites, selectWorkoutsByExercise, syncRequested } from '../../../entries';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
@@ -26,6 +26,7 @@ export function useRenameExercise(): (exercise: string, newName: string) => Prom
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   const workoutsByExercise = useAppSelector(selectWorkoutsByExercise);
 
   return async (exercise, newName) => {
@@ -47,7 +48,7 @@ export function useRenameExercise(): (exercise: string, newName: string) => Prom
       });
       return name;
     } catch (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
+      showError(error);
       return null;
     }
   };

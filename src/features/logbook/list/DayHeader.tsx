@@ -2,9 +2,9 @@ import { useUnits } from '../../../api';
 import { SectionHeader } from '../../../components';
 import { calculateVolume, type Entry, sumNutrients } from '../../../entries';
 import { t } from '../../../i18n';
-import { formatQuantity, type LocalDate, type WeightUnit } from '../../../lib';
+import { formatQuantity, joinDetails, type LocalDate, type WeightUnit } from '../../../lib';
 import { describeProtein } from '../summary/describeEntry';
-import { formatDayName, joinDetails } from '../summary/formatting';
+import { formatDayName } from '../summary/formatting';
 
 interface DayHeaderProps {
   localDate: LocalDate;

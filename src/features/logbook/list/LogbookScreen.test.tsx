@@ -11,6 +11,7 @@ import {
   renderApp,
   server,
 } from '../../../../dev/testing';
+import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { saveEntries } from '../../../entries';
 
 const initialRoute = 'Logbook';
@@ -20,9 +21,9 @@ function queryRow(name: RegExp) {
 }
 
 test('offers to add an entry when the logbook is empty', async () => {
-  const { user } = await renderApp({ initialRoute });
+  await renderApp({ initialRoute });
 
-  await user.press(screen.getByRole('button', { name: 'Add your first entry' }));
+  await pressButton('Add your first entry');
 
   expect(screen.getByRole('button', { name: 'Body weight' })).toBeOnTheScreen();
 });
@@ -37,12 +38,12 @@ test('totals the meals of each day', async () => {
 });
 
 test('filters by kind', async () => {
-  const { user } = await renderApp({
+  await renderApp({
     initialRoute,
     entries: [buildMealEntry(), buildWorkoutEntry()],
   });
 
-  await user.press(screen.getByRole('button', { name: 'Workouts' }));
+  await pressButton('Workouts');
 
   expect(queryRow(/Bench press, 100 kg/)).toBeOnTheScreen();
   expect(queryRow(/Chicken and rice/)).not.toBeOnTheScreen();
@@ -50,9 +51,9 @@ test('filters by kind', async () => {
 
 test('searches notes, ignoring case and accents', async () => {
   const entries = [buildMealEntry({}, { note: 'At the café' }), buildWorkoutEntry()];
-  const { user } = await renderApp({ initialRoute, entries });
+  await renderApp({ initialRoute, entries });
 
-  await user.paste(screen.getByLabelText('Search exercises, foods, notes'), 'CAFE');
+  await fillField('Search exercises, foods, notes', 'CAFE');
 
   expect(queryRow(/Chicken and rice/)).toBeOnTheScreen();
   expect(queryRow(/Bench press/)).not.toBeOnTheScreen();
@@ -69,11 +70,11 @@ test('counts a habit streak up to a missed day', async () => {
 });
 
 test('restores a deleted entry with Undo', async () => {
-  const { user } = await renderApp({ initialRoute, entries: [buildWeightEntry()] });
+  await renderApp({ initialRoute, entries: [buildWeightEntry()] });
   fireEvent(screen.getByRole('button', { name: /Body weight/ }), 'accessibilityAction');
   await waitFor(() => expect(backend.entries).toMatchObject([{ deleted: true }]));
 
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(queryRow(/Body weight, 80 kg/)).toBeOnTheScreen();
   await waitFor(() => expect(backend.entries).toMatchObject([{ deleted: false }]));
@@ -93,10 +94,10 @@ test('shows why the server rejected an entry', async () => {
   const entry = buildWeightEntry();
   const rejected = [{ id: entry.id, code: 'invalid_entry', message: 'Check the date.' }];
   server.use(handleRoute('post', '/entries/sync', () => ({ entries: [], rejected })));
-  const { store, user } = await renderApp({ initialRoute });
+  const { store } = await renderApp({ initialRoute });
   await act(() => store.dispatch(saveEntries([entry])));
 
-  await user.press(await screen.findByRole('button', { name: 'Fix' }));
+  await pressButton('Fix');
 
   expect(screen.getByText('Check the date.')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
-import { joinDetails } from './formatting';
 import { useEntrySummary } from './useEntrySummary';
 import { Icon, ListRow } from '../../../components';
 import type { Entry } from '../../../entries';
+import { joinDetails } from '../../../lib';
 
 interface EntryRowProps extends Partial<ComponentProps<typeof ListRow>> {
   entry: Entry;

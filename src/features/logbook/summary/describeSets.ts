@@ -1,4 +1,3 @@
-import { joinDetails } from './formatting';
 import { getSetLoad, getTopLoad, getWorkingSets, type WorkoutSet } from '../../../entries';
 import { t } from '../../../i18n';
 import {
@@ -6,6 +5,7 @@ import {
   formatDuration,
   formatNumber,
   getDistanceUnit,
+  joinDetails,
   sumBy,
   type WeightUnit,
 } from '../../../lib';

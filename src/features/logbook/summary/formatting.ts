@@ -14,10 +14,6 @@ export const KIND_ICONS: Record<EntryKind, IconName> = {
 
 export const ENTRY_KINDS = Object.keys(KIND_ICONS) as EntryKind[];
 
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function formatDayName(localDate: LocalDate, today: LocalDate): string {
   if (localDate === today) return t('common.today');
   return localDate === addLocalDays(today, -1) ? t('common.yesterday') : formatPastDate(localDate);

@@ -4,6 +4,7 @@ import type { DashboardCard as CardData } from '../../../api';
 import { useListDashboardsQuery } from '../../../api';
 import { ListGroup, ListRow } from '../../../components';
 import { t } from '../../../i18n';
+import { joinDetails } from '../../../lib';
 
 export function DashboardCard({ card: { dashboardId, title, widgetTitles } }: { card: CardData }) {
   const navigation = useNavigation();
@@ -22,7 +23,7 @@ export function DashboardCard({ card: { dashboardId, title, widgetTitles } }: { 
       <ListRow
         icon="stats-chart-outline"
         title={dashboard?.title ?? title}
-        subtitle={isDeleted ? t('progress.deleted') : widgetTitles.join(' · ')}
+        subtitle={isDeleted ? t('progress.deleted') : joinDetails(...widgetTitles)}
         hasChevron={!isDeleted}
         onPress={isDeleted ? undefined : openDashboard}
       />

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { isEntryInMetric } from './isEntryInMetric';
 import type { Chart } from '../../../api';
-import { useListExercisesQuery } from '../../../api';
 import { EmptyState, SectionHeader } from '../../../components';
 import { selectEntries } from '../../../entries';
 import { t } from '../../../i18n';
 import { formatNumber, formatPastDate } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
-import { EntryRow } from '../../logbook';
+import { EntryRow, useCatalogExercises } from '../../logbook';
 import { ExpandableList } from '../shared/ExpandableList';
 
 const INITIAL_ENTRY_COUNT = 15;
@@ -17,9 +16,7 @@ const INITIAL_ENTRY_COUNT = 15;
 export function ChartEntries({ chart }: { chart: Chart }) {
   const navigation = useNavigation();
   const metrics = chart.series.map((series) => series.metric);
-  const hasWorkoutMetric = metrics.some((metric) => metric.entryKind === 'workout');
-  const { data: catalog } = useListExercisesQuery(undefined, { skip: !hasWorkoutMetric });
-  const exercises = new Map(catalog?.results.map((exercise) => [exercise.name, exercise]));
+  const exercises = useCatalogExercises();
   const entries = useAppSelector(selectEntries)
     .filter(({ localDate }) => localDate >= chart.startDate && localDate <= chart.endDate)
     .filter((entry) => metrics.some((metric) => isEntryInMetric(entry, metric, exercises)));

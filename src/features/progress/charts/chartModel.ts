@@ -2,9 +2,7 @@ import type { Chart, ChartChange, ChartConfigRequest, ChartSeries, Metric } from
 import type { ChartData } from '../../../components/charts';
 import { describeChart, describeHeatmap } from '../../../components/charts';
 import { t } from '../../../i18n';
-import { formatNumber, formatQuantity } from '../../../lib';
-
-export const MISSING_VALUE = '–';
+import { formatNumber, formatQuantity, MISSING_VALUE } from '../../../lib';
 
 export const CHART_TYPE_ICONS = {
   line: 'analytics-outline',

@@ -4,7 +4,8 @@ import type { ChartConfigRequest, Metric } from '../../../api';
 import { useListMetricsQuery } from '../../../api';
 import { Chip, ChipRow, Column, Field, SegmentedControl } from '../../../components';
 import { t } from '../../../i18n';
-import { CHART_TYPE_ICONS, MISSING_VALUE } from '../charts/chartModel';
+import { MISSING_VALUE } from '../../../lib';
+import { CHART_TYPE_ICONS } from '../charts/chartModel';
 import { RangeControl } from '../charts/RangeControl';
 import { MetricPicker } from '../shared/MetricPicker';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useWidgetActions } from './useWidgetActions';
 import type { DashboardDetail } from '../../../api';
-import { IconButton, ListGroup, ListRow, Row } from '../../../components';
+import { ListGroup, ListRow, ReorderButtons } from '../../../components';
 import { t } from '../../../i18n';
 import { CHART_TYPE_ICONS } from '../charts/chartModel';
 
@@ -28,20 +28,12 @@ export function WidgetOrderList({
             subtitle={`${t(`progress.types.${widget.type}`)} · ${rangeLabel}`}
             onPress={() => openEditor(widget.id)}
             control={
-              <Row gap="sm">
-                <IconButton
-                  icon="arrow-up"
-                  accessibilityLabel={t('progress.widgets.moveUp', { title })}
-                  isDisabled={index === 0}
-                  onPress={() => saveWidget(widget, index - 1)}
-                />
-                <IconButton
-                  icon="arrow-down"
-                  accessibilityLabel={t('progress.widgets.moveDown', { title })}
-                  isDisabled={index === widgets.length - 1}
-                  onPress={() => saveWidget(widget, index + 1)}
-                />
-              </Row>
+              <ReorderButtons
+                name={title}
+                index={index}
+                itemCount={widgets.length}
+                onMove={(newIndex) => saveWidget(widget, newIndex)}
+              />
             }
           />
         );

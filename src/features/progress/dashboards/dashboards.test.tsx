@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildWeightEntry, buildWorkoutEntry, renderApp } from '../../../../dev/testing';
 import { progressBackend } from '../../../../dev/testing/handlers/progress';
-import { failNextRequest, pressButton } from '../../../../dev/testing/interactions';
+import { failNextRequest, fillField, pressButton } from '../../../../dev/testing/interactions';
 import { buildDashboard, buildWidget } from '../../../../dev/testing/progressBuilders';
 import type { Entry } from '../../../entries';
 import { addLocalDays, getToday } from '../../../lib';
@@ -56,9 +56,9 @@ describe('dashboards', () => {
   });
 
   test('selects a dashboard once it is created', async () => {
-    const { user } = await renderDashboard();
+    await renderDashboard();
     await pressButton('New dashboard');
-    await user.paste(screen.getByLabelText('Dashboard name'), ' Cutting ');
+    await fillField('Dashboard name', ' Cutting ');
 
     await pressButton('Create');
 
@@ -68,10 +68,10 @@ describe('dashboards', () => {
   });
 
   test('renames a dashboard', async () => {
-    const { user } = await renderDashboard();
+    await renderDashboard();
     await pressButton('Edit dashboard');
     await pressButton('Overview, Rename');
-    await user.paste(screen.getByLabelText('Dashboard name'), 'Cutting');
+    await fillField('Dashboard name', 'Cutting');
 
     await pressButton('Save');
 

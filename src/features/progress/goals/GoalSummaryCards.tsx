@@ -4,8 +4,7 @@ import { describeOutlook, describeTarget } from './goalText';
 import type { Goal } from '../../../api';
 import { Column, MetricValue, ProgressRing, Row, SummaryCard, Text } from '../../../components';
 import { t } from '../../../i18n';
-import { formatNumber } from '../../../lib';
-import { MISSING_VALUE } from '../charts/chartModel';
+import { formatNumber, MISSING_VALUE } from '../../../lib';
 
 interface RingCardProps {
   fraction: number;

@@ -1,7 +1,6 @@
 import type { Goal } from '../../../api';
 import { t } from '../../../i18n';
-import { formatDate, formatNumber, formatQuantity, getToday } from '../../../lib';
-import { MISSING_VALUE } from '../charts/chartModel';
+import { formatDate, formatNumber, formatQuantity, getToday, MISSING_VALUE } from '../../../lib';
 
 /** Returns, for example, "At least 160 g a day" or "Reach 78 kg". */
 export function describeTarget({ direction, period, metricInfo, progress }: Goal): string {

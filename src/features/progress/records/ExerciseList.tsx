@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren } from 'react';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ExerciseCard } from './ExerciseCard';
 import type { ExerciseSummary } from '../../../api';
@@ -56,7 +55,7 @@ export function ExerciseList({ exercises, onRefresh, children }: ExerciseListPro
   );
 
   return (
-    <FlashList
+    <FlatList
       data={visibleExercises}
       keyExtractor={(summary) => summary.exercise}
       renderItem={({ item }) => (
@@ -66,7 +65,7 @@ export function ExerciseList({ exercises, onRefresh, children }: ExerciseListPro
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={<Text color="textSecondary">{t('progress.records.noMatch')}</Text>}
-      maintainVisibleContentPosition={{ disabled: true }}
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}

@@ -3,11 +3,10 @@ import { useState } from 'react';
 import type { Profile } from '../../../api';
 import { OptionSheet } from '../../../components';
 import { t } from '../../../i18n';
+import { WEIGHT_UNITS } from '../../../lib';
 import { NavigationRow, SettingsSection } from '../SettingsSection';
 import { ThemePicker } from '../ThemePicker';
 import { useSaveSettings } from '../useSaveSettings';
-
-const WEIGHT_UNITS = ['kg', 'lb'] as const;
 
 export function AppearanceSection({ profile }: { profile: Profile }) {
   const saveSettings = useSaveSettings();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { describeStep, type StepFormValues, toNewStepValues } from './planForm';
 import { StepSheet } from './StepSheet';
-import { Button, Field, IconButton, ListGroup, ListRow, Row } from '../../../components';
+import { Button, Field, ListGroup, ListRow, ReorderButtons } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import { ExercisePicker } from '../../logbook';
@@ -47,20 +47,12 @@ export function StepsField({ steps, error, onChange }: StepsFieldProps) {
         subtitle={describeStep(step)}
         onPress={() => setEditedIndex(index)}
         control={
-          <Row gap="xs">
-            <IconButton
-              icon="arrow-up"
-              accessibilityLabel={t('training.editor.moveUp', { exercise })}
-              isDisabled={index === 0}
-              onPress={() => moveStep(step, index - 1)}
-            />
-            <IconButton
-              icon="arrow-down"
-              accessibilityLabel={t('training.editor.moveDown', { exercise })}
-              isDisabled={index === steps.length - 1}
-              onPress={() => moveStep(step, index + 1)}
-            />
-          </Row>
+          <ReorderButtons
+            name={exercise}
+            index={index}
+            itemCount={steps.length}
+            onMove={(newIndex) => moveStep(step, newIndex)}
+          />
         }
       />
     );

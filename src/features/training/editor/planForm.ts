@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { WorkoutPlan, WorkoutPlanRequest } from '../../../api';
 import { t } from '../../../i18n';
-import type { WeightUnit } from '../../../lib';
+import { joinDetails, WEIGHT_UNITS, type WeightUnit } from '../../../lib';
 import { formatAmount, formatLoadNumber } from '../format';
 import type { PlannedStep } from '../types';
 
@@ -14,7 +14,7 @@ const stepSchema = z.object({
   amount: z.number(),
   /** Null lets the history set the load. */
   load: z.number().nullable(),
-  loadUnit: z.enum(['kg', 'lb']),
+  loadUnit: z.enum(WEIGHT_UNITS),
   restSec: z.number(),
   isSupersetWithNext: z.boolean(),
 });
@@ -84,13 +84,11 @@ export function toPlanRequest({ title, steps }: PlanFormValues): WorkoutPlanRequ
 
 /** "3 × 5 reps · 100 kg · 90 s rest" */
 export function describeStep(step: StepFormValues): string {
-  return [
+  return joinDetails(
     `${step.sets} × ${formatAmount(step.amount, step.measure)}`,
-    step.load && `${formatLoadNumber(step.load)} ${step.loadUnit}`,
+    step.load !== null && step.load > 0 && `${formatLoadNumber(step.load)} ${step.loadUnit}`,
     step.isSupersetWithNext
       ? t('training.editor.supersetSummary')
       : t('training.editor.restSummary', { count: step.restSec }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

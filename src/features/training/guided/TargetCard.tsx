@@ -1,13 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { MetricValue, Row, SummaryCard, Text } from '../../../components';
+import { MetricValue, Row, SummaryCard, Text, useIsNarrowWindow } from '../../../components';
 import { t } from '../../../i18n';
 import { formatLoadNumber, formatSet } from '../format';
 import type { WorkoutStep } from '../types';
 import { Plates } from './Plates';
-
-const MIN_DISPLAY_WIDTH = 360;
 
 interface TargetCardProps extends PropsWithChildren {
   step: WorkoutStep;
@@ -18,7 +15,7 @@ interface TargetCardProps extends PropsWithChildren {
 export function TargetCard({ step, load, children }: TargetCardProps) {
   const { completedSets, previousSets, setCount, measure, unit } = step;
   const previousSet = previousSets[completedSets.length] ?? previousSets.at(-1);
-  const size = useWindowDimensions().width < MIN_DISPLAY_WIDTH ? 'large' : 'display';
+  const size = useIsNarrowWindow() ? 'large' : 'display';
 
   return (
     <SummaryCard gap="sm">

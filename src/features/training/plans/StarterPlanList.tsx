@@ -1,11 +1,10 @@
 import {
-  getErrorMessage,
   type StarterPlan,
   useCreateWorkoutPlanMutation,
   useListStarterPlansQuery,
   type WorkoutPlan,
 } from '../../../api';
-import { IconButton, ListGroup, ListRow, SectionHeader, useToast } from '../../../components';
+import { IconButton, ListGroup, ListRow, SectionHeader, useErrorToast } from '../../../components';
 import { t } from '../../../i18n';
 import { formatExerciseList } from '../format';
 
@@ -30,12 +29,12 @@ export function StarterPlanList({ ownPlans }: { ownPlans: WorkoutPlan[] }) {
 }
 
 function StarterPlanRow({ plan }: { plan: StarterPlan }) {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [createPlan, { isLoading, isSuccess }] = useCreateWorkoutPlanMutation();
 
   async function addPlan() {
     const { error } = await createPlan({ workoutPlanRequest: plan });
-    if (error) showToast({ message: getErrorMessage(error), tone: 'danger' });
+    if (error) showError(error);
   }
 
   return (

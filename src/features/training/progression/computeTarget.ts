@@ -62,7 +62,7 @@ function applyAttempt(
   return changeValue(-Math.sign(increment) * deload, 'deloaded');
 }
 
-function judgeSets(sets: SetValues[], setCount: number, amount: number): Attempt['outcome'] {
+function classifyOutcome(sets: SetValues[], setCount: number, amount: number): Attempt['outcome'] {
   const madeCount = sets.filter((set) => set.amount >= amount).length;
   if (madeCount >= setCount) return 'made';
   return madeCount < sets.length ? 'missed' : 'incomplete';
@@ -99,7 +99,7 @@ function progressLoad(prescription: Prescription, sessions: PastSession[]): Prog
     if (sets.length === 0) continue;
     const loads = sets.map((set) => set.load);
     const value = direction > 0 ? Math.max(...loads) : Math.min(...loads);
-    const outcome = judgeSets(
+    const outcome = classifyOutcome(
       sets.filter((set) => set.load === value),
       setCount,
       amount,
@@ -122,7 +122,7 @@ function progressAmount(
 ): Progression {
   return sessions.reduce(
     (progression, { sets }) => {
-      const outcome = judgeSets(sets, setCount, progression.value);
+      const outcome = classifyOutcome(sets, setCount, progression.value);
       const lowestAmount = Math.min(...sets.map((set) => set.amount));
       const value =
         outcome === 'made' ? Math.max(progression.value, lowestAmount) : progression.value;

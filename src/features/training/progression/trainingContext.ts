@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { TrainingContext } from './buildSteps';
-import { api, selectUnits, useListExercisesQuery } from '../../../api';
+import { api, selectUnits } from '../../../api';
 import { selectWorkoutsByExercise } from '../../../entries';
 import { useAppSelector } from '../../../store/hooks';
+import { useExerciseCatalog } from '../../logbook';
 
 const selectCatalog = createSelector(
   [api.endpoints.listExercises.select()],
@@ -19,12 +20,8 @@ export const selectTrainingContext = createSelector(
   }),
 );
 
-/** Keeps the catalog loaded. An exercise outside a plan takes its equipment from there. */
-export function useCatalogSubscription(): void {
-  useListExercisesQuery(undefined, { refetchOnFocus: false, refetchOnMountOrArgChange: false });
-}
-
 export function useTrainingContext(): TrainingContext {
-  useCatalogSubscription();
+  // An exercise outside a plan takes its equipment from the catalog.
+  useExerciseCatalog();
   return useAppSelector(selectTrainingContext);
 }

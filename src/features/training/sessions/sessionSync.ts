@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { api, isApiFailure, type WorkoutSession } from '../../../api';
+import { api, isApiFailure, UNCACHED, type WorkoutSession } from '../../../api';
 import { selectIsEntryCacheLoaded } from '../../../entries';
 import type { AppThunk } from '../../../store/hooks';
 import { selectSessions, selectWorkout, selectWorkoutInProgress } from '../trainingSlice';
@@ -8,8 +8,6 @@ import type { Workout } from '../types';
 import { workoutSessionSynced } from './sessionsReducer';
 import { isInProgress } from '../workout/workoutStatus';
 import { startPlanWorkout } from '../workout/workoutThunks';
-
-const UNCACHED = { forceRefetch: true, subscribe: false };
 
 export function toWorkoutSession(workout: Workout): WorkoutSession {
   const { id, planId, title, state, steps, stepIndex } = workout;
@@ -47,7 +45,7 @@ export function isSessionInvalidation(action: UnknownAction): boolean {
 }
 
 /** Starts the workout that chat or the voice assistant asked for, if there is one. */
-export function takeUpServerSession(): AppThunk<Promise<void>> {
+export function startRequestedWorkout(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectWorkoutInProgress(getState()) || !selectIsEntryCacheLoaded(getState())) return;
     const { listWorkoutPlans, listWorkoutSessions } = api.endpoints;

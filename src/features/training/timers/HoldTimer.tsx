@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useElapsedSec } from './useElapsedSec';
 import { Button } from '../../../components';
 import { t } from '../../../i18n';
-import { formatDuration } from '../../../lib';
+import { formatDuration, useElapsedSec } from '../../../lib';
 import { useServices } from '../../../services/ServicesContext';
 
 interface HoldTimerProps {

@@ -1,9 +1,8 @@
 import { ProgressRing, Text } from '../../../components';
 import { t } from '../../../i18n';
-import { formatDuration } from '../../../lib';
+import { formatDuration, useElapsedSec } from '../../../lib';
 import type { TextVariant } from '../../../theme';
 import type { Rest } from '../types';
-import { useElapsedSec } from './useElapsedSec';
 
 const RING_SIZE = 272;
 const RING_STROKE_WIDTH = 14;

@@ -3,14 +3,15 @@ import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import { t } from '../../../i18n';
 import { formatPastDate } from '../../../lib';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useExerciseCatalog } from '../../logbook';
 import { formatExerciseList } from '../format';
-import { useCatalogSubscription } from '../progression/trainingContext';
 import { startUnplannedWorkout } from '../workout/workoutThunks';
 
 export function QuickStartList() {
   const dispatch = useAppDispatch();
   const lastDay = useAppSelector(selectLastTrainingDay);
-  useCatalogSubscription();
+  // An exercise outside a plan takes its equipment from the catalog.
+  useExerciseCatalog();
 
   return (
     <>

@@ -10,7 +10,7 @@ import {
   useListWorkoutPlansQuery,
 } from '../../../api';
 import { Banner, ErrorState, ScrollContent, TabScreen } from '../../../components';
-import { selectIsEntryCacheLoaded } from '../../../entries';
+import { findTarget, selectIsEntryCacheLoaded } from '../../../entries';
 import { t } from '../../../i18n';
 import { countDaysBetween, useToday } from '../../../lib';
 import { useAppSelector } from '../../../store/hooks';
@@ -64,11 +64,9 @@ export function TrainScreen() {
 }
 
 function useWeekSubtitle(count: number): string {
-  const goal = useListGoalsQuery().data?.results.find(
-    ({ metric, period, active }) => active && metric === 'training_days' && period === 'week',
-  );
-  return goal && count <= goal.target
-    ? t('training.week.withGoal', { completedCount: count, count: goal.target })
+  const target = findTarget(useListGoalsQuery().data?.results ?? [], 'training_days', 'week');
+  return target && count <= target
+    ? t('training.week.withGoal', { completedCount: count, count: target })
     : t('training.week.total', { count });
 }
 

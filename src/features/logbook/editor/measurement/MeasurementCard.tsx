@@ -4,10 +4,10 @@ import { useUnits } from '../../../../api';
 import { Field, Row, Text, TextInput } from '../../../../components';
 import type { Entry } from '../../../../entries';
 import { t } from '../../../../i18n';
-import { useToday } from '../../../../lib';
+import { joinDetails, useToday } from '../../../../lib';
 import { createThemedStyles, radius, spacing } from '../../../../theme';
 import { describeEntry } from '../../summary/describeEntry';
-import { formatDayName, joinDetails } from '../../summary/formatting';
+import { formatDayName } from '../../summary/formatting';
 import { usePreviousEntry } from '../EditedEntryContext';
 import { EntrySummaryCard } from '../EntrySummaryCard';
 

@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 
 import type { WorkoutForm } from './workoutForm';
 import { parseSets } from './workoutValues';
-import { Badge, MetricValue, Row } from '../../../../components';
+import { Badge, MetricValue, Row, useIsNarrowWindow } from '../../../../components';
 import {
   calculateVolume,
   estimateOneRepMax,
@@ -15,6 +14,7 @@ import {
   formatDuration,
   formatNumber,
   getDistanceUnit,
+  MISSING_VALUE,
   sumBy,
   type WeightUnit,
 } from '../../../../lib';
@@ -30,20 +30,17 @@ interface Statistic {
   unit?: string;
 }
 
-const NO_VALUE = '–';
-const MIN_WIDTH_FOR_LARGE_VALUES = 360;
-
 function listDistanceStatistics(sets: WorkoutSet[], unit: WeightUnit): Statistic[] {
   const { distanceM, durationSec, paceSec } = sumCardioSets(sets, unit);
   const pace =
     paceSec === null
-      ? { value: NO_VALUE }
+      ? { value: MISSING_VALUE }
       : { value: formatDuration(paceSec), unit: `/${getDistanceUnit(unit)}` };
   return [
     { label: t('logbook.workout.fields.distance'), ...describeDistance(distanceM, unit) },
     {
       label: t('logbook.workout.fields.duration'),
-      value: durationSec ? formatDuration(durationSec) : NO_VALUE,
+      value: durationSec ? formatDuration(durationSec) : MISSING_VALUE,
     },
     { label: t('logbook.workout.pace'), ...pace },
   ];
@@ -78,7 +75,7 @@ export function WorkoutSummaryCard({ form }: { form: WorkoutForm }) {
     control: form.control,
     name: ['exercise', 'trackingMode', 'unit', 'sets'],
   });
-  const valueSize = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_VALUES ? 'medium' : 'large';
+  const valueSize = useIsNarrowWindow() ? 'medium' : 'large';
   const isRecord = useRecordEntryIds().has(useEditedEntry().id);
   const loadType = useCatalogExercises().get(exercise)?.loadType ?? 'external';
   const sets = getWorkingSets(parseSets({ exercise, trackingMode, unit, sets: setValues }));
