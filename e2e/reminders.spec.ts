@@ -38,7 +38,7 @@ test('sends one plateau nudge, whose notification opens its message', async ({ p
   await pushPlateau(api);
   await openTab(page, 'Logbook');
 
-  await pressDevMenuButton(page, 'Run the nudge scan');
+  await pressDevMenuButton(page, /^Run the nudge scan/);
   await pressButton(page, /^Notification: A lift has stalled/);
 
   await expect(page.getByRole('tab', { name: 'Coach', selected: true })).toBeVisible();

@@ -4208,6 +4208,7 @@ components:
         nextFireAt:
           type: string
           format: date-time
+          nullable: true
           description: The time of a one-time reminder, or the DTSTART of `rrule`.
         adaptive:
           type: boolean
@@ -4636,6 +4637,7 @@ components:
         nextFireAt:
           type: string
           format: date-time
+          nullable: true
           description: The time of a one-time reminder, or the DTSTART of `rrule`.
         adaptive:
           type: boolean

@@ -1,7 +1,7 @@
 import { sendMessage } from '../support/chat';
 import { pressButton } from '../support/entries';
 import { expect, test } from '../support/fixtures';
-import { CARDIO_REQUEST, pressDevMenuButton, pushPlateau } from '../support/reminders';
+import { CARDIO_REQUEST, pushPlateau } from '../support/reminders';
 
 const UNUSUAL_REMINDERS = [
   {
@@ -30,9 +30,13 @@ test('reminder list and editor', async ({ page, signIn, captureScreen }) => {
   await page.getByText('Protein', { exact: true }).last().click();
   await pressButton(page, 'Save changes');
 
+  // The developer menu is drawn only in a wide window.
+  const phoneSize = page.viewportSize()!;
+  await page.setViewportSize({ width: 1280, height: 960 });
   await pressButton(page, 'Developer menu');
   await page.getByRole('switch', { name: 'Allow notifications' }).click();
   await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.setViewportSize(phoneSize);
   await captureScreen('reminders-denied');
 });
 
@@ -71,7 +75,7 @@ test('reminder and nudge in chat', async ({ page, signIn, captureScreen }) => {
   await captureScreen('reminders-chat');
 
   await pushPlateau(api);
-  await pressDevMenuButton(page, 'Run the nudge scan');
-  await expect(page.getByRole('button', { name: /^Notification/ })).toBeVisible();
+  await api.post('/dev/nudge-scan');
+  await expect(page.getByText(/has been flat/)).toBeVisible();
   await captureScreen('reminders-nudge');
 });

@@ -16,7 +16,7 @@ export async function pushPlateau(api: ApiClient): Promise<void> {
   );
 }
 
-export async function pressDevMenuButton(page: Page, name: string): Promise<void> {
+export async function pressDevMenuButton(page: Page, name: string | RegExp): Promise<void> {
   await pressButton(page, 'Developer menu');
   await pressButton(page, name);
 }

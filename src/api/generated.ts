@@ -2157,7 +2157,7 @@ export type ReminderInputRequest = {
   /** In the profile's time zone. Null for a one-time reminder. */
   rrule?: string | null;
   /** The time of a one-time reminder, or the DTSTART of `rrule`. */
-  nextFireAt?: string;
+  nextFireAt?: string | null;
   adaptive?: boolean;
   active?: boolean;
   conditionMetricKey?: string | null;
@@ -2167,7 +2167,7 @@ export type PatchedReminderInputRequest = {
   /** In the profile's time zone. Null for a one-time reminder. */
   rrule?: string | null;
   /** The time of a one-time reminder, or the DTSTART of `rrule`. */
-  nextFireAt?: string;
+  nextFireAt?: string | null;
   adaptive?: boolean;
   active?: boolean;
   conditionMetricKey?: string | null;

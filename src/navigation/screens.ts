@@ -3,6 +3,7 @@ import { type AuthRoutes, authScreens } from '../features/auth';
 import { type BillingRoutes, billingScreens } from '../features/billing';
 import { type ChatRoutes, chatScreens } from '../features/chat';
 import { type FoodRoutes, foodScreens } from '../features/foods';
+import { type ImportExportRoutes, importExportScreens } from '../features/importExport';
 import { type LegalRoutes, legalScreens, signInLegalScreens } from '../features/legal';
 import { type LogbookRoutes, logbookScreens } from '../features/logbook';
 import { type OnboardingRoutes, onboardingScreens } from '../features/onboarding';
@@ -15,15 +16,14 @@ export type StackRoutes = AuthRoutes &
   BillingRoutes &
   ChatRoutes &
   FoodRoutes &
+  ImportExportRoutes &
   LegalRoutes &
   LogbookRoutes &
   OnboardingRoutes &
   ProgressRoutes &
   ReminderRoutes &
   SettingsRoutes &
-  TrainingRoutes & {
-    Import: undefined;
-  };
+  TrainingRoutes;
 
 export const SIGNED_OUT_SCREENS: ScreenRegistry = { ...authScreens, ...signInLegalScreens };
 
@@ -33,6 +33,7 @@ export const SIGNED_IN_SCREENS: ScreenRegistry = {
   ...billingScreens,
   ...chatScreens,
   ...foodScreens,
+  ...importExportScreens,
   ...legalScreens,
   ...logbookScreens,
   ...progressScreens,

@@ -23,6 +23,7 @@ class ReminderInputSerializer(CamelCaseSerializer):
     next_fire_at = serializers.DateTimeField(
         source="starts_at",
         required=False,
+        allow_null=True,
         help_text="The time of a one-time reminder, or the DTSTART of `rrule`.",
         validators=[
             MinValueValidator(datetime(2020, 1, 1, tzinfo=UTC), PastScheduleError.message),
@@ -37,6 +38,8 @@ class ReminderInputSerializer(CamelCaseSerializer):
         return rule.upper().removeprefix("RRULE:").rstrip(";") or None if rule else None
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.get("starts_at") is None:
+            attrs.pop("starts_at", None)
         if not (self.partial or attrs.get("rrule") or attrs.get("starts_at")):
             raise serializers.ValidationError({"nextFireAt": "Choose a time."})
         return attrs

@@ -11,7 +11,7 @@ export const reminders = {
   },
   offline: {
     title: 'You’re offline',
-    message: 'Reminders still arrive. Reconnect to change them.',
+    message: 'Reminders still arrive. Reconnect to edit.',
   },
   permission: {
     badge: 'notifications off',

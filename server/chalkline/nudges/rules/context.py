@@ -11,10 +11,13 @@ from chalkline.analytics.formulas.daily_values import DailyValues
 from chalkline.analytics.formulas.plateau import Plateau
 from chalkline.analytics.metrics.registry import resolve_metric
 from chalkline.analytics.metrics.series import load_daily_values
+from chalkline.analytics.metrics.sources import build_date_filter
 from chalkline.coach.context import CommandContext
 from chalkline.coach.reply import Reply
 from chalkline.core.date_range import DateRange
 from chalkline.core.units import WeightUnit
+from chalkline.logbook.models import Entry
+from chalkline.logbook.payloads import EntryKind
 from chalkline.nudges.models import CoachNudge, NudgeReason
 
 COOLDOWN_DAYS = 7
@@ -47,6 +50,10 @@ class ScanContext(CommandContext):
     def load_recent_values(self, metric_key: str, day_count: int) -> DailyValues:
         metric = resolve_metric(self.user, metric_key)
         return load_daily_values(self.user, metric, self.get_recent_range(day_count))
+
+    def is_only_imported(self, kind: EntryKind, date_range: DateRange) -> bool:
+        entries = Entry.objects.filter_live(self.user).filter(build_date_filter(date_range))
+        return set(entries.filter(kind=kind).values_list("source", flat=True)) == {"import"}
 
     def was_sent(
         self, reason: NudgeReason, subject: str | None = None, day_count: int = COOLDOWN_DAYS

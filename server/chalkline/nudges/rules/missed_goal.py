@@ -39,10 +39,11 @@ def find_missed_goal_nudge(context: ScanContext) -> NudgeDraft | None:
     series = load_series(context.user, metrics, context.get_recent_range(HISTORY_DAYS))
     week = context.get_recent_range(1).get_preceding(DAYS_PER_WEEK)
     candidates = [collect_misses(goals[item.key], item, series[item.key], week) for item in metrics]
-    misses = max(candidates, key=lambda item: len(item.values), default=None)
-    if misses is None or len(misses.values) < MIN_MISS_COUNT:
-        return None
-    return NudgeDraft("missed_goal", build_reply(misses, week, context), [misses.metric.key])
+    for misses in sorted(candidates, key=lambda item: -len(item.values)):
+        metric, is_missed = misses.metric, len(misses.values) >= MIN_MISS_COUNT
+        if is_missed and not context.is_only_imported(metric.entry_kind, week):
+            return NudgeDraft("missed_goal", build_reply(misses, week, context), [metric.key])
+    return None
 
 
 def collect_misses(goal: Goal, metric: Metric, values: DailyValues, week: DateRange) -> GoalMisses:

@@ -11,13 +11,13 @@ from chalkline.coach.formatting import (
     format_list,
     format_number,
     format_quantity,
-    format_relative_day,
 )
 from chalkline.coach.reply import Reply
 from chalkline.logbook.models import Entry
 from chalkline.nudges.rules.context import NudgeDraft, ScanContext
 
 MAX_RECORD_AGE = timedelta(hours=72)
+MAX_LISTED_COUNT = 2
 
 
 def find_record_nudge(context: ScanContext) -> NudgeDraft | None:
@@ -52,9 +52,13 @@ def list_recent_records(context: ScanContext) -> list[RecordEvent]:
 
 def build_reply(records: list[RecordEvent], context: ScanContext) -> Reply:
     count = "a new personal record" if len(records) == 1 else f"{len(records)} personal records"
+    by_relative_gain = sorted(records, key=lambda item: -(item.improvement or 0) / item.value)
+    listed = by_relative_gain[:MAX_LISTED_COUNT]
+    separator = ", led by" if len(records) > len(listed) else ":"
+    descriptions = format_list(list(map(describe_record, listed)))
     return Reply(
-        [f"You set {emphasize_text(count)}: {format_list(list(map(describe_record, records)))}."],
-        build_evidence_cards([build_row(record, context) for record in records]),
+        [f"You set {emphasize_text(count)}{separator} {descriptions}."],
+        build_evidence_cards(list(map(build_row, listed))),
         closing_sentences=["Match that once more with clean reps before you go further."],
         follow_ups=build_follow_ups("Show my records"),
     )
@@ -65,9 +69,8 @@ def describe_record(record: RecordEvent) -> str:
     return f"{record.exercise} {load}for {record.reps}"
 
 
-def build_row(record: RecordEvent, context: ScanContext) -> EvidenceRow:
+def build_row(record: RecordEvent) -> EvidenceRow:
     measure = "Est. 1RM up" if record.type == "1rm_est" else "Up"
-    gain = format_number(record.improvement or 0)
-    subtitle = f"{measure} {gain} {format_relative_day(record.date, context.today)}"
+    subtitle = f"{measure} {format_quantity(record.improvement or 0, record.unit)}"
     title, value = capitalize_first(record.exercise), format_number(record.value)
     return EvidenceRow("workout", title, subtitle, value, record.unit, record.entry_id)

@@ -32,6 +32,8 @@ def find_recovery_nudge(context: ScanContext) -> NudgeDraft | None:
         return None
     if not context.load_recent_values("training_days", NIGHT_COUNT):
         return None
+    if context.is_only_imported("sleep", context.get_recent_range(NIGHT_COUNT)):
+        return None
     usual_hours = median_hours if has_deficit else None
     return NudgeDraft("recovery", build_reply(mean_hours, usual_hours, context))
 

@@ -94,6 +94,10 @@ def test_import_causes_no_nudge(api_client, user):
     post_goal(api_client, "training_days", 6, period="week")
     create_record(user, source="import")
     create_plateau(user, source="import")
+    post_goal(api_client, "protein_g", 160)
+    for age in range(4):
+        fields = {"days_ago": age, "source": "import"}
+        create_entries(user, build_meal(**fields), build_sleep(5, **fields))
 
     assert scan_user(user) is None
 

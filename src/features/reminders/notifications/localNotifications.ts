@@ -27,7 +27,7 @@ export function buildNudgeNotification({ id, messageId, reason, text }: Nudge): 
     title: t(`reminders.notification.${reason}`),
     body: text,
     fireAtMs: Date.now(),
-    url: `chalkline://coach/${messageId}`,
+    url: `chalkline://messages/${messageId}`,
   };
 }
 

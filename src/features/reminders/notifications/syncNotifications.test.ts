@@ -63,7 +63,7 @@ test('announces a nudge from the background task', async () => {
 
   await services.backgroundTask.runTask();
 
-  expect(services.push.scheduled.get()).toMatchObject([{ url: 'chalkline://coach/m' }]);
+  expect(services.push.scheduled.get()).toMatchObject([{ url: 'chalkline://messages/m' }]);
 });
 
 test('does not announce a nudge again after a restart', async () => {
