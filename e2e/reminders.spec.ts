@@ -1,6 +1,6 @@
 import { sendMessage } from './support/chat';
-import { pressButton, pushEntries } from './support/entries';
-import { expect, openTab, test } from './support/fixtures';
+import { pushEntries } from './support/entries';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 import { CARDIO_REQUEST, pressDevMenuButton, pushPlateau } from './support/reminders';
 import type { ReminderPage } from '../src/api/generated';
 

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { subWeeks } from 'date-fns';
 
 import type { ApiClient } from './apiClient';
-import { pressButton, pushEntries } from './entries';
+import { pushEntries } from './entries';
+import { pressButton } from './fixtures';
 
 export const CARDIO_REQUEST = 'Remind me Mon, Wed, Fri at 7am to do cardio';
 

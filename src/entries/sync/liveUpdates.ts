@@ -3,7 +3,14 @@ import { z } from 'zod';
 
 import { syncRequested } from './syncStatusSlice';
 import { getRetryDelayMs } from './syncWorker';
-import { addTagTypes, api, selectAccountId, selectIsForeground, selectIsOnline } from '../../api';
+import {
+  addTagTypes,
+  api,
+  selectAccountId,
+  selectIsForeground,
+  selectIsOnline,
+  UNCACHED,
+} from '../../api';
 import { parseJson } from '../../lib';
 import type { AppStartListening, AppThunk, RootState } from '../../store/hooks';
 
@@ -68,8 +75,7 @@ export function startLiveUpdates(startListening: AppStartListening): void {
         const hasOpened = await dispatch(receiveEvents(pause));
         failureCount = hasOpened ? 0 : failureCount + 1;
         // A refused handshake has no status. This request renews an expired token or signs out.
-        const options = { forceRefetch: true, subscribe: false };
-        await pause(dispatch(api.endpoints.getCapabilities.initiate(undefined, options)));
+        await pause(dispatch(api.endpoints.getCapabilities.initiate(undefined, UNCACHED)));
         await delay(getRetryDelayMs(failureCount));
       }
     },

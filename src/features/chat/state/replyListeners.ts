@@ -5,6 +5,7 @@ import {
   getErrorCode,
   selectAccountId,
   selectIsForeground,
+  UNCACHED,
 } from '../../../api';
 import { entriesReceived, messageSent } from '../../../entries';
 import type { AppStartListening, AppThunk, RootState } from '../../../store/hooks';
@@ -43,9 +44,7 @@ function pollReply(
     const accountId = selectAccountId(getState());
     while (selectAccountId(getState()) === accountId) {
       await delay(POLL_INTERVAL_MS);
-      const { data: turn, error } = await dispatch(
-        getChatTurn.initiate({ messageId }, { forceRefetch: true, subscribe: false }),
-      );
+      const { data: turn, error } = await dispatch(getChatTurn.initiate({ messageId }, UNCACHED));
       if (getErrorCode(error) === 'not_found') return;
       if (turn && !error && turn.status !== 'pending') {
         dispatch(entriesReceived(turn.entries));

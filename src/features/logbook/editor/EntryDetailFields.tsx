@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { DateTimeRow } from '../../../services/DateTimeRow';
 import { Button, ListGroup, ListRow, Sheet, TextField } from '../../../components';
 import { type Entry, MAX_NOTE_LENGTH } from '../../../entries';
 import { t } from '../../../i18n';
@@ -11,6 +10,7 @@ import {
   toLocalDate,
   useToday,
 } from '../../../lib';
+import { DateTimeRow } from '../../../services/DateTimeRow';
 import { formatDayName } from '../summary/formatting';
 
 export type EntryDetails = Pick<Entry, 'occurredAt' | 'localDate' | 'note'>;
@@ -20,7 +20,7 @@ interface EntryDetailFieldsProps {
   onChange: (details: EntryDetails) => void;
 }
 
-/** Owns its text, because a sheet's content receives new props one render late. */
+/** Keeps the text as it is typed, and reports it trimmed. */
 function NoteField({
   initialNote,
   onChange,
@@ -57,7 +57,7 @@ export function EntryDetailFields({ details, onChange }: EntryDetailFieldsProps)
   };
   const occurredAt = new Date(details.occurredAt);
 
-  function changeMoment(localDate: string, time: Date) {
+  function changeOccurredAt(localDate: string, time: Date) {
     onChange({
       ...details,
       localDate,
@@ -94,14 +94,14 @@ export function EntryDetailFields({ details, onChange }: EntryDetailFieldsProps)
             label={t('logbook.editor.date')}
             value={parseLocalDate(details.localDate)}
             maximumDate={parseLocalDate(today)}
-            onChange={(date) => changeMoment(toLocalDate(date), occurredAt)}
+            onChange={(date) => changeOccurredAt(toLocalDate(date), occurredAt)}
           />
           <DateTimeRow
             mode="time"
             icon="time-outline"
             label={t('logbook.editor.time')}
             value={occurredAt}
-            onChange={(time) => changeMoment(details.localDate, time)}
+            onChange={(time) => changeOccurredAt(details.localDate, time)}
           />
         </ListGroup>
       </Sheet>
