@@ -32,3 +32,27 @@ class PaymentProviderError(ApiError):
 class InvalidPaymentEventError(ApiError):
     code = "invalid_payment_event"
     message = "The event’s signature is not valid."
+
+
+class UpgradeRequiredError(ApiError):
+    status_code = status.HTTP_403_FORBIDDEN
+    code = "upgrade_required"
+    message = "Upgrade your plan to use this."
+
+
+class DailyLimitReachedError(ApiError):
+    status_code = status.HTTP_429_TOO_MANY_REQUESTS
+    code = "daily_limit_reached"
+    message = "Daily limit reached — resets at midnight or upgrade"
+
+
+class UploadLimitReachedError(ApiError):
+    status_code = status.HTTP_429_TOO_MANY_REQUESTS
+    code = "upload_limit_reached"
+    message = "Daily upload allowance reached — resets at midnight or upgrade"
+
+
+class PromoAttemptLimitReachedError(ApiError):
+    status_code = status.HTTP_429_TOO_MANY_REQUESTS
+    code = "rate_limited"
+    message = "Too many codes were tried. Try again tomorrow."

@@ -3,20 +3,11 @@
 from dataclasses import dataclass
 from typing import Literal
 
-from rest_framework import status
-
 from chalkline.accounts.models import PlanKey, User
-from chalkline.core.errors import ApiError
 
 PaidPlanKey = Literal["basic", "premium"]
 
 BYTES_PER_GB = 1_000_000_000
-
-
-class UpgradeRequiredError(ApiError):
-    status_code = status.HTTP_403_FORBIDDEN
-    code = "upgrade_required"
-    message = "Upgrade your plan to use this."
 
 
 @dataclass(frozen=True)

@@ -6,9 +6,13 @@ from typing import Literal
 from django.db.models import F
 from django.db.models.functions import Greatest
 from django.utils import timezone
-from rest_framework import status
 
 from chalkline.accounts.models import User
+from chalkline.billing.errors import (
+    DailyLimitReachedError,
+    PromoAttemptLimitReachedError,
+    UploadLimitReachedError,
+)
 from chalkline.billing.models import Usage
 from chalkline.billing.plans import get_subscription_plan
 from chalkline.core.errors import ApiError
@@ -16,24 +20,6 @@ from chalkline.core.errors import ApiError
 CounterName = Literal["flash_messages", "upload_bytes", "promo_attempts"]
 
 MAX_DAILY_PROMO_ATTEMPTS = 20
-
-
-class DailyLimitReachedError(ApiError):
-    status_code = status.HTTP_429_TOO_MANY_REQUESTS
-    code = "daily_limit_reached"
-    message = "Daily limit reached — resets at midnight or upgrade"
-
-
-class UploadLimitReachedError(ApiError):
-    status_code = status.HTTP_429_TOO_MANY_REQUESTS
-    code = "upload_limit_reached"
-    message = "Daily upload allowance reached — resets at midnight or upgrade"
-
-
-class PromoAttemptLimitReachedError(ApiError):
-    status_code = status.HTTP_429_TOO_MANY_REQUESTS
-    code = "rate_limited"
-    message = "Too many codes were tried. Try again tomorrow."
 
 
 def get_current_usage(user: User) -> Usage:

@@ -2,8 +2,8 @@ from rest_framework import serializers
 
 from chalkline.analytics.serializers.charts import ChartConfigSerializer, ChartSerializer
 from chalkline.core.serializers import CamelCaseSerializer, ChangesSerializer
+from chalkline.dashboards.errors import WidgetLimitError
 from chalkline.dashboards.models import MAX_TITLE_LENGTH, MAX_WIDGET_COUNT
-from chalkline.dashboards.services import WidgetLimitError
 from chalkline.dashboards.starters import WidgetConfig
 
 

@@ -4,8 +4,8 @@ from django.db import transaction
 
 from chalkline.accounts.models import User
 from chalkline.analytics.metrics.registry import rename_exercise_in_key
-from chalkline.core.errors import ApiError
 from chalkline.core.locks import acquire_transaction_lock
+from chalkline.dashboards.errors import DashboardLimitError, WidgetLimitError
 from chalkline.dashboards.models import (
     MAX_DASHBOARD_COUNT,
     MAX_WIDGET_COUNT,
@@ -14,16 +14,9 @@ from chalkline.dashboards.models import (
     Widget,
 )
 from chalkline.dashboards.starters import STARTER_TITLE, STARTER_WIDGETS, WidgetConfig
+from chalkline.events.publishing import publish_event
 
-
-class DashboardLimitError(ApiError):
-    code = "dashboard_limit_reached"
-    message = f"You can keep up to {MAX_DASHBOARD_COUNT} dashboards. Delete one to add another."
-
-
-class WidgetLimitError(ApiError):
-    code = "widget_limit_reached"
-    message = f"A dashboard holds up to {MAX_WIDGET_COUNT} widgets. Remove one to add another."
+DASHBOARDS_TAG = "dashboards"
 
 
 def ensure_starter_dashboard(user: User) -> None:
@@ -40,7 +33,7 @@ def ensure_starter_dashboard(user: User) -> None:
 
 
 def delete_unedited_starter(user: User) -> None:
-    """Make way for restored dashboards, which can include a starter of their own."""
+    """Call before restoring dashboards, which can include a starter of their own."""
     DashboardSetup.objects.get_or_create(user=user)
     starter = user.dashboards.filter(title=STARTER_TITLE, created_at=user.profile.created_at)
     starter_configs = STARTER_WIDGETS[user.profile.goal_type]
@@ -50,7 +43,7 @@ def delete_unedited_starter(user: User) -> None:
 
 
 def reset_starter_dashboard(user: User) -> None:
-    """Give the starter back to a user who is left with no dashboard."""
+    """Let `ensure_starter_dashboard` run again if `user` has no dashboard."""
     if not user.dashboards.exists():
         DashboardSetup.objects.filter(user=user).delete()
 
@@ -62,6 +55,7 @@ def create_dashboard(*, user: User, title: str, widgets: Sequence[WidgetConfig] 
         raise DashboardLimitError
     dashboard = user.dashboards.create(title=title)
     create_widgets(dashboard, widgets)
+    publish_event(user.id, DASHBOARDS_TAG)
     return dashboard
 
 
@@ -77,6 +71,12 @@ def update_dashboard(
     if widgets is not None:
         dashboard.widgets.all().delete()
         create_widgets(dashboard, widgets)
+    publish_event(dashboard.user_id, DASHBOARDS_TAG)
+
+
+def delete_dashboard(*, dashboard: Dashboard) -> None:
+    dashboard.delete()
+    publish_event(dashboard.user_id, DASHBOARDS_TAG)
 
 
 @transaction.atomic
@@ -89,6 +89,7 @@ def add_widget(*, dashboard: Dashboard, config: WidgetConfig) -> None:
     if widget_count >= MAX_WIDGET_COUNT:
         raise WidgetLimitError
     dashboard.widgets.create(index=widget_count, **config)
+    publish_event(dashboard.user_id, DASHBOARDS_TAG)
 
 
 def rename_exercise_in_widgets(*, user: User, old_name: str, new_name: str) -> None:

@@ -25,7 +25,7 @@ def build_detail_response(dashboard: Dashboard, status_code: int = status.HTTP_2
     )
 
 
-@extend_schema(tags=["dashboards"])
+@extend_schema(tags=[services.DASHBOARDS_TAG])
 class DashboardListView(AuthenticatedView):
     @extend_schema(
         operation_id="list_dashboards", responses=build_page_serializer(DashboardSerializer)
@@ -46,7 +46,7 @@ class DashboardListView(AuthenticatedView):
         return build_detail_response(dashboard, status.HTTP_201_CREATED)
 
 
-@extend_schema(tags=["dashboards"], responses=DashboardDetailSerializer)
+@extend_schema(tags=[services.DASHBOARDS_TAG], responses=DashboardDetailSerializer)
 class DashboardView(AuthenticatedView):
     @extend_schema(operation_id="get_dashboard")
     def get(self, request: Request, id: UUID) -> Response:
@@ -63,7 +63,7 @@ class DashboardView(AuthenticatedView):
 
     @extend_schema(operation_id="delete_dashboard", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:
-        selectors.get_dashboard(self.user, id).delete()
+        services.delete_dashboard(dashboard=selectors.get_dashboard(self.user, id))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     def update_dashboard(
@@ -77,7 +77,7 @@ class DashboardView(AuthenticatedView):
 class WidgetListView(AuthenticatedView):
     @extend_schema(
         operation_id="add_widget",
-        tags=["dashboards"],
+        tags=[services.DASHBOARDS_TAG],
         request=ChartConfigSerializer,
         responses={201: DashboardDetailSerializer},
     )

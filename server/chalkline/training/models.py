@@ -15,6 +15,7 @@ SessionState = Literal["idle", "active", "resting", "completed", "abandoned"]
 
 OPEN_STATES = ("idle", "active", "resting")
 MAX_TITLE_LENGTH = 80
+MAX_PLAN_COUNT = 100
 
 
 class WorkoutPlan(models.Model):

@@ -9,14 +9,10 @@ from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
 from chalkline.parsing.commands.training import PlanStepValues
 from chalkline.parsing.exercises import resolve_exercise_name
-from chalkline.training.models import WorkoutPlan, WorkoutPlanStep
+from chalkline.training.errors import PlanLimitError
+from chalkline.training.models import MAX_PLAN_COUNT, WorkoutPlan, WorkoutPlanStep
 from chalkline.training.selectors import get_workout_plan
-from chalkline.training.validation import (
-    MAX_PLAN_COUNT,
-    PlanLimitError,
-    validate_steps,
-    validate_title,
-)
+from chalkline.training.validation import validate_steps, validate_title
 
 PLANS_TAG = "workoutPlans"
 

@@ -9,19 +9,14 @@ from django.db.models import F
 from django.utils.timezone import now
 
 from chalkline.accounts.models import User
-from chalkline.core.errors import ApiError
 from chalkline.events.publishing import publish_event
+from chalkline.training.errors import WorkoutInProgressError
 from chalkline.training.models import OPEN_STATES, WorkoutPlan, WorkoutSession
 from chalkline.training.services import lock_training
 
 SESSIONS_TAG = "workoutSessions"
 INACTIVITY_TIMEOUT = timedelta(hours=3)
 MAX_SESSION_COUNT = 5_000
-
-
-class WorkoutInProgressError(ApiError):
-    status_code = 409
-    code = "workout_in_progress"
 
 
 def abandon_inactive_sessions(*, user: User) -> None:

@@ -3,24 +3,14 @@
 from collections.abc import Sequence
 
 from chalkline.core.bounds import LOAD, MAX_KEY_LENGTH, REPS, Bounds
-from chalkline.core.errors import ApiError
 from chalkline.parsing.commands.training import PlanStepValues
+from chalkline.training.errors import InvalidPlanError
 from chalkline.training.models import MAX_TITLE_LENGTH
 
-MAX_PLAN_COUNT = 100
 MAX_STEP_COUNT = 30
 SETS = Bounds(1, 20)
 SET_DURATION_SEC = Bounds(1, 7_200)
 REST_SEC = Bounds(0, 900)
-
-
-class InvalidPlanError(ApiError):
-    code = "invalid_input"
-
-
-class PlanLimitError(ApiError):
-    code = "limit_reached"
-    message = f"You can keep up to {MAX_PLAN_COUNT} plans. Delete one to make room."
 
 
 def validate_step(step: PlanStepValues) -> None:

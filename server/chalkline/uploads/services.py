@@ -7,7 +7,8 @@ from django.core.files.uploadedfile import UploadedFile
 from django.db import IntegrityError
 
 from chalkline.accounts.models import User
-from chalkline.billing.plans import UpgradeRequiredError, get_subscription_plan
+from chalkline.billing.errors import UpgradeRequiredError
+from chalkline.billing.plans import get_subscription_plan
 from chalkline.billing.quotas import consume_upload_quota, refund_upload_quota
 from chalkline.core.connections import release_database_connection
 from chalkline.uploads.errors import FileTooLargeError

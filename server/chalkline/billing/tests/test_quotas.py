@@ -3,10 +3,9 @@ from datetime import datetime
 import pytest
 
 from chalkline.accounts.tests.builders import create_api_client, set_profile
+from chalkline.billing.errors import DailyLimitReachedError, UploadLimitReachedError
 from chalkline.billing.plans import BYTES_PER_GB
 from chalkline.billing.quotas import (
-    DailyLimitReachedError,
-    UploadLimitReachedError,
     consume_message_quota,
     consume_upload_quota,
     get_current_usage,

@@ -8,7 +8,8 @@ from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from chalkline.accounts.models import User
-from chalkline.billing.quotas import DailyLimitReachedError, consume_message_quota
+from chalkline.billing.errors import DailyLimitReachedError
+from chalkline.billing.quotas import consume_message_quota
 from chalkline.coach.errors import AttachmentNotFoundError, TranscriptionError
 from chalkline.coach.interpretation import interpret_message
 from chalkline.coach.llm.routing import select_llm_role

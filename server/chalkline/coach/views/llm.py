@@ -6,7 +6,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chalkline.accounts.views import AuthenticatedView
-from chalkline.billing.plans import UpgradeRequiredError, get_subscription_plan
+from chalkline.billing.errors import UpgradeRequiredError
+from chalkline.billing.plans import get_subscription_plan
 from chalkline.coach.errors import SpeechUnavailableError
 from chalkline.coach.llm.endpoints import LlmRole, can_use_llm, is_llm_configured
 from chalkline.coach.selectors import get_coach_message, has_speech
