@@ -45,6 +45,7 @@ _SPELLING_REWRITES = compile_rewrites(
     (r"\*\*|__", ""),
     (r"(?<=[\w)])--+(?=\w)", " - "),
     (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
+    (r"(\d ?)pds?\b", r"\1lb"),
     (r"(?<=\d )twice\b", "2 times"),
     (r"\ba couple (?:of )?(?=(?:more )?sets|singles|doubles|triples|hours|miles)", "2 "),
     (r"\b(?:a|1) (mile|km|kilomet[er]+) and (?:a )?half\b", r"1.5 \1"),

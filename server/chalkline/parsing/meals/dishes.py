@@ -36,8 +36,10 @@ def read_shells(phrases: list[Phrase]) -> None:
 def is_recipe(title: Phrase, phrases: list[Phrase]) -> bool:
     """Return whether `phrases` measure the ingredients of the dish that `title` names."""
     groups = _list_ingredient_groups(title)
-    ingredient_count = sum(phrase.group in groups and _is_measured(phrase) for phrase in phrases)
-    return ingredient_count > 1 and not (title.amounts or title.figures)
+    ingredients = [phrase for phrase in phrases if phrase.group in groups and _is_measured(phrase)]
+    if not ingredients or title.amounts or title.figures:
+        return False
+    return len(ingredients) > 1 or (len(groups) == 1 and ingredients[0] is phrases[0])
 
 
 def _list_ingredient_groups(dish: Phrase) -> tuple[str, ...]:

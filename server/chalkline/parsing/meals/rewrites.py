@@ -10,6 +10,8 @@ _REWRITES = compile_rewrites(
     (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
     (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)", r"\1"),
     (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
+    # The "(4)" of "1 cup rice (4)" counts diet points, since the amount is already given.
+    (r"(\d[a-z ]{2,40}) \(\d(?:\.5)?\)", r"\1"),
     # Headings.
     (rf"{_CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
     (rf"{_CLAUSE_START}l ?[:=-] ", "lunch: "),

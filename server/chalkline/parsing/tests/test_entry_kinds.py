@@ -20,6 +20,7 @@ from chalkline.parsing.tests.helpers import parse_command, parse_text
         ("ran 9 easy km including 5x200m", ("running", 9000, None)),
         ("25m run", ("running", None, 1500)),
         ("row 2500m 10:15", ("rowing", 2500, 615)),
+        ("row 5k 21'15\"", ("rowing", 5000, 1275)),
         ("50 min bike 400 cal", ("cycling", None, 3000)),
         ("hiked 2 hours, 600m elevation", ("hiking", None, 7200)),
         ("walked the dog for half an hour", ("walking", None, 1800)),

@@ -45,6 +45,9 @@ def describe_items(text, units="lb"):
         ("sausages", ["2 sausages"]),
         ("apple slices", ["apple"]),
         ("2 bannanas", ["2 bananas"]),
+        ("1 c. rice", ["1 cup rice"]),
+        ("1c rice (4), 2 eggs (3)", ["1 cup rice", "2 eggs"]),
+        ("eggs (3)", ["3 eggs"]),
     ],
 )
 def test_amount_is_read(text, expected):
@@ -72,10 +75,32 @@ def test_amount_is_read(text, expected):
         ("skipped the fries, just had a burger", ["1 burger"]),
         ("2 tacos from taco bell on the way home", ["2 tacos"]),
         ("rice and 200g zorblax", ["rice", "200 g zorblax"]),
+        ("90g tuna, 20g cheese, wrap", ["90 g tuna", "20 g cheese", "tortilla wrap"]),
+        ("tuna wrap, 20g cheese", ["tuna wrap", "20 g cheese"]),
+        ("omelette\n3 eggs\n30g cheese", ["3 eggs", "30 g cheese"]),
+        ("ham, onion and mushroom pizza", ["ham and onion and mushroom pizza"]),
     ],
 )
 def test_foods_are_separated(text, expected):
     assert describe_items(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("1 cup rice, no wait 1/2 cup", ["0.5 cup rice"]),
+        ("2 eggs, sorry 3, and toast", ["3 eggs", "toast"]),
+        ("80g oats and 2 plums, make that 60g", ["60 g oats", "2 plums"]),
+        ("toast and an apple, I mean a pear", ["toast", "1 pear"]),
+    ],
+)
+def test_self_correction_replaces_the_mistake(text, expected):
+    assert describe_items(text) == expected
+
+
+@pytest.mark.parametrize("text", ["bagel with butter: 340 kcal", "340 kcal - bagel, butter"])
+def test_figure_for_a_whole_line_gives_one_item(text):
+    assert [item.stated for item in read_meals(text)[0].items] == [Nutrients(kcal=340)]
 
 
 @pytest.mark.parametrize(("units", "expected"), [("lb", "chips"), ("kg", "fries")])

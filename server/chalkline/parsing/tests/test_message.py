@@ -82,6 +82,7 @@ FRAGMENTS = [
         ("dave benched 140x3 and I did 100x5", [LogWorkout]),
         ("my usual breakfast", [RepeatMeal]),
         ("flapjack, 300 cals", [LogMeal]),
+        ("a hot dog and some baby carrots", [LogMeal]),
     ],
 )
 def test_reads_each_kind_in_the_order_written(text, expected):

@@ -63,6 +63,16 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command, parse_te
         ("\nSets: 2\nReps: 7\nWeight: 65", "65x7 65x7"),
         ("2x8\n70x8\n70x6", "70x8 70x6"),
         ("\n1) 90x5\nfelt clean\n2) 95x3", "90x5 95x3"),
+        ("90kg (198lb) x 5", "90x5"),
+        ("12@50 x 2", "50x12 50x12"),
+        ("4 @ 70, 3 @ 80 x 2", "70x4 80x3 80x3"),
+        ("5 @ 70% of max = 85", "85x5"),
+        ("2 work sets of 6 at 85", "85x6 85x6"),
+        ("70kg\nSet 1 x 11\nSet 2 x 9", "70x11 70x9"),
+        ("115x3 (9)", "115x3"),
+        ("80x3 with 2 chains", "80x3"),
+        ("90x5 (my spotter touched the bar on 2 of them)", "90x5"),
+        ("90x5 which honestly surprised me after 3 bad nights", "90x5"),
     ],
 )
 def test_reads_the_sets_of_a_loaded_exercise(notation, expected):
@@ -84,6 +94,7 @@ def test_reads_the_sets_of_a_loaded_exercise(notation, expected):
         ("db bench 32s x 7", "32x7"),
         ("lateral raise 8x15, 10x12", "8x15 10x12"),
         ("2 rounds: 12 burpees", "0x12 0x12"),
+        ("dips BWx9, 10x6, 15x4", "0x9 10x6 15x4"),
     ],
 )
 def test_reads_body_weight_and_dumbbell_sets(text, expected):
@@ -130,6 +141,9 @@ def test_reads_a_hold_in_seconds(text):
         "ohp 45x6 chins 8",
         "OHP:\n45kg x 6\n\nChin ups:\n8",
         "OHP 45x6 | rows skipped | chins x8",
+        "OHP, chins: 45x6, 1x8",
+        "Exercise | Sets | Reps | Weight\n--- | --- | --- | ---\nOHP | 1 | 6 | 45\nChins | 1 | 8 | -",
+        "Lift,Kg,Reps,Notes\nOHP,45,6,2 to spare\nChins,,8,",
     ],
 )
 def test_splits_a_session_into_exercises(text):
@@ -148,6 +162,32 @@ def test_shares_a_scheme_between_exercises():
     commands = parse_text("chins and dips 2x6 each").commands
 
     assert [format_sets(command.sets) for command in commands] == ["0x6 0x6", "0x6 0x6"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "bench | 2 | 6 | 85",
+        "| Exercise | Load | Reps | Sets |\n|---|---|---|---|\n| Bench | 85 | 6 | 2 |",
+        "Exercise Sets Reps Weight\nBench press 2 6 85",
+        "Exercise | Weight | Set 1 | Set 2\nBench | 85 | 6 | 6",
+    ],
+)
+def test_reads_a_table(text):
+    result = parse_text(text)
+
+    assert [format_sets(command.sets) for command in result.commands] == ["85x6 85x6"]
+    assert result.is_complete
+
+
+def test_shared_list_with_no_pairing_is_left_unparsed():
+    result = parse_text("squat, bench: 120x3, 110x3, 90x5")
+
+    assert (result.commands, result.is_complete) == ([], False)
+
+
+def test_keeps_the_whole_name_of_an_unknown_exercise():
+    assert parse_command("my zork press 2x8 40kg").exercise == "zork press"
 
 
 def test_gives_both_readings_of_a_light_pair():
