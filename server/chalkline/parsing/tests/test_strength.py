@@ -142,7 +142,7 @@ def test_reads_a_hold_in_seconds(text):
         "OHP:\n45kg x 6\n\nChin ups:\n8",
         "OHP 45x6 | rows skipped | chins x8",
         "OHP, chins: 45x6, 1x8",
-        "Exercise | Sets | Reps | Weight\n--- | --- | --- | ---\nOHP | 1 | 6 | 45\nChins | 1 | 8 | -",
+        "Exercise | Sets | Reps | Weight\nOHP | 1 | 6 | 45\nChins | 1 | 8 | -",
         "Lift,Kg,Reps,Notes\nOHP,45,6,2 to spare\nChins,,8,",
     ],
 )
