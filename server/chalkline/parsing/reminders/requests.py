@@ -24,6 +24,8 @@ _LISTING = re.compile(
     r"|(?:when|what)(?:'?s| is| time is) my (?:\w+ ){0,2}reminder\W*"
 )
 _NEXT_REQUEST = re.compile(r",? (?:and|then|also)(?: also| then)? (?=remind me)")
+# "Make it 105" corrects a set, although 105 could also be five past one.
+_LOAD = re.compile(r"\b\d{3}\W*$")
 _FOLLOW_UP_START = re.compile(
     r"(?:(?:actually|no|ok|sorry|oops|i meant?|how about|try)\b\W*)*(?P<rest>(?:"
     r"(?:[a-z]+ ){1,4}(?P<pronoun>it|that(?: 1)?)\b"
@@ -64,7 +66,7 @@ def parse_reminder_follow_up(sentence: str, context: ParseContext) -> Sequence[C
 def _parse_elliptical_change(sentence: str, context: ParseContext) -> Command | None:
     """Read "cancel it", "make that 8pm" or a bare "tomorrow at 5" as if it named a reminder."""
     match = _FOLLOW_UP_START.fullmatch(sentence) if len(sentence) <= MAX_FOLLOW_UP_LENGTH else None
-    if not match:
+    if not match or _LOAD.search(sentence):
         return None
     if match["pronoun"]:
         text = re.sub(rf"\b{match['pronoun']}\b", "the reminder", match["rest"], count=1)
