@@ -29,13 +29,16 @@ class RequestLogMiddleware:
 
 
 class RedactionFilter(logging.Filter):
-    """Remove request paths and exception messages from the records of any library."""
+    """Remove request paths and the text of exceptions and warnings from every record."""
 
     def filter(self, record: logging.LogRecord) -> bool:
         # Celery attaches a task's arguments and formatted traceback as `data`.
         vars(record).pop("data", None)
         if isinstance(request := vars(record).pop("request", None), HttpRequest):
             record.msg, record.args = "%s %s failed", (request.method, get_route(request))
+        if record.name == "py.warnings":
+            # Of "<file>:<line>: <category>: <text>", the text can quote a value.
+            record.msg, record.args = ": ".join(record.getMessage().split(": ")[:2]), None
         if record.exc_info and (error := record.exc_info[1]):
             record.msg, record.args = redact_error(record.getMessage(), error), None
             record.exc_text = format_stack(error, record.exc_info[2])
