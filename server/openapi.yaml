@@ -1589,7 +1589,7 @@ paths:
       responses:
         '200':
           content:
-            application/octet-stream:
+            '*/*':
               schema:
                 type: string
                 format: binary

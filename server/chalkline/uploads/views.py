@@ -49,7 +49,7 @@ class UploadContentView(DownloadView):
     @extend_schema(
         operation_id="download_upload",
         tags=["uploads"],
-        responses={(200, "application/octet-stream"): OpenApiTypes.BINARY},
+        responses={(200, "*/*"): OpenApiTypes.BINARY},
     )
     def get(self, request: Request, attachment_id: UUID) -> StreamingHttpResponse:
         attachment = get_attachment(self.user, attachment_id)

@@ -2,23 +2,26 @@
 
 import json
 from dataclasses import replace
+from datetime import datetime
 from typing import Any
 from zipfile import ZipFile, ZipInfo
-from zoneinfo import ZoneInfo
+
+from pydantic import ValidationError
 
 from chalkline.import_export.archive.collections import COLLECTIONS
 from chalkline.import_export.archive.layout import ACCOUNT_MEMBER, ARCHIVE_VERSION, ENTRIES_MEMBER
-from chalkline.import_export.errors import DamagedArchiveError, UnsupportedFileError
+from chalkline.import_export.errors import DamagedArchiveError, RowError, UnsupportedFileError
+from chalkline.import_export.formats.base import validate_entry
 from chalkline.import_export.reading import files
 from chalkline.import_export.types import JsonObject, ParsedFile, SkippedRowData
+from chalkline.logbook.entry_serializers import ENTRY_ADAPTER, PAYLOAD_NAMES
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.serializers import CustomMetricSerializer, EntrySerializer, parse_entry
-from chalkline.logbook.validation import InvalidEntryError
+from chalkline.logbook.serializers import CustomMetricSerializer
 
 MAX_ITEM_COUNT = 1_000
 
 
-def read_archive(archive: ZipFile, account_member: ZipInfo, zone: ZoneInfo) -> ParsedFile:
+def read_archive(archive: ZipFile, account_member: ZipInfo) -> ParsedFile:
     entries_name = account_member.filename.removesuffix(ACCOUNT_MEMBER) + ENTRIES_MEMBER
     if entries_name not in archive.namelist():
         raise DamagedArchiveError
@@ -26,24 +29,19 @@ def read_archive(archive: ZipFile, account_member: ZipInfo, zone: ZoneInfo) -> P
     # Messages, media and CSV files are never unpacked, so they do not count.
     files.check_unpacked_size([account_member, entries_member])
     account = parse_account(files.read_member(archive, account_member))
-    parsed = parse_entries(files.read_member(archive, entries_member), zone)
+    parsed = parse_entries(files.read_member(archive, entries_member))
     metrics = parse_custom_metrics(get_items(account, "customMetrics"))
     parsed.entries = [attach_metric_definition(entry, metrics) for entry in parsed.entries]
     parsed.items = {name: get_items(account, name) for name in COLLECTIONS}
     return parsed
 
 
-def parse_object(content: bytes) -> JsonObject | None:
-    try:
-        value = json.loads(content)
-    except (ValueError, RecursionError):
-        return None
-    return value if isinstance(value, dict) else None
-
-
 def parse_account(content: bytes) -> JsonObject:
-    account = parse_object(content)
-    if account is None or not isinstance(account.get("version"), int):
+    try:
+        account = json.loads(content)
+    except (ValueError, RecursionError) as error:
+        raise DamagedArchiveError from error
+    if not isinstance(account, dict) or not isinstance(account.get("version"), int):
         raise DamagedArchiveError
     if account["version"] > ARCHIVE_VERSION:
         raise UnsupportedFileError("This export is from a newer version of Chalkline.")
@@ -59,27 +57,39 @@ def get_items(account: JsonObject, name: str) -> list[JsonObject]:
     return items
 
 
-def parse_entries(content: bytes, zone: ZoneInfo) -> ParsedFile:
+def parse_entries(content: bytes) -> ParsedFile:
     files.check_line_count(content.count(b"\n"))
-    serializer = EntrySerializer(context={"zone": zone})
     entries_by_id, skipped_rows = {}, []
     for line_number, line in enumerate(content.split(b"\n"), start=1):
         if not line.strip():
             continue
         try:
-            entry = parse_entry_line(serializer, line)
+            entry = parse_entry(line)
             entries_by_id[entry.id] = entry
-        except InvalidEntryError as error:
+        except RowError as error:
             text = line.decode(errors="replace")
-            skipped_rows.append(SkippedRowData(ENTRIES_MEMBER, line_number, text, error.message))
+            skipped_rows.append(SkippedRowData(ENTRIES_MEMBER, line_number, text, str(error)))
     return ParsedFile("chalkline", list(entries_by_id.values()), skipped_rows)
 
 
-def parse_entry_line(serializer: EntrySerializer, line: bytes) -> EntryData:
-    item = parse_object(line)
-    if item is None:
-        raise InvalidEntryError("This line is damaged.")
-    return parse_entry(serializer, {**item, "source": "import", "deleted": False})
+def parse_entry(line: bytes) -> EntryData:
+    # `EntrySerializer` is too slow to preview years of entries within one request.
+    try:
+        entry = ENTRY_ADAPTER.validate_json(line)
+    except ValidationError:
+        entry = None
+    if entry is None or not is_well_formed(entry):
+        raise RowError("This entry is damaged.")
+    return validate_entry(replace(entry, source="import", deleted=False))
+
+
+def is_well_formed(entry: EntryData) -> bool:
+    """Return whether `entry` has one payload, and an offset on each of its times."""
+    times: list[datetime | None] = [entry.occurred_at]
+    if entry.measurement:
+        times += [entry.measurement.started_at, entry.measurement.ended_at]
+    payload_count = sum(bool(getattr(entry, name)) for name in PAYLOAD_NAMES)
+    return payload_count == 1 and all(time.tzinfo for time in times if time)
 
 
 def parse_custom_metrics(items: list[JsonObject]) -> dict[str, JsonObject]:

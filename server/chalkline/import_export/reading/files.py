@@ -15,6 +15,8 @@ ZIP_ERRORS = (BadZipFile, EOFError, NotImplementedError, RuntimeError, ValueErro
 # Members that identify an Excel, OpenDocument or Numbers file.
 SPREADSHEET_MEMBERS = {"xl/workbook.xml", "content.xml", "Index/Document.iwa"}
 MAX_CSV_MEMBER_COUNT = 200
+# Below `csv.field_size_limit()`, so that any one line can be parsed.
+MAX_LINE_LENGTH = 100_000
 
 
 def open_archive(content: bytes) -> ZipFile:
@@ -71,4 +73,7 @@ def decode_lines(content: bytes) -> list[str]:
     if not text or text.isspace():
         raise errors.EmptyFileError
     check_line_count(text.count("\n"))
-    return text.split("\n")
+    lines = text.split("\n")
+    if max(map(len, lines)) > MAX_LINE_LENGTH:
+        raise errors.UnsupportedFileError
+    return lines

@@ -23,7 +23,7 @@ def split_records(lines: list[str], delimiter: str, line_index: int = 0) -> Iter
                 yield Record(line_index, cells)
                 line_index = start_index + reader.line_num
         except csv.Error:
-            line = lines[line_index][: csv.field_size_limit()]
+            line = lines[line_index]
             cells = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
             yield Record(line_index, cells, is_malformed=True)
             line_index += 1

@@ -29,7 +29,7 @@ def read_upload(file_name: str, content: bytes, options: ReadOptions) -> ParsedF
 
 def read_zip(archive: ZipFile, options: ReadOptions) -> ParsedFile:
     if account_member := find_account_member(archive):
-        return read_archive(archive, account_member, options.zone)
+        return read_archive(archive, account_member)
     tables, skipped_files = [], []
     for member in files.list_csv_members(archive):
         content = files.read_member(archive, member)
