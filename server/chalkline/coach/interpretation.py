@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass, field, replace
 
+from chalkline.coach.answers.evidence import build_follow_ups
 from chalkline.coach.context import CommandContext, build_command_context
 from chalkline.coach.execution import is_query
 from chalkline.coach.formatting import format_list, quote_text
+from chalkline.coach.guidance.topics import GuidanceTopic, find_guidance_topic
 from chalkline.coach.models import Message
 from chalkline.coach.parse_context import build_parse_context
 from chalkline.coach.reply import FollowUp, Reply
@@ -12,7 +14,7 @@ from chalkline.coach.selectors import is_awaiting_meal_description
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.conversation import ReferToProfessional
 from chalkline.parsing.commands.meals import LogMeal
-from chalkline.parsing.commands.questions import DeclineQuestion
+from chalkline.parsing.commands.questions import DeclineQuestion, SuggestFood, SuggestLift
 from chalkline.parsing.conversation.safety import detect_safety_topic
 from chalkline.parsing.conversation.short_replies import parse_short_reply
 from chalkline.parsing.message import parse_message
@@ -22,6 +24,8 @@ MAX_QUOTED_PARTS = 3
 NOTHING_SAVED = "Nothing was saved to your logbook."
 PHOTO_QUESTION = "I’ve kept your photo. What’s on the plate, and roughly how much?"
 VIDEO_NOTICE = "I’ve kept your video, but I can’t review it right now."
+# A referral replaces these.
+ADVICE_COMMAND_TYPES = (DeclineQuestion, SuggestFood, SuggestLift)
 HELP_FOLLOW_UP = FollowUp("What can you do?", "What can you do?")
 
 
@@ -47,9 +51,21 @@ def interpret_message(message: Message) -> Interpretation:
         return Interpretation(context, [], Reply([PHOTO_QUESTION]), awaits_meal_description=True)
     if describes_photo(message, result):
         context = replace(context, source="photo")
+    is_unanswered = all(isinstance(command, DeclineQuestion) for command in result.commands)
+    if is_unanswered and (topic := find_guidance_topic(message.text)):
+        return interpret_guidance(topic, context)
     is_declined = any(isinstance(command, DeclineQuestion) for command in result.commands)
     is_complete = result.is_complete and not is_declined
     return Interpretation(context, result.commands, describe_unparsed(result), is_complete)
+
+
+def interpret_guidance(topic: GuidanceTopic, context: CommandContext) -> Interpretation:
+    """The result is incomplete, so that a model, where there is one, gives a personal answer."""
+    commands = [item for text in topic.questions for item in parse_text(text, context).commands]
+    remarks = Reply(follow_ups=build_follow_ups(*topic.follow_ups))
+    if topic.answer:
+        (remarks.closing_sentences if commands else remarks.sentences).append(topic.answer)
+    return Interpretation(context, commands, remarks, is_complete=False)
 
 
 def parse_text(text: str, context: CommandContext) -> ParseResult:
@@ -61,7 +77,8 @@ def parse_text(text: str, context: CommandContext) -> ParseResult:
     if topic := detect_safety_topic(text):
         # The referral answers the rest of the message, except parts with figures to log.
         unparsed = [part for part in result.unparsed if any(map(str.isdigit, part))]
-        return ParseResult([ReferToProfessional(topic=topic), *result.commands], unparsed)
+        commands = [item for item in result.commands if not isinstance(item, ADVICE_COMMAND_TYPES)]
+        return ParseResult([ReferToProfessional(topic=topic), *commands], unparsed)
     return result
 
 

@@ -86,6 +86,12 @@ def get_last_entry_ids(user: User) -> list[UUID]:
     return replies.values_list("entry_ids", flat=True).first() or []
 
 
+def find_last_shown_plan_id(user: User) -> str | None:
+    """Return the ID of the first workout plan in the latest reply."""
+    cards = filter_finished_replies(user).values_list("cards", flat=True).first() or []
+    return next((card["planId"] for card in cards if "planId" in card), None)
+
+
 def is_awaiting_meal_description(user: User) -> bool:
     replies = filter_finished_replies(user).filter(in_reply_to__isnull=False)
     return bool(replies.values_list("awaits_meal_description", flat=True).first())

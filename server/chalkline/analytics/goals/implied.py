@@ -2,6 +2,8 @@
 
 from collections.abc import Sequence
 
+from chalkline.accounts.models import User
+from chalkline.analytics.goals.progress import filter_goals
 from chalkline.analytics.models import Goal
 from chalkline.parsing.meals.energy import KCAL_PER_G_CARBS, KCAL_PER_G_FAT, compute_kcal
 
@@ -22,3 +24,9 @@ def list_implied_goals(goals: Sequence[Goal]) -> list[Goal]:
         for key, target in targets.items()
         if target >= 1 and key not in daily_targets
     ]
+
+
+def list_metric_goals(user: User, metric_key: str) -> list[Goal]:
+    """Return the active goals for `metric_key`, or without any, the implied ones."""
+    goals = list(user.goals.filter(active=True))
+    return filter_goals(goals, metric_key) or filter_goals(list_implied_goals(goals), metric_key)

@@ -13,8 +13,10 @@ from chalkline.logbook.models import Entry, Meal, WorkoutSet
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.selectors import load_entries
 from chalkline.parsing.commands.questions import SearchEntries
+from chalkline.parsing.questions.lexicon import FILLER_WORDS
 
 MAX_DAY_ENTRY_COUNT = 20
+MAX_SEARCH_WORD_COUNT = 5
 
 
 def handle_search_entries(command: SearchEntries, context: CommandContext) -> Reply:
@@ -23,8 +25,13 @@ def handle_search_entries(command: SearchEntries, context: CommandContext) -> Re
     scope = describe_searched_period(command.period, date_range, context.today)
     if command.kind:
         entries, scope = entries.filter(kind=command.kind), f"for {command.kind} {scope}"
+    if command.has_note:
+        entries, scope = entries.exclude(note=""), f"with a note {scope}"
     if command.text:
-        entries = entries.filter(build_text_filter(command.text, context))
+        # "The gym being busy" finds "Gym was busy".
+        words = [word for word in command.text.split() if word not in FILLER_WORDS]
+        for word in words[:MAX_SEARCH_WORD_COUNT] or [command.text]:
+            entries = entries.filter(build_text_filter(word, context))
         scope = f"with {quote_text(command.text)} {scope}"
     entry_count = entries.count()
     if not entry_count:
@@ -61,4 +68,5 @@ def build_text_filter(text: str, context: CommandContext) -> Q:
 def describe_entry(entry: EntryData, context: CommandContext) -> str:
     title, detail, quantity = summarize_entry(entry, context)
     parts = {"workout": [title, detail], "meal": [title, quantity]}.get(entry.kind)
-    return ", ".join(filter(None, parts or [title, quantity, detail]))
+    note = quote_text(entry.note) if entry.note else ""
+    return ", ".join(filter(None, [*(parts or [title, quantity, detail]), note]))

@@ -1,47 +1,54 @@
 """Answers about goals: what is left, and when a target weight will be reached."""
 
-from chalkline.analytics.goals.implied import list_implied_goals
+from dataclasses import replace
+
+from chalkline.analytics.goals.implied import list_metric_goals
 from chalkline.analytics.goals.progress import (
     GoalProgress,
-    filter_goals,
-    get_tracked_key,
     list_goal_progress,
 )
 from chalkline.analytics.metrics.registry import resolve_metric
-from chalkline.analytics.models import Goal
 from chalkline.coach.answers.evidence import (
     build_follow_ups,
-    build_metric_chart_card,
     build_metric_row,
 )
+from chalkline.coach.answers.goal_suggestions import suggest_goal
 from chalkline.coach.answers.metrics import handle_query_metric
-from chalkline.coach.answers.wording import format_value, get_noun
+from chalkline.coach.answers.wording import format_amount, format_value, get_noun
 from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards, build_goal_card
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import emphasize_text, format_count, format_date, format_quantity
-from chalkline.coach.reply import FollowUp, Reply
+from chalkline.coach.formatting import (
+    emphasize_text,
+    format_count,
+    format_date,
+    format_list,
+    format_quantity,
+)
+from chalkline.coach.reply import FollowUp, Reply, merge_replies
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
-from chalkline.parsing.commands.questions import QueryGoal, QueryMetric, QueryTarget
+from chalkline.parsing.commands.questions import QueryGoal, QueryMetric
 
-PROJECTION_CHART_DAYS = 90
 FOOD_FOLLOW_UP = FollowUp("What should I eat?", "What should I eat to reach my protein?")
 
 
 def handle_query_goal(command: QueryGoal, context: CommandContext) -> Reply:
-    goals = list(context.user.goals.filter(active=True))
-    if key := command.metric_key:
-        goals = filter_goals(goals, key) or filter_goals(list_implied_goals(goals), key)
+    if command.metric_key:
+        goals = list_metric_goals(context.user, command.metric_key)
+    else:
+        goals = list(context.user.goals.filter(active=True))
     if not goals:
         return build_no_goal_reply(command.metric_key, context)
     progress = list_goal_progress(context.user, goals, context.today)
-    progress.sort(key=lambda item: item.metric.is_level)
-    if len(goals) == 1 and goals[0].user_id:
+    progress.sort(key=lambda item: not item.metric.is_level)
+    if command.is_today_only:
+        progress = [item for item in progress if is_daily_amount(item)] or progress
+    if len(progress) == 1 and progress[0].goal.user_id:
         cards = [build_goal_card(progress[0])]
     else:
         cards = build_evidence_cards([build_goal_row(item, context) for item in progress])
     needs_protein = any(item.metric.key == "protein_g" and not item.is_met for item in progress)
     return Reply(
-        [describe_progress(item, context) for item in progress],
+        judge_planned_amount(command, progress[0]) + describe_goals(progress, context),
         cards,
         follow_ups=[FOOD_FOLLOW_UP] if needs_protein else build_follow_ups("How was my week?"),
     )
@@ -53,42 +60,58 @@ def build_no_goal_reply(metric_key: str | None, context: CommandContext) -> Repl
             "You haven’t set any goals yet. Tell me one, such as “aim for 3 workouts a week”."
         )
         return Reply([sentence], follow_ups=build_follow_ups("Aim for 3 workouts a week"))
-    reply = handle_query_metric(QueryMetric(metric_key=metric_key), context)
     noun = get_noun(resolve_metric(context.user, metric_key))
-    reply.sentences.insert(0, f"You haven’t set a goal for {noun} yet.")
-    return reply
+    replies = [
+        Reply([f"You haven’t set a goal for {noun} yet."]),
+        suggest_goal(metric_key, context),
+    ]
+    figures = handle_query_metric(QueryMetric(metric_key=metric_key), context)
+    return merge_replies([*replies, figures] if figures.cards else replies)
 
 
-def handle_query_target(command: QueryTarget, context: CommandContext) -> Reply:
-    goal = Goal(
-        metric=command.metric_key,
-        period="day",
-        target=command.target,
-        unit=command.unit or context.units,
-        direction="toward",
-        start_date=context.today,
-    )
-    [progress] = list_goal_progress(context.user, [goal], context.today)
-    if progress.current is None:
-        return Reply([f"You have no recent {get_noun(progress.metric)} logged."])
-    metric = resolve_metric(context.user, get_tracked_key(command.metric_key))
-    card = build_metric_chart_card(
-        metric, DateRange.from_end(context.today, PROJECTION_CHART_DAYS), context
-    )
-    return Reply([describe_progress(progress, context)], [card])
+def is_daily_amount(progress: GoalProgress) -> bool:
+    metric = progress.metric
+    return progress.goal.period == "day" and not metric.is_level and not metric.is_day_count
+
+
+def get_remainder(progress: GoalProgress) -> float:
+    return progress.target - (progress.current or 0)
+
+
+def judge_planned_amount(command: QueryGoal, progress: GoalProgress) -> list[str]:
+    if command.planned_amount is None or progress.goal.direction == "atLeast":
+        return []
+    excess = command.planned_amount - get_remainder(progress)
+    if excess <= 0:
+        return ["Yes, that fits."]
+    return [f"That would put you {format_value(progress.metric, excess)} over."]
+
+
+def describe_goals(progress: list[GoalProgress], context: CommandContext) -> list[str]:
+    """Describe each goal, but say what is left of several daily ones in one sentence."""
+    unfinished = [item for item in progress if is_daily_amount(item) and get_remainder(item) > 0]
+    if len(unfinished) < 2:
+        return [describe_progress(item, context) for item in progress]
+    amounts = [
+        emphasize_text(format_amount(item.metric, get_remainder(item))) for item in unfinished
+    ]
+    others = [describe_progress(item, context) for item in progress if item not in unfinished]
+    return [*others, f"You have {format_list(amounts)} left today."]
 
 
 def describe_progress(progress: GoalProgress, context: CommandContext) -> str:
     if progress.metric.is_level:
         return describe_level_progress(progress, context)
-    metric, is_weekly = progress.metric, progress.goal.period == "week"
-    heading = f"{metric.label} {'this week' if is_weekly else 'today'}"
+    metric, remainder = progress.metric, get_remainder(progress)
+    heading = f"{metric.label} {'this week' if progress.goal.period == 'week' else 'today'}"
+    if metric.is_day_count:
+        # "1 day left" would read as the time until the week ends.
+        metric = replace(metric, unit="")
     target = format_value(metric, progress.target)
     if progress.current is None:
         return f"{heading}: nothing logged yet, against a goal of {emphasize_text(target)}."
-    remaining = progress.target - progress.current
-    balance = f"{format_value(metric, abs(remaining))} {'left' if remaining > 0 else 'over'}"
-    if remaining <= 0 and progress.goal.direction == "atLeast":
+    balance = f"{format_value(metric, abs(remainder))} {'left' if remainder > 0 else 'over'}"
+    if remainder <= 0 and progress.goal.direction == "atLeast":
         balance = "goal met"
     current = format_value(metric, progress.current)
     return f"{heading}: {current} of {target}, {emphasize_text(balance)}."
@@ -109,7 +132,8 @@ def describe_level_progress(progress: GoalProgress, context: CommandContext) -> 
 
 def describe_projection(progress: GoalProgress, context: CommandContext) -> str:
     if progress.weekly_rate is None:
-        return ""
+        is_weight = progress.metric.entry_kind == "weight"
+        return " After a week of weigh-ins, I can give you a date." if is_weight else ""
     if progress.projected_date is None:
         return " It hasn’t moved that way enough in the last three weeks for me to give a date."
     rate = format_quantity(abs(progress.weekly_rate), progress.metric.unit, 2)

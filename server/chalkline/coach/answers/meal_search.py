@@ -12,6 +12,7 @@ from chalkline.core.date_range import DateRange
 from chalkline.logbook.models import Meal
 from chalkline.parsing.commands.questions import SearchMeals
 from chalkline.parsing.meals.words import split_words
+from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY, list_food_groups
 
 MEAL_COLUMNS = ("entry_id", "local_date", "occurred_at", "name", "items")
 AMOUNT_COLUMNS = ("grams", "kcal", "protein_g", "carbs_g", "fat_g")
@@ -20,13 +21,14 @@ AMOUNT_COLUMNS = ("grams", "kcal", "protein_g", "carbs_g", "fat_g")
 class MealTime(NamedTuple):
     hours: range
     label: str
+    noun: str
 
 
 MEAL_TIMES = {
-    "breakfast": MealTime(range(11), "before 11:00"),
-    "lunch": MealTime(range(11, 15), "between 11:00 and 15:00"),
-    "afternoon": MealTime(range(12, 17), "between 12:00 and 17:00"),
-    "dinner": MealTime(range(17, 24), "after 17:00"),
+    "breakfast": MealTime(range(11), "before 11:00", "breakfast"),
+    "lunch": MealTime(range(11, 15), "between 11:00 and 15:00", "lunch"),
+    "afternoon": MealTime(range(12, 17), "between 12:00 and 17:00", "afternoon meal"),
+    "dinner": MealTime(range(17, 24), "after 17:00", "dinner"),
 }
 
 
@@ -59,7 +61,7 @@ def search_meals(command: SearchMeals, date_range: DateRange, user: User) -> lis
 
 
 def match_meal(row: Mapping[str, Any], food: str | None) -> MealMatch | None:
-    items = [item for item in row["items"] if food and has_words(item["name"], food)]
+    items = [item for item in row["items"] if food and is_food(item["name"], food)]
     food_names = [item["name"] for item in row["items"]]
     if food and not items and not has_words(" ".join([row["name"], *food_names]), food):
         return None
@@ -70,6 +72,14 @@ def match_meal(row: Mapping[str, Any], food: str | None) -> MealMatch | None:
         row["items"] or [row],
         items or [row],
         bool(items),
+    )
+
+
+@lru_cache(maxsize=4096)
+def is_food(name: str, food: str) -> bool:
+    """Return whether `name` has the words of `food`, or is one of its kind, as salmon is fish."""
+    return has_words(name, food) or not list_food_groups(name).isdisjoint(
+        GROUPS_BY_CATEGORY.get(food, ())
     )
 
 

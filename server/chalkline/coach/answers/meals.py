@@ -38,15 +38,22 @@ def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
     if not matches:
         return Reply([f"You’ve logged no meal{scope}."])
 
-    if command.selection == "all":
+    if command.selection == "all" and len(matches) == 1 and command.meal_time and not command.food:
+        day = describe_day(matches[0].local_date, context.today)
+        noun, name = MEAL_TIMES[command.meal_time].noun, emphasize_text(matches[0].name)
+        sentences = [f"Your {noun} {day} was {name}, with {describe_nutrients(command, matches)}."]
+    elif command.selection == "all":
         sentences = describe_all(command, matches, scope, context)
+    elif command.selection == "average":
+        means = describe_nutrients(command, matches, len(matches))
+        sentences = [f"Your {format_count(len(matches), 'meal')}{scope} averaged {means}."]
     elif command.selection == "frequent" and command.nutrients:
         sentences = [describe_sources(command.nutrients[0], matches, scope)]
     elif command.selection == "frequent":
         sentences = describe_frequent(matches, scope)
     else:
         matches = [select_meal(command, matches)]
-        sentences = describe_one(command, matches[0], scope, context)
+        sentences = describe_one(command, matches[0], scope.removesuffix(" so far"), context)
     meals = Meal.objects.filter(entry_id__in=[item.entry_id for item in matches[-MAX_ROW_COUNT:]])
     cards = build_entry_cards(list_latest_entries(context.user, meals, MAX_ROW_COUNT), context)
     return Reply(sentences, cards, follow_ups=build_follow_ups("What’s left today?"))

@@ -11,10 +11,12 @@ from chalkline.analytics.metrics.registry import resolve_metric
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
 from chalkline.coach.answers.evidence import build_metric_chart_card, list_metric_follow_ups
 from chalkline.coach.answers.figures import amounts, counts, extremes, levels
+from chalkline.coach.answers.figures.comparisons import describe_comparison, describe_periods
 from chalkline.coach.answers.figures.conditions import require_conversion_factor
+from chalkline.coach.answers.figures.counts import COUNT_OPERATIONS
 from chalkline.coach.answers.figures.sample import Finding, Sample, load_sample
 from chalkline.coach.answers.periods import build_recent_period
-from chalkline.coach.answers.wording import describe_difference, format_value
+from chalkline.coach.answers.wording import describe_how_to_log, format_value
 from chalkline.coach.cards.base import Card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text
@@ -22,7 +24,6 @@ from chalkline.coach.reply import Reply
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange, get_week_start
 from chalkline.parsing.commands.questions import DaySelection, Period, QueryMetric
 
-COUNT_OPERATIONS = ("count_days", "count_missed_days")
 CHART_AGGREGATIONS = {"total": "sum", "average": "avg", "highest": "max", "change": "last"}
 
 
@@ -40,7 +41,7 @@ def find_summary(sample: Sample, query: QueryMetric) -> Finding:
     average = amounts.find_average(sample, query)
     if not sample.is_additive or len(query.periods) != 1 or query.days:
         return average
-    total = format_value(metric, sum(sample.values.values()))
+    total = emphasize_text(format_value(metric, sum(sample.values.values())))
     return replace(average, sentences=[*average.sentences, f"The total is {total}."])
 
 
@@ -70,15 +71,16 @@ def handle_query_metric(command: QueryMetric, context: CommandContext) -> Reply:
     samples = [load_sample(context, metric, *scope) for scope in product(periods, selections)]
     if not query.periods and not query.days:
         samples = [sample for sample in samples if sample.values] or samples[-1:]
-    findings = [compute_finding(sample, query) for sample in samples]
-
-    sentences = [sentence for finding in findings for sentence in finding.sentences]
     is_comparison = len(query.periods) == 2 or len(query.days) == 2
-    if is_comparison:
-        sentences += describe_comparison(samples[0], query, *findings)
+    findings = [compute_finding(sample, query) for sample in samples]
+    describe_findings = describe_comparison if is_comparison else describe_periods
+    sentences = describe_findings(samples, findings, query)
+    cards = build_evidence(samples, findings, query)
+    if not cards:
+        return Reply(sentences, closing_sentences=[describe_how_to_log(metric)])
     return Reply(
-        list(dict.fromkeys(sentences)),
-        build_evidence(samples, findings, query),
+        sentences,
+        cards,
         follow_ups=list_metric_follow_ups(metric, "compare" if is_comparison else query.operation),
     )
 
@@ -104,7 +106,9 @@ def list_default_periods(
     today, operation = context.today, query.operation
     week, month = build_recent_period(DAYS_PER_WEEK, today), build_recent_period(30, today)
     is_training_total = metric.default_aggregation == "sum"
-    if query.days or query.per == "month":
+    if query.per == "month":
+        return [Period()]
+    if query.days:
         return [build_recent_period(90, today) if operation == "average" else Period()]
     if operation == "average":
         return [build_recent_period(28, today)] if is_training_total else [month, week]
@@ -122,23 +126,6 @@ def compute_finding(sample: Sample, query: QueryMetric) -> Finding:
     if not sample.values and not can_count_nothing:
         return levels.find_earlier_reading(sample)
     return FINDERS[query.operation](sample, query)
-
-
-def describe_comparison(
-    sample: Sample, query: QueryMetric, first: Finding, second: Finding
-) -> list[str]:
-    if first.value is None or second.value is None:
-        return []
-    metric = sample.metric
-    words = ("{} more", "{} less") if sample.is_additive else ("{} higher", "{} lower")
-    if query.operation in COUNT_OPERATIONS:
-        metric, words = replace(metric, unit="", decimals=0), ("{} more", "{} fewer")
-    # Subtracting the rounded figures keeps the sentence consistent with the two before it.
-    decimals = max(metric.decimals, query.per != "day")
-    difference = round(first.value, decimals) - round(second.value, decimals)
-    return [
-        f"That’s {emphasize_text(describe_difference(metric, difference, words))} {sample.label}."
-    ]
 
 
 def build_evidence(

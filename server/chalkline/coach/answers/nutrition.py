@@ -10,6 +10,7 @@ from chalkline.analytics.metrics.series import load_series
 from chalkline.analytics.metrics.sources import TREND_WARM_UP_DAYS
 from chalkline.billing.plans import get_subscription_plan
 from chalkline.coach.answers.evidence import build_follow_ups, build_metric_chart_card
+from chalkline.coach.answers.goal_suggestions import suggest_goal
 from chalkline.coach.answers.meal_search import search_meals
 from chalkline.coach.answers.protein_foods import ProteinFood, choose_foods
 from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
@@ -21,7 +22,7 @@ from chalkline.coach.formatting import (
     format_number,
     format_weight,
 )
-from chalkline.coach.reply import Reply
+from chalkline.coach.reply import Reply, merge_replies
 from chalkline.coach.selectors import get_user_constraints
 from chalkline.core.date_range import DateRange
 from chalkline.parsing.commands.questions import QueryExpenditure, SearchMeals, SuggestFood
@@ -77,7 +78,7 @@ def handle_suggest_food(command: SuggestFood, context: CommandContext) -> Reply:
     remaining = get_remaining_amounts(context)
     if "protein_g" not in remaining:
         sentence = "Set a daily protein goal, and I’ll suggest foods that get you there."
-        return Reply([sentence], follow_ups=build_follow_ups("Aim for 120 g protein a day"))
+        return merge_replies([Reply([sentence]), suggest_goal("protein_g", context)])
     if remaining["protein_g"] < 1:
         return Reply(
             ["You’ve met today’s protein goal, so vegetables or fruit would round it out."]
@@ -94,8 +95,8 @@ def handle_suggest_food(command: SuggestFood, context: CommandContext) -> Reply:
     sentences = [f"You have {budget} left today."]
     if foods:
         protein_g, kcal = sum(food.protein_g for food in foods), sum(food.kcal for food in foods)
-        portions = format_list([f"{food.grams} g of {food.name}" for food in foods])
-        sentences.append(f"{portions} would add about {protein_g} g, for {kcal} kcal.")
+        names = capitalize_first(format_list([food.name for food in foods]))
+        sentences.append(f"{names} would add about {protein_g} g, for {kcal} kcal.")
     return Reply(sentences, build_evidence_cards([build_food_row(food) for food in foods]))
 
 

@@ -25,6 +25,7 @@ from chalkline.coach.reply import Reply
 from chalkline.core.date_range import DateRange
 from chalkline.parsing.commands.questions import FindPatterns
 
+DAYS_PER_YEAR = 365
 MAX_PATTERN_COUNT = 3
 MAX_OWN_METRIC_COUNT = 10
 FACTOR_KEYS = ("sleep_hours", "training_days")
@@ -41,13 +42,19 @@ def handle_find_patterns(command: FindPatterns, context: CommandContext) -> Repl
     day_count = get_subscription_plan(context.user).entitlements.analysis_days
     date_range = DateRange.from_end(context.today - timedelta(days=1), day_count)
     results = compute_patterns(list_pairs(command.metric_keys, context), date_range, context)
-    period = f"in the last {day_count} days"
+    period = "in the last year" if day_count >= DAYS_PER_YEAR else f"in the last {day_count} days"
     if not results:
         return Reply(
             [f"I can’t tell yet. A pattern needs {MIN_SAMPLE_SIZE} varied days with both logged."]
         )
 
-    shown = [result for result in results if result.pattern.is_significant][:MAX_PATTERN_COUNT]
+    # A level such as waist drifts over months, so it goes with anything else that does.
+    shown = [
+        result
+        for result in results
+        if result.pattern.is_significant
+        and (not result.outcome.is_level or result.outcome.key in command.metric_keys)
+    ][:MAX_PATTERN_COUNT]
     if shown:
         opening, closing = (
             f"Here’s what stands out {period}.",

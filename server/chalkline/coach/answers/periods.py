@@ -4,7 +4,7 @@ from datetime import date, timedelta
 
 from chalkline.analytics.history import get_first_entry_date
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import format_date, format_relative_day
+from chalkline.coach.formatting import format_date, format_month, format_relative_day
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.core.errors import ApiError
 from chalkline.parsing.commands.questions import Period
@@ -58,7 +58,7 @@ def describe_period(date_range: DateRange, today: date) -> str:
     if end == today:
         return describe_open_period(date_range)
     if date_range == get_calendar_range("month", start):
-        return f"in {start:%B %Y}"
+        return f"in {format_month(end, today)}"
     if date_range == get_calendar_range("year", start):
         return f"in {start.year}"
     dates = f"{format_date(start, today)} to {format_date(end, today)}"

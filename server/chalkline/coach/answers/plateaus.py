@@ -1,6 +1,6 @@
 """Answers "why has my squat stalled?" with what changed between then and the weeks before."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 
 from chalkline.analytics.exercises.plateaus import find_plateaus
@@ -12,7 +12,7 @@ from chalkline.analytics.metrics.series import load_series
 from chalkline.coach.answers.evidence import build_metric_chart_card, build_metric_row
 from chalkline.coach.answers.metrics import handle_query_metric
 from chalkline.coach.answers.periods import build_recent_period
-from chalkline.coach.answers.wording import format_value, get_day_noun, get_noun
+from chalkline.coach.answers.wording import format_value, get_day_noun
 from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_list, format_quantity
@@ -24,6 +24,7 @@ from chalkline.parsing.commands.questions import ExplainPlateau, QueryMetric
 from chalkline.parsing.exercise_metrics import get_main_metric_key
 from chalkline.training.selectors import find_last_top_set
 
+MAX_NAMED_CHANGE_COUNT = 2
 MIN_KNOWN_DAY_COUNT = 5
 DELOAD_FRACTION = 0.9
 LOAD_INCREMENTS = {"kg": 2.5, "lb": 5}
@@ -57,11 +58,12 @@ class FactorChange:
         )
 
     def describe(self) -> str:
-        before, during = (
-            format_value(self.metric, self.before),
-            format_value(self.metric, self.during),
+        """Return `1 h less sleep a night`."""
+        metric = (
+            replace(self.metric, unit="", decimals=1) if self.metric.is_day_count else self.metric
         )
-        return f"{get_noun(self.metric)} went from {before} to {during}{self.suffix}"
+        before, during = (round(value, metric.decimals) for value in (self.before, self.during))
+        return f"{format_value(metric, abs(during - before))} {self.title.lower()}{self.suffix}"
 
     def build_row(self, history: DateRange) -> EvidenceRow:
         subtitle = f"Was {format_value(self.metric, self.before)}{self.suffix}"
@@ -78,7 +80,7 @@ def handle_explain_plateau(command: ExplainPlateau, context: CommandContext) -> 
         query = QueryMetric(
             metric_key=get_main_metric_key(exercise), operation="change", periods=periods
         )
-        verdict = Reply([f"I see no plateau in your {exercise}.", RULE])
+        verdict = Reply([f"I see no plateau in your {exercise}."], closing_sentences=[RULE])
         return merge_replies([verdict, handle_query_metric(query, context)])
     reply = explain_plateau(exercise, plateaus[exercise], context)
     if command.exercise is None and (others := list(plateaus)[1:]):
@@ -93,14 +95,11 @@ def explain_plateau(exercise: str, plateau: Plateau, context: CommandContext) ->
     history = DateRange(during.get_preceding().start, context.today)
     changes = list_factor_changes(exercise, during, context)
     length = emphasize_text(f"{plateau.session_count} sessions over {plateau.week_count} weeks")
-    comparison = (
-        format_list([change.describe() for change in changes]) or "nothing you logged changed much"
-    )
     return Reply(
         [
             f"Your {exercise} has been flat for {length}, at an estimated 1RM of "
             f"{format_value(metric, plateau.best_value)}.",
-            f"Against the weeks before, {comparison}.",
+            summarize_changes(changes),
         ],
         [
             build_metric_chart_card(metric, history, context, is_plateau=True),
@@ -110,6 +109,14 @@ def explain_plateau(exercise: str, plateau: Plateau, context: CommandContext) ->
         if any(item.title == "Less sleep" for item in changes)
         else [],
     )
+
+
+def summarize_changes(changes: list[FactorChange]) -> str:
+    """Name the first changes. The evidence rows hold them all, with their figures."""
+    if not changes:
+        return "Nothing else you logged changed much in that time."
+    summary = format_list([change.describe() for change in changes[:MAX_NAMED_CHANGE_COUNT]])
+    return f"Compared with the weeks before, you’ve had {summary}."
 
 
 def list_factor_changes(

@@ -1,37 +1,30 @@
-"""Answers about best sets and personal records."""
+"""Answers about the best sets of an exercise."""
 
 from collections.abc import Sequence
 from dataclasses import replace
 
 from django.db.models import QuerySet
 
-from chalkline.analytics.exercises.record_history import RecordEvent, list_record_events
 from chalkline.analytics.metrics.sources import build_date_filter, filter_working_sets
-from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
+from chalkline.coach.answers.entry_rows import build_entry_cards
 from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
-from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     emphasize_text,
-    format_count,
-    format_date,
     format_list,
-    format_number,
     format_quantity,
     format_weight,
 )
 from chalkline.coach.handlers.workouts import describe_set
 from chalkline.coach.reply import FollowUp, Reply
-from chalkline.core.text import format_key
-from chalkline.core.units import convert_from_kg, convert_to_kg
-from chalkline.logbook.models import PersonalRecord, WorkoutSet
-from chalkline.logbook.selectors import get_entries, list_personal_records
-from chalkline.parsing.commands.questions import ListRecords, QueryRecord
+from chalkline.core.units import convert_to_kg
+from chalkline.logbook.models import WorkoutSet
+from chalkline.logbook.selectors import get_entries
+from chalkline.parsing.commands.questions import QueryLiftTotal, QueryRecord
 from chalkline.parsing.exercises import get_load_type
 
 # A load typed in pounds and asked about in pounds must match itself after conversion.
 LOAD_TOLERANCE_KG = 0.001
-RECORD_LABELS = {"1rm_est": "Est. 1RM", "max_reps": "Most reps"}
 RANKINGS = {
     "max_load": ("-load_kg", "-reps"),
     "max_reps": ("-reps", "-load_kg"),
@@ -39,7 +32,7 @@ RANKINGS = {
 }
 MEASURE_NAMES = {
     "max_load": "heaviest set",
-    "max_reps": "most reps",
+    "max_reps": "best set for reps",
     "1rm_est": "best estimated 1RM",
 }
 
@@ -67,12 +60,9 @@ def handle_query_record(command: QueryRecord, context: CommandContext) -> Reply:
     if not best_sets:
         sentences.append(f"You’ve logged no {command.exercise}{limits} {period}.")
         best_sets, limits = find_best_sets(all_sets, ["max_load", "max_reps"]), ""
-    for index, (measure, best_set) in enumerate(list(best_sets.items())[:2]):
-        scope = f" on {command.exercise}{limits} {period}" if index == 0 else ""
-        result = describe_best_set(measure, best_set, context)
-        day = describe_day(best_set.local_date, context.today)
-        sentences.append(f"Your {MEASURE_NAMES[measure]}{scope}: {result}, {day}.")
-    entry_ids = dict.fromkeys(item.entry.client_id for item in list(best_sets.values())[:2])
+    shown = list(best_sets.items())[:2]
+    sentences += describe_best_sets(shown, f"on {command.exercise}{limits} {period}", context)
+    entry_ids = dict.fromkeys(best_set.entry.client_id for _, best_set in shown)
     cards = build_entry_cards(get_entries(context.user, entry_ids), context)
     return Reply(
         sentences, cards, follow_ups=list_exercise_follow_ups(command.exercise) if cards else []
@@ -110,84 +100,49 @@ def describe_limits(command: QueryRecord, context: CommandContext) -> str:
     return load + (f" for {command.min_reps} or more reps" if command.min_reps else "")
 
 
+def describe_best_sets(
+    best_sets: list[tuple[str, WorkoutSet]], scope: str, context: CommandContext
+) -> list[str]:
+    """Describe each measure's best set. One set that holds both is described once."""
+    if not best_sets:
+        return []
+    (measure, best_set), (other_measure, other_set) = best_sets[0], best_sets[-1]
+    result = describe_best_set(measure, best_set, context)
+    sentences = [f"Your {MEASURE_NAMES[measure]} {scope} is {result}."]
+    if other_set != best_set:
+        result = describe_best_set(other_measure, other_set, context)
+        sentences.append(f"Your {MEASURE_NAMES[other_measure]} is {result}.")
+    elif other_measure == "1rm_est" != measure:
+        sentences.append(f"That’s an estimated 1RM of {format_estimate(best_set, context)}.")
+    return sentences
+
+
 def describe_best_set(measure: str, best_set: WorkoutSet, context: CommandContext) -> str:
     performance = describe_set(best_set, context)
-    if measure != "1rm_est":
-        return emphasize_text(performance)
-    estimate = format_weight(best_set.estimated_1rm_kg or 0, context.units)
-    return f"{emphasize_text(estimate)}, from {performance}"
+    day = describe_day(best_set.local_date, context.today)
+    if measure == "1rm_est":
+        return f"{format_estimate(best_set, context)}, from {performance} {day}"
+    return f"{emphasize_text(performance)}, {day}"
 
 
-def handle_list_records(command: ListRecords, context: CommandContext) -> Reply:
-    if command.period is None:
-        return describe_standing_records(command.exercise, context)
-    date_range = resolve_period(command.period, context)
-    period = describe_searched_period(command.period, date_range, context.today)
-    events = list_record_events(context.user, exercise=command.exercise, date_range=date_range)
-    events = [event for event in events if event.improvement]
-    noun = f"{command.exercise} record" if command.exercise else "record"
-    if not events:
-        return Reply([f"You’ve set no new {noun} {period}."])
-    latest = [describe_event(event) for event in events if event.date == events[0].date]
-    sentences = [
-        f"You set {emphasize_text(format_count(len(events), f'new {noun}'))} {period}.",
-        f"The latest, {describe_day(events[0].date, context.today)}: {format_list(latest)}.",
-    ]
-    return build_records_reply(sentences, events, context)
+def format_estimate(best_set: WorkoutSet, context: CommandContext) -> str:
+    return emphasize_text(format_weight(best_set.estimated_1rm_kg or 0, context.units))
 
 
-def describe_standing_records(exercise: str | None, context: CommandContext) -> Reply:
-    main_records: dict[str, PersonalRecord] = {}
-    for record in list_personal_records(context.user).exclude(type="max_load"):
-        if exercise in (None, record.exercise):
-            main_records.setdefault(record.exercise, record)
-    if not main_records:
-        return Reply(["You have no records yet. Log a set and it becomes your first."])
-    ranked = sorted(main_records.values(), key=lambda record: (record.type, -record.value))
-    events = [build_standing_event(record, context) for record in ranked[:MAX_ROW_COUNT]]
-    sentences = [f"Your top records: {format_list([describe_event(event) for event in events])}."]
-    if len(ranked) > len(events):
-        sentences.append(f"All {len(ranked)} exercises are under Records on the Progress tab.")
-    return build_records_reply(sentences, events, context)
-
-
-def build_standing_event(record: PersonalRecord, context: CommandContext) -> RecordEvent:
-    is_estimate = record.type == "1rm_est"
-    return RecordEvent(
-        exercise=record.exercise,
-        type="1rm_est" if is_estimate else "max_reps",
-        date=record.local_date,
-        entry_id=record.entry.client_id,
-        value=convert_from_kg(record.value, context.units) if is_estimate else record.value,
-        improvement=None,
-        unit=context.units if is_estimate else "reps",
-        reps=record.reps or 0,
-        load=convert_from_kg(convert_to_kg(record.load, record.load_unit), context.units),
+def handle_query_lift_total(command: QueryLiftTotal, context: CommandContext) -> Reply:
+    sets = filter_working_sets(context.user).filter(reps__gt=0)
+    bests = {
+        name: find_best_sets(sets.filter(exercise=name), ["max_load", "1rm_est"])
+        for name in command.exercises
+    }
+    if missing := [name for name, best in bests.items() if "1rm_est" not in best]:
+        return Reply([f"I can’t add that up until you log {format_list(missing)} with a weight."])
+    heaviest_sets = [best["max_load"] for best in bests.values()]
+    total = format_weight(sum(item.load_kg for item in heaviest_sets), context.units)
+    estimate_kg = sum(best["1rm_est"].estimated_1rm_kg or 0 for best in bests.values())
+    sentence = (
+        f"Your heaviest {format_list(command.exercises)} add up to {emphasize_text(total)}, "
+        f"or {emphasize_text(format_weight(estimate_kg, context.units))} by estimated 1RM."
     )
-
-
-def describe_event(event: RecordEvent) -> str:
-    value = emphasize_text(format_quantity(event.value, event.unit))
-    if event.type == "max_reps":
-        return f"{event.exercise} {value}"
-    performance = f"{format_quantity(event.load, event.unit)} for {event.reps}"
-    return f"{event.exercise} {performance} (est. 1RM {value})"
-
-
-def build_records_reply(
-    sentences: list[str], events: list[RecordEvent], context: CommandContext
-) -> Reply:
-    rows = [
-        EvidenceRow(
-            entry_kind="workout",
-            title=format_key(event.exercise),
-            subtitle=f"{RECORD_LABELS[event.type]} · {format_date(event.date, context.today)}",
-            value=format_number(event.value),
-            unit=event.unit,
-            entry_id=event.entry_id,
-        )
-        for event in events[:MAX_ROW_COUNT]
-    ]
-    exercise = events[0].exercise
-    follow_ups = [FollowUp(f"Chart my {exercise}", f"Chart my {exercise}")]
-    return Reply(sentences, build_evidence_cards(rows), follow_ups=follow_ups)
+    entries = get_entries(context.user, [item.entry.client_id for item in heaviest_sets])
+    return Reply([sentence], build_entry_cards(entries, context))

@@ -16,14 +16,20 @@ from chalkline.coach.answers.periods import build_recent_period, describe_period
 from chalkline.coach.answers.wording import (
     format_amount,
     format_value,
-    get_day_noun,
 )
 from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import capitalize_first, emphasize_text, format_count, format_list
+from chalkline.coach.formatting import (
+    capitalize_first,
+    emphasize_text,
+    format_count,
+    format_list,
+    format_number,
+)
 from chalkline.coach.reply import Reply
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.commands.questions import (
+    Period,
     QueryConsistency,
     QueryMetric,
     ReviewPeriod,
@@ -33,7 +39,8 @@ from chalkline.parsing.questions.calendar import get_previous_range
 
 CONSISTENCY_DAY_COUNT = 28
 TOTAL_KEYS = ("training_days", "volume", "cardio_distance")
-AVERAGE_KEYS = ("kcal", "protein_g", "sleep_hours")
+FOOD_KEYS = ("kcal", "protein_g")
+AVERAGE_KEYS = (*FOOD_KEYS, "sleep_hours")
 
 
 def handle_review_period(command: ReviewPeriod, context: CommandContext) -> Reply:
@@ -49,16 +56,24 @@ def handle_review_period(command: ReviewPeriod, context: CommandContext) -> Repl
     series = load_series(
         context.user, metrics.values(), DateRange(previous_range.start, date_range.end)
     )
+    skips_today = date_range.day_count > 1 and today in series["kcal"]
+    if skips_today:
+        # Half a day of food would pull its average down.
+        for key in FOOD_KEYS:
+            series[key].pop(today, None)
     figures, previous_figures = (
         aggregate_series(metrics, series, item) for item in (date_range, previous_range)
     )
+    if not figures and skips_today:
+        return handle_review_period(ReviewPeriod(period=Period(start=today)), context)
     if not figures:
-        return Reply([f"You’ve logged no training, food, sleep or weight {period}."])
+        sentence = f"You’ve logged no training, food, sleep or weight {period}."
+        return Reply([sentence, "Tell me what you trained or ate, and I’ll keep count."])
 
     sentences = [
-        f"{capitalize_first(period)}: {describe_figures(metrics, figures, date_range)}.",
+        describe_training(figures, date_range, context),
+        *describe_averages(metrics, figures, date_range, context),
         *describe_trend(metrics["weight_trend"], slice_values(series["weight_trend"], date_range)),
-        *describe_new_records(date_range, context),
     ]
     history = DateRange(previous_range.start, today)
     rows = [
@@ -79,33 +94,49 @@ def aggregate_series(
     return {key: value for key, value in figures.items() if value is not None}
 
 
-def describe_figures(
-    metrics: dict[str, Metric], figures: dict[str, float], date_range: DateRange
+def describe_training(
+    figures: dict[str, float], date_range: DateRange, context: CommandContext
 ) -> str:
-    parts = []
-    for key in (*TOTAL_KEYS, *AVERAGE_KEYS):
-        if key in figures:
-            is_mean = key in AVERAGE_KEYS and date_range.day_count > 1
-            suffix = f" a {get_day_noun(metrics[key])}" if is_mean else ""
-            parts.append(emphasize_text(format_amount(metrics[key], figures[key])) + suffix)
-    return format_list(parts) or "no training, food or sleep logged"
+    period = capitalize_first(describe_period(date_range, context.today))
+    if "training_days" not in figures:
+        return f"{period} you logged no training."
+    days = emphasize_text(format_count(round(figures["training_days"]), "day"))
+    events = list_record_events(context.user, date_range=date_range)
+    record_count = sum(bool(event.improvement) for event in events)
+    parts = ["trained" if date_range.day_count == 1 else f"trained on {days}"]
+    if record_count:
+        parts.append(f"set {emphasize_text(format_count(record_count, 'new record'))}")
+    return f"{period} you {format_list(parts)}."
+
+
+def describe_averages(
+    metrics: dict[str, Metric],
+    figures: dict[str, float],
+    date_range: DateRange,
+    context: CommandContext,
+) -> list[str]:
+    amounts = format_list(
+        [
+            emphasize_text(format_amount(metrics[key], figures[key]))
+            for key in AVERAGE_KEYS
+            if key in figures
+        ]
+    )
+    if not amounts:
+        return []
+    if date_range.day_count == 1:
+        return [f"You had {amounts}."]
+    remark = (
+        ", leaving out today’s food" if context.today in date_range and "kcal" in figures else ""
+    )
+    return [f"An average day had {amounts}{remark}."]
 
 
 def describe_trend(metric: Metric, trend: DailyValues) -> list[str]:
     if len(trend) < 2:
         return []
     latest = format_value(metric, trend[max(trend)])
-    return [f"Trend weight: {describe_net_change(metric, trend)}, at {latest}."]
-
-
-def describe_new_records(date_range: DateRange, context: CommandContext) -> list[str]:
-    events = list_record_events(context.user, date_range=date_range)
-    record_count = sum(bool(event.improvement) for event in events)
-    return (
-        [f"You set {emphasize_text(format_count(record_count, 'new record'))}."]
-        if record_count
-        else []
-    )
+    return [f"Your trend weight ended {describe_net_change(metric, trend)}, at {latest}."]
 
 
 def build_review_row(
@@ -119,7 +150,9 @@ def build_review_row(
 
 def handle_query_consistency(command: QueryConsistency, context: CommandContext) -> Reply:
     metric = resolve_metric(context.user, command.metric_key)
-    period = command.period or build_recent_period(CONSISTENCY_DAY_COUNT, context.today)
+    # A new user is not judged on the days before they joined.
+    day_count = min(CONSISTENCY_DAY_COUNT, resolve_period(Period(), context).day_count)
+    period = command.period or build_recent_period(max(day_count, DAYS_PER_WEEK), context.today)
     goal = next(iter(filter_goals(context.user.goals.filter(active=True), metric.key)), None)
     judges_days = goal and not metric.is_day_count and not metric.is_level
     threshold = Threshold(comparator="goal_met") if judges_days else None
@@ -131,11 +164,12 @@ def handle_query_consistency(command: QueryConsistency, context: CommandContext)
     if not metric.is_day_count and len(sample.values) > 1:
         reply.sentences += [*find_average(sample, query).sentences, describe_spread(sample)]
     if metric.is_day_count and sample.date_range.day_count > DAYS_PER_WEEK:
-        reply.sentences += find_average_total(sample, "week").sentences
+        weekly_count = format_number(find_average_total(sample, "week").value or 0)
+        reply.sentences[1:] = [f"That’s {emphasize_text(f'{weekly_count} a week')}."]
     if metric.is_day_count and goal and goal.period == "week":
         done_days = [day for day, value in sample.values.items() if value]
         ratio = compute_consistency(done_days, goal.target, sample.date_range).ratio
-        reply.sentences.append(f"That’s {ratio:.0%} of your goal of {goal.target:g} a week.")
+        reply.sentences.append(f"You’re at {ratio:.0%} of your goal of {goal.target:g} a week.")
     return reply
 
 

@@ -1,9 +1,16 @@
 """Metrics and their values, as words in a sentence."""
 
 from chalkline.analytics.metrics.definitions import Metric
-from chalkline.coach.formatting import format_count, format_number, format_quantity
+from chalkline.coach.formatting import format_count, format_number, format_quantity, lowercase_first
 
 COUNT_UNITS = {"days": "day", "sets": "set", "reps": "rep"}
+CHANGE_WORDS = ("up {}", "down {}")
+EXAMPLE_NOTES = {
+    "workout": "squat 3x5 at 60",
+    "meal": "2 eggs and toast",
+    "weight": "weighed in at 80",
+    "sleep": "slept 11pm to 7am",
+}
 ACTIVITIES_BY_NAME = {
     "training_days": "trained",
     "lifting_days": "lifted",
@@ -17,7 +24,7 @@ ACTIVITIES_BY_NAME = {
 
 
 def get_noun(metric: Metric) -> str:
-    return metric.label[:1].lower() + metric.label[1:]
+    return lowercase_first(metric.label)
 
 
 def format_value(metric: Metric, value: float) -> str:
@@ -47,6 +54,12 @@ def describe_activity(metric: Metric) -> str:
     """Return what the user did on a day that has a value: `trained`, `weighed in`."""
     template = ACTIVITIES_BY_NAME.get(metric.name, "logged {noun}")
     return template.format(subject=metric.subject, label=metric.label, noun=get_noun(metric))
+
+
+def describe_how_to_log(metric: Metric) -> str:
+    if metric.subject:
+        return "Tell me when you have something to log for it."
+    return f"To log it, just tell me, as in “{EXAMPLE_NOTES[metric.entry_kind]}”."
 
 
 def get_day_noun(metric: Metric) -> str:

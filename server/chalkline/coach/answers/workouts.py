@@ -33,6 +33,7 @@ from chalkline.coach.formatting import (
     format_duration,
     format_list,
     format_number,
+    format_relative_day,
     format_weight,
 )
 from chalkline.coach.reply import Reply
@@ -52,7 +53,9 @@ DISTANCE_TOLERANCE = 0.02
 def handle_search_workouts(command: SearchWorkouts, context: CommandContext) -> Reply:
     date_range = resolve_period(command.period, context)
     period = describe_searched_period(command.period, date_range, context.today)
-    subject = command.exercise or command.muscle or "training"
+    subject = (
+        command.exercise or command.muscle or ("lifting" if command.is_lifting else "training")
+    )
     sets = filter_sets(command, date_range, context)
     ordering = "local_date" if command.order == "first" else "-local_date"
     days = list(
@@ -70,7 +73,7 @@ def handle_search_workouts(command: SearchWorkouts, context: CommandContext) -> 
     else:
         count = emphasize_text(format_count(len(days), "day"))
         sentences = [] if command.day_count else [f"You logged {subject} on {count} {period}."]
-        sentences += [summarize_day(day, entries[::-1], context) for day in described_days]
+        sentences += [summarize_day(day, subject, entries[::-1], context) for day in described_days]
     follow_ups = build_follow_ups("What should I train next?")
     if command.exercise:
         follow_ups = list_exercise_follow_ups(command.exercise)
@@ -88,7 +91,7 @@ def filter_sets(
         return sets.filter(
             exercise__in=[name for name in names if is_muscle_trained(command.muscle, name)]
         )
-    return sets
+    return sets.filter(reps__gt=0) if command.is_lifting else sets
 
 
 def describe_session(
@@ -101,7 +104,7 @@ def describe_session(
         order = "first" if command.order == "first" else "last"
         when = emphasize_text(when) + describe_age(day, today)
         opening = (
-            f"Your {order} {subject} session was {when}: {summary.removeprefix(f'{subject} ')}."
+            f"Your {order} {subject} session was {when}: {summary.removeprefix(f'{subject}, ')}."
         )
     return [opening, *describe_totals(entries, context)]
 
@@ -123,18 +126,20 @@ def describe_totals(entries: Sequence[EntryData], context: CommandContext) -> li
 
 
 def describe_entries(entries: Sequence[EntryData], context: CommandContext) -> str:
-    performances = [describe_sets(list_working_sets(entry), context.units) for entry in entries]
-    return "; ".join(
-        f"{entry.sets[0].exercise} {emphasize_text(text) if len(entries) == 1 else text}"
-        for entry, text in zip(entries, performances, strict=True)
-    )
+    """Give the sets of one exercise, or the names of several, whose sets are in the evidence."""
+    names = list(dict.fromkeys(entry.sets[0].exercise for entry in entries))
+    if len(names) > 1:
+        return format_list(names)
+    sets = [item for entry in entries for item in list_working_sets(entry)]
+    return f"{names[0]}, {emphasize_text(describe_sets(sets, context.units))}"
 
 
-def summarize_day(day: date, entries: Sequence[EntryData], context: CommandContext) -> str:
+def summarize_day(
+    day: date, subject: str, entries: Sequence[EntryData], context: CommandContext
+) -> str:
     day_entries = [entry for entry in entries if entry.local_date == day]
-    names = list(dict.fromkeys(entry.sets[0].exercise for entry in day_entries))
-    summary = describe_entries(day_entries, context) if len(names) == 1 else format_list(names)
-    return f"{capitalize_first(describe_day(day, context.today))}: {summary}."
+    summary = describe_entries(day_entries, context).removeprefix(f"{subject}, ")
+    return f"{capitalize_first(format_relative_day(day, context.today))}: {summary}."
 
 
 def handle_query_pace(command: QueryPace, context: CommandContext) -> Reply:

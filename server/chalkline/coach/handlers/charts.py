@@ -21,7 +21,7 @@ from chalkline.coach.answers.periods import (
     limit_to_last_year,
     resolve_period,
 )
-from chalkline.coach.answers.wording import format_value, get_noun
+from chalkline.coach.answers.wording import describe_how_to_log, format_value, get_noun
 from chalkline.coach.cards.progress import build_chart_card, build_dashboard_card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
@@ -69,7 +69,10 @@ def handle_show_chart(command: ShowChart, context: CommandContext) -> Reply:
     chart, period = build_chart(context.user, spec), describe_period(spec.date_range, context.today)
     if all(series.value is None for series in chart.series):
         nouns = format_list([get_noun(series.metric) for series in chart.series], "or")
-        return Reply([f"You have no {nouns} logged {period}, so there’s nothing to chart yet."])
+        return Reply(
+            [f"You have no {nouns} logged {period}, so there’s nothing to chart yet."],
+            closing_sentences=[describe_how_to_log(chart.series[0].metric)],
+        )
     return Reply(
         [f"{capitalize_first(period)}: {'; '.join(map(describe_series, chart.series))}."],
         [build_chart_card(chart, context.today)],
@@ -95,7 +98,7 @@ def handle_create_dashboard(command: CreateDashboard, context: CommandContext) -
     ]
     dashboard = services.create_dashboard(user=context.user, title=title, widgets=widgets)
     size = format_count(len(widgets), "widget")
-    sentence = f"I made {emphasize_text(title)}, with {size}. It’s on your Progress tab."
+    sentence = f"Your {emphasize_text(title)} dashboard is on the Progress tab, with {size}."
     return Reply(
         [sentence], [build_dashboard_card(dashboard, [metric.label for metric in metrics])]
     )

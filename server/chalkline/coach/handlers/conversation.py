@@ -28,6 +28,14 @@ REFERRALS_BY_TOPIC: dict[SafetyTopic, str] = {
         "eating disorder helpline. They’ll help without judging, and it’s fine to pause tracking "
         "in the meantime."
     ),
+    "medical": (
+        "That can change what’s safe for you, so please agree your training and diet with your "
+        "doctor. I’ll gladly track whatever you decide together."
+    ),
+    "drugs": (
+        "I can’t advise on those. They carry real risks for your heart, liver and hormones, so "
+        "please talk to a doctor."
+    ),
     "injury": (
         "Don’t train through pain. I can’t diagnose it, so please have a doctor or "
         "physiotherapist look at it, and soon if it’s sharp, swollen or getting worse."

@@ -5,27 +5,26 @@ from math import ceil
 
 from rest_framework.exceptions import ValidationError
 
-from chalkline.analytics.formulas.daily_values import aggregate_values
-from chalkline.analytics.goals.progress import BASELINE_DAYS, filter_goals, list_goal_progress
+from chalkline.analytics.goals.progress import filter_goals, list_goal_progress
 from chalkline.analytics.goals.services import set_goal, update_goal
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import resolve_metric
-from chalkline.analytics.metrics.series import load_daily_values
 from chalkline.analytics.metrics.units import convert_unit
 from chalkline.analytics.models import Goal
+from chalkline.coach.answers.body_weight import find_trend_weight
 from chalkline.coach.answers.evidence import build_follow_ups
 from chalkline.coach.answers.figures.levels import MAX_SAFE_WEEKLY_LOSS
+from chalkline.coach.answers.goal_suggestions import MIN_DAILY_KCAL
 from chalkline.coach.answers.goals import describe_progress
 from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.cards.progress import build_goal_card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_count
 from chalkline.coach.reply import Reply
-from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
+from chalkline.core.date_range import DAYS_PER_WEEK
 from chalkline.core.errors import build_validation_error
 from chalkline.parsing.commands.progress import PauseGoal, PlanWeightChange, SetGoal
 
-MIN_DAILY_KCAL = 1200
 LOW_INTAKE_REFUSAL = (
     "I won’t set a goal under 1,200 kcal a day. Eating that little needs a doctor or dietitian "
     "behind it, and a moderate deficit is easier to keep."
@@ -68,13 +67,8 @@ def get_default_direction(metric: Metric) -> str:
 def handle_plan_weight_change(command: PlanWeightChange, context: CommandContext) -> Reply:
     unit = command.unit if command.unit in ("kg", "lb") else context.units
     trend = replace(resolve_metric(context.user, "weight_trend"), unit=unit)
-    values = load_daily_values(
-        context.user, trend, DateRange.from_end(context.today, BASELINE_DAYS)
-    )
-    current, amount = (
-        aggregate_values(values, "last"),
-        convert_unit(command.target, command.unit, unit),
-    )
+    current = find_trend_weight(context, unit)
+    amount = convert_unit(command.target, command.unit, unit)
     if current is None and (command.is_relative or command.day_count):
         return Reply(["Tell me what you weigh now, and I can set that goal."])
     target = round((current or 0) + amount if command.is_relative else amount, 1)

@@ -15,7 +15,7 @@ from chalkline.coach.formatting import (
 )
 from chalkline.coach.handlers.workout_plans import describe_plan
 from chalkline.coach.reply import FollowUp, Reply
-from chalkline.coach.selectors import get_user_constraints
+from chalkline.coach.selectors import find_last_shown_plan_id, get_user_constraints
 from chalkline.core.units import convert_to_kg
 from chalkline.logbook.models import WorkoutSet
 from chalkline.parsing.commands.training import StartWorkout
@@ -37,6 +37,9 @@ def handle_start_workout(command: StartWorkout, context: CommandContext) -> Repl
         if not titles:
             return build_unknown_plan_reply(command.plan_title, plans)
         plans = [plan for plan in plans if plan.title in titles]
+    elif command.is_last_shown:
+        plan_id = find_last_shown_plan_id(context.user)
+        plans = [plan for plan in plans if str(plan.id) == plan_id] or plans
 
     plan = choose_next_plan(plans)
     start_workout_session(user=context.user, plan=plan)

@@ -4,12 +4,14 @@ from pydantic import Field
 
 from chalkline.parsing.commands.base import Command
 
-SafetyTopic = Literal["self_harm", "chest_pain", "fainting", "disordered_eating", "injury"]
+SafetyTopic = Literal[
+    "self_harm", "chest_pain", "fainting", "disordered_eating", "medical", "drugs", "injury"
+]
 SmallTalkTopic = Literal["greeting", "thanks", "acknowledgement", "farewell", "help"]
 
 
 class ReferToProfessional(Command):
-    """Point the user to a professional, for a symptom, an injury or signs of disordered eating."""
+    """Point the user to a professional, for a symptom, condition, drug or disordered eating."""
 
     topic: SafetyTopic
 

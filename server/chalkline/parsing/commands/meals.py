@@ -8,6 +8,8 @@ from pydantic.json_schema import SkipJsonSchema
 
 from chalkline.parsing.commands.base import Command, CommandModel, LogCommand
 
+MAX_LOOKUP_ITEM_COUNT = 6
+
 MealType = Literal["breakfast", "brunch", "lunch", "dinner", "snack", "dessert"]
 PortionSize = Literal["mini", "small", "medium", "large", "double"]
 
@@ -52,6 +54,12 @@ class LogMeal(LogCommand):
     stated: Nutrients | None = Field(
         default=None, description="Totals that the user gave for the whole meal."
     )
+
+
+class LookUpFood(Command):
+    """Give the calories and macros of foods from the food table, without logging them."""
+
+    items: list[FoodPhrase] = Field(min_length=1, max_length=MAX_LOOKUP_ITEM_COUNT)
 
 
 class RepeatMeal(LogCommand):

@@ -50,7 +50,7 @@ Nutrient = Literal["kcal", "protein_g", "carbs_g", "fat_g"]
 THRESHOLD_OPERATIONS = {"count_days", "latest", "first", "streak"}
 OPERATIONS_BY_GROUPING = {
     "week": {"average", "highest", "lowest", "rate", "count_days", "streak"},
-    "month": {"average", "highest", "lowest"},
+    "month": {"average", "highest", "lowest", "rate"},
     "weekday": {"highest", "lowest"},
 }
 
@@ -106,6 +106,12 @@ class QueryMetric(Command):
         return self
 
 
+class QueryNutrition(Command):
+    """Give calories and macros together, with each macro's share and protein per body weight."""
+
+    period: Period
+
+
 class QueryRecord(Command):
     """Find an exercise's best set, optionally for a number of reps or at a load."""
 
@@ -115,6 +121,12 @@ class QueryRecord(Command):
     min_load: float | None = Field(default=None, gt=0)
     unit: WeightUnit | None = Field(default=None, description="Omit for the user's unit.")
     period: Period = Period()
+
+
+class QueryLiftTotal(Command):
+    """Add up the best sets of several lifts, as for a powerlifting total."""
+
+    exercises: list[Name] = Field(min_length=2, max_length=5)
 
 
 class ListRecords(Command):
@@ -133,11 +145,18 @@ class QueryPace(Command):
     period: Period = Period()
 
 
+class QuerySleepTimes(Command):
+    """Find the usual times of going to bed and waking. The default is the last 30 days."""
+
+    period: Period | None = None
+
+
 class SearchWorkouts(Command):
     """List the sets of past training days, such as the last time an exercise was done."""
 
     exercise: Name | None = None
     muscle: Name | None = None
+    is_lifting: bool = Field(default=False, description="True leaves out cardio.")
     order: Literal["latest", "first"] = "latest"
     day_count: int | None = Field(default=None, ge=1, le=10, description="Omit for every day.")
     period: Period = Period()
@@ -148,7 +167,7 @@ class SearchMeals(Command):
 
     food: Name | None = None
     meal_time: MealTime | None = None
-    selection: Literal["all", "latest", "first", "highest", "lowest", "frequent"] = "all"
+    selection: Literal["all", "average", "latest", "first", "highest", "lowest", "frequent"] = "all"
     nutrients: list[Nutrient] = Field(default=[], description="The first ranks the meals.")
     period: Period | None = Field(default=None, description="Omit for the last year.")
 
@@ -158,6 +177,7 @@ class SearchEntries(Command):
 
     text: Name | None = None
     kind: Literal["sleep", "weight", "habit"] | None = None
+    has_note: bool = False
     period: Period = Period()
 
 
@@ -173,14 +193,23 @@ class QueryGoal(Command):
     """Report progress toward the goal for a metric, or every goal: what is left, and by when."""
 
     metric_key: Name | None = None
+    is_today_only: bool = Field(default=False, description="True leaves out longer-term goals.")
+    planned_amount: float | None = Field(default=None, gt=0, description="To check that it fits.")
 
 
 class QueryTarget(Command):
     """Say how far weight or a lift is from `target` and, for weight, when it will get there."""
 
     metric_key: Name = "weight"
-    target: float = Field(gt=0)
+    target: float
+    is_relative: bool = Field(default=False, description="True if `target` is a signed change.")
     unit: WeightUnit | None = Field(default=None, description="Omit for the user's unit.")
+
+
+class ProjectWeight(Command):
+    """Say what the trend weight would be in `day_count` days, at its current weekly rate."""
+
+    day_count: int = Field(ge=1, le=366)
 
 
 class QueryConsistency(Command):
@@ -216,6 +245,18 @@ class SuggestLift(Command):
     """Suggest the next load for an exercise, or what to train next."""
 
     exercise: Name | None = None
+
+
+class SuggestAlternatives(Command):
+    """Suggest exercises that can replace one, given the user's equipment and injuries."""
+
+    exercise: Name
+
+
+class DescribePlans(Command):
+    """List the user's workout plans, or the exercises of one."""
+
+    title: str | None = Field(default=None, description="Omit for every plan.")
 
 
 class SuggestFood(Command):

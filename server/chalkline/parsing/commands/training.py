@@ -65,3 +65,4 @@ class StartWorkout(Command):
     """Start a guided workout from one of the user's saved plans."""
 
     plan_title: str | None = Field(default=None, description="Omit for the plan that is up next.")
+    is_last_shown: bool = Field(default=False, description="True for the plan last shown in chat.")

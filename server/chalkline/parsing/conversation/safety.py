@@ -36,10 +36,18 @@ PHRASES_BY_TOPIC: dict[SafetyTopic, list[str]] = {
         "eating disorder",
         "binge eat(ing)?",
         "(scared|afraid) (to eat|of eating|of food)",
+        "hate my body",
         "hate myself (for|after|when i) eat(ing)?",
         r"(havent|not) eaten (in|for) (\w+ ){0,2}days",
         r"(eat|eating|live on|stay under) (only |just )?[1-9]\d\d (k?cals?|calories) (a|per) day",
     ],
+    "medical": [
+        r"(im|i am|while|when) (\w+ (weeks|months) )?(pregnant|breastfeeding|diabetic)",
+        r"(i have|ive got|with|my) (type \w+ )?(diabetes|high blood pressure|hypertension|hernia)",
+        "(heart|kidney|liver|thyroid) (condition|disease|problems?)",
+        "(should|can) i (stop|skip|change) (taking )?my (meds|medication|insulin)",
+    ],
+    "drugs": ["(anabolic )?steroids", "sarms?", "clenbuterol", "diet pills?", "fat burners"],
     "injury": [
         "injur(y|ed)",
         "(sprain|fractur|dislocat)ed",

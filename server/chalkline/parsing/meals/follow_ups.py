@@ -22,6 +22,7 @@ _REPEAT_FILLERS = frozenset(
         "i had ate have having log just my the as for from s of was thing what today please"
     )
 )
+_QUESTION = re.compile(r"^(?:what|was)\b|\?$")
 _CORRECTION_CUE = re.compile(
     r"(?:(?:actually|no|nope|sorry|oops|wait|correction)\b\W*)+"
     r"(?:(?:it|that|they) (?:was|were)|i (?:only )?(?:had|ate|meant)|make (?:it|that))?"
@@ -36,6 +37,8 @@ _REMOVAL_COMMAND = re.compile(r"(?:remove|delete|take (?:off|out)) the ")
 
 def parse_meal_repeat(text: str, context: ParseContext) -> Sequence[Command]:
     """Read "same lunch as yesterday" and "my usual breakfast"."""
+    if _QUESTION.search(text):
+        return []
     text = re.sub(r"\blast night'?s?\b", "yesterday", text)
     dates = find_dates(text, context.today)
     for match in reversed(dates):

@@ -36,6 +36,8 @@ def merge_with_previous(terms: list[Term], context: ParseContext) -> list[Term]:
         is_query = cues.is_asked(text, cleaned_text) or cues.is_keyword_query(
             cleaned_text, question
         )
+        # A forecast has no version for "and last week?".
+        is_query &= not (question.has("future") and Question(terms, context).has("period"))
         return _merge_terms(merged, earlier_terms, skipped_kinds=frozenset()) if is_query else []
     return []
 

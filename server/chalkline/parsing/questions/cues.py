@@ -12,24 +12,33 @@ KEYWORD_KINDS = (
     *("fastest", "record", "records", "e1rm", "streak", "remaining", "compare", "review"),
     *("summary", "expenditure", "consistency", "volume", "latest", "current", "history", "rate"),
     *("pattern", "sets", "distance", "plateau", "count", "trend", "selected_days", "chart"),
+    *("frequent", "percentage", "relative_to_weight", "pace"),
 )
 # A number makes a note ("bench pr 100") unless the sentence starts with one of these.
-NUMERIC_KEYWORDS = ("best", "fastest", "heaviest", "days", "nights", "weeks", "max reps")
+NUMERIC_KEYWORDS = ("best", "fastest", "heaviest", "days", "nights", "weeks", "max reps", "eta ")
+BARE_QUERIES = ("weight", "calories", "protein", "macros", "sleep", "steps", "goals", "progress")
 
-_PREAMBLE = r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick question|btw|now) )*"
+_PREAMBLE = (
+    r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick (?:question|1)|btw|now|um|just) )*"
+)
 _INTERROGATIVE = re.compile(
     rf"{_PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? )|how|when(?! i )|why|which|where"
-    r"|(?:is|are|has|does|was) (?:my|there|it)|(?:did|do|have|am|was|should|will|can) i)\b"
+    r"|(?:is|are|has|does|was) (?:my|there|it|the)|(?:did|do|have|am|was|should|will|can) i)\b"
 )
 _REQUEST = re.compile(
     rf"^{_PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
-    r"|recommend|check|(?:can|could|would|do) you|remind me (?:what|when|how))\b"
+    r"|recommend|check|(?:can|could|would|do) you"
+    r"|remind me (?:what|when|how|of my last)|(?:i )?need my)\b"
+    r"|^(?:the )?(?:last|first) time i \D+$"
     r"|^did my .+ (?:go|change|improve|increase|drop)\b"
     r"|\bto (?:know|see)\b|\b(?:wonder|curious|how (?:much|many|often|far|long))"
-    r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am|should) (?:i|my)\b"
+    r"|\b(?:ideas|suggestions|what (?:gives|is going on|is wrong|is happening)|(?<!know )why)\b"
+    r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am|should) (?:i|my|the)\b"
+    r"|\b(?:ask(?:ed|ing)|forg[eo]t|remember) (?:what|when|how)\b"
 )
 _STATEMENT = re.compile(
-    r"(?:i|just|new|had|ate|did|went|ran|hit|got|slept|felt|feeling|no|(?!estimated)\w+ed)\b"
+    r"my \w+ (?:is|was|are|feels|felt) (?!what|how)"
+    r"|(?:i|just|new|had|ate|did|went|ran|hit|got|slept|felt|feeling|no|(?!estimated|predicted|projected|combined|need)\w+ed)\b"
 )
 _GOAL_NOUN = "(?:goal|target|limit|budget)"
 _GOAL = re.compile(
@@ -38,6 +47,7 @@ _GOAL = re.compile(
     rf"|^{_PREAMBLE}(?:(?:new )?{_GOAL_NOUN}|keep|cap)\b"
     r"|\b(?:set|change|update|make|add|lower|raise|pause|stop|remove|delete|cancel|resume) "
     rf".*\b{_GOAL_NOUN}"
+    r"|^set (?:my )?(?:daily )?(?:calories|protein|carbs|fat) (?:to|at) "
 )
 
 
@@ -63,7 +73,7 @@ def is_only_question(text: str, cleaned_text: str) -> bool:
 
 def is_keyword_query(cleaned_text: str, question: Question) -> bool:
     """Tell "protein yesterday" from notes such as "meditated yesterday" and "protein 150"."""
-    if _STATEMENT.match(cleaned_text) or question.has("food"):
+    if _STATEMENT.match(cleaned_text) or question.has("food", "add", "intent"):
         return False
     if question.has("quantity", "rep_count"):
         return cleaned_text.startswith(NUMERIC_KEYWORDS) or cleaned_text.endswith(("rm", "k pb"))
@@ -75,5 +85,6 @@ def is_keyword_query(cleaned_text: str, question: Question) -> bool:
     return not is_habit_note and (
         question.has(*KEYWORD_KINDS)
         or has_long_period
-        or (has_measurement and question.has("period", "goal"))
+        or (has_measurement and question.has("period", "goal", "so_far"))
+        or cleaned_text in BARE_QUERIES
     )

@@ -154,7 +154,7 @@ _NOTATIONS: tuple[tuple[str, Callable[[Match, date], DateRange]], ...] = (
         _resolve_calendar,
     ),
     (rf"{_CALENDAR_UNIT} to date", _resolve_calendar),
-    (r"(?:this past|this|last|over the) weekend", _resolve_weekend),
+    (r"(?:this past|this|last|(?:over|for|from) the) weekend", _resolve_weekend),
     (_MONTH, _resolve_month),
     (
         r"ytd|(?:(?<=in )|(?<=of )|(?<=since )|(?<=during ))(?P<year>20[1-9]\d)(?! ?k?cal)",

@@ -30,11 +30,15 @@ _DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
 
 @dataclass(frozen=True)
 class PeriodMention:
-    """`unit` is set for "2 weeks ago", which can mean that day or the whole of that week."""
+    """`unit` is set for "2 weeks ago", which can mean that day or the whole of that week.
+
+    `endpoints` is set for "from May to July", which can mean that range or its two ends.
+    """
 
     start: date | None
     end: date
     unit: str = ""
+    endpoints: tuple["PeriodMention", ...] = ()
 
 
 @dataclass(frozen=True)
@@ -99,7 +103,8 @@ def _join_ranges(text: str, matches: list[PeriodMatch]) -> list[PeriodMatch]:
     is_range = re.fullmatch(_RANGE_WORD, connector) or (is_between and "differen" not in text)
     if not is_range or first.mention.end > last.mention.end:
         return matches
-    mention = PeriodMention(first.mention.start, last.mention.end)
+    endpoints = (first.mention, last.mention)
+    mention = PeriodMention(first.mention.start, last.mention.end, endpoints=endpoints)
     return [PeriodMatch(mention, first.start_index, last.end_index)]
 
 

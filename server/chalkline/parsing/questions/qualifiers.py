@@ -1,8 +1,10 @@
 """Takes the periods and units of a question."""
 
+from datetime import date
+
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.questions import Period
-from chalkline.parsing.questions.calendar import get_calendar_range, get_rolling_range
+from chalkline.parsing.questions.calendar import UNIT_LENGTHS, get_calendar_range, get_rolling_range
 from chalkline.parsing.questions.periods import PeriodMention
 from chalkline.parsing.questions.question import Question
 
@@ -42,6 +44,14 @@ def take_weight_unit(question: Question, stated_unit: str = "") -> WeightUnit | 
         return None
     question.take("unit")
     return "kg" if units == {"kg"} else "lb"
+
+
+def count_days_until(mention: PeriodMention, today: date) -> int:
+    """Read a period as a deadline: a length ("8 weeks"), or the next time that a date comes."""
+    start = mention.start or mention.end
+    if mention.end == today:
+        return (today - start).days + 1
+    return ((start if start > today else start + UNIT_LENGTHS["year"]) - today).days
 
 
 def _build_period(mention: PeriodMention, *, is_level: bool) -> Period:

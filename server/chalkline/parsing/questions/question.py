@@ -9,7 +9,8 @@ from chalkline.parsing.context import ParseContext
 OPTIONAL_KINDS = frozenset(
     {"what", "when", "how_much", "how_many", "status", "conjunction", "current", "recent"}
     | {"so_far", "log", "day", "grams", "set", "ongoing", "elapsed", "met", "history"}
-    | {"limit", "absolute", "night", "which_day", "size", "trend", "benefit", "pace"}
+    | {"limit", "absolute", "night", "which_day", "size", "trend", "benefit", "pace", "budget"}
+    | {"top_set", "add", "intent"}
 )
 
 

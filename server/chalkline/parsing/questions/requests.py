@@ -3,7 +3,6 @@
 import re
 from collections.abc import Callable, Sequence
 from contextlib import suppress
-from datetime import date
 
 from pydantic import ValidationError
 
@@ -12,10 +11,12 @@ from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.phrases import remove_span
 from chalkline.parsing.questions import cues
-from chalkline.parsing.questions.calendar import UNIT_LENGTHS
 from chalkline.parsing.questions.continuations import is_continuation, merge_with_previous
+from chalkline.parsing.questions.food_lookups import parse_food_lookup
 from chalkline.parsing.questions.lexicon import clean_text
-from chalkline.parsing.questions.periods import PeriodMention, extract_periods
+from chalkline.parsing.questions.main_clause import read_main_clause
+from chalkline.parsing.questions.periods import extract_periods
+from chalkline.parsing.questions.qualifiers import count_days_until
 from chalkline.parsing.questions.question import Question, Term
 from chalkline.parsing.questions.rules import (
     adherence,
@@ -28,6 +29,7 @@ from chalkline.parsing.questions.rules import (
 )
 from chalkline.parsing.questions.subjects import take_metric_keys
 from chalkline.parsing.questions.terms import read_terms
+from chalkline.parsing.reminders.creation import has_reminder_cue
 
 Rule = Callable[[Question], Sequence[Command]]
 
@@ -38,18 +40,25 @@ QUESTION_RULES: tuple[Rule, ...] = (
     coaching.build_plateau_queries,
     coaching.build_pattern_query,
     coaching.build_food_suggestion,
+    coaching.build_alternative_query,
     coaching.build_lift_suggestions,
+    coaching.build_plan_query,
+    adherence.build_budget_query,
     adherence.build_target_query,
     adherence.build_goal_queries,
+    adherence.build_weight_projection,
     adherence.build_consistency_queries,
     adherence.build_streak_queries,
     adherence.build_reviews,
     training.build_pace_query,
+    records.build_lift_total_query,
     records.build_record_list,
     records.build_record_queries,
     training.build_ranking,
     training.build_workout_searches,
+    metrics.build_nutrition_query,
     history.build_meal_searches,
+    history.build_sleep_times_query,
     history.build_entry_search,
     metrics.build_metric_queries,
 )
@@ -62,7 +71,8 @@ _DESTINATION = re.compile(r" (?:to|on|onto|in) (?:my|the) (?:(?P<title>.+) )?(?=
 _SEARCH_TEXTS = (
     re.compile(r'"([^"]+)"'),
     re.compile(
-        r"\b(?:mention(?:s|ed|ing)?|notes? (?:about|with|saying|containing|that say)"
+        r"\b(?:mention(?:s|ed|ing)?|(?:workouts|sessions|entries) with"
+        r"|notes? (?:about|with|saying|containing|that say)"
         r"|(?:write|wrote|noted?|say|said)(?: about| that)?|search(?: my \w+)?(?: for)?)"
         r" (?:my )?(.+?)(?: in my (?:notes|log\w*))?(?:(?: in| on| from)? *\|.*|[.?!]*)$"
     ),
@@ -77,7 +87,7 @@ def parse_progress_request(text: str, context: ParseContext) -> Sequence[Command
 
 def parse_keyword_query(text: str, context: ParseContext) -> Sequence[Command]:
     """Read a whole message such as "bench pr". Within a longer note, those words are a heading."""
-    if len(text) > cues.MAX_SENTENCE_LENGTH or "\n" in text:
+    if len(text) > cues.MAX_SENTENCE_LENGTH or "\n" in text or has_reminder_cue(text):
         return []
     cleaned_text = clean_text(text, context)
     if cues.is_asked(text, cleaned_text) or cues.is_goal_request(cleaned_text):
@@ -95,12 +105,18 @@ def parse_question(text: str, context: ParseContext) -> Sequence[Command]:
         return []
     cleaned_text = clean_text(text, context)
     terms = read_terms(cleaned_text, context)
+    if commands := parse_food_lookup(text, context):
+        return commands
     if commands := _parse_continuation(text, cleaned_text, terms, context):
         return commands
     question = Question(terms, context)
     if not cues.is_asked(text, cleaned_text) and not question.has("chart"):
         return []
-    commands = _apply_rules(QUESTION_RULES, terms, context) or _parse_text_search(text, context)
+    commands = (
+        _apply_rules(QUESTION_RULES, terms, context)
+        or _parse_text_search(text, context)
+        or _apply_rules(QUESTION_RULES, read_main_clause(cleaned_text, context), context)
+    )
     if commands or not cues.is_only_question(text, cleaned_text):
         return commands
     return [DeclineQuestion(metric_key=next(iter(take_metric_keys(question)), None))]
@@ -124,7 +140,7 @@ def _parse_goal_request(text: str, context: ParseContext) -> Sequence[Command]:
     if not cues.is_goal_request(cleaned_text):
         return []
     terms = [
-        Term("deadline", _count_days_until(term.value, context.today))
+        Term("deadline", count_days_until(term.value, context.today))
         if term.kind == "period" and _DEADLINE_CUE.search(cleaned_text)
         else term
         for term in read_terms(cleaned_text, context)
@@ -162,11 +178,3 @@ def _apply_rules(
             if (commands := build_commands(question)) and question.is_consumed:
                 return commands
     return []
-
-
-def _count_days_until(mention: PeriodMention, today: date) -> int:
-    """Read a period as a deadline: a length ("8 weeks"), or the next time that a date comes."""
-    start = mention.start or mention.end
-    if mention.end == today:
-        return (today - start).days + 1
-    return ((start if start > today else start + UNIT_LENGTHS["year"]) - today).days

@@ -1,9 +1,11 @@
 """Turns the subject terms of a question into metric keys."""
 
+from chalkline.core.bounds import Bounds
 from chalkline.parsing.exercise_metrics import get_main_metric_key
 from chalkline.parsing.exercises import get_load_type
 from chalkline.parsing.questions.question import Question
 
+DAILY_KCAL = Bounds(1200, 4000)
 MAIN_LIFTS = ("squat", "bench press", "deadlift")
 NUTRIENT_KEYS = ("kcal", "protein_g", "carbs_g", "fat_g")
 DAY_COUNT_NAMES = ("training_days", "lifting_days", "cardio_days", "sessions", "habit")
@@ -28,9 +30,7 @@ def take_metric_keys(question: Question) -> list[str]:
     training_keys = _take_training_keys(question)
     keys += _take_weight_keys(question, [*keys, *training_keys])
     keys += _take_intake_keys(question, keys)
-    has_hours = any(quantity.unit == "h" for quantity in question.get_values("quantity"))
-    implied_keys = ["sleep_hours"] if question.has("night") or has_hours else []
-    return list(dict.fromkeys([*keys, *training_keys])) or implied_keys
+    return list(dict.fromkeys([*keys, *training_keys])) or _list_implied_keys(question)
 
 
 def take_exercises(question: Question) -> list[str]:
@@ -43,6 +43,18 @@ def take_exercises(question: Question) -> list[str]:
 
 def is_timed(exercise: str) -> bool:
     return get_load_type(exercise) in ("cardio", "timed")
+
+
+def _list_implied_keys(question: Question) -> list[str]:
+    """Read "nights under 6 hours" as sleep, and "days under 2,300" as calories."""
+    quantities = question.get_values("quantity")
+    has_hours = "h" in (*question.get_values("unit"), *(item.unit for item in quantities))
+    if question.has("night") or has_hours:
+        return ["sleep_hours"]
+    is_kcal = any(
+        item.comparator and not item.unit and item.value in DAILY_KCAL for item in quantities
+    )
+    return ["kcal"] if is_kcal else []
 
 
 def _is_about_steps(question: Question) -> bool:
@@ -64,7 +76,7 @@ def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
         question.has("loss", "gain", "heaviest", "lightest")
         or any(item.unit in ("kg", "lb", "st") for item in question.get_values("quantity"))
         or (
-            question.has("change", "remaining", "goal")
+            question.has("change", "remaining", "goal", "per_week")
             and {"kg", "lb"} & set(question.get_values("unit"))
         )
     )

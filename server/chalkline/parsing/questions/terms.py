@@ -8,6 +8,7 @@ from chalkline.parsing.exercise_mentions import find_exercise_mentions
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import build_food_key, split_words
 from chalkline.parsing.phrases import compile_phrases
+from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY
 from chalkline.parsing.questions.lexicon import (
     COMMON_METRIC_KEYS,
     FILLER_WORDS,
@@ -18,29 +19,43 @@ from chalkline.parsing.questions.lexicon import (
 from chalkline.parsing.questions.periods import extract_periods
 from chalkline.parsing.questions.quantities import extract_quantities
 from chalkline.parsing.questions.question import Term
+from chalkline.parsing.training.titles import find_matching_titles
 
 MAX_NAME_WORD_COUNT = 4
 
 _NUMERIC_PHRASE = compile_phrases(item for item in TERMS_BY_PHRASE if re.search(r"\d", item))
 _NUMERIC_PHRASE = re.compile(rf"(?<!\d){_NUMERIC_PHRASE.pattern}(?!\d)")
+_PLAN_CONTENTS = re.compile(
+    r"(?:what|which) (?:is|exercises (?:are|do i do)) (?:in|on) (?:my |the )?(.+?)(?: plan)?"
+)
 _LONG_PHRASE = compile_phrases(phrase for phrase in TERMS_BY_PHRASE if " " in phrase)
 
 
 def read_terms(text: str, context: ParseContext) -> list[Term]:
     """Return the terms of cleaned `text`. A word that no stage knows is an `unknown` term."""
+    plans, text = _extract_plan_title(text, context)
     numeric_terms, text = _extract_phrases(_NUMERIC_PHRASE, text)
     periods, text = extract_periods(text, context.today)
     quantities, text = extract_quantities(text)
     phrases, text = _extract_phrases(_LONG_PHRASE, text)
     exercises, text = _extract_exercises(text, context)
     words = _read_words(text.split(), context)
-    return _remove_adverbs([*numeric_terms, *periods, *quantities, *phrases, *exercises, *words])
+    return _remove_adverbs(
+        [*plans, *numeric_terms, *periods, *quantities, *phrases, *exercises, *words]
+    )
 
 
 def _remove_adverbs(terms: list[Term]) -> list[Term]:
     """Beside another subject, "back" is no muscle: "what did I weigh back in May?"."""
     has_subject = any(term.kind in ("exercise", "metric", "body_weight", "eat") for term in terms)
     return [term for term in terms if not (has_subject and term == Term("muscle", "back"))]
+
+
+def _extract_plan_title(text: str, context: ParseContext) -> tuple[list[Term], str]:
+    """Read a title only in "what is in Legs?", since elsewhere "legs" is a muscle group."""
+    match = _PLAN_CONTENTS.fullmatch(text)
+    titles = find_matching_titles(match[1], context.workout_plan_titles) if match else []
+    return ([Term("plan_title", titles[0])], "") if len(titles) == 1 else ([], text)
 
 
 def _extract_phrases(pattern: re.Pattern[str], text: str) -> tuple[list[Term], str]:
@@ -100,4 +115,4 @@ def _look_up_phrase(
         ]
     food_key = build_food_key(phrase)
     is_food = food_key in COMMON_FOODS_BY_KEY or food_key in context.food_names
-    return [Term("food", phrase)] if is_food else None
+    return [Term("food", phrase)] if is_food or phrase in GROUPS_BY_CATEGORY else None

@@ -41,6 +41,7 @@ def parse_command(text, context=FRIDAY_CONTEXT):
         ("over the past three weeks", "2026-12-19", "2027-01-08"),
         ("two weeks ago", "2026-12-21", "2026-12-27"),
         ("last weekend", "2027-01-02", "2027-01-03"),
+        ("for the weekend", "2027-01-02", "2027-01-03"),
         ("in November", "2026-11-01", "2026-11-30"),
         ("in the second half of November", "2026-11-16", "2026-11-30"),
         ("since November", "2026-11-01", "2027-01-08"),
@@ -64,6 +65,8 @@ def test_period(phrase, expected_start, expected_end):
         ("Total number of sets last week?", "sets", "total"),
         ("How many sets of chest this week?", "muscle_sets:chest", "summary"),
         ("How much total weight did I move last week?", "volume", "total"),
+        ("How many pounds did I move last week?", "volume", "summary"),
+        ("cals so far", "kcal", "summary"),
         ("How much did I lift last week?", "volume", "summary"),
         ("How many times did I squat in December?", "sessions:squat", "count_days"),
         ("How far did I run last month?", "distance:running", "summary"),
@@ -109,6 +112,7 @@ def test_last_night_is_the_sleep_of_today():
     [
         "calories this week vs last week",
         "Am I eating less this week than last?",
+        "Did my calories go up from last week to this week?",
         "Were my calories higher this week or last?",
     ],
 )
@@ -136,6 +140,41 @@ def test_weekends_are_compared_with_weekdays():
             "What's my main source of protein?",
             questions.SearchMeals(selection="frequent", nutrients=["protein_g"]),
         ),
+        ("last time I had salmon", questions.SearchMeals(food="salmon", selection="latest")),
+        (
+            "What's my usual breakfast?",
+            questions.SearchMeals(meal_time="breakfast", selection="frequent"),
+        ),
+        ("When did I last go to the gym?", questions.SearchWorkouts(is_lifting=True, day_count=1)),
+        ("yo whats my max dead", questions.QueryRecord(exercise="deadlift")),
+        ("predicted bench max", questions.QueryRecord(exercise="bench press")),
+        ("my brother asked what my squat max is", questions.QueryRecord(exercise="squat")),
+        (
+            "Warming up for squats, what did I do last time?",
+            questions.SearchWorkouts(exercise="squat", day_count=1),
+        ),
+        ("squat hasnt moved in weeks, whats going on", questions.ExplainPlateau(exercise="squat")),
+        ("Why can't I add weight to my squat anymore?", questions.ExplainPlateau(exercise="squat")),
+        (
+            "Do I eat more when I sleep badly?",
+            questions.FindPatterns(metric_keys=["sleep_hours", "kcal"]),
+        ),
+        ("need dinner ideas to get my protein in", questions.SuggestFood()),
+        ("high protein snack to close the gap?", questions.SuggestFood()),
+        ("room for dessert?", questions.QueryGoal(metric_key="kcal")),
+        ("how long til im 75", questions.QueryTarget(target=75)),
+        ("If I keep this up when will I be 78", questions.QueryTarget(target=78)),
+        (
+            "When will I lose another 2 kg?",
+            questions.QueryTarget(target=-2, is_relative=True, unit="kg"),
+        ),
+        ("What's my 5k time?", questions.QueryPace(operation="fastest", distance_m=5000)),
+        ("What's on for today's workout?", questions.SuggestLift()),
+        ("Set my calories to 2200", progress.SetGoal(metric_key="kcal", target=2200)),
+        ("When do I hit 78?", questions.QueryTarget(target=78)),
+        ("Am I sticking to my plan?", questions.QueryConsistency()),
+        ("How much chicken do I need to hit my protein?", questions.SuggestFood()),
+        ("eta to 78", questions.QueryTarget(target=78)),
         ("calories left", questions.QueryGoal(metric_key="kcal")),
         ("When will I reach 78 kg?", questions.QueryTarget(target=78, unit="kg")),
         ("Why isn't my squat going up?", questions.ExplainPlateau(exercise="squat")),
@@ -173,15 +212,26 @@ def test_command(text, expected):
         "How many squat sets over 100?",
         "How much sugar did I eat?",
         "How much fat have I lost?",
-        "How much protein is in an egg?",
         "How many push workouts have I done?",
         "How many good nights did I have?",
         "How do I squat?",
+        "What was my previous bench PR?",
+        "What is 225 lb in kg?",
+        "What was my sleep last week and my weight today?",
         "What did my wife eat?",
     ],
 )
 def test_question_with_an_unused_qualifier_is_declined(text):
     assert isinstance(parse_command(text), DeclineQuestion)
+
+
+@pytest.mark.parametrize(
+    "text", ["On holiday, how much did I sleep?", "I was ill in November, how much did I sleep?"]
+)
+def test_remark_that_narrows_a_question_is_not_dropped(text):
+    commands = parse_message(text, FRIDAY_CONTEXT).commands
+
+    assert not any(isinstance(command, QueryMetric) for command in commands)
 
 
 @pytest.mark.parametrize(

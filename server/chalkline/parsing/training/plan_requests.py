@@ -33,6 +33,13 @@ _FOCUS_PATTERNS: dict[WorkoutFocus, str] = {
     "glutes": r"glutes?|booty|bum",
     "core": r"core|abs?",
 }
+_SPLITS_BY_DAY_COUNT: dict[int, list[WorkoutFocus]] = {
+    2: ["upper", "legs"],
+    3: ["push", "pull", "legs"],
+    4: ["upper", "legs", "push", "pull"],
+    5: ["chest", "back", "legs", "shoulders", "arms"],
+    6: ["push", "pull", "legs"],
+}
 _EQUIPMENT_PATTERNS: dict[EquipmentName, str] = {
     "barbell": r"barbells?",
     "dumbbell": r"dumb?bells?|dbs?",
@@ -52,7 +59,10 @@ _REQUEST = re.compile(
 _NOUN_PHRASE = re.compile(
     rf"an? (?:[\w-]+ ){{1,6}}{WORKOUT_NOUN}(?:,? (?:with|without|using|no|at home|for)\b.*)?\??"
 )
-_WORKOUT = re.compile(r"\b(?:work ?out|(?:training|gym|lifting|strength) (?:plan|routine|program))")
+_WORKOUT = re.compile(
+    r"\bwork ?out|\b(?:training|gym|lifting|strength|beginners?|\d[ -]days?(?: a week)?|me a)"
+    r" (?:plan|routine|program|split)"
+)
 _GENERAL_NOUN = re.compile(rf"\b(?:{WORKOUT_NOUN}|day|split)\b")
 _OTHER_SUBJECT = re.compile(
     r"\b(?:remind\w*|dashboard|chart|graph|heat ?map|widget|goal|summary|review|history|streak"
@@ -78,8 +88,17 @@ def parse_generation_requests(text: str) -> list[GenerateWorkoutPlan]:
     """Return one command, or for a split such as "push pull legs" one for each focus."""
     command = _parse_generation_request(text)
     if command and _SPLIT.search(text):
-        return [command.model_copy(update={"focuses": [focus]}) for focus in command.focuses]
+        focuses = _choose_split(text) or command.focuses
+        return [command.model_copy(update={"focuses": [focus]}) for focus in focuses]
     return [command] if command else []
+
+
+def _choose_split(text: str) -> list[WorkoutFocus]:
+    """Return the usual split for "a 4 day plan", which names no focus of its own."""
+    match = re.search(r"\b(\d)[ -]days?\b", text)
+    if match is None or _find_names(_FOCUS_PATTERNS, text):
+        return []
+    return _SPLITS_BY_DAY_COUNT.get(int(match[1]), [])
 
 
 def _parse_generation_request(text: str) -> GenerateWorkoutPlan | None:
@@ -112,6 +131,8 @@ def parse_start_request(text: str, context: ParseContext) -> StartWorkout | None
     title = _TITLE_NOUN.sub("", phrase)
     if not title:
         return StartWorkout()
+    if title in ("it", "that", "this", "that 1", "that one"):
+        return StartWorkout(is_last_shown=True)
     if find_matching_titles(phrase, context.workout_plan_titles):
         return StartWorkout(plan_title=phrase)
     if find_durations(title):

@@ -91,5 +91,15 @@ MOVEMENTS_BY_FOCUS: dict[WorkoutFocus, tuple[Movement, ...]] = {
 
 def list_loaded_areas(exercise: str) -> set[str]:
     """Return the body areas that `exercise` loads, or none if it belongs to no movement."""
+    return {area for movement in find_movements(exercise) for area in movement.loaded_areas}
+
+
+def list_alternatives(exercise: str) -> list[str]:
+    """Return the other exercises of the movements that `exercise` belongs to."""
+    names = (name for movement in find_movements(exercise) for name in movement.exercises)
+    return [name for name in dict.fromkeys(names) if name != exercise]
+
+
+def find_movements(exercise: str) -> list[Movement]:
     movements = (movement for group in MOVEMENTS_BY_FOCUS.values() for movement in group)
-    return {area for item in movements if exercise in item.exercises for area in item.loaded_areas}
+    return [movement for movement in movements if exercise in movement.exercises]

@@ -4,10 +4,11 @@ from statistics import fmean
 
 from chalkline.coach.answers.figures.sample import Finding, Sample
 from chalkline.coach.answers.wording import format_amount, format_value, get_day_noun, get_noun
-from chalkline.coach.formatting import emphasize_text, format_count
+from chalkline.coach.formatting import emphasize_text, format_count, format_list
 from chalkline.core.date_range import DAYS_PER_WEEK
 from chalkline.parsing.commands.questions import QueryMetric
 
+MAX_LISTED_MONTH_COUNT = 7
 DAYS_BY_GROUPING = {"week": DAYS_PER_WEEK, "month": 365.25 / 12}
 
 
@@ -39,6 +40,8 @@ def find_average(sample: Sample, query: QueryMetric) -> Finding:
     if sample.is_additive and query.per in DAYS_BY_GROUPING:
         scaled_mean = format_value(metric, mean * DAYS_BY_GROUPING[query.per])
         sentences.append(f"That’s {scaled_mean} a {query.per}.")
+    if query.per == "month":
+        sentences.append(describe_months(sample))
     if sample.has_unfinished_day:
         finished_mean = format_value(metric, fmean(sample.exclude_today().values.values()))
         sentences.append(f"Without today, which isn’t over, it’s {finished_mean} a day.")
@@ -51,7 +54,13 @@ def find_average_total(sample: Sample, unit: str) -> Finding:
     mean = total / max(1, sample.date_range.day_count / DAYS_BY_GROUPING[unit])
     amount = emphasize_text(f"{format_amount(metric, mean)} a {unit}")
     sentence = f"You averaged {amount} {sample.label}, {format_value(metric, total)} in all."
-    return Finding([sentence], mean)
+    return Finding([sentence, *([describe_months(sample)] if unit == "month" else [])], mean)
+
+
+def describe_months(sample: Sample) -> str:
+    months = list(sample.group_by("month").items())[-MAX_LISTED_MONTH_COUNT:]
+    figures = [f"{start:%b} {format_value(sample.metric, value)}" for start, value in months]
+    return f"By month: {format_list(figures)}."
 
 
 def describe_size(sample: Sample) -> str:

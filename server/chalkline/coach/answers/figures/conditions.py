@@ -7,7 +7,8 @@ from datetime import date
 
 from chalkline.analytics.formulas.daily_values import DailyValues, group_by_week
 from chalkline.analytics.formulas.goals import is_target_met, resolve_milestone_direction
-from chalkline.analytics.goals.progress import filter_goals, get_target
+from chalkline.analytics.goals.implied import list_metric_goals
+from chalkline.analytics.goals.progress import get_target
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.units import get_conversion_factor
 from chalkline.analytics.models import Goal
@@ -98,7 +99,7 @@ def build_goal_condition(sample: Sample, comparator: str, per: str) -> Condition
 
 
 def require_goal(sample: Sample, period: str) -> Goal:
-    goals = filter_goals(sample.context.user.goals.filter(active=True), sample.metric.key)
+    goals = list_metric_goals(sample.context.user, sample.metric.key)
     if not goals:
         raise UnanswerableError(f"You haven’t set a goal for {get_noun(sample.metric)} yet.")
     return next((goal for goal in goals if goal.period == period), goals[0])

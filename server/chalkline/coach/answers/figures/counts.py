@@ -1,5 +1,8 @@
 """How many days or weeks, in all and in a row."""
 
+from collections import Counter
+from datetime import date
+
 from chalkline.analytics.formulas.consistency import compute_streaks
 from chalkline.coach.answers.figures.conditions import Condition, build_condition
 from chalkline.coach.answers.figures.sample import Finding, Sample
@@ -13,7 +16,8 @@ from chalkline.coach.formatting import emphasize_text, format_count, format_date
 from chalkline.core.date_range import DAYS_PER_WEEK, get_week_start
 from chalkline.parsing.commands.questions import QueryMetric
 
-MAX_LISTED_DAY_COUNT = 6
+COUNT_OPERATIONS = ("count_days", "count_missed_days")
+MAX_LISTED_DAY_COUNT = 4
 
 
 def count_matches(sample: Sample, query: QueryMetric) -> Finding:
@@ -23,18 +27,30 @@ def count_matches(sample: Sample, query: QueryMetric) -> Finding:
     if len(condition.values) == 1 and (sample.date_range.day_count == 1 or is_one_week):
         return Finding([judge_single_value(sample, condition)], len(matches), list(sample.values))
     if condition.unit == "week":
-        total, noun = len(set(map(get_week_start, sample.days))), "week"
+        weeks = list_judged_weeks(sample)
+        matches, total, noun = [week for week in matches if week in weeks], len(weeks), "week"
     elif query.threshold and not sample.metric.is_day_count:
         total, noun = len(condition.values), f"logged {get_day_noun(sample.metric)}"
     else:
         total, noun = len(sample.days), "day"
-    figure = emphasize_text(f"{len(matches)} of {format_count(total, noun)}")
+    size = format_count(total, noun)
+    figure = f"{emphasize_text(f'{len(matches)} of {size}')} {sample.label}"
+    if sample.label == f"in the last {size}":
+        figure = emphasize_text(f"{len(matches)} of the last {size}")
     share = f" ({len(matches) / total:.0%})" if total > DAYS_PER_WEEK else ""
     preposition = "in" if condition.unit == "week" else "on"
-    sentence = f"You {condition.description} {preposition} {figure}{share} {sample.label}"
+    sentence = f"You {condition.description} {preposition} {figure}{share}"
     if condition.unit == "day" and 0 < len(matches) <= MAX_LISTED_DAY_COUNT:
         sentence += f": {format_list([f'{day:%a} {day.day} {day:%b}' for day in matches])}"
     return Finding([f"{sentence}.", *list_count_remarks(sample, query)], len(matches))
+
+
+def list_judged_weeks(sample: Sample) -> list[date]:
+    """Return the starts of the whole weeks, if any. Part of a week would fall short of a target."""
+    day_counts = Counter(map(get_week_start, sample.date_range))
+    return [week for week, count in day_counts.items() if count == DAYS_PER_WEEK] or list(
+        day_counts
+    )
 
 
 def judge_single_value(sample: Sample, condition: Condition) -> str:
@@ -102,8 +118,11 @@ def describe_streak(sample: Sample, condition: Condition) -> str:
         longest += f", up to {format_date(streaks.longest_end, today)}"
     if today not in sample.date_range:
         return f"You {condition.description} for a longest run of {longest} {sample.label}."
+    if not streaks.current_length:
+        streak = emphasize_text(f"no {get_noun(sample.metric)} streak")
+        return f"You have {streak} going. Your longest {sample.label} was {longest}."
     current = emphasize_text(f"{format_count(streaks.current_length, unit)} in a row")
-    return (
-        f"You’ve {condition.description.replace('did ', 'done ')} {current}. "
-        f"Your longest run {sample.label} is {longest}."
-    )
+    opening = f"You’ve {condition.description.replace('did ', 'done ')} {current}"
+    if streaks.current_length == streaks.longest_length:
+        return f"{opening}, your longest run {sample.label if len(sample.days) > 1 else 'yet'}."
+    return f"{opening}. Your longest run {sample.label} was {longest}."

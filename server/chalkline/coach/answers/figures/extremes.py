@@ -11,6 +11,7 @@ from chalkline.coach.formatting import emphasize_text, format_date, format_list
 from chalkline.parsing.commands.questions import QueryMetric
 from chalkline.parsing.questions.calendar import get_calendar_range
 
+LENGTH_UNITS = ("h", "min", "km", "mi")
 SELECTORS = {"highest": max, "lowest": min}
 
 
@@ -27,10 +28,18 @@ def find_day(sample: Sample, query: QueryMetric) -> Finding:
     days = [day for day, day_value in sample.values.items() if day_value == value]
     figure = emphasize_text(format_value(sample.metric, value))
     sentence = (
-        f"Your {query.operation} {get_noun(sample.metric)} {sample.label}: {figure}, "
+        f"Your {name_extreme(sample, query.operation)} {sample.label} was {figure}, "
         f"{'first ' if len(days) > 1 else ''}{sample.describe_day(days[0])}."
     )
     return Finding([sentence], value, days[:1])
+
+
+def name_extreme(sample: Sample, operation: str) -> str:
+    """Return `lowest weight`, `longest sleep` or `highest day for protein`."""
+    noun = get_noun(sample.metric)
+    if sample.metric.unit in LENGTH_UNITS:
+        return f"{'longest' if operation == 'highest' else 'shortest'} {noun}"
+    return f"{operation} day for {noun}" if sample.is_additive else f"{operation} {noun}"
 
 
 def find_week_or_month(sample: Sample, query: QueryMetric) -> Finding:

@@ -6,10 +6,16 @@ from datetime import date
 from chalkline.analytics.formulas.daily_values import DailyValues, get_net_change, get_span_days
 from chalkline.analytics.formulas.trend import RATE_WINDOW_DAYS, compute_weekly_rate
 from chalkline.analytics.metrics.definitions import Metric
+from chalkline.coach.answers.figures.amounts import DAYS_BY_GROUPING
 from chalkline.coach.answers.figures.conditions import Condition, build_condition
 from chalkline.coach.answers.figures.sample import Finding, Sample
 from chalkline.coach.answers.periods import describe_age
-from chalkline.coach.answers.wording import describe_difference, format_value, get_noun
+from chalkline.coach.answers.wording import (
+    CHANGE_WORDS,
+    describe_difference,
+    format_value,
+    get_noun,
+)
 from chalkline.coach.formatting import emphasize_text, format_date, format_quantity
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.commands.questions import QueryMetric
@@ -49,7 +55,7 @@ def describe_reading(sample: Sample, query: QueryMetric, day: date) -> str:
         return f"Your {noun} was {figure} {when}."
     order = "first" if query.operation == "first" else "latest"
     period = f" {sample.label}" if query.periods else ""
-    return f"Your {order} {noun}{period} was {figure}, {when}."
+    return f"Your {order} {noun}{period} was {figure} {when}."
 
 
 def find_change(sample: Sample, query: QueryMetric) -> Finding:
@@ -61,32 +67,40 @@ def find_change(sample: Sample, query: QueryMetric) -> Finding:
         remark = "It’s the only one in that time, so there’s no change to give."
         return Finding([describe_reading(sample, query, max(values)), remark], days=list(values))
     first, last = (
-        f"{format_value(metric, values[day])} on {format_date(day, today)}"
-        for day in (min(values), max(values))
+        format_value(metric, values[day])
+        + ("" if day == edge else f" on {format_date(day, today)}")
+        for day, edge in (
+            (min(values), sample.date_range.start),
+            (max(values), sample.date_range.end),
+        )
     )
     change = emphasize_text(describe_net_change(metric, values))
+    start_value = values[min(values)]
+    if start_value and (share := round(abs(get_net_change(values) / start_value), 2)):
+        change += f" ({share:.0%})"
     verb = "is" if today in sample.date_range else "was"
     sentence = f"Your {get_noun(metric)} {verb} {change} {sample.label}, from {first} to {last}."
     return Finding([sentence, *describe_related_change(sample)], get_net_change(values))
 
 
 def describe_net_change(metric: Metric, values: DailyValues) -> str:
-    return describe_difference(metric, get_net_change(values), ("up {}", "down {}"))
+    return describe_difference(metric, get_net_change(values), CHANGE_WORDS)
 
 
 def describe_related_change(sample: Sample) -> list[str]:
     """Add the trend to scale weight, and the load on the bar to an estimated 1RM."""
     metric = sample.metric
     related = {
-        "weight": ("weight_trend", "Trend weight"),
-        "e1rm": (f"top_load:{metric.subject}", "Top set"),
+        "weight": ("weight_trend", "trend weight"),
+        "e1rm": (f"top_load:{metric.subject}", "top set"),
     }
     if metric.name not in related:
         return []
     key, subject = related[metric.name]
     values = sample.load_related(key)
     latest = format_value(metric, values[max(values)])
-    return [f"{subject}: {describe_net_change(metric, values)}, at {latest}."]
+    verb = "is" if sample.context.today in sample.date_range else "was"
+    return [f"Your {subject} {verb} {describe_net_change(metric, values)}, at {latest}."]
 
 
 def find_rate(sample: Sample, query: QueryMetric) -> Finding:
@@ -96,12 +110,8 @@ def find_rate(sample: Sample, query: QueryMetric) -> Finding:
     window_days = sample.date_range.day_count if query.periods else RATE_WINDOW_DAYS
     rate = compute_weekly_rate(trend, window_days)
     if rate is None:
-        return Finding(
-            [
-                "A weekly rate needs weigh-ins at least a week apart.",
-                *find_change(sample, query).sentences,
-            ]
-        )
+        remark = "A weekly rate needs weigh-ins at least a week apart."
+        return Finding([remark, find_change(sample, query).sentences[0]])
     span = (
         sample.label
         if query.periods
@@ -114,6 +124,11 @@ def find_rate(sample: Sample, query: QueryMetric) -> Finding:
         f"to {format_value(sample.metric, current)}.",
         f"That’s {abs(rate) / current:.1%} of your body weight a week.",
     ]
+    if query.per == "month":
+        monthly_rate = format_value(
+            sample.metric, abs(rate) * DAYS_BY_GROUPING["month"] / DAYS_PER_WEEK
+        )
+        sentences[1] = f"That’s {emphasize_text(f'{monthly_rate} a month')}."
     if -rate / current > MAX_SAFE_WEEKLY_LOSS:
         sentences.append("Losing over 1% a week risks muscle, so consider eating a little more.")
     return Finding(sentences, rate)

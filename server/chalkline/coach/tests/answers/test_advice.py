@@ -89,7 +89,7 @@ def test_expenditure_follows_the_plan(api_client, user, plan, expected):
 
 
 def test_food_suggestion_prefers_what_the_user_eats(api_client, history):
-    assert "salmon" in get_answer(api_client, "What should I eat to hit my protein?")
+    assert "Salmon" in get_answer(api_client, "What should I eat to hit my protein?")
 
 
 def test_food_suggestion_respects_diet_and_allergies(api_client, history):

@@ -11,7 +11,7 @@ EXPECTED_TEXTS = {
     "What were my average calories last week?": "2,500 kcal a day last week",
     "Total protein this week?": "230 g of protein this week",
     "What was my lowest calorie day?": "2,000 kcal, yesterday",
-    "Calories this week vs last week": "1,050 kcal less this week",
+    "Calories this week vs last week": "500 kcal less than last week",
     "How many calories do I eat on weekends?": "2,800 kcal a day on weekends",
     "How many days did I hit my protein goal last week?": "on 1 of 2 logged days",
     "How much protein is left?": "60 g of 160 g, 100 g left",
@@ -19,7 +19,7 @@ EXPECTED_TEXTS = {
     "How much salmon have I eaten?": "The salmon came to 200 g",
     "How did I sleep last night?": "6.5 h last night",
     "How many nights under 7 hours this week?": "on 2 of 3 logged nights",
-    "How much have I lost since December?": "down 3 kg since 1 December",
+    "How much have I lost since December?": "down 3 kg (4%) since 1 December",
     "How fast am I losing weight?": "fell by 0.7 kg a week",
     "When will I reach my goal weight?": "around 7 February",
     "What do I weigh in pounds?": "176.4 lb",
@@ -34,7 +34,20 @@ EXPECTED_TEXTS = {
     "Sets per muscle this week?": "chest (3 sets)",
     "What's my meditation streak?": "3 days in a row",
     "Find notes about felt strong": "1 entry",
-    "How was my week?": "2 training days, 660 kg of volume",
+    "How was my week?": "An average day had 2,400 kcal",
+    "Did I hit 3 workouts this week?": "2 of 5 days",
+    "Have I eaten any fish this week?": "The fish came to 200 g",
+    "Any notes about being strong?": "1 entry",
+    "How many weeks did I miss my workout goal since last week?": "in 1 of 1 week",
+    "How much do I lose per month?": "3 kg a month",
+    "What notes did I leave?": "“Felt strong”",
+    "Can I fit a 600 calorie dinner?": "Yes, that fits",
+    "Do I have room for 1,500 calories?": "100 kcal over",
+    "What's left today?": "100 g of protein",
+    "What are my macros today?": "900 kcal, 60 g of protein",
+    "Protein per kg yesterday?": "2.1 g per kg",
+    "What will I weigh in 4 weeks?": "78.1 kg on 5 February",
+    "What was my average weight each month?": "Dec 83 kg and Jan 80 kg",
 }
 
 
@@ -87,7 +100,21 @@ def test_load_asked_in_pounds_matches_the_set_logged_in_pounds(api_client, user)
 
     answer = get_answer(api_client, "How many reps can I bench at 225?")
 
-    assert answer.startswith("Your most reps on bench press at 225 lb or more so far: 225 lb for 8")
+    assert "at 225 lb or more so far is 225 lb for 8" in answer
+
+
+def test_total_adds_the_heaviest_set_of_each_main_lift(api_client, user):
+    loads = {"squat": 140, "bench press": 100, "deadlift": 180}
+    create_entries(user, *(build_workout(name, load=load) for name, load in loads.items()))
+
+    assert "add up to 420 kg" in get_answer(api_client, "What's my big three total?")
+
+
+def test_usual_bedtime_spans_midnight(api_client):
+    get_reply(api_client, "slept 11:30pm to 7am on Tuesday")
+    get_reply(api_client, "slept 12:50am to 8am")
+
+    assert "bed around 00:10 and woke around 07:30" in get_answer(api_client, "Usual bedtime?")
 
 
 def test_short_question_continues_the_previous_one(api_client, history):

@@ -3,6 +3,7 @@
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.questions import (
     Period,
+    ProjectWeight,
     QueryConsistency,
     QueryGoal,
     QueryMetric,
@@ -11,6 +12,7 @@ from chalkline.parsing.commands.questions import (
 )
 from chalkline.parsing.questions.calendar import get_rolling_range
 from chalkline.parsing.questions.qualifiers import (
+    count_days_until,
     take_current_period,
     take_period,
     take_periods,
@@ -29,9 +31,30 @@ def build_target_query(question: Question) -> list[Command]:
     if other_keys or not key.startswith(("weight", "top_load", "e1rm")):
         return []
     question.take("goal", "duration", "week", "days", "change", "period")
-    question.take_if(question.has("met", "absolute"), "loss", "gain")
+    is_relative = question.take("loss", "gain") and not (
+        question.has("met", "absolute") or target.comparator
+    )
+    if is_relative and (key != "weight" or not question.has("future")):
+        return []
+    question.take_if(is_relative, "relative", "comparative")
+    value = -target.value if is_relative and question.has("loss") else target.value
     unit = take_weight_unit(question, target.unit)
-    return [QueryTarget(metric_key=key, target=target.value, unit=unit)]
+    return [QueryTarget(metric_key=key, target=value, is_relative=is_relative, unit=unit)]
+
+
+def build_budget_query(question: Question) -> list[Command]:
+    """Answer "can I fit a 600 kcal dinner?" and "room for pizza?" with what is left today."""
+    is_about_meal = question.take("meal", "meal_time", "snack", "food")
+    amount = question.take_value("quantity")
+    if not (question.has("budget") and question.take("remaining", "goal")):
+        return []
+    [key, *other_keys] = take_metric_keys(question) or ["kcal"]
+    if other_keys or key not in NUTRIENT_KEYS or not (is_about_meal or amount):
+        return []
+    take_current_period(question)
+    # In "can I have 2 beers?", the number is no amount of the nutrient.
+    planned_amount = amount.value if amount and question.has("metric") else None
+    return [QueryGoal(metric_key=key, planned_amount=planned_amount)]
 
 
 def build_goal_queries(question: Question) -> list[Command]:
@@ -44,19 +67,32 @@ def build_goal_queries(question: Question) -> list[Command]:
         return []
     if question.has("when") and not question.has("future"):
         return []
-    if question.take("future"):
-        question.take("duration", "week", "days", "period")
     keys = take_metric_keys(question)
+    if question.take("future"):
+        question.take("duration", "week", "days", "period", "comparative")
+        keys = keys or ["weight"]
     is_daily = any(key in (*NUTRIENT_KEYS, "sleep_hours") or "custom:" in key for key in keys)
     take_current_period(question, "day" if is_daily else "week")
     question.take("per_day", "per_week", "loss", "gain", "change")
     question.take("comparator", "compare", "review", "percentage")
     question.take_if(question.get_values("unit") == [question.context.units], "unit")
-    return [QueryGoal(metric_key=key) for key in keys] or [QueryGoal()]
+    is_today_only = any(item.start == item.end for item in question.get_values("period")) or (
+        not question.has("goal", "period")
+    )
+    return [QueryGoal(metric_key=key) for key in keys] or [QueryGoal(is_today_only=is_today_only)]
+
+
+def build_weight_projection(question: Question) -> list[Command]:
+    deadline = question.take_value("period")
+    if not (question.take("future") and deadline) or take_metric_keys(question) != ["weight"]:
+        return []
+    question.take("loss", "gain", "change")
+    return [ProjectWeight(day_count=count_days_until(deadline, question.context.today))]
 
 
 def build_consistency_queries(question: Question) -> list[Command]:
-    is_about_plan = question.has("workout", "lift") and question.take("missed")
+    is_about_plan = question.take_if(question.has("workout", "lift"), "missed")
+    is_about_plan |= question.take_if(question.has("met", "consistency"), "plan")
     is_habitual = not question.has("period") and question.take("frequency")
     if not (question.take("consistency") or is_about_plan or is_habitual):
         return []

@@ -2,10 +2,12 @@
 
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.questions import (
+    DescribePlans,
     ExplainPlateau,
     FindPatterns,
     QueryExpenditure,
     QueryMetric,
+    SuggestAlternatives,
     SuggestFood,
     SuggestLift,
 )
@@ -13,6 +15,7 @@ from chalkline.parsing.questions.qualifiers import (
     take_current_period,
 )
 from chalkline.parsing.questions.question import Question
+from chalkline.parsing.questions.rules.comparisons import add_baseline
 from chalkline.parsing.questions.subjects import NUTRIENT_KEYS, take_metric_keys
 
 
@@ -28,14 +31,18 @@ def build_plateau_queries(question: Question) -> list[Command]:
     if not (question.take("plateau") or is_not_changing or question.has("why")):
         return []
     question.take("why", "change", "lift", "exercises", "strength", "duration", "e1rm", "workout")
-    question.take("should", "new", "week", "how_to")
+    question.take("should", "new", "week", "month", "how_to", "add", "comparative")
     exercises = question.take_values("exercise")
+    # However a stall is described, the analysis is the same.
+    question.take_if(bool(exercises) and question.has("plateau"), "unknown", "quantity", "period")
     if question.take("weight", "body_weight", "loss", "gain") and not exercises:
         return [
             QueryMetric(metric_key="weight", operation="rate"),
-            QueryMetric(metric_key="kcal", operation="average"),
+            QueryMetric(metric_key="kcal", operation="average", periods=add_baseline(question, [])),
         ]
-    if not (exercises or question.has("plateau", "change")):
+    # "What is a deload?" asks for a definition.
+    is_general = question.has("how_to") and not question.has("new")
+    if not (exercises or (question.has("plateau", "change") and not is_general)):
         return []
     return [ExplainPlateau(exercise=exercise) for exercise in exercises or [None]]
 
@@ -46,8 +53,11 @@ def build_pattern_query(question: Question) -> list[Command]:
     if not (question.take("pattern") or is_conditional or is_about_benefit):
         return []
     question.take("condition", "comparative", "change", "loss", "next", "days", "all_time")
+    question.take("quality")
     if question.take_if(not question.has("exercise"), "lift", "exercises", "strength"):
-        keys = [*question.take_values("metric"), "volume"]
+        factor_keys = question.take_values("metric") or (["kcal"] if question.has("eat") else [])
+        question.take("eat")
+        keys = [*factor_keys, "volume"]
     else:
         keys = take_metric_keys(question)
     return [FindPatterns(metric_keys=keys)] if len(keys) == 2 or question.has("pattern") else []
@@ -57,18 +67,39 @@ def build_food_suggestion(question: Question) -> list[Command]:
     nutrients = question.take_values("metric")
     is_about_food = question.take("eat", "meal", "meal_time", "snack") or "protein_g" in nutrients
     asks_advice = question.take("should", "how_to") and not question.has("how_much", "how_many")
+    # "How much chicken do I need to hit my protein?"
+    asks_advice |= question.take_if(
+        nutrients == ["protein_g"] and question.has("remaining"), "food"
+    )
     if not (asks_advice and is_about_food):
         return []
-    question.take("goal", "remaining", "next", "comparative", "change", "quantity")
+    question.take("goal", "remaining", "next", "comparative", "change", "quantity", "quality")
     take_current_period(question)
     return [SuggestFood()] if set(nutrients) <= set(NUTRIENT_KEYS) else []
 
 
+def build_alternative_query(question: Question) -> list[Command]:
+    exercise = question.take_value("exercise")
+    if not (question.take("alternative") and exercise):
+        return []
+    question.take("should", "exercises", "one_set", "how_to", "quality")
+    return [SuggestAlternatives(exercise=exercise)]
+
+
+def build_plan_query(question: Question) -> list[Command]:
+    title = question.take_value("plan_title")
+    if not (question.take("plan") or title) or question.has("when", "status", "met"):
+        return []
+    question.take("exercises", "workout")
+    return [DescribePlans(title=title)]
+
+
 def build_lift_suggestions(question: Question) -> list[Command]:
     exercises = question.take_values("exercise")
-    is_about_training = question.take("lift", "workout", "exercises") or exercises
+    is_about_training = question.take("lift", "workout", "exercises", "plan") or exercises
     is_open = question.has("what") and question.has("period", "next")
-    if not (question.take("should", "next") and (is_about_training or is_open)):
+    is_next = question.take("should", "next") or (question.has("plan") and question.has("period"))
+    if not (is_next and (is_about_training or is_open)):
         return []
     if question.has("when") or (question.has("how_many") and not exercises):
         return []

@@ -50,6 +50,8 @@ def add_baseline(question: Question, periods: list[Period]) -> list[Period]:
     today = question.context.today
     if len(periods) == 2:
         return periods
+    if endpoints := [item for period in question.get_values("period") for item in period.endpoints]:
+        return [Period(start=item.start, end=item.end) for item in reversed(endpoints)]
     if periods and (end := _get_past_end(question, periods[0])):
         return [_get_present(question, end), periods[0]]
     named_range = DateRange.from_end(today, PRESENT_DAY_COUNT)

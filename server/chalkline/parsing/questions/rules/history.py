@@ -1,6 +1,6 @@
 """Searches for meals, and for entries of any kind."""
 
-from chalkline.parsing.commands.questions import Period, SearchEntries, SearchMeals
+from chalkline.parsing.commands.questions import Period, QuerySleepTimes, SearchEntries, SearchMeals
 from chalkline.parsing.meals.words import stem_word
 from chalkline.parsing.questions.calendar import ONE_DAY
 from chalkline.parsing.questions.lexicon import list_food_stems
@@ -66,7 +66,8 @@ def _take_selection(question: Question, *, has_nutrients: bool) -> str:
     asks_for_name = question.has("what") and not has_nutrients and not question.has("food")
     if asks_for_name and (is_usual or (question.has("eat") and question.take("highest"))):
         return "frequent"
-    return question.take_first(MEAL_SELECTIONS) or "all"
+    is_average = is_usual and has_nutrients and not question.has("food")
+    return question.take_first(MEAL_SELECTIONS) or ("average" if is_average else "all")
 
 
 def _get_default_period(question: Question) -> Period | None:
@@ -77,8 +78,6 @@ def _get_default_period(question: Question) -> Period | None:
 
 def build_entry_search(question: Question) -> list[SearchEntries]:
     period = take_period(question)
-    if question.take("bedtime"):
-        return _build_sleep_search(question, period)
     if text := question.take_value("search_text"):
         question.take("search", "workout", "latest", "count", "meal")
         return [SearchEntries(text=text, period=period or Period())]
@@ -87,14 +86,20 @@ def build_entry_search(question: Question) -> list[SearchEntries]:
         return [SearchEntries(kind="weight", period=period or Period())]
     if question.has("what") and question.take("habits") and period:
         return [SearchEntries(kind="habit", period=period)]
+    if question.get_values("search") == ["notes"]:
+        question.take("search", "workout")
+        return [SearchEntries(has_note=True, period=period or Period())]
     return [SearchEntries(period=period or Period())] if question.has("log") else []
 
 
-def _build_sleep_search(question: Question, period: Period | None) -> list[SearchEntries]:
-    question.take("clock_time")
-    day = period.start if period else question.context.today
-    if day is None or (period and period.end != day):
+def build_sleep_times_query(question: Question) -> list[QuerySleepTimes]:
+    if not question.take("bedtime") or question.has("how_many", "how_much"):
         return []
+    question.take("clock_time", "time")
+    period = take_period(question)
+    if question.take("average") or (period and not period.is_one_day):
+        return [QuerySleepTimes(period=period)]
+    day = (period and period.start) or question.context.today
     if question.take_value("day_part") == "night":
         day += ONE_DAY
-    return [SearchEntries(kind="sleep", period=Period(start=day, end=day))]
+    return [QuerySleepTimes(period=Period(start=day, end=day))]

@@ -1,8 +1,9 @@
 """The general rule: any metric, with an operation, periods, kinds of day and a threshold."""
 
-from chalkline.parsing.commands.questions import Grouping, Period, QueryMetric
+from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
+from chalkline.parsing.commands.questions import Grouping, Period, QueryMetric, QueryNutrition
 from chalkline.parsing.questions.calendar import ONE_DAY
-from chalkline.parsing.questions.qualifiers import take_periods
+from chalkline.parsing.questions.qualifiers import take_period, take_periods
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import complete_comparison
 from chalkline.parsing.questions.rules.operations import take_operation, take_threshold
@@ -14,6 +15,22 @@ GROUPINGS_BY_KIND = {
     **dict.fromkeys(("per_week", "week"), "week"),
     **dict.fromkeys(("per_month", "month"), "month"),
 }
+
+
+def build_nutrition_query(question: Question) -> list[QueryNutrition]:
+    keys = set(question.take_values("metric"))
+    is_relative = question.take_if(keys == {"protein_g"}, "relative_to_weight")
+    is_share = question.take_if(not question.has("met"), "percentage")
+    if not (keys and keys <= set(NUTRIENT_KEYS) and (len(keys) > 2 or is_relative or is_share)):
+        return []
+    question.take("eat", "review", "summary")
+    question.take_if(is_relative, "body_weight", "weight")
+    is_usual = (
+        question.take("average", "per_day") or question.has("status") or is_relative or is_share
+    )
+    day_count = DAYS_PER_WEEK if is_usual else 1
+    default_period = Period(start=DateRange.from_end(question.context.today, day_count).start)
+    return [QueryNutrition(period=take_period(question) or default_period)]
 
 
 def build_metric_queries(question: Question) -> list[QueryMetric]:
@@ -33,6 +50,10 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
     # "The first Monday of December" has two periods, but is no comparison.
     is_joined = question.has("conjunction", "compare", "comparative", "change")
     if len(question.get_values("period")) > 1 and not is_joined:
+        return []
+    # In "sleep last night and weight today", each period belongs to one of the subjects.
+    is_compared = question.has("compare", "comparative")
+    if len(question.get_values("period")) > 1 and len(keys) > 1 and not is_compared:
         return []
     # Only a level is lost or gained: "how much fat have I lost?" is not about the fat in food.
     is_about_level = question.has("loss", "gain") and not question.has("change")
@@ -59,6 +80,11 @@ def _build_query(question: Question, key: str) -> QueryMetric:
     is_level = _is_level(question, key)
     periods = _shift_nights(question, key, take_periods(question, is_level=is_level))
     threshold, per = take_threshold(question, key), _take_grouping(question, key, periods)
+    if threshold and threshold.value and per == "day" and key.startswith(DAY_COUNT_NAMES):
+        # No day has 4 workouts, so "did I hit 4 workouts last week?" is answered by their count.
+        threshold, per = (
+            (None, per) if periods and not question.has("frequency") else (threshold, "week")
+        )
     question.take("per_day", "days", "review")
     return QueryMetric(
         metric_key=key,

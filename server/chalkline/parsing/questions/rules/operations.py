@@ -49,6 +49,9 @@ def _can_be_threshold(question: Question) -> bool:
         question.has("how_many", "how_much") and question.has("metric")
     ):
         return question.has(*COUNTED_KINDS, "when") and not question.has("how_much")
+    # "What is 225 lb in kg?" has a number but no subject.
+    if question.has("unit") and question.has("what") and not question.has(*COUNTED_KINDS, "day"):
+        return False
     is_qualified = any(item.unit or item.comparator for item in question.get_values("quantity"))
     return is_qualified or question.has(
         "met", "how_many", "count", "frequency", "when", "streak", "period"
@@ -80,12 +83,14 @@ def take_operation(
     if question.take("missed", "rest") or (counts_days and question.take("negation")):
         question.take("count", "frequency", "latest", "total", "longest")
         return "count_missed_days"
-    is_weekly_change = question.has(*CHANGE_KINDS) and question.has("ongoing", "per_week")
+    is_weekly_change = question.has(*CHANGE_KINDS) and question.has(
+        "ongoing", "per_week", "per_month"
+    )
     if key.startswith("weight") and (question.take("rate") or is_weekly_change):
         question.take("average", *CHANGE_KINDS)
         return "rate"
     if question.take(*CHANGE_KINDS):
-        question.take("total")
+        question.take("total", "percentage")
         question.take_if(key.startswith("e1rm"), "highest")
         return "change"
     return _take_statistic(question, key, per)

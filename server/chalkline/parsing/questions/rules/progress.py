@@ -57,7 +57,7 @@ def build_dashboard_request(question: Question) -> list[Command]:
     question.take("days", "frequency", "consistency")
     period = take_period(question)
     if not keys:
-        return [_take_metric_suggestion(question)]
+        return [] if question.has("history") else [_take_metric_suggestion(question)]
     dashboard = CreateDashboard(metric_keys=keys, title=title, period=period)
     return [dashboard, *_take_extra_suggestions(question)]
 
@@ -92,7 +92,7 @@ def _take_extra_suggestions(question: Question) -> list[Command]:
 
 def build_goal_request(question: Question) -> list[Command]:
     is_named = question.take("goal")
-    if not (question.take("intent") or is_named):
+    if not (question.take("intent", "set") or is_named):
         return []
     keys = take_metric_keys(question)
     if len(keys) != 1:

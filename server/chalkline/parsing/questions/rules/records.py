@@ -1,21 +1,34 @@
 """Questions about personal records and best sets."""
 
-from chalkline.parsing.commands.questions import ListRecords, Period, QueryRecord
+from chalkline.parsing.commands.questions import ListRecords, Period, QueryLiftTotal, QueryRecord
 from chalkline.parsing.exercises import get_load_type
 from chalkline.parsing.questions.qualifiers import take_period, take_weight_unit
 from chalkline.parsing.questions.question import Question
-from chalkline.parsing.questions.subjects import is_timed, take_exercises
+from chalkline.parsing.questions.subjects import MAIN_LIFTS, is_timed, take_exercises
 
 BEST_KINDS = ("record", "records", "best", "highest", "heaviest", "e1rm", "one_set")
 
 
+def build_lift_total_query(question: Question) -> list[QueryLiftTotal]:
+    if not question.take("total") or question.has("how_many", "how_much"):
+        return []
+    question.take("strength", "all_time", *BEST_KINDS)
+    return [QueryLiftTotal(exercises=question.take_values("exercise") or list(MAIN_LIFTS))]
+
+
 def build_record_list(question: Question) -> list[ListRecords]:
+    if question.take("last_set") and question.take("record"):
+        today = Period(start=question.context.today)
+        return [ListRecords(exercise=question.context.last_exercise, period=today)]
     is_about_events = question.has("new", "latest", "how_many", "count") or (
         question.has("period", "recent") and question.has("records", "met", "set")
     )
     exercise = question.take_value("exercise")
     is_named = question.take("record", "records") or (not exercise and question.take("e1rm"))
     if not is_named or (exercise and not is_about_events):
+        return []
+    # "My previous PR" is the one before the latest.
+    if "previous" in question.get_values("latest"):
         return []
     question.take("new", "latest", "count", "lift", "exercises", "highest", "best", "workout")
     period = take_period(question) or Period()
@@ -29,7 +42,8 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
     reps = question.take_value("rep_count")
     # "What's my bench?" asks for the best. With a period or "when", it asks about sessions.
     is_bare = not question.has("period", "recent", "when", "history", "status", "how_many")
-    is_best = question.take(*BEST_KINDS) or load or reps or is_bare
+    is_top_set = question.has("top_set") and not question.has("history", "status")
+    is_best = question.take(*BEST_KINDS) or load or reps or is_bare or is_top_set
     if not exercises or not is_best or any(map(is_timed, exercises)):
         return []
     if load and load.comparator not in (None, "at_least"):

@@ -38,7 +38,8 @@ def build_pace_query(question: Question) -> list[QueryPace]:
     if exercise and get_load_type(exercise) != "cardio":
         return []
     asks_time = distance and (question.take("duration", "time") or question.has(*PACE_OPERATIONS))
-    if not (question.has("pace", "fastest", "slowest") or asks_time):
+    asks_progress = exercise and any("improv" in word for word in question.get_values("change"))
+    if not (question.has("pace", "fastest", "slowest") or asks_time or asks_progress):
         return []
     question.take("rate", "time")
     if question.get_values("unit") == ["mi" if question.context.units == "lb" else "km"]:
@@ -46,7 +47,8 @@ def build_pace_query(question: Question) -> list[QueryPace]:
     periods = take_periods(question)
     if question.take("compare", "comparative", "change"):
         periods = add_baseline(question, periods)
-    operation = question.take_first(PACE_OPERATIONS) or "average"
+    # "My 5k time" is the best one, and "my pace" the usual one.
+    operation = question.take_first(PACE_OPERATIONS) or ("fastest" if asks_time else "average")
     distance_m = distance.value * METERS_BY_UNIT[distance.unit] if distance else None
     return [
         QueryPace(
@@ -87,16 +89,20 @@ def build_workout_searches(question: Question) -> list[SearchWorkouts]:
     exercises, muscle = question.take_values("exercise"), question.take_value("muscle")
     period, order = take_period(question), question.take_first(ORDER_OPERATIONS)
     # "What did I do on Tuesday?" names no subject.
-    is_open = question.has("what") and period and not question.has("log")
+    is_open = question.has("what") and period and not question.has("log", "status")
     if not (question.take("workout", "lift", "exercises") or exercises or muscle or is_open):
         return []
-    if order or (exercises and period and period.is_one_day):
+    asks_for_sets = (
+        question.has("what") and question.has("sets", "reps") and not question.has("total")
+    )
+    if order or (exercises and period and (period.is_one_day or asks_for_sets)):
         _take_session_details(question, exercises)
     elif not _is_listing(question, exercises, period):
         return []
     question.take("day_part", "weight")
     fields = {
         "muscle": muscle,
+        "is_lifting": question.has("lift") and not exercises,
         "order": order or "latest",
         "day_count": _take_day_count(question, order, period),
         "period": period or Period(),

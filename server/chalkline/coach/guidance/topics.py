@@ -1,0 +1,48 @@
+"""General advice and small talk, for messages in which the parser found nothing to do."""
+
+import re
+import tomllib
+from collections.abc import Sequence
+from dataclasses import dataclass
+from pathlib import Path
+
+from chalkline.parsing.conversation.phrases import simplify_text
+
+MAX_TEXT_LENGTH = 160
+TOPIC_FILE_NAMES = ("conversation.toml", "advice.toml")
+
+
+@dataclass(frozen=True)
+class GuidanceTopic:
+    """One table of a topic file.
+
+    Attributes:
+        patterns: Regular expressions over `simplify_text` output, of which one has to match.
+        questions: Answered from the logbook first, so that `answer` follows the user's figures.
+        follow_ups: The messages offered as chips.
+    """
+
+    patterns: Sequence[str]
+    answer: str = ""
+    questions: Sequence[str] = ()
+    follow_ups: Sequence[str] = ()
+
+    def matches(self, phrase: str) -> bool:
+        return any(re.search(rf"\b(?:{pattern})\b", phrase) for pattern in self.patterns)
+
+
+GUIDANCE_TOPICS = {
+    name: GuidanceTopic(**fields)
+    for file_name in TOPIC_FILE_NAMES
+    for name, fields in tomllib.loads(
+        Path(__file__).with_name(file_name).read_text("utf-8")
+    ).items()
+}
+
+
+def find_guidance_topic(text: str) -> GuidanceTopic | None:
+    """Return the first topic that matches `text`. A longer text is a note, and has none."""
+    if len(text) > MAX_TEXT_LENGTH:
+        return None
+    phrase = simplify_text(text)
+    return next((topic for topic in GUIDANCE_TOPICS.values() if topic.matches(phrase)), None)
