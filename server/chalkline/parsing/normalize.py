@@ -54,6 +54,8 @@ _SPELLING_REWRITES = compile_rewrites(
     # "3*5" and "dipsx8"
     (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
     (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
+    # "(60x10) 3x"
+    (r"(?<=\d\) )(\d\d?)x(?! ?\d|[a-z])", r"\1 times"),
     # "the 30's"
     (r"(?<=\d)'s", "s"),
     # 24'30" is a time, and 5'10" is not.

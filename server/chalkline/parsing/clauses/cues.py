@@ -20,6 +20,7 @@ _SHARED_ACTION = r" (?:and (?:i|me)|made|cooked|baked|brought|woke|kept|walk|\w+
 _OTHER_PERSON = re.compile(
     rf"(?:{_SUBJECT_POSITION})(?:{_PERSON}|my coach|{_PRONOUN})"
     rf"(?:{_POSSESSED_RESULT}|(?= [a-z]))(?!{_SHARED_ACTION})"
+    rf"|while {_PERSON}$"  # The first clause of "while my wife and son had pizza"
 )
 _NAMED_PERSON = re.compile(
     r"([a-z]+) (?:just |only |finally )?"

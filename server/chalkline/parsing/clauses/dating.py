@@ -10,7 +10,9 @@ from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.phrases import remove_span
 
 # In "sore from yesterday" and "last night's leftovers", the date is not the entry's.
-_REFERENCE_BEFORE = re.compile(r"\b(?:from|after|as|like|until|till|before|by|despite|of) $")
+_REFERENCE_BEFORE = re.compile(
+    r"\b(?:from(?: lunch| dinner)?|after|as|like|until|till|before|by|despite|of) $"
+)
 _SOURCE_BEFORE = re.compile(r"(?:^|\b(?:workout|session|log|numbers|notes|lifts|this|run) )from $")
 _REFERENCE_AFTER = re.compile(r" leftover")
 _NIGHT = re.compile(r"\b(?:sle[ep]+t?|asleep|bed|woke|kip)\b|^(?:\w+ ){0,3}[\d.]+ ?h\w*$")

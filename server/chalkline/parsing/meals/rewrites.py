@@ -12,17 +12,21 @@ _REWRITES = compile_rewrites(
     (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
     # The "(4)" of "1 cup rice (4)" counts diet points, since the amount is already given.
     (r"(\d[a-z ]{2,40}) \(\d(?:\.5)?\)", r"\1"),
+    # An alternative was not eaten: "milk (or oat milk)".
+    (r" \(or [^()]{1,60}\)", ""),
     # Headings.
     (rf"{_CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
     (rf"{_CLAUSE_START}l ?[:=-] ", "lunch: "),
     (rf"{_CLAUSE_START}d ?[:=-] |^tea: ", "dinner: "),
     (rf"{_CLAUSE_START}s\d? ?[:=-] ", "snack: "),
     (r"\bfor tea\b", "for dinner"),
+    (r"(?<=left)((?: ?overs?)?) from (?:lunch|dinner)\b", r"\1"),
     (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
     # Symbols, abbreviations and spoken amounts.
     (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx|dr)\.", r"\1 "),
     (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
     (r"\b(small|medium|large) fry\b", r"\1 fries"),
+    (r"\bno (?:sugar added|added sugar)\b", "unsweetened"),
     (r"\bw/o(?:ut)?\b", " without "),
     (r"\bw/", " with "),
     (r"&", " and "),

@@ -100,7 +100,9 @@ def _inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]
         is_remark = has_kind(content, "PLAIN") and not has_kind(content, "UNIT", "NUTRIENT")
         return [*previous, *([] if is_remark else details), comma]
     if has_kind(previous, "FOOD") and not has_kind(content, *SEPARATOR_KINDS, *AMOUNT_KINDS):
-        return [*content, *previous]  # A flavour or a type: "yogurt (strawberry)".
+        # Another name, as in "minced beef (beef patty)", or a type: "yogurt (strawberry)".
+        is_synonym = not set(previous[0].key.split()).isdisjoint(content[-1].key.split())
+        return previous if is_synonym and " " in previous[0].key else [*content, *previous]
     if _lists_ingredients(previous, content):
         return [*previous, comma]
     return [*previous, Token("COLON", ":", ":"), *content, comma]

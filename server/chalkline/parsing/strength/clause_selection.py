@@ -11,6 +11,7 @@ from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set, has
 from chalkline.parsing.words import is_unknown_word, list_words
 
 _FIGURE_WITH_UNIT = re.compile(r"\d ?(?:kgs?|lbs?|kilos|pounds|plates?|s|secs?|rm|rir)\b|rpe|@")
+_LEADING_FIGURE = re.compile(r"(?:x ?)?\d")
 _LIST_ITEM = re.compile(r"\d+ (\w+)")
 _FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 _MAX_EXTRA_WORDS = 5
@@ -21,29 +22,29 @@ def select_set_clauses(segment: Segment) -> list[Clause]:
     has_figures = False
     previous = None
     for clause in segment.reports:
-        follows_selected = bool(selected) and selected[-1] is previous
-        if clause is segment.head or _gives_sets(clause, segment, has_figures, follows_selected):
+        continued = previous if selected and selected[-1] is previous else None
+        if clause is segment.head or _gives_sets(clause, segment.head, has_figures, continued):
             selected.append(clause)
             has_figures = has_figures or has_digit(clause.text)
         previous = clause
     return selected
 
 
-def _gives_sets(
-    clause: Clause, segment: Segment, has_figures: bool, follows_selected: bool
-) -> bool:
-    text, head = blank_asides(clause.text), segment.head
+def _gives_sets(clause: Clause, head: Clause, has_figures: bool, continued: Clause | None) -> bool:
+    """`continued` is the clause just before `clause`, if that one was selected."""
+    text = blank_asides(clause.text)
     extra_words = [word for word in list_words(text) if word not in SET_WORDS]
     if _starts_other_exercise(clause, head):
         return False
     if has_complete_set(text):
         return text[0].isdigit() or not has_figures or len(extra_words) <= _MAX_EXTRA_WORDS
-    is_same_paragraph = clause.sentence.paragraph_index == head.sentence.paragraph_index
+    paragraph_index = (continued or head).sentence.paragraph_index
+    is_same_paragraph = clause.sentence.paragraph_index == paragraph_index
     if (has_figures and not is_same_paragraph) or clause.date_text == "this morning":
         return not extra_words and has_set_notation(text)
     if not extra_words:
-        return has_digit(text) or follows_selected
-    if text[0].isdigit():
+        return has_digit(text) or continued is not None
+    if _LEADING_FIGURE.match(text):
         return has_set_notation(text) or bool(_FIGURE_WITH_UNIT.search(text)) or _ends_list(clause)
     if clause.sentence is not head.sentence or any(map(is_unknown_word, extra_words)):
         return False

@@ -62,7 +62,9 @@ def _order_scheme(first: Amount, second: Amount) -> tuple[Role, Role]:
 
 
 def _order_after_load(first: Amount, second: Amount) -> tuple[Role, Role]:
-    is_reversed = second.is_list or second.largest > MAX_USUAL_SETS >= first.largest
+    is_sets_of_ten = second.largest == 10 and _MAX_HEAVY_REPS < first.largest <= MAX_TRAILING_SETS
+    has_too_many_sets = second.largest > MAX_USUAL_SETS >= first.largest
+    is_reversed = second.is_list or is_sets_of_ten or has_too_many_sets
     return ("sets", "reps") if is_reversed else ("reps", "sets")
 
 

@@ -48,6 +48,8 @@ def describe_items(text, units="lb"):
         ("1 c. rice", ["1 cup rice"]),
         ("1c rice (4), 2 eggs (3)", ["1 cup rice", "2 eggs"]),
         ("eggs (3)", ["3 eggs"]),
+        ("200ml oat milk (or 100ml cream)", ["200 ml oat milk"]),
+        ("5 oz ground beef (beef burger)", ["5 oz ground beef"]),
     ],
 )
 def test_amount_is_read(text, expected):

@@ -82,6 +82,7 @@ FRAGMENTS = [
         ("dave benched 140x3 and I did 100x5", [LogWorkout]),
         ("my usual breakfast", [RepeatMeal]),
         ("flapjack, 300 cals", [LogMeal]),
+        ("soup for lunch, while my wife and son had pizza", [LogMeal]),
         ("a hot dog and some baby carrots", [LogMeal]),
     ],
 )
@@ -103,6 +104,7 @@ def test_reads_each_kind_in_the_order_written(text, expected):
         ("squat 100x5. That was yesterday", [1]),
         ("ran 5k, still sore from yesterday", [0]),
         ("slept 6 hours last night", [0]),
+        ("2 sausages (left from dinner last night)", [0]),
         ("had 2 beers last night", [1]),
     ],
 )
@@ -121,6 +123,7 @@ def test_dates_each_entry(text, expected_days_ago):
         "Tomorrow:\nsquat 3x5 100\nbench 3x5 80",
         "if I ran 5k and ate pizza I'd break even",
         "didn't meditate",
+        "the app told me to eat 3 eggs",
         "skipped my 30 min walk",
         "tried 140x1 on squat but failed",
         "saw a guy squat 200x5",
