@@ -1,5 +1,6 @@
 import json
 import logging
+import warnings
 from io import StringIO
 from unittest.mock import Mock
 
@@ -60,3 +61,11 @@ def test_failed_task_logs_its_error_class_but_no_user_data(log_stream, monkeypat
 
     assert "builtins.ValueError" in log_stream.getvalue()
     assert PRIVATE_TEXT not in log_stream.getvalue()
+
+
+def test_warning_logs_its_location_and_category_only(log_stream):
+    text = warnings.formatwarning(f"input_value: {PRIVATE_TEXT}", UserWarning, "adapter.py", 7)
+
+    logging.getLogger("py.warnings").warning(text)
+
+    assert json.loads(log_stream.getvalue()) == {"message": "adapter.py:7: UserWarning"}
