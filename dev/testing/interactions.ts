@@ -8,7 +8,7 @@ import { server } from './server';
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name });
   // `userEvent.press` would hold each press for 130 ms of real time.
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
