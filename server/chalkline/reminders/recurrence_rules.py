@@ -18,15 +18,15 @@ from chalkline.reminders.schedule import Schedule
 HOURS_PER_DAY = 24
 WEEKDAY_CODES = ("MO", "TU", "WE", "TH", "FR", "SA", "SU")
 
-_WEEKDAY = f"(?:{'|'.join(WEEKDAY_CODES)})"
-_HOUR = r"(?:[01]?\d|2[0-3])"
-_MONTH_DAY = r"(?:-1|0?[1-9]|[12]\d|3[01])"
-_VALUE_PATTERNS = {
+WEEKDAY = f"(?:{'|'.join(WEEKDAY_CODES)})"
+HOUR = r"(?:[01]?\d|2[0-3])"
+MONTH_DAY = r"(?:-1|0?[1-9]|[12]\d|3[01])"
+VALUE_PATTERNS = {
     "FREQ": "HOURLY|DAILY|WEEKLY|MONTHLY|YEARLY",
     "INTERVAL": r"[1-9]\d?",
-    "BYDAY": f"{_WEEKDAY}(?:,{_WEEKDAY})*|(?:-1|[1-4]){_WEEKDAY}",
-    "BYMONTHDAY": f"{_MONTH_DAY}(?:,{_MONTH_DAY})*",
-    "BYHOUR": f"{_HOUR}(?:,{_HOUR})*",
+    "BYDAY": f"{WEEKDAY}(?:,{WEEKDAY})*|(?:-1|[1-4]){WEEKDAY}",
+    "BYMONTHDAY": f"{MONTH_DAY}(?:,{MONTH_DAY})*",
+    "BYHOUR": f"{HOUR}(?:,{HOUR})*",
     "BYMINUTE": r"[0-5]?\d",
     "BYSECOND": "0",
     "COUNT": r"[1-9]\d{0,2}",
@@ -39,26 +39,26 @@ def parse_rule(rule: str | None, start: datetime) -> Schedule:
     """Return the schedule of `rule`. Whatever it omits is taken from the local time `start`."""
     if not rule:
         return Schedule(start, (start.hour,), start.minute)
-    parts = _split_rule(rule)
+    parts = split_rule(rule)
     position = re.match(r"-?\d", parts.get("BYDAY", ""))
     schedule = Schedule(
         start=start,
-        hours=_parse_numbers(parts.get("BYHOUR", "")),
+        hours=parse_numbers(parts.get("BYHOUR", "")),
         minute=int(parts.get("BYMINUTE", start.minute)),
         frequency=cast(Frequency, parts["FREQ"].replace("HOURLY", "DAILY").lower()),
         interval=int(parts.get("INTERVAL", 1)),
         weekdays=tuple(
             index for index, code in enumerate(WEEKDAY_CODES) if code in parts.get("BYDAY", "")
         ),
-        month_days=_parse_numbers(parts.get("BYMONTHDAY", "")),
+        month_days=parse_numbers(parts.get("BYMONTHDAY", "")),
         week_of_month=int(position[0]) if position else None,
-        until=_parse_until(parts["UNTIL"], start) if "UNTIL" in parts else None,
+        until=parse_until(parts["UNTIL"], start) if "UNTIL" in parts else None,
     )
     if parts["FREQ"] == "HOURLY":
-        schedule = _expand_hourly_interval(schedule)
-    _validate_day_filters(schedule)
-    schedule = _apply_defaults(schedule)
-    return _limit_count(schedule, int(parts["COUNT"])) if "COUNT" in parts else schedule
+        schedule = expand_hourly_interval(schedule)
+    validate_day_filters(schedule)
+    schedule = apply_defaults(schedule)
+    return limit_count(schedule, int(parts["COUNT"])) if "COUNT" in parts else schedule
 
 
 def format_rule(schedule: Schedule) -> str | None:
@@ -77,13 +77,13 @@ def format_rule(schedule: Schedule) -> str | None:
     return ";".join(f"{name}={value}" for name, value in parts.items() if value)
 
 
-def _split_rule(rule: str) -> dict[str, str]:
+def split_rule(rule: str) -> dict[str, str]:
     if re.search(r"MINUTELY|SECONDLY|BY(?:MINUTE|SECOND)=\d+,", rule):
         raise TooFrequentError
     parts = {}
     for part in rule.split(";"):
         name, _, value = part.partition("=")
-        pattern = _VALUE_PATTERNS.get(name)
+        pattern = VALUE_PATTERNS.get(name)
         if name in parts or not pattern or not re.fullmatch(pattern, value, re.ASCII):
             raise InvalidRuleError
         parts[name] = value
@@ -92,11 +92,11 @@ def _split_rule(rule: str) -> dict[str, str]:
     return parts
 
 
-def _parse_numbers(text: str) -> tuple[int, ...]:
+def parse_numbers(text: str) -> tuple[int, ...]:
     return tuple(sorted({int(item) for item in text.split(",") if item}))
 
 
-def _parse_until(text: str, start: datetime) -> datetime:
+def parse_until(text: str, start: datetime) -> datetime:
     try:
         until = isoparse(text)
     except ValueError:
@@ -105,7 +105,7 @@ def _parse_until(text: str, start: datetime) -> datetime:
     return datetime.combine(until, end_time, until.tzinfo or start.tzinfo)
 
 
-def _expand_hourly_interval(schedule: Schedule) -> Schedule:
+def expand_hourly_interval(schedule: Schedule) -> Schedule:
     """Only an interval that divides a day keeps the same wall-clock times every day."""
     steps = range(schedule.start.hour % schedule.interval, HOURS_PER_DAY, schedule.interval)
     hours = tuple(hour for hour in schedule.hours or steps if hour in steps)
@@ -114,7 +114,7 @@ def _expand_hourly_interval(schedule: Schedule) -> Schedule:
     return replace(schedule, hours=hours, interval=1)
 
 
-def _validate_day_filters(schedule: Schedule) -> None:
+def validate_day_filters(schedule: Schedule) -> None:
     if schedule.frequency == "monthly":
         is_valid = not schedule.month_days if schedule.week_of_month else not schedule.weekdays
     else:
@@ -126,7 +126,7 @@ def _validate_day_filters(schedule: Schedule) -> None:
         raise InvalidRuleError
 
 
-def _apply_defaults(schedule: Schedule) -> Schedule:
+def apply_defaults(schedule: Schedule) -> Schedule:
     start = schedule.start
     schedule = replace(schedule, hours=schedule.hours or (start.hour,))
     if schedule.week_of_month:
@@ -139,6 +139,6 @@ def _apply_defaults(schedule: Schedule) -> Schedule:
     return schedule
 
 
-def _limit_count(schedule: Schedule, count: int) -> Schedule:
+def limit_count(schedule: Schedule, count: int) -> Schedule:
     occurrences = schedule.iterate_occurrences(schedule.start - timedelta(days=1))
     return replace(schedule, until=max(islice(occurrences, count), default=schedule.until))

@@ -3,7 +3,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from heapq import merge
 from itertools import islice
+from uuid import UUID
 
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from chalkline.accounts.models import User
@@ -30,6 +32,10 @@ class ReminderDetail:
 class Occurrence:
     reminder: Reminder
     fire_at: datetime
+
+
+def get_reminder(user: User, reminder_id: UUID) -> Reminder:
+    return get_object_or_404(user.reminders, id=reminder_id)
 
 
 def list_reminder_details(user: User, reminders: Iterable[Reminder]) -> list[ReminderDetail]:

@@ -35,7 +35,7 @@ class ReminderInputSerializer(CamelCaseSerializer):
     condition_metric_key = serializers.CharField(max_length=200, required=False, allow_null=True)
 
     def validate_rrule(self, rule: str | None) -> str | None:
-        return rule.upper().removeprefix("RRULE:").rstrip(";") or None if rule else None
+        return (rule or "").upper().removeprefix("RRULE:").rstrip(";") or None
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs.get("starts_at") is None:

@@ -27,6 +27,8 @@ def create_reminder(*, user: User, starts_at: datetime | None = None, **fields: 
 
 
 def update_reminder(*, reminder: Reminder, **changes: Any) -> Reminder:
+    if is_current_schedule(reminder, changes):
+        del changes["starts_at"]
     for name, value in changes.items():
         setattr(reminder, name, value)
     if reminder.condition_metric_key and not is_metric_key(reminder.condition_metric_key):
@@ -39,6 +41,14 @@ def update_reminder(*, reminder: Reminder, **changes: Any) -> Reminder:
     reminder.save()
     publish_event(reminder.user_id, REMINDERS_TAG)
     return reminder
+
+
+def is_current_schedule(reminder: Reminder, changes: dict[str, Any]) -> bool:
+    """Return whether `changes` echoes the rule and next occurrence, so COUNT must not restart."""
+    if not (reminder.rrule and changes.get("starts_at")):
+        return False
+    is_same_rule: bool = changes.get("rrule", reminder.rrule) == reminder.rrule
+    return is_same_rule and changes["starts_at"] == reminder.schedule.find_next(timezone.now())
 
 
 def delete_reminder(*, reminder: Reminder) -> None:

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -11,7 +10,7 @@ from chalkline.core.serializers import build_page_serializer
 from chalkline.core.views import build_page_response
 from chalkline.reminders import services
 from chalkline.reminders.models import Reminder
-from chalkline.reminders.selectors import list_reminder_details
+from chalkline.reminders.selectors import get_reminder, list_reminder_details
 from chalkline.reminders.serializers import ReminderInputSerializer, ReminderSerializer
 
 
@@ -44,7 +43,7 @@ class ReminderListView(AuthenticatedView):
 class ReminderView(AuthenticatedView):
     @extend_schema(operation_id="get_reminder")
     def get(self, request: Request, id: UUID) -> Response:
-        return build_reminder_response(get_object_or_404(self.user.reminders, id=id))
+        return build_reminder_response(get_reminder(self.user, id))
 
     @extend_schema(operation_id="replace_reminder", request=ReminderInputSerializer)
     def put(self, request: Request, id: UUID) -> Response:
@@ -56,10 +55,10 @@ class ReminderView(AuthenticatedView):
 
     @extend_schema(operation_id="delete_reminder", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:
-        services.delete_reminder(reminder=get_object_or_404(self.user.reminders, id=id))
+        services.delete_reminder(reminder=get_reminder(self.user, id))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     def update_reminder(self, reminder_id: UUID, *, partial: bool) -> Response:
-        reminder = get_object_or_404(self.user.reminders, id=reminder_id)
+        reminder = get_reminder(self.user, reminder_id)
         changes = self.validate_body(ReminderInputSerializer, partial=partial)
         return build_reminder_response(services.update_reminder(reminder=reminder, **changes))

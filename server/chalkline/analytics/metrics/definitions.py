@@ -50,61 +50,61 @@ class Metric:
         return self.column.startswith("is_")
 
 
-_NUTRITION = Metric("", "nutrition", "meal", unit="g", default_aggregation="avg")
-_BODY = Metric("", "body", "sleep", decimals=1, default_aggregation="avg")
-_WEIGHT = replace(
-    _BODY,
+NUTRITION = Metric("", "nutrition", "meal", unit="g", default_aggregation="avg")
+BODY = Metric("", "body", "sleep", decimals=1, default_aggregation="avg")
+WEIGHT = replace(
+    BODY,
     entry_kind="weight",
     unit="kg",
     daily_aggregation="first",
     default_aggregation="last",
     is_level=True,
 )
-_TRAINING = Metric("", "training", "workout", is_higher_better=True)
-_DAYS = replace(_TRAINING, column="is_done", unit="days", daily_aggregation="max")
-_SETS = replace(_TRAINING, column="set_count", unit="sets")
-_REPS = replace(_TRAINING, column="rep_count", unit="reps")
-_VOLUME = replace(_TRAINING, column="volume_kg", unit="kg", stored_unit="kg")
-_DISTANCE = replace(_TRAINING, column="total_distance_m", unit="km", stored_unit="m", decimals=1)
-_TIME = replace(_TRAINING, column="total_duration_sec", unit="min", stored_unit="s", decimals=1)
-_BEST = replace(_TRAINING, daily_aggregation="max", default_aggregation="max", is_level=True)
-_BEST_LOAD = replace(_BEST, unit="kg", stored_unit="kg", decimals=1)
+TRAINING = Metric("", "training", "workout", is_higher_better=True)
+DAYS = replace(TRAINING, column="is_done", unit="days", daily_aggregation="max")
+SETS = replace(TRAINING, column="set_count", unit="sets")
+REPS = replace(TRAINING, column="rep_count", unit="reps")
+VOLUME = replace(TRAINING, column="volume_kg", unit="kg", stored_unit="kg")
+DISTANCE = replace(TRAINING, column="total_distance_m", unit="km", stored_unit="m", decimals=1)
+TIME = replace(TRAINING, column="total_duration_sec", unit="min", stored_unit="s", decimals=1)
+BEST = replace(TRAINING, daily_aggregation="max", default_aggregation="max", is_level=True)
+BEST_LOAD = replace(BEST, unit="kg", stored_unit="kg", decimals=1)
 
 GENERAL_METRICS = {
-    "kcal": replace(_NUTRITION, label="Calories", column="total_kcal", unit="kcal"),
-    "protein_g": replace(_NUTRITION, label="Protein", column="protein", is_higher_better=True),
-    "carbs_g": replace(_NUTRITION, label="Carbs", column="carbs"),
-    "fat_g": replace(_NUTRITION, label="Fat", column="fat"),
-    "weight": replace(_WEIGHT, label="Weight"),
-    "weight_trend": replace(_WEIGHT, label="Trend weight"),
-    "sleep_hours": replace(_BODY, label="Sleep", unit="h", is_higher_better=True),
-    "training_days": replace(_DAYS, label="Training days"),
-    "lifting_days": replace(_DAYS, label="Lifting days", column="is_lifting"),
-    "cardio_days": replace(_DAYS, label="Cardio days", column="is_cardio"),
-    "volume": replace(_VOLUME, label="Volume"),
-    "sets": replace(_SETS, label="Working sets"),
-    "reps": replace(_REPS, label="Reps"),
-    "cardio_distance": replace(_DISTANCE, label="Cardio distance", column="cardio_distance_m"),
-    "cardio_time": replace(_TIME, label="Cardio time", column="cardio_duration_sec", decimals=0),
+    "kcal": replace(NUTRITION, label="Calories", column="total_kcal", unit="kcal"),
+    "protein_g": replace(NUTRITION, label="Protein", column="protein", is_higher_better=True),
+    "carbs_g": replace(NUTRITION, label="Carbs", column="carbs"),
+    "fat_g": replace(NUTRITION, label="Fat", column="fat"),
+    "weight": replace(WEIGHT, label="Weight"),
+    "weight_trend": replace(WEIGHT, label="Trend weight"),
+    "sleep_hours": replace(BODY, label="Sleep", unit="h", is_higher_better=True),
+    "training_days": replace(DAYS, label="Training days"),
+    "lifting_days": replace(DAYS, label="Lifting days", column="is_lifting"),
+    "cardio_days": replace(DAYS, label="Cardio days", column="is_cardio"),
+    "volume": replace(VOLUME, label="Volume"),
+    "sets": replace(SETS, label="Working sets"),
+    "reps": replace(REPS, label="Reps"),
+    "cardio_distance": replace(DISTANCE, label="Cardio distance", column="cardio_distance_m"),
+    "cardio_time": replace(TIME, label="Cardio time", column="cardio_duration_sec", decimals=0),
 }
 
-_EXERCISE_METRICS = {
-    "e1rm": replace(_BEST_LOAD, label="{} estimated 1RM", column="best_1rm_kg"),
-    "top_load": replace(_BEST_LOAD, label="{} top load", column="top_load_kg"),
-    "max_reps": replace(_BEST, label="{} most reps", column="max_reps", unit="reps"),
-    "volume": replace(_VOLUME, label="{} volume"),
-    "sets": replace(_SETS, label="{} sets"),
-    "reps": replace(_REPS, label="{} reps"),
-    "sessions": replace(_DAYS, label="{} sessions"),
-    "distance": replace(_DISTANCE, label="{} distance"),
-    "time": replace(_TIME, label="{} time"),
+EXERCISE_METRICS = {
+    "e1rm": replace(BEST_LOAD, label="{} estimated 1RM", column="best_1rm_kg"),
+    "top_load": replace(BEST_LOAD, label="{} top load", column="top_load_kg"),
+    "max_reps": replace(BEST, label="{} most reps", column="max_reps", unit="reps"),
+    "volume": replace(VOLUME, label="{} volume"),
+    "sets": replace(SETS, label="{} sets"),
+    "reps": replace(REPS, label="{} reps"),
+    "sessions": replace(DAYS, label="{} sessions"),
+    "distance": replace(DISTANCE, label="{} distance"),
+    "time": replace(TIME, label="{} time"),
 }
 
 SUBJECT_METRICS = {
-    **{name: replace(metric, group="exercise") for name, metric in _EXERCISE_METRICS.items()},
-    "muscle_sets": replace(_SETS, label="{} sets", group="muscle"),
-    "muscle_volume": replace(_VOLUME, label="{} volume", group="muscle"),
-    "muscle_sessions": replace(_DAYS, label="{} sessions", group="muscle"),
-    "habit": replace(_DAYS, label="{}", group="habit", entry_kind="habit"),
+    **{name: replace(metric, group="exercise") for name, metric in EXERCISE_METRICS.items()},
+    "muscle_sets": replace(SETS, label="{} sets", group="muscle"),
+    "muscle_volume": replace(VOLUME, label="{} volume", group="muscle"),
+    "muscle_sessions": replace(DAYS, label="{} sessions", group="muscle"),
+    "habit": replace(DAYS, label="{}", group="habit", entry_kind="habit"),
     "custom": Metric("{}", "custom", "custom", decimals=1),
 }

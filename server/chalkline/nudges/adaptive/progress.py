@@ -29,29 +29,29 @@ class ReminderProgress:
 
     def find_metric(self, reminder: Reminder) -> Metric | None:
         """Return the metric that `reminder` is about."""
-        return self._metrics.get(self._metric_keys[reminder] or "")
+        return self.metrics.get(self.metric_keys[reminder] or "")
 
     def is_behind(self, metric_key: str) -> bool:
         """Without an amount to reach, being behind means having logged nothing today."""
-        metric, progress = self._metrics[metric_key], self._goals.get(metric_key)
-        is_logged = bool(self._series[metric_key].get(self.context.today))
+        metric, progress = self.metrics[metric_key], self._goals.get(metric_key)
+        is_logged = bool(self.series[metric_key].get(self.context.today))
         if progress is None or metric.is_level or (metric.is_day_count and is_logged):
             return not is_logged
         is_exceeded = progress.goal.direction == "toward" and (progress.remaining or 0) < 0
         return not (progress.is_met or is_exceeded)
 
     def build_text(self, reminder: Reminder) -> str:
-        metric = self.find_metric(reminder) or self._metrics[DEFAULT_METRIC_KEY]
+        metric = self.find_metric(reminder) or self.metrics[DEFAULT_METRIC_KEY]
         progress = self._goals.get(metric.key)
         sentences = [
             reminder.text if reminder.text[-1] in ".!?" else f"{reminder.text}.",
             remove_emphasis(describe_progress(progress, self.context)) if progress else "",
-            describe_week(metric, self._series[metric.key], progress),
+            describe_week(metric, self.series[metric.key], progress),
         ]
         return " ".join(filter(None, sentences))
 
     @cached_property
-    def _metric_keys(self) -> dict[Reminder, str | None]:
+    def metric_keys(self) -> dict[Reminder, str | None]:
         parse_context = build_parse_context(self.context)
         return {
             item: item.condition_metric_key or find_metric_key(item.text.lower(), parse_context)
@@ -59,20 +59,20 @@ class ReminderProgress:
         }
 
     @cached_property
-    def _metrics(self) -> dict[str, Metric]:
-        keys = [*filter(None, self._metric_keys.values()), DEFAULT_METRIC_KEY]
+    def metrics(self) -> dict[str, Metric]:
+        keys = [*filter(None, self.metric_keys.values()), DEFAULT_METRIC_KEY]
         return resolve_metrics(self.context.user, keys)
 
     @cached_property
-    def _series(self) -> dict[str, DailyValues]:
+    def series(self) -> dict[str, DailyValues]:
         week = DateRange.from_end(self.context.today, DAYS_PER_WEEK)
-        return load_series(self.context.user, self._metrics.values(), week)
+        return load_series(self.context.user, self.metrics.values(), week)
 
     @cached_property
     def _goals(self) -> dict[str, GoalProgress]:
         """A metric's daily goal replaces its weekly one."""
         user = self.context.user
-        goals = user.goals.filter(active=True, metric__in=self._metrics).order_by("-period")
+        goals = user.goals.filter(active=True, metric__in=self.metrics).order_by("-period")
         progress = list_goal_progress(user, list(goals), self.context.today)
         return {item.metric.key: item for item in progress}
 

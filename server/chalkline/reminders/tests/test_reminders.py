@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from chalkline.accounts.tests.builders import create_api_client
 from chalkline.reminders.errors import MAX_REMINDER_COUNT
 from chalkline.reminders.models import Reminder
 from chalkline.reminders.tasks import advance_due_reminders
@@ -87,3 +88,13 @@ def test_poll_advances_past_every_missed_occurrence(api_client, time_machine, ru
     advance_due_reminders()
 
     assert Reminder.objects.values_list("next_fire_at", "active").get() == expected
+
+
+def test_put_of_an_edited_response_does_not_restart_the_count(api_client, user, time_machine):
+    url = create_reminder_url(api_client, rrule="FREQ=DAILY;BYHOUR=21;BYMINUTE=0;COUNT=3")
+    time_machine.shift(timedelta(days=1))
+    next_day_client = create_api_client(user)
+
+    response = next_day_client.put(url, next_day_client.get(url).json() | {"text": "Mobility"})
+
+    assert response.json()["schedule"]["endDate"] == "2027-01-10"
