@@ -1,6 +1,5 @@
 import { sendMessage } from './support/chat';
-import { pressButton } from './support/entries';
-import { expect, openTab, test } from './support/fixtures';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 import { addToHomeScreen, openWidgetPreviews } from './support/homeWidgets';
 
 test('a chart on the home screen follows the logbook', async ({ page, createAccount, openApp }) => {

@@ -5,6 +5,7 @@ import { DevMenuButton } from './DevMenuButton';
 import { HomeWidgetsSection } from './HomeWidgetsSection';
 import { LiveActivitySection } from './LiveActivitySection';
 import { NotificationsSection } from './NotificationsSection';
+import { NudgeSection } from './NudgeSection';
 import { PlanSection } from './PlanSection';
 import { Sheet } from '../../src/components';
 
@@ -24,6 +25,7 @@ export function DevMenu({ isInStatusBar }: { isInStatusBar: boolean }) {
         <LiveActivitySection />
         <PlanSection />
         <DeviceSection />
+        <NudgeSection onSend={closeMenu} />
         <NotificationsSection onFire={closeMenu} />
         <HomeWidgetsSection />
       </Sheet>

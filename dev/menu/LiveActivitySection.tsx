@@ -8,8 +8,7 @@ import {
   SummaryCard,
   Text,
 } from '../../src/components';
-import { useElapsedSec } from '../../src/features/training/timers/useElapsedSec';
-import { formatDuration } from '../../src/lib';
+import { formatDuration, useElapsedSec } from '../../src/lib';
 import type { LiveActivityState } from '../../src/services/liveActivity';
 import { useServices } from '../../src/services/ServicesContext';
 import { FakeLiveActivityService } from '../fakes/FakeLiveActivityService';

@@ -1,5 +1,4 @@
-import { pressButton } from '../support/entries';
-import { openTab, test } from '../support/fixtures';
+import { openTab, pressButton, test } from '../support/fixtures';
 import { addToHomeScreen, openWidgetPreviews } from '../support/homeWidgets';
 
 const MACROS = ['protein_g', 'carbs_g', 'fat_g'];

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { pressButton } from './entries';
+import { pressButton } from './fixtures';
 
 /** Assigns the open dashboard's chart at `index` to a slot, and leaves the steps open. */
 export async function addToHomeScreen(page: Page, index: number): Promise<void> {

@@ -26,7 +26,8 @@ export {
 } from './outbox/outboxSlice';
 export * from './outbox/outboxThunks';
 export { pushEntryWrites, syncEntries } from './sync/entrySync';
-export { cancelMessage } from './sync/messageSync';
+export * from './sync/liveUpdates';
+export { cancelMessage, sendQueuedMessages } from './sync/messageSync';
 export * from './sync/queuedMessages';
 export * from './sync/syncStatusSlice';
 export * from './sync/syncWorker';

@@ -1,7 +1,7 @@
 import type { Entry, Meal } from './entry';
 import { sumBy } from '../lib';
 
-type NutrientName = keyof Pick<Meal, 'kcal' | 'proteinG' | 'carbsG' | 'fatG'>;
+export type NutrientName = keyof Pick<Meal, 'kcal' | 'proteinG' | 'carbsG' | 'fatG'>;
 
 export type NutrientTotals = Record<NutrientName, number>;
 

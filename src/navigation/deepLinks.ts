@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { type NavigationRequest, navigationRequested } from './navigationSlice';
 import { SIGNED_IN_SCREENS } from './screens';
 import { TABS } from './tabs';
+import { useServices } from '../services/ServicesContext';
 import { useAppDispatch } from '../store/hooks';
 
 // The query string is dropped, so that a link can set only the params that a path declares.
@@ -21,9 +22,13 @@ export function parseDeepLink(url: string): NavigationRequest | null {
   return route ? { name: route.name, params: route.params } : null;
 }
 
-/** Requests each link's screen. The container's `linking` prop would drop it while signed out. */
+/**
+ * Requests the screen of each link and tapped notification. The container's `linking` prop would
+ * drop it while signed out.
+ */
 export function useDeepLinks(): void {
   const dispatch = useAppDispatch();
+  const { push } = useServices();
 
   useEffect(() => {
     function handleLink({ url }: { url: string | null }) {
@@ -32,6 +37,12 @@ export function useDeepLinks(): void {
     }
     void Linking.getInitialURL().then((url) => handleLink({ url }));
     const subscription = Linking.addEventListener('url', handleLink);
-    return () => subscription.remove();
-  }, [dispatch]);
+    const unsubscribeFromPush = push.onReceive(({ type, notification }) => {
+      if (type === 'opened') handleLink(notification);
+    });
+    return () => {
+      subscription.remove();
+      unsubscribeFromPush();
+    };
+  }, [dispatch, push]);
 }

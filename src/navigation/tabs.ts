@@ -7,7 +7,7 @@ import { ProgressScreen, type ProgressTabParams } from '../features/progress';
 import { TrainScreen } from '../features/training';
 
 export type TabRoutes = {
-  Coach: { draft?: string } | undefined;
+  Coach: { draft?: string; messageId?: string } | undefined;
   Logbook: undefined;
   Train: undefined;
   Progress: ProgressTabParams;
@@ -20,9 +20,20 @@ export const TAB_ICONS: Record<keyof TabRoutes, { default: IconName; selected: I
   Progress: { default: 'stats-chart-outline', selected: 'stats-chart' },
 };
 
-/** In display order. `path` is that of the `chalkline://` link that opens the tab. */
-export const TABS: { name: keyof TabRoutes; component: ComponentType; path: string }[] = [
-  { name: 'Coach', component: CoachScreen, path: 'coach/:draft?' },
+interface Tab {
+  name: keyof TabRoutes;
+  component: ComponentType;
+  /** The path of the `chalkline://` link that opens the tab. `alias` lists further paths. */
+  path: string | { path: string; alias: string[] };
+}
+
+/** In display order. */
+export const TABS: Tab[] = [
+  {
+    name: 'Coach',
+    component: CoachScreen,
+    path: { path: 'coach/:draft?', alias: ['messages/:messageId'] },
+  },
   { name: 'Logbook', component: LogbookScreen, path: 'logbook' },
   { name: 'Train', component: TrainScreen, path: 'train' },
   { name: 'Progress', component: ProgressScreen, path: 'progress' },

@@ -1,7 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 
-import { FakeNetworkService } from '../../dev/fakes/FakeNetworkService';
 import { createCrashReporter } from './crashReporter';
+import { FakeNetworkService } from '../../dev/fakes/FakeNetworkService';
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn() }));
 

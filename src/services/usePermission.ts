@@ -5,6 +5,8 @@ import type { PermissionStatus } from './permissionStatus';
 import { useServices } from './ServicesContext';
 
 interface Permission {
+  /** False until the system has reported `status`, which until then is `undetermined`. */
+  isLoaded: boolean;
   status: PermissionStatus;
   request: () => Promise<PermissionStatus>;
 }
@@ -12,7 +14,7 @@ interface Permission {
 /** Tracks the permission `name`, including changes made in system settings. */
 export function usePermission(name: PermissionName): Permission {
   const { appState, permissions } = useServices();
-  const [status, setStatus] = useState<PermissionStatus>('undetermined');
+  const [status, setStatus] = useState<PermissionStatus>();
 
   useEffect(() => {
     const refreshStatus = () => void permissions.getStatus(name).then(setStatus);
@@ -21,5 +23,9 @@ export function usePermission(name: PermissionName): Permission {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [appState, name, permissions]);
 
-  return { status, request: () => permissions.request(name) };
+  return {
+    isLoaded: status !== undefined,
+    status: status ?? 'undetermined',
+    request: () => permissions.request(name),
+  };
 }

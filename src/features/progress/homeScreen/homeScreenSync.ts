@@ -10,6 +10,7 @@ import {
   selectSessionStatus,
   sessionEnded,
   sessionNotFound,
+  UNCACHED,
 } from '../../../api';
 import {
   selectEntriesOnDate,
@@ -23,7 +24,6 @@ import type { AppStartListening, AppThunk, RootState } from '../../../store/hook
 import { THEMES } from '../../../theme';
 
 const DEBOUNCE_DELAY_MS = 300;
-const UNCACHED = { forceRefetch: true, subscribe: false };
 
 const { deleteDashboard, getDashboard, listGoals, updateDashboard } = api.endpoints;
 
