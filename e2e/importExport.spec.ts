@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { sendMessage } from './support/chat';
-import { listEntries, pressButton, pushEntries } from './support/entries';
-import { expect, openTab, test } from './support/fixtures';
+import { listEntries, pushEntries } from './support/entries';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 import { chooseFile, commitImport, openImportScreen, STRONG_HEADER } from './support/imports';
 
 const STRONG_CSV = [

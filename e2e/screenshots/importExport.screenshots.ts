@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../support/entries';
-import { expect, test } from '../support/fixtures';
+import { expect, pressButton, test } from '../support/fixtures';
 import { chooseFile, commitImport, openImportScreen, STRONG_HEADER } from '../support/imports';
 
 const JOB_URL_PATTERN = /\/imports\/[\w-]+$/;

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from './entries';
-import { openTab } from './fixtures';
+import { openTab, pressButton } from './fixtures';
 
 export const STRONG_HEADER = 'Date,Workout Name,Exercise Name,Set Order,Weight,Reps';
 

@@ -1,8 +1,8 @@
 import type { ImportJob } from '../../../api';
 import { ListGroup, ListRow, SectionHeader } from '../../../components';
 import { t } from '../../../i18n';
-import { formatDate } from '../../../lib';
-import { describeEntry, joinDetails } from '../../logbook';
+import { formatDate, joinDetails } from '../../../lib';
+import { describeEntry } from '../../logbook';
 
 /** Weights show in `job.units`, not in the profile's, so that they match the file's figures. */
 export function SampleEntries({ job }: { job: ImportJob }) {

@@ -12,9 +12,8 @@ import {
   TextButton,
 } from '../../../components';
 import { t } from '../../../i18n';
-import { formatNumber } from '../../../lib';
+import { formatNumber, joinDetails } from '../../../lib';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../../logbook';
 
 export function SkippedRows({ job }: { job: ImportJob }) {
   if (job.skippedCount === 0) return null;

@@ -3,8 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ImportJob, useIsOnline, useListImportsQuery } from '../../../api';
 import { Badge, Banner, ListGroup, ListRow, SectionHeader } from '../../../components';
 import { t } from '../../../i18n';
-import { formatNumber, formatPastDate, toLocalDate } from '../../../lib';
-import { joinDetails } from '../../logbook';
+import { formatNumber, formatPastDate, joinDetails, toLocalDate } from '../../../lib';
 import { FORMAT_ICONS } from '../formats';
 import { isJobActive, usePolling } from '../polling';
 
