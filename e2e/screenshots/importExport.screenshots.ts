@@ -80,7 +80,10 @@ test('questions, waits and errors', async ({ page, context, signIn, captureScree
   await overrideJob(page, { status: 'running', progress: 0.62 });
   await pressButton(page, 'Add to my logbook');
   await captureScreen('import-progress');
-  await overrideJob(page, { status: 'failed' });
+  await overrideJob(page, {
+    status: 'failed',
+    failureMessage: 'Something went wrong on our side.',
+  });
   await expect(page.getByRole('heading', { name: /Import stopped/ })).toBeVisible();
   await captureScreen('import-failed');
 });

@@ -85,7 +85,7 @@ export const importExport = {
     units: 'Which unit are the weights in?',
     distanceUnit: 'Which unit are the distances in?',
     dateOrder: 'Which comes first in the dates?',
-    hint: 'The file doesn’t say. Check your answer against the entries below.',
+    hint: 'The file doesn’t say. The preview follows your answer.',
     kg: 'Kilograms',
     lb: 'Pounds',
     km: 'Kilometres',
@@ -104,7 +104,7 @@ export const importExport = {
     done: {
       headline: 'Import done.',
       accent: 'It all counts.',
-      description: 'Your records, charts and coach now include this history.',
+      description: 'It’s now in your records, charts and coach.',
     },
     undone: {
       headline: 'Import undone.',
