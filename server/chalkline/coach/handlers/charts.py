@@ -67,14 +67,18 @@ def handle_show_chart(command: ShowChart, context: CommandContext) -> Reply:
             spec, date_range=date_range, range_label=get_range_label(date_range, context.today)
         )
     chart, period = build_chart(context.user, spec), describe_period(spec.date_range, context.today)
-    if all(series.value is None for series in chart.series):
-        nouns = format_list([get_noun(series.metric) for series in chart.series], "or")
+    figures = [describe_series(series) for series in chart.series]
+    has_values = any(series.value is not None for series in chart.series)
+    nouns = format_list(
+        [get_noun(item.metric) for item in chart.series], "and" if has_values else "or"
+    )
+    if not has_values:
         return Reply(
             [f"You have no {nouns} logged {period}, so there’s nothing to chart yet."],
             closing_sentences=[describe_how_to_log(chart.series[0].metric)],
         )
     return Reply(
-        [f"{capitalize_first(period)}: {'; '.join(map(describe_series, chart.series))}."],
+        [f"Here’s a chart of your {nouns} {period}: {format_list(figures)}."],
         [build_chart_card(chart, context.today)],
         follow_ups=list_metric_follow_ups(chart.series[0].metric, "chart"),
     )
@@ -84,7 +88,7 @@ def describe_series(series: ChartSeries) -> str:
     if series.value is None:
         return f"no {get_noun(series.metric)}"
     figure = emphasize_text(format_value(series.metric, series.value))
-    return f"{get_noun(series.metric)}, {AGGREGATION_WORDS[series.aggregation].format(figure)}"
+    return AGGREGATION_WORDS[series.aggregation].format(figure)
 
 
 def handle_create_dashboard(command: CreateDashboard, context: CommandContext) -> Reply:

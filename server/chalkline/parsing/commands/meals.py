@@ -59,7 +59,9 @@ class LogMeal(LogCommand):
 class LookUpFood(Command):
     """Give the calories and macros of foods from the food table, without logging them."""
 
-    items: list[FoodPhrase] = Field(min_length=1, max_length=MAX_LOOKUP_ITEM_COUNT)
+    items: list[FoodPhrase] = Field(
+        default=[], max_length=MAX_LOOKUP_ITEM_COUNT, description="Omit for the meal just logged."
+    )
 
 
 class RepeatMeal(LogCommand):

@@ -18,7 +18,10 @@ ACCEPTANCE_PHRASES = "y|yes|yep|yeah|yup|correct|confirm|thats (right|correct)|s
 REJECTION_PHRASES = "n|no|nope|nah|no thanks|neither|discard( it)?|never ?mind|dont save( it)?"
 # A message may combine topics, as "hi, what can you do?" does. The last matching topic wins.
 PHRASES_BY_TOPIC: dict[SmallTalkTopic, str] = {
-    "acknowledgement": "ok|okay|k|cool|nice|great|awesome|perfect|got it|sounds good|will do|lol",
+    "acknowledgement": (
+        "ok|okay|k|cool|nice( one)?|great|awesome|perfect|got it|sounds good|will do|lol"
+        "|love it|brilliant|makes sense|good to know|wow"
+    ),
     "greeting": "hi|hiya|hello|hey|yo|(good )?(morning|afternoon|evening)|how are you|whats up",
     "thanks": "thanks|thank you|thx|cheers|ta",
     "farewell": "bye|goodbye|good ?night|see (you|ya)( tomorrow| later)?",

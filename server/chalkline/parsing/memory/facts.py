@@ -71,7 +71,8 @@ EQUIPMENT_FILLER = (
     r"|any|equipment|weights|gym|bench|mat|is|are|up|now|\d+(kg|lbs?)?|kg|lbs?"
 )
 EQUIPMENT_PATTERN = re.compile(
-    r"^(i|ive|all i|all ive|my (home )?gym|at home i|only)( (only|just|now|dont))*"
+    r"^(im (\w+ ){1,3}and )?"
+    r"(i|ive|all i|all ive|my (home )?gym|at home i|only)( (only|just|now|dont))*"
     r" (have|own|got|has|use|train|lift|work ?out)"
     rf"( ({'|'.join(EQUIPMENT.values())}|{EQUIPMENT_FILLER})\b)++$"
 )

@@ -6,19 +6,26 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.normalize import normalize_text
 from chalkline.parsing.questions import cues
 from chalkline.parsing.questions.lexicon import clean_text
-from chalkline.parsing.questions.question import OPTIONAL_KINDS, Question, Term
+from chalkline.parsing.questions.question import OPTIONAL_KINDS, SUBJECT_KINDS, Question, Term
 from chalkline.parsing.questions.terms import read_terms
 
+MEASURE_KINDS = ("weight", "workout", "lift", "volume", "sets", "eat", "distance")
 # A new term replaces the earlier question's terms of the same group.
 KIND_GROUPS = (
     {"period", "day_part", "all_time", "recent"},
     {"selected_days"},
-    {"metric", "exercise", "muscle", "food", "body_weight", "weight", "meal_time"},
+    {"preceding"},
+    {"unit"},
+    {*SUBJECT_KINDS, "weight", "meal_time"},
 )
-_OPENING = re.compile(r"(?:and|what about|how about)\b")
+_OPENING = re.compile(r"(?:and|what about|how about|in(?= \w+$))\b")
+_DATE_REQUEST = re.compile(r"(?:and )?when was (?:that|it)")
+_PRONOUN = re.compile(r"\b(?:it|that)\b")
 
 
 def is_continuation(cleaned_text: str, terms: list[Term]) -> bool:
+    if _DATE_REQUEST.fullmatch(cleaned_text):
+        return True
     kinds = {term.kind for term in terms} - OPTIONAL_KINDS
     return bool(_OPENING.match(cleaned_text) and kinds and kinds <= set().union(*KIND_GROUPS))
 
@@ -40,6 +47,19 @@ def merge_with_previous(terms: list[Term], context: ParseContext) -> list[Term]:
         is_query &= not (question.has("future") and Question(terms, context).has("period"))
         return _merge_terms(merged, earlier_terms, skipped_kinds=frozenset()) if is_query else []
     return []
+
+
+def resolve_pronoun(cleaned_text: str, terms: list[Term], context: ParseContext) -> list[Term]:
+    """Add the subject of "chart it" and of "how does that compare to last time?" to `terms`."""
+    question = Question(terms, context)
+    if question.has(*SUBJECT_KINDS, *MEASURE_KINDS) or not _PRONOUN.search(cleaned_text):
+        return terms
+    if question.has("chart", "dashboard"):
+        kinds = (*SUBJECT_KINDS, *MEASURE_KINDS)
+        return terms + [term for term in merge_with_previous([], context) if term.kind in kinds]
+    if question.has("compare") and context.last_exercise:
+        return [*terms, Term("exercise", context.last_exercise)]
+    return terms
 
 
 def _merge_terms(

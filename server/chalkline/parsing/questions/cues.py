@@ -15,7 +15,10 @@ KEYWORD_KINDS = (
     *("frequent", "percentage", "relative_to_weight", "pace"),
 )
 # A number makes a note ("bench pr 100") unless the sentence starts with one of these.
-NUMERIC_KEYWORDS = ("best", "fastest", "heaviest", "days", "nights", "weeks", "max reps", "eta ")
+NUMERIC_KEYWORDS = (
+    *("best", "fastest", "quickest", "heaviest", "max reps", "most reps"),
+    *("days", "nights", "weeks", "eta "),
+)
 BARE_QUERIES = ("weight", "calories", "protein", "macros", "sleep", "steps", "goals", "progress")
 
 _PREAMBLE = (
@@ -34,7 +37,7 @@ _REQUEST = re.compile(
     r"|\bto (?:know|see)\b|\b(?:wonder|curious|how (?:much|many|often|far|long))"
     r"|\b(?:ideas|suggestions|what (?:gives|is going on|is wrong|is happening)|(?<!know )why)\b"
     r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am|should) (?:i|my|the)\b"
-    r"|\b(?:ask(?:ed|ing)|forg[eo]t|remember) (?:what|when|how)\b"
+    r"|\b(?:ask(?:ed|ing)|forg[eo]t|remember) (?:what|when|how)\b|\bwhat (?:do|would) you\b"
 )
 _STATEMENT = re.compile(
     r"my \w+ (?:is|was|are|feels|felt) (?!what|how)"

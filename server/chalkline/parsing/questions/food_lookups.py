@@ -9,15 +9,21 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals.parser import parse_meals
 from chalkline.parsing.questions.periods import extract_periods
 
-_LOOKUP = re.compile(
+_NUTRIENT_QUESTION = (
     r"(?:how (?:many|much) |what(?:'?s| is| are) the )?"
     r"(?:calories|k?cals?|protein|carbs|fat|macros)"
-    r" (?:(?:is |are )?(?:there )?in (?P<food>.{1,80}?)|(?:does|do) (?P<subject>.{1,80}) have)\??"
 )
+_LOOKUP = re.compile(
+    rf"{_NUTRIENT_QUESTION} (?:(?:is |are )?(?:there )?in (?P<food>.+?)"
+    r"|(?:does|do) (?P<subject>.+) have)\??"
+)
+_LAST_MEAL_LOOKUP = re.compile(rf"{_NUTRIENT_QUESTION} (?:(?:is|was|were|are|in) )+(?:that|it)\??")
 _LOGBOOK_WORD = re.compile(r"\b(?:i|my|that|total|breakfast|lunch|dinner|meals?|day|week)\b")
 
 
 def parse_food_lookup(text: str, context: ParseContext) -> Sequence[Command]:
+    if _LAST_MEAL_LOOKUP.fullmatch(text) and context.last_entry_kind == "meal":
+        return [LookUpFood()]
     match = _LOOKUP.fullmatch(text)
     if match is None or _LOGBOOK_WORD.search(text) or extract_periods(text, context.today)[0]:
         return []

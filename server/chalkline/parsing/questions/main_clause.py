@@ -3,10 +3,9 @@
 import re
 
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.questions.question import Question, Term
+from chalkline.parsing.questions.question import SUBJECT_KINDS, Question, Term
 from chalkline.parsing.questions.terms import read_terms
 
-SUBJECT_KINDS = ("metric", "exercise", "muscle", "food", "body_weight")
 # A remark with one of these may narrow the question: "I was ill in May, how did I sleep?".
 QUALIFIER_KINDS = ("period", "selected_days", "condition")
 

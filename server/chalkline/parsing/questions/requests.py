@@ -11,7 +11,11 @@ from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.phrases import remove_span
 from chalkline.parsing.questions import cues
-from chalkline.parsing.questions.continuations import is_continuation, merge_with_previous
+from chalkline.parsing.questions.continuations import (
+    is_continuation,
+    merge_with_previous,
+    resolve_pronoun,
+)
 from chalkline.parsing.questions.food_lookups import parse_food_lookup
 from chalkline.parsing.questions.lexicon import clean_text
 from chalkline.parsing.questions.main_clause import read_main_clause
@@ -92,7 +96,7 @@ def parse_keyword_query(text: str, context: ParseContext) -> Sequence[Command]:
     cleaned_text = clean_text(text, context)
     if cues.is_asked(text, cleaned_text) or cues.is_goal_request(cleaned_text):
         return []
-    terms = read_terms(cleaned_text, context)
+    terms = resolve_pronoun(cleaned_text, read_terms(cleaned_text, context), context)
     is_query = cues.is_keyword_query(cleaned_text, Question(terms, context))
     if not is_query or is_continuation(cleaned_text, terms):
         return []
@@ -104,7 +108,7 @@ def parse_question(text: str, context: ParseContext) -> Sequence[Command]:
     if len(text) > cues.MAX_SENTENCE_LENGTH:
         return []
     cleaned_text = clean_text(text, context)
-    terms = read_terms(cleaned_text, context)
+    terms = resolve_pronoun(cleaned_text, read_terms(cleaned_text, context), context)
     if commands := parse_food_lookup(text, context):
         return commands
     if commands := _parse_continuation(text, cleaned_text, terms, context):
@@ -155,7 +159,8 @@ def _parse_dashboard_request(text: str, context: ParseContext) -> Sequence[Comma
     if match := _DESTINATION.search(text) or _TITLE.search(text):
         terms = [Term("destination" if match.re is _DESTINATION else "title", match["title"])]
         text = remove_span(text, *match.span())
-    terms += read_terms(clean_text(text, context), context)
+    cleaned_text = clean_text(text, context)
+    terms += resolve_pronoun(cleaned_text, read_terms(cleaned_text, context), context)
     return _apply_rules([progress.build_dashboard_request], terms, context)
 
 

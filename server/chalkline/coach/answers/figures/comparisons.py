@@ -53,9 +53,11 @@ def describe_comparison(
     # Subtracting the rounded figures keeps the difference consistent with them.
     decimals = max(metric.decimals, query.per != "day")
     difference = round(first.value, decimals) - round(second.value, decimals)
+    is_every_day = len(query.days) == 2 and samples[1].selection == "all_days"
+    baseline = "across all days" if is_every_day else samples[1].label
     sentence = (
         f"That’s {emphasize_text(describe_difference(metric, difference, words))} "
-        f"{'than' if difference else 'as'} {samples[1].label}, "
+        f"{'than' if difference else 'as'} {baseline}, "
         f"when it was {emphasize_text(format_value(metric, second.value))}."
     )
     remarks = [

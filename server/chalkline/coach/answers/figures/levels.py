@@ -18,6 +18,7 @@ from chalkline.coach.answers.wording import (
 )
 from chalkline.coach.formatting import emphasize_text, format_date, format_quantity
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
+from chalkline.logbook.models import Entry
 from chalkline.parsing.commands.questions import QueryMetric
 
 MAX_SAFE_WEEKLY_LOSS = 0.01
@@ -34,7 +35,15 @@ def find_reading(sample: Sample, query: QueryMetric) -> Finding:
         sentence = describe_occurrence(sample, query, condition, day)
     else:
         sentence = describe_reading(sample, query, day)
-    return Finding([sentence], condition.values[day], [day])
+    return Finding(
+        [sentence, *describe_repeat_weigh_ins(sample, day)], condition.values[day], [day]
+    )
+
+
+def describe_repeat_weigh_ins(sample: Sample, day: date) -> list[str]:
+    weigh_ins = Entry.objects.filter_live(sample.context.user).filter(kind="weight", local_date=day)
+    is_repeated = sample.metric.key == "weight" and weigh_ins.count() > 1
+    return ["That’s the day’s first weigh-in, which is the one I count."] if is_repeated else []
 
 
 def describe_occurrence(sample: Sample, query: QueryMetric, condition: Condition, day: date) -> str:

@@ -117,6 +117,24 @@ def test_usual_bedtime_spans_midnight(api_client):
     assert "bed around 00:10 and woke around 07:30" in get_answer(api_client, "Usual bedtime?")
 
 
+@pytest.mark.parametrize(
+    ("first_text", "second_text", "expected"),
+    [
+        ("What do I weigh?", "In pounds?", "176.4 lb"),
+        ("Total protein this week?", "And the week before?", "when it was 260 g"),
+        ("Total protein this week?", "Chart it", "chart of your protein"),
+        ("Total protein this week?", "Add that to my dashboard", "I added protein"),
+        ("What's my bench PR?", "When was that?", "Tuesday 5 January"),
+        ("Bench 3x3 at 110", "How does that compare to last time?", "110 kg × 2, 2, 2"),
+        ("Lunch 650 kcal", "How many calories was that?", "650 kcal"),
+    ],
+)
+def test_reply_uses_the_previous_message(api_client, history, first_text, second_text, expected):
+    get_reply(api_client, first_text)
+
+    assert expected in get_answer(api_client, second_text)
+
+
 def test_short_question_continues_the_previous_one(api_client, history):
     get_reply(api_client, "Total protein this week?")
 

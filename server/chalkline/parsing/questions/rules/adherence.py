@@ -83,11 +83,13 @@ def build_goal_queries(question: Question) -> list[Command]:
 
 
 def build_weight_projection(question: Question) -> list[Command]:
-    deadline = question.take_value("period")
-    if not (question.take("future") and deadline) or take_metric_keys(question) != ["weight"]:
+    day_count = question.take_first({"per_week": 7, "per_month": 30})
+    if day_count is None and (deadline := question.take_value("period")):
+        day_count = count_days_until(deadline, question.context.today)
+    if not (question.take("future") and day_count) or take_metric_keys(question) != ["weight"]:
         return []
     question.take("loss", "gain", "change")
-    return [ProjectWeight(day_count=count_days_until(deadline, question.context.today))]
+    return [ProjectWeight(day_count=day_count)]
 
 
 def build_consistency_queries(question: Question) -> list[Command]:

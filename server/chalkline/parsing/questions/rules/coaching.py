@@ -105,5 +105,6 @@ def build_lift_suggestions(question: Question) -> list[Command]:
         return []
     question.take("weight", "reps", "sets", "intent", "goal", "change", "add", "gain", "future")
     question.take("week", "quantity")
+    question.take_if(bool(exercises), "muscle")
     take_current_period(question)
     return [SuggestLift(exercise=exercise) for exercise in exercises or [None]]

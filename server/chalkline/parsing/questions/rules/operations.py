@@ -83,9 +83,9 @@ def take_operation(
     if question.take("missed", "rest") or (counts_days and question.take("negation")):
         question.take("count", "frequency", "latest", "total", "longest")
         return "count_missed_days"
-    is_weekly_change = question.has(*CHANGE_KINDS) and question.has(
-        "ongoing", "per_week", "per_month"
-    )
+    # "How many kg a week?" names only the unit.
+    is_change = question.has(*CHANGE_KINDS) or not question.has("weight", "body_weight", "metric")
+    is_weekly_change = is_change and question.has("ongoing", "per_week", "per_month")
     if key.startswith("weight") and (question.take("rate") or is_weekly_change):
         question.take("average", *CHANGE_KINDS)
         return "rate"
