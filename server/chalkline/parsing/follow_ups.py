@@ -46,6 +46,7 @@ _REJECTED_PART = re.compile(r"\b(?:not|instead of) ([^,]+?)(?=,| but | it was|$)
 # After a note with both sets and a meal, these are not amounts of food.
 _LIFT_FIGURE = re.compile(r"\d\d(?:\.\d+)?(?: ?(?:kg|lb)s?)?$|\b(?:reps?|sets?)\b")
 _LAST_SET = re.compile(r"\b(?:last|that|final) set\b")
+_LAST_ONE = re.compile(r"\b(?:last|final) 1(?= was)")  # "last one was", after normalization
 _WEIGHT_UNIT = re.compile(r"(?<![a-z])(?:(kgs?|kilos?)|lbs?|pounds?)\b")
 _KINDS: dict[str, EntryKind] = {
     "set": "workout",
@@ -64,7 +65,7 @@ _MAX_LENGTH = 120
 def parse_follow_up(text: str, context: ParseContext) -> list[Command]:
     if len(text) > _MAX_LENGTH:
         return []
-    text = text.rstrip(".! ")
+    text = _LAST_ONE.sub("last set", text.rstrip(".! "))
     if deletion := _parse_deletion(text, context):
         return [deletion]
     is_about_lift = context.last_exercise is not None and _LIFT_FIGURE.search(text) is not None

@@ -37,6 +37,7 @@ def log_exercise(api_client, text):
         (["sorry, 110 not 100"], "110x5"),
         (["it was 2 sets"], "100x5 100x5"),
         (["another set", "actually 4"], "100x5 100x4"),
+        (["two more sets", "last one was only 4"], "100x5 100x5 100x4"),
         (["actually it was 1025"], "100x5"),
         (["delete that"], ""),
         (["another set", "delete that"], "100x5"),
