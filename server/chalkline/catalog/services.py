@@ -14,6 +14,8 @@ from chalkline.parsing.meals.words import build_food_key, build_search_text
 # A meal or one of its items, with snake_case keys.
 Serving = Mapping[str, Any]
 
+# A smaller divisor can make a value per 100 g infinite, which JSON cannot represent.
+MIN_PORTION_G = 0.01
 UPDATE_FIELDS = [
     *NUTRIENT_FIELDS.values(),
     *("name", "search_vector", "portion_quantity", "portion_unit", "portion_g"),
@@ -22,7 +24,7 @@ UPDATE_FIELDS = [
 
 def build_user_food(user: User, serving: Serving, *, key: str, barcode: str = "") -> UserFood:
     # An unweighed serving counts as `DEFAULT_SERVING_G`, so one serving gives the same figures.
-    grams = serving.get("grams") or DEFAULT_SERVING_G
+    grams = max(serving.get("grams") or DEFAULT_SERVING_G, MIN_PORTION_G)
     nutrients = {
         field_per_100: None if serving.get(field) is None else serving[field] * 100 / grams
         for field, field_per_100 in NUTRIENT_FIELDS.items()

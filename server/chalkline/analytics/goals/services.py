@@ -1,6 +1,7 @@
 from typing import Any
 
 from django.db import transaction
+from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import ValidationError
 
 from chalkline.accounts.models import User
@@ -40,6 +41,8 @@ def set_goal(
 def update_goal(*, goal: Goal, **fields: Any) -> Goal:
     """Change `fields`. A `target` without a `unit` is in the unit that the user now sees."""
     lock_goals(goal.user)
+    # Another request can have changed or deleted `goal` since it was read.
+    goal = get_object_or_404(goal.user.goals.select_for_update(), id=goal.id)
     has_new_quantity = "target" in fields or fields.get("metric", goal.metric) != goal.metric
     return save_goal(goal, {"unit": "", **fields} if has_new_quantity else fields)
 

@@ -2,6 +2,7 @@ import pytest
 
 from chalkline.accounts.tests.builders import set_profile
 from chalkline.analytics.goals.implied import list_implied_goals
+from chalkline.analytics.goals.services import update_goal
 from chalkline.analytics.models import Goal
 from chalkline.analytics.tests.helpers import post_goal
 from chalkline.logbook.tests.builders import (
@@ -24,6 +25,15 @@ def test_second_goal_for_a_metric_and_period_replaces_the_first(api_client):
     post_goal(api_client, target=160)
 
     assert [(goal["id"], goal["target"]) for goal in list_goals(api_client)] == [(goal_id, 160)]
+
+
+def test_update_keeps_a_change_made_after_the_goal_was_read(api_client):
+    stale_goal = Goal.objects.get(id=post_goal(api_client, target=150).json()["id"])
+    post_goal(api_client, target=160)
+
+    update_goal(goal=stale_goal, active=False)
+
+    assert [(goal["target"], goal["active"]) for goal in list_goals(api_client)] == [(160, False)]
 
 
 def test_resuming_a_goal_pauses_the_one_that_replaced_it(api_client):

@@ -84,3 +84,9 @@ def test_amount_eaten_does_not_become_the_serving_of_a_known_product(api_client)
     sync_product_meal(api_client, "049000028911", grams=50)
 
     assert get_product(api_client, "049000028911").json()["servingG"] == 40
+
+
+def test_product_entered_with_a_tiny_weight_stays_readable(api_client):
+    sync_product_meal(api_client, UNKNOWN_BARCODE, grams=5e-324)
+
+    assert get_product(api_client, UNKNOWN_BARCODE).status_code == 200

@@ -1,6 +1,7 @@
 """The one fact from the user's history that a logging reply adds."""
 
 from collections.abc import Callable, Sequence
+from dataclasses import replace
 from datetime import timedelta
 
 from django.db.models import Subquery, Sum
@@ -76,7 +77,14 @@ def describe_last_session(entry: EntryData, context: CommandContext) -> str | No
     gain_kg = max(map(get_load_kg, entry.sets)) - max(map(get_load_kg, sets))
     if gain_kg >= 0.1 and get_load_type(sets[0].exercise) != "assisted":
         return f"That’s {format_weight(gain_kg, context.units)} more than last time."
-    return f"Last time it was {describe_sets(sets, context.units)}."
+    unit = entry.sets[0].load_unit
+    converted_sets = [
+        replace(item, load=round(convert_from_kg(get_load_kg(item), unit), 1), load_unit=unit)
+        if item.load_unit != unit
+        else item
+        for item in sets
+    ]
+    return f"Last time it was {describe_sets(converted_sets, context.units)}."
 
 
 def describe_weekly_distance(entry: EntryData, context: CommandContext) -> str | None:
