@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import {
   API_PORT,
+  findAfternoonTimeZone,
   findChromium,
   PREVIEW_PORT,
   PREVIEW_URL,
@@ -31,7 +32,7 @@ export default defineConfig({
     isMobile: true,
     hasTouch: true,
     locale: 'en-GB',
-    timezoneId: 'UTC',
+    timezoneId: findAfternoonTimeZone(),
     actionTimeout: 15_000,
     permissions: ['camera', 'microphone'],
     screenshot: 'only-on-failure',

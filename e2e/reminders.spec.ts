@@ -4,6 +4,8 @@ import { expect, openTab, pressButton, test } from './support/fixtures';
 import { CARDIO_REQUEST, pressDevMenuButton, pushPlateau } from './support/reminders';
 import type { ReminderPage } from '../src/api/generated';
 
+test.use({ timezoneId: 'UTC' });
+
 function findNextCardioTimeMs(): number {
   const time = new Date();
   time.setUTCHours(7, 0, 0, 0);

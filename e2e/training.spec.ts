@@ -32,6 +32,8 @@ const test = baseTest.extend<{ account: Account }>({
   ],
 });
 
+test.use({ timezoneId: 'UTC' });
+
 function setElapsedSec(page: Page, elapsedSec: number) {
   return page.clock.setFixedTime(START_TIME_MS + elapsedSec * 1000);
 }

@@ -32,7 +32,7 @@ export async function runRequest<Result>(
 export const indexedDbStorage: KeyValueStorage = {
   getItem: async (key) => (await runRequest('items', (store) => store.get(key))) ?? null,
   setItem: async (key, value) => void (await runRequest('items', (store) => store.put(value, key))),
-  removeItem: (key) => runRequest('items', (store) => store.delete(key)),
   getAllKeys: async () => (await runRequest('items', (store) => store.getAllKeys())).map(String),
-  multiRemove: async (keys) => void (await Promise.all(keys.map(indexedDbStorage.removeItem))),
+  multiRemove: async (keys) =>
+    void (await Promise.all(keys.map((key) => runRequest('items', (store) => store.delete(key))))),
 };

@@ -13,6 +13,7 @@ const STYLE_SHEET = `
     padding: ${STATUS_BAR_HEIGHT}px 0 ${HOME_INDICATOR_HEIGHT}px !important;
   }
   * { scrollbar-width: none; }
+  input, textarea { outline: none; }
   textarea { field-sizing: content; } /* A phone's multiline input grows with its text. */
   #root { position: relative; overflow: clip; }
   @media ${WIDE_WINDOW_QUERY} {

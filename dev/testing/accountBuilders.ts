@@ -3,7 +3,7 @@ import { startOfTomorrow } from 'date-fns';
 import type { Profile, TokenPair, Usage } from '../../src/api';
 import { getTimeZone, getToday } from '../../src/lib';
 
-export const TEST_ACCOUNT_ID = '00000000-0000-4000-8000-000000000001';
+const TEST_ACCOUNT_ID = '00000000-0000-4000-8000-000000000001';
 
 /** Builds unsigned tokens. The app reads only the `user_id` claim. */
 export function buildTokens(accountId = TEST_ACCOUNT_ID): TokenPair {

@@ -8,7 +8,6 @@ import {
   type HabitEntry,
   type Meal,
   type MealEntry,
-  type SleepEntry,
   type WeightEntry,
   type WorkoutEntry,
   type WorkoutSet,
@@ -76,19 +75,6 @@ export function buildWeightEntry(
 ): WeightEntry {
   const measurement = buildMeasurement({ metricKey: 'weight', value: 80, unit: 'kg', ...values });
   return { ...buildFields(fields), kind: 'weight', measurement };
-}
-
-export function buildSleepEntry(
-  values?: Partial<Measurement>,
-  fields?: FieldOverrides,
-): SleepEntry {
-  const measurement = buildMeasurement({
-    metricKey: 'sleep_hours',
-    value: 7.5,
-    unit: 'h',
-    ...values,
-  });
-  return { ...buildFields(fields), kind: 'sleep', measurement };
 }
 
 export function buildCustomEntry(

@@ -40,11 +40,6 @@ export function isApiFailure(error: unknown): error is ApiFailure {
   return typeof error === 'object' && error !== null && 'kind' in error && 'isRetryable' in error;
 }
 
-/** Tests whether `error` means that no response arrived. */
-export function isConnectionFailure(error: unknown): boolean {
-  return isApiFailure(error) && (error.kind === 'offline' || error.kind === 'timeout');
-}
-
 function getErrorBody(error: unknown): ErrorBody | undefined {
   return isApiFailure(error) && 'body' in error ? error.body : undefined;
 }

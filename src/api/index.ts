@@ -1,11 +1,4 @@
-export {
-  type ApiFailure,
-  type ApiResult,
-  getErrorCode,
-  getErrorMessage,
-  isApiFailure,
-  isConnectionFailure,
-} from './apiFailure';
+export { type ApiFailure, getErrorCode, getErrorMessage, isApiFailure } from './apiFailure';
 export { UNCACHED } from './baseApi';
 export * from './connectivitySlice';
 export * from './generated';

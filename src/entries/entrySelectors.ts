@@ -19,6 +19,11 @@ export const groupEntriesByDate = memoizeByReference((entries: Entry[]) =>
   groupBy(entries, (entry) => entry.localDate),
 );
 
+/** `concat` copies whole arrays, where `flat` would visit each of the entries. */
+function concatMonths<Item>(months: Item[][]): Item[] {
+  return ([] as Item[]).concat(...months);
+}
+
 /** The cache with the outbox's writes applied, so a pull never hides a queued write. */
 const selectMergedMonths = createSelector(
   [
@@ -38,7 +43,7 @@ export const selectEntriesByMonth = createSelector([selectMergedMonths], (months
 );
 
 /** Every entry that is not deleted, newest first. */
-export const selectEntries = createSelector([selectEntriesByMonth], (months) => months.flat());
+export const selectEntries = createSelector([selectEntriesByMonth], concatMonths<Entry>);
 
 export function selectEntryOrTombstone(state: RootState, id: string): Entry | undefined {
   return findEntry(selectMergedMonths(state), id);
@@ -56,9 +61,12 @@ export function selectEntriesOnDate(state: RootState, localDate: LocalDate): Ent
 }
 
 function createKindSelector<Kind extends EntryKind>(kind: Kind) {
+  const filterMonth = memoizeByReference((entries: Entry[]) =>
+    entries.filter((entry): entry is EntryOfKind<Kind> => entry.kind === kind),
+  );
   return createSelector(
-    [selectEntries],
-    (entries) => entries.filter((entry): entry is EntryOfKind<Kind> => entry.kind === kind),
+    [selectEntriesByMonth],
+    (months) => concatMonths(months.map(filterMonth)),
     // A change to another kind returns the previous array, so derived selectors do not run.
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );

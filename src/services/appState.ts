@@ -7,6 +7,9 @@ export interface AppStateService {
 
 export const appState: AppStateService = {
   subscribe(listener) {
+    // A background task launches the app with no change of state.
+    if (AppState.currentState === 'background') listener(false);
+
     const subscription = AppState.addEventListener('change', (status) => {
       // iOS reports `inactive` for system dialogs, during which the app is still on screen.
       if (status !== 'inactive') listener(status === 'active');

@@ -55,5 +55,5 @@ export function TextInput({ variant = 'body', style, ...inputProps }: TextInputP
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { minWidth: 0, padding: 0 },
 });

@@ -37,7 +37,8 @@ export function upsertEntries(months: EntryMonths, entries: readonly Entry[]): E
 
   // An edited date can move an entry out of any month.
   for (const [month, monthEntries] of Object.entries(months)) {
-    if (monthEntries.some(({ id }) => entriesById.has(id))) {
+    const monthIndex = indexById(monthEntries);
+    if (entries.some(({ id }) => monthIndex.has(id))) {
       nextMonths[month] = monthEntries.filter(({ id }) => !entriesById.has(id));
     }
   }

@@ -7,7 +7,7 @@ import type { Entry } from '../entry';
 // Android cannot read an AsyncStorage row over 2 MB, so entries are sharded by month.
 const MONTH_NAME_PREFIX = 'entries/';
 const CURSOR_NAME = 'syncCursor';
-const MONTHS_PER_BATCH = 3;
+const RECENT_MONTH_COUNT = 3;
 
 /** Returns the cache as `[name, value]` documents in write order: the cursor after its entries. */
 export function listEntryDocuments({ entryCache }: RootState): [string, unknown][] {
@@ -28,7 +28,7 @@ async function readMonths(storage: AccountStorage, names: string[]): Promise<Ent
   return months;
 }
 
-/** Reads the stored months in batches, newest first, while the app is already in use. */
+/** Reads the recent months and then the rest, while the app is already in use. */
 export function loadEntryCache(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistor }) => {
     const storage = persistor.accountStorage;
@@ -36,8 +36,10 @@ export function loadEntryCache(): AppThunk<Promise<void>> {
     const names = (await storage.listNames(MONTH_NAME_PREFIX)).sort().reverse();
     let nextSince = (await storage.read<string | null>(CURSOR_NAME)) ?? null;
 
-    while (names.length > 0) {
-      const batchNames = names.splice(0, MONTHS_PER_BATCH);
+    for (const batchNames of [
+      names.slice(0, RECENT_MONTH_COUNT),
+      names.slice(RECENT_MONTH_COUNT),
+    ]) {
       const months = await readMonths(storage, batchNames);
       if (persistor.accountStorage !== storage) return;
       // Without a cursor, the next pull downloads the unreadable months again.

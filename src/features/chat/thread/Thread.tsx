@@ -16,6 +16,8 @@ import { useAppSelector } from '../../../store/hooks';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { selectHasEarlierMessages, selectMessages } from '../state/threadSlice';
 
+/** Two turns with their cards fill the screen, and the launch waits for their render. */
+const INITIAL_ITEM_COUNT = 4;
 const SCROLLED_BACK_OFFSET = 48;
 /** With less overflow, the thread would fit once the summary collapsed, and would spring back. */
 const MIN_OVERFLOW = 240;
@@ -82,6 +84,7 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
         inverted
         data={items}
         renderItem={renderItem}
+        initialNumToRender={INITIAL_ITEM_COUNT}
         ListFooterComponent={renderEarlierMessagesRow()}
         onEndReached={isError ? undefined : loadEarlierMessages}
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}

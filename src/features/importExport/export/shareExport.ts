@@ -1,4 +1,4 @@
-import { api, runAuthorized } from '../../../api';
+import { api, runAuthorized, UNCACHED } from '../../../api';
 import { getToday } from '../../../lib';
 import type { AppThunk } from '../../../store/hooks';
 
@@ -6,9 +6,7 @@ import type { AppThunk } from '../../../store/hooks';
 export function shareExport(includeMedia: boolean): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { apiUrl, fileSharing }) => {
     // A failed download reports no status, so a small request refreshes an expired token first.
-    await dispatch(
-      api.endpoints.getUsage.initiate(undefined, { forceRefetch: true, subscribe: false }),
-    ).unwrap();
+    await dispatch(api.endpoints.getUsage.initiate(undefined, UNCACHED)).unwrap();
     await dispatch(
       runAuthorized(async (headers) => {
         await fileSharing.downloadAndShare({

@@ -24,7 +24,7 @@ export function SkippedRows({ job }: { job: ImportJob }) {
         detail={formatNumber(job.skippedCount)}
       />
       {/* A new answer replaces the rows, and so their cursors. */}
-      <SkippedRowPage key={joinDetails(job.units, job.distanceUnit, job.dateOrder)} job={job} />
+      <SkippedRowPage key={[job.units, job.distanceUnit, job.dateOrder].join()} job={job} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { fillField, pressButton } from '../../../../dev/testing/interactions';
 import { selectEntries } from '../../../entries';
 
 async function renderEditor(params, options = {}) {
-  const { store } = await renderApp({ initialRoute: 'EntryEditor', params, ...options });
+  const { store, user } = await renderApp({ initialRoute: 'EntryEditor', params, ...options });
   const getEntries = () => selectEntries(store.getState());
 
   async function saveEntry(buttonName = /^Save( changes)?$/) {
@@ -22,7 +22,7 @@ async function renderEditor(params, options = {}) {
     return getEntries()[0];
   }
 
-  return { getEntries, saveEntry };
+  return { getEntries, saveEntry, user };
 }
 
 function renderExistingEntry(entry, otherEntries = []) {

@@ -27,6 +27,10 @@ const FIRST_PAGE_SIZE = 18;
 const PAGE_SIZE = 150;
 const NO_FILTER: LogbookFilter = { kind: 'all', query: '' };
 
+/**
+ * A paged FlatList, whose cost follows the rows on screen. FlashList does not suit it: it changes
+ * its layouts during render, so it throws when a row reports its size during a deferred render.
+ */
 export function EntryList({ today }: { today: LocalDate }) {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlatList<ListItem>>(null);
@@ -71,7 +75,7 @@ export function EntryList({ today }: { today: LocalDate }) {
           />
         )}
       </Column>
-      {/* FlashList 2.0 throws when a row reports its layout after a filter has shortened the data. */}
+
       <FlatList
         ref={listRef}
         data={items}
