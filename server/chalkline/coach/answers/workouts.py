@@ -114,9 +114,10 @@ def describe_totals(entries: Sequence[EntryData], context: CommandContext) -> li
     rep_count = sum(item.reps or 0 for item in sets)
     lifted_sets = [item for item in sets if get_load_type(item.exercise) != "assisted"]
     volume_kg = sum(get_load_kg(item) * (item.reps or 0) for item in lifted_sets)
-    rpes = [format_number(item.rpe) for item in sets if item.rpe and len(entries) == 1]
+    exercise_count = len({item.exercise for item in sets})
+    rpes = [format_number(item.rpe) for item in sets if item.rpe and exercise_count == 1]
     totals = [
-        format_count(len(entries), "exercise") if len(entries) > 1 else "",
+        format_count(exercise_count, "exercise") if exercise_count > 1 else "",
         format_count(len(sets), "working set"),
         format_count(rep_count, "rep"),
         f"{format_weight(volume_kg, context.units, 0)} of volume" if volume_kg else "",

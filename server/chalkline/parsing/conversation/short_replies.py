@@ -42,6 +42,9 @@ def parse_short_reply(text: str) -> Command | None:
     if len(text) > MAX_PHRASE_LENGTH:
         return None
     phrase = " ".join(FILLER_PATTERN.sub("", simplify_text(text)).split())
+    if not simplify_text(text):
+        # The message is only punctuation or emoji.
+        return AnswerSmallTalk(topic="help" if "?" in text else "acknowledgement")
     if match := OPTION_PATTERN.fullmatch(phrase):
         option_number = OPTION_NUMBERS.get(match[1]) or int(match[1])
         return ResolveConfirmation(is_accepted=True, option_number=option_number)

@@ -40,6 +40,8 @@ def merge_with_previous(terms: list[Term], context: ParseContext) -> list[Term]:
             merged = _merge_terms(merged, earlier_terms, skipped_kinds=OPTIONAL_KINDS)
             continue
         question = Question(earlier_terms, context)
+        if question.has("chart") and _needs_subject(cleaned_text, question):
+            continue
         is_query = cues.is_asked(text, cleaned_text) or cues.is_keyword_query(
             cleaned_text, question
         )
@@ -52,7 +54,7 @@ def merge_with_previous(terms: list[Term], context: ParseContext) -> list[Term]:
 def resolve_pronoun(cleaned_text: str, terms: list[Term], context: ParseContext) -> list[Term]:
     """Add the subject of "chart it" and of "how does that compare to last time?" to `terms`."""
     question = Question(terms, context)
-    if question.has(*SUBJECT_KINDS, *MEASURE_KINDS) or not _PRONOUN.search(cleaned_text):
+    if not _needs_subject(cleaned_text, question):
         return terms
     if question.has("chart", "dashboard"):
         kinds = (*SUBJECT_KINDS, *MEASURE_KINDS)
@@ -60,6 +62,10 @@ def resolve_pronoun(cleaned_text: str, terms: list[Term], context: ParseContext)
     if question.has("compare") and context.last_exercise:
         return [*terms, Term("exercise", context.last_exercise)]
     return terms
+
+
+def _needs_subject(cleaned_text: str, question: Question) -> bool:
+    return bool(_PRONOUN.search(cleaned_text)) and not question.has(*SUBJECT_KINDS, *MEASURE_KINDS)
 
 
 def _merge_terms(

@@ -44,7 +44,8 @@ def test_safety_topic_is_detected(text, expected_topic):
         ("Hi, what can you do?", AnswerSmallTalk(topic="help")),
         ("Morning weight 80", None),
         ("81", None),
-        ("?", None),
+        ("?", AnswerSmallTalk(topic="help")),
+        ("👍", AnswerSmallTalk(topic="acknowledgement")),
     ],
 )
 def test_short_reply_is_parsed(text, expected):

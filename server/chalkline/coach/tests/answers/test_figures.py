@@ -110,6 +110,12 @@ def test_total_adds_the_heaviest_set_of_each_main_lift(api_client, user):
     assert "add up to 420 kg" in get_answer(api_client, "What's my big three total?")
 
 
+def test_two_entries_of_one_lift_are_not_two_exercises(api_client, user):
+    create_entries(user, build_workout(), build_workout())
+
+    assert "That’s 2 working sets" in get_answer(api_client, "What did I train today?")
+
+
 def test_usual_bedtime_spans_midnight(api_client):
     get_reply(api_client, "slept 11:30pm to 7am on Tuesday")
     get_reply(api_client, "slept 12:50am to 8am")
