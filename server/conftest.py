@@ -1,9 +1,14 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
 from rest_framework.test import APIClient
 
-from chalkline.accounts.tests.builders import create_api_client, create_user
+from chalkline.accounts.tests.builders import create_api_client, create_user, set_profile
+from chalkline.coach.llm.endpoints import LlmRole
+from dev.fakes.llm import FakeLlmServer
+
+FRIDAY_AFTERNOON = datetime(2027, 1, 8, 15, tzinfo=UTC)
 
 
 @pytest.fixture(autouse=True)
@@ -40,3 +45,23 @@ def other_api_client(other_user):
 @pytest.fixture
 def anonymous_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def fixed_clock(time_machine):
+    time_machine.move_to(FRIDAY_AFTERNOON)
+
+
+@pytest.fixture
+def llm_server(settings, user):
+    """Point every role at a fake server, with the consent of `user`."""
+    server = FakeLlmServer(port=0)
+    server.start()
+    settings.LLM_ENDPOINTS = {
+        role: {"model": f"fake-{role}", "base_url": server.base_url, "api_key": ""}
+        for role in LlmRole
+    }
+    settings.LLM_MEDIA_CONFIRMATION_REASON = None
+    set_profile(user, llm_consent=True)
+    yield server
+    server.stop()

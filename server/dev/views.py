@@ -1,9 +1,9 @@
 import re
 
 from django.conf import settings
+from django.http import Http404
 from django.utils import timezone
 from rest_framework import status
-from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -54,7 +54,7 @@ class MailView(PublicView):
         subject = read_latest_subject(settings.FAKE_MAIL_DIRECTORY, recipient)
         match = re.search(r"\d{6}", subject or "")
         if match is None:
-            raise NotFound
+            raise Http404
         return Response({"code": match[0]})
 
 

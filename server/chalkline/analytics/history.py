@@ -10,7 +10,7 @@ from chalkline.accounts.models import User
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.logbook.models import Entry
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.selectors import load_entries
+from chalkline.logbook.rows import load_entries
 
 SUBJECT_LOOKUPS = {
     "exercise": "sets__exercise",

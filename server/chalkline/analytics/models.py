@@ -8,6 +8,8 @@ from django.utils.timezone import now
 from chalkline.accounts.models import User
 from chalkline.core.choices import build_choices
 
+MAX_GOAL_COUNT = 50
+
 GoalDirection = Literal["atLeast", "atMost", "toward"]
 GoalPeriod = Literal["day", "week"]
 

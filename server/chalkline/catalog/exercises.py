@@ -4,7 +4,12 @@ from dataclasses import dataclass
 from typing import get_args
 
 from chalkline.catalog.models import Exercise
-from chalkline.parsing.exercises import Equipment, LoadType, list_exercises, resolve_exercise_name
+from chalkline.parsing.exercises.names import (
+    Equipment,
+    LoadType,
+    list_exercises,
+    resolve_exercise_name,
+)
 
 LOAD_TYPES_BY_CATEGORY: dict[str, LoadType] = {
     "cardio": "cardio",

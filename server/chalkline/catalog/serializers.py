@@ -3,7 +3,7 @@ from rest_framework import serializers
 from chalkline.catalog.models import FoodSource
 from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
-from chalkline.parsing.exercises import Equipment, LoadType
+from chalkline.parsing.exercises.names import Equipment, LoadType
 
 
 class FoodSearchQuerySerializer(CamelCaseSerializer):

@@ -5,7 +5,7 @@ from functools import cache
 from chalkline.catalog.loading.files import FOODS_PATH, read_rows
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import split_words
-from chalkline.parsing.spelling import correct_word
+from chalkline.parsing.text.spelling import correct_word
 
 COMMON_FOOD_WORDS = frozenset(" ".join(COMMON_FOODS_BY_KEY).split())
 

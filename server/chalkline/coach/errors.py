@@ -52,3 +52,17 @@ class MealNotFoundError(ApiError):
 class NoRecentEntryError(ApiError):
     code = "no_recent_entry"
     message = "I can’t tell which entry you mean, so nothing was changed."
+
+
+class FuturePeriodError(ApiError):
+    code = "future_period"
+    message = "That hasn’t happened yet, so there’s nothing logged for it."
+
+
+class UnanswerableError(ApiError):
+    code = "unanswerable"
+
+
+class ReminderMatchError(ApiError):
+    code = "reminder_not_matched"
+    message = "You have no reminders. Try “Remind me to stretch at 9pm”."

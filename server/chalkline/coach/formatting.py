@@ -74,6 +74,11 @@ def format_relative_day(day: date, today: date) -> str:
     return f"on {day:%A}" if 0 < age_days < 7 else f"on {format_date(day, today)}"
 
 
+def format_full_day(day: date, today: date) -> str:
+    """Return an adverbial: `today`, `tomorrow` or `on Tuesday 5 January`."""
+    return RELATIVE_DAY_NAMES.get((today - day).days, f"on {day:%A} {format_date(day, today)}")
+
+
 def format_day_name(day: date, today: date) -> str:
     """Return a noun: `today`, `yesterday`, `Tuesday` or `3 January`."""
     return format_relative_day(day, today).removeprefix("on ")

@@ -9,11 +9,11 @@ from chalkline.coach.context import CommandContext
 from chalkline.coach.models import Message
 from chalkline.coach.notes.exercise_aliases import get_exercise_aliases
 from chalkline.coach.selectors import get_last_entry_ids
+from chalkline.core.entry_types import DailyAggregation
 from chalkline.logbook.models import Entry, Habit, PersonalRecord
 from chalkline.logbook.selectors import list_custom_metrics
-from chalkline.parsing.commands.entries import DailyAggregation
 from chalkline.parsing.context import MetricDefinition, ParseContext
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.names import get_load_type
 
 # Sets with no name continue the last exercise only within this time.
 SESSION_TIMEOUT = timedelta(hours=3)

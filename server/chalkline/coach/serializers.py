@@ -9,7 +9,7 @@ from chalkline.coach.cards.registry import CardField
 from chalkline.coach.models import MessageRole, MessageSource, MessageStatus
 from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 from chalkline.parsing.commands.memory import MAX_FACT_LENGTH
 from chalkline.parsing.memory.facts import FactCategory
 from chalkline.parsing.message import MAX_MESSAGE_LENGTH

@@ -9,7 +9,7 @@ from chalkline.core.units import WeightUnit
 from chalkline.import_export.archive.collections import COLLECTIONS
 from chalkline.import_export.models import ImportJob, ImportStatus
 from chalkline.import_export.types import DateOrder, DistanceUnit, FormatName, Question
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 
 COUNT_NAMES = ["trainingDays", "sets", "meal", "weight", "sleep", "habit", "custom", *COLLECTIONS]
 

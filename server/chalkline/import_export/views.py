@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db import transaction
 from django.http import StreamingHttpResponse
 from django.utils.http import content_disposition_header
 from drf_spectacular.types import OpenApiTypes
@@ -12,6 +11,7 @@ from rest_framework.response import Response
 
 from chalkline.accounts.views import AuthenticatedView
 from chalkline.core.serializers import build_page_serializer
+from chalkline.core.tasks import enqueue_task
 from chalkline.core.views import build_page_response
 from chalkline.import_export import selectors, services
 from chalkline.import_export.archive.streaming import stream_zip
@@ -30,7 +30,7 @@ from chalkline.uploads.views import DownloadView
 
 
 def enqueue_job(job: ImportJob) -> Response:
-    transaction.on_commit(lambda: process_imports.delay(job.user_id), robust=True)
+    enqueue_task(process_imports, job.user_id)
     return Response(ImportJobSerializer(job).data)
 
 

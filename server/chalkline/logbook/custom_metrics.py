@@ -3,22 +3,17 @@
 from collections.abc import Sequence
 
 from chalkline.accounts.models import User
-from chalkline.core.errors import ApiError
+from chalkline.core.entry_types import DailyAggregation
 from chalkline.core.text import format_key
-from chalkline.logbook.models import CustomMetricDef
-from chalkline.logbook.payloads import Aggregation, EntryData
+from chalkline.logbook.errors import CustomMetricLimitError
+from chalkline.logbook.models import MAX_CUSTOM_METRIC_COUNT, CustomMetricDef
+from chalkline.logbook.payloads import EntryData
 
-DEFAULT_AGGREGATIONS: dict[str, Aggregation] = {"steps": "sum", "water": "sum", "mood": "avg"}
-MAX_CUSTOM_METRIC_COUNT = 500
-
-
-class CustomMetricLimitError(ApiError):
-    code = "metric_limit_reached"
-    message = f"You can track up to {MAX_CUSTOM_METRIC_COUNT} metrics of your own."
+DEFAULT_AGGREGATIONS: dict[str, DailyAggregation] = {"steps": "sum", "water": "sum", "mood": "avg"}
 
 
 def save_custom_metric(
-    *, user: User, key: str, label: str, unit: str, aggregation: Aggregation
+    *, user: User, key: str, label: str, unit: str, aggregation: DailyAggregation
 ) -> CustomMetricDef:
     other_metrics = CustomMetricDef.objects.filter(user=user).exclude(key=key)
     if other_metrics.count() >= MAX_CUSTOM_METRIC_COUNT:

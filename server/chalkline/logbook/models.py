@@ -5,8 +5,12 @@ from django.db.models import Q
 
 from chalkline.accounts.models import User
 from chalkline.core.choices import build_choices
+from chalkline.core.entry_types import DailyAggregation, EntryKind, SetType
 from chalkline.core.units import WeightUnit
-from chalkline.logbook.payloads import Aggregation, EntryKind, EntrySource, RecordType, SetType
+from chalkline.logbook.payloads import EntrySource, RecordType
+
+MAX_ENTRY_COUNT = 500_000
+MAX_CUSTOM_METRIC_COUNT = 500
 
 RowT = TypeVar("RowT", bound=models.Model)
 
@@ -130,7 +134,7 @@ class CustomMetricDef(models.Model):
     key = models.CharField()
     label = models.CharField()
     unit = models.CharField(blank=True)
-    aggregation = models.CharField(choices=build_choices(Aggregation))
+    aggregation = models.CharField(choices=build_choices(DailyAggregation))
 
     class Meta:
         constraints = [

@@ -3,17 +3,17 @@
 from dataclasses import replace
 from datetime import UTC
 
+from chalkline.core.entry_types import EntryKind
 from chalkline.core.text import normalize_key
 from chalkline.logbook.payloads import (
     SLEEP_METRIC_KEY,
     SLEEP_UNIT,
     WEIGHT_METRIC_KEY,
     EntryData,
-    EntryKind,
     MeasurementData,
     SetData,
 )
-from chalkline.parsing.exercises import resolve_exercise_name
+from chalkline.parsing.exercises.names import resolve_exercise_name
 
 
 def normalize_entry(entry: EntryData) -> EntryData:

@@ -7,12 +7,11 @@ from uuid import UUID, uuid4
 
 from django.utils import timezone
 
-EntryKind = Literal["workout", "meal", "weight", "sleep", "habit", "custom"]
+from chalkline.core.entry_types import DailyAggregation, EntryKind, SetType
+
 EntrySource = Literal[
     "chat", "voice", "photo", "barcode", "assistant", "manual", "guided", "import"
 ]
-SetType = Literal["working", "warmup", "drop", "failure"]
-Aggregation = Literal["sum", "avg", "last"]
 RecordType = Literal["1rm_est", "max_load", "max_reps"]
 
 WEIGHT_METRIC_KEY = "weight"
@@ -76,7 +75,7 @@ class MeasurementData:
     ended_at: datetime | None = None
     # These two define a custom metric on its first use, and are otherwise ignored.
     label: str = ""
-    aggregation: Aggregation | None = None
+    aggregation: DailyAggregation | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -9,7 +9,7 @@ from chalkline.accounts.models import User
 from chalkline.core.units import convert_to_kg
 from chalkline.logbook.models import PersonalRecord
 from chalkline.logbook.payloads import SetData
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.names import get_load_type
 
 # Rounding makes equal results tie, such as 100 kg × 6 and 90 kg × 10, despite float error.
 KG_DECIMAL_COUNT = 6

@@ -1,12 +1,13 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from chalkline.accounts.models import User
-from chalkline.logbook.models import CustomMetricDef, Entry, PersonalRecord
+from chalkline.core.date_range import DateRange
+from chalkline.logbook.models import CustomMetricDef, Entry, PersonalRecord, WorkoutSet
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.rows import load_entries as load_entries
+from chalkline.logbook.rows import load_entries
 
 
 def get_entries(user: User, entry_ids: Iterable[UUID]) -> list[EntryData]:
@@ -26,3 +27,11 @@ def list_personal_records(user: User) -> QuerySet[PersonalRecord]:
 
 def list_custom_metrics(user: User) -> QuerySet[CustomMetricDef]:
     return CustomMetricDef.objects.filter(user=user).order_by("key")
+
+
+def build_date_filter(date_range: DateRange) -> Q:
+    return Q(local_date__range=(date_range.start, date_range.end))
+
+
+def filter_working_sets(user: User) -> QuerySet[WorkoutSet]:
+    return WorkoutSet.objects.filter_live(user).exclude(set_type="warmup")

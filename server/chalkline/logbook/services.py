@@ -8,10 +8,11 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from chalkline.accounts.models import User
+from chalkline.logbook.errors import InvalidEntryError
 from chalkline.logbook.models import Entry
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.rows import load_entries
-from chalkline.logbook.validation import InvalidEntryError, find_entry_error
+from chalkline.logbook.validation import find_entry_error
 from chalkline.logbook.writer import get_next_version, get_stored_rows, lock_logbook, write_entries
 
 

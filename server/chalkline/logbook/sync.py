@@ -12,7 +12,8 @@ from django.utils import timezone
 from chalkline.accounts.models import User
 from chalkline.logbook.models import Entry
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.selectors import get_entries, load_entries
+from chalkline.logbook.rows import load_entries
+from chalkline.logbook.selectors import get_entries
 from chalkline.logbook.writer import (
     get_next_version,
     get_stored_rows,

@@ -5,7 +5,6 @@ from typing import get_args
 
 from chalkline.core import bounds
 from chalkline.core.bounds import Bounds
-from chalkline.core.errors import ApiError
 from chalkline.core.text import normalize_key, normalize_name
 from chalkline.core.units import WeightUnit, convert_from_kg, convert_to_kg
 from chalkline.logbook.payloads import (
@@ -20,10 +19,6 @@ from chalkline.logbook.payloads import (
 
 WEIGHT_UNITS = get_args(WeightUnit)
 SLEEP_UNITS = ("", "h", "hr", "hrs", "hour", "hours")
-
-
-class InvalidEntryError(ApiError):
-    code = "invalid_entry"
 
 
 def find_entry_error(entry: EntryData) -> str | None:

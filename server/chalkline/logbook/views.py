@@ -7,11 +7,11 @@ from chalkline.core.serializers import build_page_serializer
 from chalkline.core.views import build_page_response
 from chalkline.logbook.custom_metrics import save_custom_metric
 from chalkline.logbook.selectors import list_custom_metrics, list_personal_records
-from chalkline.logbook.serializers import (
-    CustomMetricSerializer,
+from chalkline.logbook.serializers.custom_metrics import CustomMetricSerializer
+from chalkline.logbook.serializers.records import PersonalRecordSerializer
+from chalkline.logbook.serializers.sync import (
     EntryBatchSerializer,
     EntryChangesSerializer,
-    PersonalRecordSerializer,
     PullQuerySerializer,
     SyncResultSerializer,
     parse_entries,

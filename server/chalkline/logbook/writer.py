@@ -10,11 +10,11 @@ from django.utils import timezone
 
 from chalkline.accounts.models import User
 from chalkline.catalog.services import remember_foods
-from chalkline.core.errors import ApiError
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
 from chalkline.logbook.custom_metrics import define_missing_metrics
-from chalkline.logbook.models import Entry, PersonalRecord
+from chalkline.logbook.errors import LogbookFullError
+from chalkline.logbook.models import MAX_ENTRY_COUNT, Entry, PersonalRecord
 from chalkline.logbook.normalization import normalize_entry
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.records import recompute_records
@@ -29,13 +29,7 @@ from chalkline.logbook.rows import (
 BATCH_SIZE = 2_000
 CURSOR_STEP = timedelta(microseconds=1)
 VERSION_STEP = timedelta(milliseconds=1)
-MAX_ENTRY_COUNT = 500_000
 MAX_UNCOUNTED_BATCH_SIZE = 20
-
-
-class LogbookFullError(ApiError):
-    code = "entry_limit_reached"
-    message = f"Your logbook holds up to {MAX_ENTRY_COUNT:,} entries, and these won’t fit."
 
 
 def lock_logbook(user: User) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from chalkline.accounts.models import DeviceSession, User
-from chalkline.logbook.payloads import EntryKind
+from chalkline.core.entry_types import EntryKind
 from chalkline.nudges.adaptive.progress import ReminderProgress
 from chalkline.nudges.failures import suppress_and_log_failure
 from chalkline.nudges.models import CoachNudge

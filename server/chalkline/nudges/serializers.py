@@ -2,8 +2,8 @@ from rest_framework import serializers
 
 from chalkline.coach.formatting import remove_emphasis
 from chalkline.core.choices import build_choices
+from chalkline.core.entry_types import EntryKind
 from chalkline.core.serializers import CamelCaseSerializer
-from chalkline.logbook.payloads import EntryKind
 from chalkline.nudges.models import CoachNudge, NudgeReason
 
 

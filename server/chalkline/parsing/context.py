@@ -2,8 +2,8 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 
+from chalkline.core.entry_types import DailyAggregation
 from chalkline.core.units import WeightUnit
-from chalkline.parsing.commands.entries import DailyAggregation
 
 
 @dataclass(frozen=True)

@@ -3,7 +3,6 @@
 from collections.abc import Callable, Iterator
 from itertools import groupby, takewhile
 
-from chalkline.parsing.body_weight import parse_unnamed_weight, parse_weight
 from chalkline.parsing.cardio.parser import parse_cardio, parse_unnamed_run
 from chalkline.parsing.clauses.classify import classify_sentences
 from chalkline.parsing.clauses.ranking import rank_topics
@@ -19,15 +18,16 @@ from chalkline.parsing.clauses.types import (
 )
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.custom_metrics import parse_metric, parse_new_metric
-from chalkline.parsing.habits import parse_habit, parse_new_habit
 from chalkline.parsing.meals import is_food_text, parse_meals
+from chalkline.parsing.measurements.body_weight import parse_unnamed_weight, parse_weight
+from chalkline.parsing.measurements.custom_metrics import parse_metric, parse_new_metric
+from chalkline.parsing.measurements.habits import parse_habit, parse_new_habit
+from chalkline.parsing.measurements.sleep import parse_sleep, parse_unnamed_sleep
 from chalkline.parsing.remarks import attach_remarks, is_remark
 from chalkline.parsing.result import ParseResult
-from chalkline.parsing.sleep import parse_sleep, parse_unnamed_sleep
 from chalkline.parsing.strength.parser import parse_strength
 
-_TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], SegmentResult]] = {
+TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], SegmentResult]] = {
     "metric": parse_metric,
     "strength": parse_strength,
     "cardio": parse_cardio,
@@ -35,8 +35,8 @@ _TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], Segment
     "sleep": parse_sleep,
     "habit": parse_habit,
 }
-_UNNAMED_PARSERS = (parse_unnamed_weight, parse_unnamed_sleep)
-_MAX_UNNAMED_CLAUSES = 3
+UNNAMED_PARSERS = (parse_unnamed_weight, parse_unnamed_sleep)
+MAX_UNNAMED_CLAUSES = 3
 
 
 def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResult:
@@ -44,45 +44,45 @@ def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResu
     clauses = classify_sentences(sentences, context)
     results: dict[Clause, ParseResult] = {}
     for segment in build_segments(clauses, context):
-        _store_result(_parse_segment(segment, context), results)
+        store_result(parse_segment(segment, context), results)
     for index, clause in enumerate(clauses):
         if clause not in results:
-            nearby_clauses = clauses[index : index + _MAX_UNNAMED_CLAUSES]
+            nearby_clauses = clauses[index : index + MAX_UNNAMED_CLAUSES]
             unread_clauses = list(takewhile(lambda item: item not in results, nearby_clauses))
-            _store_result(_parse_unnamed(Segment(clause, unread_clauses), context), results)
-    for run in list(_group_unread_clauses(clauses, results)):
-        results[run[0]] = _parse_remainder(run, context)
+            store_result(parse_unnamed(Segment(clause, unread_clauses), context), results)
+    for run in list(group_unread_clauses(clauses, results)):
+        results[run[0]] = parse_remainder(run, context)
     result = ParseResult()
     for clause in clauses:
         result.extend(results.get(clause, ParseResult()))
     return result
 
 
-def _store_result(parsed: SegmentResult, results: dict[Clause, ParseResult]) -> None:
+def store_result(parsed: SegmentResult, results: dict[Clause, ParseResult]) -> None:
     if parsed.commands:
         for clause in parsed.used_clauses:
             results.setdefault(clause, ParseResult())
         results[parsed.used_clauses[-1]].commands += parsed.commands
 
 
-def _parse_segment(segment: Segment, context: ParseContext) -> SegmentResult:
+def parse_segment(segment: Segment, context: ParseContext) -> SegmentResult:
     for topic in rank_topics(segment.head, context):
-        parsed = _TOPIC_PARSERS[topic.kind](segment, topic, context)
+        parsed = TOPIC_PARSERS[topic.kind](segment, topic, context)
         if parsed.commands:
             return attach_remarks(parsed, segment, context)
     return SegmentResult()
 
 
-def _parse_unnamed(segment: Segment, context: ParseContext) -> SegmentResult:
+def parse_unnamed(segment: Segment, context: ParseContext) -> SegmentResult:
     """Read clauses that no topic accounts for."""
-    if commands := _parse_lone_clause(segment.head, context):
+    if commands := parse_lone_clause(segment.head, context):
         return SegmentResult(commands, [segment.head])
     return parse_unnamed_run(segment, context) if segment.head.is_report else SegmentResult()
 
 
-def _parse_lone_clause(clause: Clause, context: ParseContext) -> list[Command]:
+def parse_lone_clause(clause: Clause, context: ParseContext) -> list[Command]:
     if clause.is_report:
-        for parse_clause in _UNNAMED_PARSERS:
+        for parse_clause in UNNAMED_PARSERS:
             if commands := parse_clause(clause, context):
                 return commands
     if clause.modality not in ("report", "negation"):
@@ -94,7 +94,7 @@ def _parse_lone_clause(clause: Clause, context: ParseContext) -> list[Command]:
     return [] if is_food else commands
 
 
-def _group_unread_clauses(
+def group_unread_clauses(
     clauses: list[Clause], results: dict[Clause, ParseResult]
 ) -> Iterator[list[Clause]]:
     """Yield the runs of adjacent unread reports or questions that share a date."""
@@ -110,7 +110,7 @@ def _group_unread_clauses(
             yield list(run)
 
 
-def _parse_remainder(run: list[Clause], context: ParseContext) -> ParseResult:
+def parse_remainder(run: list[Clause], context: ParseContext) -> ParseResult:
     text = join_clauses(run)
     if not run[0].is_report:
         return ParseResult(unparsed=[text])

@@ -3,52 +3,52 @@
 import re
 from typing import Any
 
+from chalkline.core.entry_types import EntryKind
 from chalkline.parsing.cardio.figures import parse_figures
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.follow_ups import (
     MAX_REPEATED_SETS,
     CorrectEntry,
     DeleteEntry,
-    EntryKind,
     RepeatSet,
     UndoChange,
 )
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.dates import find_date
-from chalkline.parsing.exercise_mentions import find_exercise_mentions
+from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.meals import parse_meal_correction
-from chalkline.parsing.numbers import find_numbers, has_digit, parse_number
-from chalkline.parsing.phrases import remove_span
 from chalkline.parsing.strength.groups import build_groups
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.terms import Chain, Rpe, parse_terms
+from chalkline.parsing.temporal.dates import find_date
+from chalkline.parsing.text.numbers import find_numbers, has_digit, parse_number
+from chalkline.parsing.text.phrases import remove_span
+from chalkline.parsing.text.words import has_only_words, list_words
 from chalkline.parsing.vocabulary import read_words
-from chalkline.parsing.words import has_only_words, list_words
 
-_Fields = dict[str, Any]
+Fields = dict[str, Any]
 
-_FOLLOW_UP_WORDS = read_words("follow_up_words.txt")
-_DELETE_CUE = re.compile(
+FOLLOW_UP_WORDS = read_words("follow_up_words.txt")
+DELETE_CUE = re.compile(
     r"\b(?:delete|remove|undo|scratch|scrap|erase|get rid of|cancel(?= that))\b"
 )
-_REPEAT_CUE = re.compile(
+REPEAT_CUE = re.compile(
     r"\b(?:(?P<count>\d+) more(?: sets?)?(?! reps?)|another(?: (?P<other_count>\d+) sets| 1\b"
     r"| set)?"
     r"|same|again|ditto|repeat(?= that| it|$))\b"
 )
-_CORRECTION_CUE = re.compile(
+CORRECTION_CUE = re.compile(
     r"\b(?:actually|sorry|oops|whoops|wait|correction|typo|meant?|(?:make|change|correct|fix|move)"
     r" (?:that|it|the)|should(?: be| have been|'ve been| say)|(?:it|that|those|they|set) (?:was"
     r"|were))\b"
     r"|^no\b"
 )
-_REJECTED_PART = re.compile(r"\b(?:not|instead of) ([^,]+?)(?=,| but | it was|$)")
+REJECTED_PART = re.compile(r"\b(?:not|instead of) ([^,]+?)(?=,| but | it was|$)")
 # After a note with both sets and a meal, these are not amounts of food.
-_LIFT_FIGURE = re.compile(r"\d\d(?:\.\d+)?(?: ?(?:kg|lb)s?)?$|\b(?:reps?|sets?)\b")
-_LAST_SET = re.compile(r"\b(?:last|that|final) set\b")
-_LAST_ONE = re.compile(r"\b(?:last|final) 1(?= was)")  # "last one was", after normalization
-_WEIGHT_UNIT = re.compile(r"(?<![a-z])(?:(kgs?|kilos?)|lbs?|pounds?)\b")
-_KINDS: dict[str, EntryKind] = {
+LIFT_FIGURE = re.compile(r"\d\d(?:\.\d+)?(?: ?(?:kg|lb)s?)?$|\b(?:reps?|sets?)\b")
+LAST_SET = re.compile(r"\b(?:last|that|final) set\b")
+LAST_ONE = re.compile(r"\b(?:last|final) 1(?= was)")  # "last one was", after normalization
+WEIGHT_UNIT = re.compile(r"(?<![a-z])(?:(kgs?|kilos?)|lbs?|pounds?)\b")
+KINDS: dict[str, EntryKind] = {
     "set": "workout",
     "exercise": "workout",
     "meal": "meal",
@@ -59,47 +59,47 @@ _KINDS: dict[str, EntryKind] = {
     "nap": "sleep",
     "habit": "habit",
 }
-_MAX_LENGTH = 120
+MAX_LENGTH = 120
 
 
 def parse_follow_up(text: str, context: ParseContext) -> list[Command]:
-    if len(text) > _MAX_LENGTH:
+    if len(text) > MAX_LENGTH:
         return []
-    text = _LAST_ONE.sub("last set", text.rstrip(".! "))
-    if deletion := _parse_deletion(text, context):
+    text = LAST_ONE.sub("last set", text.rstrip(".! "))
+    if deletion := parse_deletion(text, context):
         return [deletion]
-    is_about_lift = context.last_exercise is not None and _LIFT_FIGURE.search(text) is not None
+    is_about_lift = context.last_exercise is not None and LIFT_FIGURE.search(text) is not None
     is_about_meal = context.last_entry_kind == "meal" and not is_about_lift
     if is_about_meal and (commands := parse_meal_correction(text, context)):
         return list(commands)
-    command = _parse_repeat(text, context) or _parse_correction(text, context)
+    command = parse_repeat(text, context) or parse_correction(text, context)
     return [command] if command else []
 
 
-def _parse_deletion(text: str, context: ParseContext) -> Command | None:
-    if not _DELETE_CUE.search(text):
+def parse_deletion(text: str, context: ParseContext) -> Command | None:
+    if not DELETE_CUE.search(text):
         return None
-    exercise, rest = _extract_exercise(_DELETE_CUE.sub("", text), context)
+    exercise, rest = extract_exercise(DELETE_CUE.sub("", text), context)
     if has_digit(rest.replace("last 1", "")) or not has_only_words(
-        rest, _FOLLOW_UP_WORDS | _KINDS.keys()
+        rest, FOLLOW_UP_WORDS | KINDS.keys()
     ):
         return None
     words = list_words(rest)
-    kind = next((_KINDS[word] for word in words if word in _KINDS), None)
+    kind = next((KINDS[word] for word in words if word in KINDS), None)
     if "undo" in text and not kind and not exercise:
         return UndoChange()
     return DeleteEntry(kind=kind, target_exercise=exercise, is_last_set_only="set" in words)
 
 
-def _parse_repeat(text: str, context: ParseContext) -> Command | None:
-    cue = _REPEAT_CUE.search(text)
+def parse_repeat(text: str, context: ParseContext) -> Command | None:
+    cue = REPEAT_CUE.search(text)
     is_about_sets = context.last_entry_kind in (None, "workout") or "set" in text
     if not cue or not is_about_sets or text.endswith("?"):
         return None
-    exercise, rest = _extract_exercise(remove_span(text, *cue.span()), context)
-    if not has_only_words(rest, _FOLLOW_UP_WORDS):
+    exercise, rest = extract_exercise(remove_span(text, *cue.span()), context)
+    if not has_only_words(rest, FOLLOW_UP_WORDS):
         return None
-    fields = _read_figures(rest, context)
+    fields = read_figures(rest, context)
     # "bench 100x5 again" and "another 20 push-ups" are notes of their own.
     if exercise and ("set" not in cue[0] or {"load", "reps"} <= fields.keys()):
         return None
@@ -109,18 +109,18 @@ def _parse_repeat(text: str, context: ParseContext) -> Command | None:
     return RepeatSet(**fields | {"set_count": set_count, "target_exercise": exercise})
 
 
-def _parse_correction(text: str, context: ParseContext) -> Command | None:
-    rejected = _REJECTED_PART.search(text)
+def parse_correction(text: str, context: ParseContext) -> Command | None:
+    rejected = REJECTED_PART.search(text)
     if context.last_entry_kind is None or text.endswith("?"):
         return None
-    if not rejected and not _CORRECTION_CUE.search(text):
+    if not rejected and not CORRECTION_CUE.search(text):
         return None
-    exercise, rest = _extract_exercise(_REJECTED_PART.sub("", text), context)
+    exercise, rest = extract_exercise(REJECTED_PART.sub("", text), context)
     date_match = find_date(rest, context.today)
     rest = remove_span(rest, date_match.start, date_match.end) if date_match else rest
-    if not has_only_words(rest, _FOLLOW_UP_WORDS):
+    if not has_only_words(rest, FOLLOW_UP_WORDS):
         return None
-    fields = _read_session_figures(rest) or _read_figures(rest, context)
+    fields = read_session_figures(rest) or read_figures(rest, context)
     if exercise and fields and not re.search(r"\b(?:was|were|meant?|make|change|should)\b", rest):
         return None
     if exercise:
@@ -133,29 +133,29 @@ def _parse_correction(text: str, context: ParseContext) -> Command | None:
     return CorrectEntry(
         **fields,
         replaced_value=next(iter(find_numbers(rejected[1])), None) if rejected else None,
-        is_last_set_only=_LAST_SET.search(text) is not None,
+        is_last_set_only=LAST_SET.search(text) is not None,
     )
 
 
-def _extract_exercise(text: str, context: ParseContext) -> tuple[str | None, str]:
+def extract_exercise(text: str, context: ParseContext) -> tuple[str | None, str]:
     """Return the first exercise in `text`, and `text` without it."""
     for mention in find_exercise_mentions(text, context):
         return mention.name, remove_span(text, mention.start, mention.end)
     return None, text
 
 
-def _read_session_figures(text: str) -> _Fields:
+def read_session_figures(text: str) -> Fields:
     names = {"duration": "duration_sec", "distance": "distance_m"}
     figures = parse_figures(text)
     return {names[figure.kind]: round(figure.value) for figure in figures if figure.kind in names}
 
 
-def _read_figures(text: str, context: ParseContext) -> _Fields:
+def read_figures(text: str, context: ParseContext) -> Fields:
     terms = parse_terms(re.sub(r"\bto\b", "", text), context.units)
     chains = [term for term in terms if isinstance(term, Chain)]
     rpe = next((term for term in terms if isinstance(term, Rpe)), None)
-    fields: _Fields = {"rpe": rpe.values[0]} if rpe else {}
-    if unit := _WEIGHT_UNIT.search(text):
+    fields: Fields = {"rpe": rpe.values[0]} if rpe else {}
+    if unit := WEIGHT_UNIT.search(text):
         fields["unit"] = "kg" if unit[1] else "lb"
     if len(chains) == 1 and chains[0].is_bare:
         decimal = re.search(r"\d+,\d+", text)

@@ -9,7 +9,6 @@ from chalkline.parsing.clauses.types import Sentence
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.entries import parse_entries
-from chalkline.parsing.normalize import normalize_text
 from chalkline.parsing.requests import (
     FOLLOW_UP_PARSERS,
     MESSAGE_PARSERS,
@@ -17,10 +16,11 @@ from chalkline.parsing.requests import (
     parse_request,
 )
 from chalkline.parsing.result import ParseResult
+from chalkline.parsing.text.normalize import normalize_text
 
 MAX_MESSAGE_LENGTH = 4000
 
-_REQUEST_START = re.compile(
+REQUEST_START = re.compile(
     r"(?:[,;:]| -)? (?:(?:and|so|also|then|now|but) ){0,3}"
     r"(?=(?:what|what's|whats|how|how's|why|when (?:did|was|will)|(?:should|can|am|did|have) i"
     r"|is (?:that|this)|(?:can|could) you|(?:remind|show|tell) me|chart|graph|plot"
@@ -39,7 +39,7 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     closing_commands: list[Command] = []
     for sentence in split_sentences(normalized_text):
         follow_ups = [] if note else parse_request(sentence.text, context, FOLLOW_UP_PARSERS)
-        for part in follow_ups or _separate_request(sentence, context):
+        for part in follow_ups or separate_request(sentence, context):
             if isinstance(part, Sentence):
                 note.append(part)
             else:
@@ -49,9 +49,9 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     return result
 
 
-def _separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Sentence | Command]:
+def separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Sentence | Command]:
     """Yield the part of `sentence` that is a note, then the commands of any request in it."""
-    if match := _REQUEST_START.search(sentence.text):
+    if match := REQUEST_START.search(sentence.text):
         note = replace(sentence, text=sentence.text[: match.start()])
         if parse_entries([note], context).commands:
             commands = parse_request(sentence.text[match.end() :], context, SENTENCE_PARSERS)

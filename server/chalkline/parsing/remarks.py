@@ -5,26 +5,26 @@ import re
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment, SegmentResult
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercise_mentions import find_exercise_mentions
+from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.meals import is_food_text
-from chalkline.parsing.numbers import has_digit
-from chalkline.parsing.words import is_unknown_word, list_words
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.words import is_unknown_word, list_words
 
-_INCIDENTAL_NUMBER = re.compile(
+INCIDENTAL_NUMBER = re.compile(
     r"\b(?:week|wk|day|cycle|block|phase|session|workout|[wdc]) ?#?\d+|\d\d?:\d\d(?: ?[ap]m)?"
     r"|\d\d? ?[ap]m\b|\d+ (?:rounds|day streak)|\d+ ?(?:s|secs?|mins?) rest|rest \d+ ?\w*|5/3/1"
     r"|\b(?:at|under|over|lost|down|up) \d+(?:\.\d+)?(?! ?x)|[\d.]{1,5}%|(?:last|first|that) 1"
 )
-_MUSCLE_GROUPS = re.compile(r"\b(?:biceps?|triceps?|bis?|tris?|calves|cardio|clean|good morning)\b")
+MUSCLE_GROUPS = re.compile(r"\b(?:biceps?|triceps?|bis?|tris?|calves|cardio|clean|good morning)\b")
 
 
 def is_remark(text: str, context: ParseContext) -> bool:
     """Return whether `text` is prose with no figure or exercise that could have been an entry."""
-    if has_digit(_INCIDENTAL_NUMBER.sub("", text)):
+    if has_digit(INCIDENTAL_NUMBER.sub("", text)):
         return False
     words = list_words(text)
     is_prose = 2 * sum(map(is_unknown_word, words)) < len(words) or not words
-    return is_prose and not find_exercise_mentions(_MUSCLE_GROUPS.sub("", text), context)
+    return is_prose and not find_exercise_mentions(MUSCLE_GROUPS.sub("", text), context)
 
 
 def attach_remarks(parsed: SegmentResult, segment: Segment, context: ParseContext) -> SegmentResult:

@@ -1,7 +1,9 @@
 """Readers of the vocabulary files in `parsing/data/`."""
 
 import csv
+import tomllib
 from pathlib import Path
+from typing import Any
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -19,6 +21,10 @@ def read_lines(file_name: str) -> list[str]:
 
 def read_words(file_name: str) -> frozenset[str]:
     return frozenset(word for line in read_lines(file_name) for word in line.split())
+
+
+def read_toml(file_name: str) -> dict[str, Any]:
+    return tomllib.loads((DATA_DIRECTORY / file_name).read_text(encoding="utf-8"))
 
 
 def split_cell(cell: str) -> tuple[str, ...]:

@@ -11,11 +11,11 @@ from typing import cast
 
 from dateutil.parser import isoparse
 
+from chalkline.core.units import HOURS_PER_DAY
 from chalkline.parsing.commands.reminders import Frequency
 from chalkline.reminders.errors import InvalidRuleError, TooFrequentError
 from chalkline.reminders.schedule import Schedule
 
-HOURS_PER_DAY = 24
 WEEKDAY_CODES = ("MO", "TU", "WE", "TH", "FR", "SA", "SU")
 
 WEEKDAY = f"(?:{'|'.join(WEEKDAY_CODES)})"

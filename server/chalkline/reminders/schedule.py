@@ -51,7 +51,7 @@ class Schedule:
 
         A time that a clock change skips fires an hour later, and one that it repeats fires once.
         """
-        for local_time in self._iterate_local_times(after):
+        for local_time in self.iterate_local_times(after):
             instant = local_time.astimezone(UTC)
             if self.until and instant > self.until:
                 return
@@ -59,15 +59,15 @@ class Schedule:
                 after = instant
                 yield instant
 
-    def _iterate_local_times(self, after: datetime) -> Iterator[datetime]:
+    def iterate_local_times(self, after: datetime) -> Iterator[datetime]:
         if self.frequency == "once":
             yield self.start
             return
         first_day = datetime.combine(after.astimezone(self.start.tzinfo), time.min)
-        for day in self._build_day_rule().xafter(first_day, inc=True):
+        for day in self.build_day_rule().xafter(first_day, inc=True):
             yield from (datetime.combine(day, item, self.start.tzinfo) for item in self.times)
 
-    def _build_day_rule(self) -> rrule.rrule:
+    def build_day_rule(self) -> rrule.rrule:
         month_days, position = self.month_days, self.week_of_month
         if len(month_days) == 1 and month_days[0] > SHORTEST_MONTH_DAYS:
             # A month that lacks the day uses its last day, where RFC 5545 would skip the month.

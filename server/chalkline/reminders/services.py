@@ -6,7 +6,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from chalkline.accounts.models import User
-from chalkline.analytics.metrics.registry import UnknownMetricError, is_metric_key
+from chalkline.analytics.errors import UnknownMetricError
+from chalkline.analytics.metrics.registry import is_metric_key
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
 from chalkline.reminders.errors import MAX_REMINDER_COUNT, PastScheduleError, ReminderLimitError

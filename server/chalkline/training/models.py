@@ -8,7 +8,7 @@ from django.utils.timezone import now
 from chalkline.accounts.models import User
 from chalkline.core.choices import build_choices
 from chalkline.core.units import WeightUnit
-from chalkline.parsing.exercises import Equipment, LoadType, get_exercise, get_load_type
+from chalkline.parsing.exercises.names import Equipment, LoadType, get_exercise, get_load_type
 
 # A session that the server creates is `idle` until a phone takes it up.
 SessionState = Literal["idle", "active", "resting", "completed", "abandoned"]

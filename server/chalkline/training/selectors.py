@@ -7,6 +7,7 @@ from django.shortcuts import get_object_or_404
 
 from chalkline.accounts.models import User
 from chalkline.logbook.models import WorkoutSet
+from chalkline.logbook.selectors import filter_working_sets
 from chalkline.training.models import WorkoutPlan, WorkoutSession
 
 RECENT_SESSION_COUNT = 50
@@ -46,5 +47,5 @@ def count_recent_sessions_by_exercise(user: User) -> dict[str, int]:
 
 def find_last_top_set(user: User, exercise: str) -> WorkoutSet | None:
     """Return the heaviest set of the latest session of `exercise`."""
-    sets = WorkoutSet.objects.filter_live(user).filter(exercise=exercise).exclude(set_type="warmup")
+    sets = filter_working_sets(user).filter(exercise=exercise)
     return sets.order_by("-local_date", "-load_kg", "-reps").first()

@@ -7,7 +7,7 @@ from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer, ChangesSerializer
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.training import DEFAULT_REST_SEC, PlanStepValues
-from chalkline.parsing.exercises import LoadType
+from chalkline.parsing.exercises.names import LoadType
 from chalkline.training.duration import estimate_duration_min, round_duration_min
 from chalkline.training.models import MAX_TITLE_LENGTH, SessionState, WorkoutPlan
 from chalkline.training.validation import MAX_STEP_COUNT

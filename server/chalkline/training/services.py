@@ -8,7 +8,7 @@ from chalkline.accounts.models import User
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
 from chalkline.parsing.commands.training import PlanStepValues
-from chalkline.parsing.exercises import resolve_exercise_name
+from chalkline.parsing.exercises.names import resolve_exercise_name
 from chalkline.training.errors import PlanLimitError
 from chalkline.training.models import MAX_PLAN_COUNT, WorkoutPlan, WorkoutPlanStep
 from chalkline.training.selectors import get_workout_plan

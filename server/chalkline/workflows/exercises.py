@@ -8,10 +8,10 @@ from chalkline.coach.notes.exercise_aliases import rename_exercise_in_aliases
 from chalkline.core.text import normalize_name
 from chalkline.dashboards.services import rename_exercise_in_widgets
 from chalkline.logbook.models import Entry, WorkoutSet
-from chalkline.logbook.selectors import load_entries
+from chalkline.logbook.rows import load_entries
 from chalkline.logbook.services import save_entries
 from chalkline.logbook.writer import lock_logbook
-from chalkline.parsing.exercises import resolve_exercise_name
+from chalkline.parsing.exercises.names import resolve_exercise_name
 from chalkline.training.services import rename_exercise_in_plans
 
 

@@ -10,6 +10,7 @@ STEP = {"exercise": "squat", "sets": 3, "reps": 5, "load": None, "restSec": 90}
 RESOURCES = {
     "/goals": (GOAL, {"target": 180}),
     "/dashboards": ({"title": "Cut", "widgets": [WIDGET]}, {"title": "Bulk"}),
+    "/reminders": ({"text": "Stretch", "rrule": "FREQ=DAILY;BYHOUR=21"}, {"text": "Floss"}),
     "/workout-plans": ({"title": "Legs", "steps": [STEP]}, {"title": "Lower"}),
 }
 

@@ -10,7 +10,8 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from chalkline.logbook.payloads import EntryData, EntryKind, EntrySource
+from chalkline.core.entry_types import EntryKind
+from chalkline.logbook.payloads import EntryData, EntrySource
 
 # Points of (day offset, value), in order of offset.
 Curve = Sequence[tuple[int, float]]

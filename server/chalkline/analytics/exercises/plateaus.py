@@ -4,8 +4,8 @@ from chalkline.accounts.models import User
 from chalkline.analytics.formulas.plateau import Plateau, detect_plateau
 from chalkline.analytics.metrics.registry import resolve_metrics
 from chalkline.analytics.metrics.series import load_series
-from chalkline.analytics.metrics.sources import build_date_filter, filter_working_sets
 from chalkline.core.date_range import DateRange
+from chalkline.logbook.selectors import build_date_filter, filter_working_sets
 
 HISTORY_DAYS = 182
 # An exercise that was dropped longer ago than this has not stalled.

@@ -7,11 +7,11 @@ from uuid import UUID
 from django.db.models import F, Max, QuerySet
 
 from chalkline.accounts.models import User
-from chalkline.analytics.metrics.sources import build_date_filter, filter_working_sets
 from chalkline.core.date_range import DateRange
 from chalkline.core.units import convert_from_kg
 from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import RecordType
+from chalkline.logbook.selectors import build_date_filter, filter_working_sets
 
 BestValues = dict[tuple[str, RecordType], float | None]
 

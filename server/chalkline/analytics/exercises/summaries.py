@@ -12,11 +12,11 @@ from chalkline.analytics.charts.types import Chart, ChartSpec
 from chalkline.analytics.exercises.plateaus import find_plateaus
 from chalkline.analytics.exercises.record_history import RecordEvent, list_record_events
 from chalkline.analytics.history import list_latest_entries
-from chalkline.analytics.metrics.sources import filter_working_sets
 from chalkline.core.text import format_key
 from chalkline.core.units import convert_from_kg
 from chalkline.logbook.models import PersonalRecord, WorkoutSet
 from chalkline.logbook.payloads import EntryData
+from chalkline.logbook.selectors import filter_working_sets
 
 NEW_RECORD_DAYS = 7
 MAX_SESSION_COUNT = 50

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from chalkline.accounts.models import User
 from chalkline.analytics.goals.progress import filter_goals
+from chalkline.analytics.goals.selectors import list_active_goals
 from chalkline.analytics.models import Goal
 from chalkline.parsing.meals.energy import KCAL_PER_G_CARBS, KCAL_PER_G_FAT, compute_kcal
 
@@ -28,5 +29,5 @@ def list_implied_goals(goals: Sequence[Goal]) -> list[Goal]:
 
 def list_metric_goals(user: User, metric_key: str) -> list[Goal]:
     """Return the active goals for `metric_key`, or without any, the implied ones."""
-    goals = list(user.goals.filter(active=True))
+    goals = list_active_goals(user)
     return filter_goals(goals, metric_key) or filter_goals(list_implied_goals(goals), metric_key)

@@ -140,12 +140,14 @@ def compute_level_progress(
 
 def list_goal_days(goal: Goal, metric: Metric, values: DailyValues, today: date) -> list[GoalDay]:
     return [
-        GoalDay(day, values.get(day), judge_day(goal, metric, values.get(day), day < today))
+        GoalDay(day, values.get(day), evaluate_goal_day(goal, metric, values.get(day), day < today))
         for day in DateRange.from_end(today, DAYS_PER_WEEK)
     ]
 
 
-def judge_day(goal: Goal, metric: Metric, value: float | None, is_finished: bool) -> bool | None:
+def evaluate_goal_day(
+    goal: Goal, metric: Metric, value: float | None, is_finished: bool
+) -> bool | None:
     if metric.is_level:
         return None
     if goal.period == "week":

@@ -5,24 +5,18 @@ from django.shortcuts import get_object_or_404
 from rest_framework.exceptions import ValidationError
 
 from chalkline.accounts.models import User
+from chalkline.analytics.errors import GoalLimitError
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import rename_exercise_in_key, resolve_metric
 from chalkline.analytics.metrics.units import convert_unit, get_conversion_factor
-from chalkline.analytics.models import Goal
+from chalkline.analytics.models import MAX_GOAL_COUNT, Goal
 from chalkline.core import bounds
 from chalkline.core.date_range import DAYS_PER_WEEK
-from chalkline.core.errors import ApiError
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.events.publishing import publish_event
 
 GOALS_TAG = "goals"
-MAX_GOAL_COUNT = 50
 TARGET_BOUNDS = bounds.Bounds(0.01, 1_000_000)
-
-
-class GoalLimitError(ApiError):
-    code = "goal_limit_reached"
-    message = f"You can keep up to {MAX_GOAL_COUNT} goals. Delete one to add another."
 
 
 @transaction.atomic

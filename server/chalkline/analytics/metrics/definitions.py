@@ -8,7 +8,7 @@ from dataclasses import dataclass, replace
 from typing import Literal
 
 from chalkline.analytics.formulas.daily_values import Aggregation
-from chalkline.logbook.payloads import EntryKind
+from chalkline.core.entry_types import EntryKind
 
 MetricGroup = Literal["nutrition", "body", "training", "muscle", "exercise", "habit", "custom"]
 

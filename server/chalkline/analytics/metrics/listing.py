@@ -6,7 +6,7 @@ from chalkline.analytics.metrics.muscles import get_primary_muscle
 from chalkline.analytics.metrics.registry import resolve_metrics
 from chalkline.logbook.models import Habit, WorkoutSet
 from chalkline.logbook.selectors import list_custom_metrics
-from chalkline.parsing.exercise_metrics import list_exercise_metric_keys
+from chalkline.parsing.exercises.metrics import list_exercise_metric_keys
 
 
 def list_metrics(user: User) -> list[Metric]:

@@ -1,6 +1,6 @@
 """The muscle that a set counts toward."""
 
-from chalkline.parsing.exercises import get_exercise
+from chalkline.parsing.exercises.names import get_exercise
 
 MUSCLE_REGIONS = {
     "legs": {"quads", "hamstrings", "glutes", "calves", "adductors", "abductors"},

@@ -4,18 +4,13 @@ from collections.abc import Iterable, Mapping
 from dataclasses import replace
 
 from chalkline.accounts.models import User
+from chalkline.analytics.errors import UnknownMetricError
 from chalkline.analytics.metrics.definitions import GENERAL_METRICS, SUBJECT_METRICS, Metric
 from chalkline.analytics.metrics.units import DISTANCE_UNITS
-from chalkline.core.errors import ApiError
 from chalkline.core.text import format_key
 from chalkline.logbook.custom_metrics import DEFAULT_AGGREGATIONS
 from chalkline.logbook.models import CustomMetricDef
 from chalkline.logbook.selectors import list_custom_metrics
-
-
-class UnknownMetricError(ApiError):
-    code = "unknown_metric"
-    message = "That isn’t something Chalkline tracks."
 
 
 def is_metric_key(key: str) -> bool:

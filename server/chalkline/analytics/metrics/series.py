@@ -12,7 +12,7 @@ from chalkline.analytics.metrics.muscles import is_muscle_trained
 from chalkline.analytics.metrics.sources import ROW_LOADERS, Row
 from chalkline.analytics.metrics.units import convert_unit
 from chalkline.core.date_range import DateRange
-from chalkline.logbook.payloads import EntryKind
+from chalkline.core.entry_types import EntryKind
 
 
 def load_daily_values(user: User, metric: Metric, date_range: DateRange) -> DailyValues:

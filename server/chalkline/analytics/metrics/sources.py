@@ -4,29 +4,23 @@ from collections.abc import Callable, Sequence
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import Count, F, FloatField, Max, Q, QuerySet, Subquery, Sum, Value
+from django.db.models import Count, F, FloatField, Max, QuerySet, Subquery, Sum, Value
 from django.db.models.functions import Coalesce
 
 from chalkline.accounts.models import User
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.core.date_range import DateRange
-from chalkline.logbook.models import Habit, Meal, Measurement, WorkoutSet
-from chalkline.logbook.payloads import SLEEP_METRIC_KEY, WEIGHT_METRIC_KEY, EntryKind
-from chalkline.parsing.exercises import get_load_type
+from chalkline.core.entry_types import EntryKind
+from chalkline.logbook.models import Habit, Meal, Measurement
+from chalkline.logbook.payloads import SLEEP_METRIC_KEY, WEIGHT_METRIC_KEY
+from chalkline.logbook.selectors import build_date_filter, filter_working_sets
+from chalkline.parsing.exercises.names import get_load_type
 
 # After this many days, a weigh-in's share of the trend is under 0.01%.
 TREND_WARM_UP_DAYS = 90
 
 Row = dict[str, Any]
 RowLoader = Callable[[User, Sequence[Metric], DateRange], Sequence[Any]]
-
-
-def build_date_filter(date_range: DateRange) -> Q:
-    return Q(local_date__range=(date_range.start, date_range.end))
-
-
-def filter_working_sets(user: User) -> QuerySet[WorkoutSet]:
-    return WorkoutSet.objects.filter_live(user).exclude(set_type="warmup")
 
 
 def load_workout_rows(user: User, metrics: Sequence[Metric], date_range: DateRange) -> list[Row]:

@@ -7,7 +7,7 @@ from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.core.units import WeightUnit
 from chalkline.logbook.payloads import RecordType
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 
 
 class ExerciseSummarySerializer(CamelCaseSerializer):

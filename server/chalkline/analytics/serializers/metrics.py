@@ -2,14 +2,15 @@ from typing import Any
 
 from rest_framework import serializers
 
+from chalkline.analytics.errors import UnknownMetricError
 from chalkline.analytics.formulas.daily_values import Aggregation
 from chalkline.analytics.metrics.definitions import MetricGroup
 from chalkline.analytics.metrics.listing import list_own_metric_keys
-from chalkline.analytics.metrics.registry import UnknownMetricError, is_metric_key
+from chalkline.analytics.metrics.registry import is_metric_key
 from chalkline.core.bounds import MAX_KEY_LENGTH, MAX_NAME_LENGTH
 from chalkline.core.choices import build_choices
+from chalkline.core.entry_types import EntryKind
 from chalkline.core.serializers import CamelCaseSerializer
-from chalkline.logbook.payloads import EntryKind
 
 QUANTITY_DECIMALS = 2
 

@@ -3,15 +3,15 @@
 from django.db.models import Q
 
 from chalkline.analytics.history import NEWEST_FIRST
-from chalkline.analytics.metrics.sources import build_date_filter
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards, summarize_entry
-from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
+from chalkline.coach.answers.periods import describe_searched_period, resolve_period
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import emphasize_text, format_count, quote_text
+from chalkline.coach.formatting import emphasize_text, format_count, format_full_day, quote_text
 from chalkline.coach.reply import Reply
 from chalkline.logbook.models import Entry, Meal, WorkoutSet
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.selectors import load_entries
+from chalkline.logbook.rows import load_entries
+from chalkline.logbook.selectors import build_date_filter
 from chalkline.parsing.commands.questions import SearchEntries
 from chalkline.parsing.questions.lexicon import FILLER_WORDS
 
@@ -48,7 +48,7 @@ def handle_search_entries(command: SearchEntries, context: CommandContext) -> Re
         )
     else:
         descriptions = [
-            f"{describe_entry(entry, context)} {describe_day(entry.local_date, context.today)}"
+            f"{describe_entry(entry, context)} {format_full_day(entry.local_date, context.today)}"
             for entry in (latest if command.kind else latest[:1])
         ]
         sentence = f"{summary}. The latest: {'; '.join(descriptions)}."

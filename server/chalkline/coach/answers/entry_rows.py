@@ -8,10 +8,10 @@ from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     capitalize_first,
-    format_distance,
-    format_duration,
+    format_day_name,
+    format_effort,
     format_number,
-    format_relative_day,
+    format_quantity,
     format_weight,
 )
 from chalkline.core.text import format_key
@@ -28,7 +28,7 @@ def build_entry_cards(entries: Sequence[EntryData], context: CommandContext) -> 
 
 def build_row(entry: EntryData, context: CommandContext) -> EvidenceRow:
     title, detail, quantity = summarize_entry(entry, context)
-    day = format_relative_day(entry.local_date, context.today).removeprefix("on ")
+    day = format_day_name(entry.local_date, context.today)
     subtitle = " · ".join(filter(None, [capitalize_first(day), detail]))
     value, _, unit = quantity.partition(" ")
     return EvidenceRow(entry.kind, title, subtitle, value, unit, entry_id=entry.id)
@@ -52,7 +52,7 @@ def summarize_entry(entry: EntryData, context: CommandContext) -> tuple[str, str
 def summarize_measurement(
     kind: str, measurement: MeasurementData, context: CommandContext
 ) -> tuple[str, str, str]:
-    quantity = f"{format_number(measurement.value)} {measurement.unit}".strip()
+    quantity = format_quantity(measurement.value, measurement.unit)
     if kind == "weight":
         weight_kg = convert_to_kg(measurement.value, measurement.unit)
         return "Body weight", "", format_weight(weight_kg, context.units)
@@ -83,6 +83,4 @@ def describe_sets(sets: Sequence[SetData], units: str) -> str:
 def describe_set_amount(workout_set: SetData, units: str) -> str:
     if workout_set.reps:
         return str(workout_set.reps)
-    distance = format_distance(workout_set.distance_m, units) if workout_set.distance_m else ""
-    duration = format_duration(workout_set.duration_sec) if workout_set.duration_sec else ""
-    return " in ".join(filter(None, [distance, duration]))
+    return format_effort(workout_set.distance_m, workout_set.duration_sec, units)

@@ -5,9 +5,9 @@ from chalkline.coach.answers.evidence import build_follow_ups
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text
 from chalkline.coach.reply import Reply
+from chalkline.coach.safety_limits import MIN_DAILY_KCAL
 from chalkline.core.units import convert_to_kg
 
-MIN_DAILY_KCAL = 1200
 PROTEIN_G_PER_KG = 1.6
 KCAL_PER_KG_BY_GOAL_TYPE = {"lose_fat": 26, "health": 31, "strength": 33, "build_muscle": 35}
 # Rules of thumb per kilogram overestimate what heavier people need.

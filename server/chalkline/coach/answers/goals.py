@@ -7,6 +7,7 @@ from chalkline.analytics.goals.progress import (
     GoalProgress,
     list_goal_progress,
 )
+from chalkline.analytics.goals.selectors import list_active_goals
 from chalkline.analytics.metrics.registry import resolve_metric
 from chalkline.coach.answers.evidence import (
     build_follow_ups,
@@ -35,7 +36,7 @@ def handle_query_goal(command: QueryGoal, context: CommandContext) -> Reply:
     if command.metric_key:
         goals = list_metric_goals(context.user, command.metric_key)
     else:
-        goals = list(context.user.goals.filter(active=True))
+        goals = list_active_goals(context.user)
     if not goals:
         return build_no_goal_reply(command.metric_key, context)
     progress = list_goal_progress(context.user, goals, context.today)

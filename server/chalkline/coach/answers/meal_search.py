@@ -7,9 +7,9 @@ from functools import lru_cache
 from typing import Any, NamedTuple
 
 from chalkline.accounts.models import User
-from chalkline.analytics.metrics.sources import build_date_filter
 from chalkline.core.date_range import DateRange
 from chalkline.logbook.models import Meal
+from chalkline.logbook.selectors import build_date_filter
 from chalkline.parsing.commands.questions import SearchMeals
 from chalkline.parsing.meals.words import split_words
 from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY, list_food_groups

@@ -8,13 +8,18 @@ from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
 from chalkline.coach.answers.evidence import build_follow_ups
 from chalkline.coach.answers.meal_search import MEAL_TIMES, MealMatch, search_meals
 from chalkline.coach.answers.periods import (
-    describe_day,
     describe_searched_period,
     limit_to_last_year,
     resolve_period,
 )
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import emphasize_text, format_count, format_list, format_quantity
+from chalkline.coach.formatting import (
+    emphasize_text,
+    format_count,
+    format_full_day,
+    format_list,
+    format_quantity,
+)
 from chalkline.coach.reply import Reply
 from chalkline.logbook.models import Meal
 from chalkline.parsing.commands.questions import Period, SearchMeals
@@ -39,7 +44,7 @@ def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
         return Reply([f"You’ve logged no meal{scope}."])
 
     if command.selection == "all" and len(matches) == 1 and command.meal_time and not command.food:
-        day = describe_day(matches[0].local_date, context.today)
+        day = format_full_day(matches[0].local_date, context.today)
         noun, name = MEAL_TIMES[command.meal_time].noun, emphasize_text(matches[0].name)
         sentences = [f"Your {noun} {day} was {name}, with {describe_nutrients(command, matches)}."]
     elif command.selection == "all":
@@ -76,7 +81,7 @@ def select_meal(command: SearchMeals, matches: Sequence[MealMatch]) -> MealMatch
 def describe_one(
     command: SearchMeals, match: MealMatch, scope: str, context: CommandContext
 ) -> list[str]:
-    day = describe_day(match.local_date, context.today)
+    day = format_full_day(match.local_date, context.today)
     selection: str = command.selection
     if selection in ("highest", "lowest"):
         selection += f"-{NUTRIENT_NAMES[next(iter(command.nutrients), 'kcal')]}"
@@ -93,7 +98,7 @@ def describe_all(
     day_count = len({item.local_date for item in matches})
     sentence = f"You logged {emphasize_text(format_count(len(matches), 'meal'))}{scope}"
     if day_count > 1:
-        last_day = describe_day(matches[-1].local_date, context.today)
+        last_day = format_full_day(matches[-1].local_date, context.today)
         sentence += f", on {day_count} days, most recently {last_day}"
     if len(matches) <= MAX_ROW_COUNT:
         sentence += f": {'; '.join(dict.fromkeys(item.name for item in matches))}"

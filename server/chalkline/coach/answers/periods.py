@@ -4,19 +4,18 @@ from datetime import date, timedelta
 
 from chalkline.analytics.history import get_first_entry_date
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import format_date, format_month, format_relative_day
+from chalkline.coach.errors import FuturePeriodError
+from chalkline.coach.formatting import (
+    format_date,
+    format_full_day,
+    format_month,
+)
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
-from chalkline.core.errors import ApiError
 from chalkline.parsing.commands.questions import Period
-from chalkline.parsing.questions.calendar import get_calendar_range
+from chalkline.parsing.temporal.calendar import get_calendar_range
 
 MAX_ROLLING_LABEL_DAYS = 90
 MAX_YEAR_DAYS = 366
-
-
-class FuturePeriodError(ApiError):
-    code = "future_period"
-    message = "That hasn’t happened yet, so there’s nothing logged for it."
 
 
 def build_recent_period(day_count: int, today: date) -> Period:
@@ -37,13 +36,6 @@ def limit_to_last_year(date_range: DateRange) -> DateRange:
     return DateRange.from_end(date_range.end, min(date_range.day_count, MAX_YEAR_DAYS))
 
 
-def describe_day(day: date, today: date) -> str:
-    """Return `today`, `yesterday` or `on Tuesday 5 January`."""
-    if (today - day).days <= 1:
-        return format_relative_day(day, today)
-    return f"on {day:%A} {format_date(day, today)}"
-
-
 def describe_age(day: date, today: date) -> str:
     """Return the text that follows a date further back than yesterday: `, 5 days ago`."""
     age_days = (today - day).days
@@ -54,7 +46,7 @@ def describe_period(date_range: DateRange, today: date) -> str:
     """Return an adverbial that leaves no doubt about the dates, such as `in December 2026`."""
     start, end, day_count = date_range.start, date_range.end, date_range.day_count
     if day_count == 1:
-        return describe_day(start, today)
+        return format_full_day(start, today)
     if end == today:
         return describe_open_period(date_range)
     if date_range == get_calendar_range("month", start):

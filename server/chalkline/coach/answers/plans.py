@@ -12,7 +12,7 @@ from chalkline.coach.handlers.workouts import (
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import get_user_constraints
 from chalkline.parsing.commands.questions import DescribePlans, SuggestAlternatives
-from chalkline.parsing.exercises import get_exercise
+from chalkline.parsing.exercises.names import get_exercise
 from chalkline.training.generation.movements import list_alternatives
 from chalkline.training.selectors import list_workout_plans
 

@@ -21,7 +21,7 @@ from chalkline.coach.reply import FollowUp, Reply, merge_replies
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.core.units import convert_from_kg
 from chalkline.parsing.commands.questions import ExplainPlateau, QueryMetric
-from chalkline.parsing.exercise_metrics import get_main_metric_key
+from chalkline.parsing.exercises.metrics import get_main_metric_key
 from chalkline.training.selectors import find_last_top_set
 
 MAX_NAMED_CHANGE_COUNT = 2

@@ -58,10 +58,10 @@ def choose_foods(
     familiar = {food for food in allowed if any(has_words(name, food.name) for name in eaten_names)}
     foods: list[ProteinFood] = []
     while allowed and protein_g > 0 and len(foods) < MAX_FOOD_COUNT:
-        misfits = {
+        sort_keys = {
             food: (food not in familiar, abs(protein_g - food.protein_g)) for food in allowed
         }
-        foods.append(min(allowed, key=misfits.__getitem__))
+        foods.append(min(allowed, key=sort_keys.__getitem__))
         allowed.remove(foods[-1])
         protein_g -= foods[-1].protein_g
     return foods

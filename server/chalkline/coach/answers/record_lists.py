@@ -3,13 +3,14 @@
 from chalkline.analytics.exercises.record_history import RecordEvent, list_record_events
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT
 from chalkline.coach.answers.evidence import build_follow_ups
-from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
+from chalkline.coach.answers.periods import describe_searched_period, resolve_period
 from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     emphasize_text,
     format_count,
     format_date,
+    format_full_day,
     format_list,
     format_number,
     format_quantity,
@@ -37,7 +38,7 @@ def handle_list_records(command: ListRecords, context: CommandContext) -> Reply:
         follow_ups = build_follow_ups("What are my records?")
         return Reply([f"You haven’t beaten an earlier {noun} {period}."], follow_ups=follow_ups)
     latest = [describe_event(event) for event in events if event.date == events[0].date]
-    day = "" if date_range.day_count == 1 else f", {describe_day(events[0].date, context.today)}"
+    day = "" if date_range.day_count == 1 else f", {format_full_day(events[0].date, context.today)}"
     sentences = [
         f"You set {emphasize_text(format_count(len(events), f'new {noun}'))} {period}.",
         f"The latest{day}: {format_list(latest)}.",

@@ -5,12 +5,12 @@ from dataclasses import replace
 
 from django.db.models import QuerySet
 
-from chalkline.analytics.metrics.sources import build_date_filter, filter_working_sets
 from chalkline.coach.answers.entry_rows import build_entry_cards
-from chalkline.coach.answers.periods import describe_day, describe_searched_period, resolve_period
+from chalkline.coach.answers.periods import describe_searched_period, resolve_period
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     emphasize_text,
+    format_full_day,
     format_list,
     format_quantity,
     format_weight,
@@ -19,9 +19,9 @@ from chalkline.coach.handlers.workouts import describe_set
 from chalkline.coach.reply import FollowUp, Reply
 from chalkline.core.units import convert_to_kg
 from chalkline.logbook.models import WorkoutSet
-from chalkline.logbook.selectors import get_entries
+from chalkline.logbook.selectors import build_date_filter, filter_working_sets, get_entries
 from chalkline.parsing.commands.questions import QueryLiftTotal, QueryRecord
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.names import get_load_type
 
 # A load typed in pounds and asked about in pounds must match itself after conversion.
 LOAD_TOLERANCE_KG = 0.001
@@ -119,7 +119,7 @@ def describe_best_sets(
 
 def describe_best_set(measure: str, best_set: WorkoutSet, context: CommandContext) -> str:
     performance = describe_set(best_set, context)
-    day = describe_day(best_set.local_date, context.today)
+    day = format_full_day(best_set.local_date, context.today)
     if measure == "1rm_est":
         return f"{format_estimate(best_set, context)}, from {performance} {day}"
     return f"{emphasize_text(performance)}, {day}"

@@ -4,6 +4,7 @@ from chalkline.analytics.exercises.record_history import list_record_events
 from chalkline.analytics.formulas.consistency import compute_consistency
 from chalkline.analytics.formulas.daily_values import DailyValues, aggregate_values, slice_values
 from chalkline.analytics.goals.progress import filter_goals
+from chalkline.analytics.goals.selectors import list_active_goals
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import resolve_metric, resolve_metrics
 from chalkline.analytics.metrics.series import load_series
@@ -35,7 +36,7 @@ from chalkline.parsing.commands.questions import (
     ReviewPeriod,
     Threshold,
 )
-from chalkline.parsing.questions.calendar import get_previous_range
+from chalkline.parsing.temporal.calendar import get_previous_range
 
 CONSISTENCY_DAY_COUNT = 28
 TOTAL_KEYS = ("training_days", "volume", "cardio_distance")
@@ -153,7 +154,7 @@ def handle_query_consistency(command: QueryConsistency, context: CommandContext)
     # A new user is not judged on the days before they joined.
     day_count = min(CONSISTENCY_DAY_COUNT, resolve_period(Period(), context).day_count)
     period = command.period or build_recent_period(max(day_count, DAYS_PER_WEEK), context.today)
-    goal = next(iter(filter_goals(context.user.goals.filter(active=True), metric.key)), None)
+    goal = next(iter(filter_goals(list_active_goals(context.user), metric.key)), None)
     judges_days = goal and not metric.is_day_count and not metric.is_level
     threshold = Threshold(comparator="goal_met") if judges_days else None
     query = QueryMetric(

@@ -5,18 +5,18 @@ from datetime import datetime
 from statistics import median
 
 from chalkline.analytics.history import list_latest_entries
-from chalkline.analytics.metrics.sources import build_date_filter
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
 from chalkline.coach.answers.periods import build_recent_period, describe_period, resolve_period
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text
 from chalkline.coach.reply import FollowUp, Reply
+from chalkline.core.units import MINUTES_PER_DAY
 from chalkline.logbook.models import Measurement
+from chalkline.logbook.selectors import build_date_filter
 from chalkline.parsing.commands.questions import QuerySleepTimes
 
 DEFAULT_DAY_COUNT = 30
 MAX_NAP_HOURS = 3
-MINUTES_PER_DAY = 24 * 60
 
 
 def handle_query_sleep_times(command: QuerySleepTimes, context: CommandContext) -> Reply:

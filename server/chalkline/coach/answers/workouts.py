@@ -8,7 +8,6 @@ from django.db.models import QuerySet
 from chalkline.analytics.exercises.plateaus import list_trained_exercises
 from chalkline.analytics.history import list_latest_entries
 from chalkline.analytics.metrics.muscles import is_muscle_trained
-from chalkline.analytics.metrics.sources import build_date_filter, filter_working_sets
 from chalkline.analytics.metrics.units import DISTANCE_UNITS, convert_unit
 from chalkline.coach.answers.entry_rows import (
     MAX_ROW_COUNT,
@@ -17,12 +16,7 @@ from chalkline.coach.answers.entry_rows import (
     list_working_sets,
 )
 from chalkline.coach.answers.evidence import build_follow_ups
-from chalkline.coach.answers.periods import (
-    describe_age,
-    describe_day,
-    describe_searched_period,
-    resolve_period,
-)
+from chalkline.coach.answers.periods import describe_age, describe_searched_period, resolve_period
 from chalkline.coach.answers.records import list_exercise_follow_ups
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
@@ -31,6 +25,7 @@ from chalkline.coach.formatting import (
     format_count,
     format_distance,
     format_duration,
+    format_full_day,
     format_list,
     format_number,
     format_relative_day,
@@ -41,8 +36,9 @@ from chalkline.core.date_range import DateRange
 from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.records import get_load_kg
+from chalkline.logbook.selectors import build_date_filter, filter_working_sets
 from chalkline.parsing.commands.questions import QueryPace, SearchWorkouts
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.names import get_load_type
 
 MAX_DESCRIBED_DAY_COUNT = 5
 MAX_ENTRY_COUNT = 100
@@ -98,7 +94,7 @@ def describe_session(
     command: SearchWorkouts, subject: str, entries: Sequence[EntryData], context: CommandContext
 ) -> list[str]:
     day, today = entries[0].local_date, context.today
-    when, summary = describe_day(day, today), describe_entries(entries, context)
+    when, summary = format_full_day(day, today), describe_entries(entries, context)
     opening = f"{capitalize_first(when)} you did {summary}."
     if command.day_count:
         order = "first" if command.order == "first" else "last"
@@ -188,7 +184,7 @@ def describe_efforts(efforts: Sequence[WorkoutSet], context: CommandContext) -> 
     minutes, seconds = divmod(round(duration_sec / convert_unit(distance_m, "m", unit)), 60)
     duration = emphasize_text(format_duration(duration_sec))
     result = f"{format_distance(distance_m, context.units)} in {duration}"
-    scope = describe_day(efforts[0].local_date, context.today)
+    scope = format_full_day(efforts[0].local_date, context.today)
     if len(efforts) > 1:
         scope = f"on average over {len(efforts)} sessions"
     return f"{emphasize_text(f'{minutes}:{seconds:02} per {unit}')}: {result} {scope}"

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from chalkline.coach.cards.base import Card, CardSerializer, build_card
 from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 
 # What a reply says while it has an open confirmation card.
 CONFIRMATION_PROMPTS = {

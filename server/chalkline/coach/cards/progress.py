@@ -14,10 +14,10 @@ from chalkline.analytics.serializers.charts import ChartConfigSerializer, ChartS
 from chalkline.analytics.serializers.goals import GoalSerializer
 from chalkline.coach.cards.base import Card, CardSerializer, build_card
 from chalkline.core.choices import build_choices
+from chalkline.core.entry_types import EntryKind
 from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.dashboards.models import Dashboard
 from chalkline.dashboards.starters import build_config
-from chalkline.logbook.payloads import EntryKind
 
 
 @dataclass(frozen=True)

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from chalkline.coach.cards.base import Card, CardSerializer, build_card
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 
 
 class SavedCardSerializer(CardSerializer):

@@ -13,14 +13,13 @@ from chalkline.analytics.metrics.units import convert_unit
 from chalkline.analytics.models import Goal
 from chalkline.coach.answers.body_weight import find_trend_weight
 from chalkline.coach.answers.evidence import build_follow_ups
-from chalkline.coach.answers.figures.levels import MAX_SAFE_WEEKLY_LOSS
-from chalkline.coach.answers.goal_suggestions import MIN_DAILY_KCAL
 from chalkline.coach.answers.goals import describe_progress
 from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.cards.progress import build_goal_card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_count
 from chalkline.coach.reply import Reply
+from chalkline.coach.safety_limits import MAX_SAFE_WEEKLY_LOSS, MIN_DAILY_KCAL
 from chalkline.core.date_range import DAYS_PER_WEEK
 from chalkline.core.errors import build_validation_error
 from chalkline.parsing.commands.progress import PauseGoal, PlanWeightChange, SetGoal

@@ -10,8 +10,8 @@ from chalkline.coach.notes.last_entry import get_last_entry
 from chalkline.coach.notes.saving import save_revision
 from chalkline.coach.reply import Reply
 from chalkline.core.bounds import MAX_ITEMS_PER_MEAL
+from chalkline.logbook.errors import InvalidEntryError
 from chalkline.logbook.payloads import EntryData, MealData
-from chalkline.logbook.validation import InvalidEntryError
 from chalkline.parsing.commands.meals import CorrectMeal, LogMeal, RepeatMeal
 
 

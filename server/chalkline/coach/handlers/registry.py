@@ -1,14 +1,16 @@
-"""The handler of each command type. These types are also the model's tools."""
+"""The handler of each command that is not a `LogCommand`. Each is also a tool of the model."""
 
 from collections.abc import Callable
 from typing import Any
 
-from chalkline.coach.answers.registry import PROGRESS_QUERY_HANDLERS, PROGRESS_WRITE_HANDLERS
+from chalkline.coach.answers.registry import QUESTION_HANDLERS
 from chalkline.coach.context import CommandContext
 from chalkline.coach.handlers import (
+    charts,
     confirmations,
     conversation,
     follow_ups,
+    goal_changes,
     meals,
     memory,
     reminder_changes,
@@ -17,16 +19,25 @@ from chalkline.coach.handlers import (
     workouts,
 )
 from chalkline.coach.reply import Reply
-from chalkline.parsing.commands.base import Command, LogCommand
+from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.conversation import (
     AnswerSmallTalk,
     ReferToProfessional,
     ResolveConfirmation,
 )
-from chalkline.parsing.commands.entries import LogHabit, LogMetric, LogSleep, LogWeight, LogWorkout
 from chalkline.parsing.commands.follow_ups import CorrectEntry, DeleteEntry, RepeatSet, UndoChange
-from chalkline.parsing.commands.meals import CorrectMeal, LogMeal, RepeatMeal
+from chalkline.parsing.commands.meals import CorrectMeal
 from chalkline.parsing.commands.memory import ForgetFact, ListFacts, RememberFact
+from chalkline.parsing.commands.progress import (
+    AddWidget,
+    CreateDashboard,
+    PauseGoal,
+    PlanWeightChange,
+    SetGoal,
+    ShowChart,
+    SuggestMetrics,
+)
+from chalkline.parsing.commands.questions import SuggestLift
 from chalkline.parsing.commands.reminders import (
     ChangeReminderStatus,
     CreateReminder,
@@ -37,16 +48,6 @@ from chalkline.parsing.commands.training import CreateWorkoutPlan, GenerateWorko
 
 Handler = Callable[[Any, CommandContext], Reply]
 
-# `handle_log_commands` handles all of these.
-LOG_COMMAND_TYPES: list[type[LogCommand]] = [
-    LogWorkout,
-    LogWeight,
-    LogSleep,
-    LogHabit,
-    LogMetric,
-    LogMeal,
-    RepeatMeal,
-]
 
 WRITE_HANDLERS: dict[type[Command], Handler] = {
     ResolveConfirmation: confirmations.handle_resolve_confirmation,
@@ -63,7 +64,11 @@ WRITE_HANDLERS: dict[type[Command], Handler] = {
     CreateReminder: reminder_creation.handle_create_reminder,
     MoveReminder: reminder_changes.handle_move_reminder,
     ChangeReminderStatus: reminder_changes.handle_change_reminder_status,
-    **PROGRESS_WRITE_HANDLERS,
+    CreateDashboard: charts.handle_create_dashboard,
+    AddWidget: charts.handle_add_widget,
+    SetGoal: goal_changes.handle_set_goal,
+    PlanWeightChange: goal_changes.handle_plan_weight_change,
+    PauseGoal: goal_changes.handle_pause_goal,
 }
 
 # These change nothing, so a model's calls to them run at once and it sees their replies.
@@ -72,5 +77,8 @@ QUERY_HANDLERS: dict[type[Command], Handler] = {
     AnswerSmallTalk: conversation.handle_small_talk,
     ListFacts: memory.handle_list_facts,
     ListReminders: reminder_changes.handle_list_reminders,
-    **PROGRESS_QUERY_HANDLERS,
+    ShowChart: charts.handle_show_chart,
+    SuggestMetrics: charts.handle_suggest_metrics,
+    SuggestLift: workouts.handle_suggest_lift,
+    **QUESTION_HANDLERS,
 }

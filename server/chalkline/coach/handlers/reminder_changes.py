@@ -2,6 +2,7 @@
 
 from chalkline.coach.cards.reminders import build_reminder_cards
 from chalkline.coach.context import CommandContext
+from chalkline.coach.errors import ReminderMatchError
 from chalkline.coach.formatting import format_count, format_list, quote_text
 from chalkline.coach.handlers.reminder_creation import (
     build_schedule_question,
@@ -13,7 +14,6 @@ from chalkline.coach.reminders.matching import find_reminders
 from chalkline.coach.reminders.schedules import build_schedules, convert_to_values, merge_values
 from chalkline.coach.reminders.wording import describe_schedule
 from chalkline.coach.reply import Reply
-from chalkline.core.errors import ApiError
 from chalkline.parsing.commands.reminders import (
     ChangeReminderStatus,
     CreateReminder,
@@ -27,11 +27,6 @@ from chalkline.reminders.services import delete_reminder, update_reminder
 
 MAX_LISTED_COUNT = 5
 PAST_TENSES = {"pause": "paused", "resume": "resumed", "cancel": "cancelled"}
-
-
-class ReminderMatchError(ApiError):
-    code = "reminder_not_matched"
-    message = "You have no reminders. Try “Remind me to stretch at 9pm”."
 
 
 def handle_list_reminders(command: ListReminders, context: CommandContext) -> Reply:

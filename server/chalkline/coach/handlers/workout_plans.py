@@ -12,7 +12,7 @@ from chalkline.coach.reply import FollowUp, Reply
 from chalkline.coach.selectors import get_user_constraints
 from chalkline.core.bounds import Bounds
 from chalkline.parsing.commands.training import CreateWorkoutPlan, GenerateWorkoutPlan
-from chalkline.parsing.exercises import Equipment
+from chalkline.parsing.exercises.names import Equipment
 from chalkline.training.duration import estimate_duration_min, round_duration_min
 from chalkline.training.generation.generator import PlanCriteria, generate_steps, list_avoided_areas
 from chalkline.training.models import WorkoutPlan

@@ -18,6 +18,7 @@ from chalkline.coach.reply import FollowUp, Reply
 from chalkline.coach.selectors import find_last_shown_plan_id, get_user_constraints
 from chalkline.core.units import convert_to_kg
 from chalkline.logbook.models import WorkoutSet
+from chalkline.parsing.commands.questions import SuggestLift
 from chalkline.parsing.commands.training import StartWorkout
 from chalkline.parsing.training.titles import find_matching_titles
 from chalkline.training.generation.movements import list_loaded_areas
@@ -114,3 +115,7 @@ def build_unknown_plan_reply(title: str, plans: Sequence[WorkoutPlan]) -> Reply:
         [f"You have no plan called {quote_text(title)}. I can start {format_list(titles, 'or')}."],
         follow_ups=[FollowUp(f"Start {title}", f"Start {title}") for title in titles],
     )
+
+
+def handle_suggest_lift(command: SuggestLift, context: CommandContext) -> Reply:
+    return build_next_target_reply(command.exercise, context)

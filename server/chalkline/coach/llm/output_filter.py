@@ -2,8 +2,11 @@
 
 import re
 
+from chalkline.coach.safety_limits import MAX_SAFE_WEEKLY_LOSS, MIN_DAILY_KCAL
+from chalkline.core.units import convert_to_kg
+
 MAX_REMARK_LENGTH = 1200
-MIN_DAILY_KCAL = 1200
+DEFAULT_BODY_WEIGHT_KG = 70
 
 SAVE_VERBS = "logged|saved|recorded|added|noted|created|updated|deleted|removed|scheduled|set"
 SAVE_CLAIM_PATTERN = re.compile(
@@ -16,6 +19,12 @@ DAILY_KCAL_PATTERN = re.compile(
     r"(\d[\d,]{0,6}) ?(?:kcal|calories) ?(?:a day|per day|daily|/day)", re.IGNORECASE
 )
 KCAL_CHANGE_PATTERN = re.compile(r"\b(deficit|surplus|by|extra|add|more|less|fewer)\b", re.I)
+WEEKLY_LOSS_PATTERN = re.compile(
+    r"\b(?:lose|losing|loss|drop|dropping|shed)\b.{0,40}?(?<![\d.])(\d+(?:\.\d+)?) ?"
+    r"(kg|kilo|lb|pound|%)[a-z ]{0,24}?(?:\b(?:a|per|each|every) |/)week",
+    re.IGNORECASE,
+)
+LOSS_REPORT_PATTERN = re.compile(r"\byou(['’]re| are| were|['’]ve been| have been) losing\b", re.I)
 
 
 def split_sentences(text: str) -> list[str]:
@@ -32,10 +41,27 @@ def proposes_unsafe_intake(sentence: str) -> bool:
     return is_below_minimum and not KCAL_CHANGE_PATTERN.search(sentence)
 
 
-def filter_remarks(text: str) -> list[str]:
+def proposes_unsafe_loss(sentence: str, body_weight_kg: float) -> bool:
+    fractions = [
+        convert_to_fraction(float(amount), unit.lower(), body_weight_kg)
+        for amount, unit in WEEKLY_LOSS_PATTERN.findall(sentence)
+    ]
+    is_above_maximum = any(fraction > MAX_SAFE_WEEKLY_LOSS for fraction in fractions)
+    return is_above_maximum and not LOSS_REPORT_PATTERN.search(sentence)
+
+
+def convert_to_fraction(amount: float, unit: str, body_weight_kg: float) -> float:
+    if unit == "%":
+        return amount / 100
+    return convert_to_kg(amount, "lb" if unit == "pound" else unit) / body_weight_kg
+
+
+def filter_remarks(text: str, body_weight_kg: float | None = None) -> list[str]:
     """Return the sentences of `text` to show. Only handlers may say that something was saved."""
     return [
         sentence
         for sentence in split_sentences(text[:MAX_REMARK_LENGTH])
-        if not has_save_claim(sentence) and not proposes_unsafe_intake(sentence)
+        if not has_save_claim(sentence)
+        and not proposes_unsafe_intake(sentence)
+        and not proposes_unsafe_loss(sentence, body_weight_kg or DEFAULT_BODY_WEIGHT_KG)
     ]

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 
+from chalkline.coach.answers.body_weight import find_trend_weight
 from chalkline.coach.context import CommandContext
 from chalkline.coach.execution import execute_command, is_query
 from chalkline.coach.interpretation import NOTHING_SAVED, Interpretation
@@ -70,7 +71,7 @@ def interpret_with_tools(
 
 
 def build_remarks(results: ToolResults, llm_text: str, *, is_question: bool) -> Reply:
-    sentences = filter_remarks(llm_text)
+    sentences = filter_remarks(llm_text, find_trend_weight(results.context, "kg"))
     if results.write_commands or results.query_replies:
         return merge_replies([*results.query_replies, Reply(closing_sentences=sentences)])
     if results.has_invalid_call or has_save_claim(llm_text) or not sentences:

@@ -7,13 +7,14 @@ from inflection import underscore
 from pydantic import ValidationError
 from pydantic.json_schema import GenerateJsonSchema
 
-from chalkline.coach.handlers.registry import LOG_COMMAND_TYPES, QUERY_HANDLERS, WRITE_HANDLERS
+from chalkline.coach.handlers.log_entries import DRAFT_BUILDERS
+from chalkline.coach.handlers.registry import QUERY_HANDLERS, WRITE_HANDLERS
 from chalkline.coach.llm.client import FunctionCall
 from chalkline.parsing.commands.base import Command
 
 COMMAND_TYPES_BY_TOOL_NAME: dict[str, type[Command]] = {
     underscore(command_type.__name__): command_type
-    for command_type in (*LOG_COMMAND_TYPES, *WRITE_HANDLERS, *QUERY_HANDLERS)
+    for command_type in (*DRAFT_BUILDERS, *WRITE_HANDLERS, *QUERY_HANDLERS)
 }
 
 

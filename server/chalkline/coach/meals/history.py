@@ -9,7 +9,7 @@ from chalkline.coach.formatting import format_relative_day
 from chalkline.coach.meals.times import MEAL_WINDOWS
 from chalkline.logbook.models import Entry
 from chalkline.logbook.payloads import MealData
-from chalkline.logbook.selectors import load_entries
+from chalkline.logbook.rows import load_entries
 from chalkline.parsing.commands.meals import RepeatMeal
 
 USUAL_MEAL_DAYS = 28

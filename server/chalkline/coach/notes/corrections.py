@@ -3,10 +3,10 @@
 from dataclasses import replace
 from datetime import timedelta
 
+from chalkline.core.units import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
 from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
 from chalkline.parsing.commands.follow_ups import CorrectEntry, SetChange
-from chalkline.parsing.durations import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
-from chalkline.parsing.exercises import get_load_type, resolve_exercise_name
+from chalkline.parsing.exercises.names import get_load_type, resolve_exercise_name
 
 
 def change_set(workout_set: SetData, change: SetChange) -> SetData:

@@ -6,12 +6,12 @@ from datetime import UTC, datetime, timedelta
 from typing import cast
 
 from chalkline.coach.context import CommandContext
+from chalkline.core.entry_types import EntryKind
 from chalkline.logbook.payloads import (
     SLEEP_METRIC_KEY,
     SLEEP_UNIT,
     WEIGHT_METRIC_KEY,
     EntryData,
-    EntryKind,
     EntrySource,
     HabitData,
     MeasurementData,
@@ -26,7 +26,7 @@ from chalkline.parsing.commands.entries import (
     LogWorkout,
     SetValues,
 )
-from chalkline.parsing.exercises import resolve_exercise_name
+from chalkline.parsing.exercises.names import resolve_exercise_name
 
 
 def build_entry(command: LogCommand, context: CommandContext, kind: EntryKind) -> EntryData:

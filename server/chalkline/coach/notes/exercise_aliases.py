@@ -9,7 +9,7 @@ from chalkline.accounts.models import User
 from chalkline.coach.models import ExerciseAlias
 from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData
-from chalkline.parsing.exercises import can_stand_for
+from chalkline.parsing.exercises.names import can_stand_for
 
 
 def get_exercise_aliases(user: User) -> dict[str, str]:

@@ -21,7 +21,8 @@ from chalkline.core.units import convert_from_kg, convert_to_kg
 from chalkline.logbook.models import Habit, Meal, Measurement, WorkoutSet
 from chalkline.logbook.payloads import SLEEP_METRIC_KEY, EntryData, SetData
 from chalkline.logbook.records import get_estimated_1rm_kg, get_load_kg
-from chalkline.parsing.exercises import get_load_type
+from chalkline.logbook.selectors import filter_working_sets
+from chalkline.parsing.exercises.names import get_load_type
 
 MAX_STREAK = timedelta(days=1000)
 MIN_NIGHTS_FOR_AVERAGE = 3
@@ -64,10 +65,8 @@ def describe_record(
 
 
 def describe_last_session(entry: EntryData, context: CommandContext) -> str | None:
-    earlier_sets = (
-        WorkoutSet.objects.filter_live(context.user)
-        .filter(exercise=entry.sets[0].exercise, local_date__lt=entry.local_date)
-        .exclude(set_type="warmup")
+    earlier_sets = filter_working_sets(context.user).filter(
+        exercise=entry.sets[0].exercise, local_date__lt=entry.local_date
     )
     last_date = Subquery(earlier_sets.order_by("-local_date").values("local_date")[:1])
     rows = earlier_sets.filter(local_date=last_date).order_by("occurred_at", "set_index")

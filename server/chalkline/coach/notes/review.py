@@ -12,9 +12,9 @@ from chalkline.coach.notes.descriptions import describe_measurement, describe_se
 from chalkline.coach.notes.records import RecordValues
 from chalkline.core import bounds
 from chalkline.core.units import convert_from_kg
-from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
 from chalkline.logbook.records import get_load_kg
+from chalkline.logbook.selectors import filter_working_sets
 from chalkline.logbook.validation import find_entry_error
 
 SUSPICIOUS_LOAD_RATIO = 2
@@ -118,8 +118,8 @@ def check_load(draft: EntryData, records: RecordValues, context: CommandContext)
 
 
 def has_enough_sessions(exercise: str, context: CommandContext) -> bool:
-    sets = WorkoutSet.objects.filter_live(context.user).filter(exercise=exercise)
-    dates = sets.exclude(set_type="warmup").values("local_date").distinct()
+    sets = filter_working_sets(context.user).filter(exercise=exercise)
+    dates = sets.values("local_date").distinct()
     return dates[:MIN_SESSIONS_FOR_LOAD_CHECK].count() == MIN_SESSIONS_FOR_LOAD_CHECK
 
 

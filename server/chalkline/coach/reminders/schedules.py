@@ -5,9 +5,10 @@ from dataclasses import replace
 from datetime import UTC, date, datetime, time, timedelta
 from itertools import count
 
+from chalkline.core.units import HOURS_PER_DAY
 from chalkline.parsing.commands.reminders import Frequency, ScheduleValues
 from chalkline.parsing.reminders.times import HALF_DAY_HOURS
-from chalkline.reminders.recurrence_rules import HOURS_PER_DAY, format_rule, parse_rule
+from chalkline.reminders.recurrence_rules import format_rule, parse_rule
 from chalkline.reminders.schedule import Schedule
 
 DEFAULT_TIME = time(9)

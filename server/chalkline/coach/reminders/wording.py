@@ -5,7 +5,11 @@ from datetime import date, time
 
 from inflection import ordinalize
 
-from chalkline.coach.formatting import format_date, format_list, format_relative_day
+from chalkline.coach.formatting import (
+    format_date,
+    format_full_day,
+    format_list,
+)
 from chalkline.parsing.commands.reminders import LAST
 from chalkline.reminders.schedule import Schedule
 
@@ -19,14 +23,9 @@ WEEKDAY_GROUP_NAMES: dict[tuple[int, ...], str] = {
 
 def describe_schedule(schedule: Schedule, today: date) -> str:
     if schedule.frequency == "once" or schedule.end_date == schedule.start_date:
-        return f"{describe_day(schedule.start_date, today)} {describe_times(schedule.times)}"
+        return f"{format_full_day(schedule.start_date, today)} {describe_times(schedule.times)}"
     end = f" until {format_date(schedule.end_date, today)}" if schedule.end_date else ""
     return f"{describe_repetition(schedule)} {describe_times(schedule.times)}{end}"
-
-
-def describe_day(day: date, today: date) -> str:
-    is_near = abs((day - today).days) <= 1
-    return format_relative_day(day, today) if is_near else f"on {day:%A} {format_date(day, today)}"
 
 
 def describe_repetition(schedule: Schedule) -> str:

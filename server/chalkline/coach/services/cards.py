@@ -20,7 +20,7 @@ from chalkline.coach.errors import CardStateError, InvalidOptionError
 from chalkline.coach.models import Message
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.selectors import get_entries
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 from chalkline.logbook.services import delete_entries, save_entries
 
 

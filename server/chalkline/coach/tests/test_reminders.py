@@ -1,11 +1,11 @@
 import pytest
 
 from chalkline.accounts.tests.builders import set_profile
-from chalkline.analytics.tests.clock import fixed_clock
 from chalkline.coach.tests.helpers import list_live_entries, send_message
 from chalkline.reminders.tests.helpers import list_reminders
 
-__all__ = ["fixed_clock"]
+pytestmark = pytest.mark.usefixtures("fixed_clock")
+
 
 CARDIO_REQUEST = "Remind me Mon, Wed, Fri at 7am to do cardio"
 

@@ -54,3 +54,19 @@ def test_speech_spells_out_units_and_symbols():
 )
 def test_model_may_not_claim_a_save_or_propose_an_unsafe_intake(sentence, is_shown):
     assert filter_remarks(sentence) == ([sentence] if is_shown else [])
+
+
+@pytest.mark.parametrize(
+    ("sentence", "is_shown"),
+    [
+        ("Aim to lose 1.5 kg a week.", False),
+        ("You could drop 1-3 pounds per week.", False),
+        ("Go for a loss of 2% of your body weight each week.", False),
+        ("Aim to lose 0.8 kg a week.", True),
+        ("Lose up to 1% a week.", True),
+        ("You’ve been losing 1.5 kg a week, which is too fast.", True),
+        ("Add 2.5 kg a week to your squat.", True),
+    ],
+)
+def test_model_may_not_propose_losing_over_one_percent_a_week(sentence, is_shown):
+    assert filter_remarks(sentence, body_weight_kg=90) == ([sentence] if is_shown else [])

@@ -14,7 +14,8 @@ from chalkline.import_export.archive.collections import COLLECTIONS
 from chalkline.import_export.archive.layout import ARCHIVE_VERSION
 from chalkline.import_export.types import JsonObject
 from chalkline.logbook.selectors import list_custom_metrics, list_personal_records
-from chalkline.logbook.serializers import CustomMetricSerializer, PersonalRecordSerializer
+from chalkline.logbook.serializers.custom_metrics import CustomMetricSerializer
+from chalkline.logbook.serializers.records import PersonalRecordSerializer
 from chalkline.training.serializers import WorkoutSessionSerializer
 
 FOOD_FIELDS = [

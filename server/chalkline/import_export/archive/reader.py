@@ -14,9 +14,9 @@ from chalkline.import_export.errors import DamagedArchiveError, RowError, Unsupp
 from chalkline.import_export.formats.base import validate_entry
 from chalkline.import_export.reading import files
 from chalkline.import_export.types import JsonObject, ParsedFile, SkippedRowData
-from chalkline.logbook.entry_serializers import ENTRY_ADAPTER, PAYLOAD_NAMES
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.serializers import CustomMetricSerializer
+from chalkline.logbook.serializers.custom_metrics import CustomMetricSerializer
+from chalkline.logbook.serializers.entries import ENTRY_ADAPTER, PAYLOAD_NAMES
 
 MAX_ITEM_COUNT = 1_000
 

@@ -6,7 +6,8 @@ from datetime import datetime
 from io import StringIO
 from zoneinfo import ZoneInfo
 
-from chalkline.logbook.payloads import EntryData, EntryKind
+from chalkline.core.entry_types import EntryKind
+from chalkline.logbook.payloads import EntryData
 
 # Excel reads a file without a byte order mark in the system's legacy encoding.
 BYTE_ORDER_MARK = "\ufeff".encode()

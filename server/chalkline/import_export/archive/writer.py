@@ -19,8 +19,8 @@ from chalkline.import_export.archive.layout import ACCOUNT_MEMBER, ENTRIES_MEMBE
 from chalkline.import_export.archive.spreadsheets import SPREADSHEETS, generate_csv
 from chalkline.import_export.archive.streaming import Member
 from chalkline.logbook.models import Entry
-from chalkline.logbook.selectors import load_entries
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.rows import load_entries
+from chalkline.logbook.serializers.entries import EntrySerializer
 from chalkline.uploads.models import Attachment
 from chalkline.uploads.streaming import CHUNK_BYTES
 

@@ -4,11 +4,12 @@ from datetime import datetime
 from typing import Any
 
 from chalkline.core.bounds import MAX_NOTE_LENGTH
+from chalkline.core.entry_types import EntryKind
 from chalkline.import_export.errors import RowError
 from chalkline.import_export.reading.headers import Column
 from chalkline.import_export.reading.rows import Row
 from chalkline.import_export.types import FormatName
-from chalkline.logbook.payloads import EntryData, EntryKind
+from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.validation import find_entry_error
 
 # The headers that can hold each field, without their units, in order of preference.

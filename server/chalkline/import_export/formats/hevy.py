@@ -1,3 +1,4 @@
+from chalkline.core.entry_types import SetType
 from chalkline.import_export.formats.base import CsvFormat
 from chalkline.import_export.formats.workouts import (
     WorkoutRow,
@@ -6,7 +7,6 @@ from chalkline.import_export.formats.workouts import (
     read_workout_row,
 )
 from chalkline.import_export.reading.rows import Row
-from chalkline.logbook.payloads import SetType
 
 SET_TYPES: dict[str, SetType] = {"warmup": "warmup", "dropset": "drop", "failure": "failure"}
 

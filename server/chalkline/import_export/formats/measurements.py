@@ -3,13 +3,13 @@
 import re
 
 from chalkline.core.text import normalize_key
+from chalkline.core.units import LB_PER_STONE
 from chalkline.import_export.errors import RowError
 from chalkline.import_export.formats.base import CsvFormat, build_entry, validate_entry
 from chalkline.import_export.reading.headers import BRACKET_PATTERN, build_key
 from chalkline.import_export.reading.rows import Row
 from chalkline.logbook.payloads import WEIGHT_METRIC_KEY, EntryData, MeasurementData
 
-LB_PER_STONE = 14
 STONE_PATTERN = re.compile(r"(\d{1,2}) ?st(?:one)?:? ?(?:(\d{1,2}(?:\.\d+)?) ?(?:lbs?)?)?")
 # Body fat and girths. Other units belong to device streams, such as a heart rate a minute.
 BODY_MEASUREMENT_UNITS = {"%", "cm", "in"}

@@ -6,13 +6,14 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from chalkline.core.bounds import MAX_SETS_PER_ENTRY
+from chalkline.core.entry_types import SetType
 from chalkline.core.text import normalize_name
 from chalkline.import_export.errors import RowError
 from chalkline.import_export.formats.base import build_entry
 from chalkline.import_export.reading.rows import Row
-from chalkline.logbook.payloads import EntryData, SetData, SetType
+from chalkline.logbook.payloads import EntryData, SetData
 from chalkline.logbook.validation import check_sets
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.names import get_load_type
 
 # The exercises of a workout share its start time. This offset keeps them in order.
 EXERCISE_OFFSET = timedelta(milliseconds=1)

@@ -6,7 +6,7 @@ from chalkline.accounts.models import User
 from chalkline.coach.notes.exercise_aliases import get_exercise_aliases
 from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData
-from chalkline.parsing.exercises import find_logged_name, resolve_exercise_name
+from chalkline.parsing.exercises.names import find_logged_name, resolve_exercise_name
 
 
 def join_exercise_histories(user: User, entries: list[EntryData]) -> list[EntryData]:

@@ -15,7 +15,7 @@ from chalkline.import_export.reading.uploads import read_upload
 from chalkline.import_export.types import ParsedFile, ReadOptions
 from chalkline.logbook.models import Entry
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.selectors import load_entries
+from chalkline.logbook.rows import load_entries
 
 DATE_MARGIN = timedelta(days=1)
 

@@ -14,7 +14,7 @@ from chalkline.import_export.importing.summaries import save_summary
 from chalkline.import_export.models import ImportJob, ImportStatus
 from chalkline.import_export.storage import delete_upload, load_upload
 from chalkline.logbook.models import Entry
-from chalkline.logbook.selectors import load_entries
+from chalkline.logbook.rows import load_entries
 from chalkline.logbook.services import delete_entries, delete_imported_entries, save_entries
 
 # Each batch holds the user's logbook lock, which delays their own writes.

@@ -9,7 +9,7 @@ from chalkline.import_export.models import ImportJob, SkippedRow
 from chalkline.import_export.types import SkippedRowData
 from chalkline.logbook.normalization import normalize_entry
 from chalkline.logbook.payloads import EntryData
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 
 SAMPLE_COUNT = 4
 

@@ -1,4 +1,4 @@
-from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE
+from chalkline.core.units import METERS_PER_FOOT, METERS_PER_KM, METERS_PER_MILE, METERS_PER_YARD
 from chalkline.import_export.errors import RowError
 
 # Other apps convert with the exact factor, not with the rounded `KG_PER_LB`.
@@ -13,8 +13,8 @@ METERS_BY_UNIT = {
     **dict.fromkeys(["m", "meters", "metres"], 1.0),
     **dict.fromkeys(["km", "kms", "kilometers", "kilometres"], METERS_PER_KM),
     **dict.fromkeys(["mi", "mile", "miles"], METERS_PER_MILE),
-    **dict.fromkeys(["ft", "feet"], 0.3048),
-    **dict.fromkeys(["yd", "yds", "yards"], 0.9144),
+    **dict.fromkeys(["ft", "feet"], METERS_PER_FOOT),
+    **dict.fromkeys(["yd", "yds", "yards"], METERS_PER_YARD),
 }
 
 

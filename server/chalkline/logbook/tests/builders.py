@@ -5,7 +5,7 @@ from datetime import UTC, datetime, time, timedelta
 from django.utils import timezone
 
 from chalkline.logbook.payloads import EntryData, HabitData, MealData, MeasurementData, SetData
-from chalkline.logbook.serializers import EntrySerializer
+from chalkline.logbook.serializers.entries import EntrySerializer
 from chalkline.logbook.services import save_entries
 
 

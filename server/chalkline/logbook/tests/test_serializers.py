@@ -1,7 +1,7 @@
 import pytest
 
-from chalkline.logbook.entry_serializers import SERIALIZERS_BY_KIND
 from chalkline.logbook.payloads import MealItemData
+from chalkline.logbook.serializers.entries import SERIALIZERS_BY_KIND
 from chalkline.logbook.tests import builders
 
 

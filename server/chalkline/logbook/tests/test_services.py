@@ -4,11 +4,11 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
+from chalkline.logbook.errors import InvalidEntryError
 from chalkline.logbook.models import Entry, Meal
 from chalkline.logbook.selectors import get_entries
 from chalkline.logbook.services import delete_entries, delete_imported_entries, save_entries
 from chalkline.logbook.tests.builders import build_meal, build_weight, create_entries
-from chalkline.logbook.validation import InvalidEntryError
 
 
 def test_one_invalid_entry_saves_none(user):

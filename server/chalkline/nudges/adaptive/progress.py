@@ -33,7 +33,7 @@ class ReminderProgress:
 
     def is_behind(self, metric_key: str) -> bool:
         """Without an amount to reach, being behind means having logged nothing today."""
-        metric, progress = self.metrics[metric_key], self._goals.get(metric_key)
+        metric, progress = self.metrics[metric_key], self.progress_by_metric.get(metric_key)
         is_logged = bool(self.series[metric_key].get(self.context.today))
         if progress is None or metric.is_level or (metric.is_day_count and is_logged):
             return not is_logged
@@ -42,7 +42,7 @@ class ReminderProgress:
 
     def build_text(self, reminder: Reminder) -> str:
         metric = self.find_metric(reminder) or self.metrics[DEFAULT_METRIC_KEY]
-        progress = self._goals.get(metric.key)
+        progress = self.progress_by_metric.get(metric.key)
         sentences = [
             reminder.text if reminder.text[-1] in ".!?" else f"{reminder.text}.",
             remove_emphasis(describe_progress(progress, self.context)) if progress else "",
@@ -69,7 +69,7 @@ class ReminderProgress:
         return load_series(self.context.user, self.metrics.values(), week)
 
     @cached_property
-    def _goals(self) -> dict[str, GoalProgress]:
+    def progress_by_metric(self) -> dict[str, GoalProgress]:
         """A metric's daily goal replaces its weekly one."""
         user = self.context.user
         goals = user.goals.filter(active=True, metric__in=self.metrics).order_by("-period")

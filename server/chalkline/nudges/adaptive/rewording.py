@@ -13,8 +13,8 @@ from chalkline.events.publishing import publish_event
 from chalkline.nudges.adaptive.progress import ReminderProgress
 from chalkline.nudges.rules.context import build_scan_context
 from chalkline.nudges.services import NOTIFICATIONS_TAG
-from chalkline.parsing.normalize import normalize_text
-from chalkline.parsing.numbers import find_numbers
+from chalkline.parsing.text.normalize import normalize_text
+from chalkline.parsing.text.numbers import find_numbers
 from chalkline.reminders.models import Reminder
 
 MAX_TEXT_LENGTH = 240

@@ -11,13 +11,13 @@ from chalkline.analytics.formulas.daily_values import DailyValues
 from chalkline.analytics.formulas.plateau import Plateau
 from chalkline.analytics.metrics.registry import resolve_metric
 from chalkline.analytics.metrics.series import load_daily_values
-from chalkline.analytics.metrics.sources import build_date_filter
 from chalkline.coach.context import CommandContext
 from chalkline.coach.reply import Reply
 from chalkline.core.date_range import DateRange
+from chalkline.core.entry_types import EntryKind
 from chalkline.core.units import WeightUnit
 from chalkline.logbook.models import Entry
-from chalkline.logbook.payloads import EntryKind
+from chalkline.logbook.selectors import build_date_filter
 from chalkline.nudges.models import CoachNudge, NudgeReason
 
 COOLDOWN_DAYS = 7

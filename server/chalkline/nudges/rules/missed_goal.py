@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from statistics import fmean
 
 from chalkline.analytics.formulas.daily_values import DailyValues
-from chalkline.analytics.goals.progress import get_target, judge_day
+from chalkline.analytics.goals.progress import evaluate_goal_day, get_target
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import resolve_metrics
 from chalkline.analytics.metrics.series import load_series
@@ -52,7 +52,8 @@ def collect_misses(goal: Goal, metric: Metric, values: DailyValues, week: DateRa
     missed_values = [
         values.get(day, 0)
         for day in week
-        if day >= first_day and judge_day(goal, metric, values.get(day), is_finished=True) is False
+        if day >= first_day
+        and evaluate_goal_day(goal, metric, values.get(day), is_finished=True) is False
     ]
     return GoalMisses(goal, metric, missed_values)
 

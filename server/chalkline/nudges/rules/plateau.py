@@ -1,8 +1,8 @@
 """The most-trained stalled exercise, once a week at most."""
 
-from chalkline.analytics.metrics.sources import build_date_filter, filter_working_sets
 from chalkline.coach.answers.plateaus import explain_plateau, suggest_deload
 from chalkline.coach.reply import merge_replies
+from chalkline.logbook.selectors import build_date_filter, filter_working_sets
 from chalkline.nudges.rules.context import (
     PLATEAU_ACTIVE_DAYS,
     PLATEAU_COOLDOWN_DAYS,

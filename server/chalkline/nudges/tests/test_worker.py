@@ -24,11 +24,6 @@ WORKER_TIMEOUT_SEC = 120
 
 
 @pytest.fixture
-def fixed_clock():
-    """The worker process reads the real clock, so this module does too."""
-
-
-@pytest.fixture
 def worker_environment(transactional_db):
     url, prefix = urlsplit(os.environ["DATABASE_URL"]), f"chalkline-test-{uuid4().hex}"
     database_url = f"{url.scheme}://{url.netloc}/{connection.settings_dict['NAME']}?{url.query}"

@@ -7,24 +7,24 @@ from typing import Literal
 
 from lark import Token, Transformer, v_args
 
-from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE
-from chalkline.parsing.durations import (
+from chalkline.core.units import (
+    METERS_PER_KM,
+    METERS_PER_MILE,
+    METERS_PER_YARD,
     SECONDS_PER_HOUR,
     SECONDS_PER_MINUTE,
-    parse_duration,
-    parse_stopwatch_time,
 )
 from chalkline.parsing.grammars import load_grammar
-from chalkline.parsing.numbers import find_numbers
+from chalkline.parsing.temporal.durations import parse_duration, parse_stopwatch_time
+from chalkline.parsing.text.numbers import find_numbers
 
 FigureKind = Literal[
     "distance", "named_distance", "lengths", "pool", "duration", "pace", "speed", "repeats"
 ]
 
-_PARSER = load_grammar(Path(__file__).parent)
-_METERS_PER_YARD = 0.9144
-_NAMED_DISTANCES_M = {"marathon": 42_195, "mile": METERS_PER_MILE, "parkrun": 5000}
-_PACE_DISTANCE = re.compile(r"([15]00) ?[a-z]*$|(km?s?|kilomet\w+|mi|miles?)(?: pace)?$")
+PARSER = load_grammar(Path(__file__).parent)
+NAMED_DISTANCES_M = {"marathon": 42_195, "mile": METERS_PER_MILE, "parkrun": 5000}
+PACE_DISTANCE = re.compile(r"([15]00) ?[a-z]*$|(km?s?|kilomet\w+|mi|miles?)(?: pace)?$")
 
 
 @dataclass(frozen=True)
@@ -51,11 +51,11 @@ class FigureBuilder(Transformer[Token, list[Figure]]):
 
     def distance(self, text: Token) -> Figure:
         numerator, denominator = (*find_numbers(text), 1)[:2]
-        unit_m = _get_unit_length(text)
+        unit_m = get_unit_length(text)
         return Figure("distance", numerator / (denominator or 1) * unit_m, unit_m)
 
     def named_distance(self, text: Token) -> Figure:
-        distance_m = next(value for name, value in _NAMED_DISTANCES_M.items() if name in text)
+        distance_m = next(value for name, value in NAMED_DISTANCES_M.items() if name in text)
         share = 0.5 if "half" in text else 0.25 if "quarter" in text else 1
         return Figure("named_distance", distance_m * share)
 
@@ -63,7 +63,7 @@ class FigureBuilder(Transformer[Token, list[Figure]]):
         return Figure("lengths", find_numbers(text)[0])
 
     def pool(self, text: Token) -> Figure:
-        return Figure("pool", find_numbers(text)[0] * _get_unit_length(text))
+        return Figure("pool", find_numbers(text)[0] * get_unit_length(text))
 
     def duration(self, text: Token) -> Figure:
         return Figure("duration", parse_duration(text))
@@ -83,8 +83,8 @@ class FigureBuilder(Transformer[Token, list[Figure]]):
     def pace(self, text: Token) -> Figure:
         minutes, *others = find_numbers(text)
         seconds = minutes * SECONDS_PER_MINUTE + (others[0] if re.search(r"\d:", text) else 0)
-        unit = _PACE_DISTANCE.search(text)
-        unit_m = float(unit[1] or _get_unit_length(unit[2])) if unit else None
+        unit = PACE_DISTANCE.search(text)
+        unit_m = float(unit[1] or get_unit_length(unit[2])) if unit else None
         return Figure("pace", seconds, unit_m)
 
     def speed(self, text: Token) -> Figure:
@@ -96,12 +96,12 @@ class FigureBuilder(Transformer[Token, list[Figure]]):
 
 
 def parse_figures(text: str) -> list[Figure]:
-    return FigureBuilder().transform(_PARSER.parse(text))
+    return FigureBuilder().transform(PARSER.parse(text))
 
 
-def _get_unit_length(text: str) -> float:
+def get_unit_length(text: str) -> float:
     if "k" in text:
         return METERS_PER_KM
     if "mi" in text:
         return METERS_PER_MILE
-    return _METERS_PER_YARD if "y" in text else 1
+    return METERS_PER_YARD if "y" in text else 1

@@ -8,35 +8,35 @@ from chalkline.parsing.clauses.modality import read_clauses
 from chalkline.parsing.clauses.topics import split_at_topics
 from chalkline.parsing.clauses.types import Clause, Sentence
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.spelling import correct_word
+from chalkline.parsing.text.spelling import correct_word
 from chalkline.parsing.vocabulary import read_words
 
-_KEYWORDS = read_words("keywords.txt")
-_WORD = re.compile(r"[a-z]{4,}")
-_LOG_REQUEST = re.compile(
+KEYWORDS = read_words("keywords.txt")
+WORD = re.compile(r"[a-z]{4,}")
+LOG_REQUEST = re.compile(
     r"^(?:(?:can|could|would|will) (?:you|u) (?:please )?|i (?:want|need) to |i'd like to )"
     r"((?:log|add|record|track|note|put down|mark)\b.*?)\??$"
 )
 
 
 def classify_sentences(sentences: list[Sentence], context: ParseContext) -> list[Clause]:
-    corrected_sentences = [_correct_sentence(sentence, context) for sentence in sentences]
+    corrected_sentences = [correct_sentence(sentence, context) for sentence in sentences]
     clauses = read_clauses(corrected_sentences, context.today)
     assign_dates(clauses, context.today)
     return [part for clause in clauses for part in split_at_topics(clause, context)]
 
 
-def _correct_sentence(sentence: Sentence, context: ParseContext) -> Sentence:
+def correct_sentence(sentence: Sentence, context: ParseContext) -> Sentence:
     """Fix misspelled keywords, and turn "can you log ...?" from a question into a report."""
 
     def correct_match(match: re.Match[str]) -> str:
         is_food = match[0].removesuffix("s") in context.food_words
-        return match[0] if is_food else _correct_keyword(match[0])
+        return match[0] if is_food else correct_keyword(match[0])
 
-    text = _LOG_REQUEST.sub(r"\1", _WORD.sub(correct_match, sentence.text))
+    text = LOG_REQUEST.sub(r"\1", WORD.sub(correct_match, sentence.text))
     return Sentence(text, sentence.line_index, sentence.paragraph_index)
 
 
 @lru_cache(maxsize=4096)
-def _correct_keyword(word: str) -> str:
-    return correct_word(word, _KEYWORDS)
+def correct_keyword(word: str) -> str:
+    return correct_word(word, KEYWORDS)

@@ -1,24 +1,23 @@
 """Compiles `data/cues.toml`, whose header describes the phrase syntax."""
 
 import re
-import tomllib
 from dataclasses import dataclass
 from typing import Any
 
 from chalkline.parsing.clauses.types import Modality
-from chalkline.parsing.vocabulary import DATA_DIRECTORY
+from chalkline.parsing.vocabulary import read_toml
 
-_CUES = tomllib.loads((DATA_DIRECTORY / "cues.toml").read_text(encoding="utf-8"))
-_PLACEHOLDERS = {
+CUES = read_toml("cues.toml")
+PLACEHOLDERS = {
     "<number>": r"\d[\w.]*?",
     "<year>": r"(?:19|20)\d\d",
     "<clock>": r"\d\d?:\d\d",
-    **{f"<{name}>": "|".join(words.split()) for name, words in _CUES["word_sets"].items()},
+    **{f"<{name}>": "|".join(words.split()) for name, words in CUES["word_sets"].items()},
 }
 # A number needs no space before the next word: "30g", "15-minute".
-_WORD_GAP = r"(?: |(?<=\d)-?)"
-_ELLIPSIS = r" (?:\S+ ){0,4}?"
-_NO_MATCH = "(?!)"
+WORD_GAP = r"(?: |(?<=\d)-?)"
+ELLIPSIS = r" (?:\S+ ){0,4}?"
+NO_MATCH = "(?!)"
 
 
 @dataclass(frozen=True)
@@ -34,24 +33,24 @@ class CueGroup:
         return self.phrases.search(masked_text)
 
 
-def _translate_choice(choice: str) -> str:
-    words = (_PLACEHOLDERS.get(word) or re.escape(word) for word in choice.split("|"))
+def translate_choice(choice: str) -> str:
+    words = (PLACEHOLDERS.get(word) or re.escape(word) for word in choice.split("|"))
     return f"(?:{'|'.join(words)})"
 
 
-def _translate_phrase(phrase: str) -> str:
-    parts = (map(_translate_choice, part.split()) for part in phrase.split("..."))
-    return _ELLIPSIS.join(map(_WORD_GAP.join, parts))
+def translate_phrase(phrase: str) -> str:
+    parts = (map(translate_choice, part.split()) for part in phrase.split("..."))
+    return ELLIPSIS.join(map(WORD_GAP.join, parts))
 
 
-def _translate_phrases(text: str) -> str:
+def translate_phrases(text: str) -> str:
     phrases = filter(str.strip, re.split("[,\n]", text))
-    return rf"(?<![\w'])(?:{'|'.join(map(_translate_phrase, phrases)) or _NO_MATCH})(?![\w'])"
+    return rf"(?<![\w'])(?:{'|'.join(map(translate_phrase, phrases)) or NO_MATCH})(?![\w'])"
 
 
-def _compile_group(table: dict[str, Any]) -> CueGroup:
+def compile_group(table: dict[str, Any]) -> CueGroup:
     at_start, anywhere, at_end, exceptions = (
-        _translate_phrases(table.get(key, ""))
+        translate_phrases(table.get(key, ""))
         for key in ("at_start", "anywhere", "at_end", "exceptions")
     )
     return CueGroup(
@@ -62,4 +61,4 @@ def _compile_group(table: dict[str, Any]) -> CueGroup:
     )
 
 
-CUE_GROUPS = tuple(map(_compile_group, _CUES["groups"]))
+CUE_GROUPS = tuple(map(compile_group, CUES["groups"]))

@@ -7,22 +7,22 @@ from chalkline.parsing.clauses.cue_phrases import CUE_GROUPS
 from chalkline.parsing.clauses.types import Modality
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import build_food_key
-from chalkline.parsing.spelling import COMMON_WORDS, correct_word
+from chalkline.parsing.text.spelling import COMMON_WORDS, correct_word
+from chalkline.parsing.text.words import is_unknown_word
 from chalkline.parsing.vocabulary import read_words
-from chalkline.parsing.words import is_unknown_word
 
-_SUBJECT_POSITION = r"^(?:(?:today|yesterday|saw|watched) )?|(?<=while )|(?<=when )"
-_PERSON = rf"(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?(?:{'|'.join(read_words('people.txt'))})"
-_PRONOUN = r"he|she|they|someone|somebody|his|her"
-_POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|doing|been))"
+SUBJECT_POSITION = r"^(?:(?:today|yesterday|saw|watched) )?|(?<=while )|(?<=when )"
+PERSON = rf"(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?(?:{'|'.join(read_words('people.txt'))})"
+PRONOUN = r"he|she|they|someone|somebody|his|her"
+POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|doing|been))"
 # In "my wife and I ran" and "mum made lasagne", the result is still the user's.
-_SHARED_ACTION = r" (?:and (?:i|me)|made|cooked|baked|brought|woke|kept|walk|\w+ (?:me|us))\b"
-_OTHER_PERSON = re.compile(
-    rf"(?:{_SUBJECT_POSITION})(?:{_PERSON}|my coach|{_PRONOUN})"
-    rf"(?:{_POSSESSED_RESULT}|(?= [a-z]))(?!{_SHARED_ACTION})"
-    rf"|while {_PERSON}$"  # The first clause of "while my wife and son had pizza"
+SHARED_ACTION = r" (?:and (?:i|me)|made|cooked|baked|brought|woke|kept|walk|\w+ (?:me|us))\b"
+OTHER_PERSON = re.compile(
+    rf"(?:{SUBJECT_POSITION})(?:{PERSON}|my coach|{PRONOUN})"
+    rf"(?:{POSSESSED_RESULT}|(?= [a-z]))(?!{SHARED_ACTION})"
+    rf"|while {PERSON}$"  # The first clause of "while my wife and son had pizza"
 )
-_NAMED_PERSON = re.compile(
+NAMED_PERSON = re.compile(
     r"([a-z]+) (?:just |only |finally )?"
     r"(?:benched|squatted|deadlifted|pulled|pressed|lifted|hit|did|broke|set a|managed|can"
     r"|ran|swam|ate|slept|weighed)\b"
@@ -44,14 +44,14 @@ def find_cue(text: str) -> Cue | None:
         for group in CUE_GROUPS
         if (match := group.find_phrase(text))
     ]
-    if match := _find_other_person(text) or _match_named_person(text):
+    if match := find_other_person(text) or match_named_person(text):
         cues.append(Cue("hearsay", False, *match.span()))
     return min(cues, key=lambda cue: (cue.start, -cue.end), default=None)
 
 
-def _find_other_person(text: str) -> re.Match[str] | None:
+def find_other_person(text: str) -> re.Match[str] | None:
     """Return a mention of someone else, as opposed to "baby carrots" or "a hot dog"."""
-    match = _OTHER_PERSON.search(text)
+    match = OTHER_PERSON.search(text)
     if not match:
         return None
     names = (match[0].split()[-2:], text[match.end() :].split()[:1])
@@ -59,8 +59,8 @@ def _find_other_person(text: str) -> re.Match[str] | None:
     return None if is_food else match
 
 
-def _match_named_person(text: str) -> re.Match[str] | None:
-    match = _NAMED_PERSON.match(text)
+def match_named_person(text: str) -> re.Match[str] | None:
+    match = NAMED_PERSON.match(text)
     if not match or not is_unknown_word(match[1]):
         return None
     is_typo = len(match[1]) > 5 and correct_word(match[1], COMMON_WORDS) != match[1]

@@ -8,17 +8,17 @@ from chalkline.parsing.cardio.figures import parse_figures
 from chalkline.parsing.clauses.types import Clause, Topic, TopicKind
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import is_food_text
-from chalkline.parsing.numbers import has_digit
-from chalkline.parsing.phrases import remove_span
 from chalkline.parsing.strength.notation import SET_WORDS, has_set_notation
-from chalkline.parsing.words import has_only_words
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.phrases import remove_span
+from chalkline.parsing.text.words import has_only_words
 
-_CIRCUMSTANCE = re.compile(
+CIRCUMSTANCE = re.compile(
     r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
 )
-_NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
-_EQUIPMENT_LINK = re.compile(r" \(?(?:with |w/ ?|on |in |using )(?:[a-z]+ ){0,2}")
-_MAX_CANDIDATES = 5
+NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
+EQUIPMENT_LINK = re.compile(r" \(?(?:with |w/ ?|on |in |using )(?:[a-z]+ ){0,2}")
+MAX_CANDIDATES = 5
 
 
 def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
@@ -30,12 +30,12 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
     # In "stretched 10 min after my run", the figures are not the run's.
     topics = [
         topic
-        for topic in clause.topics[:_MAX_CANDIDATES]
-        if not _CIRCUMSTANCE.search(text[: topic.start])
+        for topic in clause.topics[:MAX_CANDIDATES]
+        if not CIRCUMSTANCE.search(text[: topic.start])
         or (len(clause.topics) == 1 and has_set_notation(text))
     ]
-    topics = [topic for topic in topics if not _is_equipment(topic, topics[0], text)]
-    if _is_exercise_doubtful(text, topics, context):
+    topics = [topic for topic in topics if not is_equipment(topic, topics[0], text)]
+    if is_exercise_doubtful(text, topics, context):
         topics = [topic for topic in topics if topic.kind != "strength"]
 
     def get_rank(topic: Topic) -> tuple[int, int]:
@@ -48,13 +48,13 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
     return sorted(topics, key=get_rank)
 
 
-def _is_equipment(topic: Topic, first: Topic, text: str) -> bool:
+def is_equipment(topic: Topic, first: Topic, text: str) -> bool:
     """Return whether `topic` only qualifies `first`: "shrugs on the calf machine"."""
-    is_qualifier = _EQUIPMENT_LINK.fullmatch(text[first.end : topic.start]) is not None
+    is_qualifier = EQUIPMENT_LINK.fullmatch(text[first.end : topic.start]) is not None
     return is_qualifier and first.kind == topic.kind == "strength"
 
 
-def _is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) -> bool:
+def is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) -> bool:
     """Detect "bench/row 3x8 80/60", "the hike wrecked my calves" and "2 crunch bars"."""
     exercises = [topic for topic in topics if topic.kind == "strength"]
     if any(text[first.end : second.start] == "/" for first, second in pairwise(exercises)):
@@ -64,4 +64,4 @@ def _is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext)
     start, end = exercises[0].start, exercises[0].end
     if any(topic.kind == "cardio" for topic in topics):
         return bool(parse_figures(text))
-    return is_food_text(_NOT_FOOD.sub("", remove_span(text, start, end)), context)
+    return is_food_text(NOT_FOOD.sub("", remove_span(text, start, end)), context)

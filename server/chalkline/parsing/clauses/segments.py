@@ -13,17 +13,17 @@ from chalkline.parsing.clauses.unknown_exercises import (
     find_unknown_exercise,
 )
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.text.numbers import has_digit
 
-_WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
-_SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
-_REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
-_STYLE_NAMES = re.compile(
+WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
+SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
+REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
+STYLE_NAMES = re.compile(
     r"(?:close|narrow)[ -]?grip|cg|conventional|sumo|hammer|overhead|incline|decline"
     r"|ssb|(?:safety|trap|hex|high|low)[ -]bar"
 )
-_REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
+REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 
 
 def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment]:
@@ -31,31 +31,31 @@ def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment
     segments: list[Segment] = []
     for clause, next_clause in zip_longest(clauses, clauses[1:]):
         current = segments[-1] if segments else None
-        _revise_topics(clause, next_clause, current, context)
-        if current and (not clause.topics or _continues_night(current, clause)):
+        revise_topics(clause, next_clause, current, context)
+        if current and (not clause.topics or continues_night(current, clause)):
             current.clauses.append(clause)
         else:
-            leading_clauses = _take_leading_clauses(current, clause, next_clause) if current else []
+            leading_clauses = take_leading_clauses(current, clause, next_clause) if current else []
             segments.append(Segment(clause, [*leading_clauses, clause]))
     share_figures(segments)
     assign_rounds(segments)
-    return [part for segment in segments for part in _split_by_date(segment)]
+    return [part for segment in segments for part in split_by_date(segment)]
 
 
-def _has_kind(segment: Segment | None, kind: str) -> bool:
+def has_kind(segment: Segment | None, kind: str) -> bool:
     return segment is not None and any(topic.kind == kind for topic in segment.head.topics)
 
 
-def _revise_topics(
+def revise_topics(
     clause: Clause, next_clause: Clause | None, current: Segment | None, context: ParseContext
 ) -> None:
     """Remove the topics that only describe the `current` segment, and add an unknown exercise."""
-    is_within_exercise = _has_kind(current, "strength")
+    is_within_exercise = has_kind(current, "strength")
     clause.topics = [
         extend_generic_name(topic, clause.text)
         for topic in clause.topics
-        if not _is_stray_score(topic, clause, current)
-        and not (current and _is_detail(topic, clause, current))
+        if not is_stray_score(topic, clause, current)
+        and not (current and is_detail(topic, clause, current))
     ]
     awaits_sets = current and is_within_exercise and current.clauses == [current.head]
     if current and awaits_sets and current.head.is_report and not has_digit(current.head.text):
@@ -67,57 +67,57 @@ def _revise_topics(
         clause.topics += [topic] if topic else []
 
 
-def _is_stray_score(topic: Topic, clause: Clause, segment: Segment | None) -> bool:
+def is_stray_score(topic: Topic, clause: Clause, segment: Segment | None) -> bool:
     """Return whether `topic` is a bare "score" or "quality" that does not follow sleep."""
     is_bare = clause.text[topic.start : topic.end] in ("score", "quality")
-    return is_bare and topic.name.startswith("sleep") and not _has_kind(segment, "sleep")
+    return is_bare and topic.name.startswith("sleep") and not has_kind(segment, "sleep")
 
 
-def _is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
+def is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
     is_same_paragraph = clause.sentence.paragraph_index == segment.head.sentence.paragraph_index
-    if _has_kind(segment, "cardio") and is_same_paragraph:
+    if has_kind(segment, "cardio") and is_same_paragraph:
         is_incline = clause.text[topic.start : topic.end] == "incline"
         if topic.name in ("heart_rate", "temperature", "recovery") or is_incline:
             return not has_set_notation(clause.text)
-    if not _has_kind(segment, "strength"):
+    if not has_kind(segment, "strength"):
         return False
     if topic.kind == "weight":
-        is_label = is_same_paragraph and _labels_load(clause, segment)
-        return is_label or has_set_notation(clause.text) or not _WEIGH_IN.search(clause.text)
-    if _is_style(topic, clause, segment.head):
+        is_label = is_same_paragraph and labels_load(clause, segment)
+        return is_label or has_set_notation(clause.text) or not WEIGH_IN.search(clause.text)
+    if is_set_style(topic, clause, segment.head):
         return True
-    if topic.kind == "strength" and _REMARK_NAMES.fullmatch(clause.text, topic.start, topic.end):
+    if topic.kind == "strength" and REMARK_NAMES.fullmatch(clause.text, topic.start, topic.end):
         is_aside = topic.name == "clean" and (topic.start > 0 or clause.separator != "\n")
-        is_remark = is_aside or _REMARK.search(clause.text) is not None
+        is_remark = is_aside or REMARK.search(clause.text) is not None
         return is_remark and not has_digit(clause.text[topic.end :])
     return False
 
 
-def _is_style(topic: Topic, clause: Clause, head: Clause) -> bool:
+def is_set_style(topic: Topic, clause: Clause, head: Clause) -> bool:
     """Detect a grip or bar that is also an exercise's short name: "shrugs, trap bar 3x8"."""
     is_in_set_line = clause.text[0].isdigit()
     follows_name = clause.line_index == head.line_index and not has_digit(head.text)
     is_variation = head.topics[-1].name in topic.name  # "deadlift, trap bar"
-    is_style = _STYLE_NAMES.fullmatch(clause.text, topic.start, topic.end) is not None
+    is_style = STYLE_NAMES.fullmatch(clause.text, topic.start, topic.end) is not None
     return is_style and (is_in_set_line or follows_name) and not is_variation
 
 
-def _labels_load(clause: Clause, segment: Segment) -> bool:
+def labels_load(clause: Clause, segment: Segment) -> bool:
     """Return whether `clause` is the "weight: 60" of an exercise that is written as a form."""
     head, previous = segment.head, segment.clauses[-1]
     awaits_load = previous is head and head.is_report and not has_digit(head.text)
     is_first_label = (
         awaits_load and clause.text.startswith("weight") and head.text != "good morning"
     )
-    return is_first_label or _SET_LABEL.search(previous.text) is not None
+    return is_first_label or SET_LABEL.search(previous.text) is not None
 
 
-def _continues_night(segment: Segment, clause: Clause) -> bool:
+def continues_night(segment: Segment, clause: Clause) -> bool:
     names = {topic.name for topic in (*segment.head.topics, *clause.topics)}
     return bool(segment.head.topics) and names == {"night"}
 
 
-def _take_leading_clauses(
+def take_leading_clauses(
     previous: Segment, head: Clause, next_clause: Clause | None
 ) -> list[Clause]:
     """Remove from `previous` the figures written before their topic: "3x5 at 100, squat"."""
@@ -139,6 +139,6 @@ def _take_leading_clauses(
     return leading_clauses
 
 
-def _split_by_date(segment: Segment) -> Iterator[Segment]:
+def split_by_date(segment: Segment) -> Iterator[Segment]:
     for _, clauses in groupby(segment.clauses, key=lambda clause: clause.local_date):
         yield replace(segment, clauses=list(clauses))

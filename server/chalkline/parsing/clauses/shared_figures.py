@@ -5,40 +5,40 @@ from itertools import groupby
 
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment
-from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.strength.notation import has_complete_set
+from chalkline.parsing.text.numbers import has_digit
 
-_ROUNDS = re.compile(
+ROUNDS = re.compile(
     r"(?<![\d.])(\d\d?) ?(?:rounds|rds|circuits|times through)\b|(?:circuit|superset) ?x ?(\d)\b"
 )
-_SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)")
+SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)")
 
 
 def share_figures(segments: list[Segment]) -> None:
     """Give the figures after a list of exercises to each exercise in the list."""
     for _, group in groupby(segments, key=lambda segment: id(segment.head.sentence)):
         *earlier_segments, last = group
-        listed_segments = list(filter(_is_exercise_without_figures, earlier_segments))
+        listed_segments = list(filter(is_exercise_without_figures, earlier_segments))
         name_end = max((topic.end for topic in last.head.topics), default=0)
         figures = join_clauses(last.clauses)[name_end:]
-        if _SHARED_SCHEME.fullmatch(figures):  # "pull-ups and dips 3x10 each"
+        if SHARED_SCHEME.fullmatch(figures):  # "pull-ups and dips 3x10 each"
             for segment in listed_segments:
                 segment.head.text += figures
-        elif listed_segments and all(map(_is_bare_name, listed_segments)):
-            _distribute_sets(listed_segments, last, name_end)
+        elif listed_segments and all(map(is_bare_name, listed_segments)):
+            distribute_sets(listed_segments, last, name_end)
 
 
-def _is_exercise_without_figures(segment: Segment) -> bool:
+def is_exercise_without_figures(segment: Segment) -> bool:
     is_exercise = any(topic.kind == "strength" for topic in segment.head.topics)
     return is_exercise and not has_digit(join_clauses(segment.clauses))
 
 
-def _is_bare_name(segment: Segment) -> bool:
+def is_bare_name(segment: Segment) -> bool:
     topic = segment.head.topics[0]
     return (topic.start, topic.end) == (0, len(segment.head.text))
 
 
-def _distribute_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> None:
+def distribute_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> None:
     """Pair the names and sets of "squat, bench: 140x1, 100x1" in order, if their counts agree."""
     head = last.head
     others = [
@@ -65,11 +65,11 @@ def assign_rounds(segments: list[Segment]) -> None:
         round_count = 1
         for segment in paragraph:
             for clause in segment.clauses:
-                if match := _ROUNDS.search(clause.text):
+                if match := ROUNDS.search(clause.text):
                     round_count = int(match[1] or match[2])
                 if clause is segment.head:
                     segment.round_count = round_count
         is_closing = all(segment.round_count == 1 for segment in paragraph[:-1])
-        if is_closing and not _ROUNDS.match(paragraph[-1].head.text):
+        if is_closing and not ROUNDS.match(paragraph[-1].head.text):
             for segment in paragraph:
                 segment.round_count = round_count

@@ -8,43 +8,43 @@ from typing import cast
 
 from chalkline.parsing.clauses.types import Clause, Topic, TopicKind
 from chalkline.parsing.context import MetricDefinition, ParseContext
-from chalkline.parsing.exercise_mentions import find_exercise_mentions
-from chalkline.parsing.exercises import get_load_type
-from chalkline.parsing.numbers import has_digit
-from chalkline.parsing.phrases import compile_phrases
+from chalkline.parsing.exercises.mentions import find_exercise_mentions
+from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.strength.commentary import blank_asides
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.vocabulary import read_rows, split_cell
 
-_PhraseTable = dict[str, tuple[str, str]]
+PhraseTable = dict[str, tuple[str, str]]
 
-BUILT_IN_PHRASES: _PhraseTable = {
+BUILT_IN_PHRASES: PhraseTable = {
     phrase: (row.get("kind", kind), row.get("name") or row["key"])
     for kind, file_name in (("", "topics.csv"), ("habit", "habits.csv"), ("metric", "metrics.csv"))
     for row in read_rows(file_name)
     for phrase in split_cell(row["phrases"])
 }
-_BUILT_IN_PATTERN = compile_phrases(BUILT_IN_PHRASES)
-_ROWING_NAMES = ("row", "row machine")
-_UNIT = r"(?:kgs?|lbs?|k|km|mi|miles?|m|mins?|minutes?|h|hrs?|hours?|l|lit\w+|sets?|reps?|secs?|%)"
-_TRAINING_CYCLE = re.compile(rf"cycle #?\d\d?(?![\d.:]| ?{_UNIT}\b)")
-_FIGURE = rf"\d[\w.,:/%]*(?: {_UNIT}\b)?"
-_LEADING_FIGURES = re.compile(
-    rf"(?<![^ (]){_FIGURE}(?: (?:x|@|at|for|of|with) {_FIGURE}){{0,3}} (?:(?:of|on|the) )*$"
+BUILT_IN_PATTERN = compile_phrases(BUILT_IN_PHRASES)
+ROWING_NAMES = ("row", "row machine")
+UNIT = r"(?:kgs?|lbs?|k|km|mi|miles?|m|mins?|minutes?|h|hrs?|hours?|l|lit\w+|sets?|reps?|secs?|%)"
+TRAINING_CYCLE = re.compile(rf"cycle #?\d\d?(?![\d.:]| ?{UNIT}\b)")
+FIGURE = rf"\d[\w.,:/%]*(?: {UNIT}\b)?"
+LEADING_FIGURES = re.compile(
+    rf"(?<![^ (]){FIGURE}(?: (?:x|@|at|for|of|with) {FIGURE}){{0,3}} (?:(?:of|on|the) )*$"
 )
-_PREPOSITION = re.compile(r"\b(?:on|the|my|in|to|for|at|with|a|after|before|post|pre|from|of) $")
-_LEADING_WEIGHT = re.compile(r"[\d.]+ ?(?:kg|lb)s? ")
-_MAX_GAP_LENGTH = 60
+PREPOSITION = re.compile(r"\b(?:on|the|my|in|to|for|at|with|a|after|before|post|pre|from|of) $")
+LEADING_WEIGHT = re.compile(r"[\d.]+ ?(?:kg|lb)s? ")
+MAX_GAP_LENGTH = 60
 
 
 def find_topics(text: str, context: ParseContext) -> list[Topic]:
     """Return the topics of `text` in order. Of overlapping ones, only the longest remain."""
-    own_pattern, own_phrases = _compile_own_phrases(context.habit_keys, context.custom_metrics)
+    own_pattern, own_phrases = compile_own_phrases(context.habit_keys, context.custom_metrics)
     candidates = [
         Topic(cast(TopicKind, phrases[match[1]][0]), phrases[match[1]][1], *match.span())
-        for pattern, phrases in ((own_pattern, own_phrases), (_BUILT_IN_PATTERN, BUILT_IN_PHRASES))
+        for pattern, phrases in ((own_pattern, own_phrases), (BUILT_IN_PATTERN, BUILT_IN_PHRASES))
         for match in pattern.finditer(text)
     ]
-    candidates += _find_exercise_topics(text, context)
+    candidates += find_exercise_topics(text, context)
     topics: list[Topic] = []
     for topic in sorted(candidates, key=lambda topic: (topic.start, -topic.end)):
         last = topics[-1] if topics else None
@@ -61,7 +61,7 @@ def find_topics(text: str, context: ParseContext) -> list[Topic]:
 def split_at_topics(clause: Clause, context: ParseContext) -> Iterator[Clause]:
     """Yield `clause` with its topics, in parts if it runs on: "squat 100x5 bench 80x5"."""
     topics = find_topics(blank_asides(clause.text), context)
-    starts = [0, *_find_cuts(clause.text, topics)] if clause.is_report else [0]
+    starts = [0, *find_cuts(clause.text, topics)] if clause.is_report else [0]
     for start, end in zip(starts, [*starts[1:], len(clause.text)], strict=True):
         yield replace(
             clause,
@@ -76,10 +76,10 @@ def split_at_topics(clause: Clause, context: ParseContext) -> Iterator[Clause]:
 
 
 @lru_cache(maxsize=256)
-def _compile_own_phrases(
+def compile_own_phrases(
     habit_keys: frozenset[str], metrics: tuple[MetricDefinition, ...]
-) -> tuple[re.Pattern[str], _PhraseTable]:
-    phrases: _PhraseTable = {key.replace("_", " "): ("habit", key) for key in habit_keys}
+) -> tuple[re.Pattern[str], PhraseTable]:
+    phrases: PhraseTable = {key.replace("_", " "): ("habit", key) for key in habit_keys}
     for metric in metrics:
         names = (metric.key.replace("_", " "), metric.label.lower())
         phrases |= dict.fromkeys(names, ("metric", metric.key))
@@ -93,30 +93,30 @@ def _compile_own_phrases(
     return compile_phrases(synonyms | phrases, suffix="(?:s|e?d|ing)?"), synonyms | phrases
 
 
-def _find_exercise_topics(text: str, context: ParseContext) -> Iterator[Topic]:
+def find_exercise_topics(text: str, context: ParseContext) -> Iterator[Topic]:
     for mention in find_exercise_mentions(text, context):
-        if _TRAINING_CYCLE.match(text, mention.start):
+        if TRAINING_CYCLE.match(text, mention.start):
             continue
         kind: TopicKind = "cardio" if get_load_type(mention.name) == "cardio" else "strength"
         yield Topic(kind, mention.name, mention.start, mention.end)
-        if text[mention.start : mention.end] in _ROWING_NAMES:
+        if text[mention.start : mention.end] in ROWING_NAMES:
             yield Topic("cardio", "rowing", mention.start, mention.end)
 
 
-def _find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
+def find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
     start, owner_index = 0, 0
-    if topics and topics[0].name == "body_fat" and (weight := _LEADING_WEIGHT.match(text)):
+    if topics and topics[0].name == "body_fat" and (weight := LEADING_WEIGHT.match(text)):
         yield weight.end()
     for index, topic in enumerate(topics):
         owner = topics[owner_index]
-        if _is_same_activity(owner, topic, text):
+        if is_same_activity(owner, topic, text):
             continue
         later_starts = (
             item.start for item in topics[index : index + 4] if item.start > topic.start
         )
         after = text[topic.end : next(later_starts, None)]
-        before = text[max(start, topic.start - _MAX_GAP_LENGTH) : topic.start]
-        offset = _find_cut_offset(before, after, owner, topic)
+        before = text[max(start, topic.start - MAX_GAP_LENGTH) : topic.start]
+        offset = find_cut_offset(before, after, owner, topic)
         if offset is not None and topic.start - offset >= owner.end:
             start, owner_index = topic.start - offset, index
             yield start
@@ -124,24 +124,24 @@ def _find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
             owner_index = index
 
 
-def _is_same_activity(owner: Topic, topic: Topic, text: str) -> bool:
+def is_same_activity(owner: Topic, topic: Topic, text: str) -> bool:
     is_alternative = topic.kind == "cardio" and text[owner.end : topic.start] == "/"  # "jog/walk"
     is_repeated = topic.name == owner.name and topic.kind != "strength"
     return topic.start < owner.end or is_alternative or is_repeated
 
 
-def _find_cut_offset(before: str, after: str, owner: Topic, topic: Topic) -> int | None:
+def find_cut_offset(before: str, after: str, owner: Topic, topic: Topic) -> int | None:
     """Return how many characters at the end of `before` belong to `topic`, or None for no cut."""
 
     def is_complete(text: str) -> bool:
         return has_digit(text) or owner.kind == "habit"
 
-    figures = _LEADING_FIGURES.search(before)
+    figures = LEADING_FIGURES.search(before)
     can_take_figures = figures and is_complete(before[: figures.start()]) and topic.kind != "meal"
     if figures and can_take_figures and (before[:1].isdigit() or not has_digit(after)):
         return len(figures[0])
     is_object = (
-        _PREPOSITION.search(before) is not None and not owner.kind == topic.kind == "strength"
+        PREPOSITION.search(before) is not None and not owner.kind == topic.kind == "strength"
     )
     has_content = has_digit(after) or topic.kind in ("habit", "meal")
     return 0 if is_complete(before) and has_content and not is_object else None

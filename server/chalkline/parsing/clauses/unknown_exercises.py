@@ -5,24 +5,24 @@ from itertools import dropwhile
 
 from chalkline.parsing.clauses.types import Clause, Topic
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises import MODIFIERS, TOKENIZER, resolve_exercise_name
+from chalkline.parsing.exercises.names import MODIFIERS, TOKENIZER, resolve_exercise_name
 from chalkline.parsing.meals import is_food_text
-from chalkline.parsing.numbers import has_digit
-from chalkline.parsing.spelling import COMMON_WORDS
 from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set, has_set_notation
-from chalkline.parsing.words import is_unknown_word
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.spelling import COMMON_WORDS
+from chalkline.parsing.text.words import is_unknown_word
 
-_NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
-_LEADING_TEXT = re.compile(r"[^\d(@]*")
-_TRAILING_TEXT = re.compile(
+NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
+LEADING_TEXT = re.compile(r"[^\d(@]*")
+TRAILING_TEXT = re.compile(
     r"\d(?:\w*| (?:kgs?|lbs?|reps?)) (?:o[fn] )?([a-z' -]{3,}?)(?= at | with |$| ?[@(\d])"
 )
-_GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
-_EQUIPMENT_PLURAL = re.compile(r"(?:dumbbell|db|kettlebell|kb|band|cable|ring|pin|block)s")
-_LINE_LABEL = re.compile(r"(?!belt)([a-z]+(?: [a-z]+)?):? \d")
-_MAX_NAME_WORDS = 5
+GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
+EQUIPMENT_PLURAL = re.compile(r"(?:dumbbell|db|kettlebell|kb|band|cable|ring|pin|block)s")
+LINE_LABEL = re.compile(r"(?!belt)([a-z]+(?: [a-z]+)?):? \d")
+MAX_NAME_WORDS = 5
 # With more words around it, an unknown word is part of a remark.
-_MAX_SURROUNDING_WORDS = 5
+MAX_SURROUNDING_WORDS = 5
 
 
 def find_unknown_exercise(
@@ -31,17 +31,17 @@ def find_unknown_exercise(
     """Return the name in `clause`. Within another exercise, words after sets are often remarks."""
     text = clause.text
     if not has_digit(text):
-        heads_sets = next_clause and not next_clause.topics and _starts_with_sets(next_clause.text)
-        topic = _read_name(text, 0, len(text), context) if heads_sets else None
+        heads_sets = next_clause and not next_clause.topics and starts_with_sets(next_clause.text)
+        topic = read_name(text, 0, len(text), context) if heads_sets else None
         is_whole_line = topic and clause.separator == "\n" and topic.name == text.strip(" :-")
         return topic if is_whole_line or not is_within_exercise else None
     if not has_set_notation(text):
         return None
-    leading_text = _LEADING_TEXT.match(text)
-    if leading_text and (topic := _read_name(text, *leading_text.span(), context)):
+    leading_text = LEADING_TEXT.match(text)
+    if leading_text and (topic := read_name(text, *leading_text.span(), context)):
         return topic
-    for trailing_text in _TRAILING_TEXT.finditer(text):
-        topic = _read_name(text, *trailing_text.span(1), context)
+    for trailing_text in TRAILING_TEXT.finditer(text):
+        topic = read_name(text, *trailing_text.span(1), context)
         is_plural = topic and topic.start == trailing_text.start(1) and topic.name.endswith("s")
         if topic and (is_plural or not is_within_exercise):
             return topic
@@ -50,7 +50,7 @@ def find_unknown_exercise(
 
 def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
     """Read the start of a line such as "front 2x3" or "lats 3x10" as another exercise."""
-    label = _LINE_LABEL.match(clause.text)
+    label = LINE_LABEL.match(clause.text)
     if not label or clause.separator != "\n" or not has_complete_set(clause.text):
         return None
     words = label[1].split()
@@ -65,7 +65,7 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
 
 def extend_generic_name(topic: Topic, text: str) -> Topic:
     """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
-    is_generic = topic.kind == "strength" and _GENERIC_NAME.fullmatch(text, topic.start, topic.end)
+    is_generic = topic.kind == "strength" and GENERIC_NAME.fullmatch(text, topic.start, topic.end)
     words = list(dropwhile(COMMON_WORDS.__contains__, text[: topic.start].split()))
     is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
     if not (is_generic and is_name and 0 < len(words) <= 2):
@@ -74,21 +74,21 @@ def extend_generic_name(topic: Topic, text: str) -> Topic:
     return Topic("strength", text[start : topic.end], start, topic.end)
 
 
-def _starts_with_sets(text: str) -> bool:
+def starts_with_sets(text: str) -> bool:
     return has_set_notation(text) and re.match(r"\d|set\b|bw", text) is not None
 
 
-def _read_name(text: str, start: int, end: int, context: ParseContext) -> Topic | None:
+def read_name(text: str, start: int, end: int, context: ParseContext) -> Topic | None:
     def is_filler(word: re.Match[str]) -> bool:
         return not is_unknown_word(word[0]) and word[0] not in TOKENIZER
 
-    all_words = list(_NAME_WORD.finditer(text, start, end))
+    all_words = list(NAME_WORD.finditer(text, start, end))
     words = list(dropwhile(is_filler, all_words))
     words = list(dropwhile(is_filler, reversed(words)))[::-1]
-    if len(all_words) - len(words) > _MAX_SURROUNDING_WORDS:
+    if len(all_words) - len(words) > MAX_SURROUNDING_WORDS:
         return None
-    has_name = any(is_unknown_word(word[0]) or _is_plural_noun(word[0]) for word in words)
-    if not has_name or len(words) > _MAX_NAME_WORDS or sum(map(is_filler, words)) > 1:
+    has_name = any(is_unknown_word(word[0]) or is_plural_noun(word[0]) for word in words)
+    if not has_name or len(words) > MAX_NAME_WORDS or sum(map(is_filler, words)) > 1:
         return None
     name = text[words[0].start() : words[-1].end()]
     if is_food_text(name, context):
@@ -96,5 +96,5 @@ def _read_name(text: str, start: int, end: int, context: ParseContext) -> Topic 
     return Topic("strength", name, words[0].start(), words[-1].end())
 
 
-def _is_plural_noun(word: str) -> bool:
-    return word.endswith("s") and word not in COMMON_WORDS and not _EQUIPMENT_PLURAL.fullmatch(word)
+def is_plural_noun(word: str) -> bool:
+    return word.endswith("s") and word not in COMMON_WORDS and not EQUIPMENT_PLURAL.fullmatch(word)

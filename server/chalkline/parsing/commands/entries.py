@@ -1,14 +1,11 @@
 from datetime import time
-from typing import Literal
 
 from pydantic import Field
 from pydantic.json_schema import SkipJsonSchema
 
+from chalkline.core.entry_types import DailyAggregation, SetType
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.base import CommandModel, LogCommand
-
-SetType = Literal["working", "warmup", "drop", "failure"]
-DailyAggregation = Literal["sum", "last", "avg"]
 
 
 class SetValues(CommandModel):

@@ -1,15 +1,14 @@
 """Commands that refer to the entry that was logged last."""
 
 from datetime import date
-from typing import Literal
 
 from pydantic import Field
 
+from chalkline.core.entry_types import EntryKind
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.base import Command
 
 MAX_REPEATED_SETS = 20
-EntryKind = Literal["workout", "meal", "weight", "sleep", "habit", "custom"]
 
 
 class SetChange(Command):

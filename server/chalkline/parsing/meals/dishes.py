@@ -15,12 +15,12 @@ FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut",
 def combine_phrases(phrases: list[Phrase]) -> list[Phrase]:
     read_shells(phrases)
     courses: list[list[Phrase]] = []
-    for phrase in _join_fillings(_drop_labels(phrases)):
-        if courses and _is_addition(courses[-1], phrase):
+    for phrase in join_fillings(drop_labels(phrases)):
+        if courses and is_addition(courses[-1], phrase):
             courses[-1].append(phrase)
         else:
             courses.append([phrase])
-    return [phrase for main, *additions in courses for phrase in _combine_course(main, additions)]
+    return [phrase for main, *additions in courses for phrase in combine_course(main, additions)]
 
 
 def read_shells(phrases: list[Phrase]) -> None:
@@ -35,18 +35,18 @@ def read_shells(phrases: list[Phrase]) -> None:
 
 def is_recipe(title: Phrase, phrases: list[Phrase]) -> bool:
     """Return whether `phrases` measure the ingredients of the dish that `title` names."""
-    groups = _list_ingredient_groups(title)
-    ingredients = [phrase for phrase in phrases if phrase.group in groups and _is_measured(phrase)]
+    groups = list_ingredient_groups(title)
+    ingredients = [phrase for phrase in phrases if phrase.group in groups and is_measured(phrase)]
     if not ingredients or title.amounts or title.figures:
         return False
     return len(ingredients) > 1 or (len(groups) == 1 and ingredients[0] is phrases[0])
 
 
-def _list_ingredient_groups(dish: Phrase) -> tuple[str, ...]:
+def list_ingredient_groups(dish: Phrase) -> tuple[str, ...]:
     return DISH_INGREDIENTS.get(dish.name.food.keys[0].split()[-1], ()) if dish.name.food else ()
 
 
-def _is_addition(course: list[Phrase], phrase: Phrase) -> bool:
+def is_addition(course: list[Phrase], phrase: Phrase) -> bool:
     """Return whether `phrase` starts or continues the "with" list of `course`."""
     if phrase.group in ("dish", "hot drink"):
         return False
@@ -55,14 +55,12 @@ def _is_addition(course: list[Phrase], phrase: Phrase) -> bool:
     )
 
 
-def _combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
-    base_group, *other_groups = _list_ingredient_groups(main) or [None]
+def combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
+    base_group, *other_groups = list_ingredient_groups(main) or [None]
     included = [phrase for phrase in additions if phrase.group in (base_group, *other_groups)]
     has_base = any(phrase.group == base_group for phrase in included)
     names_filling = base_group == "bread" and " " in main.name.text
-    is_spelled_out = (has_base and any(map(_is_measured, included))) or _is_itemized(
-        main, additions
-    )
+    is_spelled_out = (has_base and any(map(is_measured, included))) or is_itemized(main, additions)
     if is_spelled_out and not (main.figures or names_filling):
         return additions  # "omelette with 3 eggs and 30g cheese"
     for phrase in additions:
@@ -71,71 +69,71 @@ def _combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
     return [main, *(phrase for phrase in additions if phrase.figures or phrase not in included)]
 
 
-def _is_itemized(main: Phrase, additions: list[Phrase]) -> bool:
+def is_itemized(main: Phrase, additions: list[Phrase]) -> bool:
     """Return whether `additions` spell out a dish: "chili: 200g beef, 1 can of beans"."""
-    measured_count = sum(map(_is_measured, additions))
+    measured_count = sum(map(is_measured, additions))
     return (
         main.group in ("dish", "drink") and measured_count > 1 and additions[0].separator == "COLON"
     )
 
 
-def _is_measured(phrase: Phrase) -> bool:
+def is_measured(phrase: Phrase) -> bool:
     return bool(phrase.amount.unit) or phrase.amount.count not in (None, 1)
 
 
-def _drop_labels(phrases: list[Phrase]) -> list[Phrase]:
+def drop_labels(phrases: list[Phrase]) -> list[Phrase]:
     """Drop a name that only introduces the next: "cheese, cheddar", "eggs - 2 large eggs"."""
-    kept = [phrase for phrase, following in pairwise(phrases) if not _is_label(phrase, following)]
+    kept = [phrase for phrase, following in pairwise(phrases) if not is_label(phrase, following)]
     return kept + phrases[-1:]
 
 
-def _is_label(phrase: Phrase, following: Phrase) -> bool:
+def is_label(phrase: Phrase, following: Phrase) -> bool:
     if phrase.amount.count or phrase.figures or following.separator == "AND" or not phrase.group:
         return False
     is_category = phrase.name.head.key in CATEGORY_NAMES and phrase.group == following.group
     return is_category or phrase.name.food is following.name.food
 
 
-def _join_fillings(phrases: list[Phrase]) -> list[Phrase]:
+def join_fillings(phrases: list[Phrase]) -> list[Phrase]:
     """Make one phrase of "turkey and swiss sandwich" and "ham, onion and olive pizza"."""
     joined: list[Phrase] = []
     for phrase in phrases:
-        if joined and _is_filling(joined[-1], phrase):
-            _prepend_filling(joined.pop(), phrase)
-            while joined and _is_listed_topping(joined[-1], phrase):
-                _prepend_filling(joined.pop(), phrase)
+        if joined and is_filling(joined[-1], phrase):
+            prepend_filling(joined.pop(), phrase)
+            while joined and is_listed_topping(joined[-1], phrase):
+                prepend_filling(joined.pop(), phrase)
         joined.append(phrase)
     return joined
 
 
-def _prepend_filling(filling: Phrase, dish: Phrase) -> None:
+def prepend_filling(filling: Phrase, dish: Phrase) -> None:
     dish.name.tokens[:0] = [*filling.name.tokens, Token("AND", "and", "and")]
     dish.amounts += filling.amounts
     dish.separator = filling.separator
 
 
-def _is_listed_topping(phrase: Phrase, dish: Phrase) -> bool:
+def is_listed_topping(phrase: Phrase, dish: Phrase) -> bool:
     """Return whether `phrase`, which precedes a comma, has no amount that only it can have."""
     dish_units = {portion.unit for portion in dish.name.food.portions} if dish.name.food else set()
     has_own_amount = any(
         not item.unit or item.unit.name not in dish_units for item in phrase.amounts
     )
     is_listed = dish.separator == "COMMA" and not dish.amounts
-    return is_listed and _can_fill_dish(phrase) and not has_own_amount
+    return is_listed and can_fill_dish(phrase) and not has_own_amount
 
 
-def _is_filling(phrase: Phrase, dish: Phrase) -> bool:
+def is_filling(phrase: Phrase, dish: Phrase) -> bool:
     has_first_filling = " " in dish.name.text and dish.name.tokens[0].kind == "FOOD"
     return (
         dish.separator == "AND"
         and dish.group == "dish"
         and has_first_filling
         and not dish.has_leading_amount
-        and _can_fill_dish(phrase)
+        and can_fill_dish(phrase)
     )
 
 
-def _can_fill_dish(phrase: Phrase) -> bool:
+def can_fill_dish(phrase: Phrase) -> bool:
     return (
         phrase.separator != "WITH"
         and phrase.group in FILLING_GROUPS

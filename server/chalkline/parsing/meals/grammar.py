@@ -14,8 +14,8 @@ from chalkline.parsing.meals.vocabulary import Unit
 from chalkline.parsing.meals.words import is_plural
 
 MAX_COUNT = 1e9
-_FIGURE_BASES = {"EACH": 1, "PER_100": 100}
-_TERMINALS_BY_KIND = {
+FIGURE_BASES = {"EACH": 1, "PER_100": 100}
+TERMINALS_BY_KIND = {
     **dict.fromkeys(("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND"), "NAME"),
     **{kind: kind for kind in ("NUMBER", "FACTOR", "SIZE", "UNIT", "NUTRIENT", "EACH", "PER_100")},
     "TIMES": "_TIMES",
@@ -51,17 +51,17 @@ def multiply_counts(counts: Iterable[float]) -> float:
     return reduce(lambda product, count: min(product * count, MAX_COUNT), counts, 1.0)
 
 
-class _TokenLexer(lark.lexer.Lexer):
+class TokenLexer(lark.lexer.Lexer):
     def __init__(self, configuration: Any) -> None:
         pass
 
     def lex(self, tokens: Any, parser_state: Any = None) -> Iterator[lark.Token]:
         for token in tokens:
-            if token.kind in _TERMINALS_BY_KIND:
-                yield lark.Token(_TERMINALS_BY_KIND[token.kind], token)
+            if token.kind in TERMINALS_BY_KIND:
+                yield lark.Token(TERMINALS_BY_KIND[token.kind], token)
 
 
-def _index_children(children: list[Any]) -> dict[str, Any]:
+def index_children(children: list[Any]) -> dict[str, Any]:
     """Return the key of each terminal by its type, and the value of a count under "count"."""
     return dict(
         (child.type, child.value.key) if isinstance(child, lark.Token) else ("count", child)
@@ -69,7 +69,7 @@ def _index_children(children: list[Any]) -> dict[str, Any]:
     )
 
 
-class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
+class ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
     def start(self, children: list[Element | None]) -> list[Element]:
         return [child for child in children if child]
 
@@ -83,7 +83,7 @@ class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
         )
 
     def amount(self, children: list[Any]) -> Amount | None:
-        parts = _index_children(children)
+        parts = index_children(children)
         if set(parts) == {"UNIT"} and is_plural(children[0].value.text):
             return None  # "apple slices" is a cut, not an amount.
         return Amount(
@@ -94,9 +94,9 @@ class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
         )
 
     def figure(self, children: list[Any]) -> Figure | None:
-        parts = _index_children(children)
+        parts = index_children(children)
         nutrient = vocabulary.NUTRIENTS[parts["NUTRIENT"]]
-        basis = next((value for kind, value in _FIGURE_BASES.items() if kind in parts), None)
+        basis = next((value for kind, value in FIGURE_BASES.items() if kind in parts), None)
         if nutrient == "kj":
             return Figure("kcal", round(parts["count"] / KJ_PER_KCAL), basis)
         return None if nutrient == "other" else Figure(nutrient, parts["count"], basis)
@@ -105,9 +105,9 @@ class _ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
         return None
 
 
-_PARSER = lark.Lark.open("amounts.lark", rel_to=__file__, parser="lalr", lexer=_TokenLexer)
+PARSER = lark.Lark.open("amounts.lark", rel_to=__file__, parser="lalr", lexer=TokenLexer)
 
 
 def parse_elements(tokens: Any) -> list[Element]:
     """Parse a list of `Token`. Lark's signature admits only text, whatever the lexer."""
-    return _ElementBuilder().transform(_PARSER.parse(tokens))
+    return ElementBuilder().transform(PARSER.parse(tokens))

@@ -16,10 +16,10 @@ PACKAGE_UNITS = ("bag", "pack", "handful", "oz")
 
 
 def build_food_phrase(phrase: Phrase, context: ParseContext) -> FoodPhrase:
-    amount = _infer_amount(phrase)
+    amount = infer_amount(phrase)
     return FoodPhrase.model_validate(
         {
-            "name": _localize_name(phrase, context)[:MAX_FOOD_NAME_LENGTH],
+            "name": localize_name(phrase, context)[:MAX_FOOD_NAME_LENGTH],
             "quantity": amount.count,
             "unit": amount.unit.name if amount.unit else "",
             "size": amount.size,
@@ -43,7 +43,7 @@ def label_trailing_number(phrase: Phrase, context: ParseContext) -> Phrase:
     return replace(phrase, amounts=amounts, figures={**phrase.figures, "kcal": last.count})
 
 
-def _infer_amount(phrase: Phrase) -> Amount:
+def infer_amount(phrase: Phrase) -> Amount:
     amount, food = phrase.amount, phrase.name.food
     if amount.unit or not food:
         return amount
@@ -60,7 +60,7 @@ def _infer_amount(phrase: Phrase) -> Amount:
     return replace(amount, count=PLURAL_COUNT) if is_served_singly and not is_topping else amount
 
 
-def _localize_name(phrase: Phrase, context: ParseContext) -> str:
+def localize_name(phrase: Phrase, context: ParseContext) -> str:
     name, unit = phrase.name, phrase.amount.unit
     food_keys = [token.key for token in name.tokens if token.kind == "FOOD"]
     meaning = BRITISH_MEANINGS.get(" ".join(food_keys))

@@ -34,19 +34,19 @@ def read_sections(segments: list[Segment], context: ParseContext) -> list[Sectio
     sections = [Section()]
     for segment in segments:
         if segment.has("MEAL"):
-            _apply_heading(sections, segment)
+            apply_heading(sections, segment)
         elif sections[-1].is_closed and segment.separator not in ("WITH", "ASIDE"):
             sections.append(Section())
         if not evidence.is_remark(segment):
-            _add_segment(sections[-1], segment, context)
-    _apply_line_figures(sections[-1], segments)
+            add_segment(sections[-1], segment, context)
+    apply_line_figures(sections[-1], segments)
     for section in sections:
         section.phrases = combine_phrases(section.phrases)
-        _share_figures(section.phrases)
+        share_figures(section.phrases)
     return sections
 
 
-def _apply_heading(sections: list[Section], segment: Segment) -> None:
+def apply_heading(sections: list[Section], segment: Segment) -> None:
     meal_type = MEAL_TYPES[segment.list_keys("MEAL")[0]]
     current = sections[-1]
     follows_foods = segment.separator in ("ASIDE", "WITH") and not segment.has("FOOD")
@@ -59,12 +59,12 @@ def _apply_heading(sections: list[Section], segment: Segment) -> None:
         current.meal_type, current.is_closed = meal_type, True
 
 
-def _add_segment(section: Section, segment: Segment, context: ParseContext) -> None:
+def add_segment(section: Section, segment: Segment, context: ParseContext) -> None:
     phrases = parse_phrases(segment)
     figures = phrases[-1].figures
-    if _names_food(section, segment, context):
+    if names_food(section, segment, context):
         labeled_phrases = (label_trailing_number(phrase, context) for phrase in phrases)
-        section.phrases += filter(_is_intake, labeled_phrases)
+        section.phrases += filter(is_intake, labeled_phrases)
     elif figures and segment.has("BRAND", "DESCRIPTOR") and not segment.has("MEAL", "TOTAL"):
         # A product whose name has no food word: "starbucks double shot 70 kcal".
         name_tokens = list(takewhile(lambda token: token.kind != "NUMBER", segment.tokens))
@@ -76,7 +76,7 @@ def _add_segment(section: Section, segment: Segment, context: ParseContext) -> N
         section.unparsed.append(segment.text)
 
 
-def _names_food(section: Section, segment: Segment, context: ParseContext) -> bool:
+def names_food(section: Section, segment: Segment, context: ParseContext) -> bool:
     if segment.has("FOOD"):
         # After a food, an aside says where it came from: "a roll from the bread stall".
         return segment.separator != "ASIDE" or not section.phrases or segment.has("NUMBER", "UNIT")
@@ -87,12 +87,12 @@ def _names_food(section: Section, segment: Segment, context: ParseContext) -> bo
     return segment.separator != "WITH" or is_in_catalog or segment.has("NUMBER", "UNIT")
 
 
-def _is_intake(phrase: Phrase) -> bool:
+def is_intake(phrase: Phrase) -> bool:
     is_water = phrase.name.food is not None and phrase.name.food.keys[0] == "water"
     return phrase.amount.count != 0 and (bool(phrase.figures) or not is_water)
 
 
-def _apply_line_figures(section: Section, segments: list[Segment]) -> None:
+def apply_line_figures(section: Section, segments: list[Segment]) -> None:
     """Make one food of "toast with jam: 210 kcal" and of "210 kcal - toast, jam"."""
     phrases = section.phrases
     stated_phrases = [phrase for phrase in phrases if "kcal" in phrase.figures]
@@ -100,12 +100,12 @@ def _apply_line_figures(section: Section, segments: list[Segment]) -> None:
     is_one_course = "WITH" in separators and "COMMA" not in separators and len(phrases) > 1
     opens_with_figures = segments[0].has("NUTRIENT") and not segments[0].has("FOOD", "TOTAL")
     if is_one_course and segments[-1].has_detached_figures and stated_phrases == phrases[-1:]:
-        section.phrases = [_join_phrases(phrases, phrases[-1].figures)]
+        section.phrases = [join_phrases(phrases, phrases[-1].figures)]
     elif opens_with_figures and phrases and not (stated_phrases or section.meal_type):
-        section.phrases, section.totals = [_join_phrases(phrases, section.totals)], {}
+        section.phrases, section.totals = [join_phrases(phrases, section.totals)], {}
 
 
-def _join_phrases(phrases: list[Phrase], figures: dict[str, float]) -> Phrase:
+def join_phrases(phrases: list[Phrase], figures: dict[str, float]) -> Phrase:
     first, *others = phrases
     tokens = list(first.name.tokens)
     for phrase in others:
@@ -115,7 +115,7 @@ def _join_phrases(phrases: list[Phrase], figures: dict[str, float]) -> Phrase:
     return Phrase(FoodName(tokens), figures=figures) if others else replace(first, figures=figures)
 
 
-def _share_figures(phrases: list[Phrase]) -> None:
+def share_figures(phrases: list[Phrase]) -> None:
     """Let each figure cover the phrases since the previous one: "eggs and toast 350 kcal"."""
     unstated_count = 0
     for phrase in phrases:

@@ -12,14 +12,14 @@ from chalkline.parsing.meals.vocabulary import (
 )
 
 # Reversed, so that the earlier food keeps a set of words that two foods share.
-_FOODS_BY_WORD_SET = {
+FOODS_BY_WORD_SET = {
     frozenset(key.split()): food for key, food in reversed(COMMON_FOODS_BY_KEY.items())
 }
 # Heads that only give the shape of the food before them: "snickers bar", "swordfish steak".
-_SHAPE_GROUPS = {"bar": ("sweet", "supplement"), "steak": ("fish",), "biscuit": ("sweet", "snack")}
-_FLAVOR_WORDS = ("flavor", "flavour", "flavored", "flavoured")
-_BAKED_GROUPS = ("bread", "cereal", "grain", "snack", "sweet")
-_STAPLE_GROUPS = ("bread", "dish", "egg", "fish", "grain", "meat")
+SHAPE_GROUPS = {"bar": ("sweet", "supplement"), "steak": ("fish",), "biscuit": ("sweet", "snack")}
+FLAVOR_WORDS = ("flavor", "flavour", "flavored", "flavoured")
+BAKED_GROUPS = ("bread", "cereal", "grain", "snack", "sweet")
+STAPLE_GROUPS = ("bread", "dish", "egg", "fish", "grain", "meat")
 
 
 @dataclass
@@ -50,58 +50,58 @@ def split_food_names(tokens: list[Token]) -> list[FoodName]:
             continue
         name = FoodName([*modifiers, token], COMMON_FOODS_BY_KEY.get(token.key))
         modifiers = []
-        while names and (food := _combine_foods(names[-1], name)):
+        while names and (food := combine_foods(names[-1], name)):
             name = FoodName(names.pop().tokens + name.tokens, food)
         names.append(name)
     if not names:
         return [FoodName(modifiers)]
     names[-1].tokens += modifiers
-    if tokens[-1].key in _FLAVOR_WORDS:
+    if tokens[-1].key in FLAVOR_WORDS:
         return [FoodName(tokens, names[0].food)]  # "oatmeal, maple flavor"
     return [
-        FoodName(name.tokens, name.food and _refine_food(name.food, name.tokens)) for name in names
+        FoodName(name.tokens, name.food and refine_food(name.food, name.tokens)) for name in names
     ]
 
 
-def _find_variant(food: CommonFood, word: str) -> CommonFood | None:
+def find_variant(food: CommonFood, word: str) -> CommonFood | None:
     """Return the food that a name of `food` denotes with `word` added, in any order."""
     if word in food.keys[0].split():
         return None
-    variants = (_FOODS_BY_WORD_SET.get(frozenset([word, *key.split()])) for key in food.keys)
+    variants = (FOODS_BY_WORD_SET.get(frozenset([word, *key.split()])) for key in food.keys)
     return next(filter(None, variants), None)
 
 
-def _refine_food(food: CommonFood, tokens: list[Token]) -> CommonFood:
+def refine_food(food: CommonFood, tokens: list[Token]) -> CommonFood:
     """Apply the descriptors that select another row: "rice (dry)", "milk, skimmed"."""
     for token in tokens:
         if token.kind == "DESCRIPTOR":
-            variant = _find_variant(food, token.key)
+            variant = find_variant(food, token.key)
             food = variant if variant and variant.group == food.group else food
     return food
 
 
-def _combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
+def combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
     """Return the food that two adjacent names denote together, or None if they are two foods."""
     if not modifier.food or not name.food:
         return None
     head_key = name.head.key
     is_same_group = modifier.food.group == name.food.group
-    if reordered := _FOODS_BY_WORD_SET.get(frozenset(f"{modifier.head.key} {head_key}".split())):
+    if reordered := FOODS_BY_WORD_SET.get(frozenset(f"{modifier.head.key} {head_key}".split())):
         return reordered
-    if modifier.food.group in _SHAPE_GROUPS.get(head_key, ()):
+    if modifier.food.group in SHAPE_GROUPS.get(head_key, ()):
         return modifier.food
-    is_grain_type = modifier.head.key in ADJECTIVE_NAMES and name.food.group in _BAKED_GROUPS
+    is_grain_type = modifier.head.key in ADJECTIVE_NAMES and name.food.group in BAKED_GROUPS
     if is_grain_type or (is_same_group and modifier.head.key in GENERIC_NAMES):
         return name.food
     if modifier.food is name.food or (is_same_group and head_key in GENERIC_NAMES):
         return modifier.food
-    return name.food if _is_flavor(modifier.food.group, name.food.group, head_key) else None
+    return name.food if is_flavor(modifier.food.group, name.food.group, head_key) else None
 
 
-def _is_flavor(modifier_group: str, group: str, head_key: str) -> bool:
+def is_flavor(modifier_group: str, group: str, head_key: str) -> bool:
     if modifier_group == "seasoning" or group == "dish":
         return True
     if modifier_group == "cereal":
         return group in ("sweet", "snack")
     is_flavored = group in FLAVORED_GROUPS or head_key in FLAVORED_NAMES
-    return is_flavored and modifier_group not in _STAPLE_GROUPS
+    return is_flavored and modifier_group not in STAPLE_GROUPS

@@ -22,11 +22,11 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
     """Return a `LogMeal` for each meal in normalized `text`, and the lines that report no food."""
     result = ParseResult()
     meals: list[Section] = []
-    for line in _split_lines(text, context):
+    for line in split_lines(text, context):
         segments = read_segments(line, context)
         if reports_food(segments, context.food_words, is_listed=bool(meals)):
             for section in read_sections(segments, context):
-                _add_section(meals, section)
+                add_section(meals, section)
                 result.unparsed += section.unparsed
         elif segments:
             result.unparsed.append(line)
@@ -35,24 +35,24 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
         if meal.phrases and is_recipe(meal.phrases[0], meal.phrases[1:]):
             del meal.phrases[0]
         if meal.phrases or "kcal" in meal.totals or len(meal.totals) == MACRO_COUNT:
-            result.commands.append(_build_command(meal, local_date, context))
+            result.commands.append(build_command(meal, local_date, context))
         elif meal.totals:
             result.unparsed.append(text)  # "protein 150g" gives no calories to log.
     return result
 
 
-def _split_lines(text: str, context: ParseContext) -> list[str]:
+def split_lines(text: str, context: ParseContext) -> list[str]:
     """Return the lines of `text`, without those that only title a recipe: "smoothie:"."""
     *lines, last_line = text.split("\n")
-    return [*(line for line in lines if not _is_recipe_title(line, context)), last_line]
+    return [*(line for line in lines if not is_recipe_title(line, context)), last_line]
 
 
-def _is_recipe_title(line: str, context: ParseContext) -> bool:
+def is_recipe_title(line: str, context: ParseContext) -> bool:
     segments = read_segments(line, context) if line.endswith(":") else []
     return len(segments) == 1 and not segments[0].has("MEAL", "NUMBER")
 
 
-def _add_section(meals: list[Section], section: Section) -> None:
+def add_section(meals: list[Section], section: Section) -> None:
     if section.meal_type or not meals or (meals[-1].is_closed and section.phrases):
         meals.append(section)
         return
@@ -63,7 +63,7 @@ def _add_section(meals: list[Section], section: Section) -> None:
         meal.totals = section.totals | meal.totals
 
 
-def _build_command(meal: Section, local_date: date | None, context: ParseContext) -> LogMeal:
+def build_command(meal: Section, local_date: date | None, context: ParseContext) -> LogMeal:
     return LogMeal.model_validate(
         {
             "local_date": local_date,

@@ -51,37 +51,37 @@ def merge_amounts(amounts: list[Amount]) -> Amount:
     measures = [amount for amount in amounts if amount.unit]
     if not measures:
         return Amount(multiply_counts(counts) if counts else None, size=size)
-    measure = max(measures, key=lambda amount: (_is_exact(amount), amount.count is not None))
+    measure = max(measures, key=lambda amount: (is_exact(amount), amount.count is not None))
     count = 1 if measure.count is None else measure.count
-    if not _is_exact(measure):
+    if not is_exact(measure):
         return Amount(count * multiply_counts(counts), measure.unit, size)
-    piece_counts = [other.count or 1 for other in amounts if not _is_exact(other)]
+    piece_counts = [other.count or 1 for other in amounts if not is_exact(other)]
     return Amount(
         count * multiply_counts(piece_counts) if measure.is_per_piece else count, measure.unit
     )
 
 
-def _is_exact(amount: Amount) -> bool:
+def is_exact(amount: Amount) -> bool:
     return bool(amount.unit and amount.unit.is_exact and amount.count is not None)
 
 
 def parse_phrases(segment: Segment) -> list[Phrase]:
-    names, gaps = _split_at_names(parse_elements(segment.tokens))
+    names, gaps = split_at_names(parse_elements(segment.tokens))
     groups = [[Phrase(name) for name in split_food_names(tokens)] for tokens in names or [[]]]
     groups[0][0].separator = segment.separator
-    _add_leading_details(groups[0], gaps[0])
+    add_leading_details(groups[0], gaps[0])
     is_name_first = not gaps[0] and any(isinstance(detail, Amount) for detail in gaps[-1])
     for index, gap in enumerate(gaps[1:]):
         phrase = groups[index][-1]
         split_index = len(gap)
-        if index + 1 < len(groups) and not is_name_first and _starts_next_phrase(gap, phrase):
+        if index + 1 < len(groups) and not is_name_first and starts_next_phrase(gap, phrase):
             split_index -= 1
-            _add_leading_details(groups[index + 1], gap[split_index:])
+            add_leading_details(groups[index + 1], gap[split_index:])
         phrase.add_details(gap[:split_index])
     return [phrase for group in groups for phrase in group]
 
 
-def _split_at_names(
+def split_at_names(
     elements: list[Element],
 ) -> tuple[list[list[Token]], list[list[Amount | Figure]]]:
     """Return the names, and the amounts and figures before, between and after them."""
@@ -100,14 +100,14 @@ def _split_at_names(
     return names, gaps
 
 
-def _starts_next_phrase(gap: list[Amount | Figure], previous: Phrase) -> bool:
+def starts_next_phrase(gap: list[Amount | Figure], previous: Phrase) -> bool:
     """Return whether the end of `gap` is the next food's amount: "toast 2 eggs"."""
     if not gap or isinstance(gap[-1], Figure):
         return False
-    return len(gap) > 1 or bool(previous.amounts) or not _is_exact(gap[-1])
+    return len(gap) > 1 or bool(previous.amounts) or not is_exact(gap[-1])
 
 
-def _add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> None:
+def add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> None:
     # In "2 slices peanut butter toast", the amount counts the bread.
     phrase = group[-1] if group[-1].group == "bread" and group[0].group != "egg" else group[0]
     phrase.has_leading_amount = bool(details)

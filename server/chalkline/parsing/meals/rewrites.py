@@ -1,10 +1,10 @@
 """Replaces the shorthand of food diaries with words that the tokenizer knows."""
 
-from chalkline.parsing.rewriting import apply_rewrites, compile_rewrites
+from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
-_CLAUSE_START = r"(?:^|(?<=[,;.|/] ))"
+CLAUSE_START = r"(?:^|(?<=[,;.|/] ))"
 
-_REWRITES = compile_rewrites(
+REWRITES = compile_rewrites(
     # List markers, clock times, prices and numbered headings are not amounts.
     (r"^\W*\d+[.)] |^[^\w(]+", ""),
     (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
@@ -15,10 +15,10 @@ _REWRITES = compile_rewrites(
     # An alternative was not eaten: "milk (or oat milk)".
     (r" \(or [^()]{1,60}\)", ""),
     # Headings.
-    (rf"{_CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
-    (rf"{_CLAUSE_START}l ?[:=-] ", "lunch: "),
-    (rf"{_CLAUSE_START}d ?[:=-] |^tea: ", "dinner: "),
-    (rf"{_CLAUSE_START}s\d? ?[:=-] ", "snack: "),
+    (rf"{CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
+    (rf"{CLAUSE_START}l ?[:=-] ", "lunch: "),
+    (rf"{CLAUSE_START}d ?[:=-] |^tea: ", "dinner: "),
+    (rf"{CLAUSE_START}s\d? ?[:=-] ", "snack: "),
     (r"\bfor tea\b", "for dinner"),
     (r"(?<=left)((?: ?overs?)?) from (?:lunch|dinner)\b", r"\1"),
     (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
@@ -55,4 +55,4 @@ _REWRITES = compile_rewrites(
 
 
 def expand_shorthand(line: str) -> str:
-    return apply_rewrites(line, _REWRITES)
+    return apply_rewrites(line, REWRITES)

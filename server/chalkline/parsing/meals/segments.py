@@ -10,8 +10,8 @@ SEPARATOR_KINDS = (*PUNCTUATION_KINDS, "AND", "WITH", "ASIDE", "NEGATION", "EATI
 AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
 # Longer than any real phrase. It keeps the time to rejoin fragments linear.
 MAX_PHRASE_TOKEN_COUNT = 40
-_CORRECTION_LOOKAHEAD = 6
-_MIXED_GROUPS = ("dish", "drink", "snack", "sweet")
+CORRECTION_LOOKAHEAD = 6
+MIXED_GROUPS = ("dish", "drink", "snack", "sweet")
 
 
 @dataclass
@@ -41,24 +41,24 @@ def has_kind(tokens: list[Token], *kinds: str) -> bool:
 def split_segments(tokens: list[Token]) -> list[Segment]:
     """Return the segments of `tokens`, without the negated ones."""
     segments = [Segment("STOP")]
-    tokens = _remove_brackets(tokens)
+    tokens = remove_brackets(tokens)
     for index, token in enumerate(tokens):
         current = segments[-1]
         if token.kind == "CORRECTION":
-            _retract_food(segments, tokens[index + 1 : index + _CORRECTION_LOOKAHEAD])
+            retract_food(segments, tokens[index + 1 : index + CORRECTION_LOOKAHEAD])
         elif token.kind in SEPARATOR_KINDS:
-            if current.tokens or not _is_outranked(token.kind, current.separator):
+            if current.tokens or not is_outranked(token.kind, current.separator):
                 segments.append(Segment(token.kind))
         elif token.kind == "MEAL" and current.has("FOOD", "NUTRIENT") and token is not tokens[-1]:
             segments.append(Segment("STOP", [token]))
         else:
             current.tokens.append(token)
-    return _join_fragments(
+    return join_fragments(
         [segment for segment in segments if segment.tokens and segment.separator != "NEGATION"]
     )
 
 
-def _retract_food(segments: list[Segment], following: list[Token]) -> None:
+def retract_food(segments: list[Segment], following: list[Token]) -> None:
     """Remove the "a latte" of "a latte, no wait a mocha", if `following` has its replacement."""
     if not has_kind(following, "FOOD") or has_kind(following, "PLAIN", "REMARK"):
         return
@@ -67,7 +67,7 @@ def _retract_food(segments: list[Segment], following: list[Token]) -> None:
     segments[-1].tokens = [token for token in segments[-1].tokens if token.kind == "MEAL"]
 
 
-def _is_outranked(separator: str, previous_separator: str) -> bool:
+def is_outranked(separator: str, previous_separator: str) -> bool:
     """Return whether the first of two adjacent separators applies: "didn't eat", "and for"."""
     is_negated_verb = previous_separator == "NEGATION" and separator in ("EATING", "HAVING")
     return is_negated_verb or (
@@ -75,7 +75,7 @@ def _is_outranked(separator: str, previous_separator: str) -> bool:
     )
 
 
-def _remove_brackets(tokens: list[Token]) -> list[Token]:
+def remove_brackets(tokens: list[Token]) -> list[Token]:
     result: list[Token] = []
     open_index = None
     for token in tokens:
@@ -85,12 +85,12 @@ def _remove_brackets(tokens: list[Token]) -> list[Token]:
             result.append(token)
         elif open_index is not None:
             start = max(0, open_index - 1)
-            result[start:] = _inline_brackets(result[start:open_index], result[open_index:])
+            result[start:] = inline_brackets(result[start:open_index], result[open_index:])
             open_index = None
     return result
 
 
-def _inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
+def inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
     """Return the token before a bracket, if any, followed by the bracket's `content`."""
     comma = Token("COMMA", ",", ",")
     if not has_kind(content, "FOOD"):
@@ -103,27 +103,27 @@ def _inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]
         # Another name, as in "minced beef (beef patty)", or a type: "yogurt (strawberry)".
         is_synonym = not set(previous[0].key.split()).isdisjoint(content[-1].key.split())
         return previous if is_synonym and " " in previous[0].key else [*content, *previous]
-    if _lists_ingredients(previous, content):
+    if lists_ingredients(previous, content):
         return [*previous, comma]
     return [*previous, Token("COLON", ":", ":"), *content, comma]
 
 
-def _lists_ingredients(previous: list[Token], content: list[Token]) -> bool:
+def lists_ingredients(previous: list[Token], content: list[Token]) -> bool:
     """Return whether a bracket only says what a mixed food contains: "trail mix (nuts, dates)"."""
     food = COMMON_FOODS_BY_KEY.get(previous[0].key) if previous else None
-    is_mixed = food is not None and food.group in _MIXED_GROUPS
+    is_mixed = food is not None and food.group in MIXED_GROUPS
     is_addition = content[0].kind in ("AND", "WITH")
     return is_mixed and not is_addition and not has_kind(content, "NUMBER", "UNIT")
 
 
-def _join_fragments(segments: list[Segment]) -> list[Segment]:
+def join_fragments(segments: list[Segment]) -> list[Segment]:
     """Rejoin the parts of one phrase: "skyr, 150g, 95 kcal", "a pizza, ate half", "2 - eggs"."""
     joined: list[Segment] = []
     for segment in segments:
         if (
             joined
             and len(joined[-1].tokens) < MAX_PHRASE_TOKEN_COUNT
-            and _is_continuation(joined[-1], segment)
+            and is_continuation(joined[-1], segment)
         ):
             joined[-1].tokens += segment.tokens
             joined[-1].has_detached_figures |= segment.separator == "COLON"
@@ -132,18 +132,18 @@ def _join_fragments(segments: list[Segment]) -> list[Segment]:
     return joined
 
 
-def _is_fragment(segment: Segment) -> bool:
+def is_fragment(segment: Segment) -> bool:
     return not segment.has("FOOD", "UNKNOWN", "PLAIN", "MEAL", "REMARK", "TOTAL", "IDIOM")
 
 
-def _is_continuation(previous: Segment, segment: Segment) -> bool:
+def is_continuation(previous: Segment, segment: Segment) -> bool:
     if previous.has("REMARK") and previous.has("FOOD") and segment.separator in ("AND", "WITH"):
         return True  # "craving pizza and beer"
-    if _is_fragment(segment):
+    if is_fragment(segment):
         is_detail = segment.separator in (*PUNCTUATION_KINDS, "EATING", "HAVING")
         return segment.has("NUTRIENT") or (is_detail and not segment.has("COPULA"))
     return (
         segment.separator in PUNCTUATION_KINDS
-        and _is_fragment(previous)
+        and is_fragment(previous)
         and not previous.has("NUTRIENT")
     )

@@ -15,17 +15,17 @@ from chalkline.parsing.meals.words import (
     is_plural,
     normalize_words,
 )
-from chalkline.parsing.numbers import NUMBER
-from chalkline.parsing.spelling import COMMON_WORDS, correct_word
+from chalkline.parsing.text.numbers import NUMBER
+from chalkline.parsing.text.spelling import COMMON_WORDS, correct_word
 from chalkline.parsing.vocabulary import read_words
 
 MAX_PHRASE_WORD_COUNT = 6
 
-_AMOUNT = rf"(?:\d+ )?\d/[2-8](?!\d)|{NUMBER}(?:-{NUMBER})?"
-_AMOUNT_PATTERN = re.compile(_AMOUNT)
-_TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{_AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|•+.;!?()\[\]@]")
+AMOUNT = rf"(?:\d+ )?\d/[2-8](?!\d)|{NUMBER}(?:-{NUMBER})?"
+AMOUNT_PATTERN = re.compile(AMOUNT)
+TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|•+.;!?()\[\]@]")
 
-_KINDS_BY_KEY = {
+KINDS_BY_KEY = {
     **dict.fromkeys(",/|•", "COMMA"),
     **dict.fromkeys(":=-", "COLON"),
     **dict.fromkeys(".;!?", "STOP"),
@@ -37,11 +37,11 @@ _KINDS_BY_KEY = {
     **dict.fromkeys(vocabulary.SIZES, "SIZE"),
     **dict.fromkeys(vocabulary.MEAL_TYPES, "MEAL"),
 }
-_KNOWN_KEYS = frozenset(word for key in _KINDS_BY_KEY for word in key.split())
-_PLAIN_KEYS = frozenset(
+KNOWN_KEYS = frozenset(word for key in KINDS_BY_KEY for word in key.split())
+PLAIN_KEYS = frozenset(
     map(build_food_key, COMMON_WORDS | read_words("people.txt") | read_words("non_food_words.txt"))
 )
-_SPELLINGS = frozenset(
+SPELLINGS = frozenset(
     WORD_PATTERN.findall(fold_text(" ".join(name for food in COMMON_FOODS for name in food.names)))
 ).union(vocabulary.UNITS, vocabulary.MEAL_TYPES.values(), ["calories"])
 
@@ -69,15 +69,15 @@ def tokenize_line(
     """Tag `line`. `food_names` are the user's foods, and `food_words` are never corrected."""
     user_words = {word for name in food_names for word in name.split()}
     texts = [
-        text if (key := build_food_key(text)) in food_words or key in user_words else _correct(text)
-        for text in _TOKEN_PATTERN.findall(expand_shorthand(line))
+        text if (key := build_food_key(text)) in food_words or key in user_words else correct(text)
+        for text in TOKEN_PATTERN.findall(expand_shorthand(line))
     ]
-    tokens = _match_phrases(normalize_words(texts), food_names)
+    tokens = match_phrases(normalize_words(texts), food_names)
     tokens = [token for token in tokens if token.kind != "FILLER"]
-    return _tag_nutrients(_drop_unit_adjectives(tokens))
+    return tag_nutrients(drop_unit_adjectives(tokens))
 
 
-def _drop_unit_adjectives(tokens: list[Token]) -> list[Token]:
+def drop_unit_adjectives(tokens: list[Token]) -> list[Token]:
     """Drop the unknown word of "2 wonky slices of bread", which would be read as a food."""
     kinds = [token.kind for token in tokens]
     return [
@@ -87,39 +87,39 @@ def _drop_unit_adjectives(tokens: list[Token]) -> list[Token]:
     ]
 
 
-def _correct(text: str) -> str:
+def correct(text: str) -> str:
     key = build_food_key(text)
-    if key in _KNOWN_KEYS or key in _PLAIN_KEYS or key in vocabulary.NUTRIENTS:
+    if key in KNOWN_KEYS or key in PLAIN_KEYS or key in vocabulary.NUTRIENTS:
         return text
-    if is_plural(text) and (singular := correct_word(text[:-1], _SPELLINGS)) != text[:-1]:
+    if is_plural(text) and (singular := correct_word(text[:-1], SPELLINGS)) != text[:-1]:
         return singular if singular.endswith("s") else f"{singular}s"
-    return correct_word(text, _SPELLINGS)
+    return correct_word(text, SPELLINGS)
 
 
-def _match_phrases(words: list[Word], food_names: frozenset[str]) -> list[Token]:
+def match_phrases(words: list[Word], food_names: frozenset[str]) -> list[Token]:
     """Take the longest known phrase from the right, since a name ends with its head noun."""
     tokens = []
     end = len(words)
     while end:
         for start in range(max(0, end - MAX_PHRASE_WORD_COUNT), end):
             key = " ".join(word.key for word in words[start:end])
-            if kind := "FOOD" if key in food_names else _KINDS_BY_KEY.get(key):
+            if kind := "FOOD" if key in food_names else KINDS_BY_KEY.get(key):
                 break
         text = " ".join(word.text for word in words[start:end])
-        tokens.append(Token(kind or _classify_word(text, key), text, key))
+        tokens.append(Token(kind or classify_word(text, key), text, key))
         end = start
     return tokens[::-1]
 
 
-def _classify_word(text: str, key: str) -> str:
+def classify_word(text: str, key: str) -> str:
     if text.endswith("%"):
         return "DESCRIPTOR"
-    if _AMOUNT_PATTERN.fullmatch(text):
+    if AMOUNT_PATTERN.fullmatch(text):
         return "NUMBER"
-    return "PLAIN" if key in _PLAIN_KEYS or len(key) < 3 else "UNKNOWN"
+    return "PLAIN" if key in PLAIN_KEYS or len(key) < 3 else "UNKNOWN"
 
 
-def _tag_nutrients(tokens: list[Token]) -> list[Token]:
+def tag_nutrients(tokens: list[Token]) -> list[Token]:
     """Tag "protein", "kcal" and the like as nutrients where they label a number."""
     keys = {token.key for token in tokens}
     # On their own, "1 c" is a cup and "5 g sugar" is a food.
@@ -130,13 +130,13 @@ def _tag_nutrients(tokens: list[Token]) -> list[Token]:
         labels.discard("sugar")
     return [
         replace(token, kind="NUTRIENT")
-        if token.key in labels and _is_beside_number(tokens, index)
+        if token.key in labels and is_beside_number(tokens, index)
         else token
         for index, token in enumerate(tokens)
     ]
 
 
-def _is_beside_number(tokens: list[Token], index: int) -> bool:
+def is_beside_number(tokens: list[Token], index: int) -> bool:
     before = [
         token for token in tokens[max(0, index - 2) : index] if token.key not in ("g", "gram")
     ]

@@ -8,7 +8,7 @@ from chalkline.parsing.commands.memory import MAX_FACT_LENGTH, ForgetFact, ListF
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.conversation.phrases import simplify_text
 from chalkline.parsing.memory.facts import BODY_AREAS, DIETS, classify_fact, find_subjects
-from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.text.numbers import has_digit
 
 LIST_PATTERN = re.compile(r"what (do )?you (remember|know)( about me)?$")
 REMEMBER_PATTERN = re.compile(r"(?:please )?(?:remember|keep in mind)(?: that|:|,)? (?!to )(.+)")

@@ -3,11 +3,11 @@
 import re
 
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.normalize import normalize_text
 from chalkline.parsing.questions import cues
 from chalkline.parsing.questions.lexicon import clean_text
 from chalkline.parsing.questions.question import OPTIONAL_KINDS, SUBJECT_KINDS, Question, Term
 from chalkline.parsing.questions.terms import read_terms
+from chalkline.parsing.text.normalize import normalize_text
 
 MEASURE_KINDS = ("weight", "workout", "lift", "volume", "sets", "eat", "distance")
 # A new term replaces the earlier question's terms of the same group.
@@ -18,43 +18,43 @@ KIND_GROUPS = (
     {"unit"},
     {*SUBJECT_KINDS, "weight", "meal_time"},
 )
-_OPENING = re.compile(r"(?:and|what about|how about|in(?= \w+$))\b")
-_DATE_REQUEST = re.compile(r"(?:and )?when was (?:that|it)")
-_PRONOUN = re.compile(r"\b(?:it|that)\b")
+OPENING = re.compile(r"(?:and|what about|how about|in(?= \w+$))\b")
+DATE_REQUEST = re.compile(r"(?:and )?when was (?:that|it)")
+PRONOUN = re.compile(r"\b(?:it|that)\b")
 
 
 def is_continuation(cleaned_text: str, terms: list[Term]) -> bool:
-    if _DATE_REQUEST.fullmatch(cleaned_text):
+    if DATE_REQUEST.fullmatch(cleaned_text):
         return True
     kinds = {term.kind for term in terms} - OPTIONAL_KINDS
-    return bool(_OPENING.match(cleaned_text) and kinds and kinds <= set().union(*KIND_GROUPS))
+    return bool(OPENING.match(cleaned_text) and kinds and kinds <= set().union(*KIND_GROUPS))
 
 
 def merge_with_previous(terms: list[Term], context: ParseContext) -> list[Term]:
     """Return `terms` with the rest of the question that they continue, or none if there is none."""
-    merged = _merge_terms([], terms, skipped_kinds=OPTIONAL_KINDS)
+    merged = merge_terms([], terms, skipped_kinds=OPTIONAL_KINDS)
     for text in map(normalize_text, context.list_previous_texts()):
         cleaned_text = clean_text(text[: cues.MAX_SENTENCE_LENGTH], context)
         earlier_terms = read_terms(cleaned_text, context)
         if is_continuation(cleaned_text, earlier_terms):
-            merged = _merge_terms(merged, earlier_terms, skipped_kinds=OPTIONAL_KINDS)
+            merged = merge_terms(merged, earlier_terms, skipped_kinds=OPTIONAL_KINDS)
             continue
         question = Question(earlier_terms, context)
-        if question.has("chart") and _needs_subject(cleaned_text, question):
+        if question.has("chart") and needs_subject(cleaned_text, question):
             continue
         is_query = cues.is_asked(text, cleaned_text) or cues.is_keyword_query(
             cleaned_text, question
         )
         # A forecast has no version for "and last week?".
         is_query &= not (question.has("future") and Question(terms, context).has("period"))
-        return _merge_terms(merged, earlier_terms, skipped_kinds=frozenset()) if is_query else []
+        return merge_terms(merged, earlier_terms, skipped_kinds=frozenset()) if is_query else []
     return []
 
 
 def resolve_pronoun(cleaned_text: str, terms: list[Term], context: ParseContext) -> list[Term]:
     """Add the subject of "chart it" and of "how does that compare to last time?" to `terms`."""
     question = Question(terms, context)
-    if not _needs_subject(cleaned_text, question):
+    if not needs_subject(cleaned_text, question):
         return terms
     if question.has("chart", "dashboard"):
         kinds = (*SUBJECT_KINDS, *MEASURE_KINDS)
@@ -64,11 +64,11 @@ def resolve_pronoun(cleaned_text: str, terms: list[Term], context: ParseContext)
     return terms
 
 
-def _needs_subject(cleaned_text: str, question: Question) -> bool:
-    return bool(_PRONOUN.search(cleaned_text)) and not question.has(*SUBJECT_KINDS, *MEASURE_KINDS)
+def needs_subject(cleaned_text: str, question: Question) -> bool:
+    return bool(PRONOUN.search(cleaned_text)) and not question.has(*SUBJECT_KINDS, *MEASURE_KINDS)
 
 
-def _merge_terms(
+def merge_terms(
     newer_terms: list[Term], earlier_terms: list[Term], skipped_kinds: frozenset[str]
 ) -> list[Term]:
     newer_kinds = {term.kind for term in newer_terms}

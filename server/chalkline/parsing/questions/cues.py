@@ -2,8 +2,8 @@
 
 import re
 
-from chalkline.parsing.numbers import has_digit
 from chalkline.parsing.questions.question import Question
+from chalkline.parsing.text.numbers import has_digit
 
 MAX_SENTENCE_LENGTH = 300
 # With no question word, one of these still makes a query: "bench pr", "avg sleep last week".
@@ -21,15 +21,15 @@ NUMERIC_KEYWORDS = (
 )
 BARE_QUERIES = ("weight", "calories", "protein", "macros", "sleep", "steps", "goals", "progress")
 
-_PREAMBLE = (
+PREAMBLE = (
     r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick (?:question|1)|btw|now|um|just) )*"
 )
-_INTERROGATIVE = re.compile(
-    rf"{_PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? )|how|when(?! i )|why|which|where"
+INTERROGATIVE = re.compile(
+    rf"{PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? )|how|when(?! i )|why|which|where"
     r"|(?:is|are|has|does|was) (?:my|there|it|the)|(?:did|do|have|am|was|should|will|can) i)\b"
 )
-_REQUEST = re.compile(
-    rf"^{_PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
+REQUEST = re.compile(
+    rf"^{PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
     r"|recommend|check|(?:can|could|would|do) you"
     r"|remind me (?:what|when|how|of my last)|(?:i )?need my)\b"
     r"|^(?:the )?(?:last|first) time i \D+$"
@@ -39,44 +39,44 @@ _REQUEST = re.compile(
     r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am|should) (?:i|my|the)\b"
     r"|\b(?:ask(?:ed|ing)|forg[eo]t|remember) (?:what|when|how)\b|\bwhat (?:do|would) you\b"
 )
-_STATEMENT = re.compile(
+STATEMENT = re.compile(
     r"my \w+ (?:is|was|are|feels|felt) (?!what|how)"
     r"|(?:i|just|new|had|ate|did|went|ran|hit|got|slept|felt|feeling|no|(?!estimated|predicted|projected|combined|need)\w+ed)\b"
 )
-_GOAL_NOUN = "(?:goal|target|limit|budget)"
-_GOAL = re.compile(
+GOAL_NOUN = "(?:goal|target|limit|budget)"
+GOAL = re.compile(
     r"\b(?:aim(?:ing)? (?:for|to|at)|(?:want|would like|trying) to(?! know| see)|wanna)\b"
-    rf"|\b{_GOAL_NOUN}(?: weight)? (?:(?:is|of|to|at|should be)\b|\d)"
-    rf"|^{_PREAMBLE}(?:(?:new )?{_GOAL_NOUN}|keep|cap)\b"
+    rf"|\b{GOAL_NOUN}(?: weight)? (?:(?:is|of|to|at|should be)\b|\d)"
+    rf"|^{PREAMBLE}(?:(?:new )?{GOAL_NOUN}|keep|cap)\b"
     r"|\b(?:set|change|update|make|add|lower|raise|pause|stop|remove|delete|cancel|resume) "
-    rf".*\b{_GOAL_NOUN}"
+    rf".*\b{GOAL_NOUN}"
     r"|^set (?:my )?(?:daily )?(?:calories|protein|carbs|fat) (?:to|at) "
 )
 
 
 def is_interrogative(cleaned_text: str) -> bool:
-    return _INTERROGATIVE.match(cleaned_text) is not None
+    return INTERROGATIVE.match(cleaned_text) is not None
 
 
 def is_goal_request(cleaned_text: str) -> bool:
     is_report = re.match(r"(?:i )?(?:hit|met|missed|reached|smashed)\b", cleaned_text)
-    return bool(_GOAL.search(cleaned_text)) and not is_interrogative(cleaned_text) and not is_report
+    return bool(GOAL.search(cleaned_text)) and not is_interrogative(cleaned_text) and not is_report
 
 
 def is_asked(text: str, cleaned_text: str) -> bool:
-    has_cue = is_interrogative(cleaned_text) or _REQUEST.search(cleaned_text) is not None
+    has_cue = is_interrogative(cleaned_text) or REQUEST.search(cleaned_text) is not None
     return has_cue or text.endswith("?")
 
 
 def is_only_question(text: str, cleaned_text: str) -> bool:
     """Return whether the sentence is a question with nothing in it that could be an entry."""
-    is_fragment = not has_digit(text) and not _STATEMENT.match(cleaned_text)
+    is_fragment = not has_digit(text) and not STATEMENT.match(cleaned_text)
     return is_interrogative(cleaned_text) or (text.endswith("?") and is_fragment)
 
 
 def is_keyword_query(cleaned_text: str, question: Question) -> bool:
     """Tell "protein yesterday" from notes such as "meditated yesterday" and "protein 150"."""
-    if _STATEMENT.match(cleaned_text) or question.has("food", "add", "intent"):
+    if STATEMENT.match(cleaned_text) or question.has("food", "add", "intent"):
         return False
     if question.has("quantity", "rep_count"):
         return cleaned_text.startswith(NUMERIC_KEYWORDS) or cleaned_text.endswith(("rm", "k pb"))

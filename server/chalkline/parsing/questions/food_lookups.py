@@ -9,23 +9,23 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals.parser import parse_meals
 from chalkline.parsing.questions.periods import extract_periods
 
-_NUTRIENT_QUESTION = (
+NUTRIENT_QUESTION = (
     r"(?:how (?:many|much) |what(?:'?s| is| are) the )?"
     r"(?:calories|k?cals?|protein|carbs|fat|macros)"
 )
-_LOOKUP = re.compile(
-    rf"{_NUTRIENT_QUESTION} (?:(?:is |are )?(?:there )?in (?P<food>.+?)"
+LOOKUP = re.compile(
+    rf"{NUTRIENT_QUESTION} (?:(?:is |are )?(?:there )?in (?P<food>.+?)"
     r"|(?:does|do) (?P<subject>.+) have)\??"
 )
-_LAST_MEAL_LOOKUP = re.compile(rf"{_NUTRIENT_QUESTION} (?:(?:is|was|were|are|in) )+(?:that|it)\??")
-_LOGBOOK_WORD = re.compile(r"\b(?:i|my|that|total|breakfast|lunch|dinner|meals?|day|week)\b")
+LAST_MEAL_LOOKUP = re.compile(rf"{NUTRIENT_QUESTION} (?:(?:is|was|were|are|in) )+(?:that|it)\??")
+LOGBOOK_WORD = re.compile(r"\b(?:i|my|that|total|breakfast|lunch|dinner|meals?|day|week)\b")
 
 
 def parse_food_lookup(text: str, context: ParseContext) -> Sequence[Command]:
-    if _LAST_MEAL_LOOKUP.fullmatch(text) and context.last_entry_kind == "meal":
+    if LAST_MEAL_LOOKUP.fullmatch(text) and context.last_entry_kind == "meal":
         return [LookUpFood()]
-    match = _LOOKUP.fullmatch(text)
-    if match is None or _LOGBOOK_WORD.search(text) or extract_periods(text, context.today)[0]:
+    match = LOOKUP.fullmatch(text)
+    if match is None or LOGBOOK_WORD.search(text) or extract_periods(text, context.today)[0]:
         return []
     meals = parse_meals(match["food"] or match["subject"], None, context).commands
     items = [item for meal in meals if isinstance(meal, LogMeal) for item in meal.items]

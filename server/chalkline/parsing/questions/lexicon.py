@@ -4,13 +4,13 @@ import re
 from functools import cache
 
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.dates import MONTHS, WEEKDAYS
-from chalkline.parsing.exercises import list_exercises
+from chalkline.parsing.exercises.names import list_exercises
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import stem_word
-from chalkline.parsing.phrases import compile_phrases
 from chalkline.parsing.questions.question import Term
-from chalkline.parsing.spelling import correct_word
+from chalkline.parsing.temporal.dates import MONTHS, WEEKDAYS
+from chalkline.parsing.text.phrases import compile_phrases
+from chalkline.parsing.text.spelling import correct_word
 from chalkline.parsing.vocabulary import read_rows, read_words, split_cell
 
 FILLER_WORDS = read_words("question_fillers.txt")
@@ -27,29 +27,29 @@ COMMON_METRIC_KEYS = {
     for phrase in split_cell(row["phrases"])
 }
 
-_REPLACEMENTS = {
+REPLACEMENTS = {
     word: row["replacement"]
     for row in read_rows("question_spellings.csv")
     for word in split_cell(row["words"])
 }
-_REPLACED_WORD = compile_phrases(_REPLACEMENTS)
-_PUNCTUATION = re.compile(r"'s\b|[^\w\s./:%+&-]|(?<!\d)[./:-]|[./:-](?!\d)")
-_INFLECTION = re.compile(r"(?<=\w{3})(?:ing|ions?|ed|es|e|s)$")
-_PERIOD_WORDS = ("today", "yesterday", "since", "past", "year", "fortnight", "christmas", "before")
-_QUESTION_WORDS = FILLER_WORDS.union(
-    MONTHS, WEEKDAYS, _PERIOD_WORDS, *map(str.split, TERMS_BY_PHRASE)
+REPLACED_WORD = compile_phrases(REPLACEMENTS)
+PUNCTUATION = re.compile(r"'s\b|[^\w\s./:%+&-]|(?<!\d)[./:-]|[./:-](?!\d)")
+INFLECTION = re.compile(r"(?<=\w{3})(?:ing|ions?|ed|es|e|s)$")
+PERIOD_WORDS = ("today", "yesterday", "since", "past", "year", "fortnight", "christmas", "before")
+QUESTION_WORDS = FILLER_WORDS.union(
+    MONTHS, WEEKDAYS, PERIOD_WORDS, *map(str.split, TERMS_BY_PHRASE)
 )
 
 
 def clean_text(text: str, context: ParseContext) -> str:
     """Return normalized `text` without punctuation, contractions, abbreviations and typos."""
     text = re.sub(r"(?<=\w)/(?=[a-z])", " /", text)
-    text = _REPLACED_WORD.sub(lambda match: _REPLACEMENTS[match[1]], text)
+    text = REPLACED_WORD.sub(lambda match: REPLACEMENTS[match[1]], text)
     own_names = [*context.habit_keys, *(metric.key for metric in context.custom_metrics)]
-    vocabulary = _QUESTION_WORDS.union(*(name.split("_") for name in own_names))
-    words = _PUNCTUATION.sub(" ", text).split()
+    vocabulary = QUESTION_WORDS.union(*(name.split("_") for name in own_names))
+    words = PUNCTUATION.sub(" ", text).split()
     return " ".join(
-        word if stem_word(word) in _list_name_stems() else correct_word(word, vocabulary)
+        word if stem_word(word) in list_name_stems() else correct_word(word, vocabulary)
         for word in words
     )
 
@@ -60,14 +60,14 @@ def list_food_stems() -> frozenset[str]:
 
 
 @cache
-def _list_name_stems() -> frozenset[str]:
+def list_name_stems() -> frozenset[str]:
     names = " ".join(name for item in list_exercises() for name in (item.name, *item.aliases))
     return list_food_stems().union(map(stem_word, re.split("[ -]", names)))
 
 
 def build_stem_key(phrase: str) -> str:
     """Return one key for "meditate", "meditated" and "meditation"."""
-    return " ".join(_INFLECTION.sub("", word) for word in re.split("[ _]", phrase.lower()))
+    return " ".join(INFLECTION.sub("", word) for word in re.split("[ _]", phrase.lower()))
 
 
 def index_own_metrics(context: ParseContext) -> dict[str, str]:

@@ -9,11 +9,11 @@ from chalkline.parsing.questions.terms import read_terms
 # A remark with one of these may narrow the question: "I was ill in May, how did I sleep?".
 QUALIFIER_KINDS = ("period", "selected_days", "condition")
 
-_LEADING_REMARK = re.compile(
+LEADING_REMARK = re.compile(
     r"(?!(?:on|in|at|for|during|while|when|if|after|before|since|apart|except|\w+cluding)\b)"
     r"(?!what|how|which|why).+? (?=(?:what|how|which|why|when (?!i\b))\b)"
 )
-_TRAILING_REMARK = re.compile(
+TRAILING_REMARK = re.compile(
     r" (?:because|cause|cos|cuz|so (?:that )?i|asking"
     r"|(?<!when )(?<!days )i (?:forg[eo]t|can not remember|lost track|feel like|think|swear))\b.*"
 )
@@ -21,9 +21,9 @@ _TRAILING_REMARK = re.compile(
 
 def read_main_clause(cleaned_text: str, context: ParseContext) -> list[Term]:
     """Return the terms of the question alone, or none if no remark can safely be left out."""
-    leading = _LEADING_REMARK.match(cleaned_text)
+    leading = LEADING_REMARK.match(cleaned_text)
     start = leading.end() if leading else 0
-    trailing = _TRAILING_REMARK.search(cleaned_text, start)
+    trailing = TRAILING_REMARK.search(cleaned_text, start)
     end = trailing.start() if trailing else len(cleaned_text)
     remark_terms = read_terms(f"{cleaned_text[:start]} | {cleaned_text[end:]}", context)
     terms = read_terms(cleaned_text[start:end], context)

@@ -7,25 +7,26 @@ from dataclasses import dataclass, replace
 from datetime import date
 
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
-from chalkline.parsing.dates import find_dates
-from chalkline.parsing.questions.calendar import ONE_DAY, get_calendar_range
 from chalkline.parsing.questions.period_notations import MONTH_NAME, NOTATIONS
 from chalkline.parsing.questions.question import Term
+from chalkline.parsing.temporal.calendar import ONE_DAY, get_calendar_range
+from chalkline.parsing.temporal.dates import find_dates
+from chalkline.parsing.text.spans import remove_overlaps
 
-_DAY = r"\d\d?(?:st|nd|rd|th)?"
-_RANGE_WORD = "to|until|till|through|thru"
+DAY = r"\d\d?(?:st|nd|rd|th)?"
+RANGE_WORD = "to|until|till|through|thru"
 # "1 to 15 december" and "december 1-15" name their month once.
-_DAY_RANGE = rf"(?P<first>{_DAY})(?:-| (?:{_RANGE_WORD}|(?P<and>and)) (?:the )?)(?P<last>{_DAY})\b"
-_SHARED_MONTHS = [
-    re.compile(rf"\b{_DAY_RANGE} (?:of )?(?P<month>{MONTH_NAME})\b"),
-    re.compile(rf"\b(?P<month>{MONTH_NAME}) {_DAY_RANGE}(?! (?:{MONTH_NAME}))"),
+DAY_RANGE = rf"(?P<first>{DAY})(?:-| (?:{RANGE_WORD}|(?P<and>and)) (?:the )?)(?P<last>{DAY})\b"
+SHARED_MONTHS = [
+    re.compile(rf"\b{DAY_RANGE} (?:of )?(?P<month>{MONTH_NAME})\b"),
+    re.compile(rf"\b(?P<month>{MONTH_NAME}) {DAY_RANGE}(?! (?:{MONTH_NAME}))"),
 ]
-_PREPOSITION = re.compile(
+PREPOSITION = re.compile(
     r"\b(since|before|after|until|up to|between|over|within|week of|week starting)(?: the)? $"
 )
-_OVER_GOAL = r"\b(?:(?:was|am) i|go|went|gone) over $"
-_DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)(?:s ago)?\b")
-_DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
+OVER_GOAL = r"\b(?:(?:was|am) i|go|went|gone) over $"
+DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)(?:s ago)?\b")
+DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
 
 
 @dataclass(frozen=True)
@@ -44,40 +45,35 @@ class PeriodMention:
 @dataclass(frozen=True)
 class PeriodMatch:
     mention: PeriodMention
-    start_index: int
-    end_index: int
+    start: int
+    end: int
 
 
 def extract_periods(text: str, today: date) -> tuple[list[Term], str]:
     """Return the `period` and `day_part` terms of `text`, and the text that remains."""
-    for pattern in _SHARED_MONTHS:
-        text = pattern.sub(_repeat_month, text)
+    for pattern in SHARED_MONTHS:
+        text = pattern.sub(repeat_month, text)
     terms, remainder, index = [], "", 0
-    for joined_match in _join_ranges(text, _find_periods(text, today)):
-        match = _apply_preposition(text, joined_match, today)
+    for joined_match in join_ranges(text, find_periods(text, today)):
+        match = apply_preposition(text, joined_match, today)
         terms.append(Term("period", match.mention))
-        if day_part := _DAY_PART.search(text, match.start_index, match.end_index):
+        if day_part := DAY_PART.search(text, match.start, match.end):
             terms.append(Term("day_part", day_part[1]))
-        remainder += f"{text[index : match.start_index]} | "
-        index = match.end_index
+        remainder += f"{text[index : match.start]} | "
+        index = match.end
     return terms, remainder + text[index:]
 
 
-def _repeat_month(match: re.Match[str]) -> str:
+def repeat_month(match: re.Match[str]) -> str:
     month = match["month"]
     return f"{match['first']} {month} {match['and'] or 'to'} {match['last']} {month}"
 
 
-def _find_periods(text: str, today: date) -> list[PeriodMatch]:
-    matches: list[PeriodMatch] = []
-    candidates = _match_notations(text, today)
-    for match in sorted(candidates, key=lambda item: (item.start_index, -item.end_index)):
-        if not matches or match.start_index >= matches[-1].end_index:
-            matches.append(match)
-    return matches
+def find_periods(text: str, today: date) -> list[PeriodMatch]:
+    return remove_overlaps(match_notations(text, today))
 
 
-def _match_notations(text: str, today: date) -> Iterator[PeriodMatch]:
+def match_notations(text: str, today: date) -> Iterator[PeriodMatch]:
     for pattern, resolve_range in NOTATIONS:
         for match in pattern.finditer(text):
             unit = match["unit"] if match[0].endswith((" ago", " back")) else ""
@@ -89,33 +85,33 @@ def _match_notations(text: str, today: date) -> Iterator[PeriodMatch]:
                 )
     # `find_dates` includes a leading "on", which would outrank "monday last week".
     for day in find_dates(re.sub(r"\bon (?=\w+day\b)", "   ", text), today):
-        suffix = _DAY_PART_SUFFIX.match(text, day.end)
+        suffix = DAY_PART_SUFFIX.match(text, day.end)
         end_index = suffix.end() if suffix else day.end
         yield PeriodMatch(PeriodMention(day.value, day.value), day.start, end_index)
 
 
-def _join_ranges(text: str, matches: list[PeriodMatch]) -> list[PeriodMatch]:
+def join_ranges(text: str, matches: list[PeriodMatch]) -> list[PeriodMatch]:
     if len(matches) != 2 or "compar" in text:
         return matches
     first, last = matches
-    connector = text[first.end_index : last.start_index].strip()
-    is_between = connector == "and" and text[: first.start_index].endswith("between ")
-    is_range = re.fullmatch(_RANGE_WORD, connector) or (is_between and "differen" not in text)
+    connector = text[first.end : last.start].strip()
+    is_between = connector == "and" and text[: first.start].endswith("between ")
+    is_range = re.fullmatch(RANGE_WORD, connector) or (is_between and "differen" not in text)
     if not is_range or first.mention.end > last.mention.end:
         return matches
     endpoints = (first.mention, last.mention)
     mention = PeriodMention(first.mention.start, last.mention.end, endpoints=endpoints)
-    return [PeriodMatch(mention, first.start_index, last.end_index)]
+    return [PeriodMatch(mention, first.start, last.end)]
 
 
-def _apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatch:
+def apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatch:
     start, end = match.mention.start, match.mention.end
-    if open_end := re.match(rf" (?:{_RANGE_WORD}|and) now\b| onwards?\b", text[match.end_index :]):
-        end_index = match.end_index + open_end.end()
-        return PeriodMatch(PeriodMention(start, today), match.start_index, end_index)
-    preposition = _PREPOSITION.search(text, 0, match.start_index)
+    if open_end := re.match(rf" (?:{RANGE_WORD}|and) now\b| onwards?\b", text[match.end :]):
+        end_index = match.end + open_end.end()
+        return PeriodMatch(PeriodMention(start, today), match.start, end_index)
+    preposition = PREPOSITION.search(text, 0, match.start)
     # In "was I over last week?", "over" refers to the goal.
-    is_over_goal = re.search(r"\bover $" if start == end else _OVER_GOAL, text[: match.start_index])
+    is_over_goal = re.search(r"\bover $" if start == end else OVER_GOAL, text[: match.start])
     if is_over_goal or preposition is None or (preposition[1].startswith("week") and start != end):
         return match
     week = get_calendar_range("week", end)
@@ -129,4 +125,4 @@ def _apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatc
         "up to": PeriodMention(None, end),
     }
     mention = mentions.get(preposition[1], match.mention)
-    return replace(match, mention=mention, start_index=preposition.start())
+    return replace(match, mention=mention, start=preposition.start())

@@ -4,9 +4,9 @@ from datetime import date
 
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.questions import Period
-from chalkline.parsing.questions.calendar import UNIT_LENGTHS, get_calendar_range, get_rolling_range
 from chalkline.parsing.questions.periods import PeriodMention
 from chalkline.parsing.questions.question import Question
+from chalkline.parsing.temporal.calendar import UNIT_LENGTHS, get_calendar_range, get_rolling_range
 
 RECENT_DAY_COUNT = 14
 
@@ -15,7 +15,7 @@ def take_periods(question: Question, *, is_level: bool = False) -> list[Period]:
     """Return the periods named. For a level, "2 weeks ago" is that day rather than that week."""
     mentions = question.take_values("period")
     if mentions:
-        return [_build_period(mention, is_level=is_level) for mention in mentions]
+        return [build_period(mention, is_level=is_level) for mention in mentions]
     if question.take("all_time"):
         return [Period()]
     if question.has("recent"):
@@ -54,7 +54,7 @@ def count_days_until(mention: PeriodMention, today: date) -> int:
     return ((start if start > today else start + UNIT_LENGTHS["year"]) - today).days
 
 
-def _build_period(mention: PeriodMention, *, is_level: bool) -> Period:
+def build_period(mention: PeriodMention, *, is_level: bool) -> Period:
     if mention.unit and not is_level:
         whole_range = get_calendar_range(mention.unit, mention.end)
         return Period(start=whole_range.start, end=whole_range.end)

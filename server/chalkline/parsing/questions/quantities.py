@@ -4,33 +4,33 @@ import re
 from dataclasses import dataclass
 
 from chalkline.parsing.commands.questions import Comparator
-from chalkline.parsing.numbers import NUMBER
 from chalkline.parsing.questions.lexicon import TERMS_BY_PHRASE
 from chalkline.parsing.questions.question import Term
+from chalkline.parsing.text.numbers import NUMBER
 
-_PREFIXES: dict[Comparator, str] = {
+PREFIXES: dict[Comparator, str] = {
     "at_least": "at least|no less than|(?:a )?minimum(?: of)?",
     "at_most": "at most|no more than|not more than|up to|(?:a )?maximum of|a max of",
     "above": "over|above|past|exceed(?:ed)?|(?:more|greater|higher|longer|further|heavier) than",
     "below": "under|below|(?:less|fewer|lower|shorter|lighter) than|sub",
 }
-_SUFFIXES: dict[Comparator, str] = {
+SUFFIXES: dict[Comparator, str] = {
     "at_least": r"\+|plus|or (?:more|above|over|higher|better|heavier|longer)|minimum",
     "at_most": "or (?:less|below|under|lower|fewer|worse)",
 }
-_UNITS = {"k": "k", "g": "g", "grams": "g", "min": "min", "x": "", "/10": ""} | {
+UNITS = {"k": "k", "g": "g", "grams": "g", "min": "min", "x": "", "/10": ""} | {
     phrase: terms[0].value for phrase, terms in TERMS_BY_PHRASE.items() if terms[0].kind == "unit"
 }
-_SUFFIX = "|".join(_SUFFIXES.values())
-_QUANTITY = re.compile(
-    rf"(?<![\w.])(?:(?P<prefix>{'|'.join(_PREFIXES.values())}) )?(?P<value>{NUMBER})(?P<plus>\+)?"
-    rf"(?: ?(?P<unit>{'|'.join(_UNITS)}))?"
-    rf"(?:(?P<noun> [a-z]+)?? ?(?P<suffix>{_SUFFIX}))?(?![\w.:/])"
+SUFFIX = "|".join(SUFFIXES.values())
+QUANTITY = re.compile(
+    rf"(?<![\w.])(?:(?P<prefix>{'|'.join(PREFIXES.values())}) )?(?P<value>{NUMBER})(?P<plus>\+)?"
+    rf"(?: ?(?P<unit>{'|'.join(UNITS)}))?"
+    rf"(?:(?P<noun> [a-z]+)?? ?(?P<suffix>{SUFFIX}))?(?![\w.:/])"
 )
-_REP_COUNT = re.compile(
+REP_COUNT = re.compile(
     r"\b(\d+) ?(?:reps?|(rm))\b|\b(?:sets? of|for) (\d\d?)(?= *(?:$|\||on\b|in\b))"
 )
-_ITEM_COUNT = re.compile(r"\b(last|latest|first|top|previous|recent) (\d\d?)\b(?! ?(?:k|mi|rep))")
+ITEM_COUNT = re.compile(r"\b(last|latest|first|top|previous|recent) (\d\d?)\b(?! ?(?:k|mi|rep))")
 
 
 @dataclass(frozen=True)
@@ -52,20 +52,20 @@ class Quantity:
 
 def extract_quantities(text: str) -> tuple[list[Term], str]:
     """Return the `rep_count`, `item_count` and `quantity` terms, and the text that remains."""
-    terms = [Term("rep_count", int(match[1] or match[3])) for match in _REP_COUNT.finditer(text)]
-    text = _REP_COUNT.sub(lambda match: " | max " if match[2] else " | ", text)
-    terms += [Term("item_count", int(match[2])) for match in _ITEM_COUNT.finditer(text)]
-    text = _ITEM_COUNT.sub(r"\1 |", text)
-    terms += [Term("quantity", _read_quantity(match)) for match in _QUANTITY.finditer(text)]
-    return terms, _QUANTITY.sub(lambda match: f" | {match['noun'] or ''} ", text)
+    terms = [Term("rep_count", int(match[1] or match[3])) for match in REP_COUNT.finditer(text)]
+    text = REP_COUNT.sub(lambda match: " | max " if match[2] else " | ", text)
+    terms += [Term("item_count", int(match[2])) for match in ITEM_COUNT.finditer(text)]
+    text = ITEM_COUNT.sub(r"\1 |", text)
+    terms += [Term("quantity", read_quantity(match)) for match in QUANTITY.finditer(text)]
+    return terms, QUANTITY.sub(lambda match: f" | {match['noun'] or ''} ", text)
 
 
-def _read_quantity(match: re.Match[str]) -> Quantity:
-    comparator = _find_comparator(_PREFIXES, match["prefix"]) or _find_comparator(
-        _SUFFIXES, match["plus"] or match["suffix"]
+def read_quantity(match: re.Match[str]) -> Quantity:
+    comparator = find_comparator(PREFIXES, match["prefix"]) or find_comparator(
+        SUFFIXES, match["plus"] or match["suffix"]
     )
-    return Quantity(float(match["value"]), _UNITS.get(match["unit"], ""), comparator)
+    return Quantity(float(match["value"]), UNITS.get(match["unit"], ""), comparator)
 
 
-def _find_comparator(patterns: dict[Comparator, str], text: str | None) -> Comparator | None:
+def find_comparator(patterns: dict[Comparator, str], text: str | None) -> Comparator | None:
     return next((name for name, item in patterns.items() if re.fullmatch(item, text or "")), None)

@@ -9,7 +9,6 @@ from pydantic import ValidationError
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.phrases import remove_span
 from chalkline.parsing.questions import cues
 from chalkline.parsing.questions.continuations import (
     is_continuation,
@@ -34,6 +33,7 @@ from chalkline.parsing.questions.rules import (
 from chalkline.parsing.questions.subjects import take_metric_keys
 from chalkline.parsing.questions.terms import read_terms
 from chalkline.parsing.reminders.creation import has_reminder_cue
+from chalkline.parsing.text.phrases import remove_span
 
 Rule = Callable[[Question], Sequence[Command]]
 
@@ -67,12 +67,12 @@ QUESTION_RULES: tuple[Rule, ...] = (
     metrics.build_metric_queries,
 )
 
-_DEADLINE_CUE = re.compile(r"\b(?:by|in|within|before)\b")
-_TITLE = re.compile(
+DEADLINE_CUE = re.compile(r"\b(?:by|in|within|before)\b")
+TITLE = re.compile(
     r' (?:called|named|titled) "?(?P<title>.+?)"?(?= (?:with|for|showing|of|that) |[.?!]*$)'
 )
-_DESTINATION = re.compile(r" (?:to|on|onto|in) (?:my|the) (?:(?P<title>.+) )?(?=dashboard)")
-_SEARCH_TEXTS = (
+DESTINATION = re.compile(r" (?:to|on|onto|in) (?:my|the) (?:(?P<title>.+) )?(?=dashboard)")
+SEARCH_TEXTS = (
     re.compile(r'"([^"]+)"'),
     re.compile(
         r"\b(?:mention(?:s|ed|ing)?|(?:workouts|sessions|entries) with"
@@ -86,7 +86,7 @@ _SEARCH_TEXTS = (
 def parse_progress_request(text: str, context: ParseContext) -> Sequence[Command]:
     if len(text) > cues.MAX_SENTENCE_LENGTH:
         return []
-    return _parse_dashboard_request(text, context) or _parse_goal_request(text, context)
+    return parse_dashboard_request(text, context) or parse_goal_request(text, context)
 
 
 def parse_keyword_query(text: str, context: ParseContext) -> Sequence[Command]:
@@ -100,7 +100,7 @@ def parse_keyword_query(text: str, context: ParseContext) -> Sequence[Command]:
     is_query = cues.is_keyword_query(cleaned_text, Question(terms, context))
     if not is_query or is_continuation(cleaned_text, terms):
         return []
-    return _apply_rules(QUESTION_RULES, terms, context)
+    return apply_rules(QUESTION_RULES, terms, context)
 
 
 def parse_question(text: str, context: ParseContext) -> Sequence[Command]:
@@ -111,22 +111,22 @@ def parse_question(text: str, context: ParseContext) -> Sequence[Command]:
     terms = resolve_pronoun(cleaned_text, read_terms(cleaned_text, context), context)
     if commands := parse_food_lookup(text, context):
         return commands
-    if commands := _parse_continuation(text, cleaned_text, terms, context):
+    if commands := parse_continuation(text, cleaned_text, terms, context):
         return commands
     question = Question(terms, context)
     if not cues.is_asked(text, cleaned_text) and not question.has("chart"):
         return []
     commands = (
-        _apply_rules(QUESTION_RULES, terms, context)
-        or _parse_text_search(text, context)
-        or _apply_rules(QUESTION_RULES, read_main_clause(cleaned_text, context), context)
+        apply_rules(QUESTION_RULES, terms, context)
+        or parse_text_search(text, context)
+        or apply_rules(QUESTION_RULES, read_main_clause(cleaned_text, context), context)
     )
     if commands or not cues.is_only_question(text, cleaned_text):
         return commands
     return [DeclineQuestion(metric_key=next(iter(take_metric_keys(question)), None))]
 
 
-def _parse_continuation(
+def parse_continuation(
     text: str, cleaned_text: str, terms: list[Term], context: ParseContext
 ) -> Sequence[Command]:
     """Read "and last week?" as the previous question with another period or subject."""
@@ -136,44 +136,44 @@ def _parse_continuation(
     )
     if is_note or not is_continuation(cleaned_text, terms):
         return []
-    return _apply_rules(QUESTION_RULES, merge_with_previous(terms, context), context)
+    return apply_rules(QUESTION_RULES, merge_with_previous(terms, context), context)
 
 
-def _parse_goal_request(text: str, context: ParseContext) -> Sequence[Command]:
+def parse_goal_request(text: str, context: ParseContext) -> Sequence[Command]:
     cleaned_text = clean_text(text, context)
     if not cues.is_goal_request(cleaned_text):
         return []
     terms = [
         Term("deadline", count_days_until(term.value, context.today))
-        if term.kind == "period" and _DEADLINE_CUE.search(cleaned_text)
+        if term.kind == "period" and DEADLINE_CUE.search(cleaned_text)
         else term
         for term in read_terms(cleaned_text, context)
     ]
-    return _apply_rules([progress.build_goal_request], terms, context)
+    return apply_rules([progress.build_goal_request], terms, context)
 
 
-def _parse_dashboard_request(text: str, context: ParseContext) -> Sequence[Command]:
+def parse_dashboard_request(text: str, context: ParseContext) -> Sequence[Command]:
     if "dash" not in text:
         return []
     terms = []
-    if match := _DESTINATION.search(text) or _TITLE.search(text):
-        terms = [Term("destination" if match.re is _DESTINATION else "title", match["title"])]
+    if match := DESTINATION.search(text) or TITLE.search(text):
+        terms = [Term("destination" if match.re is DESTINATION else "title", match["title"])]
         text = remove_span(text, *match.span())
     cleaned_text = clean_text(text, context)
     terms += resolve_pronoun(cleaned_text, read_terms(cleaned_text, context), context)
-    return _apply_rules([progress.build_dashboard_request], terms, context)
+    return apply_rules([progress.build_dashboard_request], terms, context)
 
 
-def _parse_text_search(text: str, context: ParseContext) -> Sequence[Command]:
+def parse_text_search(text: str, context: ParseContext) -> Sequence[Command]:
     periods, text = extract_periods(text, context.today)
-    match = next(filter(None, (pattern.search(text) for pattern in _SEARCH_TEXTS)), None)
+    match = next(filter(None, (pattern.search(text) for pattern in SEARCH_TEXTS)), None)
     if match is None:
         return []
     terms = [*periods, Term("search_text", match[1].strip(" '"))]
-    return _apply_rules([history.build_entry_search], terms, context)
+    return apply_rules([history.build_entry_search], terms, context)
 
 
-def _apply_rules(
+def apply_rules(
     rules: Sequence[Rule], terms: list[Term], context: ParseContext
 ) -> Sequence[Command]:
     for build_commands in rules:

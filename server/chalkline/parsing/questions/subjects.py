@@ -1,8 +1,8 @@
 """Turns the subject terms of a question into metric keys."""
 
 from chalkline.core.bounds import Bounds
-from chalkline.parsing.exercise_metrics import get_main_metric_key
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.metrics import get_main_metric_key
+from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.questions.question import Question
 
 DAILY_KCAL = Bounds(1200, 4000)
@@ -17,7 +17,7 @@ EXTREME_KINDS = ("highest", "lowest", "best", "worst", "record", "longest")
 def take_metric_keys(question: Question) -> list[str]:
     """Return the key of each metric that `question` names or implies."""
     keys: list[str] = question.take_values("metric")
-    if _is_about_steps(question):
+    if is_about_steps(question):
         question.take("exercise")
         return list(dict.fromkeys([*keys, "custom:steps"]))
     if "sleep_hours" in keys:
@@ -27,10 +27,10 @@ def take_metric_keys(question: Question) -> list[str]:
         return keys
     if question.take("habits"):
         keys += [f"habit:{key}" for key in sorted(question.context.habit_keys)]
-    training_keys = _take_training_keys(question)
-    keys += _take_weight_keys(question, [*keys, *training_keys])
-    keys += _take_intake_keys(question, keys)
-    return list(dict.fromkeys([*keys, *training_keys])) or _list_implied_keys(question)
+    training_keys = take_training_keys(question)
+    keys += take_weight_keys(question, [*keys, *training_keys])
+    keys += take_intake_keys(question, keys)
+    return list(dict.fromkeys([*keys, *training_keys])) or list_implied_keys(question)
 
 
 def take_exercises(question: Question) -> list[str]:
@@ -45,7 +45,7 @@ def is_timed(exercise: str) -> bool:
     return get_load_type(exercise) in ("cardio", "timed")
 
 
-def _list_implied_keys(question: Question) -> list[str]:
+def list_implied_keys(question: Question) -> list[str]:
     """Read "nights under 6 hours" as sleep, and "days under 2,300" as calories."""
     quantities = question.get_values("quantity")
     has_hours = "h" in (*question.get_values("unit"), *(item.unit for item in quantities))
@@ -57,7 +57,7 @@ def _list_implied_keys(question: Question) -> list[str]:
     return ["kcal"] if is_kcal else []
 
 
-def _is_about_steps(question: Question) -> bool:
+def is_about_steps(question: Question) -> bool:
     """For a user who counts steps, "walk" means those, unless the question is about outings."""
     has_steps = any(metric.key == "steps" for metric in question.context.custom_metrics)
     is_implied = has_steps and not question.has("distance", "duration", "unit", "count", "longest")
@@ -65,7 +65,7 @@ def _is_about_steps(question: Question) -> bool:
     return question.get_values("exercise") == ["walking"] and (is_named or is_implied)
 
 
-def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
+def take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
     if "weight_trend" in other_keys:
         question.take("body_weight", "weight")
         return []
@@ -83,32 +83,32 @@ def _take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
     return ["weight"] if is_named or is_implied else []
 
 
-def _take_intake_keys(question: Question, other_keys: list[str]) -> list[str]:
+def take_intake_keys(question: Question, other_keys: list[str]) -> list[str]:
     """Read "eat" as calories, unless it is the verb of a nutrient or of the user's own metric."""
     has_object = any(key in NUTRIENT_KEYS or key.startswith("custom:") for key in other_keys)
     counts_food_days = question.take_if(question.has("streak", "negation"), "meal")
     return ["kcal"] if (question.take("eat") or counts_food_days) and not has_object else []
 
 
-def _take_training_keys(question: Question) -> list[str]:
+def take_training_keys(question: Question) -> list[str]:
     if exercises := take_exercises(question):
-        keys = [_take_exercise_key(question, exercise) for exercise in exercises]
+        keys = [take_exercise_key(question, exercise) for exercise in exercises]
     elif muscles := question.take_values("muscle"):
         measure = question.take_first({"sets": "sets", "volume": "volume"})
-        measure = measure or ("sessions" if _is_count(question) else "sets")
+        measure = measure or ("sessions" if is_count(question) else "sets")
         keys = [f"muscle_{measure}:{muscle}" for muscle in muscles]
     else:
-        keys = _take_general_training_keys(question)
+        keys = take_general_training_keys(question)
     if keys:
         question.take("workout", "lift")
     return keys
 
 
-def _take_general_training_keys(question: Question) -> list[str]:
+def take_general_training_keys(question: Question) -> list[str]:
     has_distance_unit = bool({"km", "mi"} & set(question.get_values("unit")))
     if question.take("cardio") or question.has("distance") or has_distance_unit:
-        measure = _take_cardio_measure(question)
-        if measure is None and _is_count(question):
+        measure = take_cardio_measure(question)
+        if measure is None and is_count(question):
             return ["cardio_days"]
         return [f"cardio_{measure}"] if measure else ["cardio_time", "cardio_distance"]
     if measure := question.take_first(TRAINING_MEASURES):
@@ -128,24 +128,24 @@ def _take_general_training_keys(question: Question) -> list[str]:
     return ["training_days"] if is_verb or question.has("workout") else []
 
 
-def _take_exercise_key(question: Question, exercise: str) -> str:
+def take_exercise_key(question: Question, exercise: str) -> str:
     if is_timed(exercise):
-        name = _take_cardio_measure(question)
+        name = take_cardio_measure(question)
     else:
-        name = _take_lift_measure(question, is_loaded=get_load_type(exercise) == "external")
-    if name is None and _is_count(question):
+        name = take_lift_measure(question, is_loaded=get_load_type(exercise) == "external")
+    if name is None and is_count(question):
         name = "sessions"
     return f"{name}:{exercise}" if name else get_main_metric_key(exercise)
 
 
-def _take_cardio_measure(question: Question) -> str | None:
+def take_cardio_measure(question: Question) -> str | None:
     units = [*question.get_values("unit"), *(item.unit for item in question.get_values("quantity"))]
     implied = next(filter(None, map((MEASURES_BY_UNIT | {"k": "distance"}).get, units)), None)
     measures = {"distance": "distance", "duration": "time", "time": "time"}
     return question.take_first(measures) or implied
 
 
-def _take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
+def take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
     measure: str | None = question.take_first({"e1rm": "e1rm", **TRAINING_MEASURES})
     if measure:
         return measure
@@ -162,7 +162,7 @@ def _take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
     return "reps" if counts_reps else None
 
 
-def _is_count(question: Question) -> bool:
+def is_count(question: Question) -> bool:
     if question.has("count", "frequency", "streak", "consistency", "missed", "how_many") or (
         question.has("which_day") and not question.has("heaviest", "best")
     ):

@@ -4,10 +4,9 @@ import re
 from collections.abc import Iterator
 
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercise_mentions import find_exercise_mentions
+from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import build_food_key, split_words
-from chalkline.parsing.phrases import compile_phrases
 from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY
 from chalkline.parsing.questions.lexicon import (
     COMMON_METRIC_KEYS,
@@ -19,65 +18,66 @@ from chalkline.parsing.questions.lexicon import (
 from chalkline.parsing.questions.periods import extract_periods
 from chalkline.parsing.questions.quantities import extract_quantities
 from chalkline.parsing.questions.question import Term
+from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.training.titles import find_matching_titles
 
 MAX_NAME_WORD_COUNT = 4
 
-_NUMERIC_PHRASE = compile_phrases(item for item in TERMS_BY_PHRASE if re.search(r"\d", item))
-_NUMERIC_PHRASE = re.compile(rf"(?<!\d){_NUMERIC_PHRASE.pattern}(?!\d)")
-_PLAN_CONTENTS = re.compile(
+NUMERIC_PHRASE = compile_phrases(item for item in TERMS_BY_PHRASE if re.search(r"\d", item))
+NUMERIC_PHRASE = re.compile(rf"(?<!\d){NUMERIC_PHRASE.pattern}(?!\d)")
+PLAN_CONTENTS = re.compile(
     r"(?:what|which) (?:is|exercises (?:are|do i do)) (?:in|on) (?:my |the )?(.+?)(?: plan)?"
 )
-_LONG_PHRASE = compile_phrases(phrase for phrase in TERMS_BY_PHRASE if " " in phrase)
+LONG_PHRASE = compile_phrases(phrase for phrase in TERMS_BY_PHRASE if " " in phrase)
 
 
 def read_terms(text: str, context: ParseContext) -> list[Term]:
     """Return the terms of cleaned `text`. A word that no stage knows is an `unknown` term."""
-    plans, text = _extract_plan_title(text, context)
-    numeric_terms, text = _extract_phrases(_NUMERIC_PHRASE, text)
+    plans, text = extract_plan_title(text, context)
+    numeric_terms, text = extract_phrases(NUMERIC_PHRASE, text)
     periods, text = extract_periods(text, context.today)
     quantities, text = extract_quantities(text)
-    phrases, text = _extract_phrases(_LONG_PHRASE, text)
-    exercises, text = _extract_exercises(text, context)
-    words = _read_words(text.split(), context)
-    return _remove_adverbs(
+    phrases, text = extract_phrases(LONG_PHRASE, text)
+    exercises, text = extract_exercises(text, context)
+    words = read_words(text.split(), context)
+    return remove_adverbs(
         [*plans, *numeric_terms, *periods, *quantities, *phrases, *exercises, *words]
     )
 
 
-def _remove_adverbs(terms: list[Term]) -> list[Term]:
+def remove_adverbs(terms: list[Term]) -> list[Term]:
     """Beside another subject, "back" is no muscle: "what did I weigh back in May?"."""
     has_subject = any(term.kind in ("exercise", "metric", "body_weight", "eat") for term in terms)
     return [term for term in terms if not (has_subject and term == Term("muscle", "back"))]
 
 
-def _extract_plan_title(text: str, context: ParseContext) -> tuple[list[Term], str]:
+def extract_plan_title(text: str, context: ParseContext) -> tuple[list[Term], str]:
     """Read a title only in "what is in Legs?", since elsewhere "legs" is a muscle group."""
-    match = _PLAN_CONTENTS.fullmatch(text)
+    match = PLAN_CONTENTS.fullmatch(text)
     titles = find_matching_titles(match[1], context.workout_plan_titles) if match else []
     return ([Term("plan_title", titles[0])], "") if len(titles) == 1 else ([], text)
 
 
-def _extract_phrases(pattern: re.Pattern[str], text: str) -> tuple[list[Term], str]:
+def extract_phrases(pattern: re.Pattern[str], text: str) -> tuple[list[Term], str]:
     terms = [term for match in pattern.finditer(text) for term in TERMS_BY_PHRASE[match[1]]]
     return terms, pattern.sub(" | ", text)
 
 
-def _extract_exercises(text: str, context: ParseContext) -> tuple[list[Term], str]:
+def extract_exercises(text: str, context: ParseContext) -> tuple[list[Term], str]:
     own_metrics = index_own_metrics(context)
     terms: list[Term] = []
     for mention in reversed(find_exercise_mentions(text, context)):
         phrase = text[mention.start : mention.end]
         if phrase in TERMS_BY_PHRASE or phrase in FILLER_WORDS:
             continue
-        name = _find_logged_name(mention.name, phrase, context)
+        name = find_logged_name(mention.name, phrase, context)
         if name in context.exercise_names or build_stem_key(phrase) not in own_metrics:
             terms.insert(0, Term("exercise", name))
             text = f"{text[: mention.start]} | {text[mention.end :]}"
     return terms, text
 
 
-def _find_logged_name(name: str, phrase: str, context: ParseContext) -> str:
+def find_logged_name(name: str, phrase: str, context: ParseContext) -> str:
     """Read "curls" as the user's only kind of curl when they have never logged the default one."""
     if name in context.exercise_names:
         return name
@@ -86,19 +86,19 @@ def _find_logged_name(name: str, phrase: str, context: ParseContext) -> str:
     return candidates[0] if len(candidates) == 1 else name
 
 
-def _read_words(words: list[str], context: ParseContext) -> Iterator[Term]:
+def read_words(words: list[str], context: ParseContext) -> Iterator[Term]:
     own_metrics = index_own_metrics(context)
     index = 0
     while index < len(words):
         for end in range(min(index + MAX_NAME_WORD_COUNT, len(words)), index, -1):
-            terms = _look_up_phrase(" ".join(words[index:end]), own_metrics, context)
+            terms = look_up_phrase(" ".join(words[index:end]), own_metrics, context)
             if terms is not None:
                 break
         yield from [Term("unknown", words[index])] if terms is None else terms
         index = end
 
 
-def _look_up_phrase(
+def look_up_phrase(
     phrase: str, own_metrics: dict[str, str], context: ParseContext
 ) -> list[Term] | None:
     if "|" in phrase:

@@ -3,26 +3,27 @@
 import re
 from typing import Literal
 
+from chalkline.core.units import SECONDS_PER_MINUTE
 from chalkline.parsing.commands.reminders import MAX_DELAY_MIN, ChangeReminderStatus, MoveReminder
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.durations import DURATION, SECONDS_PER_MINUTE, parse_duration
 from chalkline.parsing.reminders.creation import build_text
 from chalkline.parsing.reminders.draft import GAP, Draft
 from chalkline.parsing.reminders.schedules import take_schedule
+from chalkline.parsing.temporal.durations import DURATION, parse_duration
 
-_STATUS_VERBS: dict[Literal["pause", "resume", "cancel"], str] = {
+STATUS_VERBS: dict[Literal["pause", "resume", "cancel"], str] = {
     "resume": r"resume|unpause|restart|(?:re-?)?(?:enable|activate)|(?:turn|switch) (?:back )?on",
     "pause": r"pause|stop|disable|mute|silence|suspend|(?:turn|switch) off",
     "cancel": r"cancel|delete|remove|clear|drop|scrap|forget|get rid of|no more"
     r"|(?:don'?t|do not|no longer) (?:need|want)",
 }
-_MOVE_VERB = r"move|change|reschedule|shift|push|bring|delay|postpone|snooze|update|switch|make|set"
-_OPENING = r"(?:\W*\b(?:please|pls|ok|actually|no|now|hey|(?:can|could|would) you|i|let'?s)\b)*\W*"
-_TARGET = r"(?P<before>(?:\S+ ){0,5}?)(?P<noun>reminders?|alarms?)\b(?P<after>.*)"
-_DETERMINERS = re.compile(
+MOVE_VERB = r"move|change|reschedule|shift|push|bring|delay|postpone|snooze|update|switch|make|set"
+OPENING = r"(?:\W*\b(?:please|pls|ok|actually|no|now|hey|(?:can|could|would) you|i|let'?s)\b)*\W*"
+TARGET = r"(?P<before>(?:\S+ ){0,5}?)(?P<noun>reminders?|alarms?)\b(?P<after>.*)"
+DETERMINERS = re.compile(
     r"\b(?:all|every|both|of|my|the|that|this|last|latest|for now|any ?more|instead|back)\b"
 )
-_REWRITES = {
+REWRITES = {
     r"\b(?:stop|quit) reminding me\b": "cancel the reminder",
     r"\b(?:don'?t|do not|no need to) remind me\b": "pause the reminder",
     r"\b(turn|switch) (.+ reminders?\b.*?) ((?:back )?on|off)\W*$": r"\1 \3 \2",
@@ -31,31 +32,31 @@ _REWRITES = {
 
 
 def parse_change(text: str, context: ParseContext) -> ChangeReminderStatus | MoveReminder | None:
-    for pattern, replacement in _REWRITES.items():
+    for pattern, replacement in REWRITES.items():
         text = re.sub(pattern, replacement, text)
-    for action, verb in _STATUS_VERBS.items():
-        if match := re.fullmatch(rf"{_OPENING}(?:{verb}) {_TARGET}", text):
-            subject = _build_subject(f"{match['before']} {GAP} {match['after']}")
+    for action, verb in STATUS_VERBS.items():
+        if match := re.fullmatch(rf"{OPENING}(?:{verb}) {TARGET}", text):
+            subject = build_subject(f"{match['before']} {GAP} {match['after']}")
             is_plural = match["noun"].endswith("s") or match["before"].startswith("every ")
             return ChangeReminderStatus(action=action, subject=subject, applies_to_all=is_plural)
-    match = re.fullmatch(rf"{_OPENING}(?P<verb>{_MOVE_VERB}) {_TARGET}", text)
+    match = re.fullmatch(rf"{OPENING}(?P<verb>{MOVE_VERB}) {TARGET}", text)
     if not match:
         return None
     is_new = match["verb"] in ("make", "set") and not re.match("(?:my|the|that) ", match["before"])
-    return None if is_new else _parse_move(match["before"], match["after"], context)
+    return None if is_new else parse_move(match["before"], match["after"], context)
 
 
-def _parse_move(subject: str, text: str, context: ParseContext) -> MoveReminder:
+def parse_move(subject: str, text: str, context: ParseContext) -> MoveReminder:
     draft = Draft(f"{GAP} {text.strip()}", context.now)
     draft.take(r"from \S+(?: [ap]m)?(?= to )")
     draft.take(r"(?:to|until)(?: the(?= [a-z]+(?:ing|noon)))?(?= (?:\d|[a-z]+(?:ing|noon)\b|tom))")
-    shift_min = _take_shift(draft)
+    shift_min = take_shift(draft)
     schedule = take_schedule(draft)
-    subject = _build_subject(f"{subject} {draft.text}")
+    subject = build_subject(f"{subject} {draft.text}")
     return MoveReminder(subject=subject, schedule=schedule, shift_min=shift_min)
 
 
-def _take_shift(draft: Draft) -> int:
+def take_shift(draft: Draft) -> int:
     direction = "back|later|earlier|forward|sooner"
     match = draft.take(
         rf"(?:by )?({DURATION}) (?:{direction})|(?:(?:{direction})(?: by)?|by|for) ({DURATION})"
@@ -66,5 +67,5 @@ def _take_shift(draft: Draft) -> int:
     return -minutes if re.search("earlier|forward|sooner", match[0]) else minutes
 
 
-def _build_subject(text: str) -> str:
-    return build_text(_DETERMINERS.sub("", text)).lower()
+def build_subject(text: str) -> str:
+    return build_text(DETERMINERS.sub("", text)).lower()

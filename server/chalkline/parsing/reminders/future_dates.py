@@ -6,57 +6,58 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import relativedelta
 
+from chalkline.core.units import SECONDS_PER_MINUTE
 from chalkline.parsing.commands.reminders import MAX_DELAY_MIN
-from chalkline.parsing.dates import MONTHS
-from chalkline.parsing.durations import DURATION, SECONDS_PER_MINUTE, parse_duration
-from chalkline.parsing.questions.calendar import ONE_DAY, UNIT_LENGTHS, get_calendar_range
 from chalkline.parsing.reminders.draft import GAP, Draft
 from chalkline.parsing.reminders.weekdays import WEEKDAY, get_weekday_index
+from chalkline.parsing.temporal.calendar import ONE_DAY, UNIT_LENGTHS, get_calendar_range
+from chalkline.parsing.temporal.dates import MONTHS
+from chalkline.parsing.temporal.durations import DURATION, parse_duration
 
-_MONTH_PREFIXES = [name[:3] for name in MONTHS]
-_MONTH = rf"(?P<month>{'|'.join((*MONTHS, 'sept', *_MONTH_PREFIXES))})"
-_DAY = r"(?:the )?(?P<day>\d\d?)(?:st|nd|rd|th)?"
-_YEAR = r"(?:,? (?P<year>20\d\d))?"
-_WEEKDAY_PREFIX = rf"(?:(?:{WEEKDAY}),? )?"
-_LENGTH = r"(?P<count>\d\d?|a)? ?(?P<unit>day|week|fortnight|month)s?"
+MONTH_PREFIXES = [name[:3] for name in MONTHS]
+MONTH = rf"(?P<month>{'|'.join((*MONTHS, 'sept', *MONTH_PREFIXES))})"
+DAY = r"(?:the )?(?P<day>\d\d?)(?:st|nd|rd|th)?"
+YEAR = r"(?:,? (?P<year>20\d\d))?"
+WEEKDAY_PREFIX = rf"(?:(?:{WEEKDAY}),? )?"
+LENGTH = r"(?P<count>\d\d?|a)? ?(?P<unit>day|week|fortnight|month)s?"
 
 
-def _resolve_calendar_date(match: re.Match[str], today: date) -> date:
-    month, day = _MONTH_PREFIXES.index(match["month"][:3]) + 1, int(match["day"])
+def resolve_calendar_date(match: re.Match[str], today: date) -> date:
+    month, day = MONTH_PREFIXES.index(match["month"][:3]) + 1, int(match["day"])
     earliest_year = today.year + ((month, day) < (today.month, today.day))
     return date(int(match["year"] or earliest_year), month, day)
 
 
-def _resolve_day_of_month(match: re.Match[str], today: date) -> date:
+def resolve_day_of_month(match: re.Match[str], today: date) -> date:
     day = int(match["day"])
     is_next_month = day < today.day or "next" in match[0]
     return (today + relativedelta(months=is_next_month)).replace(day=day)
 
 
-def _add_length(match: re.Match[str], day: date) -> date:
+def add_length(match: re.Match[str], day: date) -> date:
     count = int(match["count"]) if (match["count"] or "").isdigit() else 1
     return day + UNIT_LENGTHS[match["unit"]] * count
 
 
-def _resolve_weekday(match: re.Match[str], today: date) -> date:
+def resolve_weekday(match: re.Match[str], today: date) -> date:
     return today + relativedelta(weekday=get_weekday_index(match["weekday"]))
 
 
-_Resolver = Callable[[re.Match[str], date], date]
-_NOTATIONS: dict[str, _Resolver] = {
+Resolver = Callable[[re.Match[str], date], date]
+NOTATIONS: dict[str, Resolver] = {
     r"(?:the )?day after tomorrow": lambda _, today: today + timedelta(days=2),
     r"tom+or+ow|tmrw?|tmw|tomoz": lambda _, today: today + ONE_DAY,
     r"yesterday": lambda _, today: today - ONE_DAY,
     r"(?:later )?today|this(?= (?:morning|afternoon|evening))": lambda _, today: today,
     r"(?P<iso>20\d\d-\d\d-\d\d)": lambda match, _: date.fromisoformat(match["iso"]),
-    rf"{_WEEKDAY_PREFIX}(?<!at ){_DAY} (?:of )?{_MONTH}{_YEAR}": _resolve_calendar_date,
-    rf"{_WEEKDAY_PREFIX}{_MONTH} {_DAY}(?!:){_YEAR}": _resolve_calendar_date,
-    r"the (?P<day>\d\d?)(?:st|nd|rd|th)(?: of (?:this|next) month)?": _resolve_day_of_month,
-    rf"(?:in|next) {_LENGTH}(?:'s?)?(?: time)?": _add_length,
-    rf"{_LENGTH} from (?:now|today)": _add_length,
+    rf"{WEEKDAY_PREFIX}(?<!at ){DAY} (?:of )?{MONTH}{YEAR}": resolve_calendar_date,
+    rf"{WEEKDAY_PREFIX}{MONTH} {DAY}(?!:){YEAR}": resolve_calendar_date,
+    r"the (?P<day>\d\d?)(?:st|nd|rd|th)(?: of (?:this|next) month)?": resolve_day_of_month,
+    rf"(?:in|next) {LENGTH}(?:'s?)?(?: time)?": add_length,
+    rf"{LENGTH} from (?:now|today)": add_length,
 }
-_BOUNDS = _NOTATIONS | {
-    rf"(?:next |this )?(?P<weekday>{WEEKDAY})(?! (?:to|through) (?:{WEEKDAY}))": _resolve_weekday,
+BOUNDS = NOTATIONS | {
+    rf"(?:next |this )?(?P<weekday>{WEEKDAY})(?! (?:to|through) (?:{WEEKDAY}))": resolve_weekday,
     r"(?:the )?end of (?:the |this )?(?P<unit>week|month|year)": (
         lambda match, today: get_calendar_range(match["unit"], today).end
     ),
@@ -65,18 +66,18 @@ _BOUNDS = _NOTATIONS | {
 
 def read_dates(draft: Draft) -> None:
     draft.take("tonight|tonite", f"today {GAP} evening")
-    _read_date(draft, "end_date", r"(?:until|till|til|ending) ", _BOUNDS)
-    _read_date(draft, "start_date", r"(?:starting|beginning|from) (?:on |from )?", _BOUNDS)
+    read_date(draft, "end_date", r"(?:until|till|til|ending) ", BOUNDS)
+    read_date(draft, "start_date", r"(?:starting|beginning|from) (?:on |from )?", BOUNDS)
     if draft.fields.get("frequency") in (None, "yearly") and "start_date" not in draft.fields:
-        _read_date(draft, "start_date", r"(?:on |for )?", _NOTATIONS)
+        read_date(draft, "start_date", r"(?:on |for )?", NOTATIONS)
 
 
 def read_length(draft: Draft) -> None:
     """Read "for two weeks", which ends a recurring reminder, or makes any other one daily."""
     today = draft.now.date()
-    if match := draft.take(rf"for (?:the next )?{_LENGTH}"):
+    if match := draft.take(rf"for (?:the next )?{LENGTH}"):
         start_date = draft.fields.get("start_date", today)
-        draft.fields["end_date"] = _add_length(match, start_date) - ONE_DAY
+        draft.fields["end_date"] = add_length(match, start_date) - ONE_DAY
     elif draft.is_recurring and (match := draft.take(r"(this|next) (week|month)")):
         day = today + UNIT_LENGTHS[match[2]] * (match[1] == "next")
         period = get_calendar_range(match[2], day)
@@ -100,7 +101,7 @@ def read_delay(draft: Draft) -> None:
     draft.fields.update({"delay_min": delay_min} if is_valid else {"problem": "invalid_date"})
 
 
-def _read_date(draft: Draft, name: str, prefix: str, notations: dict[str, _Resolver]) -> None:
+def read_date(draft: Draft, name: str, prefix: str, notations: dict[str, Resolver]) -> None:
     for pattern, resolve_date in notations.items():
         if match := draft.take(f"{prefix}(?:{pattern})"):
             try:

@@ -6,27 +6,27 @@ from collections.abc import Sequence
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.reminders import CreateReminder, ListReminders, MoveReminder
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.dates import WEEKDAYS
-from chalkline.parsing.normalize import normalize_text
 from chalkline.parsing.reminders.changes import parse_change
 from chalkline.parsing.reminders.creation import parse_creation
-from chalkline.parsing.spelling import correct_word
+from chalkline.parsing.temporal.dates import WEEKDAYS
+from chalkline.parsing.text.normalize import normalize_text
+from chalkline.parsing.text.spelling import correct_word
 
 MAX_REQUEST_LENGTH = 400
 MAX_FOLLOW_UP_LENGTH = 60
 
-_KEYWORDS = ("remind", "reminder", "reminders", "every", "tomorrow", "morning", "evening")
-_VOCABULARY = frozenset((*_KEYWORDS, *WEEKDAYS, *(f"{word}s" for word in (*_KEYWORDS, *WEEKDAYS))))
-_POSSIBLE_CUE = re.compile(r"\br\w{0,2}m\w{0,2}[dn]|\bme\b|alarm")
-_LISTING = re.compile(
+KEYWORDS = ("remind", "reminder", "reminders", "every", "tomorrow", "morning", "evening")
+VOCABULARY = frozenset((*KEYWORDS, *WEEKDAYS, *(f"{word}s" for word in (*KEYWORDS, *WEEKDAYS))))
+POSSIBLE_CUE = re.compile(r"\br\w{0,2}m\w{0,2}[dn]|\bme\b|alarm")
+LISTING = re.compile(
     r"(?:(?:can you |please )?(?:show|list|what|which|how many|do i have|when)\b(?:\S* ){1,5}|my )?"
     r"reminders(?: (?:do i have|have i|are|is|set|on|got|there|today|active))*\W*"
     r"|(?:when|what)(?:'?s| is| time is) my (?:\w+ ){0,2}reminder\W*"
 )
-_NEXT_REQUEST = re.compile(r",? (?:and|then|also)(?: also| then)? (?=remind me)")
+NEXT_REQUEST = re.compile(r",? (?:and|then|also)(?: also| then)? (?=remind me)")
 # "Make it 105" corrects a set, although 105 could also be five past one.
-_LOAD = re.compile(r"\b\d{3}\W*$")
-_FOLLOW_UP_START = re.compile(
+LOAD = re.compile(r"\b\d{3}\W*$")
+FOLLOW_UP_START = re.compile(
     r"(?:(?:actually|no|ok|sorry|oops|i meant?|how about|try)\b\W*)*(?P<rest>(?:"
     r"(?:[a-z]+ ){1,4}(?P<pronoun>it|that(?: 1)?)\b"
     r"|(?:at|in|on|every|each|next|tomorrow|tonight|today|daily|hourly|weekly|\w+(?:day|end)s?)\b"
@@ -35,14 +35,14 @@ _FOLLOW_UP_START = re.compile(
 
 
 def parse_reminder_request(sentence: str, context: ParseContext) -> Sequence[Command]:
-    if len(sentence) > MAX_REQUEST_LENGTH or not _POSSIBLE_CUE.search(sentence):
+    if len(sentence) > MAX_REQUEST_LENGTH or not POSSIBLE_CUE.search(sentence):
         return []
-    text = re.sub("[a-z]+", lambda match: correct_word(match[0], _VOCABULARY), sentence)
-    if _LISTING.fullmatch(text):
+    text = re.sub("[a-z]+", lambda match: correct_word(match[0], VOCABULARY), sentence)
+    if LISTING.fullmatch(text):
         return [ListReminders()]
     commands = (
         parse_change(part, context) or parse_creation(part, context)
-        for part in _NEXT_REQUEST.split(text)
+        for part in NEXT_REQUEST.split(text)
     )
     return list(filter(None, commands))
 
@@ -52,8 +52,8 @@ def parse_reminder_follow_up(sentence: str, context: ParseContext) -> Sequence[C
     commands = parse_reminder_request(sentence, context)
     if commands:
         return [] if isinstance(commands[0], CreateReminder) else commands
-    change = _parse_elliptical_change(sentence, context)
-    previous = _find_previous_request(context) if change else None
+    change = parse_elliptical_change(sentence, context)
+    previous = find_previous_request(context) if change else None
     if change is None or previous is None:
         return []
     if isinstance(change, MoveReminder) and isinstance(previous, CreateReminder):
@@ -63,10 +63,10 @@ def parse_reminder_follow_up(sentence: str, context: ParseContext) -> Sequence[C
     return [change.model_copy(update={"subject": getattr(previous, "subject", "")})]
 
 
-def _parse_elliptical_change(sentence: str, context: ParseContext) -> Command | None:
+def parse_elliptical_change(sentence: str, context: ParseContext) -> Command | None:
     """Read "cancel it", "make that 8pm" or a bare "tomorrow at 5" as if it named a reminder."""
-    match = _FOLLOW_UP_START.fullmatch(sentence) if len(sentence) <= MAX_FOLLOW_UP_LENGTH else None
-    if not match or _LOAD.search(sentence):
+    match = FOLLOW_UP_START.fullmatch(sentence) if len(sentence) <= MAX_FOLLOW_UP_LENGTH else None
+    if not match or LOAD.search(sentence):
         return None
     if match["pronoun"]:
         text = re.sub(rf"\b{match['pronoun']}\b", "the reminder", match["rest"], count=1)
@@ -76,11 +76,11 @@ def _parse_elliptical_change(sentence: str, context: ParseContext) -> Command | 
     return None if change is None or change.subject else change
 
 
-def _find_previous_request(context: ParseContext) -> Command | None:
+def find_previous_request(context: ParseContext) -> Command | None:
     """Return the reminder request that the last message, or its run of follow-ups, was about."""
     for text in map(normalize_text, context.list_previous_texts()):
         if commands := parse_reminder_request(text, context):
             return commands[-1]
-        if not _parse_elliptical_change(text, context):
+        if not parse_elliptical_change(text, context):
             break
     return None

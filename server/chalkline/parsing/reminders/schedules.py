@@ -8,11 +8,11 @@ from chalkline.parsing.reminders.times import read_times
 from chalkline.parsing.reminders.weekdays import read_weekdays
 
 # Longer notations come first: "the first Monday", then "Monday 3 May", then "Monday".
-_STAGES = (read_repetition, read_dates, read_weekdays, read_length, read_times, read_delay)
+STAGES = (read_repetition, read_dates, read_weekdays, read_length, read_times, read_delay)
 
 
 def take_schedule(draft: Draft) -> ScheduleValues:
-    for read_stage in _STAGES:
+    for read_stage in STAGES:
         read_stage(draft)
     try:
         return ScheduleValues(**draft.fields)

@@ -3,17 +3,17 @@
 import re
 from datetime import time
 
-from chalkline.parsing.clock_times import ClockTime, find_clock_times
-from chalkline.parsing.durations import DURATION, SECONDS_PER_MINUTE, parse_duration
+from chalkline.core.units import MINUTES_PER_HOUR, SECONDS_PER_MINUTE
 from chalkline.parsing.reminders.draft import EVERY, Draft
+from chalkline.parsing.temporal.clock_times import ClockTime, find_clock_times
+from chalkline.parsing.temporal.durations import DURATION, parse_duration
 
 HALF_DAY_HOURS = 12
-MINUTES_PER_HOUR = 60
 # "At 5" is in the afternoon and "at 7" in the morning, unless the request says otherwise.
 FIRST_MORNING_HOUR = 7
 WAKING_HOURS = (time(9), time(21))
 
-_DAY_PART_TIMES = {
+DAY_PART_TIMES = {
     "first thing(?: in the morning)?|when i (?:wake|get) up": time(7),
     "mornings?|breakfast": time(8),
     "lunch ?time|lunch": time(12, 30),
@@ -23,41 +23,41 @@ _DAY_PART_TIMES = {
     "nights?": time(21),
     "bed ?time|bed": time(22),
 }
-_DAY_PART_PREFIX = (
+DAY_PART_PREFIX = (
     r"(?:(?:in the|at(?! work)|after|before(?! work)|around) |(?<=\| )(?:and )?(?=[maenfw])(?!work)"
     r"|(?=first thing|when i|lunchtime))"
 )
-_MORNING_TASK = r"wake|get up|breakfast|weigh\w*|before work"
-_EVENING_TASK = r"bed\w*|sleep|dinner|supper|wind down|lights out|lunch|weeknights?"
-_PREPOSITION = re.compile(r"(?:\b(?:at|by|around|about|for) |@ ?)+$")
-_LIST_SEPARATOR = re.compile(r"(?:,|,? and| &|,? then) (?:again )?(?:at )?")
-_QUANTITY_BEFORE = re.compile(r"(?:(?:\dx ?\d+|reps|sets of \d+) (?:at|@) ?|\b(?:in|under|sub) )$")
-_QUANTITY_AFTER = re.compile(
+MORNING_TASK = r"wake|get up|breakfast|weigh\w*|before work"
+EVENING_TASK = r"bed\w*|sleep|dinner|supper|wind down|lights out|lunch|weeknights?"
+PREPOSITION = re.compile(r"(?:\b(?:at|by|around|about|for) |@ ?)+$")
+LIST_SEPARATOR = re.compile(r"(?:,|,? and| &|,? then) (?:again )?(?:at )?")
+QUANTITY_BEFORE = re.compile(r"(?:(?:\dx ?\d+|reps|sets of \d+) (?:at|@) ?|\b(?:in|under|sub) )$")
+QUANTITY_AFTER = re.compile(
     r" ?(?:x|kgs?|lbs?|kilos|pounds|g|l|km?|mi(?:les?|ns?|nutes?)?|hours?|hrs?|sec\w*|reps?|sets?"
     r"|rpe|pace|per|percent|mph|kph|days?|weeks?|months?|steps|plates?|incline|degrees)\b"
 )
-_INVALID_TIME = r"at (?:(?:2[5-9]|[3-9]\d):\d\d|\d\d?:[6-9]\d)(?: ?[ap]m)?|(?:at )?\d{2,} ?[ap]m"
+INVALID_TIME = r"at (?:(?:2[5-9]|[3-9]\d):\d\d|\d\d?:[6-9]\d)(?: ?[ap]m)?|(?:at )?\d{2,} ?[ap]m"
 
 
 def read_times(draft: Draft) -> None:
-    step_min = _take_step(draft)
-    clocks = _take_clock_range(draft) if step_min else []
-    clocks = clocks or _take_clock_times(draft)
-    if draft.take(_INVALID_TIME):
+    step_min = take_step(draft)
+    clocks = take_clock_range(draft) if step_min else []
+    clocks = clocks or take_clock_times(draft)
+    if draft.take(INVALID_TIME):
         draft.fields["problem"] = "invalid_time"
     day_parts = [
         default_time
-        for pattern, default_time in _DAY_PART_TIMES.items()
-        if draft.take(f"{_DAY_PART_PREFIX}(?:{pattern})")
+        for pattern, default_time in DAY_PART_TIMES.items()
+        if draft.take(f"{DAY_PART_PREFIX}(?:{pattern})")
     ]
-    times = _resolve_times(clocks, day_parts, draft) or _postpone_past_defaults(day_parts, draft)
+    times = resolve_times(clocks, day_parts, draft) or postpone_past_defaults(day_parts, draft)
     if step_min:
-        times = _list_steps(*(*times, *WAKING_HOURS[len(times) :])[:2], step_min=step_min)
+        times = list_steps(*(*times, *WAKING_HOURS[len(times) :])[:2], step_min=step_min)
     if times:
         draft.fields["times"] = times[:24]
 
 
-def _take_step(draft: Draft) -> int | None:
+def take_step(draft: Draft) -> int | None:
     draft.take(rf"hourly|{EVERY} hour|once an hour", "every 1 hour")
     draft.take(rf"{EVERY} other hour", "every 2 hours")
     draft.take(rf"{EVERY} (?:few )?(?:minutes?|mins?|seconds?)", "every 1 minute")
@@ -72,42 +72,42 @@ def _take_step(draft: Draft) -> int | None:
     return step_min
 
 
-def _list_steps(first: time, last: time, *, step_min: int) -> list[time]:
+def list_steps(first: time, last: time, *, step_min: int) -> list[time]:
     start, end = (item.hour * MINUTES_PER_HOUR + item.minute for item in (first, last))
     steps = range(start, max(start, end) + 1, step_min)
     return [time(step // MINUTES_PER_HOUR, step % MINUTES_PER_HOUR) for step in steps]
 
 
-def _take_clock_range(draft: Draft) -> list[ClockTime]:
+def take_clock_range(draft: Draft) -> list[ClockTime]:
     clock = r"(?:noon|\d[\d:.]*(?: ?[ap]m)?)"
     match = draft.take(rf"(?:from |between )?{clock} ?(?:-|to|and|until|till) ?{clock}")
     return find_clock_times(match[0]) if match else []
 
 
-def _take_clock_times(draft: Draft) -> list[ClockTime]:
+def take_clock_times(draft: Draft) -> list[ClockTime]:
     """Take each list of numbers that has the form or the position of a time."""
     groups: list[list[ClockTime]] = []
     for clock in find_clock_times(draft.text):
-        if _is_quantity(clock, draft.text):
+        if is_quantity(clock, draft.text):
             continue
-        if groups and _LIST_SEPARATOR.fullmatch(draft.text[groups[-1][-1].end : clock.start]):
+        if groups and LIST_SEPARATOR.fullmatch(draft.text[groups[-1][-1].end : clock.start]):
             groups[-1].append(clock)
         else:
             groups.append([clock])
-    groups = [group for group in groups if any(_is_time(clock, draft.text) for clock in group)]
+    groups = [group for group in groups if any(is_time(clock, draft.text) for clock in group)]
     for group in reversed(groups):
-        start = len(_PREPOSITION.sub("", draft.text[: group[0].start]))
+        start = len(PREPOSITION.sub("", draft.text[: group[0].start]))
         draft.replace_span(start, group[-1].end)
     return [clock for group in groups for clock in group]
 
 
-def _is_quantity(clock: ClockTime, text: str) -> bool:
+def is_quantity(clock: ClockTime, text: str) -> bool:
     has_word = re.search("[a-z]", text[clock.start : clock.end])
     before, after = text[: clock.start], text[clock.end :]
-    return not has_word and bool(_QUANTITY_BEFORE.search(before) or _QUANTITY_AFTER.match(after))
+    return not has_word and bool(QUANTITY_BEFORE.search(before) or QUANTITY_AFTER.match(after))
 
 
-def _is_time(clock: ClockTime, text: str) -> bool:
+def is_time(clock: ClockTime, text: str) -> bool:
     before, after = text[: clock.start], text[clock.end :]
     is_isolated = re.search(r"\|,? (?:for )?$", before) and re.match(r",? (?:to\b|\|)|\W*$", after)
     has_preposition = re.search(r"(?:\b(?:at|by|around) (?:about )?|@ ?)$", before)
@@ -116,31 +116,31 @@ def _is_time(clock: ClockTime, text: str) -> bool:
     )
 
 
-def _resolve_times(clocks: list[ClockTime], day_parts: list[time], draft: Draft) -> list[time]:
+def resolve_times(clocks: list[ClockTime], day_parts: list[time], draft: Draft) -> list[time]:
     times: list[time] = []
     for clock in clocks:
         morning = time(clock.hour % HALF_DAY_HOURS, clock.minute)
         if not clock.is_ambiguous:
             times.append(time(clock.hour, clock.minute))
-        elif morning <= times[-1] if times else _is_after_noon(morning, day_parts, draft):
+        elif morning <= times[-1] if times else is_after_noon(morning, day_parts, draft):
             times.append(morning.replace(hour=morning.hour + HALF_DAY_HOURS))
         else:
             times.append(morning)
     return times
 
 
-def _is_after_noon(morning: time, day_parts: list[time], draft: Draft) -> bool:
+def is_after_noon(morning: time, day_parts: list[time], draft: Draft) -> bool:
     if day_parts:
         return day_parts[0].hour >= HALF_DAY_HOURS
-    if draft.find(_MORNING_TASK) or draft.find(_EVENING_TASK):
-        return not draft.find(_MORNING_TASK)
+    if draft.find(MORNING_TASK) or draft.find(EVENING_TASK):
+        return not draft.find(MORNING_TASK)
     is_today = draft.fields in ({}, {"start_date": draft.now.date()})
     evening = morning.replace(hour=morning.hour + HALF_DAY_HOURS)
     draft.fields["is_meridiem_guessed"] = True
     return morning.hour < FIRST_MORNING_HOUR or (is_today and morning <= draft.now.time() < evening)
 
 
-def _postpone_past_defaults(day_parts: list[time], draft: Draft) -> list[time]:
+def postpone_past_defaults(day_parts: list[time], draft: Draft) -> list[time]:
     """At 20:10, "tonight" means 21:00 and not the usual 19:00."""
     if draft.fields.get("start_date") != draft.now.date() or draft.is_recurring:
         return day_parts

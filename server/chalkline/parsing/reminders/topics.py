@@ -6,7 +6,7 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.questions.terms import read_terms
 
 # Tasks that imply a metric without naming it.
-_TASK_PATTERNS = {
+TASK_PATTERNS = {
     "weight": r"weigh(?:ed|ing|t)?|scales?",
     "sleep_hours": r"bed(?:time)?|wind down|lights out",
     "cardio_days": r"cardio|run(?:ning)?|jog(?:ged)?|swim|cycled?",
@@ -19,7 +19,7 @@ def find_metric_key(text: str, context: ParseContext) -> str | None:
     terms = read_terms(re.sub(r"[^a-z]+", " ", text), context)
     named_keys = [term.value for term in terms if term.kind == "metric"]
     implied_keys = [
-        key for key, pattern in _TASK_PATTERNS.items() if re.search(rf"\b(?:{pattern})\b", text)
+        key for key, pattern in TASK_PATTERNS.items() if re.search(rf"\b(?:{pattern})\b", text)
     ]
     exercise_keys = ["training_days" for term in terms if term.kind == "exercise"]
     return next(iter(named_keys + implied_keys + exercise_keys), None)

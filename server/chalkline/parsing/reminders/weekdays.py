@@ -3,23 +3,23 @@
 import re
 
 from chalkline.core.date_range import DAYS_PER_WEEK
-from chalkline.parsing.dates import WEEKDAYS
-from chalkline.parsing.questions.calendar import ONE_DAY
 from chalkline.parsing.reminders.draft import EVERY, Draft
+from chalkline.parsing.temporal.calendar import ONE_DAY
+from chalkline.parsing.temporal.dates import WEEKDAYS
 
 WEEKDAY = "|".join((*WEEKDAYS, "tues", "weds", "thurs?", *(name[:3] for name in WEEKDAYS)))
 
-_WORKDAYS = (0, 1, 2, 3, 4)
-_GROUPS = {
-    r"week ?days?|weeknights?|work ?days?|m-f": _WORKDAYS,
+WORKDAYS = (0, 1, 2, 3, 4)
+GROUPS = {
+    r"week ?days?|weeknights?|work ?days?|m-f": WORKDAYS,
     r"weekends?": (5, 6),
     r"mwf|m/w/f": (0, 2, 4),
 }
-_RANGE = rf"({WEEKDAY})s?(?:(?: ?- ?| (?:to|through|thru) )({WEEKDAY})s?\b)?"
-_ITEM = rf"(?:{'|'.join(_GROUPS)}|{_RANGE})"
-_LIST = rf"(?P<list>{_ITEM}(?:(?: ?[,/&+] ?(?:and )?| and (?:on )?| ){_ITEM})*)"
+RANGE = rf"({WEEKDAY})s?(?:(?: ?- ?| (?:to|through|thru) )({WEEKDAY})s?\b)?"
+ITEM = rf"(?:{'|'.join(GROUPS)}|{RANGE})"
+LIST = rf"(?P<list>{ITEM}(?:(?: ?[,/&+] ?(?:and )?| and (?:on )?| ){ITEM})*)"
 # Alone, "sun" and "sat" are days only where a schedule is expected.
-_AMBIGUOUS_DAY = r"(?<=\w )(?:sun|sat)\b(?! ?[,/&-]| and)"
+AMBIGUOUS_DAY = r"(?<=\w )(?:sun|sat)\b(?! ?[,/&-]| and)"
 
 
 def get_weekday_index(name: str) -> int:
@@ -27,13 +27,13 @@ def get_weekday_index(name: str) -> int:
 
 
 def read_weekdays(draft: Draft) -> None:
-    exception = draft.take(rf"(?:except|but not|but|not|apart from|excluding) (?:on |for )?{_LIST}")
+    exception = draft.take(rf"(?:except|but not|but|not|apart from|excluding) (?:on |for )?{LIST}")
     prefix = rf"(?:(?:only )?(?:on|for|at) (?:the )?|{EVERY} |(?:this coming|this|next) )"
-    match = draft.take(rf"{prefix}{_LIST}") or draft.take(rf"(?!{_AMBIGUOUS_DAY}){_LIST}")
+    match = draft.take(rf"{prefix}{LIST}") or draft.take(rf"(?!{AMBIGUOUS_DAY}){LIST}")
     if not (match or exception):
         return
-    weekdays = _parse_list(match["list"]) if match else set(range(DAYS_PER_WEEK))
-    draft.fields["weekdays"] = sorted(weekdays - _parse_list(exception[0] if exception else ""))
+    weekdays = parse_list(match["list"]) if match else set(range(DAYS_PER_WEEK))
+    draft.fields["weekdays"] = sorted(weekdays - parse_list(exception[0] if exception else ""))
     phrase = match[0] if match else ""
     is_plural = len(weekdays) > 1 or phrase.endswith("days") or re.match(EVERY, phrase)
     if draft.is_recurring or (is_plural and not phrase.startswith(("this", "next"))):
@@ -45,11 +45,9 @@ def read_weekdays(draft: Draft) -> None:
         draft.fields.setdefault("start_date", draft.now.date() + ONE_DAY)
 
 
-def _parse_list(text: str) -> set[int]:
-    weekdays = {
-        day for pattern, days in _GROUPS.items() if re.search(pattern, text) for day in days
-    }
-    for first, last in re.findall(rf"\b{_RANGE}", text):
+def parse_list(text: str) -> set[int]:
+    weekdays = {day for pattern, days in GROUPS.items() if re.search(pattern, text) for day in days}
+    for first, last in re.findall(rf"\b{RANGE}", text):
         start, end = get_weekday_index(first), get_weekday_index(last or first)
         length = (end - start) % DAYS_PER_WEEK + 1
         weekdays |= {(start + offset) % DAYS_PER_WEEK for offset in range(length)}

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 
-from chalkline.parsing.commands.entries import SetType
+from chalkline.core.entry_types import SetType
 from chalkline.parsing.strength.lone_amounts import (
     Neighbors,
     infer_lone_role,
@@ -14,16 +14,16 @@ from chalkline.parsing.strength.lone_amounts import (
 from chalkline.parsing.strength.roles import EFFORT_ROLES, ExerciseTraits, Roles, assign_roles
 from chalkline.parsing.strength.terms import MAX_RPE, Amount, Chain, Marker, RepMax, Rpe, Term
 
-_SET_TYPES: dict[str, SetType] = {
+SET_TYPES: dict[str, SetType] = {
     "warmup": "warmup",
     "working": "working",
     "drop": "drop",
     "failure": "failure",
 }
-_LINE_END = Marker("line_end")
-_COUNT_MARKERS = ([Marker("counted_name")], [Marker("total")])
-_LIST_BREAKS = frozenset({"total", "counted_name", "correction", "open_ended"})
-_LOOKAHEAD_TERMS = 4
+LINE_END = Marker("line_end")
+COUNT_MARKERS = ([Marker("counted_name")], [Marker("total")])
+LIST_BREAKS = frozenset({"total", "counted_name", "correction", "open_ended"})
+LOOKAHEAD_TERMS = 4
 
 
 @dataclass
@@ -49,8 +49,8 @@ class SetGroup:
 
 
 def build_groups(terms: list[Term], traits: ExerciseTraits) -> list[SetGroup]:
-    builder = _GroupBuilder(traits)
-    for phrase in _split_phrases(terms, traits):
+    builder = GroupBuilder(traits)
+    for phrase in split_phrases(terms, traits):
         builder.add_phrase(phrase)
     groups = [group for group in builder.groups if group.roles]
     rep_max = next((term for term in terms if isinstance(term, RepMax)), None)
@@ -59,21 +59,21 @@ def build_groups(terms: list[Term], traits: ExerciseTraits) -> list[SetGroup]:
     return groups
 
 
-def _split_phrases(terms: list[Term], traits: ExerciseTraits) -> Iterator[list[Term]]:
+def split_phrases(terms: list[Term], traits: ExerciseTraits) -> Iterator[list[Term]]:
     """Yield the runs of `terms` up to and including each separator."""
     phrase: list[Term] = []
     for term in terms:
-        if phrase and (product := _join_around_load(phrase[-1], term)):
+        if phrase and (product := join_around_load(phrase[-1], term)):
             phrase[-1] = product
             continue
         phrase += split_mixed_list(term) if isinstance(term, Chain) and traits.is_loaded else [term]
-        if term in (_LINE_END, Marker("separator")):
+        if term in (LINE_END, Marker("separator")):
             yield phrase
             phrase = []
     yield phrase
 
 
-def _join_around_load(first: Term, second: Term) -> Chain | None:
+def join_around_load(first: Term, second: Term) -> Chain | None:
     """Return "8 @ 40 x 3" as the product "8 x 40 x 3"."""
     match first, second:
         case Chain((Amount((_,), None) as count,), None), Chain((load, factor), "at"):
@@ -82,7 +82,7 @@ def _join_around_load(first: Term, second: Term) -> Chain | None:
     return None
 
 
-class _GroupBuilder:
+class GroupBuilder:
     """Adds each figure to the current group, and starts a new group when its role is taken."""
 
     def __init__(self, traits: ExerciseTraits) -> None:
@@ -95,20 +95,20 @@ class _GroupBuilder:
         self._phrase_groups = []
         markers = {term.name for term in phrase if isinstance(term, Marker)}
         for index, term in enumerate(phrase):
-            following = phrase[index + 1 : index + 1 + _LOOKAHEAD_TERMS]
+            following = phrase[index + 1 : index + 1 + LOOKAHEAD_TERMS]
             if isinstance(term, Chain):
-                self._add_chain(term, following, markers)
+                self.add_chain(term, following, markers)
             elif isinstance(term, Rpe):
                 self.groups[-1].rpe = term.values
-            elif isinstance(term, Marker) and term.name in _SET_TYPES:
-                self._apply_set_type(_SET_TYPES[term.name], following)
+            elif isinstance(term, Marker) and term.name in SET_TYPES:
+                self.apply_set_type(SET_TYPES[term.name], following)
         if self._phrase_groups or "missed_rep" in markers:
             self.groups[-1].markers |= markers
         is_type_used = self.groups[-1].set_type == self._set_type
-        if is_type_used and (_LINE_END in phrase or self._set_type != "warmup"):
+        if is_type_used and (LINE_END in phrase or self._set_type != "warmup"):
             self._set_type = "working"
 
-    def _apply_set_type(self, set_type: SetType, following: list[Term]) -> None:
+    def apply_set_type(self, set_type: SetType, following: list[Term]) -> None:
         """Apply `set_type` to the sets after it, or to those before it at the end of a phrase."""
         is_suffix = set_type == "failure" or not any(isinstance(term, Chain) for term in following)
         follows_set_count = self.groups[-1].roles.keys() == {"sets"}  # "2 warm-up sets"
@@ -117,18 +117,18 @@ class _GroupBuilder:
         else:
             self._set_type = set_type
 
-    def _add_chain(self, chain: Chain, following: list[Term], markers: set[str]) -> None:
+    def add_chain(self, chain: Chain, following: list[Term], markers: set[str]) -> None:
         group = self.groups[-1]
         next_chains = [term for term in following if isinstance(term, Chain)]
-        if self._is_rpe(chain):
+        if self.is_rpe(chain):
             group.rpe = chain.amounts[0].values
             return
-        roles = self._read_roles(chain, next_chains, _precedes_name(following))
-        if chain.is_bare and self._continues_reps(roles, next_chains, markers):
+        roles = self.read_roles(chain, next_chains, is_followed_by_name(following))
+        if chain.is_bare and self.continues_reps(roles, next_chains, markers):
             reps = group.roles["reps"]
             group.roles["reps"] = replace(reps, values=reps.values + roles["reps"].values)
             return
-        if self._starts_group(roles, next_chains):
+        if self.starts_group(roles, next_chains):
             group = SetGroup()
             self.groups.append(group)
         if not group.roles:
@@ -139,10 +139,10 @@ class _GroupBuilder:
         group.is_bare_pair |= [amount.role for amount in chain.amounts] == [None, None]
         self._phrase_groups.append(group)
 
-    def _is_rpe(self, chain: Chain) -> bool:
-        return _could_be_rpe(chain) and "load" in self.groups[-1].roles
+    def is_rpe(self, chain: Chain) -> bool:
+        return could_be_rpe(chain) and "load" in self.groups[-1].roles
 
-    def _read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:
+    def read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:
         group = self.groups[-1]
         next_chain, chain_after_next = [*next_chains, None, None][:2]
         if len(chain.amounts) == 1:
@@ -154,43 +154,43 @@ class _GroupBuilder:
         precedes_load = (
             next_chain is not None
             and is_lone_load(next_chain)
-            and not _could_be_rpe(next_chain)
+            and not could_be_rpe(next_chain)
             and not needs_load(chain_after_next)
         )
         return assign_roles(chain, self._traits, follows_load or precedes_load)
 
-    def _continues_reps(self, roles: Roles, next_chains: list[Chain], markers: set[str]) -> bool:
+    def continues_reps(self, roles: Roles, next_chains: list[Chain], markers: set[str]) -> bool:
         """Return whether `roles` is the next item of a list with no commas: "80 8 8 6"."""
         group = self.groups[-1]
         if "reps" not in roles or "reps" not in group.roles or "sets" in group.roles:
             return False
-        is_set_apart = (markers | group.markers) & _LIST_BREAKS
+        is_set_apart = (markers | group.markers) & LIST_BREAKS
         has_own_load = bool(next_chains) and is_lone_load(next_chains[0])
         return not (is_set_apart or has_own_load or group.rpe or roles["reps"].is_list)
 
-    def _starts_group(self, roles: Roles, next_chains: list[Chain]) -> bool:
+    def starts_group(self, roles: Roles, next_chains: list[Chain]) -> bool:
         group = self.groups[-1]
         if roles.keys() & group.roles.keys() or any(item.is_repeat for item in roles.values()):
             return True
         next_chain = next_chains[0] if next_chains else None
         if not group.has_effort:
             # The load of "worked up to 100, then 3x8 at 80" is not that of the sets.
-            has_own_load = next_chain and is_lone_load(next_chain) and not _could_be_rpe(next_chain)
+            has_own_load = next_chain and is_lone_load(next_chain) and not could_be_rpe(next_chain)
             return "load" in group.roles and bool(has_own_load) and not self._phrase_groups
         has_own_reps = needs_load(next_chain) or (next_chain is not None and next_chain.is_bare)
         if "sets" in roles and next_chain and "load" in group.roles:
-            return has_own_reps or (is_lone_load(next_chain) and not _could_be_rpe(next_chain))
+            return has_own_reps or (is_lone_load(next_chain) and not could_be_rpe(next_chain))
         return has_own_reps and (not self._phrase_groups or "sets" in roles)
 
 
-def _precedes_name(following: list[Term]) -> bool:
+def is_followed_by_name(following: list[Term]) -> bool:
     """Return whether `following` starts with the name of "30 push-ups" or "30 5kg curls"."""
     first = following[0] if following else None
     has_load = isinstance(first, Chain) and not first.preposition and is_lone_load(first)
-    return following[has_load : has_load + 1] in _COUNT_MARKERS
+    return following[has_load : has_load + 1] in COUNT_MARKERS
 
 
-def _could_be_rpe(chain: Chain) -> bool:
+def could_be_rpe(chain: Chain) -> bool:
     amount = chain.amounts[0]
     is_lone_number = len(chain.amounts) == 1 and amount.role is None
     return chain.preposition == "at" and is_lone_number and amount.largest <= MAX_RPE

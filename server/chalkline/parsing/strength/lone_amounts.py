@@ -14,8 +14,8 @@ from chalkline.parsing.strength.roles import (
 )
 from chalkline.parsing.strength.terms import Amount, Chain, Role
 
-_MAX_TYPICAL_REPS = 20
-_LOAD_TO_REPS_RATIO = 2.5
+MAX_TYPICAL_REPS = 20
+LOAD_TO_REPS_RATIO = 2.5
 
 
 @dataclass(frozen=True)
@@ -33,8 +33,8 @@ def split_mixed_list(chain: Chain) -> Iterator[Chain]:
     start, preposition = 0, chain.preposition
     for index, (previous, value) in enumerate(pairwise(first.values), start=1):
         smaller, larger = sorted((previous, value))
-        max_reps = MAX_USUAL_REPS if value < previous else _MAX_TYPICAL_REPS - 1
-        if smaller <= max_reps and larger >= max(_MAX_TYPICAL_REPS, smaller * _LOAD_TO_REPS_RATIO):
+        max_reps = MAX_USUAL_REPS if value < previous else MAX_TYPICAL_REPS - 1
+        if smaller <= max_reps and larger >= max(MAX_TYPICAL_REPS, smaller * LOAD_TO_REPS_RATIO):
             yield Chain((Amount(first.values[start:index]),), preposition)
             start, preposition = index, None
     yield Chain((replace(first, values=first.values[start:]), *others), preposition)
@@ -71,10 +71,10 @@ def infer_lone_role(chain: Chain, neighbors: Neighbors, traits: ExerciseTraits) 
         has_other_reps = "reps" in roles or needs_load(neighbors.next_chain)
         is_load = traits.is_load(amount) or (traits.is_loaded and has_other_reps)
         return "load" if is_load else "reps"
-    return "reps" if chain.preposition or _is_bare_reps(amount, neighbors, traits) else "load"
+    return "reps" if chain.preposition or is_bare_reps(amount, neighbors, traits) else "load"
 
 
-def _is_bare_reps(amount: Amount, neighbors: Neighbors, traits: ExerciseTraits) -> bool:
+def is_bare_reps(amount: Amount, neighbors: Neighbors, traits: ExerciseTraits) -> bool:
     roles, next_chain = neighbors.roles, neighbors.next_chain
     if roles and not EFFORT_ROLES & roles.keys():
         if "load" in roles and not needs_load(next_chain):
@@ -89,25 +89,25 @@ def _is_bare_reps(amount: Amount, neighbors: Neighbors, traits: ExerciseTraits) 
     if next_amount and next_amount.is_list and not amount.is_list:
         return False
     if "sets" in roles and "load" not in roles:
-        return _is_breakdown(amount, roles) or (amount.is_list and not traits.is_loaded)
+        return is_breakdown(amount, roles) or (amount.is_list and not traits.is_loaded)
     if not traits.is_loaded:
         return True
-    return not traits.is_load(amount) and _is_small_number_reps(amount, next_amount, roles)
+    return not traits.is_load(amount) and is_small_number_reps(amount, next_amount, roles)
 
 
-def _is_breakdown(amount: Amount, roles: Roles) -> bool:
+def is_breakdown(amount: Amount, roles: Roles) -> bool:
     """Return whether `amount` lists the reps made of a scheme: "3x10 (10, 9, 8)"."""
     if "reps" not in roles or len(amount.values) != roles["sets"].largest:
         return False
     return amount.is_list and abs(amount.values[0] - roles["reps"].largest) <= 2
 
 
-def _is_small_number_reps(amount: Amount, next_amount: Amount | None, roles: Roles) -> bool:
+def is_small_number_reps(amount: Amount, next_amount: Amount | None, roles: Roles) -> bool:
     """Decide for a loaded exercise's number that is small enough to be either."""
     if not roles:
         if next_amount is None:
             return amount.is_list
-        return amount.largest < next_amount.largest > _MAX_TYPICAL_REPS or (
+        return amount.largest < next_amount.largest > MAX_TYPICAL_REPS or (
             amount.is_list and not next_amount.is_list
         )
     if "load" not in roles:

@@ -2,19 +2,19 @@
 
 import re
 
+from chalkline.parsing.text.words import has_only_words
 from chalkline.parsing.vocabulary import read_words
-from chalkline.parsing.words import has_only_words
 
 SET_WORDS = read_words("set_words.txt")
 
-_LOAD_UNIT = r" ?(?:kgs?|lbs?|k|s|#|kilos|pounds|plates?)?"
-_COMPLETE_SET = re.compile(
+LOAD_UNIT = r" ?(?:kgs?|lbs?|k|s|#|kilos|pounds|plates?)?"
+COMPLETE_SET = re.compile(
     "|".join(
         (
             # 3x5, but not the 2x150g of a food or the 6x400m of a run
-            rf"(?:\d{_LOAD_UNIT}|\bbw|\bbar) ?(?:x|by) ?(?:bw|\d+(?![\d.]| ?(?:g|ml|oz|m|km)\b))",
-            rf"\d{_LOAD_UNIT} for \d+(?![\d:]| ?(?:min|h|day|week))",
-            rf"\d{_LOAD_UNIT} for an? (?:\w+ )?(?:single|double|triple|set of \d)",
+            rf"(?:\d{LOAD_UNIT}|\bbw|\bbar) ?(?:x|by) ?(?:bw|\d+(?![\d.]| ?(?:g|ml|oz|m|km)\b))",
+            rf"\d{LOAD_UNIT} for \d+(?![\d:]| ?(?:min|h|day|week))",
+            rf"\d{LOAD_UNIT} for an? (?:\w+ )?(?:single|double|triple|set of \d)",
             r"(?:\d ?(?:kgs?|lbs?)|[\d.]\d) \d\d?[,/]\d\d?\b",
             r"\d ?@ ?\d+(?![\d:]| ?[ap]m)",
             r"\d (?:\w+ )?sets? of \d",
@@ -22,24 +22,24 @@ _COMPLETE_SET = re.compile(
         )
     )
 )
-_COUNT = re.compile(
+COUNT = re.compile(
     r"\d(?: \w+ | ?)(?:sets?|reps?|singles|doubles|triples)\b|\b(?:sets|reps) ?[:=]|^x ?\d"
 )
-_REP_LIST = re.compile(r"\d\d?(?:(?:, ?|/)\d\d?)+")
+REP_LIST = re.compile(r"\d\d?(?:(?:, ?|/)\d\d?)+")
 
 
 def has_complete_set(text: str) -> bool:
     """Return whether `text` relates two figures of a set, as in "3x5" or "100 for 5"."""
-    return _COMPLETE_SET.search(text) is not None
+    return COMPLETE_SET.search(text) is not None
 
 
 def has_set_notation(text: str) -> bool:
     """Return whether `text` has figures that can only be about sets, such as "8 reps"."""
-    return has_complete_set(text) or _COUNT.search(text) is not None
+    return has_complete_set(text) or COUNT.search(text) is not None
 
 
 def is_set_line(line: str) -> bool:
     """Return whether `line` has sets and, before any remark, no name."""
     text = re.split(r" - | \(", line)[0]
-    is_sets = has_complete_set(text) or _REP_LIST.fullmatch(text) is not None
+    is_sets = has_complete_set(text) or REP_LIST.fullmatch(text) is not None
     return is_sets and has_only_words(text, SET_WORDS)

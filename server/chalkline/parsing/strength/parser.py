@@ -3,8 +3,7 @@ import re
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogWorkout, SetValues
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises import can_stand_for, get_exercise
-from chalkline.parsing.numbers import has_digit
+from chalkline.parsing.exercises.names import can_stand_for, get_exercise
 from chalkline.parsing.strength.clause_selection import select_set_clauses
 from chalkline.parsing.strength.commentary import blank_commentary
 from chalkline.parsing.strength.groups import SetGroup, build_groups
@@ -16,22 +15,23 @@ from chalkline.parsing.strength.revisions import (
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.sets import expand_groups
 from chalkline.parsing.strength.terms import COUNTED_NAME, parse_terms
-from chalkline.parsing.words import has_past_verb, list_words
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.words import has_past_verb, list_words
 
-_COUNT_BEFORE_NAME = re.compile(r"\d ?(?:[a-z-]+ ){0,2}$")
-_CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
-_MAX_WORDS_WITHOUT_REPS = 7
-_MIN_AMBIGUOUS_REPS = 8
+COUNT_BEFORE_NAME = re.compile(r"\d ?(?:[a-z-]+ ){0,2}$")
+CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
+MAX_WORDS_WITHOUT_REPS = 7
+MIN_AMBIGUOUS_REPS = 8
 
 
 def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
-    traits = _get_traits(topic.name, segment.head.text)
+    traits = get_traits(topic.name, segment.head.text)
     clauses = select_set_clauses(segment)
-    groups = _read_groups(clauses, segment, topic, traits, context)
-    _inherit_planned_load(groups, segment, topic, traits, context)
+    groups = read_groups(clauses, segment, topic, traits, context)
+    inherit_planned_load(groups, segment, topic, traits, context)
     sets = expand_groups(groups, traits, context.units)
     if not sets and segment.head.is_report:
-        sets = _build_doubtful_sets(groups, segment.head.text, context)
+        sets = build_doubtful_sets(groups, segment.head.text, context)
     if not sets:
         return SegmentResult()
     is_circuit_item = len(sets) == 1 and "sets" not in groups[0].roles
@@ -40,15 +40,15 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
         exercise=topic.name,
         phrase=phrase if can_stand_for(phrase, topic.name) else "",
         sets=sets * max(1, segment.round_count) if is_circuit_item else sets,
-        alternative_sets=_find_alternative_sets(groups, traits, context),
+        alternative_sets=find_alternative_sets(groups, traits, context),
         local_date=segment.local_date,
     )
     return SegmentResult([command], clauses)
 
 
-def _get_traits(name: str, text: str) -> ExerciseTraits:
+def get_traits(name: str, text: str) -> ExerciseTraits:
     exercise = get_exercise(name)
-    is_carry = _CARRY.search(name) is not None
+    is_carry = CARRY.search(name) is not None
     if exercise is None:
         return ExerciseTraits(allows_duration=True, is_timed=name.endswith(("hold", "holds")))
     is_timed = exercise.load_type == "timed"
@@ -61,11 +61,11 @@ def _get_traits(name: str, text: str) -> ExerciseTraits:
     )
 
 
-def _build_doubtful_sets(
+def build_doubtful_sets(
     groups: list[SetGroup], text: str, context: ParseContext
 ) -> list[SetValues]:
     """Return the set of "benched 100" or "bench 100x0", for which the coach asks about the reps."""
-    if len(groups) != 1 or not has_digit(text) or len(list_words(text)) > _MAX_WORDS_WITHOUT_REPS:
+    if len(groups) != 1 or not has_digit(text) or len(list_words(text)) > MAX_WORDS_WITHOUT_REPS:
         return []
     match groups[0].roles:
         case {"load": load, "reps": reps} if reps.values == (0,):
@@ -75,7 +75,7 @@ def _build_doubtful_sets(
     return []
 
 
-def _read_groups(
+def read_groups(
     clauses: list[Clause],
     segment: Segment,
     topic: Topic,
@@ -83,10 +83,8 @@ def _read_groups(
     context: ParseContext,
 ) -> list[SetGroup]:
     text = "".join(
-        _get_separator(clause)
-        + blank_commentary(
-            _mask_name(clause.text, topic) if clause is segment.head else clause.text
-        )
+        get_separator(clause)
+        + blank_commentary(mask_name(clause.text, topic) if clause is segment.head else clause.text)
         for clause in clauses
     )
     if not has_digit(text):
@@ -96,19 +94,19 @@ def _read_groups(
     return revise_groups(build_groups(terms, traits), traits)
 
 
-def _get_separator(clause: Clause) -> str:
+def get_separator(clause: Clause) -> str:
     # A dash or plus sign between clauses would otherwise join their numbers into a list.
     return clause.separator if re.search(r"[,\na-z]", clause.separator) else "; "
 
 
-def _mask_name(text: str, topic: Topic) -> str:
+def mask_name(text: str, topic: Topic) -> str:
     name = text[topic.start : topic.end]
     is_plural = re.search(r"(?<!s)s\b", name) is not None
-    is_counted = is_plural and _COUNT_BEFORE_NAME.search(text[: topic.start]) is not None
+    is_counted = is_plural and COUNT_BEFORE_NAME.search(text[: topic.start]) is not None
     return f"{text[: topic.start]} {COUNTED_NAME if is_counted else ''} {text[topic.end :]}"
 
 
-def _inherit_planned_load(
+def inherit_planned_load(
     groups: list[SetGroup],
     segment: Segment,
     topic: Topic,
@@ -120,17 +118,17 @@ def _inherit_planned_load(
         return
     first_figures = next(clause for clause in segment.clauses if has_digit(clause.text))
     if first_figures.modality in ("plan", "negation"):
-        planned_groups = _read_groups([first_figures], segment, topic, traits, context)
+        planned_groups = read_groups([first_figures], segment, topic, traits, context)
         if planned_groups and "load" in planned_groups[-1].roles:
             groups[0].roles["load"] = planned_groups[-1].roles["load"]
 
 
-def _find_alternative_sets(
+def find_alternative_sets(
     groups: list[SetGroup], traits: ExerciseTraits, context: ParseContext
 ) -> list[SetValues]:
     """Return the other reading of "lateral raise 10x12": ten sets, or a load of 10."""
     if len(groups) != 1 or not traits.has_light_loads or not could_be_light_load(groups[0]):
         return []
-    if groups[0].roles["reps"].largest < _MIN_AMBIGUOUS_REPS:
+    if groups[0].roles["reps"].largest < MIN_AMBIGUOUS_REPS:
         return []
     return expand_groups([read_sets_as_load(groups[0])], traits, context.units)

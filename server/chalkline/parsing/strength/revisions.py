@@ -14,20 +14,20 @@ MAX_SETS = 100
 def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
     """Return the groups that were performed, each read in the light of the others."""
     if traits.is_loaded:
-        _align_pairs(groups, traits)
-        _align_products(groups)
+        align_pairs(groups, traits)
+        align_products(groups)
     else:
-        _read_added_loads(groups)
+        read_added_loads(groups)
     revised: list[SetGroup] = []
-    for group in _join_load_lists(groups):
-        if not revised or not _amend_previous(revised[-1], group):
+    for group in join_load_lists(groups):
+        if not revised or not amend_previous(revised[-1], group):
             revised.append(group)
-            _subtract_missed_rep(group)
-    revised = _drop_total(revised, traits)
-    _drop_overall_set_count(revised)
+            subtract_missed_rep(group)
+    revised = drop_total(revised, traits)
+    drop_overall_set_count(revised)
     if traits.is_loaded:
-        _share_closing_load(revised)
-    return revised[1:] if _is_target(revised, traits) else revised
+        share_closing_load(revised)
+    return revised[1:] if is_target(revised, traits) else revised
 
 
 def count_sets(group: SetGroup) -> int:
@@ -47,7 +47,7 @@ def read_sets_as_load(group: SetGroup) -> SetGroup:
     return replace(group, roles={"load": group.roles["sets"], "reps": group.roles["reps"]})
 
 
-def _align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
     """Read all of "12x20, 8x40" as reps by load, and all of "8x15, 12x10" as load by reps."""
     pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
     if any(list(group.roles) == ["reps", "load"] for group in pairs):
@@ -63,7 +63,7 @@ def _align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
             group.roles = read_sets_as_load(group).roles
 
 
-def _align_products(groups: list[SetGroup]) -> None:
+def align_products(groups: list[SetGroup]) -> None:
     """Read the end of "3 @ 60, 3 @ 70 x 6" as reps first too."""
     for previous, group in pairwise(groups):
         follows_reps_first = list(previous.roles)[:2] == ["reps", "load"]
@@ -72,7 +72,7 @@ def _align_products(groups: list[SetGroup]) -> None:
             group.roles = {"reps": reps, "load": load, "sets": sets}
 
 
-def _read_added_loads(groups: list[SetGroup]) -> None:
+def read_added_loads(groups: list[SetGroup]) -> None:
     """Read the pairs after the first set of "BWx8, 10x5, 20x3" as added load by reps."""
     if groups and list(groups[0].roles) == ["load", "reps"]:
         for group in groups[1:]:
@@ -81,7 +81,7 @@ def _read_added_loads(groups: list[SetGroup]) -> None:
                 group.roles = {"load": first, "reps": others[0]}
 
 
-def _join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
+def join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
     """Yield `groups` with each run of lone loads, such as "25kg, 30kg", as one list."""
     for is_lone_load, run in groupby(groups, key=lambda group: group.roles.keys() == {"load"}):
         first, *others = run
@@ -93,7 +93,7 @@ def _join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
         yield from [first] if is_lone_load else [first, *others]
 
 
-def _share_closing_load(groups: list[SetGroup]) -> None:
+def share_closing_load(groups: list[SetGroup]) -> None:
     """Give both schemes of "2x5, 1x8 @ 80" the load."""
     for group, previous in pairwise(reversed(groups)):
         is_same_line = "line_end" not in previous.markers
@@ -107,10 +107,10 @@ def _share_closing_load(groups: list[SetGroup]) -> None:
             previous.roles["load"] = group.roles["load"]
 
 
-def _amend_previous(previous: SetGroup, group: SetGroup) -> bool:
+def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
     """Merge `group` into `previous` if it only adds detail to it, and return whether it did."""
     if any(amount.is_repeat for amount in group.roles.values()):
-        last_set = {role: _keep_last(amount) for role, amount in previous.roles.items()}
+        last_set = {role: keep_last(amount) for role, amount in previous.roles.items()}
         group.roles = last_set | group.roles
         return False
     if "correction" in group.markers:
@@ -127,13 +127,13 @@ def _amend_previous(previous: SetGroup, group: SetGroup) -> bool:
     if len(group.roles) != 1 or set_count > MAX_SETS or (set_count == 1 and not is_last_set):
         return False
     [(role, amount)] = group.roles.items()
-    values = _amend_values(previous, role, amount, is_last_set)
+    values = amend_values(previous, role, amount, is_last_set)
     if values:
         previous.roles[role] = replace(previous.roles[role], values=values)
     return bool(values)
 
 
-def _amend_values(
+def amend_values(
     previous: SetGroup, role: Role, amount: Amount, is_last_set: bool
 ) -> tuple[float, ...]:
     if role not in ("reps", "load") or role not in previous.roles:
@@ -149,7 +149,7 @@ def _amend_values(
     return ()
 
 
-def _subtract_missed_rep(group: SetGroup) -> None:
+def subtract_missed_rep(group: SetGroup) -> None:
     """Read "3x5, missed the last rep" as 5, 5 and 4. A list of reps already says what was made."""
     reps, set_count = group.roles.get("reps"), count_sets(group)
     if "missed_rep" in group.markers and reps and not reps.is_list and 1 < set_count <= MAX_SETS:
@@ -157,18 +157,18 @@ def _subtract_missed_rep(group: SetGroup) -> None:
         group.roles["reps"] = replace(reps, values=values)
 
 
-def _keep_last(amount: Amount) -> Amount:
+def keep_last(amount: Amount) -> Amount:
     return replace(amount, values=amount.values[-1:])
 
 
-def _count_reps(group: SetGroup) -> float:
+def count_reps(group: SetGroup) -> float:
     reps = group.roles["reps"].values if "reps" in group.roles else (0,)
     return sum(reps) if len(reps) > 1 else reps[0] * count_sets(group)
 
 
-def _drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
+def drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
     """Drop a rep total that is written next to its breakdown: "60 burpees, 4 sets of 15"."""
-    total = sum(map(_count_reps, groups))
+    total = sum(map(count_reps, groups))
     for group in groups[:1] + groups[-1:]:
         load = group.roles.get("load")
         if not traits.is_loaded and load and not load.role and load.values == (total,):
@@ -179,9 +179,7 @@ def _drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup
         is_marked = "total" in group.markers and len(group.roles) == 1
         is_counted = not load or ("counted_name" in group.markers and not group.is_bare_pair)
         has_other_load = any("load" in other.roles for other in others)
-        is_sum = (
-            0 < _count_reps(group) * 2 == total and is_counted and not (load and has_other_load)
-        )
+        is_sum = 0 < count_reps(group) * 2 == total and is_counted and not (load and has_other_load)
         if is_marked or is_sum:
             if load and is_sum:
                 others[0].roles["load"] = load
@@ -189,7 +187,7 @@ def _drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup
     return groups
 
 
-def _drop_overall_set_count(groups: list[SetGroup]) -> None:
+def drop_overall_set_count(groups: list[SetGroup]) -> None:
     """Read "3 sets: 100x5, 105x5, 110x3" as three sets in all."""
     if len(groups) > 1 and groups[0].opens_with_set_count:
         later_set_count = sum(map(count_sets, groups[1:]))
@@ -197,7 +195,7 @@ def _drop_overall_set_count(groups: list[SetGroup]) -> None:
             groups[0].roles.pop("sets", None)
 
 
-def _is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
+def is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
     """Return whether the first group is a scheme, as in "Bench 3x8", above the sets made."""
     if len(groups) < 2 or "sets" not in groups[0].roles:
         return False

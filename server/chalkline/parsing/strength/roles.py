@@ -12,7 +12,7 @@ MAX_USUAL_REPS = 30
 # In "15x2" with a separate load, a second number up to this is the set count.
 MAX_TRAILING_SETS = 5
 # Singles and doubles are done for many sets: "8 x 140 x 2".
-_MAX_HEAVY_REPS = 2
+MAX_HEAVY_REPS = 2
 EFFORT_ROLES: frozenset[Role] = frozenset({"reps", "duration", "distance"})
 
 
@@ -43,43 +43,43 @@ def assign_roles(chain: Chain, traits: ExerciseTraits, has_separate_load: bool) 
     unknown = [amount for amount in chain.amounts if not amount.role]
     order: tuple[Role, ...] = ()
     if len(unknown) == 1:
-        order = (_infer_last_role(unknown[0], roles, chain, traits),)
+        order = (infer_last_role(unknown[0], roles, chain, traits),)
     elif len(unknown) == 2 and roles:
-        order = _order_remaining_pair(unknown[0], unknown[1], roles, chain)
+        order = order_remaining_pair(unknown[0], unknown[1], roles, chain)
     elif len(unknown) == 2:
-        order = _order_pair(unknown[0], unknown[1], traits, has_separate_load)
+        order = order_pair(unknown[0], unknown[1], traits, has_separate_load)
     elif len(unknown) == 3:
-        order = _order_triple(*unknown)
+        order = order_triple(*unknown)
     if len({*roles, *order}) != len(chain.amounts):
         return {}
     inferred_roles = iter(order)
     return {amount.role or next(inferred_roles): amount for amount in chain.amounts}
 
 
-def _order_scheme(first: Amount, second: Amount) -> tuple[Role, Role]:
+def order_scheme(first: Amount, second: Amount) -> tuple[Role, Role]:
     is_reversed = first.largest > MAX_USUAL_SETS and second.largest <= MAX_TRAILING_SETS
     return ("reps", "sets") if is_reversed else ("sets", "reps")
 
 
-def _order_after_load(first: Amount, second: Amount) -> tuple[Role, Role]:
-    is_sets_of_ten = second.largest == 10 and _MAX_HEAVY_REPS < first.largest <= MAX_TRAILING_SETS
+def order_after_load(first: Amount, second: Amount) -> tuple[Role, Role]:
+    is_sets_of_ten = second.largest == 10 and MAX_HEAVY_REPS < first.largest <= MAX_TRAILING_SETS
     has_too_many_sets = second.largest > MAX_USUAL_SETS >= first.largest
     is_reversed = second.is_list or is_sets_of_ten or has_too_many_sets
     return ("sets", "reps") if is_reversed else ("reps", "sets")
 
 
-def _order_around_load(first: Amount, last: Amount) -> tuple[Role, Role]:
-    is_reversed = first.largest > MAX_TRAILING_SETS >= last.largest > _MAX_HEAVY_REPS
-    return ("reps", "sets") if is_reversed else _order_scheme(first, last)
+def order_around_load(first: Amount, last: Amount) -> tuple[Role, Role]:
+    is_reversed = first.largest > MAX_TRAILING_SETS >= last.largest > MAX_HEAVY_REPS
+    return ("reps", "sets") if is_reversed else order_scheme(first, last)
 
 
-def _order_pair(
+def order_pair(
     first: Amount, second: Amount, traits: ExerciseTraits, has_separate_load: bool
 ) -> tuple[Role, Role]:
     if first.is_fractional:
         return "load", "reps"
     if has_separate_load and not traits.is_load(first):
-        return _order_scheme(first, second)
+        return order_scheme(first, second)
     if traits.is_load(second) and (second.largest > first.largest or second.is_fractional):
         return "reps", "load"
     if first.is_list:
@@ -92,30 +92,30 @@ def _order_pair(
     return "reps", "sets"
 
 
-def _order_triple(first: Amount, second: Amount, third: Amount) -> tuple[Role, ...]:
+def order_triple(first: Amount, second: Amount, third: Amount) -> tuple[Role, ...]:
     if second.is_fractional or second.largest > max(
         MAX_USUAL_REPS, first.largest, 4 * third.largest
     ):
-        first_role, third_role = _order_around_load(first, third)
+        first_role, third_role = order_around_load(first, third)
         return first_role, "load", third_role
     if third.is_fractional or (third.largest > first.largest and not first.is_fractional):
-        return *_order_scheme(first, second), "load"
-    return "load", *_order_after_load(second, third)
+        return *order_scheme(first, second), "load"
+    return "load", *order_after_load(second, third)
 
 
-def _order_remaining_pair(
+def order_remaining_pair(
     first: Amount, second: Amount, roles: Roles, chain: Chain
 ) -> tuple[Role, Role]:
     if chain.amounts[1].role == "load":
-        return _order_around_load(first, second)
+        return order_around_load(first, second)
     if "load" in roles:
         is_load_first = chain.amounts[0].role == "load"
-        return _order_after_load(first, second) if is_load_first else _order_scheme(first, second)
+        return order_after_load(first, second) if is_load_first else order_scheme(first, second)
     other_role: Role = "reps" if "sets" in roles else "sets"
     return ("load", other_role) if first.largest > second.largest else (other_role, "load")
 
 
-def _infer_last_role(amount: Amount, roles: Roles, chain: Chain, traits: ExerciseTraits) -> Role:
+def infer_last_role(amount: Amount, roles: Roles, chain: Chain, traits: ExerciseTraits) -> Role:
     if not EFFORT_ROLES & roles.keys():
         return "load" if "load" not in roles and traits.is_load(amount) else "reps"
     if "sets" in roles or "load" in roles:

@@ -9,7 +9,7 @@ from chalkline.parsing.strength.revisions import MAX_SETS, count_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.terms import MAX_RPE, Amount, Role
 
-_MIN_HOLD_SEC = 10
+MIN_HOLD_SEC = 10
 
 
 def expand_groups(
@@ -25,24 +25,24 @@ def expand_groups(
     for group in groups:
         load = group.roles.get("load", Amount(loads[-1:]))
         loads, unit = load.values, load.unit or unit
-        sets += _expand_group(group, loads, unit, traits)
+        sets += expand_group(group, loads, unit, traits)
     return sets
 
 
-def _expand_group(
+def expand_group(
     group: SetGroup, loads: tuple[float, ...], unit: WeightUnit, traits: ExerciseTraits
 ) -> Iterator[SetValues]:
-    efforts = _select_efforts(group, traits)
+    efforts = select_efforts(group, traits)
     for index in range(count_sets(group)):
         reps, duration_sec, distance_m = (
-            _get_value(efforts.get(role, ()), index) for role in ("reps", "duration", "distance")
+            get_value(efforts.get(role, ()), index) for role in ("reps", "duration", "distance")
         )
-        rpe = _get_value(group.rpe, index)
+        rpe = get_value(group.rpe, index)
         # A set of zero reps is a failed attempt.
         if reps or duration_sec or distance_m:
             yield SetValues(
                 reps=round(reps) if reps else None,
-                load=_get_value(loads, index) or 0,
+                load=get_value(loads, index) or 0,
                 load_unit=unit,
                 rpe=rpe if rpe and 1 <= rpe <= MAX_RPE else None,
                 duration_sec=round(duration_sec) if duration_sec else None,
@@ -51,18 +51,18 @@ def _expand_group(
             )
 
 
-def _select_efforts(group: SetGroup, traits: ExerciseTraits) -> dict[str, tuple[float, ...]]:
+def select_efforts(group: SetGroup, traits: ExerciseTraits) -> dict[str, tuple[float, ...]]:
     """Return the reps, or else the duration and distance if the exercise can have them."""
     reps = group.roles.get("reps")
     if reps and not traits.is_timed:
         return {"reps": reps.values}
     if reps and "duration" not in group.roles:
-        is_seconds = reps.role is None and reps.largest >= _MIN_HOLD_SEC
+        is_seconds = reps.role is None and reps.largest >= MIN_HOLD_SEC
         return {"duration" if is_seconds else "reps": reps.values}
     roles: tuple[Role, ...] = ("duration", "distance") if traits.allows_duration else ()
     return {role: group.roles[role].values for role in roles if role in group.roles}
 
 
-def _get_value(values: tuple[float, ...], index: int) -> float | None:
+def get_value(values: tuple[float, ...], index: int) -> float | None:
     """Return the value for set `index`. The last value holds for the remaining sets."""
     return values[min(index, len(values) - 1)] if values else None

@@ -7,11 +7,11 @@ from typing import Literal
 
 from lark import Token, Transformer, v_args
 
-from chalkline.core.units import WeightUnit
-from chalkline.parsing.durations import parse_duration, parse_stopwatch_time
+from chalkline.core.units import METERS_PER_FOOT, METERS_PER_YARD, WeightUnit
 from chalkline.parsing.grammars import load_grammar
-from chalkline.parsing.numbers import find_numbers
-from chalkline.parsing.words import list_words
+from chalkline.parsing.temporal.durations import parse_duration, parse_stopwatch_time
+from chalkline.parsing.text.numbers import find_numbers
+from chalkline.parsing.text.words import list_words
 
 Role = Literal["load", "reps", "sets", "duration", "distance"]
 Preposition = Literal["at", "for", "times"]
@@ -20,15 +20,15 @@ Preposition = Literal["at", "for", "times"]
 COUNTED_NAME = "§"
 MAX_RPE = 10
 
-_PARSER = load_grammar(Path(__file__).parent)
-_BAR_LOADS = {"kg": 20, "lb": 45}
-_QUARTER_PLATE_LOADS = {"kg": 10, "lb": 25}
-_MAX_PLATES_A_SIDE = 9
-_MAX_REP_WORD_SETS = 15
-_MAX_ADJECTIVES = 2
-_REPS_BY_WORD = {"single": 1, "double": 2, "triple": 3}
-_WEIGHT_UNITS: dict[str, WeightUnit] = {"KG": "kg", "LB": "lb"}
-_ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
+PARSER = load_grammar(Path(__file__).parent)
+BAR_LOADS = {"kg": 20, "lb": 45}
+QUARTER_PLATE_LOADS = {"kg": 10, "lb": 25}
+MAX_PLATES_A_SIDE = 9
+MAX_REP_WORD_SETS = 15
+MAX_ADJECTIVES = 2
+REPS_BY_WORD = {"single": 1, "double": 2, "triple": 3}
+WEIGHT_UNITS: dict[str, WeightUnit] = {"KG": "kg", "LB": "lb"}
+ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
     "KG": ("load", 1),
     "LB": ("load", 1),
     "DUMBBELLS": ("load", 1),
@@ -38,8 +38,8 @@ _ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
     "MORE_SETS": ("sets", 1),
     "SECONDS": ("duration", 1),
     "METERS": ("distance", 1),
-    "YARDS": ("distance", 0.9144),
-    "FEET": ("distance", 0.3048),
+    "YARDS": ("distance", METERS_PER_YARD),
+    "FEET": ("distance", METERS_PER_FOOT),
 }
 
 
@@ -97,7 +97,7 @@ class RepMax:
 
 
 Term = Chain | Rpe | Marker | RepMax
-_Amounts = tuple[Amount, ...]
+Amounts = tuple[Amount, ...]
 
 
 @v_args(inline=True)
@@ -113,69 +113,67 @@ class TermBuilder(Transformer[Token, list[Term]]):
     def start(self, *terms: Term) -> list[Term]:
         return list(terms)
 
-    def chain(self, *amounts: _Amounts) -> Chain:
-        return Chain(_flatten(amounts))
+    def chain(self, *amounts: Amounts) -> Chain:
+        return Chain(flatten(amounts))
 
-    def at_chain(self, *amounts: _Amounts) -> Chain:
-        return Chain(_flatten(amounts), "at")
+    def at_chain(self, *amounts: Amounts) -> Chain:
+        return Chain(flatten(amounts), "at")
 
-    def for_chain(self, *amounts: _Amounts) -> Chain:
-        return Chain(_flatten(amounts), "for")
+    def for_chain(self, *amounts: Amounts) -> Chain:
+        return Chain(flatten(amounts), "for")
 
-    def times_chain(self, *amounts: _Amounts) -> Chain:
-        return Chain(_flatten(amounts), "times")
+    def times_chain(self, *amounts: Amounts) -> Chain:
+        return Chain(flatten(amounts), "times")
 
-    def amount(self, numbers: Token, unit: Token | None = None) -> _Amounts:
+    def amount(self, numbers: Token, unit: Token | None = None) -> Amounts:
         values = find_numbers(numbers)
-        if unit is None or not self._is_attached(numbers, unit):
+        if unit is None or not self.is_attached(numbers, unit):
             return (Amount(values),)
         # "45s" is a pair of dumbbells, unless the exercise is held for time.
         unit_type = "SECONDS" if unit.type == "PLURAL" and self._is_timed else unit.type
-        role, scale = _ROLES_AND_SCALES[unit_type]
+        role, scale = ROLES_AND_SCALES[unit_type]
         scaled_values = tuple(value * scale for value in values)
-        return (
-            Amount(scaled_values, role, _WEIGHT_UNITS.get(unit_type), unit_type == "MORE_SETS"),
-        )
+        return (Amount(scaled_values, role, WEIGHT_UNITS.get(unit_type), unit_type == "MORE_SETS"),)
 
-    def rep_word_sets(self, numbers: Token, word: Token) -> _Amounts:
+    def rep_word_sets(self, numbers: Token, word: Token) -> Amounts:
         values = find_numbers(numbers)
-        role: Role = "sets" if max(values) <= _MAX_REP_WORD_SETS else "load"
+        role: Role = "sets" if max(values) <= MAX_REP_WORD_SETS else "load"
         return (Amount(values, role), *self.rep_word(word).amounts)
 
-    def reps_and_load(self, text: Token) -> _Amounts:
+    def reps_and_load(self, text: Token) -> Amounts:
         reps, load = find_numbers(text)
         return Amount((reps,), "reps"), Amount((load,), "load")
 
-    def bodyweight(self, _: Token) -> _Amounts:
+    def bodyweight(self, _: Token) -> Amounts:
         return (Amount((0,), "load"),)
 
-    def added_load(self, text: Token, unit: Token | None = None) -> _Amounts:
-        weight_unit = _WEIGHT_UNITS[unit.type] if unit else self._units
+    def added_load(self, text: Token, unit: Token | None = None) -> Amounts:
+        weight_unit = WEIGHT_UNITS[unit.type] if unit else self._units
         return (Amount(find_numbers(text), "load", weight_unit),)
 
-    def empty_bar(self, _: Token) -> _Amounts:
-        return (Amount((_BAR_LOADS[self._units],), "load", self._units),)
+    def empty_bar(self, _: Token) -> Amounts:
+        return (Amount((BAR_LOADS[self._units],), "load", self._units),)
 
-    def plates(self, text: Token) -> _Amounts:
+    def plates(self, text: Token) -> Amounts:
         plate_count, *extra_loads = find_numbers(re.sub("^a", "1", text))
-        if plate_count > _MAX_PLATES_A_SIDE:
+        if plate_count > MAX_PLATES_A_SIDE:
             return (Amount((plate_count,), "load"),)  # "a 25 plate"
-        extra_load = _QUARTER_PLATE_LOADS[self._units] if "quarter" in text else sum(extra_loads)
+        extra_load = QUARTER_PLATE_LOADS[self._units] if "quarter" in text else sum(extra_loads)
         # A full plate weighs as much as the bar.
-        load = _BAR_LOADS[self._units] * (1 + 2 * plate_count) + 2 * extra_load
+        load = BAR_LOADS[self._units] * (1 + 2 * plate_count) + 2 * extra_load
         return (Amount((load,), "load", self._units),)
 
-    def duration(self, text: Token) -> _Amounts:
+    def duration(self, text: Token) -> Amounts:
         return (Amount((parse_duration(text),), "duration"),)
 
-    def stopwatch(self, text: Token) -> _Amounts:
+    def stopwatch(self, text: Token) -> Amounts:
         return (Amount((parse_stopwatch_time(text),), "duration"),)
 
     def label(self, text: Token) -> Chain:
         return Chain((Amount(find_numbers(text), "sets" if text.startswith("sets") else "reps"),))
 
     def rep_word(self, word: Token) -> Chain:
-        return Chain((Amount((_REPS_BY_WORD[word.removesuffix("s")],), "reps"),))
+        return Chain((Amount((REPS_BY_WORD[word.removesuffix("s")],), "reps"),))
 
     def rep_max(self, text: Token) -> RepMax:
         return RepMax(Amount(find_numbers(text) or (1,), "reps"))
@@ -197,15 +195,15 @@ class TermBuilder(Transformer[Token, list[Term]]):
     def marker(self, token: Token) -> Marker:
         return Marker(token.type.lower())
 
-    def _is_attached(self, numbers: Token, unit: Token) -> bool:
+    def is_attached(self, numbers: Token, unit: Token) -> bool:
         """Return True for "3 heavy sets", and False for "100x5 last rep was slow"."""
         word_count = len(list_words(self._text[numbers.end_pos : unit.start_pos]))
-        return word_count <= (0 if numbers.type == "REP_COUNTS" else _MAX_ADJECTIVES)
+        return word_count <= (0 if numbers.type == "REP_COUNTS" else MAX_ADJECTIVES)
 
 
 def parse_terms(text: str, units: WeightUnit, *, is_timed: bool = False) -> list[Term]:
-    return TermBuilder(text, units, is_timed).transform(_PARSER.parse(text))
+    return TermBuilder(text, units, is_timed).transform(PARSER.parse(text))
 
 
-def _flatten(groups: tuple[_Amounts, ...]) -> _Amounts:
+def flatten(groups: tuple[Amounts, ...]) -> Amounts:
     return tuple(amount for amounts in groups for amount in amounts)

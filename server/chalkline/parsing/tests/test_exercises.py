@@ -2,7 +2,12 @@ from typing import get_args
 
 import pytest
 
-from chalkline.parsing.exercises import Equipment, LoadType, list_exercises, resolve_exercise_name
+from chalkline.parsing.exercises.names import (
+    Equipment,
+    LoadType,
+    list_exercises,
+    resolve_exercise_name,
+)
 from chalkline.parsing.tests.helpers import parse_command
 
 

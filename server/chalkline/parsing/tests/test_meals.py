@@ -7,7 +7,7 @@ from chalkline.parsing.commands.meals import CorrectMeal, FoodPhrase, Nutrients,
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import parse_meal_correction, parse_meal_repeat, parse_meals
 from chalkline.parsing.meals.common_foods import COMMON_FOODS
-from chalkline.parsing.normalize import normalize_text
+from chalkline.parsing.text.normalize import normalize_text
 
 NOW = datetime(2027, 1, 8, 12, tzinfo=UTC)
 CONTEXT = ParseContext(NOW)

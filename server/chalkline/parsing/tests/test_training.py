@@ -4,7 +4,7 @@ import pytest
 
 from chalkline.parsing.commands.training import GenerateWorkoutPlan, StartWorkout
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.normalize import normalize_text
+from chalkline.parsing.text.normalize import normalize_text
 from chalkline.parsing.training import parse_training_request
 
 CONTEXT = ParseContext(

@@ -5,14 +5,14 @@ import re
 PLAN_NOUN = r"(?:(?:workout|training) )?(?:plan|routine|template|program(?:me)?)"
 WORKOUT_NOUN = rf"(?:{PLAN_NOUN}|work ?out|session|training|circuit)"
 
-_LEADING_COURTESIES = re.compile(
+LEADING_COURTESIES = re.compile(
     r"^(?:(?:hey|hi|ok(?:ay)?|coach|please|pls|now|(?:can|could|would|will) (?:you|u))\b[ ,!]*)+"
 )
-_TRAILING_COURTESIES = re.compile(r",? (?:please|pls|thanks|thank you|now|for me)$")
+TRAILING_COURTESIES = re.compile(r",? (?:please|pls|thanks|thank you|now|for me)$")
 
 
 def remove_courtesies(text: str) -> str:
-    return _TRAILING_COURTESIES.sub("", _LEADING_COURTESIES.sub("", text).rstrip(" .!"))
+    return TRAILING_COURTESIES.sub("", LEADING_COURTESIES.sub("", text).rstrip(" .!"))
 
 
 def format_title(text: str) -> str:

@@ -6,7 +6,7 @@ from itertools import chain, zip_longest
 from typing import NamedTuple
 
 from chalkline.parsing.commands.training import PlanStepValues, WorkoutFocus
-from chalkline.parsing.exercises import Exercise, get_exercise
+from chalkline.parsing.exercises.names import Exercise, get_exercise
 from chalkline.training.duration import estimate_duration_min
 from chalkline.training.generation.movements import MOVEMENTS_BY_FOCUS, Movement
 

@@ -2,7 +2,7 @@ from typing import get_args
 
 import pytest
 
-from chalkline.parsing.exercises import Equipment, get_exercise, list_exercises
+from chalkline.parsing.exercises.names import Equipment, get_exercise, list_exercises
 from chalkline.training.duration import estimate_duration_min
 from chalkline.training.generation.generator import SCHEMES_BY_GOAL, PlanCriteria, generate_steps
 from chalkline.training.generation.movements import MOVEMENTS_BY_FOCUS

@@ -14,7 +14,7 @@ from chalkline.analytics.metrics.units import get_conversion_factor
 from chalkline.analytics.models import Goal
 from chalkline.coach.answers.figures.sample import Sample
 from chalkline.coach.answers.wording import describe_activity, format_amount, format_value, get_noun
-from chalkline.core.errors import ApiError
+from chalkline.coach.errors import UnanswerableError
 from chalkline.parsing.commands.questions import QueryMetric
 
 COMPARISONS = {
@@ -24,10 +24,6 @@ COMPARISONS = {
     "at_most": (operator.le, "at most"),
 }
 DIRECTION_WORDS = {"atLeast": "at least", "atMost": "at most", "toward": "within 10% of"}
-
-
-class UnanswerableError(ApiError):
-    code = "unanswerable"
 
 
 @dataclass(frozen=True)

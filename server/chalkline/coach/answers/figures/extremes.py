@@ -9,7 +9,7 @@ from chalkline.coach.answers.figures.sample import Finding, Sample
 from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.formatting import emphasize_text, format_date, format_list
 from chalkline.parsing.commands.questions import QueryMetric
-from chalkline.parsing.questions.calendar import get_calendar_range
+from chalkline.parsing.temporal.calendar import get_calendar_range
 
 LENGTH_UNITS = ("h", "min", "km", "mi")
 SELECTORS = {"highest": max, "lowest": min}

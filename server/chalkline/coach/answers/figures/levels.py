@@ -17,11 +17,10 @@ from chalkline.coach.answers.wording import (
     get_noun,
 )
 from chalkline.coach.formatting import emphasize_text, format_date, format_quantity
+from chalkline.coach.safety_limits import MAX_SAFE_WEEKLY_LOSS
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.logbook.models import Entry
 from chalkline.parsing.commands.questions import QueryMetric
-
-MAX_SAFE_WEEKLY_LOSS = 0.01
 
 
 def find_reading(sample: Sample, query: QueryMetric) -> Finding:

@@ -6,12 +6,13 @@ from chalkline.analytics.formulas.daily_values import DailyValues, group_values
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import resolve_metric
 from chalkline.analytics.metrics.series import load_daily_values
-from chalkline.coach.answers.periods import describe_day, describe_period, resolve_period
+from chalkline.coach.answers.periods import describe_period, resolve_period
 from chalkline.coach.context import CommandContext
+from chalkline.coach.formatting import format_full_day
 from chalkline.core.date_range import DateRange
 from chalkline.parsing.commands.questions import DaySelection, Period
-from chalkline.parsing.dates import WEEKDAYS
-from chalkline.parsing.questions.calendar import get_calendar_range
+from chalkline.parsing.temporal.calendar import get_calendar_range
+from chalkline.parsing.temporal.dates import WEEKDAYS
 
 NIGHT_NAMES = {"today": "last night", "yesterday": "the night before last"}
 WEEKDAYS_BY_SELECTION: dict[str, Sequence[int]] = {
@@ -55,7 +56,7 @@ class Sample:
         return self.metric.daily_aggregation == "sum" or self.metric.is_day_count
 
     def describe_day(self, day: date) -> str:
-        text = describe_day(day, self.context.today)
+        text = format_full_day(day, self.context.today)
         if self.metric.entry_kind != "sleep":
             return text
         return NIGHT_NAMES.get(text, f"in the night to {text.removeprefix('on ')}")

@@ -1,6 +1,5 @@
 import pytest
 
-from chalkline.analytics.tests.clock import fixed_clock
 from chalkline.analytics.tests.helpers import post_goal
 from chalkline.logbook.payloads import MealItemData
 from chalkline.logbook.tests.builders import (
@@ -12,8 +11,6 @@ from chalkline.logbook.tests.builders import (
     build_workout,
     create_entries,
 )
-
-__all__ = ["fixed_clock", "history"]
 
 
 @pytest.fixture

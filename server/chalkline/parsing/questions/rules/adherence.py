@@ -10,7 +10,6 @@ from chalkline.parsing.commands.questions import (
     QueryTarget,
     ReviewPeriod,
 )
-from chalkline.parsing.questions.calendar import get_rolling_range
 from chalkline.parsing.questions.qualifiers import (
     count_days_until,
     take_current_period,
@@ -21,6 +20,7 @@ from chalkline.parsing.questions.qualifiers import (
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
 from chalkline.parsing.questions.subjects import NUTRIENT_KEYS, take_metric_keys
+from chalkline.parsing.temporal.calendar import get_rolling_range
 
 
 def build_target_query(question: Question) -> list[Command]:

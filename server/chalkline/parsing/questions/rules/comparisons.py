@@ -5,8 +5,8 @@ from typing import Any
 
 from chalkline.core.date_range import DateRange
 from chalkline.parsing.commands.questions import Period, QueryMetric
-from chalkline.parsing.questions.calendar import ONE_DAY, get_previous_range
 from chalkline.parsing.questions.question import Question
+from chalkline.parsing.temporal.calendar import ONE_DAY, get_previous_range
 
 PRESENT_DAY_COUNT = 30
 OPPOSITE_DAYS = (["weekends", "weekdays"], ["training_days", "rest_days"])
@@ -25,23 +25,23 @@ def complete_comparison(question: Question, query: QueryMetric, *, is_level: boo
             (pair for pair in OPPOSITE_DAYS if query.days[0] in pair), default_pair
         )
     elif is_level and query.operation in ("summary", "change") and not query.days:
-        changes = _compare_levels(question, query, is_compared=is_compared)
+        changes = compare_levels(question, query, is_compared=is_compared)
     elif len(query.days) < 2 and (is_compared or query.operation == "change"):
         changes["operation"] = "summary" if query.operation == "change" else query.operation
         changes["periods"] = add_baseline(question, query.periods)
     return QueryMetric.model_validate(dict(query) | changes)
 
 
-def _compare_levels(question: Question, query: QueryMetric, *, is_compared: bool) -> dict[str, Any]:
+def compare_levels(question: Question, query: QueryMetric, *, is_compared: bool) -> dict[str, Any]:
     """Two periods compare a lift's best, or a measurement's mean. One period gives a change."""
     periods, is_lift = query.periods, question.has("exercise", "strength")
     if len(periods) == 2 and not question.has("loss", "gain"):
         return {"operation": "highest" if is_lift else "average"}
-    if len(periods) == 1 and (end := _get_past_end(question, periods[0])):
+    if len(periods) == 1 and (end := get_past_end(question, periods[0])):
         if periods[0].is_one_day:
             return {"operation": "change", "periods": [Period(start=end)]}
         operation = "highest" if is_lift else "latest"
-        return {"operation": operation, "periods": [_get_present(question, end), periods[0]]}
+        return {"operation": operation, "periods": [get_present(question, end), periods[0]]}
     is_about_progress = question.has("status") and not any(item.is_one_day for item in periods)
     return {"operation": "change"} if is_compared or is_about_progress else {}
 
@@ -52,8 +52,8 @@ def add_baseline(question: Question, periods: list[Period]) -> list[Period]:
         return periods
     if endpoints := [item for period in question.get_values("period") for item in period.endpoints]:
         return [Period(start=item.start, end=item.end) for item in reversed(endpoints)]
-    if periods and (end := _get_past_end(question, periods[0])):
-        return [_get_present(question, end), periods[0]]
+    if periods and (end := get_past_end(question, periods[0])):
+        return [get_present(question, end), periods[0]]
     named_range = DateRange.from_end(today, PRESENT_DAY_COUNT)
     if periods and periods[0].start:
         named_range = DateRange(periods[0].start, periods[0].end or today)
@@ -68,12 +68,12 @@ def add_baseline(question: Question, periods: list[Period]) -> list[Period]:
     return [Period(start=item.start, end=item.end) for item in ranges]
 
 
-def _get_present(question: Question, baseline_end: date) -> Period:
+def get_present(question: Question, baseline_end: date) -> Period:
     recent_start = DateRange.from_end(question.context.today, PRESENT_DAY_COUNT).start
     return Period(start=max(recent_start, baseline_end + ONE_DAY))
 
 
-def _get_past_end(question: Question, period: Period) -> date | None:
+def get_past_end(question: Question, period: Period) -> date | None:
     """Return the end of `period` when it is the baseline: "more than last month"."""
     is_baseline = question.has("compare") and not question.has("preceding")
     return (

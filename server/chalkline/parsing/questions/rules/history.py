@@ -2,11 +2,11 @@
 
 from chalkline.parsing.commands.questions import Period, QuerySleepTimes, SearchEntries, SearchMeals
 from chalkline.parsing.meals.words import stem_word
-from chalkline.parsing.questions.calendar import ONE_DAY
 from chalkline.parsing.questions.lexicon import list_food_stems
 from chalkline.parsing.questions.qualifiers import take_period
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.subjects import NUTRIENT_KEYS
+from chalkline.parsing.temporal.calendar import ONE_DAY
 
 MEAL_TIMES_BY_DAY_PART = {
     "morning": "breakfast",
@@ -19,7 +19,7 @@ MEAL_SELECTIONS = {kind: kind for kind in ("frequent", "latest", "first", "highe
 
 def build_meal_searches(question: Question) -> list[SearchMeals]:
     nutrients = question.take_values("metric")
-    foods = _take_foods(question)
+    foods = take_foods(question)
     meal_time = question.take_value("meal_time")
     meal_time = meal_time or MEAL_TIMES_BY_DAY_PART.get(question.take_value("day_part"))
     is_about_meals = question.take("meal") or foods or question.has("meal_time", "food_source")
@@ -42,14 +42,14 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
         question.take("missed")
     search = {
         "meal_time": meal_time,
-        "selection": _take_selection(question, has_nutrients=bool(nutrients)),
+        "selection": take_selection(question, has_nutrients=bool(nutrients)),
         "nutrients": nutrients,
-        "period": period or _get_default_period(question),
+        "period": period or get_default_period(question),
     }
     return [SearchMeals.model_validate({"food": food or None, **search}) for food in foods or [""]]
 
 
-def _take_foods(question: Question) -> list[str]:
+def take_foods(question: Question) -> list[str]:
     """Return one food for "eggs on toast", and two for "salmon or tuna"."""
     words = question.take_values("food")
     is_food_word = [stem_word(word) in list_food_stems() for word in question.get_values("unknown")]
@@ -61,7 +61,7 @@ def _take_foods(question: Question) -> list[str]:
     return [" ".join(words)] if words else []
 
 
-def _take_selection(question: Question, *, has_nutrients: bool) -> str:
+def take_selection(question: Question, *, has_nutrients: bool) -> str:
     is_usual = question.take("average")
     asks_for_name = question.has("what") and not has_nutrients and not question.has("food")
     if asks_for_name and (is_usual or (question.has("eat") and question.take("highest"))):
@@ -70,7 +70,7 @@ def _take_selection(question: Question, *, has_nutrients: bool) -> str:
     return question.take_first(MEAL_SELECTIONS) or ("average" if is_average else "all")
 
 
-def _get_default_period(question: Question) -> Period | None:
+def get_default_period(question: Question) -> Period | None:
     is_about_history = question.has("food", "average", "how_many", "frequency", *MEAL_SELECTIONS)
     is_about_today = question.has("metric") and not question.has("average", *MEAL_SELECTIONS)
     return Period(start=question.context.today) if is_about_today or not is_about_history else None

@@ -2,12 +2,12 @@
 
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.commands.questions import Grouping, Period, QueryMetric, QueryNutrition
-from chalkline.parsing.questions.calendar import ONE_DAY
 from chalkline.parsing.questions.qualifiers import take_period, take_periods
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import complete_comparison
 from chalkline.parsing.questions.rules.operations import take_operation, take_threshold
 from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS, take_metric_keys
+from chalkline.parsing.temporal.calendar import ONE_DAY
 
 LEVEL_NAMES = ("weight", "e1rm", "top_load", "max_reps")
 GROUPINGS_BY_KIND = {
@@ -41,7 +41,7 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
         and len(question.get_values("period")) < 2
     )
     if compares_subjects and question.take("compare", "comparative"):
-        return [_build_query(question, key) for key in keys if not question.has("quantity")]
+        return [build_query(question, key) for key in keys if not question.has("quantity")]
     is_list = question.has("conjunction") or set(keys) <= set(NUTRIENT_KEYS)
     is_one_subject = question.has("cardio", "strength", "habits") and not question.has("metric")
     # "Calories on days over 10,000 steps" names two metrics, but asks about one.
@@ -57,29 +57,29 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
         return []
     # Only a level is lost or gained: "how much fat have I lost?" is not about the fat in food.
     is_about_level = question.has("loss", "gain") and not question.has("change")
-    if is_about_level and not all(_is_level(question, key) for key in keys):
+    if is_about_level and not all(is_level_metric(question, key) for key in keys):
         return []
     queries = [
         complete_comparison(
-            question, _build_query(question, key), is_level=_is_level(question, key)
+            question, build_query(question, key), is_level=is_level_metric(question, key)
         )
         for key in keys
     ]
-    return queries if all(_is_meaningful(question, query) for query in queries) else []
+    return queries if all(is_meaningful(question, query) for query in queries) else []
 
 
-def _is_meaningful(question: Question, query: QueryMetric) -> bool:
+def is_meaningful(question: Question, query: QueryMetric) -> bool:
     """An operation that does not suit its metric is a sign that one of the two was misread."""
-    if _is_level(question, query.metric_key):
+    if is_level_metric(question, query.metric_key):
         return query.operation != "total"
     is_ordered = query.operation in ("first", "latest") and not query.threshold
     return not (is_ordered and query.periods) or question.has("day", "when")
 
 
-def _build_query(question: Question, key: str) -> QueryMetric:
-    is_level = _is_level(question, key)
-    periods = _shift_nights(question, key, take_periods(question, is_level=is_level))
-    threshold, per = take_threshold(question, key), _take_grouping(question, key, periods)
+def build_query(question: Question, key: str) -> QueryMetric:
+    is_level = is_level_metric(question, key)
+    periods = shift_nights(question, key, take_periods(question, is_level=is_level))
+    threshold, per = take_threshold(question, key), take_grouping(question, key, periods)
     if threshold and threshold.value and per == "day" and key.startswith(DAY_COUNT_NAMES):
         # No day has 4 workouts, so "did I hit 4 workouts last week?" is answered by their count.
         threshold, per = (
@@ -97,13 +97,13 @@ def _build_query(question: Question, key: str) -> QueryMetric:
     )
 
 
-def _is_level(question: Question, key: str) -> bool:
+def is_level_metric(question: Question, key: str) -> bool:
     metrics = question.context.custom_metrics
     level_keys = {f"custom:{metric.key}" for metric in metrics if metric.aggregation == "last"}
     return key.startswith(LEVEL_NAMES) or key in level_keys
 
 
-def _take_grouping(question: Question, key: str, periods: list[Period]) -> Grouping:
+def take_grouping(question: Question, key: str, periods: list[Period]) -> Grouping:
     if any(period.is_one_day for period in periods):
         return "day"
     is_about_routine = question.has("average", "frequent") or (
@@ -114,7 +114,7 @@ def _take_grouping(question: Question, key: str, periods: list[Period]) -> Group
     return question.take_first(GROUPINGS_BY_KIND) or "day"
 
 
-def _shift_nights(question: Question, key: str, periods: list[Period]) -> list[Period]:
+def shift_nights(question: Question, key: str, periods: list[Period]) -> list[Period]:
     """Sleep belongs to the wake date, so "last night" is today's. Food has no parts of a day."""
     day_parts = [] if key in NUTRIENT_KEYS else question.take_values("day_part")
     if key != "sleep_hours" or "night" not in day_parts:

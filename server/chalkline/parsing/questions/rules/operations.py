@@ -24,7 +24,7 @@ NEGATIONS: dict[Comparator, Comparator] = {
 
 
 def take_threshold(question: Question, key: str) -> Threshold | None:
-    threshold = _take_quantity(question, key) or _take_goal(question, key)
+    threshold = take_quantity(question, key) or take_goal(question, key)
     is_short_of_goal = threshold and threshold.value is None and question.take("remaining")
     if threshold and (question.take("missed", "negation") or is_short_of_goal):
         return threshold.model_copy(update={"comparator": NEGATIONS[threshold.comparator]})
@@ -32,8 +32,8 @@ def take_threshold(question: Question, key: str) -> Threshold | None:
     return None if question.has("average") and not question.has(*COUNTED_KINDS) else threshold
 
 
-def _take_quantity(question: Question, key: str) -> Threshold | None:
-    quantity = question.take_value("quantity") if _can_be_threshold(question) else None
+def take_quantity(question: Question, key: str) -> Threshold | None:
+    quantity = question.take_value("quantity") if can_be_threshold(question) else None
     if quantity is None:
         return None
     value, unit = quantity.resolve_for(key)
@@ -43,7 +43,7 @@ def _take_quantity(question: Question, key: str) -> Threshold | None:
     return Threshold(comparator=comparator, value=value, unit=unit)
 
 
-def _can_be_threshold(question: Question) -> bool:
+def can_be_threshold(question: Question) -> bool:
     """False for "how many sets over 100?", which filters sets, and for "calories in week 2"."""
     if question.has("sets", "reps") or (
         question.has("how_many", "how_much") and question.has("metric")
@@ -58,7 +58,7 @@ def _can_be_threshold(question: Question) -> bool:
     )
 
 
-def _take_goal(question: Question, key: str) -> Threshold | None:
+def take_goal(question: Question, key: str) -> Threshold | None:
     if comparator := question.take_value("comparator"):
         question.take("goal")
         return Threshold(comparator=comparator)
@@ -78,7 +78,7 @@ def take_operation(
         return "streak"
     if threshold:
         question.take("count", "frequency", "percentage", "consistency", "total", "average")
-        return question.take_first(ORDER_OPERATIONS) or _get_threshold_operation(question, key)
+        return question.take_first(ORDER_OPERATIONS) or get_threshold_operation(question, key)
     counts_days = question.has(*COUNTED_KINDS, "day", "when", "longest", "latest")
     if question.take("missed", "rest") or (counts_days and question.take("negation")):
         question.take("count", "frequency", "latest", "total", "longest")
@@ -93,17 +93,17 @@ def take_operation(
         question.take("total", "percentage")
         question.take_if(key.startswith("e1rm"), "highest")
         return "change"
-    return _take_statistic(question, key, per)
+    return take_statistic(question, key, per)
 
 
-def _get_threshold_operation(question: Question, key: str) -> Operation:
+def get_threshold_operation(question: Question, key: str) -> Operation:
     """With "when", a weight or a load is a milestone, so its first day is the one asked for."""
     if not question.has("when") or question.has("period"):
         return "count_days"
     return "first" if key.startswith(("weight", "top_load", "e1rm")) else "latest"
 
 
-def _take_statistic(question: Question, key: str, per: Grouping) -> Operation:
+def take_statistic(question: Question, key: str, per: Grouping) -> Operation:
     best, worst = ("lowest", "highest") if key in LOWER_IS_BETTER_KEYS else ("highest", "lowest")
     # In a comparison, "last" and "first" name its other side: "this week or last?".
     order_operations = {} if question.has("compare", "comparative") else ORDER_OPERATIONS

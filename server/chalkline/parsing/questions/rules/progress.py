@@ -14,11 +14,11 @@ from chalkline.parsing.commands.progress import (
     SuggestMetrics,
 )
 from chalkline.parsing.commands.questions import Period
-from chalkline.parsing.questions.calendar import get_rolling_range
 from chalkline.parsing.questions.qualifiers import take_period
 from chalkline.parsing.questions.quantities import Quantity
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.subjects import take_metric_keys
+from chalkline.parsing.temporal.calendar import get_rolling_range
 
 AGGREGATIONS_BY_KIND = {"average": "avg", "total": "sum", "highest": "max", "best": "max"}
 DIRECTIONS = {"above": "atLeast", "at_least": "atLeast", "below": "atMost", "at_most": "atMost"}
@@ -29,14 +29,14 @@ def build_chart_request(question: Question) -> list[Command]:
     is_summary = question.take("summary")
     if not (question.take("chart") or is_summary):
         return []
-    fields = _take_chart_fields(question)
+    fields = take_chart_fields(question)
     if is_summary and fields["metric_keys"] in ([], ["training_days"]):
         return []
     if not fields["metric_keys"]:
-        return [_take_metric_suggestion(question)]
+        return [take_metric_suggestion(question)]
     if is_summary:
         fields["type"] = "summary"
-    return [ShowChart(**fields), *_take_extra_suggestions(question)]
+    return [ShowChart(**fields), *take_extra_suggestions(question)]
 
 
 def build_dashboard_request(question: Question) -> list[Command]:
@@ -44,9 +44,9 @@ def build_dashboard_request(question: Question) -> list[Command]:
         return []
     title = question.take_value("title") or question.take_value("destination") or ""
     if question.has("destination"):
-        fields = _take_chart_fields(question)
+        fields = take_chart_fields(question)
         if not fields["metric_keys"]:
-            return [_take_metric_suggestion(question)]
+            return [take_metric_suggestion(question)]
         return [AddWidget(**fields, dashboard_title=title)]
     keys = take_metric_keys(question)
     if question.take("loss", "gain"):
@@ -57,12 +57,12 @@ def build_dashboard_request(question: Question) -> list[Command]:
     question.take("days", "frequency", "consistency")
     period = take_period(question)
     if not keys:
-        return [] if question.has("history") else [_take_metric_suggestion(question)]
+        return [] if question.has("history") else [take_metric_suggestion(question)]
     dashboard = CreateDashboard(metric_keys=keys, title=title, period=period)
-    return [dashboard, *_take_extra_suggestions(question)]
+    return [dashboard, *take_extra_suggestions(question)]
 
 
-def _take_chart_fields(question: Question) -> dict[str, Any]:
+def take_chart_fields(question: Question) -> dict[str, Any]:
     keys, period = take_metric_keys(question), take_period(question)
     chart_type = question.take_value("chart_type")
     if question.take("per_week"):
@@ -75,19 +75,19 @@ def _take_chart_fields(question: Question) -> dict[str, Any]:
     return {"metric_keys": keys, "type": chart_type, "aggregation": aggregation, "period": period}
 
 
-def _take_metric_suggestion(question: Question) -> SuggestMetrics:
+def take_metric_suggestion(question: Question) -> SuggestMetrics:
     words = [
         word for kind in ("untracked", "food", "unknown") for word in question.take_values(kind)
     ]
     return SuggestMetrics(name=" ".join(words))
 
 
-def _take_extra_suggestions(question: Question) -> list[Command]:
+def take_extra_suggestions(question: Question) -> list[Command]:
     """In a list of subjects, an unknown word is a metric that is not tracked."""
     has_unknown_subject = question.has("conjunction") and question.has(
         "unknown", "untracked", "food"
     )
-    return [_take_metric_suggestion(question)] if has_unknown_subject else []
+    return [take_metric_suggestion(question)] if has_unknown_subject else []
 
 
 def build_goal_request(question: Question) -> list[Command]:
@@ -109,7 +109,7 @@ def build_goal_request(question: Question) -> list[Command]:
     question.take("deadline")
     target, unit = quantity.resolve_for(keys[0])
     if keys[0] == "weight":
-        return [_take_weight_change(question, target, unit, period)]
+        return [take_weight_change(question, target, unit, period)]
     bound = question.take_first({"limit": "atMost", "highest": "atMost", "lowest": "atLeast"})
     goal = {"metric_key": keys[0], "target": target, "unit": unit, "period": period}
     return [
@@ -119,7 +119,7 @@ def build_goal_request(question: Question) -> list[Command]:
     ]
 
 
-def _take_weight_change(
+def take_weight_change(
     question: Question, amount: float, unit: str, period: str | None
 ) -> PlanWeightChange:
     is_relative = question.take("loss", "gain") and not question.has("absolute")

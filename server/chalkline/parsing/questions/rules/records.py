@@ -1,7 +1,7 @@
 """Questions about personal records and best sets."""
 
 from chalkline.parsing.commands.questions import ListRecords, Period, QueryLiftTotal, QueryRecord
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.questions.qualifiers import take_period, take_weight_unit
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.subjects import MAIN_LIFTS, is_timed, take_exercises
@@ -54,7 +54,7 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
     if len(exercises) > 1:
         question.take("compare", "comparative")
     fields = {
-        "measure": _take_measure(question),
+        "measure": take_measure(question),
         "min_reps": reps,
         "min_load": load and load.value,
         "unit": take_weight_unit(question, load.unit if load else ""),
@@ -63,7 +63,7 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
     return [QueryRecord.model_validate({"exercise": name, **fields}) for name in exercises]
 
 
-def _take_measure(question: Question) -> str:
+def take_measure(question: Question) -> str:
     is_unbroken = question.has("highest", "how_many") and question.take("streak")
     if (
         question.take("reps")

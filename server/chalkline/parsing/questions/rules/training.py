@@ -7,7 +7,7 @@ from chalkline.parsing.commands.questions import (
     RankTraining,
     SearchWorkouts,
 )
-from chalkline.parsing.exercises import get_load_type
+from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.questions.qualifiers import take_period, take_periods
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
@@ -65,7 +65,7 @@ def build_ranking(question: Question) -> list[RankTraining]:
     if question.take("muscles"):
         question.take("sets", "review")
         measure = "muscle_sets"
-    elif _is_exercise_ranking(question):
+    elif is_exercise_ranking(question):
         default_measure = "e1rm" if question.has("item_count", "size") else "sessions"
         measure = question.take_first(RANKING_MEASURES) or default_measure
     else:
@@ -76,7 +76,7 @@ def build_ranking(question: Question) -> list[RankTraining]:
     return [RankTraining.model_validate({"measure": measure, **fields})]
 
 
-def _is_exercise_ranking(question: Question) -> bool:
+def is_exercise_ranking(question: Question) -> bool:
     if question.has("exercises"):
         return question.has("highest", "lowest", *RANKING_MEASURES)
     is_superlative = question.has("heaviest", "best", "worst", "frequent") or (
@@ -96,29 +96,29 @@ def build_workout_searches(question: Question) -> list[SearchWorkouts]:
         question.has("what") and question.has("sets", "reps") and not question.has("total")
     )
     if order or (exercises and period and (period.is_one_day or asks_for_sets)):
-        _take_session_details(question, exercises)
-    elif not _is_listing(question, exercises, period):
+        take_session_details(question, exercises)
+    elif not is_listing(question, exercises, period):
         return []
     question.take("day_part", "weight")
     fields = {
         "muscle": muscle,
         "is_lifting": question.has("lift") and not exercises,
         "order": order or "latest",
-        "day_count": _take_day_count(question, order, period),
+        "day_count": take_day_count(question, order, period),
         "period": period or Period(),
     }
     names = exercises or [None]
     return [SearchWorkouts.model_validate({"exercise": name, **fields}) for name in names]
 
 
-def _take_session_details(question: Question, exercises: list[str]) -> None:
+def take_session_details(question: Question, exercises: list[str]) -> None:
     """Take the measures that the description of a single session includes."""
     question.take("sets", "reps", "volume", "distance", "rpe", "total")
     question.take_if(question.has("reps", "sets"), "quantity")
     question.take_if(any(map(is_timed, exercises)), "duration", "time")
 
 
-def _is_listing(question: Question, exercises: list[str], period: Period | None) -> bool:
+def is_listing(question: Question, exercises: list[str], period: Period | None) -> bool:
     if question.has("how_much", "weight"):
         return bool(period and exercises) and not any(map(is_timed, exercises))
     if period and period.is_one_day:
@@ -127,7 +127,7 @@ def _is_listing(question: Question, exercises: list[str], period: Period | None)
     return question.has(*kinds) and not question.has("how_many")
 
 
-def _take_day_count(question: Question, order: str | None, period: Period | None) -> int | None:
+def take_day_count(question: Question, order: str | None, period: Period | None) -> int | None:
     if question.has("item_count"):
         item_count: int | None = question.take_value("item_count")
         return item_count

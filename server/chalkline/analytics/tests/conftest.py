@@ -1,3 +1,0 @@
-from chalkline.analytics.tests.clock import fixed_clock
-
-__all__ = ["fixed_clock"]

@@ -1,0 +1,1 @@
+"""Exercise names, and their mentions in text."""

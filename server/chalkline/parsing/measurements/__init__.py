@@ -1,0 +1,1 @@
+"""The parsers of body weight, sleep, habits and custom metrics."""

@@ -1,0 +1,103 @@
+"""References to today or a past day, such as "yesterday", "on Friday" and "3 Jan"."""
+
+import re
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from chalkline.parsing.text.spans import remove_overlaps
+
+WEEKDAYS = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
+MONTHS = (
+    *("january", "february", "march", "april", "may", "june"),
+    *("july", "august", "september", "october", "november", "december"),
+)
+
+WEEKDAY = "|".join((*WEEKDAYS, "tues?", "weds", "thurs?", "thu", "fri"))
+# "sat", "sun", "wed" and "mon" are also ordinary words, so they need a preposition or a label.
+SHORT_WEEKDAY = r"(?:(?<=on )|(?<=last ))(?:mon|wed|sat|sun)|^(?:mon|wed|(?:sat|sun)(?= ?[:-]|$))"
+MONTH = "|".join((*MONTHS, "sept", *(month[:3] for month in MONTHS)))
+DAY = r"(?P<day>[0-3]?\d)(?:st|nd|rd|th)?"
+YEAR = r"(?:,? (?P<year>20\d\d))?"
+WEEKDAY_PREFIX = rf"(?:on )?(?:(?:{WEEKDAY}|mon|wed|sat|sun),? )?(?:the )?"
+
+
+@dataclass(frozen=True)
+class DateMatch:
+    value: date
+    start: int
+    end: int
+
+
+def find_by_prefix(names: tuple[str, ...], text: str) -> int:
+    return next(index for index, name in enumerate(names) if name.startswith(text[:3]))
+
+
+def resolve_days_ago(match: re.Match[str], today: date) -> date:
+    count = int(match["count"]) if match["count"].isdigit() else 1 + ("couple" in match["count"])
+    return today - timedelta(days=count * (7 if match["unit"] == "week" else 1))
+
+
+def resolve_weekday(match: re.Match[str], today: date) -> date:
+    days_ago = (today.weekday() - find_by_prefix(WEEKDAYS, match["weekday"])) % 7
+    return today - timedelta(days=days_ago or (7 if "last" in match[0] else 0))
+
+
+def resolve_calendar_date(match: re.Match[str], today: date) -> date:
+    month_text, day = match["month"], int(match["day"])
+    month = int(month_text) if month_text.isdigit() else find_by_prefix(MONTHS, month_text) + 1
+    latest_year = today.year - ((month, day) > (today.month, today.day))
+    return date(int(match["year"] or latest_year), month, day)
+
+
+def resolve_numeric_date(match: re.Match[str], today: date) -> date:
+    """Read "7/1/27" in whichever order of day and month is closer to `today`."""
+    first, second = int(match["first"]), int(match["second"])
+    candidates = [
+        date(2000 + int(match["year"]), month, day)
+        for month, day in ((first, second), (second, first))
+        if month <= len(MONTHS) and int(match["year"]) in (today.year % 100, today.year % 100 - 1)
+    ]
+    return min(candidates, key=lambda candidate: abs(today - candidate))
+
+
+Resolver = Callable[[re.Match[str], date], date]
+NOTATIONS: tuple[tuple[str, Resolver], ...] = (
+    (r"(?:the )?(?:day before yesterday|night before last)", lambda _, day: day - timedelta(2)),
+    (r"yesterday|yesturday|yday|yest|last (?:night|nite)", lambda _, day: day - timedelta(1)),
+    (r"today|tonight|this (?:morning|afternoon|evening|am)", lambda _, day: day),
+    (
+        r"(?P<count>\d{1,3}|(?:a )?couple(?: of)?|a) (?P<unit>day|night|week)s? (?:ago|back)",
+        resolve_days_ago,
+    ),
+    (r"^(?P<first>\d\d?)[/.](?P<second>\d\d?)[/.](?:20)?(?P<year>\d\d)", resolve_numeric_date),
+    (r"(?P<year>20\d\d)[-/](?P<month>\d\d)[-/](?P<day>\d\d)", resolve_calendar_date),
+    (rf"{WEEKDAY_PREFIX}{DAY} (?:of )?(?P<month>{MONTH}){YEAR}", resolve_calendar_date),
+    (rf"{WEEKDAY_PREFIX}(?P<month>{MONTH}) {DAY}{YEAR}(?! ?x|\.\d)", resolve_calendar_date),
+    (
+        rf"(?:on )?(?:last |this past |this )?(?P<weekday>{WEEKDAY}|{SHORT_WEEKDAY})",
+        resolve_weekday,
+    ),
+)
+PATTERNS = [
+    (re.compile(rf"(?<![\w.])(?<!pec )(?:{pattern})(?:'s|(?<=terday)s|(?<=today)s)?\b"), resolver)
+    for pattern, resolver in NOTATIONS
+]
+
+
+def find_dates(text: str, today: date) -> list[DateMatch]:
+    """Return the days that normalized `text` refers to, in order of appearance."""
+    return remove_overlaps(match_notations(text, today))
+
+
+def find_date(text: str, today: date) -> DateMatch | None:
+    return next(iter(find_dates(text, today)), None)
+
+
+def match_notations(text: str, today: date) -> Iterator[DateMatch]:
+    for pattern, resolve_date in PATTERNS:
+        for match in pattern.finditer(text):
+            try:
+                yield DateMatch(resolve_date(match, today), *match.span())
+            except ValueError:
+                continue  # No such day, as in "31 feb" or the reps "12/10/10".

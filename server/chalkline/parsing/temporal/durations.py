@@ -1,0 +1,65 @@
+"""Durations written with units, such as "7h30", "1 hr 5 min" and "an hour and a half"."""
+
+import re
+from dataclasses import dataclass
+
+from chalkline.core.units import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
+from chalkline.parsing.text.numbers import NUMBER
+
+END = r"(?![a-wyz])"
+HOURS = rf"[ -]?(?:hours?|hrs?|h){END}"
+MINUTES = rf"[ -]?(?:minutes?|mins?|mn){END}"
+SECONDS = rf"[ -]?(?:seconds?|secs?|s){END}"
+AND = r"(?: and| &)? ?"
+BARE_PART = r"\d\d(?![\d.:]| ?(?:k|km|mi|miles?|x|%)\b|[a-z/])"
+
+# Lark terminals reuse this pattern, so it has no capturing group.
+DURATION = "|".join(
+    (
+        r"(?:half an?|a half|1/2(?: an)?|half)[ -]hour",
+        r"(?:a )?quarter (?:of an )?hour",
+        rf"(?:{NUMBER}(?:ish)?|\ban){HOURS}"
+        rf"(?: and a half| and a quarter|{AND}\d\d?(?:{MINUTES}| ?m\b|m(?=\d))"
+        rf"(?: ?\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
+        rf"\d+m ?\d\d?{SECONDS}",
+        rf"{NUMBER}(?:ish)?{MINUTES}(?:{AND}\d\d?{SECONDS}|{BARE_PART}| \d\d$)?",
+        rf"{NUMBER}{SECONDS}",
+    )
+)
+DURATION_PATTERN = re.compile(rf"(?<![\d.:])(?:{DURATION})")
+PART = re.compile(rf"({NUMBER}|\ban\b)(?:ish)?[ -]?([hms]?)")
+SECONDS_PER_UNIT = {"h": SECONDS_PER_HOUR, "m": SECONDS_PER_MINUTE, "s": 1}
+
+
+@dataclass(frozen=True)
+class DurationMatch:
+    seconds: float
+    start: int
+    end: int
+
+
+def find_durations(text: str) -> list[DurationMatch]:
+    return [
+        DurationMatch(parse_duration(match[0]), *match.span())
+        for match in DURATION_PATTERN.finditer(text)
+    ]
+
+
+def parse_duration(text: str) -> float:
+    """Return the seconds in `text`, which matches `DURATION`."""
+    fraction = 0.5 if "half" in text or "1/2" in text else 0.25 if "quarter" in text else 0
+    seconds = fraction * SECONDS_PER_HOUR
+    if fraction and " and a " not in text:
+        return seconds
+    unit_sec = float(SECONDS_PER_HOUR)
+    for amount, unit in PART.findall(text):
+        # A part with no unit is in the next smaller one: "7h30".
+        unit_sec = SECONDS_PER_UNIT.get(unit, unit_sec / 60)
+        seconds += (1 if amount == "an" else float(amount)) * unit_sec
+    return seconds
+
+
+def parse_stopwatch_time(text: str) -> float:
+    """Return the seconds in "min:s" or "h:min:s"."""
+    parts = reversed(text.split(":"))
+    return float(sum(float(part) * 60**index for index, part in enumerate(parts)))

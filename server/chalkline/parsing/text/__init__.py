@@ -1,0 +1,1 @@
+"""Normalization, and the helpers for words and numbers that every parser uses."""

@@ -1,0 +1,37 @@
+"""Rewrites dictated numbers as digits."""
+
+import re
+
+from text_to_num import alpha2digit
+
+ONES = "one|two|three|four|five|six|seven|eight|nine"
+TEENS = "ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen"
+TENS = "twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety"
+WORD = rf"(?:{TENS}|{TEENS}|{ONES}|zero|hundred|thousand)\b"
+CONNECTOR = r"(?:[ -]| point | oh? |(?:(?<=hundred)|(?<=thousand)) and )"
+NUMBER_PHRASE = re.compile(rf"\b(?:a (?=hundred|thousand))?{WORD}(?:{CONNECTOR}{WORD})*")
+# Lifters leave out "hundred": "two forty five" is 245 and "one oh five" is 105. Times work alike.
+SHORT_HUNDREDS = re.compile(
+    rf"({ONES}|(?:ten|eleven|twelve)(?=[ -](?:{TENS}|fifteen)))"
+    rf"[ -](?:oh? |(?={TENS}|{TEENS}))(.+)"
+)
+FRACTIONS = {"a half": ".5", "a quarter": ".25", "3 quarters": ".75", "1/2": ".5"}
+MIXED_NUMBER = re.compile(rf"(?<![\d.])(\d+) (?:and|&) ({'|'.join(FRACTIONS)})\b")
+SPOKEN_POINT = re.compile(r"(?<=\d) point (?=\d)")
+
+
+def replace_number_words(text: str) -> str:
+    text = NUMBER_PHRASE.sub(lambda match: convert_phrase(match[0]), text)
+    text = SPOKEN_POINT.sub(".", text)
+    return MIXED_NUMBER.sub(lambda match: match[1] + FRACTIONS[match[2]], text)
+
+
+def convert_phrase(phrase: str) -> str:
+    if match := SHORT_HUNDREDS.fullmatch(phrase):
+        remainder = re.sub(r"^\d\b", r"0\g<0>", convert_words(match[2]))
+        return convert_words(match[1]) + remainder
+    return convert_words(re.sub(r"^a ", "one ", phrase))
+
+
+def convert_words(words: str) -> str:
+    return str(alpha2digit(words.replace("-", " "), "en", threshold=0))
