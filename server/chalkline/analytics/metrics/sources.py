@@ -18,26 +18,34 @@ from chalkline.parsing.exercises.names import get_load_type
 
 # After this many days, a weigh-in's share of the trend is under 0.01%.
 TREND_WARM_UP_DAYS = 90
+# Workout columns that `add_derived_columns` does not use, so each can be selected alone.
+DIRECT_AGGREGATES = {
+    "set_count": Count("*"),
+    "rep_count": Sum("reps"),
+    "max_reps": Max("reps"),
+    "best_1rm_kg": Max("estimated_1rm_kg"),
+}
+ALL_AGGREGATES = {
+    **DIRECT_AGGREGATES,
+    "volume_kg": Sum(F("load_kg") * F("reps"), output_field=FloatField()),
+    "top_load_kg": Max("load_kg"),
+    "total_distance_m": Sum("distance_m"),
+    "total_duration_sec": Sum("duration_sec"),
+}
 
 Row = dict[str, Any]
 RowLoader = Callable[[User, Sequence[Metric], DateRange], Sequence[Any]]
 
 
-def load_workout_rows(user: User, metrics: Sequence[Metric], date_range: DateRange) -> list[Row]:
+def load_workout_rows(user: User, metrics: Sequence[Metric], date_range: DateRange) -> list[Any]:
     sets = filter_working_sets(user).filter(build_date_filter(date_range))
     if all(metric.group == "exercise" for metric in metrics):
         sets = sets.filter(exercise__in={metric.subject for metric in metrics})
-    rows = sets.values("local_date", subject=F("exercise")).annotate(
-        set_count=Count("*"),
-        rep_count=Sum("reps"),
-        max_reps=Max("reps"),
-        volume_kg=Sum(F("load_kg") * F("reps"), output_field=FloatField()),
-        top_load_kg=Max("load_kg"),
-        best_1rm_kg=Max("estimated_1rm_kg"),
-        total_distance_m=Sum("distance_m"),
-        total_duration_sec=Sum("duration_sec"),
-    )
-    return [add_derived_columns(dict(row)) for row in rows.order_by("local_date")]
+    rows = sets.values("local_date", subject=F("exercise")).order_by("local_date")
+    columns = {metric.column for metric in metrics}
+    if columns <= DIRECT_AGGREGATES.keys():
+        return list(rows.annotate(**{column: DIRECT_AGGREGATES[column] for column in columns}))
+    return [add_derived_columns(dict(row)) for row in rows.annotate(**ALL_AGGREGATES)]
 
 
 def add_derived_columns(row: Row) -> Row:

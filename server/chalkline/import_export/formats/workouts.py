@@ -17,6 +17,17 @@ from chalkline.parsing.exercises.names import get_load_type
 
 # The exercises of a workout share its start time. This offset keeps them in order.
 EXERCISE_OFFSET = timedelta(milliseconds=1)
+# Every field that `parse_set` reads.
+SET_FIELDS = (
+    "exercise",
+    "load",
+    "load_unit",
+    "reps",
+    "rpe",
+    "duration",
+    "distance",
+    "distance_unit",
+)
 
 
 @dataclass(frozen=True)
@@ -34,6 +45,13 @@ def read_exercise(row: Row) -> str:
 
 
 def read_set(row: Row, set_type: SetType = "working") -> SetData:
+    key = (set_type, *map(row.cells.get, SET_FIELDS))
+    if key not in row.context.sets_by_cells:
+        row.context.sets_by_cells[key] = parse_set(row, set_type)
+    return row.context.sets_by_cells[key]
+
+
+def parse_set(row: Row, set_type: SetType) -> SetData:
     exercise = read_exercise(row)
     load, load_unit = row.read_weight("load")
     reps = row.read_number("reps", "reps") or 0.0
@@ -57,7 +75,7 @@ def read_set(row: Row, set_type: SetType = "working") -> SetData:
 def read_workout_row(row: Row, workout_set: SetData | None) -> WorkoutRow:
     return WorkoutRow(
         started_at=row.read_timestamp(),
-        exercise=read_exercise(row),
+        exercise=workout_set.exercise if workout_set else read_exercise(row),
         note=row.get_text("note"),
         workout_note=row.get_text("workout_note"),
         workout_set=workout_set,

@@ -11,6 +11,7 @@ from chalkline.import_export.reading.headers import Column
 from chalkline.import_export.reading.numbers import parse_quantity
 from chalkline.import_export.reading.units import convert_to_meters, normalize_weight
 from chalkline.import_export.types import Question, ReadOptions
+from chalkline.logbook.payloads import SetData
 
 # A date without a time stays on its day after a time zone change of up to 12 hours.
 NOON = time(12)
@@ -27,6 +28,8 @@ class TableContext:
     decimal_mark: str | None
     date_order: str | None
     questions: set[Question] = field(default_factory=set)
+    # A training log repeats the same sets, so each distinct one is parsed once.
+    sets_by_cells: dict[tuple[str | None, ...], SetData] = field(default_factory=dict)
 
 
 @dataclass
