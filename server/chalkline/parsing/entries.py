@@ -1,7 +1,7 @@
 """The fourth stage: one parser for each kind of entry."""
 
 from collections.abc import Callable, Iterator
-from itertools import groupby, takewhile
+from itertools import groupby, pairwise, takewhile
 
 from chalkline.parsing.cardio.parser import parse_cardio, parse_unnamed_run
 from chalkline.parsing.clauses.classify import classify_sentences
@@ -18,6 +18,7 @@ from chalkline.parsing.clauses.types import (
 )
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.doubts import attach_doubt, find_segment_doubt, mark_conflicting_weights
 from chalkline.parsing.meals import is_food_text, parse_meals
 from chalkline.parsing.measurements.body_weight import parse_unnamed_weight, parse_weight
 from chalkline.parsing.measurements.custom_metrics import parse_metric, parse_new_metric
@@ -26,6 +27,7 @@ from chalkline.parsing.measurements.sleep import parse_sleep, parse_unnamed_slee
 from chalkline.parsing.remarks import attach_remarks, is_remark
 from chalkline.parsing.result import ParseResult
 from chalkline.parsing.strength.parser import parse_strength
+from chalkline.parsing.text.numbers import has_digit
 
 TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], SegmentResult]] = {
     "metric": parse_metric,
@@ -43,19 +45,22 @@ def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResu
     """Return the entries that `sentences` report, in the order written."""
     clauses = classify_sentences(sentences, context)
     results: dict[Clause, ParseResult] = {}
-    for segment in build_segments(clauses, context):
-        store_result(parse_segment(segment, context), results)
+    readings = [(item, parse_segment(item, context)) for item in build_segments(clauses, context)]
+    for _, parsed in readings:
+        store_result(parsed, results)
     for index, clause in enumerate(clauses):
         if clause not in results:
             nearby_clauses = clauses[index : index + MAX_UNNAMED_CLAUSES]
             unread_clauses = list(takewhile(lambda item: item not in results, nearby_clauses))
             store_result(parse_unnamed(Segment(clause, unread_clauses), context), results)
+    for segment, parsed in readings:
+        store_doubt(segment, parsed, results)
     for run in list(group_unread_clauses(clauses, results)):
         results[run[0]] = parse_remainder(run, context)
     result = ParseResult()
     for clause in clauses:
         result.extend(results.get(clause, ParseResult()))
-    return result
+    return ParseResult(mark_conflicting_weights(result.commands), result.unparsed)
 
 
 def store_result(parsed: SegmentResult, results: dict[Clause, ParseResult]) -> None:
@@ -63,6 +68,14 @@ def store_result(parsed: SegmentResult, results: dict[Clause, ParseResult]) -> N
         for clause in parsed.used_clauses:
             results.setdefault(clause, ParseResult())
         results[parsed.used_clauses[-1]].commands += parsed.commands
+
+
+def store_doubt(
+    segment: Segment, parsed: SegmentResult, results: dict[Clause, ParseResult]
+) -> None:
+    if parsed.commands and (doubt := find_segment_doubt(segment, parsed, results)):
+        result = results[parsed.used_clauses[-1]]
+        result.commands = [attach_doubt(command, doubt) for command in result.commands]
 
 
 def parse_segment(segment: Segment, context: ParseContext) -> SegmentResult:
@@ -115,5 +128,19 @@ def parse_remainder(run: list[Clause], context: ParseContext) -> ParseResult:
     if not run[0].is_report:
         return ParseResult(unparsed=[text])
     result = parse_meals(text, run[0].local_date, context)
+    if result.commands and len(food_clauses := drop_commentary(run, context)) < len(run):
+        result = parse_meals(join_clauses(food_clauses), run[0].local_date, context)
     result.unparsed = [part for part in result.unparsed if not is_remark(part, context)]
     return result
+
+
+def drop_commentary(run: list[Clause], context: ParseContext) -> list[Clause]:
+    """Drop the sentences with no food or figure that follow another on their line: "Lush!"."""
+    sentences = list(dict.fromkeys(clause.sentence for clause in run))
+    commentary = {
+        sentence
+        for previous, sentence in pairwise(sentences)
+        if sentence.line_index == previous.line_index
+        and not (has_digit(sentence.text) or is_food_text(sentence.text, context))
+    }
+    return [clause for clause in run if clause.sentence not in commentary]

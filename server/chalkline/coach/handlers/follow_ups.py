@@ -23,7 +23,9 @@ def handle_repeat_set(command: RepeatSet, context: CommandContext) -> Reply:
     is_just_logged = entry.updated_at.astimezone(context.written_at.tzinfo).date() >= context.today
     local_date = entry.local_date if is_just_logged else context.today
     draft = build_entry(LogCommand(local_date=local_date), context, "workout")
-    return save_drafts([replace(draft, sets=[new_set] * (command.set_count or 1))], context)
+    return save_drafts(
+        [replace(draft, sets=[new_set] * (command.set_count or 1))], context, doubts={}
+    )
 
 
 def handle_correct_entry(command: CorrectEntry, context: CommandContext) -> Reply:

@@ -1,10 +1,12 @@
 from collections.abc import Callable, Sequence
 from typing import Any
+from uuid import UUID
 
 from chalkline.coach.cards.confirmation import CONFIRMATION_PROMPTS
 from chalkline.coach.context import CommandContext
 from chalkline.coach.handlers import meals
 from chalkline.coach.notes import drafts
+from chalkline.coach.notes.doubts import describe_doubt
 from chalkline.coach.notes.exercise_aliases import link_exercise_phrases
 from chalkline.coach.notes.review import build_choice_card
 from chalkline.coach.notes.saving import save_drafts
@@ -30,6 +32,7 @@ DRAFT_BUILDERS: dict[type[LogCommand], Callable[[Any, CommandContext], EntryData
 def handle_log_commands(commands: Sequence[LogCommand], context: CommandContext) -> Reply:
     entries: list[EntryData] = []
     entries_by_phrase: dict[str, EntryData] = {}
+    doubts: dict[UUID, str] = {}
     questions = Reply()
     for command in commands:
         try:
@@ -43,10 +46,12 @@ def handle_log_commands(commands: Sequence[LogCommand], context: CommandContext)
             questions.sentences.append(f"I can read the {command.exercise} two ways.")
         else:
             entries.append(draft)
+        if reason := describe_doubt(command, draft):
+            doubts[draft.id] = reason
         if isinstance(command, LogWorkout) and 0 < len(command.phrase) <= MAX_KEY_LENGTH:
             entries_by_phrase[command.phrase] = draft
     link_exercise_phrases(user=context.user, entries_by_phrase=entries_by_phrase)
-    reply = save_drafts(entries, context)
+    reply = save_drafts(entries, context, doubts)
     if questions.cards:
         questions.sentences.append(CONFIRMATION_PROMPTS["rest" if reply.entries else "all"])
     return merge_replies([reply, questions])

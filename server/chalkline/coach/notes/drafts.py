@@ -87,5 +87,5 @@ def build_habit_draft(command: LogHabit, context: CommandContext) -> EntryData:
 
 
 def build_metric_draft(command: LogMetric, context: CommandContext) -> EntryData:
-    measurement = MeasurementData(**command.model_dump(exclude={"local_date", "note"}))
+    measurement = MeasurementData(**command.model_dump(exclude=set(LogCommand.model_fields)))
     return replace(build_entry(command, context, "custom"), measurement=measurement)

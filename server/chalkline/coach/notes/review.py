@@ -27,11 +27,13 @@ class Anomaly(NamedTuple):
     fixes: Sequence[ConfirmationOption] = ()
 
 
-def review_draft(draft: EntryData, records: RecordValues, context: CommandContext) -> Card | None:
+def review_draft(
+    draft: EntryData, records: RecordValues, context: CommandContext, doubt: str | None = None
+) -> Card | None:
     """Return a confirmation card for `draft`, or None if it can be saved as it is."""
     if len(draft.sets) == 1 and has_only_load(draft.sets[0]):
         return build_missing_reps_card(draft)
-    anomaly = find_anomaly(draft, records, context)
+    anomaly = find_anomaly(draft, records, context) or (Anomaly(doubt) if doubt else None)
     if anomaly is None:
         return None
     reason, fixes = anomaly

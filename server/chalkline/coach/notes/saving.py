@@ -1,6 +1,6 @@
 """Saves what passes review, and asks about the rest."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
@@ -22,10 +22,18 @@ from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.services import delete_entries, save_entries
 
 
-def save_drafts(entries: Sequence[EntryData], context: CommandContext) -> Reply:
-    """Save the plausible `entries` in one write, and return confirmation cards for the rest."""
+def save_drafts(
+    entries: Sequence[EntryData], context: CommandContext, doubts: Mapping[UUID, str]
+) -> Reply:
+    """Save the plausible `entries` in one write, and return confirmation cards for the rest.
+
+    `doubts` maps the ID of each entry that may have been misread to the reason.
+    """
     previous_records = get_record_values(context.user, entries)
-    reviews = [(entry, review_draft(entry, previous_records, context)) for entry in entries]
+    reviews = [
+        (entry, review_draft(entry, previous_records, context, doubts.get(entry.id)))
+        for entry in entries
+    ]
     confirmation_cards = [card for _, card in reviews if card]
     # Distinct times keep a session's exercises in the order written.
     accepted_entries = [
@@ -37,9 +45,7 @@ def save_drafts(entries: Sequence[EntryData], context: CommandContext) -> Reply:
     if accepted_entries:
         reply.entries = save_entries(user=context.user, entries=accepted_entries)
         reply.sentences.append(describe_saved_entries(reply.entries, context))
-        if unknown_food_sentences := describe_unknown_foods(reply.entries):
-            reply.sentences += unknown_food_sentences
-        elif insight := find_insight(reply.entries, previous_records, context):
+        if insight := find_insight(reply.entries, previous_records, context):
             reply.sentences.append(insight)
     if confirmation_cards:
         reply.sentences.append(CONFIRMATION_PROMPTS["rest" if accepted_entries else "all"])

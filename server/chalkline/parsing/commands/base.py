@@ -1,6 +1,18 @@
 from datetime import date
+from typing import Literal
 
 from pydantic import BaseModel, ConfigDict, Field
+from pydantic.json_schema import SkipJsonSchema
+
+DoubtKind = Literal[
+    "unread_text",
+    "narrative",
+    "exercise_name",
+    "unusual_sets",
+    "conflicting_weights",
+    "split_food_name",
+    "food_amount",
+]
 
 
 class CommandModel(BaseModel):
@@ -13,6 +25,13 @@ class Command(CommandModel):
     """One action. A subclass's docstring and field descriptions become an LLM tool's schema."""
 
 
+class Doubt(CommandModel):
+    """Why a reading needs the user's confirmation. `text` is the part of the note in question."""
+
+    kind: DoubtKind
+    text: str = ""
+
+
 class LogCommand(Command):
     """A command that creates one entry.
 
@@ -23,3 +42,4 @@ class LogCommand(Command):
         default=None, description="The user's local date of the entry. Omit for today."
     )
     note: str = Field(default="", description="A remark that the user made about this entry.")
+    doubt: SkipJsonSchema[Doubt | None] = None

@@ -3,9 +3,11 @@
 from dataclasses import dataclass, field, replace
 from itertools import takewhile
 
+from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import evidence
 from chalkline.parsing.meals.dishes import combine_phrases
+from chalkline.parsing.meals.doubts import find_line_doubt
 from chalkline.parsing.meals.items import label_trailing_number
 from chalkline.parsing.meals.names import FoodName
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
@@ -24,6 +26,7 @@ class Section:
     unparsed: list[str] = field(default_factory=list)
     # Set by a heading that follows its foods: "eggs for breakfast".
     is_closed: bool = False
+    doubt: Doubt | None = None
 
 
 def read_segments(line: str, context: ParseContext) -> list[Segment]:
@@ -40,7 +43,9 @@ def read_sections(segments: list[Segment], context: ParseContext) -> list[Sectio
         if not evidence.is_remark(segment):
             add_segment(sections[-1], segment, context)
     apply_line_figures(sections[-1], segments)
+    doubt = find_line_doubt(segments, [item for section in sections for item in section.phrases])
     for section in sections:
+        section.doubt = doubt
         section.phrases = combine_phrases(section.phrases)
         share_figures(section.phrases)
     return sections

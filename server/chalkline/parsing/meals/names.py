@@ -101,6 +101,8 @@ def combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
 def is_flavor(modifier_group: str, group: str, head_key: str) -> bool:
     if modifier_group == "seasoning" or group == "dish":
         return True
+    if (modifier_group, group) == ("sweet", "cereal"):
+        return True
     if modifier_group == "cereal":
         return group in ("sweet", "snack")
     is_flavored = group in FLAVORED_GROUPS or head_key in FLAVORED_NAMES

@@ -2,9 +2,11 @@
 
 from datetime import date
 
+from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.meals import LogMeal
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals.dishes import is_recipe, read_shells
+from chalkline.parsing.meals.doubts import find_amount_doubt
 from chalkline.parsing.meals.evidence import reports_food
 from chalkline.parsing.meals.items import build_food_phrase
 from chalkline.parsing.meals.lines import Section, read_sections, read_segments
@@ -58,9 +60,17 @@ def add_section(meals: list[Section], section: Section) -> None:
         return
     *earlier_meals, meal = meals
     meal.phrases += section.phrases
+    meal.doubt = meal.doubt or section.doubt
     # Below several meals that have no totals of their own, a total is the whole day's.
     if all(earlier.totals for earlier in earlier_meals if earlier.phrases):
         meal.totals = section.totals | meal.totals
+
+
+def find_meal_doubt(meal: Section) -> Doubt | None:
+    # Stated calories hold however the foods were read.
+    if "kcal" in meal.totals or all("kcal" in phrase.figures for phrase in meal.phrases):
+        return None
+    return meal.doubt or find_amount_doubt(meal.phrases)
 
 
 def build_command(meal: Section, local_date: date | None, context: ParseContext) -> LogMeal:
@@ -70,5 +80,6 @@ def build_command(meal: Section, local_date: date | None, context: ParseContext)
             "meal_type": meal.meal_type,
             "items": [build_food_phrase(phrase, context) for phrase in meal.phrases],
             "stated": meal.totals or None,
+            "doubt": find_meal_doubt(meal),
         }
     )

@@ -26,6 +26,7 @@ REWRITES = compile_rewrites(
     (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx|dr)\.", r"\1 "),
     (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
     (r"\b(small|medium|large) fry\b", r"\1 fries"),
+    (r"\b(whole[ -]?(?:wheat|grain|meal)) (mini|small|large)\b", r"\2 \1"),
     (r"\bno (?:sugar added|added sugar)\b", "unsweetened"),
     (r"\bw/o(?:ut)?\b", " without "),
     (r"\bw/", " with "),

@@ -11,6 +11,7 @@ AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
 # Longer than any real phrase. It keeps the time to rejoin fragments linear.
 MAX_PHRASE_TOKEN_COUNT = 40
 CORRECTION_LOOKAHEAD = 6
+MIN_COMMENT_WORDS = 3
 MIXED_GROUPS = ("dish", "drink", "snack", "sweet")
 
 
@@ -93,6 +94,8 @@ def remove_brackets(tokens: list[Token]) -> list[Token]:
 def inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
     """Return the token before a bracket, if any, followed by the bracket's `content`."""
     comma = Token("COMMA", ",", ",")
+    if has_kind(content, "FOOD") and is_comment(content):
+        return [*previous, comma]
     if not has_kind(content, "FOOD"):
         # An amount or a remark: "(2 slices, 140 kcal)", "(so good)".
         ignored_kinds = ("PLAIN", "UNKNOWN", "COPULA", "REMARK", *SEPARATOR_KINDS)
@@ -106,6 +109,13 @@ def inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
     if lists_ingredients(previous, content):
         return [*previous, comma]
     return [*previous, Token("COLON", ":", ":"), *content, comma]
+
+
+def is_comment(content: list[Token]) -> bool:
+    """Return whether a bracket talks about food without adding any: "(I love cheese)"."""
+    prose_kinds = ("PLAIN", "ASIDE", "NEGATION", "COPULA")
+    is_prose = sum(token.kind in prose_kinds for token in content) >= MIN_COMMENT_WORDS
+    return (is_prose or has_kind(content, "REMARK")) and not has_kind(content, "NUTRIENT")
 
 
 def lists_ingredients(previous: list[Token], content: list[Token]) -> bool:

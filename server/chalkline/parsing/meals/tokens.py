@@ -74,17 +74,19 @@ def tokenize_line(
     ]
     tokens = match_phrases(normalize_words(texts), food_names)
     tokens = [token for token in tokens if token.kind != "FILLER"]
-    return tag_nutrients(drop_unit_adjectives(tokens))
+    return tag_nutrients(drop_stray_words(tokens))
 
 
-def drop_unit_adjectives(tokens: list[Token]) -> list[Token]:
-    """Drop the unknown word of "2 wonky slices of bread", which would be read as a food."""
+def drop_stray_words(tokens: list[Token]) -> list[Token]:
+    """Drop the unknown word of "2 wonky slices of bread" and of "wolfed a bagel"."""
     kinds = [token.kind for token in tokens]
-    return [
-        token
-        for index, token in enumerate(tokens)
-        if kinds[index : index + 3] != ["UNKNOWN", "UNIT", "FOOD"]
-    ]
+
+    def is_stray(index: int) -> bool:
+        following = kinds[index + 1 : index + 3]
+        is_verb = tokens[index].text.endswith("ed") and following[:1] in (["FACTOR"], ["NUMBER"])
+        return kinds[index] == "UNKNOWN" and (is_verb or following == ["UNIT", "FOOD"])
+
+    return [token for index, token in enumerate(tokens) if not is_stray(index)]
 
 
 def correct(text: str) -> str:

@@ -25,7 +25,7 @@ PREAMBLE = (
     r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick (?:question|1)|btw|now|um|just) )*"
 )
 INTERROGATIVE = re.compile(
-    rf"{PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? )|how|when(?! i )|why|which|where"
+    rf"{PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? | i (?:did|ate|had) \d)|how|when(?! i )|why|which|where"
     r"|(?:is|are|has|does|was) (?:my|there|it|the)|(?:did|do|have|am|was|should|will|can) i)\b"
 )
 REQUEST = re.compile(
@@ -79,7 +79,11 @@ def is_keyword_query(cleaned_text: str, question: Question) -> bool:
     if STATEMENT.match(cleaned_text) or question.has("food", "add", "intent"):
         return False
     if question.has("quantity", "rep_count"):
-        return cleaned_text.startswith(NUMERIC_KEYWORDS) or cleaned_text.endswith(("rm", "k pb"))
+        # "squat 5rm" asks for a record, and "squat 150 kg 5rm" reports one.
+        is_rep_max = cleaned_text.endswith("rm") and not question.has("quantity")
+        return (
+            is_rep_max or cleaned_text.startswith(NUMERIC_KEYWORDS) or cleaned_text.endswith("k pb")
+        )
     has_measurement = question.has("weight", "body_weight") or any(
         not key.startswith("habit:") for key in question.get_values("metric")
     )

@@ -14,6 +14,7 @@ FIGURE_WITH_UNIT = re.compile(r"\d ?(?:kgs?|lbs?|kilos|pounds|plates?|s|secs?|rm
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d")
 LIST_ITEM = re.compile(r"\d+ (\w+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
+NUMBERED_SET = re.compile(r"(?:set|round) \d\d?: \d")
 MAX_EXTRA_WORDS = 5
 
 
@@ -36,6 +37,8 @@ def gives_sets(clause: Clause, head: Clause, has_figures: bool, continued: Claus
     extra_words = [word for word in list_words(text) if word not in SET_WORDS]
     if starts_other_exercise(clause, head):
         return False
+    if NUMBERED_SET.match(text):
+        return True
     if has_complete_set(text):
         return text[0].isdigit() or not has_figures or len(extra_words) <= MAX_EXTRA_WORDS
     paragraph_index = (continued or head).sentence.paragraph_index
@@ -46,9 +49,10 @@ def gives_sets(clause: Clause, head: Clause, has_figures: bool, continued: Claus
         return has_digit(text) or continued is not None
     if LEADING_FIGURE.match(text):
         return has_set_notation(text) or bool(FIGURE_WITH_UNIT.search(text)) or ends_list(clause)
-    if clause.sentence is not head.sentence or any(map(is_unknown_word, extra_words)):
+    if clause.line_index != head.line_index or any(map(is_unknown_word, extra_words)):
         return False
-    return bool(FIGURE_WITH_UNIT.search(text)) or (has_set_notation(text) and not has_figures)
+    adds_load = clause.sentence is head.sentence and FIGURE_WITH_UNIT.search(text) is not None
+    return adds_load or (has_set_notation(text) and not has_figures)
 
 
 def starts_other_exercise(clause: Clause, head: Clause) -> bool:

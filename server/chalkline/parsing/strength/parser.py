@@ -6,11 +6,14 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import can_stand_for, get_exercise
 from chalkline.parsing.strength.clause_selection import select_set_clauses
 from chalkline.parsing.strength.commentary import blank_commentary
+from chalkline.parsing.strength.doubts import find_name_doubt, find_sets_doubt
 from chalkline.parsing.strength.groups import SetGroup, build_groups
 from chalkline.parsing.strength.revisions import (
     could_be_light_load,
+    could_swap_scheme,
     read_sets_as_load,
     revise_groups,
+    swap_scheme,
 )
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.sets import expand_groups
@@ -42,6 +45,8 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
         sets=sets * max(1, segment.round_count) if is_circuit_item else sets,
         alternative_sets=find_alternative_sets(groups, traits, context),
         local_date=segment.local_date,
+        doubt=find_name_doubt(segment, topic, clauses, context)
+        or find_sets_doubt(topic.name, groups, sets),
     )
     return SegmentResult([command], clauses)
 
@@ -126,7 +131,10 @@ def inherit_planned_load(
 def find_alternative_sets(
     groups: list[SetGroup], traits: ExerciseTraits, context: ParseContext
 ) -> list[SetValues]:
-    """Return the other reading of "lateral raise 10x12": ten sets, or a load of 10."""
+    """Return the other reading of "row 60x3x8", or of "lateral raise 10x12": a load of 10."""
+    if any(map(could_swap_scheme, groups)):
+        swapped = [swap_scheme(group) if could_swap_scheme(group) else group for group in groups]
+        return expand_groups(swapped, traits, context.units)
     if len(groups) != 1 or not traits.has_light_loads or not could_be_light_load(groups[0]):
         return []
     if groups[0].roles["reps"].largest < MIN_AMBIGUOUS_REPS:

@@ -47,6 +47,20 @@ def read_sets_as_load(group: SetGroup) -> SetGroup:
     return replace(group, roles={"load": group.roles["sets"], "reps": group.roles["reps"]})
 
 
+def could_swap_scheme(group: SetGroup) -> bool:
+    """Return whether "60x3x8" may be 3 sets of 8 as well as 8 sets of 3."""
+    if list(group.roles) != ["load", "reps", "sets"]:
+        return False
+    reps, sets = group.roles["reps"], group.roles["sets"]
+    is_unlabeled = not (reps.role or sets.role or reps.is_list)
+    return is_unlabeled and 1 < reps.largest <= MAX_TRAILING_SETS < sets.largest
+
+
+def swap_scheme(group: SetGroup) -> SetGroup:
+    roles = group.roles
+    return replace(group, roles=roles | {"reps": roles["sets"], "sets": roles["reps"]})
+
+
 def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
     """Read all of "12x20, 8x40" as reps by load, and all of "8x15, 12x10" as load by reps."""
     pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]

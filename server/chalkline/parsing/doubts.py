@@ -1,0 +1,73 @@
+"""Confidence rules for every kind of entry. Strength and meals have more of their own."""
+
+import re
+from collections import Counter
+from collections.abc import Container
+
+from chalkline.parsing.cardio.parser import CARDIO_WORDS
+from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult
+from chalkline.parsing.commands.base import Command, Doubt, LogCommand
+from chalkline.parsing.commands.entries import LogMetric, LogWeight
+from chalkline.parsing.exercises.names import TOKENIZER
+from chalkline.parsing.strength.commentary import blank_asides
+from chalkline.parsing.strength.notation import SET_WORDS
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.spelling import COMMON_WORDS
+from chalkline.parsing.text.words import has_only_words, list_words
+from chalkline.parsing.vocabulary import read_words
+
+REPORT_VERBS = read_words("report_verbs.txt")
+FIGURE_WORDS = {"strength": SET_WORDS, "cardio": CARDIO_WORDS}
+MIN_LEAD_IN_WORDS = 4
+
+
+def find_segment_doubt(
+    segment: Segment, parsed: SegmentResult, read_clauses: Container[Clause]
+) -> Doubt | None:
+    """Return a doubt about `parsed`. `read_clauses` are those that any entry accounts for."""
+    return find_unread_figure(segment, read_clauses) or find_unreported_entry(segment, parsed)
+
+
+def find_unread_figure(segment: Segment, read_clauses: Container[Clause]) -> Doubt | None:
+    """Detect a clause of an exercise's figures, with no prose, that is part of no entry."""
+    topics = segment.head.topics
+    vocabulary = FIGURE_WORDS.get(topics[0].kind) if topics else None
+    if vocabulary is None:
+        return None
+    for clause in segment.reports:
+        is_figure = has_digit(clause.text) and has_only_words(clause.text, vocabulary)
+        if is_figure and clause not in read_clauses:
+            return Doubt(kind="unread_text", text=clause.text)
+    return None
+
+
+def find_unreported_entry(segment: Segment, parsed: SegmentResult) -> Doubt | None:
+    """Detect an entry that follows prose with no verb such as "did" or "ran"."""
+    if isinstance(parsed.commands[0], LogWeight | LogMetric):
+        return None  # A measurement needs no such verb: "my weight is down to 80".
+    figure_clauses = {clause for clause in parsed.used_clauses if has_digit(clause.text)}
+    clause = next((item for item in segment.clauses if item in figure_clauses), segment.head)
+    lead_in = re.split(r"\d", blank_asides(clause.text))[0].rpartition(":")[2]
+    words = [word for word in list_words(lead_in) if word in COMMON_WORDS and word not in TOKENIZER]
+    if len(words) < MIN_LEAD_IN_WORDS:
+        return None
+    preceding_text = clause.sentence.text.rpartition(clause.text)[0]
+    is_reported = not REPORT_VERBS.isdisjoint(list_words(preceding_text + clause.text))
+    return None if is_reported else Doubt(kind="narrative", text=clause.text)
+
+
+def mark_conflicting_weights(commands: list[Command]) -> list[Command]:
+    """Return `commands` with a doubt on each body weight that shares its date with another."""
+    counts = Counter(command.local_date for command in commands if isinstance(command, LogWeight))
+    return [
+        attach_doubt(command, Doubt(kind="conflicting_weights"))
+        if isinstance(command, LogWeight) and counts[command.local_date] > 1
+        else command
+        for command in commands
+    ]
+
+
+def attach_doubt(command: Command, doubt: Doubt) -> Command:
+    """Return `command` with `doubt`, unless it already has one."""
+    is_certain = isinstance(command, LogCommand) and command.doubt is None
+    return command.model_copy(update={"doubt": doubt}) if is_certain else command

@@ -1,0 +1,107 @@
+"""Confidence rules for an exercise's name and sets."""
+
+import re
+from statistics import median
+
+from chalkline.core.units import convert_to_kg
+from chalkline.parsing.clauses.types import Clause, Segment, Topic
+from chalkline.parsing.commands.base import Doubt
+from chalkline.parsing.commands.entries import SetValues
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.exercises.mentions import find_exercise_mentions
+from chalkline.parsing.exercises.names import TOKENIZER, Exercise, get_exercise
+from chalkline.parsing.strength.commentary import blank_asides
+from chalkline.parsing.strength.groups import SetGroup
+from chalkline.parsing.strength.notation import SET_WORDS
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.spelling import COMMON_WORDS
+from chalkline.parsing.text.words import is_unknown_word, list_words
+
+# What follows these describes the sets or the equipment: "shrugs on the calf machine".
+NAME_END = re.compile(r"\d|\b(?:with|w/|on|in|using|at|for)\b")
+MAX_WORDS_AROUND_UNKNOWN_NAME = 2
+MAX_HEADING_WORDS = 5
+MAX_REPS_TO_MEDIAN_RATIO = 4
+MAX_LOAD_RATIO = 10
+MIN_BARBELL_LOAD_KG = 7
+MAX_DUMBBELL_LOAD_KG = 100
+
+
+def find_name_doubt(
+    segment: Segment, topic: Topic, set_clauses: list[Clause], context: ParseContext
+) -> Doubt | None:
+    text = blank_asides(segment.head.text)
+    if has_second_name(text, topic, context) or is_guessed_from_prose(text, topic, context):
+        return Doubt(kind="exercise_name", text=segment.head.text)
+    heading = find_skipped_heading(segment, set_clauses)
+    return Doubt(kind="unread_text", text=heading.text) if heading else None
+
+
+def has_second_name(text: str, topic: Topic, context: ParseContext) -> bool:
+    """Return whether the words beside `topic` name an unrelated exercise: "squat curl 3x8"."""
+    before, after = NAME_END.split(text[: topic.start])[-1], NAME_END.split(text[topic.end :])[0]
+    exercise = get_exercise(topic.name)
+    others = (
+        get_exercise(item.name) for item in find_exercise_mentions(f"{before};{after}", context)
+    )
+    return exercise is not None and any(
+        other and other.load_type != "cardio" and set(other.muscles).isdisjoint(exercise.muscles)
+        for other in others
+    )
+
+
+def is_guessed_from_prose(text: str, topic: Topic, context: ParseContext) -> bool:
+    if get_exercise(topic.name) or topic.name in context.exercise_names:
+        return False
+    words = [word for word in list_words(text[: topic.start]) if word not in SET_WORDS]
+    return len(words) > MAX_WORDS_AROUND_UNKNOWN_NAME
+
+
+def find_skipped_heading(segment: Segment, set_clauses: list[Clause]) -> Clause | None:
+    """Return an unread line between two lines of sets that may name another exercise."""
+    line_indexes = [clause.line_index for clause in set_clauses if has_digit(clause.text)]
+    for clause in segment.reports if line_indexes else []:
+        words = list_words(clause.text)
+        is_heading = clause.sentence.text == clause.text and len(words) <= MAX_HEADING_WORDS
+        is_between = line_indexes[0] < clause.line_index < line_indexes[-1]
+        if is_between and is_heading and not has_digit(clause.text) and any(map(can_name, words)):
+            return clause
+    return None
+
+
+def can_name(word: str) -> bool:
+    return is_unknown_word(word) or (word in TOKENIZER and word not in COMMON_WORDS)
+
+
+def find_sets_doubt(name: str, groups: list[SetGroup], sets: list[SetValues]) -> Doubt | None:
+    """Detect the values that result from taking a load for reps, or reps for a load."""
+    exercise = get_exercise(name)
+    is_unusual = has_rep_outlier(sets) or has_stray_number(groups)
+    if exercise and exercise.load_type == "external":
+        is_unusual = is_unusual or has_unusual_load(exercise, groups, sets)
+    return Doubt(kind="unusual_sets") if is_unusual else None
+
+
+def has_stray_number(groups: list[SetGroup]) -> bool:
+    """Return whether a number above a scheme, as in "dips 25" and "3x8", may be its load."""
+    first, *others = groups
+    reps = first.roles.get("reps")
+    is_bare = reps is not None and len(first.roles) == 1 and not (reps.role or reps.is_list)
+    return is_bare and any(group.roles.keys() == {"sets", "reps"} for group in others[:1])
+
+
+def has_rep_outlier(sets: list[SetValues]) -> bool:
+    """Return whether the set with the most reps has far more than the others at its load."""
+    longest = max(sets, key=lambda item: item.reps or 0)
+    reps = [item.reps for item in sets if item.reps and item.load == longest.load]
+    return len(reps) > 2 and max(reps) > MAX_REPS_TO_MEDIAN_RATIO * max(median(reps), 3)
+
+
+def has_unusual_load(exercise: Exercise, groups: list[SetGroup], sets: list[SetValues]) -> bool:
+    loads_kg = [convert_to_kg(item.load, item.load_unit or "kg") for item in sets if item.load]
+    if not loads_kg:
+        return False
+    if exercise.equipment == "barbell" and exercise.is_compound:
+        return min(loads_kg) < MIN_BARBELL_LOAD_KG or "load" not in groups[0].roles
+    is_too_heavy = exercise.equipment == "dumbbell" and max(loads_kg) > MAX_DUMBBELL_LOAD_KG
+    return is_too_heavy or max(loads_kg) > MAX_LOAD_RATIO * min(loads_kg)
