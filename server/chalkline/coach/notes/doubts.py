@@ -20,18 +20,23 @@ REASONS: dict[DoubtKind, str] = {
 
 def describe_doubt(command: LogCommand, draft: EntryData) -> str | None:
     """Return the reason to confirm `draft`, which was built from `command`, if there is one."""
-    if isinstance(command, LogMeal) and (reason := describe_food_doubt(draft)):
+    if isinstance(command, LogMeal) and (reason := describe_food_doubt(command, draft)):
         return reason
     doubt = command.doubt
     return REASONS[doubt.kind].format(text=quote_text(doubt.text)) if doubt else None
 
 
-def describe_food_doubt(draft: EntryData) -> str | None:
+def describe_food_doubt(command: LogMeal, draft: EntryData) -> str | None:
     if sentences := describe_unknown_foods([draft]):
         return " ".join(sentences)
+    measured_names = {phrase.name for phrase in command.items if phrase.unit}
     for item in draft.meal.items if draft.meal else []:
         # Almost any word is the name of some product.
         is_product = item.estimated and (item.food_id or "").startswith("product-")
-        if is_product and read_food_name(item.phrase).food is None:
+        if (
+            is_product
+            and item.phrase not in measured_names
+            and read_food_name(item.phrase).food is None
+        ):
             return f"I used a packaged product’s label for {quote_text(item.name)}."
     return None

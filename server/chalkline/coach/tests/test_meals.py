@@ -48,8 +48,10 @@ def test_figure_that_fits_only_the_last_food_is_not_a_total(api_client):
 def test_unknown_food_is_named_and_left_to_fill_in(api_client):
     turn = send_message(api_client, "100g rice and 200g zorblax")
 
-    assert "zorblax" in turn["reply"]["text"].lower()
-    assert [item["kcal"] for item in turn["entries"][0]["meal"]["items"]] == [129, None]
+    [card] = turn["reply"]["cards"]
+    assert "Zorblax" in card["reason"]
+    assert [item["kcal"] for item in card["draft"]["meal"]["items"]] == [129, None]
+    assert list_live_entries(api_client) == []
 
 
 def test_meal_of_only_unknown_foods_is_not_saved(api_client):

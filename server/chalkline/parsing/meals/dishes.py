@@ -57,7 +57,11 @@ def is_addition(course: list[Phrase], phrase: Phrase) -> bool:
 
 def combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
     base_group, *other_groups = list_ingredient_groups(main) or [None]
-    included = [phrase for phrase in additions if phrase.group in (base_group, *other_groups)]
+    included = [
+        phrase
+        for phrase in additions
+        if phrase.group in (base_group, *other_groups) or is_named_in(phrase, main)
+    ]
     has_base = any(phrase.group == base_group for phrase in included)
     names_filling = base_group == "bread" and " " in main.name.text
     is_spelled_out = (has_base and any(map(is_measured, included))) or is_itemized(main, additions)
@@ -67,6 +71,13 @@ def combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
         if main.group == "hot drink" and phrase.group == "milk" and not phrase.amounts:
             phrase.amounts = [Amount(1, UNITS["splash"])]
     return [main, *(phrase for phrase in additions if phrase.figures or phrase not in included)]
+
+
+def is_named_in(phrase: Phrase, dish: Phrase) -> bool:
+    """Return whether `phrase` repeats the filling of `dish`: "tuna salad with tinned tuna"."""
+    filling_words = [word for token in dish.name.tokens for word in token.key.split()][:-1]
+    is_repeated = phrase.name.head.key.split()[-1] in filling_words
+    return dish.group == "dish" and is_repeated and not phrase.amounts
 
 
 def is_itemized(main: Phrase, additions: list[Phrase]) -> bool:

@@ -11,7 +11,10 @@ REWRITES = compile_rewrites(
     (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)", r"\1"),
     (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
     # The "(4)" of "1 cup rice (4)" counts diet points, since the amount is already given.
-    (r"(\d[a-z ]{2,40}) \(\d(?:\.5)?\)", r"\1"),
+    (r"(\d[a-z ]{2,40}) ?\( ?\d(?:\.5)?\)", r"\1"),
+    (r"\(?\b\d\d?(?:\.5)? ?(?:points?|syns?)(?: plus)?\b\)?|\(\d\d? ?pts?\)", " "),
+    # In brackets, the ingredients of a dish count only if they have amounts.
+    (r"\b(?:made (?:from|of)|consisting of) ([^.()]{1,200})", r"(\1)"),
     # An alternative was not eaten: "milk (or oat milk)".
     (r" \(or [^()]{1,60}\)", ""),
     # Headings.

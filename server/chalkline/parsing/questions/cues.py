@@ -25,7 +25,8 @@ PREAMBLE = (
     r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick (?:question|1)|btw|now|um|just) )*"
 )
 INTERROGATIVE = re.compile(
-    rf"{PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? | i (?:did|ate|had) \d)|how|when(?! i )|why|which|where"
+    rf"{PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? | i (?:did|ate|had) \d)"
+    r"|how|when(?! i )|why|which|where"
     r"|(?:is|are|has|does|was) (?:my|there|it|the)|(?:did|do|have|am|was|should|will|can) i)\b"
 )
 REQUEST = re.compile(

@@ -13,6 +13,7 @@ from chalkline.parsing.exercises.names import TOKENIZER, Exercise, get_exercise
 from chalkline.parsing.strength.commentary import blank_asides
 from chalkline.parsing.strength.groups import SetGroup
 from chalkline.parsing.strength.notation import SET_WORDS
+from chalkline.parsing.strength.revisions import could_be_light_load
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import is_unknown_word, list_words
@@ -76,7 +77,7 @@ def can_name(word: str) -> bool:
 def find_sets_doubt(name: str, groups: list[SetGroup], sets: list[SetValues]) -> Doubt | None:
     """Detect the values that result from taking a load for reps, or reps for a load."""
     exercise = get_exercise(name)
-    is_unusual = has_rep_outlier(sets) or has_stray_number(groups)
+    is_unusual = has_rep_outlier(sets) or has_stray_number(groups) or has_mixed_pairs(groups)
     if exercise and exercise.load_type == "external":
         is_unusual = is_unusual or has_unusual_load(exercise, groups, sets)
     return Doubt(kind="unusual_sets") if is_unusual else None
@@ -88,6 +89,14 @@ def has_stray_number(groups: list[SetGroup]) -> bool:
     reps = first.roles.get("reps")
     is_bare = reps is not None and len(first.roles) == 1 and not (reps.role or reps.is_list)
     return is_bare and any(group.roles.keys() == {"sets", "reps"} for group in others[:1])
+
+
+def has_mixed_pairs(groups: list[SetGroup]) -> bool:
+    """Return whether one "AxB" was read as a load and reps, and another as many sets."""
+    pairs = [group for group in groups if group.is_bare_pair]
+    return any("sets" not in group.roles for group in pairs) and any(
+        map(could_be_light_load, pairs)
+    )
 
 
 def has_rep_outlier(sets: list[SetValues]) -> bool:

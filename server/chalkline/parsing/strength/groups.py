@@ -124,6 +124,8 @@ class GroupBuilder:
             group.rpe = chain.amounts[0].values
             return
         roles = self.read_roles(chain, next_chains, is_followed_by_name(following))
+        if roles.keys() == {"duration"} and not self._traits.allows_duration:
+            return
         if chain.is_bare and self.continues_reps(roles, next_chains, markers):
             reps = group.roles["reps"]
             group.roles["reps"] = replace(reps, values=reps.values + roles["reps"].values)

@@ -53,7 +53,9 @@ def could_swap_scheme(group: SetGroup) -> bool:
         return False
     reps, sets = group.roles["reps"], group.roles["sets"]
     is_unlabeled = not (reps.role or sets.role or reps.is_list)
-    return is_unlabeled and 1 < reps.largest <= MAX_TRAILING_SETS < sets.largest
+    return (
+        is_unlabeled and sets.largest > MAX_TRAILING_SETS and reps.largest not in (1, sets.largest)
+    )
 
 
 def swap_scheme(group: SetGroup) -> SetGroup:
@@ -211,9 +213,14 @@ def drop_overall_set_count(groups: list[SetGroup]) -> None:
 
 def is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
     """Return whether the first group is a scheme, as in "Bench 3x8", above the sets made."""
-    if len(groups) < 2 or "sets" not in groups[0].roles:
+    if len(groups) < 2:
         return False
     scheme, *others = groups
+    if "sets" not in scheme.roles:  # "squat triples: up to 140 for 3"
+        repeats_reps = scheme.roles.keys() == {"reps"} and count_reps(scheme) == count_reps(
+            others[0]
+        )
+        return traits.is_loaded and repeats_reps and "load" in others[0].roles
     if "load" not in scheme.roles and traits.is_loaded:
         return "load" in others[0].roles and others[0].has_effort
     load = scheme.roles["load"].values if "load" in scheme.roles else (0,)

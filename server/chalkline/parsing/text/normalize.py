@@ -46,6 +46,7 @@ SPELLING_REWRITES = compile_rewrites(
     (r"(?<=[\w)])--+(?=\w)", " - "),
     (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
     (r"(\d ?)pds?\b", r"\1lb"),
+    (r"\b1[ -]hand(?:ed)?\b", "1 arm"),
     (r"(?<=\d )twice\b", "2 times"),
     (r"\ba couple (?:of )?(?=(?:more )?sets|singles|doubles|triples|hours|miles)", "2 "),
     (r"\b(?:a|1) (mile|km|kilomet[er]+) and (?:a )?half\b", r"1.5 \1"),
