@@ -1,6 +1,7 @@
 """The exercise picker's list: the common exercises, then the rest of the reference table."""
 
 from dataclasses import dataclass
+from functools import cache
 from typing import get_args
 
 from chalkline.catalog.models import Exercise
@@ -10,7 +11,15 @@ from chalkline.parsing.exercises.names import (
     list_exercises,
     resolve_exercise_name,
 )
+from chalkline.parsing.vocabulary import read_rows, split_cell
 
+# The picker opens on these. The other common exercises follow, grouped by movement.
+POPULAR_NAMES = (
+    *("bench press", "squat", "deadlift", "overhead press", "barbell row", "pull-up"),
+    *("running", "walking", "cycling", "lat pulldown", "leg press", "romanian deadlift"),
+    *("dumbbell bench press", "dumbbell curl", "lateral raise", "triceps pushdown"),
+    *("hip thrust", "leg curl", "push-up", "plank"),
+)
 LOAD_TYPES_BY_CATEGORY: dict[str, LoadType] = {
     "cardio": "cardio",
     "plyometrics": "bodyweight",
@@ -21,6 +30,10 @@ EQUIPMENT_NAMES: dict[str, Equipment] = {
     "bands": "band",
     "body only": "bodyweight",
     "kettlebells": "kettlebell",
+}
+PADDED_SYNONYMS = {
+    f" {row['replacement']} ": f" {split_cell(row['words'])[0]} "
+    for row in read_rows("exercise_synonyms.csv")
 }
 
 
@@ -44,6 +57,17 @@ def build_catalog_exercise(row: Exercise) -> CatalogExercise:
     )
 
 
+@cache
+def list_short_names(name: str) -> tuple[str, ...]:
+    """Return `name` with each phrase in turn replaced by its first synonym, as in "db row"."""
+    padded_name = f" {name} "
+    return tuple(
+        padded_name.replace(phrase, synonym).strip()
+        for phrase, synonym in PADDED_SYNONYMS.items()
+        if phrase in padded_name
+    )
+
+
 def list_catalog_exercises() -> list[CatalogExercise]:
     exercises_by_name = {
         exercise.name: CatalogExercise(
@@ -51,11 +75,12 @@ def list_catalog_exercises() -> list[CatalogExercise]:
             load_type=exercise.load_type,
             equipment=exercise.equipment,
             muscles=exercise.muscles,
-            aliases=exercise.aliases,
+            aliases=(*exercise.aliases, *list_short_names(exercise.name)),
             is_common=True,
         )
         for exercise in list_exercises()
     }
     for exercise in map(build_catalog_exercise, Exercise.objects.order_by("name")):
         exercises_by_name.setdefault(exercise.name, exercise)
-    return list(exercises_by_name.values())
+    names = dict.fromkeys([*POPULAR_NAMES, *exercises_by_name])
+    return [exercises_by_name[name] for name in names]

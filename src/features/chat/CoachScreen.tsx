@@ -25,8 +25,9 @@ export function CoachScreen() {
   const { error, refetch } = useListMessagesQuery({});
   const isLoaded = useAppSelector(selectIsThreadLoaded);
   const hasMessages = useAppSelector((state) => selectThreadItems(state).length > 0);
-  const hasMealToday = useAppSelector((state) =>
-    selectEntriesOnDate(state, today).some(({ kind }) => kind === 'meal'),
+  // Onboarding saves a weight, which must not push the empty thread's examples down.
+  const hasEntryToday = useAppSelector((state) =>
+    selectEntriesOnDate(state, today).some(({ kind }) => kind !== 'weight'),
   );
   const endsWithChart = useRecentReply()?.cards.some(({ type }) => type === 'chart') ?? false;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -55,7 +56,7 @@ export function CoachScreen() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TabScreen title={t('chat.title')} subtitle={subtitle}>
-        {(hasMessages || hasMealToday) && (
+        {(hasMessages || hasEntryToday) && (
           <TodaySummary isCollapsed={isKeyboardVisible || isScrolledBack || endsWithChart} />
         )}
         {hasMessages ? (

@@ -22,7 +22,7 @@ import {
   useConfirm,
 } from '../../components';
 import { t } from '../../i18n';
-import { createId } from '../../lib';
+import { createId, getRegionWeightUnit } from '../../lib';
 import { useAppDispatch } from '../../store/hooks';
 
 const STEPS = [
@@ -33,7 +33,7 @@ const STEPS = [
 
 const DEFAULT_VALUES: DefaultValues<OnboardingFormValues> = {
   displayName: '',
-  units: 'kg',
+  units: getRegionWeightUnit(),
   currentWeight: '',
   targetWeight: '',
   kcal: '',

@@ -177,7 +177,7 @@ export const logbook = {
     done: 'Done',
     streakUnit: { one: 'day in a row', other: 'days in a row' },
     week: 'Done on %{count} of the last 7 days',
-    examples: { meditate: 'Meditate', stretch: 'Stretch', creatine: 'Creatine' },
+    examples: { meditation: 'Meditation', stretching: 'Stretching', creatine: 'Creatine' },
   },
   metric: {
     name: 'Metric',

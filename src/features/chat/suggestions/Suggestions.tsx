@@ -44,6 +44,15 @@ function UsualEntryChip({ entry }: { entry: Entry }) {
     const openEditor = () => navigation.navigate('EntryEditor', { kind });
     return <Chip label={t(`chat.suggestions.${kind}`)} onPress={openEditor} />;
   }
+  if (kind === 'custom') {
+    const openCopy = () => navigation.navigate('EntryEditor', { draft: copyEntry(entry) });
+    return (
+      <Chip
+        label={t('chat.suggestions.custom', { name: title.toLowerCase() })}
+        onPress={openCopy}
+      />
+    );
+  }
   return (
     <Chip
       icon="add"

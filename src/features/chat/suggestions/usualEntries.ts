@@ -12,6 +12,7 @@ const HOURS_PER_DAY = 24;
 function getRoutineKey(entry: Entry): string {
   if (entry.kind === 'meal') return `meal:${normalizeSearchText(entry.meal.name)}`;
   if (entry.kind === 'habit') return entry.habit.done ? `habit:${entry.habit.habitKey}` : '';
+  if (entry.kind === 'custom') return `custom:${entry.measurement.metricKey}`;
   return entry.kind === 'weight' || entry.kind === 'sleep' ? entry.kind : '';
 }
 

@@ -1,11 +1,13 @@
 import type { PropsWithChildren } from 'react';
 
 import { Column, MetricValue, ProgressRing, Row, SummaryCard, Text } from '../../../components';
-import { formatNumber } from '../../../lib';
+import { formatNumber, MISSING_VALUE } from '../../../lib';
 
 interface SummaryLayoutProps extends PropsWithChildren {
   label: string;
-  value: number;
+  /** Undefined when nothing is logged. */
+  value: number | undefined;
+  fractionDigits?: number;
   target: number | undefined;
   /** The line below the value, inside the ring. */
   caption: string;
@@ -16,16 +18,18 @@ interface SummaryLayoutProps extends PropsWithChildren {
 export function SummaryLayout({
   label,
   value,
+  fractionDigits = 0,
   target,
   caption,
   onPress,
   children,
 }: SummaryLayoutProps) {
+  const valueText = value === undefined ? MISSING_VALUE : formatNumber(value, fractionDigits);
   return (
     <SummaryCard onPress={onPress}>
       <Row gap="page">
-        <ProgressRing progress={target ? value / target : 0} accessibilityLabel={label}>
-          <MetricValue value={formatNumber(value, 0)} align="center" />
+        <ProgressRing progress={value && target ? value / target : 0} accessibilityLabel={label}>
+          <MetricValue value={valueText} align="center" />
           <Text variant="footnote" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
             {caption}
           </Text>

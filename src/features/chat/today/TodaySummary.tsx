@@ -1,14 +1,16 @@
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
+import { HealthSummary } from './HealthSummary';
 import { NutritionSummary } from './NutritionSummary';
 import { TrainingSummary } from './TrainingSummary';
-import { useListGoalsQuery } from '../../../api';
+import { useListGoalsQuery, useProfile } from '../../../api';
 import {
+  type EntryKind,
   findTarget,
   getNutrientTargets,
-  selectMealEntries,
+  selectEntries,
   selectWorkoutEntries,
 } from '../../../entries';
 import { addLocalDays, useToday } from '../../../lib';
@@ -16,6 +18,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { durationsMs, spacing } from '../../../theme';
 
 const RECENT_DAY_COUNT = 14;
+const HEALTH_KINDS: EntryKind[] = ['sleep', 'habit', 'custom'];
 
 function Collapsible({ isCollapsed, children }: PropsWithChildren<{ isCollapsed: boolean }>) {
   const [height, setHeight] = useState(0);
@@ -39,24 +42,33 @@ function Collapsible({ isCollapsed, children }: PropsWithChildren<{ isCollapsed:
   );
 }
 
-/** Today's food, or the week's training for a user who logs no food. */
-export function TodaySummary({ isCollapsed }: { isCollapsed: boolean }) {
+/** Chooses the summary that fits what the user logs: food, else training, else sleep and habits. */
+function useSummary(): ReactNode {
   const goals = useListGoalsQuery().data?.results ?? [];
-  const nutrientTargets = getNutrientTargets(goals);
-  const lastMealDate = useAppSelector((state) => selectMealEntries(state)[0]?.localDate ?? '');
-  const hasRecentMeal = lastMealDate >= addLocalDays(useToday(), -RECENT_DAY_COUNT);
-  const hasWorkouts = useAppSelector((state) => selectWorkoutEntries(state).length > 0);
-  if (!hasRecentMeal && !hasWorkouts && !nutrientTargets.kcal) return null;
-
-  return (
-    <Collapsible isCollapsed={isCollapsed}>
-      {hasWorkouts && !hasRecentMeal ? (
-        <TrainingSummary targetDayCount={findTarget(goals, 'training_days', 'week')} />
-      ) : (
-        <NutritionSummary targets={nutrientTargets} />
-      )}
-    </Collapsible>
+  const goalType = useProfile()?.goalType;
+  const firstDate = addLocalDays(useToday(), -RECENT_DAY_COUNT);
+  const recentEntries = useAppSelector(selectEntries).filter(
+    ({ localDate }) => localDate >= firstDate,
   );
+  const hasWorkouts = useAppSelector((state) => selectWorkoutEntries(state).length > 0);
+  const hasMeals = recentEntries.some(({ kind }) => kind === 'meal');
+  const hasHealthEntries = recentEntries.some(({ kind }) => HEALTH_KINDS.includes(kind));
+  const nutrientTargets = getNutrientTargets(goals);
+
+  if (hasMeals) return <NutritionSummary targets={nutrientTargets} />;
+  if (hasHealthEntries && (goalType === 'health' || (!hasWorkouts && !nutrientTargets.kcal))) {
+    const targetHours = findTarget(goals, 'sleep_hours', 'day');
+    return <HealthSummary recentEntries={recentEntries} targetHours={targetHours} />;
+  }
+  if (hasWorkouts) {
+    return <TrainingSummary targetDayCount={findTarget(goals, 'training_days', 'week')} />;
+  }
+  return nutrientTargets.kcal ? <NutritionSummary targets={nutrientTargets} /> : null;
+}
+
+export function TodaySummary({ isCollapsed }: { isCollapsed: boolean }) {
+  const summary = useSummary();
+  return summary && <Collapsible isCollapsed={isCollapsed}>{summary}</Collapsible>;
 }
 
 const styles = StyleSheet.create({

@@ -11,10 +11,16 @@ interface NameFieldProps {
   onChange: (name: string) => void;
   error: string | undefined;
   suggestions: string[];
+  onSuggestionPress?: () => void;
 }
 
 /** The name of a habit or metric: typed, or chosen from `suggestions`. */
-export function NameField({ onChange, suggestions, ...fieldProps }: NameFieldProps) {
+export function NameField({
+  onChange,
+  suggestions,
+  onSuggestionPress,
+  ...fieldProps
+}: NameFieldProps) {
   return (
     <Column gap="gap">
       <TextField
@@ -30,7 +36,10 @@ export function NameField({ onChange, suggestions, ...fieldProps }: NameFieldPro
             key={name}
             label={name}
             isSelected={normalizeKey(name) === normalizeKey(fieldProps.value)}
-            onPress={() => onChange(name)}
+            onPress={() => {
+              onChange(name);
+              onSuggestionPress?.();
+            }}
           />
         ))}
       </ChipRow>

@@ -3,9 +3,18 @@ import { createSearchMatcher, memoizeByReference, normalizeSearchText } from '..
 
 export type ExerciseOption = Pick<Exercise, 'name' | 'aliases' | 'muscles'>;
 
-const getSearchTerms = memoizeByReference(({ name, aliases }: ExerciseOption) =>
-  [name, ...aliases].map(normalizeSearchText),
-);
+const PLURAL_ENDING = /(ch|sh|ss)es\b|([^s ])s\b/g;
+
+/** Gives "Pull-ups" and "pull up" the same words. */
+function splitSingularWords(text: string): string[] {
+  return normalizeSearchText(text).replace(PLURAL_ENDING, '$1$2').split(' ');
+}
+
+const getSearchTerms = memoizeByReference(({ name, aliases }: ExerciseOption) => {
+  const phrases = [name, ...aliases].map(splitSingularWords);
+  const unspacedNames = phrases.map((words) => words.join(''));
+  return { unspacedNames, words: [...phrases.flat(), ...unspacedNames] };
+});
 
 /** Lists the user's own exercises, most recent first, then the catalog's, common ones first. */
 export function listExerciseOptions(recentNames: string[], catalog: Exercise[]): ExerciseOption[] {
@@ -17,20 +26,32 @@ export function listExerciseOptions(recentNames: string[], catalog: Exercise[]):
   return [...new Set([...recentOptions, ...commonOptions, ...catalog])];
 }
 
-/** Returns the option that has `query` as its name or alias. */
+/** Returns the option that has `query` as its name or alias, whatever the spacing or plural. */
 export function findExactMatch(
   options: ExerciseOption[],
   query: string,
 ): ExerciseOption | undefined {
-  const term = normalizeSearchText(query);
-  return options.find((option) => getSearchTerms(option).includes(term));
+  const unspacedQuery = splitSingularWords(query).join('');
+  return options.find((option) => getSearchTerms(option).unspacedNames.includes(unspacedQuery));
 }
 
-/** Matches names, aliases and muscles. An exact match is first; the rest keep their order. */
+/** Lists an exact match, then matches at the start of a word, then by muscle, then inside a word. */
 export function searchExercises(options: ExerciseOption[], query: string): ExerciseOption[] {
+  const queryWords = splitSingularWords(query);
+  const filterByWords = (isMatch: (word: string, queryWord: string) => boolean) =>
+    options.filter((option) =>
+      queryWords.every((queryWord) =>
+        getSearchTerms(option).words.some((word) => isMatch(word, queryWord)),
+      ),
+    );
   const matchesQuery = createSearchMatcher(query);
   const exactMatch = findExactMatch(options, query);
-  const nameMatches = options.filter((option) => getSearchTerms(option).some(matchesQuery));
-  const muscleMatches = options.filter((option) => option.muscles.some(matchesQuery));
-  return [...new Set([...(exactMatch ? [exactMatch] : []), ...nameMatches, ...muscleMatches])];
+  return [
+    ...new Set([
+      ...(exactMatch ? [exactMatch] : []),
+      ...filterByWords((word, queryWord) => word.startsWith(queryWord)),
+      ...options.filter((option) => option.muscles.some(matchesQuery)),
+      ...filterByWords((word, queryWord) => word.includes(queryWord)),
+    ]),
+  ];
 }

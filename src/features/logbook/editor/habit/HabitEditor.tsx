@@ -14,7 +14,8 @@ import { EntryForm } from '../EntryForm';
 import { NameField } from '../NameField';
 import { useFormField } from '../useFormField';
 
-const EXAMPLE_KEYS = ['meditate', 'stretch', 'creatine'] as const;
+/** These equal the keys that the coach logs under, so both ways of logging share one streak. */
+const EXAMPLE_KEYS = ['meditation', 'stretching', 'creatine'] as const;
 
 const habitFormSchema = z.object({
   name: z.string().trim().min(1, t('logbook.habit.nameRequired')),

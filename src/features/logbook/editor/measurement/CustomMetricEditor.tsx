@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { AggregationField } from './AggregationField';
 import {
@@ -40,6 +42,7 @@ export function CustomMetricEditor(props: EditorProps<CustomEntry>) {
   const valueField = useFormField(form, 'value');
   const unitField = useFormField(form, 'unit');
   const aggregationField = useFormField(form, 'aggregation');
+  const valueInputRef = useRef<TextInput>(null);
   const selectedKey = findMetric(metrics, labelField.value)?.key;
 
   function handleLabelChange(label: string) {
@@ -60,7 +63,8 @@ export function CustomMetricEditor(props: EditorProps<CustomEntry>) {
         {...valueField}
         label={t('logbook.metric.value')}
         unit={unitField.value}
-        autoFocus={false}
+        autoFocus={props.mode === 'draft'}
+        inputRef={valueInputRef}
         history={entries.filter((entry) => entry.measurement.metricKey === selectedKey)}
       />
       <Card gap="lg">
@@ -70,6 +74,7 @@ export function CustomMetricEditor(props: EditorProps<CustomEntry>) {
           label={t('logbook.metric.name')}
           placeholder={t('logbook.metric.placeholder')}
           suggestions={metrics.map((metric) => metric.label)}
+          onSuggestionPress={() => !valueField.value && valueInputRef.current?.focus()}
         />
         <TextField
           label={t('logbook.metric.unit')}

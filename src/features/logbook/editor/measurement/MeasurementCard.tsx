@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { TextInput as NativeTextInput } from 'react-native';
 
 import { useUnits } from '../../../../api';
 import { Field, Row, Text, TextInput } from '../../../../components';
@@ -18,6 +19,7 @@ interface MeasurementCardProps {
   error?: string;
   unit: string;
   autoFocus: boolean;
+  inputRef?: Ref<NativeTextInput>;
   /** The entries of the same metric, newest first. */
   history: readonly Entry[];
   badge?: ReactNode;
@@ -31,6 +33,7 @@ export function MeasurementCard({
   error,
   unit,
   autoFocus,
+  inputRef,
   history,
   badge,
 }: MeasurementCardProps) {
@@ -52,6 +55,7 @@ export function MeasurementCard({
       <Field error={error} hint={previousEntry && describePreviousEntry(previousEntry)}>
         <Row style={styles.frame}>
           <TextInput
+            ref={inputRef}
             aria-label={label}
             variant="metricDisplay"
             value={value}
