@@ -29,6 +29,8 @@ test('the daily limit blocks the composer and leaves manual logging open', async
   page,
   signIn,
 }) => {
+  // A usage event would replace the composer before the message could be sent and refused.
+  await page.routeWebSocket('**/events', () => {});
   const { api } = await signIn();
   await expect(page.getByText('0/50 messages today')).toBeVisible();
   await api.post('/dev/usage', { flashMessages: 50 });
