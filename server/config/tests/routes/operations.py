@@ -1,16 +1,19 @@
 """The operations of `openapi.yaml`, and how to send a sample request to one."""
 
+import json
 import re
 from contextlib import contextmanager
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from io import BytesIO
 
 import schemathesis
 from django.db import transaction
 
+from chalkline.accounts.tests.builders import create_api_client
 from chalkline.import_export.tests.helpers import read_members
 from chalkline.uploads.tests.builders import read_streamed_body
 from config.env import BASE_DIR
+from dev.route_samples.objects import create_sample_objects
 
 SCHEMA = schemathesis.openapi.from_path(BASE_DIR / "openapi.yaml")
 # The tests send a real token, which a generated Authorization header would replace.
@@ -25,14 +28,6 @@ PUBLIC_OPERATION_IDS = {
     "verifyIdToken",
     "verifyLoginCode",
 }
-
-
-@dataclass(frozen=True)
-class Sample:
-    path_values: list = field(default_factory=list)
-    # The query of a GET request, and the body of any other.
-    data: dict = field(default_factory=dict)
-    file: bytes = b""
 
 
 @dataclass(frozen=True)
@@ -61,6 +56,17 @@ def send_sample(api_client, operation_id, sample):
     else:
         response = getattr(api_client, operation.method.lower())(url, sample.data)
     return SampleResponse(response.status_code, read_body(response).decode(errors="replace"))
+
+
+def add_sample_objects(user, name="first"):
+    api_client = create_api_client(user)
+
+    def fetch_json(operation_id, sample):
+        response = send_sample(api_client, operation_id, sample)
+        assert response.status_code < 300, response.text
+        return json.loads(response.text)
+
+    return create_sample_objects(user, fetch_json, name)
 
 
 def read_body(response):

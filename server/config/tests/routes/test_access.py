@@ -9,7 +9,7 @@ from config.tests.routes.operations import (
     roll_back_writes,
     send_sample,
 )
-from config.tests.routes.sample_objects import PRIVATE_VALUES
+from dev.route_samples.objects import PRIVATE_VALUES
 
 
 def send_samples(api_client, samples):

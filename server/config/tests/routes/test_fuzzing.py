@@ -13,7 +13,8 @@ from schemathesis.checks import (
 
 from chalkline.accounts.sessions import start_session
 from config.env import env
-from config.tests.routes.operations import OPERATIONS, Sample, get_path_parameters, roll_back_writes
+from config.tests.routes.operations import OPERATIONS, get_path_parameters, roll_back_writes
+from dev.route_samples.payloads import Sample
 
 CHECKS = [not_a_server_error, content_type_conformance, response_schema_conformance]
 FUZZ_SETTINGS = settings(

@@ -9,8 +9,8 @@ from chalkline.logbook.tests.builders import (
     build_workout,
     serialize_entry,
 )
-from config.tests.routes.operations import Sample, roll_back_writes, send_sample
-from config.tests.routes.sample_objects import create_sample_objects
+from config.tests.routes.operations import add_sample_objects, roll_back_writes, send_sample
+from dev.route_samples.payloads import Sample
 
 
 def count_queries(api_client, operation_id, sample):
@@ -37,7 +37,7 @@ def test_no_query_count_grows_with_the_stored_rows(samples, api_client, user):
     samples["sendMessage"] = Sample(data=build_message("squat 100x5"))
     counts_before = count_queries_by_operation(api_client, samples)
     for name in ("second", "third"):
-        create_sample_objects(user, name)
+        add_sample_objects(user, name)
 
     counts = count_queries_by_operation(api_client, samples)
 
