@@ -23,8 +23,15 @@ export function normalizeSearchText(text: string): string {
   );
 }
 
+const PLURAL_ENDING = /(ch|sh|ss)es\b|([^s ])s\b/g;
+
+/** Normalizes `text` and removes regular plural endings: "Pull-ups" gives `['pull', 'up']`. */
+export function splitSingularWords(text: string): string[] {
+  return normalizeSearchText(text).replace(PLURAL_ENDING, '$1$2').split(' ');
+}
+
 /** Returns a predicate that tests whether a normalized text contains every word of `query`. */
 export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
-  const words = normalizeSearchText(query).split(' ');
+  const words = splitSingularWords(query);
   return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }

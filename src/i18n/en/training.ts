@@ -143,6 +143,12 @@ export const training = {
     edit: 'Edit set %{number}, %{set}',
     add: 'Add set',
     remove: 'Remove set',
+    noLoad: {
+      title: 'Log this set with no load?',
+      message: 'Your coach works out the next target from what you lift today.',
+      confirm: 'Log with no load',
+      cancel: 'Enter the load',
+    },
     startTimer: 'Start timer',
     stopTimer: 'Stop at %{time}',
   },

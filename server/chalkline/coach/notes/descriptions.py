@@ -18,33 +18,45 @@ from chalkline.core.text import format_key
 from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
 from chalkline.logbook.records import get_load_kg
 
+MAX_LISTED_ENTRIES = 4
 MAX_LISTED_SETS = 5
 
 
 def describe_saved_entries(entries: Sequence[EntryData], context: CommandContext) -> str:
     if len(entries) == 1:
         return f"Logged {describe_entry(entries[0], context)}."
-    subject = "both" if len(entries) == 2 else format_count(len(entries), "entry", "entries")
+    names = [get_entry_name(entry) for entry in entries]
+    # A meal's name can be a list itself, and a repeated name would read as a mistake.
+    is_listable = len(set(names)) == len(names) <= MAX_LISTED_ENTRIES and "," not in "".join(names)
+    subject = format_list(names) if is_listable else format_count(len(entries), "entry", "entries")
     return f"Logged {subject}{describe_dates(entries, context)}."
+
+
+def get_entry_name(entry: EntryData) -> str:
+    if entry.sets:
+        return entry.sets[0].exercise
+    if entry.meal:
+        return lowercase_first(entry.meal.name)
+    if entry.habit:
+        return format_key(entry.habit.habit_key).lower()
+    if entry.measurement and entry.kind == "custom":
+        return format_key(entry.measurement.metric_key).lower()
+    return entry.kind
 
 
 def describe_entry(entry: EntryData, context: CommandContext) -> str:
     """Return a phrase such as "bench press for yesterday: 3 sets of 5 at 100 kg"."""
-    name, detail = "", ""
+    detail = ""
     if entry.sets:
-        name, detail = entry.sets[0].exercise, describe_sets(entry.sets, context.units)
+        detail = describe_sets(entry.sets, context.units)
     elif entry.meal:
-        name = lowercase_first(entry.meal.name)
         energy = format_quantity(entry.meal.kcal, "kcal", 0)
         detail = f"about {energy}" if entry.meal.estimated else energy
     elif entry.habit:
-        name = format_key(entry.habit.habit_key).lower()
         detail = "done" if entry.habit.done else "missed"
     elif entry.measurement:
-        is_custom = entry.kind == "custom"
-        name = format_key(entry.measurement.metric_key).lower() if is_custom else entry.kind
         detail = describe_measurement(entry.measurement, entry.measurement.value)
-    return f"{name}{describe_dates([entry], context)}: {detail}"
+    return f"{get_entry_name(entry)}{describe_dates([entry], context)}: {detail}"
 
 
 def describe_dates(entries: Sequence[EntryData], context: CommandContext) -> str:

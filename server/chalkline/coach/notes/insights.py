@@ -14,8 +14,9 @@ from chalkline.coach.formatting import (
     format_quantity,
     format_relative_day,
     format_weight,
+    lowercase_first,
 )
-from chalkline.coach.notes.descriptions import describe_measurement, describe_sets
+from chalkline.coach.notes.descriptions import describe_measurement, describe_sets, get_entry_name
 from chalkline.coach.notes.records import RecordValues
 from chalkline.core.units import convert_from_kg, convert_to_kg
 from chalkline.logbook.models import Habit, Meal, Measurement, WorkoutSet
@@ -26,6 +27,8 @@ from chalkline.parsing.exercises.names import get_load_type
 
 MAX_STREAK = timedelta(days=1000)
 MIN_NIGHTS_FOR_AVERAGE = 3
+# After several entries, a sentence with one of these prefixes has to name its entry.
+SUBJECTLESS_PREFIXES = ("That’s", "Last time", "No change")
 SET_FIELDS = ("exercise", "reps", "load", "load_unit", "duration_sec", "distance_m")
 
 
@@ -39,6 +42,8 @@ def find_insight(
     for kind, describe_history in DESCRIBERS:
         first_entry = next((entry for entry in entries if entry.kind == kind), None)
         if first_entry and (sentence := describe_history(first_entry, context)):
+            if len(entries) > 1 and sentence.startswith(SUBJECTLESS_PREFIXES):
+                return f"For {get_entry_name(first_entry)}, {lowercase_first(sentence)}"
             return sentence
     return None
 

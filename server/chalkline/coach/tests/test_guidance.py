@@ -24,6 +24,8 @@ TOPIC_MESSAGES = {
         ("I missed my workout", "missed_workout"),
         ("Are you a real person?", "identity"),
         ("Show my dashboards", "dashboards"),
+        ("I went over today, feel awful", "overeating"),
+        ("I want to track my headaches", "new_metric"),
     ],
 )
 def test_general_message_gets_the_answer_of_its_topic(api_client, text, expected_topic):

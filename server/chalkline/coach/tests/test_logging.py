@@ -31,7 +31,8 @@ def count_queries(api_client, text):
         ("dips 12, 9", "Logged dip: 12 and 9 reps."),
         ("ran 5k in 25:00 yesterday", "Logged running for yesterday: 5 km in 25 min."),
         ("slept 11pm to 6:30", "Logged sleep: 7 h 30 min."),
-        ("weight 80, 9000 steps", "Logged both."),
+        ("weight 80, 9000 steps", "Logged weight and steps."),
+        ("9000 steps. yesterday 7000 steps", "Logged 2 entries for yesterday and today."),
     ],
 )
 def test_reply_describes_the_saved_rows(api_client, text, expected):
@@ -47,6 +48,7 @@ def test_reply_describes_the_saved_rows(api_client, text, expected):
         ("weight 79.6", "That’s down 0.4 kg since yesterday."),
         ("slept 5 hours", "You’ve averaged 7 h over your last 3 nights."),
         ("stretched", "That’s 3 days in a row."),
+        ("9000 steps, stretched", "For stretch, that’s 3 days in a row."),
     ],
 )
 def test_reply_adds_a_fact_from_the_history(api_client, user, text, expected):

@@ -1,14 +1,7 @@
 import type { Exercise } from '../../../api';
-import { createSearchMatcher, memoizeByReference, normalizeSearchText } from '../../../lib';
+import { createSearchMatcher, memoizeByReference, splitSingularWords } from '../../../lib';
 
 export type ExerciseOption = Pick<Exercise, 'name' | 'aliases' | 'muscles'>;
-
-const PLURAL_ENDING = /(ch|sh|ss)es\b|([^s ])s\b/g;
-
-/** Gives "Pull-ups" and "pull up" the same words. */
-function splitSingularWords(text: string): string[] {
-  return normalizeSearchText(text).replace(PLURAL_ENDING, '$1$2').split(' ');
-}
 
 const getSearchTerms = memoizeByReference(({ name, aliases }: ExerciseOption) => {
   const phrases = [name, ...aliases].map(splitSingularWords);

@@ -23,19 +23,16 @@ interface WidgetFieldsProps {
   onChange: (changes: Partial<ChartConfigRequest>) => void;
 }
 
-function MetricsField({
-  config: { metricKeys, aggregation },
-  savedMetrics,
-  onChange,
-}: WidgetFieldsProps) {
+function MetricsField({ config: { metricKeys, type }, savedMetrics, onChange }: WidgetFieldsProps) {
   const metrics = [...savedMetrics, ...(useListMetricsQuery().data?.results ?? [])];
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  const addMetric = (metric: Metric) =>
-    onChange({
-      metricKeys: [...metricKeys, metric.key],
-      aggregation: metricKeys.length === 0 ? metric.defaultAggregation : aggregation,
-    });
+  function addMetric({ key, defaultAggregation, isDayCount }: Metric) {
+    if (metricKeys.length > 0) return onChange({ metricKeys: [...metricKeys, key] });
+    // A line through days that each count 1 is flat.
+    const firstType = isDayCount && type === 'line' ? 'heatmap' : type;
+    onChange({ metricKeys: [key], aggregation: defaultAggregation, type: firstType });
+  }
 
   return (
     <Field label={t('progress.widgets.metrics')}>

@@ -6,7 +6,7 @@ import { SetSteppers } from './SetSteppers';
 import { TargetCard } from './TargetCard';
 import type { StepViewProps } from './viewProps';
 import { WorkoutLayout } from './WorkoutLayout';
-import { Button, Column, IconButton, Row, Text } from '../../../components';
+import { Button, Column, IconButton, Row, Text, useConfirm } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
@@ -20,9 +20,27 @@ const MAX_DISPLAY_NAME_LENGTH = 14;
 
 export function ActiveSetView({ workout, step, onEditSet, onOpenMenu }: StepViewProps) {
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const [values, setValues] = useState(getNextSetValues(step));
-  const completeSet = () =>
-    dispatch(setCompleted({ stepId: step.id, setIndex: step.completedSets.length, values }));
+  const setIndex = step.completedSets.length;
+  // A first-time exercise has no load to prefill, so its 0 is more often missed than meant.
+  const isLoadMissing =
+    step.target.reason === 'first' &&
+    setIndex === 0 &&
+    values.load === 0 &&
+    step.loadKind !== 'assisted';
+
+  async function completeSet() {
+    const isConfirmed =
+      !isLoadMissing ||
+      (await confirm({
+        title: t('training.set.noLoad.title'),
+        message: t('training.set.noLoad.message'),
+        confirmLabel: t('training.set.noLoad.confirm'),
+        cancelLabel: t('training.set.noLoad.cancel'),
+      }));
+    if (isConfirmed) dispatch(setCompleted({ stepId: step.id, setIndex, values }));
+  }
 
   return (
     <WorkoutLayout
