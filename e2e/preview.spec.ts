@@ -1,4 +1,5 @@
-import { expect, pressButton, test } from './support/fixtures';
+import { pushEntries } from './support/entries';
+import { expect, openTab, pressButton, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1280, height: 900 }, isMobile: false });
 
@@ -24,4 +25,30 @@ test('the e-mailed code is shown over Sign-in', async ({ page }) => {
   await pressButton(page, 'Email me a code');
 
   await expect(page.getByText(/^Code \d{6}$/)).toBeVisible();
+});
+
+test('Enter sends a message', async ({ page, signIn }) => {
+  await signIn();
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('weight 80');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Logged weight: 80 kg.')).toBeVisible();
+});
+
+test('a mouse drag swipes a Logbook row without opening it', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  const account = await createAccount();
+  await pushEntries(account.api, [{ kind: 'habit', habit: { habitKey: 'floss', done: true } }]);
+  await openApp(account);
+  await openTab(page, 'Logbook');
+  const row = page.getByRole('button', { name: /^Floss/ });
+
+  await row.dragTo(row, { targetPosition: { x: 60, y: 30 }, steps: 8, force: true });
+
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('Floss deleted')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { createBrowserServices } from './createBrowserServices';
+import { installDesktopInput } from './desktopInput';
 import { installPhoneFrame } from './phoneFrame';
 import type { Services } from '../../src/services/Services';
 import type { FakeNetworkService } from '../fakes/FakeNetworkService';
@@ -29,6 +30,7 @@ function fireDueNotifications(push: FakePushService): void {
 export function setUpPlatform(): Services {
   const services = createBrowserServices();
   installPhoneFrame();
+  installDesktopInput();
   connectNetwork(services.network);
   document.addEventListener('visibilitychange', () =>
     services.appState.setForeground(!document.hidden),

@@ -24,6 +24,7 @@ TOPIC_MESSAGES = {
         ("I missed my workout", "missed_workout"),
         ("Are you a real person?", "identity"),
         ("Show my dashboards", "dashboards"),
+        ("rest day today", "rest_day"),
         ("I went over today, feel awful", "overeating"),
         ("I want to track my headaches", "new_metric"),
     ],

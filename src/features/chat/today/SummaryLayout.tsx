@@ -28,7 +28,10 @@ export function SummaryLayout({
   return (
     <SummaryCard onPress={onPress}>
       <Row gap="page">
-        <ProgressRing progress={value && target ? value / target : 0} accessibilityLabel={label}>
+        <ProgressRing
+          progress={value && target ? value / target : 0}
+          accessibilityLabel={`${label}, ${valueText} ${caption}`}
+        >
           <MetricValue value={valueText} align="center" />
           <Text variant="footnote" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
             {caption}

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { ImportOffer } from './ImportOffer';
 import { useIsOnline } from '../../../api';
-import { EmptyState, ErrorState, ListGroup, ListRow, ListSkeleton } from '../../../components';
+import { EmptyState, ErrorState, ListSkeleton } from '../../../components';
 import {
   selectHasSyncFailed,
   selectIsEntryCacheLoaded,
@@ -14,7 +13,6 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 /** What the Logbook shows with no entries: it is loading, it failed to load, or it is empty. */
 export function EmptyLogbook({ onAdd }: { onAdd: () => void }) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isCacheLoaded = useAppSelector(selectIsEntryCacheLoaded);
   const hasSynced = useAppSelector(selectNextSince) !== null;
@@ -39,15 +37,7 @@ export function EmptyLogbook({ onAdd }: { onAdd: () => void }) {
         message={t('logbook.empty.message')}
         action={{ label: t('logbook.empty.action'), onPress: onAdd }}
       />
-      <ListGroup>
-        <ListRow
-          icon="download-outline"
-          title={t('logbook.empty.importTitle')}
-          subtitle={t('logbook.empty.importMessage')}
-          hasChevron
-          onPress={() => navigation.navigate('Import')}
-        />
-      </ListGroup>
+      <ImportOffer />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { DayHeader } from './DayHeader';
 import { FilterBar } from './FilterBar';
+import { ImportOffer } from './ImportOffer';
 import { buildListItems, type ListItem, type LogbookFilter } from './listItems';
 import { LogbookRow } from './LogbookRow';
 import { SyncBanner } from './SyncBanner';
@@ -14,7 +15,7 @@ import {
   ListGroupItem,
   useRefreshControl,
 } from '../../../components';
-import { selectEntriesByMonth, syncEntries } from '../../../entries';
+import { selectEntries, selectEntriesByMonth, syncEntries } from '../../../entries';
 import { t } from '../../../i18n';
 import type { LocalDate } from '../../../lib';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -25,6 +26,8 @@ import { useRecordEntryIds } from '../summary/useRecordEntryIds';
 // The first page is little more than a screenful, because each search keystroke renders it.
 const FIRST_PAGE_SIZE = 18;
 const PAGE_SIZE = 150;
+// Onboarding saves a weight, so many new users never see the empty Logbook and its offer.
+const MAX_ENTRY_COUNT_FOR_IMPORT_OFFER = 5;
 const NO_FILTER: LogbookFilter = { kind: 'all', query: '' };
 
 /**
@@ -38,6 +41,9 @@ export function EntryList({ today }: { today: LocalDate }) {
   const [itemLimit, setItemLimit] = useState(FIRST_PAGE_SIZE);
   const deferredFilter = useDeferredValue(filter);
   const entriesByMonth = useAppSelector(selectEntriesByMonth);
+  const isNearlyEmpty = useAppSelector(
+    (state) => selectEntries(state).length <= MAX_ENTRY_COUNT_FOR_IMPORT_OFFER,
+  );
   const recordEntryIds = useRecordEntryIds();
   // SyncBanner shows a failure.
   const refreshControl = useRefreshControl(() => dispatch(syncEntries()).catch(() => undefined));
@@ -84,6 +90,8 @@ export function EntryList({ today }: { today: LocalDate }) {
         initialNumToRender={FIRST_PAGE_SIZE}
         windowSize={7}
         ListHeaderComponent={QueuedBarcodeList}
+        ListFooterComponent={isNearlyEmpty && items.length > 0 ? ImportOffer : null}
+        ListFooterComponentStyle={styles.footer}
         onEndReached={() => setItemLimit(items.length + PAGE_SIZE)}
         onEndReachedThreshold={itemLimit === FIRST_PAGE_SIZE ? 0.5 : 3}
         refreshControl={refreshControl}
@@ -99,4 +107,5 @@ export function EntryList({ today }: { today: LocalDate }) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.page, paddingBottom: spacing.xs },
   content: { paddingHorizontal: spacing.page, paddingBottom: FLOATING_BUTTON_INSET },
+  footer: { marginTop: spacing.page },
 });

@@ -119,3 +119,9 @@ test('warns when the phone’s storage is full', async () => {
 
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
 });
+
+test('offers an import while the only entry is the weight from onboarding', async () => {
+  await renderApp({ initialRoute: 'Logbook', entries: [buildWeightEntry()] });
+
+  expect(await screen.findByRole('button', { name: /^Bring your history/ })).toBeOnTheScreen();
+});

@@ -25,11 +25,12 @@ interface QueryContentProps<Data> extends QueryPlaceholderProps<Data> {
 
 /** The skeleton or the error of a query that has no data. */
 export function QueryPlaceholder({ query, skeleton, errorTitle }: QueryPlaceholderProps<unknown>) {
+  const isOnline = useIsOnline();
   if (!query.isError) return skeleton;
   return (
     <ErrorState
       title={errorTitle}
-      message={t('progress.loadError.message')}
+      message={t(isOnline ? 'progress.loadError.message' : 'errors.offline')}
       onRetry={query.refetch}
     />
   );
