@@ -36,4 +36,5 @@ export const fileSharing: FileSharing = {
     link.download = fileName;
     link.click();
   },
+  deleteDownloads() {},
 };

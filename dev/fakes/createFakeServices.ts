@@ -52,7 +52,7 @@ export function createFakeServices(): FakeServices {
     createBillingService: () => billing,
     DateTimePicker: FakeDateTimePicker,
     documentPicker: { pickDocument: () => buildFile('workouts.csv', 'text/csv') },
-    fileSharing: { async downloadAndShare() {} },
+    fileSharing: { async downloadAndShare() {}, deleteDownloads() {} },
     fileStore: { async deleteFile() {} },
     haptics: { play() {} },
     homeWidgets: new FakeHomeWidgetService(),

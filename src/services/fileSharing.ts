@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { runWithIdleTimeout } from './idleTimeout';
@@ -13,12 +13,20 @@ export interface DownloadRequest {
 export interface FileSharing {
   /** Streams `url` to a file, then opens the share sheet. Rejects unless the status is 2xx. */
   downloadAndShare(request: DownloadRequest): Promise<void>;
+  /** A download outlives its share sheet, because the receiving app can still be reading it. */
+  deleteDownloads(): void;
+}
+
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
 }
 
 export const fileSharing: FileSharing = {
   async downloadAndShare({ url, headers, fileName, mimeType }) {
+    const directory = getDownloadDirectory();
+    directory.create({ idempotent: true });
     const file = await runWithIdleTimeout((signal, resetTimeout) =>
-      File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+      File.downloadFileAsync(url, new File(directory, fileName), {
         headers,
         idempotent: true,
         onProgress: resetTimeout,
@@ -26,5 +34,10 @@ export const fileSharing: FileSharing = {
       }),
     );
     await shareAsync(file.uri, { mimeType });
+  },
+
+  deleteDownloads() {
+    const directory = getDownloadDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -5,6 +5,7 @@ import { startSessionListeners } from '../api';
 import { startEntryListeners, startLiveUpdates } from '../entries';
 import { startChatListeners } from '../features/chat';
 import { startFoodListeners } from '../features/foods';
+import { startExportListeners } from '../features/importExport';
 import { startLogbookListeners } from '../features/logbook';
 import { startHomeScreenListeners, startProgressListeners } from '../features/progress';
 import { startNotificationListeners } from '../features/reminders';
@@ -17,6 +18,7 @@ export function startListeners(startListening: AppStartListening): void {
   startLiveUpdates(startListening);
   startBackgroundSync(startListening);
   startChatListeners(startListening);
+  startExportListeners(startListening);
   startFoodListeners(startListening);
   startHomeScreenListeners(startListening);
   startLogbookListeners(startListening);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildErrorResponse,
@@ -10,7 +10,7 @@ import {
 } from '../../../dev/testing';
 import { importBackend, updateImportJob } from '../../../dev/testing/handlers/importExport';
 import { failNextRequest, pressButton } from '../../../dev/testing/interactions';
-import type { ImportJob } from '../../api';
+import { type ImportJob, signOut } from '../../api';
 
 function openImportJob(changes: Partial<ImportJob>) {
   const params = { importId: updateImportJob(changes).id };
@@ -128,4 +128,13 @@ test('an export while offline says why it failed', async () => {
   await pressButton('Export and share');
 
   expect(await screen.findByText(/You’re offline\. Check your connection/)).toBeOnTheScreen();
+});
+
+test('signing out deletes downloaded exports', async () => {
+  const { services, store } = await renderApp({ initialRoute: 'Import' });
+  const deleteDownloads = jest.spyOn(services.fileSharing, 'deleteDownloads');
+
+  await act(() => store.dispatch(signOut()));
+
+  expect(deleteDownloads).toHaveBeenCalledTimes(1);
 });

@@ -1,2 +1,3 @@
+export { startExportListeners } from './export/exportListeners';
 export { ExportSheet } from './export/ExportSheet';
 export { type ImportExportRoutes, importExportScreens } from './routes';
