@@ -1,6 +1,7 @@
 import { NotificationBanner } from './NotificationBanner';
 import { SignInShortcut } from './SignInShortcut';
 import { SystemBars } from './SystemBars';
+import { useThemeSwap } from './useThemeSwap';
 import { selectSessionStatus } from '../../src/api/sessionSlice';
 import { useAppSelector } from '../../src/store/hooks';
 import { frameMode } from '../browser/phoneFrame';
@@ -11,6 +12,7 @@ import { DevMenu } from '../menu/DevMenu';
 export function DevOverlay() {
   const mode = useObservable(frameMode);
   const sessionStatus = useAppSelector(selectSessionStatus);
+  useThemeSwap();
   if (mode === 'screenshot') return <SystemBars />;
 
   return (

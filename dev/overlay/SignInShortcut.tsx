@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { api, getErrorMessage, signIn } from '../../src/api';
-import { Badge, Chip, Row, useToast } from '../../src/components';
+import { Badge, Chip, Row, useIsNarrowWindow, useToast } from '../../src/components';
 import { useAppDispatch } from '../../src/store/hooks';
 import { spacing } from '../../src/theme';
 import { devApi } from '../devApi';
@@ -32,6 +32,7 @@ function useRequestedEmail(): string | null {
 export function SignInShortcut() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const isNarrow = useIsNarrowWindow();
   const top = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.sm - spacing.xxs;
   const [createDemoSession, { isLoading }] = devApi.useCreateDemoSessionMutation();
   const { currentData: mail } = devApi.useGetMailedCodeQuery(useRequestedEmail() ?? skipToken, {
@@ -49,7 +50,7 @@ export function SignInShortcut() {
       {mail && <Badge tone="brand" icon="mail" label={`Code ${mail.code}`} />}
       <Chip
         icon="flash"
-        label={mail ? 'Demo' : 'Use demo account'}
+        label={mail || isNarrow ? 'Demo' : 'Use demo account'}
         accessibilityLabel="Use demo account"
         isDisabled={isLoading}
         onPress={signInAsDemoUser}

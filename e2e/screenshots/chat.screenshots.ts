@@ -3,7 +3,8 @@ import { expect, pressButton, test } from '../support/fixtures';
 
 test('notes and answers', async ({ captureScreen, page, signIn }) => {
   await signIn({ history: 'demo' });
-  await expect(page.getByText(/messages today/)).toBeVisible();
+  await expect(page.getByText(/^of [\d,]+ kcal$/)).toBeVisible();
+  await expect(page.getByText(/^Logged both/)).toBeVisible();
   await captureScreen('coach-history');
 
   await sendMessage(page, 'Bench 3×5 at 100, then 2 eggs, toast and a latte');
@@ -17,6 +18,23 @@ test('notes and answers', async ({ captureScreen, page, signIn }) => {
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, -600);
   await captureScreen('coach-scrolled');
+});
+
+test('reply cards', async ({ captureScreen, page, signIn }) => {
+  await signIn({ history: 'demo' });
+  for (const [name, text] of Object.entries({
+    review: 'How was my week?',
+    trend: 'How is my bench going?',
+    target: 'What should I bench next?',
+    plan: 'Make me a 40 minute push workout with dumbbells',
+    goal: 'Aim for 8 hours of sleep a night',
+    dashboard: 'Make a dashboard with protein and weight',
+  })) {
+    const reply = page.waitForResponse('**/chat');
+    await sendMessage(page, text);
+    await reply;
+    await captureScreen(`coach-${name}`);
+  }
 });
 
 test('empty, confirmation, offline and limit', async ({ captureScreen, context, page, signIn }) => {

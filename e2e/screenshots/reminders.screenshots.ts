@@ -18,12 +18,21 @@ const UNUSUAL_REMINDERS = [
 
 test('reminder list and editor', async ({ page, signIn, captureScreen }) => {
   await signIn({ history: 'demo' });
-  await captureScreen('reminders-demo-nudge');
   await pressButton(page, 'Reminders');
+  await page.getByText('Do cardio').waitFor();
   await captureScreen('reminders-list');
 
   await pressButton(page, /^Do cardio/);
   await captureScreen('reminders-editor');
+  for (const [name, label] of Object.entries({
+    time: /^Time,/,
+    date: /^Starts,/,
+    interval: /^How often/,
+  })) {
+    await pressButton(page, label);
+    await captureScreen(`reminders-${name}`);
+    await pressButton(page, 'Close');
+  }
   await pressButton(page, /^Only if I’m behind/);
   await captureScreen('reminders-condition');
 });
@@ -33,6 +42,7 @@ test('reminder list with notifications denied', async ({ page, signIn, captureSc
   await page.addInitScript(() => localStorage.removeItem('chalkline.dev.frame'));
   await signIn({ history: 'demo' });
   await pressButton(page, 'Reminders');
+  await page.getByText('Do cardio').waitFor();
   await pressButton(page, 'Developer menu');
   await page.getByRole('switch', { name: 'Allow notifications' }).click();
   await page.getByRole('button', { name: 'Close' }).last().click();
@@ -49,6 +59,7 @@ test('reminder list states', async ({ page, context, signIn, captureScreen }) =>
   await pressButton(page, 'Add reminder');
   await captureScreen('reminders-editor-invalid');
   await pressButton(page, 'Back');
+  await captureScreen('reminders-discard');
   await pressButton(page, 'Discard');
 
   for (const reminder of UNUSUAL_REMINDERS) await api.post('/reminders', reminder);

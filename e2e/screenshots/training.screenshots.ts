@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { subHours } from 'date-fns';
 
 import { expect, openTab, test } from '../support/fixtures';
 
@@ -89,4 +90,16 @@ test('long names on a narrow phone', async ({ page, createAccount, openApp, capt
   await captureScreen('workout-narrow-timed');
   await pressButtons(page, 'Next');
   await captureScreen('workout-narrow-rest');
+});
+
+test('abandoned workout', async ({ page, signIn, captureScreen }) => {
+  await page.clock.install({ time: subHours(Date.now(), 4) });
+  await signIn({ history: 'demo' });
+  await openTab(page, 'Train');
+  await pressButtons(page, 'Start workout', 'Next', 'Minimise');
+  await page.clock.fastForward('04:00:00');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('train-abandoned');
+  await pressButtons(page, 'View');
+  await captureScreen('workout-abandoned');
 });

@@ -2,6 +2,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { ApiClient } from './apiClient';
 import { API_PORT } from './environment';
+import { captureVariants } from './screenCapture';
 
 export { expect };
 
@@ -28,14 +29,12 @@ interface Fixtures {
   openApp: (account: Account) => Promise<void>;
   /** `createAccount`, then `openApp`. */
   signIn: (options?: AccountOptions) => Promise<Account>;
-  /** Writes `screenshots/<name>.light.png` and `screenshots/<name>.dark.png`. */
+  /** Writes `screenshots/<name>.<variant>.png`, by default for `light` and `dark`. */
   captureScreen: (name: string) => Promise<void>;
 }
 
 // The browser logs every error status and lost connection, which tests cause on purpose.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
-// Reanimated's animations run in JavaScript, where Playwright cannot observe their end.
-const ANIMATION_DURATION_MS = 700;
 
 /** A string `name` is the button's whole label. */
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -98,12 +97,5 @@ export const test = baseTest.extend<Fixtures>({
       return account;
     }),
 
-  captureScreen: ({ page }, provide) =>
-    provide(async (name) => {
-      for (const colorScheme of ['dark', 'light'] as const) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(ANIMATION_DURATION_MS);
-        await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
-      }
-    }),
+  captureScreen: ({ page }, provide) => provide((name) => captureVariants(page, name)),
 });

@@ -1,5 +1,8 @@
-import { Button } from '../components';
+import { View } from 'react-native';
+
+import { Text, Touchable } from '../components';
 import { formatPastDate, formatTime, toLocalDate } from '../lib';
+import { createThemedStyles, radius, sizes, spacing } from '../theme';
 
 interface DateTimeButtonProps {
   mode: 'date' | 'time';
@@ -10,14 +13,25 @@ interface DateTimeButtonProps {
 
 /** Shows `value` where the picker has no inline form of its own. */
 export function DateTimeButton({ mode, value, label, onPress }: DateTimeButtonProps) {
+  const styles = useStyles();
   const text = mode === 'date' ? formatPastDate(toLocalDate(value)) : formatTime(value);
   return (
-    <Button
-      variant="secondary"
-      size="small"
-      label={text}
-      accessibilityLabel={`${label}, ${text}`}
-      onPress={onPress}
-    />
+    <Touchable accessibilityLabel={`${label}, ${text}`} onPress={onPress} style={styles.target}>
+      <View style={styles.value}>
+        <Text variant="label" isTabular>
+          {text}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  value: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.small,
+    backgroundColor: colors.surfaceInset,
+  },
+}));

@@ -10,7 +10,7 @@ from django.db import transaction
 from chalkline.accounts.models import User
 from chalkline.core.locks import acquire_transaction_lock
 from chalkline.workflows.profile import update_profile
-from dev.seed.chat import seed_chat
+from dev.seed.chat import seed_chat, seed_latest_note
 from dev.seed.logbook import FIVE_YEARS_IN_DAYS, seed_logbook
 from dev.seed.progress import seed_progress
 from dev.seed.reminders import seed_nudge, seed_reminders
@@ -28,6 +28,7 @@ FEATURE_SEEDS: list[Callable[[User], None]] = [
     seed_reminders,
     seed_chat,
     seed_nudge,
+    seed_latest_note,
 ]
 
 

@@ -9,6 +9,7 @@ from chalkline.coach.formatting import capitalize_first, format_number
 from chalkline.coach.interpretation import interpret_message
 from chalkline.coach.models import Message
 from chalkline.coach.notes.descriptions import describe_saved_entries
+from chalkline.coach.notes.insights import find_insight
 from chalkline.coach.reply import Reply
 from chalkline.coach.services.replies import apply_interpretation, set_reply_content
 from chalkline.logbook.models import Entry
@@ -39,9 +40,19 @@ def seed_chat(user: User) -> None:
     earlier_rows = Entry.objects.filter_live(user).filter(local_date__lt=today, kind__in=NOTE_KINDS)
     latest_rows = earlier_rows.order_by("kind", "-occurred_at").distinct("kind")
     for entry in get_entries(user, latest_rows.values_list("client_id", flat=True)):
-        turns.append(build_note_turn(user, entry))
+        turns.append(build_note_turn(user, [entry]))
     turns.sort(key=lambda turn: turn[0].created_at)
     Message.objects.bulk_create(message for turn in turns for message in turn)
+
+
+def seed_latest_note(user: User) -> None:
+    """End the thread with one note that logged today's weight and latest meal."""
+    rows = Entry.objects.filter_live(user).filter(local_date=user.profile.get_local_date())
+    entry_ids = [
+        rows.filter(kind=kind).latest("occurred_at").client_id for kind in ("weight", "meal")
+    ]
+    entries = sorted(get_entries(user, entry_ids), key=lambda entry: entry_ids.index(entry.id))
+    Message.objects.bulk_create(build_note_turn(user, entries))
 
 
 def build_empty_turn(user: User, text: str, created_at: datetime) -> tuple[Message, Message]:
@@ -56,10 +67,16 @@ def build_request_turn(user: User, text: str, created_at: datetime) -> tuple[Mes
     return message, reply
 
 
-def build_note_turn(user: User, entry: EntryData) -> tuple[Message, Message]:
-    message, reply = build_empty_turn(user, write_note(entry), entry.occurred_at)
-    sentence = describe_saved_entries([entry], build_command_context(message))
-    set_reply_content(reply, Reply([sentence], [build_saved_card(entry)]))
+def build_note_turn(user: User, entries: list[EntryData]) -> tuple[Message, Message]:
+    note = capitalize_first(", then ".join(write_note(entry).lower() for entry in entries))
+    message, reply = build_empty_turn(user, note, entries[-1].occurred_at)
+    context = build_command_context(message)
+    sentences = [describe_saved_entries(entries, context)]
+    # An insight describes the logbook as it is now, so only today's note has one.
+    is_today = entries[-1].local_date == user.profile.get_local_date()
+    if is_today and (insight := find_insight(entries, {}, context)):
+        sentences.append(insight)
+    set_reply_content(reply, Reply(sentences, [build_saved_card(entry) for entry in entries]))
     return message, reply
 
 

@@ -65,7 +65,7 @@ LIFTS_BY_CYCLE_DAY = {
 
 
 def generate_workouts(day: SeedDay) -> Iterator[EntryData]:
-    cycle_day = day.offset % 7
+    cycle_day = get_cycle_day(day.offset)
     is_skipped = day.sample_boolean(0.07) and not day.is_in_plateau
     if is_skipped:
         return
@@ -76,6 +76,13 @@ def generate_workouts(day: SeedDay) -> Iterator[EntryData]:
         note = day.random.choice(WORKOUT_NOTES) if day.sample_boolean(0.05) else ""
         occurred_at = started_at + index * timedelta(minutes=13)
         yield day.build_entry("workout", occurred_at, sets=build_sets(day, lift), note=note)
+
+
+def get_cycle_day(offset: int) -> int:
+    """Return the position in the weekly split, which some weeks start a day early."""
+    week_index = offset // 7
+    is_early = week_index % 3 == 0 and week_index < 0
+    return (offset + is_early) % 7
 
 
 def build_sets(day: SeedDay, lift: Lift) -> list[SetData]:

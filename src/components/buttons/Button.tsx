@@ -74,5 +74,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
   },
   danger: { backgroundColor: colors.dangerSubtle },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.sm },
 }));

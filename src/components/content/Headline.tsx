@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
 import { Column } from '../layout/Flex';
 import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Text } from '../Text';
@@ -18,7 +21,7 @@ export function Headline({
 }: HeadlineProps) {
   const variant = useIsNarrowWindow() ? 'title' : preferredVariant;
   return (
-    <Column gap="gap">
+    <Column gap="gap" style={description ? styles.described : undefined}>
       <Text variant={variant} role="heading">
         {`${text}\n`}
         <Text variant={variant} color="brand">
@@ -29,3 +32,5 @@ export function Headline({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ described: { paddingBottom: spacing.xs } });

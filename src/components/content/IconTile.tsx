@@ -4,6 +4,7 @@ import type { ColorName } from '../../theme';
 import { createThemedStyles, radius } from '../../theme';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 
 interface IconTileProps {
   name: IconName;
@@ -12,8 +13,9 @@ interface IconTileProps {
 
 export function IconTile({ name, color }: IconTileProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, isNarrow && styles.narrow]}>
       <Icon name={name} color={color} />
     </View>
   );
@@ -28,4 +30,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.surfaceInset,
   },
+  narrow: { width: 36, height: 36, borderRadius: radius.tile - 2 },
 }));

@@ -8,6 +8,7 @@ import { Touchable } from '../buttons/Touchable';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Flex';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Text } from '../Text';
 import { IconTile } from './IconTile';
 import { MetricValue } from './MetricValue';
@@ -51,6 +52,10 @@ export function ListRow({
 }: ListRowProps) {
   const isMenu = variant === 'menu';
   const LeadingIcon = isMenu ? Icon : IconTile;
+  // On a narrow window, a row with a value needs the chevron's width for its title.
+  const isNarrow = useIsNarrowWindow();
+  const isChevronShown = hasChevron && !(isNarrow && icon && value);
+  const contentStyle = [styles.content, isNarrow && styles.narrow];
   const quantity = [value, unit].filter(Boolean).join(' ');
   const defaultLabel = [title, quantity, detail, subtitle].filter(Boolean).join(', ');
 
@@ -65,7 +70,7 @@ export function ListRow({
           {titleAccessory}
         </Row>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}
@@ -81,7 +86,7 @@ export function ListRow({
         </View>
       ) : null}
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={16} color="textSecondary" />}
+      {isChevronShown && <Icon name="chevron-forward" size={16} color="textSecondary" />}
     </>
   );
 
@@ -91,12 +96,12 @@ export function ListRow({
         <Touchable
           {...touchableProps}
           accessibilityLabel={accessibilityLabel ?? defaultLabel}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View aria-label={accessibilityLabel} style={styles.content}>
+        <View aria-label={accessibilityLabel} style={contentStyle}>
           {content}
         </View>
       )}
@@ -114,5 +119,6 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: 11,
   },
+  narrow: { gap: spacing.gap },
   value: { maxWidth: '50%' },
 });

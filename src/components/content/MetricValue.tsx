@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../theme';
 import { Column } from '../layout/Flex';
+import { preventLineBreaks } from '../preventLineBreaks';
 import { Text } from '../Text';
 
 const SIZE_VARIANTS = { medium: 'metricValue', large: 'title', display: 'metricDisplay' } as const;
@@ -37,7 +38,9 @@ export function MetricValue({
         adjustsFontSizeToFit
       >
         {value}
-        {unit ? <Text variant="unit" color="textSecondary">{` ${unit}`}</Text> : null}
+        {unit ? (
+          <Text variant="unit" color="textSecondary">{` ${preventLineBreaks(unit)}`}</Text>
+        ) : null}
       </Text>
       {label ? (
         <Text variant="caption" color="textSecondary" align={align}>

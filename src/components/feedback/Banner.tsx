@@ -7,6 +7,7 @@ import { TONE_COLORS } from '../content/tones';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Flex';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Text } from '../Text';
 
 interface BannerProps {
@@ -26,12 +27,13 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isActionBelow = useIsNarrowWindow() && Boolean(message);
   const toneStyle = {
     backgroundColor: colors[background],
     borderColor: tone === 'warning' ? colors.warningOutline : colors[background],
   };
   return (
-    <Row style={[styles.banner, toneStyle]}>
+    <Row wrap style={[styles.banner, toneStyle]}>
       <Icon name={icon} color={foreground} />
       <Column fill accessible role="alert" aria-live="polite" style={styles.text}>
         <Text variant="captionStrong">{title}</Text>
@@ -41,12 +43,17 @@ export function Banner({
           </Text>
         ) : null}
       </Column>
-      {action && <TextButton {...action} />}
+      {action && (
+        <Row justify="flex-end" style={isActionBelow && styles.actionBelow}>
+          <TextButton {...action} />
+        </Row>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.card, borderRadius: radius.card, borderWidth: sizes.border },
+  actionBelow: { width: '100%', marginTop: -spacing.xxl },
   text: { paddingVertical: spacing.card },
 });

@@ -60,5 +60,5 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
 const styles = StyleSheet.create({
   content: { padding: spacing.md },
   text: { alignSelf: 'stretch' },
-  action: { minWidth: 130 },
+  action: { minWidth: 130, marginTop: spacing.xs },
 });

@@ -31,20 +31,26 @@ export function SkeletonGroup({ children }: PropsWithChildren) {
   );
 }
 
-export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
+export function RowSkeleton() {
   const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.row}>
+      <Skeleton width={42} height={42} radius="tile" />
+      <Column fill gap="sm">
+        <Skeleton width="60%" />
+        <Skeleton width="40%" height={10} />
+      </Column>
+      <Skeleton width={52} height={22} />
+    </Row>
+  );
+}
+
+export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
   return (
     <SkeletonGroup>
       <ListGroup>
         {Array.from({ length: rowCount }, (_, index) => (
-          <Row key={index} gap="md" style={styles.row}>
-            <Skeleton width={42} height={42} radius="tile" />
-            <Column fill gap="sm">
-              <Skeleton width="60%" />
-              <Skeleton width="40%" height={10} />
-            </Column>
-            <Skeleton width={52} height={22} />
-          </Row>
+          <RowSkeleton key={index} />
         ))}
       </ListGroup>
     </SkeletonGroup>

@@ -6,7 +6,7 @@ import { formatDecimalInput, parseDecimal, roundTo } from '../../lib';
 import { sizes, typography } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Flex';
-import { Text } from '../Text';
+import { getMaxFontScale, Text } from '../Text';
 import { TextInput } from './TextInput';
 
 const SIZE_VARIANTS = { medium: 'metricValue', large: 'metricDisplay' } as const;
@@ -42,8 +42,8 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   const text = draftText ?? formatDecimalInput(value);
   const variant = SIZE_VARIANTS[size];
-  const width =
-    Math.max(text.length, 2) * typography[variant].fontSize * DIGIT_WIDTH_EM * fontScale;
+  const fontSize = typography[variant].fontSize * Math.min(fontScale, getMaxFontScale(variant));
+  const width = Math.max(text.length * fontSize * DIGIT_WIDTH_EM, sizes.touchTarget);
 
   const commitValue = (nextValue: number) =>
     onChange(Math.min(max, Math.max(min, roundTo(nextValue, isInteger ? 0 : 2))));

@@ -40,7 +40,10 @@ export function TextField({
 
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} fill={fill}>
-      <Row style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Row
+        gap={icon ? 'gap' : 'xs'}
+        style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+      >
         {icon && <Icon name={icon} size={19} color={isFocused ? 'textPrimary' : 'textSecondary'} />}
         <TextInput
           aria-label={label}

@@ -1,10 +1,13 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { clamp, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { getProgressAccessibilityProps, useAnimatedProgress } from './useAnimatedProgress';
 import { useTheme } from '../../theme';
+
+const DEFAULT_SIZE = 104;
+const MAX_SIZE_SCALE = 1.25;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -12,6 +15,7 @@ interface ProgressRingProps extends PropsWithChildren {
   /** From 0 to 1; larger values close the ring. */
   progress: number;
   accessibilityLabel: string;
+  /** By default, the ring grows with the text inside it. */
   size?: number;
   strokeWidth?: number;
 }
@@ -19,11 +23,13 @@ interface ProgressRingProps extends PropsWithChildren {
 export function ProgressRing({
   progress,
   accessibilityLabel,
-  size = 104,
+  size: fixedSize,
   strokeWidth = 9,
   children,
 }: ProgressRingProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const size = fixedSize ?? DEFAULT_SIZE * clamp(fontScale, 1, MAX_SIZE_SCALE);
   const circle = {
     cx: size / 2,
     cy: size / 2,

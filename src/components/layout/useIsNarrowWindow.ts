@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
+/** Whether a line holds little text, because the window is narrow or the text is enlarged. */
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1) < MIN_REGULAR_WIDTH;
 }

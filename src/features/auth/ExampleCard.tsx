@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListRow, SummaryCard, Text } from '../../components';
 import type { ChartData } from '../../components/charts';
@@ -7,6 +7,7 @@ import { t } from '../../i18n';
 import { addLocalDays, formatNumber } from '../../lib';
 import { createThemedStyles, radius, spacing } from '../../theme';
 
+const MIN_WINDOW_HEIGHT_FOR_CHART = 760;
 const START_DATE = '2027-01-01';
 const LATEST_VALUE_KG = 116.7;
 const VALUES_KG = [104, 106.5, 105.8, 110, 109.5, 113, LATEST_VALUE_KG];
@@ -37,6 +38,7 @@ function NoteBubble() {
 /** An illustration of a note becoming an entry and a trend. */
 export function ExampleCard() {
   const styles = useStyles();
+  const hasRoomForChart = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_CHART;
   return (
     <View aria-hidden style={styles.container}>
       <SummaryCard>
@@ -48,7 +50,7 @@ export function ExampleCard() {
           value={formatNumber(LATEST_VALUE_KG)}
           unit="kg"
         />
-        <LineChart data={EXAMPLE_CHART} variant="sparkline" height={64} />
+        {hasRoomForChart && <LineChart data={EXAMPLE_CHART} variant="sparkline" height={64} />}
       </SummaryCard>
     </View>
   );

@@ -18,9 +18,9 @@ function PlanHeader({ plan, isCurrent, isSelected }: Omit<PlanOptionProps, 'onPr
         <Text variant={isSelected ? 'heading' : 'subheading'}>
           {t(`billing.plans.${plan.key}`)}
         </Text>
-        {isCurrent && <Badge label={t('billing.upgrade.currentPlan')} />}
         <Spacer />
-        {plan.monthlyPrice && (
+        {isCurrent && <Badge label={t('billing.upgrade.currentPlan')} />}
+        {!isCurrent && plan.monthlyPrice && (
           <Text variant="caption" color="textSecondary">
             <Text variant="subheading">{formatPrice(plan.monthlyPrice)}</Text>{' '}
             {t('billing.upgrade.perMonth')}

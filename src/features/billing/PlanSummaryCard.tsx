@@ -12,6 +12,7 @@ import {
   SummaryCard,
   Text,
   TextButton,
+  useIsNarrowWindow,
 } from '../../components';
 import { t } from '../../i18n';
 import { formatDate, formatNumber, toLocalDate } from '../../lib';
@@ -75,10 +76,11 @@ export function PlanSummaryCard({ plan }: { plan: Usage['plan'] }) {
   const usage = useTodayUsage();
   const subscription = useGetCurrentPlanQuery().data?.subscription;
   const { openCheckout, isCheckoutOpen } = useCheckout();
+  const Header = useIsNarrowWindow() ? Column : Row;
 
   return (
     <SummaryCard gap="md">
-      <Row justify="space-between" wrap>
+      <Header justify="space-between" gap="gap">
         <Column>
           <Text variant="overline" color="textSecondary">
             {t('billing.summary.title')}
@@ -91,7 +93,7 @@ export function PlanSummaryCard({ plan }: { plan: Usage['plan'] }) {
           isLoading={isCheckoutOpen}
           onPress={openCheckout}
         />
-      </Row>
+      </Header>
       {usage ? <UsageMeters usage={usage} /> : <UsagePlaceholder />}
       {subscription && (
         <Text variant="caption" color="textSecondary">

@@ -15,16 +15,20 @@ import {
 } from '../../api';
 import {
   Button,
+  Card,
   Column,
   ErrorState,
   Headline,
   Skeleton,
   SkeletonGroup,
   StackScreen,
+  SummaryCard,
   Text,
 } from '../../components';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+
+const SKELETON_LINE_WIDTHS = ['64%', '58%', '76%', '46%', '54%'] as const;
 
 type PaidPlan = SubscriptionPlan & { key: NonNullable<CheckoutSelectionRequest['plan']> };
 
@@ -113,8 +117,16 @@ function PlansPlaceholder({ error, onRetry }: { error: unknown; onRetry: () => v
   }
   return (
     <SkeletonGroup>
-      <Skeleton height={238} radius="summaryCard" />
-      <Skeleton height={74} radius="card" />
+      <SummaryCard gap="page">
+        <Skeleton width="36%" height={26} />
+        {SKELETON_LINE_WIDTHS.map((width) => (
+          <Skeleton key={width} width={width} height={15} />
+        ))}
+      </SummaryCard>
+      <Card gap="gap">
+        <Skeleton width="24%" height={20} />
+        <Skeleton width="60%" />
+      </Card>
     </SkeletonGroup>
   );
 }

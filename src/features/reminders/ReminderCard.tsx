@@ -11,7 +11,16 @@ import {
 } from './scheduleText';
 import { WeekdayRow } from './Weekdays';
 import type { Reminder } from '../../api';
-import { Badge, Card, Column, Row, Switch, Text, useErrorToast } from '../../components';
+import {
+  Badge,
+  Card,
+  Column,
+  preventLineBreaks,
+  Row,
+  Switch,
+  Text,
+  useErrorToast,
+} from '../../components';
 import { t } from '../../i18n';
 import { useToday } from '../../lib';
 import { usePermission } from '../../services/usePermission';
@@ -61,7 +70,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }) {
             {time}
           </Text>
           <Text variant="caption" color="textSecondary">
-            <Text variant="bodyStrong">{text}</Text> · {status}
+            <Text variant="bodyStrong">{text}</Text> · {preventLineBreaks(status)}
           </Text>
         </Column>
         {weekdays ? (

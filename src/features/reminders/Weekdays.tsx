@@ -51,7 +51,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
     onChange(WEEKDAY_INDEXES.filter((index) => value.includes(index) !== (index === toggledIndex)));
 
   return (
-    <Row gap="none">
+    <Row gap="none" style={styles.picker}>
       {WEEKDAY_INDEXES.map((index) => (
         <Touchable
           key={index}
@@ -70,6 +70,12 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: 6 },
+  // On a narrow phone, seven full touch targets extend into the page's margins.
+  picker: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAY_INDEXES.length * sizes.touchTarget,
+  },
   target: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   circle: {
     alignItems: 'center',
@@ -78,6 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceInset,
   },
   small: { width: 28, height: 28 },
-  large: { width: 38, height: 38 },
+  large: { width: 34, height: 34 },
   selected: { backgroundColor: colors.primary },
 }));

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import { Stepper, Text } from '../../components';
+import { Stepper, Text, useIsNarrowWindow } from '../../components';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 
 interface StepperCardProps extends ComponentProps<typeof Stepper> {
@@ -9,14 +9,24 @@ interface StepperCardProps extends ComponentProps<typeof Stepper> {
   isWide?: boolean;
 }
 
+/** On a narrow window, each card takes a whole row, with its label beside the stepper. */
 export function StepperCard({ isWide, ...stepperProps }: StepperCardProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <View style={[styles.card, isWide && styles.wide]}>
-      <Text aria-hidden variant="overline" color="textSecondary" align="center" numberOfLines={1}>
+    <View style={[styles.card, isWide && styles.wide, isNarrow && styles.row]}>
+      <Text
+        aria-hidden
+        variant="overline"
+        color="textSecondary"
+        align={isNarrow ? 'left' : 'center'}
+        fill={isNarrow}
+      >
         {stepperProps.label}
       </Text>
-      <Stepper {...stepperProps} />
+      <View style={isNarrow && styles.rowStepper}>
+        <Stepper {...stepperProps} />
+      </View>
     </View>
   );
 }
@@ -34,4 +44,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   wide: { flexBasis: 174 },
+  row: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingLeft: spacing.card,
+  },
+  rowStepper: { width: '66%' },
 }));

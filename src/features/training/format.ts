@@ -39,8 +39,16 @@ export function formatChangeNumber({ amount, load }: SetValues): string {
   return formatSignedNumber(load || amount, 2);
 }
 
+const PROPER_NOUN_PATTERN =
+  /\b(arnold|bulgarian|nordic|pallof|pendlay|romanian|russian|smith|turkish|zercher)\b/g;
+
+/** Formats stored exercise names, which are lowercase, for the middle of a sentence. */
+export function capitalizeProperNouns(text: string): string {
+  return text.replace(PROPER_NOUN_PATTERN, capitalizeFirst);
+}
+
 export function formatExerciseList(exercises: string[]): string {
-  return capitalizeFirst(exercises.join(', '));
+  return capitalizeFirst(capitalizeProperNouns(exercises.join(', ')));
 }
 
 /** Returns the coach's one line on why `step` has its target. */

@@ -1,7 +1,7 @@
 export const reminders = {
   add: 'Add a reminder',
   hint: 'Or tell your coach: “Remind me to stretch at 9pm”.',
-  loadError: 'Your reminders didn’t load',
+  loadError: 'Couldn’t load your reminders',
   adaptive: 'Adaptive',
   condition: 'If behind on %{metric}',
   deleted: 'Reminder deleted',

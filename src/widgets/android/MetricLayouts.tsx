@@ -14,6 +14,7 @@ const PLOT_GAP = 16;
 const SWATCH_SIZE = 7;
 const SWATCH_GAP = 6;
 const UNIT_CHARACTER_WIDTH = 5.5;
+const CHANGE_CHARACTER_WIDTH = 7.5;
 const DIGIT_WIDTH_RATIO = 0.58;
 
 function Plot({ plot, size, colors }: { plot: WidgetPlot; size: Size; colors: Palette }) {
@@ -45,6 +46,7 @@ export function MetricLayout({ content, colors, size, isSmall }: LayoutProps<Met
   const change = (
     <Label text={content.change} color={colors.textPrimary} fontSize={13} fontWeight="700" />
   );
+  const valueWidth = size.width - (isSmall ? 0 : content.change.length * CHANGE_CHARACTER_WIDTH);
   const spacer = <FlexWidget style={{ flex: 1 }} />;
   return (
     <FlexWidget style={size}>
@@ -57,7 +59,7 @@ export function MetricLayout({ content, colors, size, isSmall }: LayoutProps<Met
       <SplitRow
         width={size.width}
         leading={
-          <Value quantity={content} colors={colors} fontSize={fitFontSize(content, size.width)} />
+          <Value quantity={content} colors={colors} fontSize={fitFontSize(content, valueWidth)} />
         }
         trailing={!isSmall && change}
       />

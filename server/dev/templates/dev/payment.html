@@ -6,7 +6,7 @@
   <h1>Test <em>payment.</em></h1>
   <p class="introduction">In production, this is the payment provider’s page. No money is taken here.</p>
   <section class="card">
-    <p class="row"><span>Chalkline {{ plan|title }}, first month</span> <strong>{{ amount }}</strong></p>
+    <p class="row"><span>{{ plan|title }}, first month</span> <strong>{{ amount }}</strong></p>
   </section>
   <footer>
     <form method="post">

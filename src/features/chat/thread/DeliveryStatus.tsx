@@ -25,9 +25,9 @@ interface StatusLineProps {
 
 function StatusLine({ icon, text, color = 'textSecondary' }: StatusLineProps) {
   return (
-    <Row gap="xs" justify="flex-end" role="status">
+    <Row gap="xs" align="flex-start" justify="flex-end" role="status">
       <Icon name={icon} size={15} color={color} />
-      <Text variant="unit" color={color} align="right">
+      <Text variant="unit" color={color}>
         {text}
       </Text>
     </Row>

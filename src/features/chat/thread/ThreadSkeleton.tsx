@@ -1,4 +1,4 @@
-import { Column, Skeleton, SkeletonGroup, Spacer } from '../../../components';
+import { Card, Column, RowSkeleton, Skeleton, SkeletonGroup, Spacer } from '../../../components';
 
 export function ThreadSkeleton() {
   return (
@@ -8,7 +8,9 @@ export function ThreadSkeleton() {
       </Column>
       <Skeleton width="90%" />
       <Skeleton width="55%" />
-      <Skeleton height={112} radius="card" />
+      <Card variant="list">
+        <RowSkeleton />
+      </Card>
       <Spacer />
     </SkeletonGroup>
   );

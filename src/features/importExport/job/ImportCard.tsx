@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { t } from '../../../i18n';
 import { formatDate, formatNumber } from '../../../lib';
+import { spacing } from '../../../theme';
 import { FORMAT_ICONS } from '../formats';
 
 function formatDateRange({ firstDate, lastDate }: ImportJob): string | null {
@@ -55,5 +56,5 @@ export function ImportCard({ job }: { job: ImportJob }) {
 }
 
 const styles = StyleSheet.create({
-  count: { minWidth: '30%' },
+  count: { minWidth: '30%', paddingRight: spacing.gap },
 });

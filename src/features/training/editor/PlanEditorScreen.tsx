@@ -71,7 +71,6 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<'PlanEditor'
         planId && (
           <IconButton
             icon="trash-outline"
-            color="danger"
             accessibilityLabel={t('training.editor.delete.label')}
             onPress={confirmDeletion}
           />

@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
+import { capitalizeProperNouns } from '../format';
 import { MAX_AMOUNTS, MAX_LOAD, MAX_REST_SEC, MAX_SET_COUNT } from '../limits';
 import { DEFAULT_AMOUNTS } from '../progression/buildSteps';
 import { AMOUNT_INCREMENTS } from '../progression/computeTarget';
@@ -32,7 +33,9 @@ interface StepSheetProps {
 export function StepSheet({ step, nextExercise, onChange, onRemove, onClose }: StepSheetProps) {
   const { measure, loadUnit } = step;
   const updateStep = (changes: Partial<StepFormValues>) => onChange({ ...step, ...changes });
-  const supersetLabel = t('training.editor.supersetWith', { exercise: nextExercise ?? '' });
+  const supersetLabel = t('training.editor.supersetWith', {
+    exercise: capitalizeProperNouns(nextExercise ?? ''),
+  });
 
   return (
     <Sheet

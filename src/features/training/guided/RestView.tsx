@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CompletedSetChips } from './CompletedSetChips';
 import type { StepViewProps } from './viewProps';
 import { WorkoutLayout } from './WorkoutLayout';
-import { Button, Column, ListGroup, ListRow, Row } from '../../../components';
+import { Button, Column, ListGroup, ListRow, Row, useIsNarrowWindow } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
@@ -67,10 +67,11 @@ export function RestView({
 
 function NextSetRow({ step, onOpenMenu }: Pick<StepViewProps, 'step' | 'onOpenMenu'>) {
   const { amount, load } = getNextSetValues(step);
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListGroup>
       <ListRow
-        icon="barbell"
+        icon={isNarrow ? undefined : 'barbell'}
         title={t('training.rest.upNext', {
           number: step.completedSets.length + 1,
           total: step.setCount,
