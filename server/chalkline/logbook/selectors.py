@@ -1,13 +1,29 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from django.db import connection
 from django.db.models import Q, QuerySet
 
 from chalkline.accounts.models import User
 from chalkline.core.date_range import DateRange
-from chalkline.logbook.models import CustomMetricDef, Entry, PersonalRecord, WorkoutSet
+from chalkline.logbook.models import CustomMetricDef, Entry, Habit, PersonalRecord, WorkoutSet
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.rows import load_entries
+
+# A loose index scan, which reads one row for each value. DISTINCT reads every row of the user.
+DISTINCT_VALUES_SQL = """
+    WITH RECURSIVE found(value) AS (
+        SELECT ''::text
+        UNION ALL
+        SELECT (
+            SELECT {column} FROM {table}
+            WHERE user_id = %s AND NOT deleted AND {column} > found.value
+            ORDER BY {column} LIMIT 1
+        )
+        FROM found WHERE value IS NOT NULL
+    )
+    SELECT value FROM found WHERE value <> ''
+"""
 
 
 def get_entries(user: User, entry_ids: Iterable[UUID]) -> list[EntryData]:
@@ -27,6 +43,21 @@ def list_personal_records(user: User) -> QuerySet[PersonalRecord]:
 
 def list_custom_metrics(user: User) -> QuerySet[CustomMetricDef]:
     return CustomMetricDef.objects.filter(user=user).order_by("key")
+
+
+def list_logged_exercises(user: User) -> list[str]:
+    return list_distinct_values(user, WorkoutSet, "exercise")
+
+
+def list_logged_habit_keys(user: User) -> list[str]:
+    return list_distinct_values(user, Habit, "habit_key")
+
+
+def list_distinct_values(user: User, model: type[WorkoutSet | Habit], column: str) -> list[str]:
+    statement = DISTINCT_VALUES_SQL.format(table=model._meta.db_table, column=column)
+    with connection.cursor() as cursor:
+        cursor.execute(statement, [user.id])
+        return sorted(value for (value,) in cursor.fetchall())
 
 
 def build_date_filter(date_range: DateRange) -> Q:

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from itertools import islice
 
+from asgiref.sync import async_to_sync, sync_to_async
 from celery import shared_task
 from django.db.models import F
 from django.utils import timezone
@@ -25,6 +26,11 @@ def enqueue_due_scans() -> None:
 
 @shared_task
 def scan_users(user_ids: list[str]) -> None:
+    # Under one event loop, every event that the batch publishes shares one Redis connection.
+    async_to_sync(sync_to_async(run_daily_scans))(user_ids)
+
+
+def run_daily_scans(user_ids: list[str]) -> None:
     """A scan that fails stays due, so the next poll repeats it."""
     for user in User.objects.filter(id__in=user_ids, is_active=True).select_related("profile"):
         with suppress_and_log_failure("Nudge scan", user.id):

@@ -1,10 +1,13 @@
+from collections import defaultdict
 from datetime import date
 
+from django.db.models import Max
+
 from chalkline.accounts.models import User
+from chalkline.analytics.formulas.daily_values import DailyValues
 from chalkline.analytics.formulas.plateau import Plateau, detect_plateau
-from chalkline.analytics.metrics.registry import resolve_metrics
-from chalkline.analytics.metrics.series import load_series
 from chalkline.core.date_range import DateRange
+from chalkline.core.units import convert_from_kg
 from chalkline.logbook.selectors import build_date_filter, filter_working_sets
 
 HISTORY_DAYS = 182
@@ -19,11 +22,21 @@ def list_trained_exercises(user: User, date_range: DateRange) -> list[str]:
 
 def find_plateaus(user: User, today: date, active_days: int = ACTIVE_DAYS) -> dict[str, Plateau]:
     """Return the plateaus of exercises trained in the last `active_days`, most-trained first."""
-    exercises = list_trained_exercises(user, DateRange.from_end(today, active_days))
-    metrics = resolve_metrics(user, [f"e1rm:{exercise}" for exercise in exercises])
-    series = load_series(user, metrics.values(), DateRange.from_end(today, HISTORY_DAYS))
+    series = load_session_bests(user, DateRange.from_end(today, HISTORY_DAYS))
+    first_active_day = DateRange.from_end(today, active_days).start
     return {
-        metrics[key].subject: plateau
-        for key in sorted(series, key=lambda key: -len(series[key]))
-        if (plateau := detect_plateau(series[key]))
+        exercise: plateau
+        for exercise, bests in sorted(series.items(), key=lambda item: (-len(item[1]), item[0]))
+        if max(bests) >= first_active_day and (plateau := detect_plateau(bests))
     }
+
+
+def load_session_bests(user: User, date_range: DateRange) -> dict[str, DailyValues]:
+    """Return each day's best estimated 1RM in the user's units, by exercise."""
+    sets = filter_working_sets(user).filter(build_date_filter(date_range), estimated_1rm_kg__gt=0)
+    rows = sets.values_list("exercise", "local_date").annotate(Max("estimated_1rm_kg"))
+    units = user.profile.units
+    series: dict[str, DailyValues] = defaultdict(dict)
+    for exercise, day, best_kg in rows.order_by("local_date"):
+        series[exercise][day] = convert_from_kg(best_kg, units)
+    return series

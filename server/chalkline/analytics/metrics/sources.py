@@ -70,8 +70,10 @@ def load_meal_rows(user: User, metrics: Sequence[Metric], date_range: DateRange)
 
 
 def load_weight_rows(user: User, metrics: Sequence[Metric], date_range: DateRange) -> list[Any]:
-    """Include the weigh-ins on both sides of `date_range` that its trend depends on."""
+    """For the trend, include the weigh-ins on both sides of `date_range` that it depends on."""
     weigh_ins = Measurement.objects.filter_live(user).filter(metric_key=WEIGHT_METRIC_KEY)
+    if all(metric.key != "weight_trend" for metric in metrics):
+        return list_measurement_rows(weigh_ins.filter(build_date_filter(date_range)))
     warm_up_start = date_range.start - timedelta(days=TREND_WARM_UP_DAYS)
     earlier_dates = weigh_ins.filter(local_date__lte=warm_up_start).order_by("-local_date")
     start = Coalesce(Subquery(earlier_dates.values("local_date")[:1]), Value(warm_up_start))

@@ -41,7 +41,7 @@ def receive_message(
         text=text,
         created_at=min(created_at, timezone.now()),
         source=source,
-        attachments=describe_attachments(user, attachment_ids),
+        attachments=describe_attachments(user, attachment_ids) if attachment_ids else [],
     )
     try:
         with transaction.atomic():

@@ -4,8 +4,8 @@ from dataclasses import replace
 
 from chalkline.accounts.models import User
 from chalkline.coach.notes.exercise_aliases import get_exercise_aliases
-from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData
+from chalkline.logbook.selectors import list_logged_exercises
 from chalkline.parsing.exercises.names import find_logged_name, resolve_exercise_name
 
 
@@ -18,8 +18,7 @@ def join_exercise_histories(user: User, entries: list[EntryData]) -> list[EntryD
 
 
 def resolve_names(user: User, file_names: set[str]) -> dict[str, str]:
-    sets = WorkoutSet.objects.filter_live(user)
-    logged_names = frozenset(sets.values_list("exercise", flat=True).distinct())
+    logged_names = frozenset(list_logged_exercises(user))
     aliases = get_exercise_aliases(user)
 
     def resolve_name(file_name: str) -> str:

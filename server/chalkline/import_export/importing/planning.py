@@ -33,12 +33,12 @@ def build_plan(job: ImportJob, content: bytes) -> ImportPlan:
     """The plan ignores what `job` itself has saved, so a resumed job gets the same plan."""
     options = ReadOptions(job.user.profile.zone, job.units, job.distance_unit, job.date_order)
     parsed = read_upload(job.file_name, content, options)
-    known_ids = load_known_ids(job)
+    file_ids = {entry.id for entry in parsed.entries}
+    known_ids = load_known_ids(job, file_ids)
     entries = [entry for entry in parsed.entries if entry.id not in known_ids]
     entries = join_exercise_histories(job.user, entries)
     stored = load_nearby_entries(job, entries)
 
-    file_ids = {entry.id for entry in parsed.entries}
     duplicates = match_duplicates(entries, [item for item in stored if item.id not in file_ids])
     revisable_ids = load_revisable_ids(job, parsed.format)
     revisable = [entry for entry in duplicates.unmatched_stored if entry.id in revisable_ids]
@@ -64,10 +64,11 @@ def filter_other_entries(job: ImportJob) -> QuerySet[Entry]:
     return Entry.objects.filter(user=job.user).exclude(import_id=job.id)
 
 
-def load_known_ids(job: ImportJob) -> set[UUID]:
+def load_known_ids(job: ImportJob, file_ids: set[UUID]) -> set[UUID]:
     """An imported entry that the user deleted stays known, unless its import was undone."""
     is_known = Q(deleted=False) | Q(import_id__in=job.user.import_jobs.exclude(status="undone"))
-    return set(filter_other_entries(job).filter(is_known).values_list("client_id", flat=True))
+    entries = filter_other_entries(job).filter(is_known, client_id__in=file_ids)
+    return set(entries.values_list("client_id", flat=True))
 
 
 def load_revisable_ids(job: ImportJob, format_name: str) -> set[UUID]:
