@@ -58,14 +58,15 @@ def build_catalog_exercise(row: Exercise) -> CatalogExercise:
 
 
 @cache
-def list_short_names(name: str) -> tuple[str, ...]:
-    """Return `name` with each phrase in turn replaced by its first synonym, as in "db row"."""
-    padded_name = f" {name} "
-    return tuple(
-        padded_name.replace(phrase, synonym).strip()
+def list_short_names(*names: str) -> tuple[str, ...]:
+    """Apply each synonym to the first of `names` that has its phrase, which gives "db row"."""
+    short_names = {
+        synonym: f" {name} ".replace(phrase, synonym).strip()
+        for name in reversed(names)
         for phrase, synonym in PADDED_SYNONYMS.items()
-        if phrase in padded_name
-    )
+        if phrase in f" {name} "
+    }
+    return tuple(short_names.values())
 
 
 def list_catalog_exercises() -> list[CatalogExercise]:
@@ -75,7 +76,7 @@ def list_catalog_exercises() -> list[CatalogExercise]:
             load_type=exercise.load_type,
             equipment=exercise.equipment,
             muscles=exercise.muscles,
-            aliases=(*exercise.aliases, *list_short_names(exercise.name)),
+            aliases=(*exercise.aliases, *list_short_names(exercise.name, *exercise.aliases)),
             is_common=True,
         )
         for exercise in list_exercises()

@@ -12,7 +12,12 @@ def test_list_starts_with_the_main_lifts(exercises):
 
 @pytest.mark.parametrize(
     ("name", "alias"),
-    [("overhead press", "ohp"), ("romanian deadlift", "rdl"), ("dumbbell row", "db row")],
+    [
+        ("overhead press", "ohp"),
+        ("romanian deadlift", "rdl"),
+        ("dumbbell row", "db row"),
+        ("dumbbell shoulder press", "dumbbell ohp"),
+    ],
 )
 def test_aliases_include_abbreviations(exercises, name, alias):
     [exercise] = [exercise for exercise in exercises if exercise["name"] == name]

@@ -48,7 +48,7 @@ export function HabitEditor(props: EditorProps<HabitEntry>) {
           {...nameField}
           label={t('logbook.habit.name')}
           placeholder={t('logbook.habit.placeholder')}
-          suggestions={[...habitKeys.map(formatKey), ...examples]}
+          suggestions={habitKeys.length > 0 ? habitKeys.map(formatKey) : examples}
         />
       </Card>
       <ListGroup>
