@@ -31,17 +31,16 @@ FOLLOW_UP_WORDS = read_words("follow_up_words.txt")
 DELETE_CUE = re.compile(
     r"\b(?:delete|remove|undo|scratch|scrap|erase|get rid of|cancel(?= that))\b"
 )
+MORE_SETS = r"(?P<count>\d+) more(?: sets?)?(?! reps?)"
+ANOTHER_SET = r"another(?: (?P<other_count>\d+) sets| 1\b| set)?"
 REPEAT_CUE = re.compile(
-    r"\b(?:(?P<count>\d+) more(?: sets?)?(?! reps?)|another(?: (?P<other_count>\d+) sets| 1\b"
-    r"| set)?"
-    r"|same|again|ditto|repeat(?= that| it|$))\b"
+    rf"\b(?:{MORE_SETS}|{ANOTHER_SET}|same|again|ditto|repeat(?= that| it|$))\b"
 )
-CORRECTION_CUE = re.compile(
-    r"\b(?:actually|sorry|oops|whoops|wait|correction|typo|meant?|(?:make|change|correct|fix|move)"
-    r" (?:that|it|the)|should(?: be| have been|'ve been| say)|(?:it|that|those|they|set) (?:was"
-    r"|were))\b"
-    r"|^no\b"
-)
+INTERJECTION = r"actually|sorry|oops|whoops|wait|correction|typo|meant?|^no"
+INSTRUCTION = r"(?:make|change|correct|fix|move) (?:that|it|the)"
+EXPECTATION = r"should(?: be| have been|'ve been| say)"
+RESTATEMENT = r"(?:it|that|those|they|set) (?:was|were)"
+CORRECTION_CUE = re.compile(rf"\b(?:{INTERJECTION}|{INSTRUCTION}|{EXPECTATION}|{RESTATEMENT})\b")
 REJECTED_PART = re.compile(r"\b(?:not|instead of) ([^,]+?)(?=,| but | it was|$)")
 # After a note with both sets and a meal, these are not amounts of food.
 LIFT_FIGURE = re.compile(r"\d\d(?:\.\d+)?(?: ?(?:kg|lb)s?)?$|\b(?:reps?|sets?)\b")

@@ -2,6 +2,7 @@ import re
 from itertools import pairwise
 
 from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE, SECONDS_PER_MINUTE
+from chalkline.parsing.cardio.doubts import MAX_SPEEDS_M_PER_SEC, find_session_doubt
 from chalkline.parsing.cardio.figures import Figure, FigureKind, parse_figures
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogWorkout, SetValues
@@ -17,7 +18,6 @@ NEXT_EFFORT = re.compile(r"\n|then|\+|and|warm|cool|tempo|steady")
 SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
 RUNNING_WORD = re.compile(r"\b(?:easy|tempo|warm ?up|long|track|5k|10k)\b")
 PACE_UNITS_M = {"rowing": 500, "ski erg": 500, "swimming": 100}
-MAX_SPEEDS_M_PER_SEC = {"cycling": 25, "swimming": 3}
 DEFAULT_MAX_SPEED_M_PER_SEC = 11
 RUNNING_SPEEDS_M_PER_SEC = (1.7, 6.5)
 MAX_MINUTES_WRITTEN_AS_M = 99
@@ -35,7 +35,8 @@ def parse_cardio(segment: Segment, topic: Topic, context: ParseContext) -> Segme
     sets = [values for effort in efforts for values in build_sets(effort, topic.name, context)]
     if not 0 < len(sets) <= MAX_REPEATS:
         return SegmentResult()
-    command = LogWorkout(exercise=topic.name, sets=sets, local_date=segment.local_date)
+    doubt = find_session_doubt(topic.name, sets)
+    command = LogWorkout(exercise=topic.name, sets=sets, local_date=segment.local_date, doubt=doubt)
     return SegmentResult([command], clauses)
 
 

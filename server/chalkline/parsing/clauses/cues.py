@@ -12,7 +12,9 @@ from chalkline.parsing.text.words import is_unknown_word
 from chalkline.parsing.vocabulary import read_words
 
 SUBJECT_POSITION = r"^(?:(?:today|yesterday|saw|watched) )?|(?<=while )|(?<=when )"
-PERSON = rf"(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?(?:{'|'.join(read_words('people.txt'))})"
+PERSON = (
+    rf"(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?(?:{'|'.join(read_words('people.txt'))})s?"
+)
 PRONOUN = r"he|she|they|someone|somebody|his|her"
 POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|doing|been))"
 # In "my wife and I ran" and "mum made lasagne", the result is still the user's.

@@ -9,44 +9,45 @@ from itertools import groupby, pairwise, takewhile
 from chalkline.parsing.clauses.cues import Cue, find_cue
 from chalkline.parsing.clauses.split import split_clauses
 from chalkline.parsing.clauses.types import Clause, Modality, Sentence
+from chalkline.parsing.strength.failures import remove_failed_sets
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import PAST_VERB, has_past_verb
 
 PARENTHESES = re.compile(r"\(([^()]{1,200})\)")
 EARLIER_VALUE = re.compile(r"(?:^was|from) \d")
-FIGURE = r"\d[\d.]*(?: ?(?:kgs?|lbs?|k))?"
-LEADING_SCHEME = r"\d ?x ?\d\d? (?:at )?(?![\d.]+ ?\w{0,3} ?x)"
-SET = rf"(?<![\w.])(?:{LEADING_SCHEME})?{FIGURE}(?: ?(?:x|for|@) ?{FIGURE}){{0,2}}"
-# "Failed on the last rep" is not a failed set.
-FAILURE = (
-    r"(?:fail|miss|no lift)\b(?! (?:on|at|the|last|rep))"
-    r"|(?:failed|missed|bailed|\[missed\])(?: it| attempt)?(?= ?(?:$|[,.;)!]))"
-)
-FAILED_SET = re.compile(rf"{SET}(?: ?x ?f\b|[ ,:(x-]{{1,4}}(?:but |and )?(?:{FAILURE}))\)?")
-BARE_CUE = re.compile(
-    r"(?:(?:that's|thats|is) the (?:plan|goal)|planned|tomorrow|next (?:week|time)"
-    r"|(?:skipped|cancell?ed|failed|missed|not done|didn'?t (?:do|happen|get|go))(?: it| today)?)"
-)
+
+# A clause that only gives the modality of the one before it: "bench 100x5, skipped".
+BARE_PLAN = r"(?:that's|thats|is) the (?:plan|goal)|planned|tomorrow|next (?:week|time)"
+NOT_DONE = r"skipped|cancell?ed|failed|missed|not done|didn'?t (?:do|happen|get|go)"
+BARE_CUE = re.compile(rf"{BARE_PLAN}|(?:{NOT_DONE})(?: it| today)?")
+
+CONJUNCTIONS = r"(?:(?:and|then|even|though|although|because) )*"
 SUBJECT = r"(?:(?:i|we|just|only|actually|still|instead|finally|already) )*"
-PAST_ACTION = rf"^\W*(?:(?:and|then|even|though|although|because) )*{SUBJECT}{PAST_VERB}"
-OUTCOME = r"\b(?:ended up|(?:only |actually )?(?:managed|got|did)(?! not| to\b)|actual)\b"
+PAST_ACTION = rf"^\W*{CONJUNCTIONS}{SUBJECT}{PAST_VERB}"  # and then I just ran
+ACHIEVEMENT = r"(?:only |actually )?(?:managed|got|did)(?! not| to\b)"
+OUTCOME = rf"\b(?:ended up|{ACHIEVEMENT}|actual)\b"
 PRESENT = r"\b(?:today|now|this (?:morning|week|time)|tonight|yesterday|last night|currently)\b"
+CURRENT_STATE = r"\b(?:so|current(?:ly)?|now|this morning)\b"
+CONTRAST = r"\bbut\b"
+BEFORE_FIGURE = r"(?=.{0,30}\d)"
+
 # A modality continues through the sentence's later clauses until one matches its pattern here.
 SCOPE_ENDS: dict[Modality, re.Pattern[str]] = {
     "question": re.compile(rf"^\W*i {PAST_VERB}"),
-    "request": re.compile(r"\bbut\b"),
-    "hypothesis": re.compile(r"\bbut\b"),
-    "plan": re.compile(rf"\b(?:but|so|current(?:ly)?|now|this morning)\b|{OUTCOME}|{PAST_ACTION}"),
-    "memory": re.compile(rf"\bbut\b|{PRESENT}"),
+    "request": re.compile(CONTRAST),
+    "hypothesis": re.compile(CONTRAST),
+    "plan": re.compile(f"{CONTRAST}|{CURRENT_STATE}|{OUTCOME}|{PAST_ACTION}"),
+    "memory": re.compile(f"{CONTRAST}|{PRESENT}"),
     "hearsay": re.compile(r"\b(?:i|i'm|me|my|mine|we)\b"),
 }
+# Where a report resumes within one clause: "wanted 5 only got 4".
 RESUMPTIONS: dict[Modality, re.Pattern[str]] = {
-    "plan": re.compile(rf"(?<!have )(?<!'ve ){OUTCOME}(?=.{{0,30}}\d)"),
-    "comparison": re.compile(rf"(?<!than )\bi {OUTCOME}(?=.{{0,30}}\d)"),
-    "memory": re.compile(rf"{PRESENT}(?=.{{0,30}}\d)"),
+    "plan": re.compile(f"(?<!have )(?<!'ve ){OUTCOME}{BEFORE_FIGURE}"),
+    "comparison": re.compile(rf"(?<!than )\bi {OUTCOME}{BEFORE_FIGURE}"),
+    "memory": re.compile(f"{PRESENT}{BEFORE_FIGURE}"),
 }
 PLAN_HEADING = re.compile(r"(?:\S+ )?(?:plan|tomorrow|goal|target|next|to[ -]?do)\D{0,25}")
-REPORT_HEADING = re.compile(r"(?:today|yesterday|actual|done|did|what i did|result|completed)")
+REPORT_HEADING = re.compile(r"today|yesterday|actual|done|did|what i did|result|completed")
 
 
 def read_clauses(sentences: list[Sentence], today: date) -> list[Clause]:
@@ -57,7 +58,7 @@ def read_clauses(sentences: list[Sentence], today: date) -> list[Clause]:
 
 
 def read_sentence(sentence: Sentence, today: date) -> list[Clause]:
-    text = PARENTHESES.sub(replace_aside, FAILED_SET.sub("", sentence.text))
+    text = PARENTHESES.sub(replace_aside, remove_failed_sets(sentence.text))
     clauses = [
         part for clause in split_clauses(sentence, text, today) for part in split_at_cue(clause)
     ]

@@ -8,9 +8,12 @@ DoubtKind = Literal[
     "unread_text",
     "narrative",
     "exercise_name",
+    "unused_number",
     "unusual_sets",
+    "unusual_session",
     "conflicting_weights",
     "split_food_name",
+    "food_choice",
     "food_amount",
 ]
 

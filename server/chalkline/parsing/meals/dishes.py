@@ -63,7 +63,8 @@ def combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
         if phrase.group in (base_group, *other_groups) or is_named_in(phrase, main)
     ]
     has_base = any(phrase.group == base_group for phrase in included)
-    names_filling = base_group == "bread" and " " in main.name.text
+    has_only_base = all(phrase.group == base_group for phrase in additions)
+    names_filling = base_group == "bread" and (" " in main.name.text or has_only_base)
     is_spelled_out = (has_base and any(map(is_measured, included))) or is_itemized(main, additions)
     if is_spelled_out and not (main.figures or names_filling):
         return additions  # "omelette with 3 eggs and 30g cheese"
@@ -82,10 +83,11 @@ def is_named_in(phrase: Phrase, dish: Phrase) -> bool:
 
 def is_itemized(main: Phrase, additions: list[Phrase]) -> bool:
     """Return whether `additions` spell out a dish: "chili: 200g beef, 1 can of beans"."""
-    measured_count = sum(map(is_measured, additions))
-    return (
-        main.group in ("dish", "drink") and measured_count > 1 and additions[0].separator == "COLON"
-    )
+    if len(additions) < 2 or additions[0].separator != "COLON":
+        return False
+    if main.group in ("dish", "drink"):
+        return sum(map(is_measured, additions)) > 1
+    return main.group == additions[0].group == "meat" and not main.amounts  # "pot roast: beef, ..."
 
 
 def is_measured(phrase: Phrase) -> bool:

@@ -17,16 +17,28 @@ def find_line_doubt(segments: list[Segment], phrases: list[Phrase]) -> Doubt | N
     """Return a doubt about the `phrases` that were read from the `segments` of one line."""
     read_keys = {token.key for phrase in phrases for token in phrase.name.tokens}
     food_segments = [segment for segment in segments if segment.has("FOOD")]
+    if amount := next(filter(is_unread_amount, segments), None):
+        return Doubt(kind="unread_text", text=amount.text)
     for segment in food_segments:
         is_read = not read_keys.isdisjoint(segment.list_keys("FOOD"))
         if evidence.is_remark(segment):
             if not is_read:
                 return Doubt(kind="unread_text", text=segment.text)
+        elif is_read and segment.is_alternative and segment is not food_segments[0]:
+            return Doubt(kind="food_choice", text=segment.text)
         elif is_read and is_prose(segment):
             return Doubt(kind="narrative", text=segment.text)
         elif is_read and len(food_segments) > 1 and is_split_name(segment):
             return Doubt(kind="split_food_name", text=segment.text)
     return None
+
+
+def is_unread_amount(segment: Segment) -> bool:
+    """Return whether `segment` measures something that was not taken for a food."""
+    is_measure = segment.has("NUMBER") and evidence.has_food_unit(segment)
+    return is_measure and not (
+        segment.has("FOOD", "NUTRIENT") or evidence.names_unknown_food(segment)
+    )
 
 
 def is_prose(segment: Segment) -> bool:

@@ -91,7 +91,11 @@ def combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
     if modifier.food.group in SHAPE_GROUPS.get(head_key, ()):
         return modifier.food
     is_grain_type = modifier.head.key in ADJECTIVE_NAMES and name.food.group in BAKED_GROUPS
-    if is_grain_type or (is_same_group and modifier.head.key in GENERIC_NAMES):
+    if (
+        is_grain_type
+        or modifier.text == "green"
+        or (is_same_group and modifier.head.key in GENERIC_NAMES)
+    ):
         return name.food
     if modifier.food is name.food or (is_same_group and head_key in GENERIC_NAMES):
         return modifier.food

@@ -30,7 +30,9 @@ REWRITES = compile_rewrites(
     (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
     (r"\b(small|medium|large) fry\b", r"\1 fries"),
     (r"\b(whole[ -]?(?:wheat|grain|meal)) (mini|small|large)\b", r"\2 \1"),
+    (r"\b(?:double|triple) (?=choc)", ""),
     (r"\bno (?:sugar added|added sugar)\b", "unsweetened"),
+    (r"\bv-?8(?: juice)?\b", "vegetable juice"),
     (r"\bw/o(?:ut)?\b", " without "),
     (r"\bw/", " with "),
     (r"&", " and "),
@@ -52,6 +54,7 @@ REWRITES = compile_rewrites(
     # Normalization turns "coke zero" and "zero sugar" into digits.
     (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
     # Foods that go without saying.
+    (r"\bbulletproof coffee\b", "coffee, 1 tbsp butter, 1 tbsp coconut oil"),
     (r"\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
     (r"(burger|mac|pounder|whopper|nuggets|mcchicken) (?:meal|combo)\b", r"\1, fries, cola"),
     (r"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?)(?=$|[,.]| at | with )", r"\1 beer"),

@@ -23,6 +23,8 @@ class Segment:
     tokens: list[Token] = field(default_factory=list)
     # Set when a colon or dash precedes its last figures: "toast: 90 kcal".
     has_detached_figures: bool = False
+    # Set after "or".
+    is_alternative: bool = False
 
     def has(self, *kinds: str) -> bool:
         return has_kind(self.tokens, *kinds)
@@ -49,7 +51,7 @@ def split_segments(tokens: list[Token]) -> list[Segment]:
             retract_food(segments, tokens[index + 1 : index + CORRECTION_LOOKAHEAD])
         elif token.kind in SEPARATOR_KINDS:
             if current.tokens or not is_outranked(token.kind, current.separator):
-                segments.append(Segment(token.kind))
+                segments.append(Segment(token.kind, is_alternative=token.key == "or"))
         elif token.kind == "MEAL" and current.has("FOOD", "NUTRIENT") and token is not tokens[-1]:
             segments.append(Segment("STOP", [token]))
         else:

@@ -22,6 +22,7 @@ from chalkline.parsing.vocabulary import read_words
 MAX_PHRASE_WORD_COUNT = 6
 
 AMOUNT = rf"(?:\d+ )?\d/[2-8](?!\d)|{NUMBER}(?:-{NUMBER})?"
+PARTICIPLE = re.compile(r"\w{2,}[^e]ed")
 AMOUNT_PATTERN = re.compile(AMOUNT)
 TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|•+.;!?()\[\]@]")
 
@@ -78,12 +79,15 @@ def tokenize_line(
 
 
 def drop_stray_words(tokens: list[Token]) -> list[Token]:
-    """Drop the unknown word of "2 wonky slices of bread" and of "wolfed a bagel"."""
+    """Drop the unknown word of "2 wonky slices of bread", "wolfed a bun" and "jam swirled in"."""
     kinds = [token.kind for token in tokens]
 
     def is_stray(index: int) -> bool:
         following = kinds[index + 1 : index + 3]
-        is_verb = tokens[index].text.endswith("ed") and following[:1] in (["FACTOR"], ["NUMBER"])
+        is_verb_position = following[:1] in (["FACTOR"], ["NUMBER"]) or kinds[
+            index - 1 : index
+        ] == ["FOOD"]
+        is_verb = is_verb_position and PARTICIPLE.fullmatch(tokens[index].text) is not None
         return kinds[index] == "UNKNOWN" and (is_verb or following == ["UNIT", "FOOD"])
 
     return [token for index, token in enumerate(tokens) if not is_stray(index)]

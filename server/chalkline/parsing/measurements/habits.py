@@ -7,6 +7,8 @@ from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topi
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.entries import LogHabit
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import build_food_key
 from chalkline.parsing.text.normalize import CHECKED
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, is_unknown_word, list_words
@@ -68,6 +70,8 @@ def is_habit_done(clause: Clause, topic: Topic) -> bool:
     text = clause.text
     if not clause.is_report or NOT_DONE_BEFORE.search(text[: topic.start]):
         return False
+    if any(build_food_key(word) in COMMON_FOODS_BY_KEY for word in text[topic.end :].split()[:1]):
+        return False  # "yoga bread"
     if CHECKED in text or re.search(r"\b(?:done|check|tick|log|mark)\b", text):
         return True
     is_short = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION or topic.start == 0

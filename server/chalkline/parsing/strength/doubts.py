@@ -20,35 +20,40 @@ from chalkline.parsing.text.words import is_unknown_word, list_words
 
 # What follows these describes the sets or the equipment: "shrugs on the calf machine".
 NAME_END = re.compile(r"\d|\b(?:with|w/|on|in|using|at|for)\b")
+# The grammar has no nesting, so it ignores the factor of "2 x (60x5, 70x3)".
+NESTED_PRODUCT = re.compile(r"(?<![\d.])[2-9] ?x ?\(.*")
+SET_LABEL_WORDS = frozenset({"set", "sets", "warm"})
+ADJACENT_WORD_COUNT = 2
 MAX_WORDS_AROUND_UNKNOWN_NAME = 2
 MAX_HEADING_WORDS = 5
 MAX_REPS_TO_MEDIAN_RATIO = 4
+MAX_UNLOADED_SETS = 6
+SIMILAR_LOAD_RATIO = 1.5
 MAX_LOAD_RATIO = 10
 MIN_BARBELL_LOAD_KG = 7
 MAX_DUMBBELL_LOAD_KG = 100
 
 
-def find_name_doubt(
+def find_wording_doubt(
     segment: Segment, topic: Topic, set_clauses: list[Clause], context: ParseContext
 ) -> Doubt | None:
     text = blank_asides(segment.head.text)
     if has_second_name(text, topic, context) or is_guessed_from_prose(text, topic, context):
         return Doubt(kind="exercise_name", text=segment.head.text)
+    for clause in set_clauses:
+        if product := NESTED_PRODUCT.search(clause.text):
+            return Doubt(kind="unread_text", text=product[0])
     heading = find_skipped_heading(segment, set_clauses)
     return Doubt(kind="unread_text", text=heading.text) if heading else None
 
 
 def has_second_name(text: str, topic: Topic, context: ParseContext) -> bool:
     """Return whether the words beside `topic` name an unrelated exercise: "squat curl 3x8"."""
-    before, after = NAME_END.split(text[: topic.start])[-1], NAME_END.split(text[topic.end :])[0]
-    exercise = get_exercise(topic.name)
-    others = (
-        get_exercise(item.name) for item in find_exercise_mentions(f"{before};{after}", context)
-    )
-    return exercise is not None and any(
-        other and other.load_type != "cardio" and set(other.muscles).isdisjoint(exercise.muscles)
-        for other in others
-    )
+    before = NAME_END.split(text[: topic.start])[-1].split()[-ADJACENT_WORD_COUNT:]
+    after = NAME_END.split(text[topic.end :])[0].split()[:ADJACENT_WORD_COUNT]
+    mentions = find_exercise_mentions(" ".join([*before, ";", *after]), context)
+    exercises = filter(None, map(get_exercise, [topic.name, *(item.name for item in mentions)]))
+    return len({item.muscles[0] for item in exercises if item.load_type != "cardio"}) > 1
 
 
 def is_guessed_from_prose(text: str, topic: Topic, context: ParseContext) -> bool:
@@ -65,22 +70,50 @@ def find_skipped_heading(segment: Segment, set_clauses: list[Clause]) -> Clause 
         words = list_words(clause.text)
         is_heading = clause.sentence.text == clause.text and len(words) <= MAX_HEADING_WORDS
         is_between = line_indexes[0] < clause.line_index < line_indexes[-1]
-        if is_between and is_heading and not has_digit(clause.text) and any(map(can_name, words)):
+        if is_between and is_heading and not has_digit(clause.text) and can_name_exercise(words):
             return clause
     return None
 
 
-def can_name(word: str) -> bool:
-    return is_unknown_word(word) or (word in TOKENIZER and word not in COMMON_WORDS)
+def can_name_exercise(words: list[str]) -> bool:
+    is_set_label = not SET_LABEL_WORDS.isdisjoint(words)
+    return not is_set_label and any(
+        is_unknown_word(word) or (word in TOKENIZER and word not in COMMON_WORDS) for word in words
+    )
 
 
 def find_sets_doubt(name: str, groups: list[SetGroup], sets: list[SetValues]) -> Doubt | None:
-    """Detect the values that result from taking a load for reps, or reps for a load."""
+    """Detect a number that is in no set, and the values that swapped roles would produce."""
+    if not any(group.has_effort for group in groups):
+        return None
+    if has_unused_load(groups, sets) or any(map(has_unequal_counts, groups)):
+        return Doubt(kind="unused_number")
     exercise = get_exercise(name)
     is_unusual = has_rep_outlier(sets) or has_stray_number(groups) or has_mixed_pairs(groups)
     if exercise and exercise.load_type == "external":
         is_unusual = is_unusual or has_unusual_load(exercise, groups, sets)
     return Doubt(kind="unusual_sets") if is_unusual else None
+
+
+def has_unused_load(groups: list[SetGroup], sets: list[SetValues]) -> bool:
+    """Return whether a load like the others is in no set. The first group may be a heading."""
+    used_loads = {item.load for item in sets}
+    minimum, maximum = min(used_loads) / SIMILAR_LOAD_RATIO, max(used_loads) * SIMILAR_LOAD_RATIO
+    candidates = groups if "sets" in groups[0].roles else groups[1:]
+    return any(
+        minimum <= value <= maximum and value not in used_loads
+        for group in candidates
+        if "load" in group.roles and not group.has_effort
+        for value in group.roles["load"].values
+    )
+
+
+def has_unequal_counts(group: SetGroup) -> bool:
+    """Return whether the lists of `group` disagree on the number of sets: "4 sets of 12-15"."""
+    counts: set[float] = {len(amount.values) for amount in group.roles.values() if amount.is_list}
+    if "sets" in group.roles and group.roles["sets"].largest > 1:
+        counts.add(group.roles["sets"].largest)
+    return len(counts) > 1
 
 
 def has_stray_number(groups: list[SetGroup]) -> bool:
@@ -109,7 +142,8 @@ def has_rep_outlier(sets: list[SetValues]) -> bool:
 def has_unusual_load(exercise: Exercise, groups: list[SetGroup], sets: list[SetValues]) -> bool:
     loads_kg = [convert_to_kg(item.load, item.load_unit or "kg") for item in sets if item.load]
     if not loads_kg:
-        return False
+        # "8x15" may be reps by load, unlike "10x10".
+        return groups[0].is_bare_pair and MAX_UNLOADED_SETS < len(sets) < (sets[0].reps or 0)
     if exercise.equipment == "barbell" and exercise.is_compound:
         return min(loads_kg) < MIN_BARBELL_LOAD_KG or "load" not in groups[0].roles
     is_too_heavy = exercise.equipment == "dumbbell" and max(loads_kg) > MAX_DUMBBELL_LOAD_KG

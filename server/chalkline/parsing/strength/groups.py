@@ -100,6 +100,8 @@ class GroupBuilder:
                 self.add_chain(term, following, markers)
             elif isinstance(term, Rpe):
                 self.groups[-1].rpe = term.values
+            elif term == Marker("open_ended"):
+                self.groups[-1].markers.add("open_ended")
             elif isinstance(term, Marker) and term.name in SET_TYPES:
                 self.apply_set_type(SET_TYPES[term.name], following)
         if self._phrase_groups or "missed_rep" in markers:

@@ -6,7 +6,7 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import can_stand_for, get_exercise
 from chalkline.parsing.strength.clause_selection import select_set_clauses
 from chalkline.parsing.strength.commentary import blank_commentary
-from chalkline.parsing.strength.doubts import find_name_doubt, find_sets_doubt
+from chalkline.parsing.strength.doubts import find_sets_doubt, find_wording_doubt
 from chalkline.parsing.strength.groups import SetGroup, build_groups
 from chalkline.parsing.strength.revisions import (
     could_be_light_load,
@@ -45,7 +45,7 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
         sets=sets * max(1, segment.round_count) if is_circuit_item else sets,
         alternative_sets=find_alternative_sets(groups, traits, context),
         local_date=segment.local_date,
-        doubt=find_name_doubt(segment, topic, clauses, context)
+        doubt=find_wording_doubt(segment, topic, clauses, context)
         or find_sets_doubt(topic.name, groups, sets),
     )
     return SegmentResult([command], clauses)

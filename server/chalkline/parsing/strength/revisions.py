@@ -217,8 +217,8 @@ def is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
         return False
     scheme, *others = groups
     if "sets" not in scheme.roles:  # "squat triples: up to 140 for 3"
-        repeats_reps = scheme.roles.keys() == {"reps"} and count_reps(scheme) == count_reps(
-            others[0]
+        repeats_reps = scheme.roles.keys() == {"reps"} and count_reps(scheme) in map(
+            count_reps, others
         )
         return traits.is_loaded and repeats_reps and "load" in others[0].roles
     if "load" not in scheme.roles and traits.is_loaded:

@@ -15,10 +15,14 @@ MONTHS = (
 
 WEEKDAY = "|".join((*WEEKDAYS, "tues?", "weds", "thurs?", "thu", "fri"))
 # "sat", "sun", "wed" and "mon" are also ordinary words, so they need a preposition or a label.
-SHORT_WEEKDAY = r"(?:(?<=on )|(?<=last ))(?:mon|wed|sat|sun)|^(?:mon|wed|(?:sat|sun)(?= ?[:-]|$))"
+SHORT_WEEKDAY = (
+    r"(?:(?<=on )|(?<=last ))(?:mon|wed|sat|sun)|^(?:mon|wed|(?:sat|sun)(?= ?(?::|-(?![a-z]))|$))"
+)
 MONTH = "|".join((*MONTHS, "sept", *(month[:3] for month in MONTHS)))
 DAY = r"(?P<day>[0-3]?\d)(?:st|nd|rd|th)?"
-YEAR = r"(?:,? (?P<year>20\d\d))?"
+YEAR_NUMBER = r"(?P<year>(?:19|20)\d\d)"
+# The number of "3 jan 1950 kcal" is not a year.
+YEAR = rf"(?:,? {YEAR_NUMBER}(?! ?(?:k?cal|steps|(?:m|ml|g)\b)))?"
 WEEKDAY_PREFIX = rf"(?:on )?(?:(?:{WEEKDAY}|mon|wed|sat|sun),? )?(?:the )?"
 
 
@@ -71,7 +75,7 @@ NOTATIONS: tuple[tuple[str, Resolver], ...] = (
         resolve_days_ago,
     ),
     (r"^(?P<first>\d\d?)[/.](?P<second>\d\d?)[/.](?:20)?(?P<year>\d\d)", resolve_numeric_date),
-    (r"(?P<year>20\d\d)[-/](?P<month>\d\d)[-/](?P<day>\d\d)", resolve_calendar_date),
+    (rf"{YEAR_NUMBER}[-/](?P<month>\d\d)[-/](?P<day>\d\d)", resolve_calendar_date),
     (rf"{WEEKDAY_PREFIX}{DAY} (?:of )?(?P<month>{MONTH}){YEAR}", resolve_calendar_date),
     (rf"{WEEKDAY_PREFIX}(?P<month>{MONTH}) {DAY}{YEAR}(?! ?x|\.\d)", resolve_calendar_date),
     (

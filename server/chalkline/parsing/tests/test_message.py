@@ -100,6 +100,8 @@ def test_reads_each_kind_in_the_order_written(text, expected):
         ("ran 5k last Wednesday", [7]),
         ("2 March: ran 5k", [8]),
         ("9/3/27 ran 5k", [1]),
+        ("ran 5k on 10 March 1999", [10227]),
+        ("pasta, sun-dried tomatoes", [0]),
         ("Monday\nsquat 100x5\n\nTuesday\nbench 80x5", [2, 1]),
         ("squat 100x5. That was yesterday", [1]),
         ("ran 5k, still sore from yesterday", [0]),

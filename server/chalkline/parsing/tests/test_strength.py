@@ -13,6 +13,10 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command, parse_te
         ("70, 9, 9, 7", "70x9 70x9 70x7"),
         ("70 x9 x9 x7", "70x9 70x9 70x7"),
         ("70 x9, x8", "70x9 70x8"),
+        ("70kg x9x8", "70x9 70x8"),
+        ("150 kg (1RM)", "150x1"),
+        ("120 x 1+: 3", "120x3"),
+        ("triples - worked up to 130 for 3", "130x3"),
         ("70 9,8, 60 12,11", "70x9 70x8 60x12 60x11"),
         ("120 2 105 5", "120x2 105x5"),
         ("2x6 @ 85", "85x6 85x6"),
@@ -100,6 +104,8 @@ def test_reads_the_sets_of_a_loaded_exercise(notation, expected):
         ("lateral raise 8x15, 10x12", "8x15 10x12"),
         ("2 rounds: 12 burpees", "0x12 0x12"),
         ("dips BWx9, 10x6, 15x4", "0x9 10x6 15x4"),
+        ("one-handed row 2x9 @ 30", "30x9 30x9"),
+        ("db fly 2 sets of 20s for 9 and 7 reps", "20x9 20x7"),
     ],
 )
 def test_reads_body_weight_and_dumbbell_sets(text, expected):

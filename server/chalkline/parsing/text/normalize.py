@@ -43,10 +43,13 @@ RAW_TEXT_REWRITES = compile_rewrites(
 SPELLING_REWRITES = compile_rewrites(
     (r"\[ ?(?:\[x\]|x) ?\]", CHECKED),
     (r"\*\*|__", ""),
-    (r"(?<=[\w)])--+(?=\w)", " - "),
+    (r"(?<=[\w)])--+(?=\w)| --+ ", " - "),
+    (r"(?<=[\d ])([ap])\.m\.(?= - )", r"\1m"),
     (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
     (r"(\d ?)pds?\b", r"\1lb"),
     (r"\b1[ -]hand(?:ed)?\b", "1 arm"),
+    # "for 7 and 5 reps"
+    (r"((?:\bfor|\bof|\bgot|\d,) \d\d?),? and (?=\d\d? reps\b(?! \S+ ?\d| of))", r"\1, "),
     (r"(?<=\d )twice\b", "2 times"),
     (r"\ba couple (?:of )?(?=(?:more )?sets|singles|doubles|triples|hours|miles)", "2 "),
     (r"\b(?:a|1) (mile|km|kilomet[er]+) and (?:a )?half\b", r"1.5 \1"),

@@ -15,8 +15,10 @@ SHORT_HUNDREDS = re.compile(
     rf"({ONES}|(?:ten|eleven|twelve)(?=[ -](?:{TENS}|fifteen)))"
     rf"[ -](?:oh? |(?={TENS}|{TEENS}))(.+)"
 )
-FRACTIONS = {"a half": ".5", "a quarter": ".25", "3 quarters": ".75", "1/2": ".5"}
-MIXED_NUMBER = re.compile(rf"(?<![\d.])(\d+) (?:and|&) ({'|'.join(FRACTIONS)})\b")
+FRACTIONS = {"a half": ".5", "half": ".5", "a quarter": ".25", "3 quarters": ".75", "1/2": ".5"}
+MIXED_NUMBER = re.compile(
+    rf"(?<![\d.])(\d+) (?:and|&) (?!half (?:an?|and|of|the)\b)({'|'.join(FRACTIONS)})\b"
+)
 SPOKEN_POINT = re.compile(r"(?<=\d) point (?=\d)")
 
 

@@ -1,0 +1,70 @@
+import pytest
+
+from chalkline.parsing.tests.helpers import format_sets, list_log_commands, parse_command
+
+
+def list_doubt_kinds(text):
+    return [command.doubt and command.doubt.kind for command in list_log_commands(text)]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_kind"),
+    [
+        ("press 2 x (40x6, 45x4)", "unread_text"),
+        ("dips (2)\n\n12, 9, 7", "unread_text"),
+        ("bench 80x5 and go for 3 sets", "unread_text"),
+        ("lunch: office mystery (200g), rice", "unread_text"),
+        ("the idea is now to get 140x2 on squat", "narrative"),
+        ("my weight was a light 70 kg on bench", "narrative"),
+        ("deadlift crunch 3x8 at 40", "exercise_name"),
+        ("shrugs 4 sets of 10-12 at 60", "unused_number"),
+        ("curls 1 set at 16kg and 2 sets at 14kg for 10", "unused_number"),
+        ("dips 20\n3x8", "unusual_sets"),
+        ("bench 100x3, 100x3, 100x25", "unusual_sets"),
+        ("bench 2kg x 5", "unusual_sets"),
+        ("db curl 12x10, 14x10, 300x8", "unusual_sets"),
+        ("overhead press 8x20", "unusual_sets"),
+        ("ran 140 km", "unusual_session"),
+        ("walked 10 km in 30 min", "unusual_session"),
+        ("crackers, walnut cheese, grapes", "split_food_name"),
+        ("lunch: rice, chicken or salmon", "food_choice"),
+        ("12 spinach", "food_amount"),
+    ],
+)
+def test_marks_a_doubtful_reading(text, expected_kind):
+    assert list_doubt_kinds(text) == [expected_kind]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "bench 100x5, 100x5, 100x12",
+        "deadlift 20x10, 100x5, 220x1",
+        "squat bw x 15, 60x8",
+        "leg press 10x10",
+        "shrugs on the calf machine 3x12 at 80",
+        "after a long day at work I still did squats 3x5 at 100",
+        "squat 3x5 at 100, felt like 110",
+        "ran a marathon in 3:45",
+        "my weight is now down to 79.5",
+        "chicken rice broccoli",
+        "avocado toast, coffee",
+        "crackers, walnut cheese, total 300 kcal",
+    ],
+)
+def test_clear_reading_has_no_doubt(text):
+    assert list_doubt_kinds(text) == [None]
+
+
+def test_marks_both_weights_of_one_day():
+    assert list_doubt_kinds("weight 81\nweight 79") == ["conflicting_weights"] * 2
+
+
+def test_accepts_weights_of_different_days():
+    assert list_doubt_kinds("yesterday weight 81\ntoday weight 80.6") == [None, None]
+
+
+def test_gives_both_orders_of_a_product_with_many_sets():
+    command = parse_command("row 60x3x8")
+
+    assert (len(command.sets), format_sets(command.alternative_sets)) == (8, "60x8 60x8 60x8")
