@@ -7,7 +7,7 @@ from django.db import connection
 
 from chalkline.accounts.models import User
 from chalkline.core.units import convert_to_kg
-from chalkline.logbook.models import PersonalRecord
+from chalkline.logbook.models import PersonalRecord, WorkoutSet
 from chalkline.logbook.payloads import SetData
 from chalkline.parsing.exercises.names import get_load_type
 
@@ -43,7 +43,7 @@ def estimate_one_rep_max(load: float, reps: int) -> float:
     return round(load * (1 + reps / 30), KG_DECIMAL_COUNT)
 
 
-def get_load_kg(workout_set: SetData) -> float:
+def get_load_kg(workout_set: SetData | WorkoutSet) -> float:
     return round(convert_to_kg(workout_set.load, workout_set.load_unit), KG_DECIMAL_COUNT)
 
 

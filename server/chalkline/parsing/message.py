@@ -9,6 +9,7 @@ from chalkline.parsing.clauses.types import Sentence
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.entries import parse_entries
+from chalkline.parsing.questions.requests import is_factual_question
 from chalkline.parsing.requests import (
     FOLLOW_UP_PARSERS,
     MESSAGE_PARSERS,
@@ -53,7 +54,7 @@ def separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Sent
     """Yield the part of `sentence` that is a note, then the commands of any request in it."""
     if match := REQUEST_START.search(sentence.text):
         note = replace(sentence, text=sentence.text[: match.start()])
-        if parse_entries([note], context).commands:
+        if not is_factual_question(note.text, context) and parse_entries([note], context).commands:
             commands = parse_request(sentence.text[match.end() :], context, SENTENCE_PARSERS)
             yield note if commands else sentence
             yield from commands

@@ -6,12 +6,14 @@ are tried in order and before any entry is read, so sets or food inside a reques
 
 from collections.abc import Callable, Sequence
 
-from chalkline.parsing.commands.base import Command
+from chalkline.parsing.commands import follow_ups, meals, memory, progress, reminders, training
+from chalkline.parsing.commands.base import Command, LogCommand
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.follow_ups import parse_follow_up
 from chalkline.parsing.meals import parse_meal_repeat
 from chalkline.parsing.memory.requests import parse_memory_request
 from chalkline.parsing.questions.requests import (
+    is_factual_question,
     parse_keyword_query,
     parse_progress_request,
     parse_question,
@@ -40,10 +42,24 @@ SENTENCE_PARSERS: tuple[RequestParser, ...] = (
 
 # Sentences about an earlier message's entry. After a note, "that" means the note instead.
 FOLLOW_UP_PARSERS: tuple[RequestParser, ...] = (parse_reminder_follow_up, parse_follow_up)
+# "Did I delete my last entry?" has the words of a request, but must not produce one of these.
+WRITE_COMMAND_TYPES = (
+    *(LogCommand, meals.CorrectMeal, training.StartWorkout),
+    *(follow_ups.SetChange, follow_ups.DeleteEntry, follow_ups.UndoChange),
+    *(memory.RememberFact, memory.ForgetFact),
+    *(progress.AddWidget, progress.CreateDashboard),
+    *(progress.SetGoal, progress.PlanWeightChange, progress.PauseGoal),
+    *(reminders.CreateReminder, reminders.MoveReminder, reminders.ChangeReminderStatus),
+)
 
 
 def parse_request(
     text: str, context: ParseContext, parsers: Sequence[RequestParser]
 ) -> list[Command]:
     """Return the commands of the first of `parsers` that accepts `text`."""
-    return next((list(commands) for parse in parsers if (commands := parse(text, context))), [])
+    for parse in parsers:
+        commands = list(parse(text, context))
+        is_write = any(isinstance(command, WRITE_COMMAND_TYPES) for command in commands)
+        if commands and not (is_write and is_factual_question(text, context)):
+            return commands
+    return []

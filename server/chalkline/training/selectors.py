@@ -49,3 +49,10 @@ def find_last_top_set(user: User, exercise: str) -> WorkoutSet | None:
     """Return the heaviest set of the latest session of `exercise`."""
     sets = filter_working_sets(user).filter(exercise=exercise)
     return sets.order_by("-local_date", "-load_kg", "-reps").first()
+
+
+def list_last_session_sets(user: User, exercise: str) -> list[WorkoutSet]:
+    """Return the working sets of the latest session of `exercise`, in the order performed."""
+    sets = filter_working_sets(user).filter(exercise=exercise)
+    last_date = sets.order_by("-local_date").values("local_date")[:1]
+    return list(sets.filter(local_date=last_date).order_by("occurred_at", "entry_id", "set_index"))

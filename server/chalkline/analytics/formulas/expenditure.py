@@ -32,10 +32,10 @@ class Expenditure:
 
 
 def estimate_expenditure(
-    intake_kcal: DailyValues, weights_kg: DailyValues, last_day: date
+    intake_kcal: DailyValues, weights_kg: DailyValues, last_day: date, day_count: int = WINDOW_DAYS
 ) -> Expenditure | None:
-    """Return the daily expenditure over the 28 days to `last_day`, or None on too little data."""
-    window = DateRange.from_end(last_day, WINDOW_DAYS)
+    """Return the daily expenditure over `day_count` days to `last_day`, or None on sparse data."""
+    window = DateRange.from_end(last_day, day_count)
     intakes = list(slice_values(intake_kcal, window).values())
     weigh_in_span_days = get_span_days(slice_values(weights_kg, window))
     if len(intakes) < MIN_FOOD_DAYS or weigh_in_span_days < MIN_WEIGH_IN_SPAN_DAYS:

@@ -1,6 +1,6 @@
 """Answers a search across every kind of entry."""
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from chalkline.analytics.history import NEWEST_FIRST
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards, summarize_entry
@@ -8,6 +8,7 @@ from chalkline.coach.answers.periods import describe_searched_period, resolve_pe
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_count, format_full_day, quote_text
 from chalkline.coach.reply import Reply
+from chalkline.core.date_range import DateRange
 from chalkline.logbook.models import Entry, Meal, WorkoutSet
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.rows import load_entries
@@ -21,38 +22,53 @@ MAX_SEARCH_WORD_COUNT = 5
 
 def handle_search_entries(command: SearchEntries, context: CommandContext) -> Reply:
     date_range = resolve_period(command.period, context)
+    scope = describe_scope(command, date_range, context)
+    entries = filter_entries(command, date_range, context)
+    # The text filter scans the history, so it runs once for both the count and the latest entries.
+    entry_ids = list(entries.order_by(*NEWEST_FIRST).values_list("id", flat=True))
+    if not entry_ids:
+        return Reply([f"You have no entry {scope}."])
+
+    is_one_day = date_range.day_count == 1
+    shown_ids = entry_ids[: MAX_DAY_ENTRY_COUNT if is_one_day else MAX_ROW_COUNT]
+    shown_entries = Entry.objects.filter_live(context.user).filter(id__in=shown_ids)
+    latest = load_entries(shown_entries.order_by(*NEWEST_FIRST))
+    summary = f"You have {emphasize_text(format_count(len(entry_ids), 'entry', 'entries'))} {scope}"
+    if is_one_day:
+        descriptions = [describe_entry(entry, context) for entry in reversed(latest)]
+    else:
+        summary += ". The latest"
+        descriptions = [
+            f"{describe_entry(entry, context)} {format_full_day(entry.local_date, context.today)}"
+            for entry in (latest if command.kind else latest[:1])
+        ]
+    return Reply([f"{summary}: {'; '.join(descriptions)}."], build_entry_cards(latest, context))
+
+
+def filter_entries(
+    command: SearchEntries, date_range: DateRange, context: CommandContext
+) -> QuerySet[Entry]:
     entries = Entry.objects.filter_live(context.user).filter(build_date_filter(date_range))
-    scope = describe_searched_period(command.period, date_range, context.today)
     if command.kind:
-        entries, scope = entries.filter(kind=command.kind), f"for {command.kind} {scope}"
+        entries = entries.filter(kind=command.kind)
     if command.has_note:
-        entries, scope = entries.exclude(note=""), f"with a note {scope}"
+        entries = entries.exclude(note="")
     if command.text:
         # "The gym being busy" finds "Gym was busy".
         words = [word for word in command.text.split() if word not in FILLER_WORDS]
         for word in words[:MAX_SEARCH_WORD_COUNT] or [command.text]:
             entries = entries.filter(build_text_filter(word, context))
-        scope = f"with {quote_text(command.text)} {scope}"
-    entry_count = entries.count()
-    if not entry_count:
-        return Reply([f"You have no entry {scope}."])
+    return entries
 
-    is_one_day = date_range.day_count == 1
-    latest = load_entries(
-        entries.order_by(*NEWEST_FIRST)[: MAX_DAY_ENTRY_COUNT if is_one_day else MAX_ROW_COUNT]
-    )
-    summary = f"You have {emphasize_text(format_count(entry_count, 'entry', 'entries'))} {scope}"
-    if is_one_day:
-        sentence = (
-            f"{summary}: {'; '.join(describe_entry(entry, context) for entry in latest[::-1])}."
-        )
-    else:
-        descriptions = [
-            f"{describe_entry(entry, context)} {format_full_day(entry.local_date, context.today)}"
-            for entry in (latest if command.kind else latest[:1])
-        ]
-        sentence = f"{summary}. The latest: {'; '.join(descriptions)}."
-    return Reply([sentence], build_entry_cards(latest, context))
+
+def describe_scope(command: SearchEntries, date_range: DateRange, context: CommandContext) -> str:
+    parts = [
+        f"with {quote_text(command.text)}" if command.text else "",
+        "with a note" if command.has_note else "",
+        f"for {command.kind}" if command.kind else "",
+        describe_searched_period(command.period, date_range, context.today),
+    ]
+    return " ".join(filter(None, parts))
 
 
 def build_text_filter(text: str, context: CommandContext) -> Q:

@@ -16,6 +16,7 @@ from chalkline.coach.formatting import (
 )
 from chalkline.core.text import format_key
 from chalkline.core.units import convert_to_kg
+from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
 from chalkline.logbook.records import get_load_kg
 
@@ -67,7 +68,7 @@ def list_working_sets(entry: EntryData) -> list[SetData]:
     return [item for item in entry.sets if item.set_type != "warmup"] or entry.sets
 
 
-def describe_sets(sets: Sequence[SetData], units: str) -> str:
+def describe_sets(sets: Sequence[SetData | WorkoutSet], units: str) -> str:
     """Return `130 kg × 5, 5, 4`, `12, 10 reps` or `5 km in 24 min 30 s`."""
     parts = []
     for load_kg, group in groupby(sets, key=get_load_kg):
@@ -80,7 +81,7 @@ def describe_sets(sets: Sequence[SetData], units: str) -> str:
     return "; ".join(parts)
 
 
-def describe_set_amount(workout_set: SetData, units: str) -> str:
+def describe_set_amount(workout_set: SetData | WorkoutSet, units: str) -> str:
     if workout_set.reps:
         return str(workout_set.reps)
     return format_effort(workout_set.distance_m, workout_set.duration_sec, units)

@@ -2,18 +2,24 @@
 
 from statistics import fmean
 
-from chalkline.analytics.metrics.registry import resolve_metrics
+from chalkline.analytics.metrics.registry import resolve_metric, resolve_metrics
 from chalkline.analytics.metrics.series import load_series
 from chalkline.coach.answers.body_weight import find_trend_weight
-from chalkline.coach.answers.evidence import build_follow_ups, build_metric_row
+from chalkline.coach.answers.evidence import (
+    build_follow_ups,
+    build_metric_chart_card,
+    build_metric_row,
+    list_metric_follow_ups,
+)
+from chalkline.coach.answers.figures.sample import load_sample
 from chalkline.coach.answers.periods import describe_period, resolve_period
 from chalkline.coach.answers.wording import describe_how_to_log, format_amount, get_noun
 from chalkline.coach.cards.progress import build_evidence_cards
 from chalkline.coach.context import CommandContext
-from chalkline.coach.formatting import emphasize_text, format_list, format_number
+from chalkline.coach.formatting import emphasize_text, format_list, format_number, format_quantity
 from chalkline.coach.reply import Reply
 from chalkline.core.date_range import DateRange
-from chalkline.parsing.commands.questions import QueryNutrition
+from chalkline.parsing.commands.questions import QueryNutrition, QueryRelativeProtein
 from chalkline.parsing.meals.energy import compute_kcal
 from chalkline.parsing.questions.subjects import NUTRIENT_KEYS
 
@@ -44,12 +50,9 @@ def handle_query_nutrition(command: QueryNutrition, context: CommandContext) -> 
         if is_average
         else f"You logged {amounts} {period}.",
         *([f"By calories, that’s {format_list(shares)}."] if shares else []),
-        *describe_relative_protein(means.get("protein_g"), context),
     ]
-    subtitle, history = (
-        "Daily average" if is_average else "Total",
-        DateRange(date_range.start, today),
-    )
+    subtitle = "Daily average" if is_average else "Total"
+    history = DateRange(date_range.start, today)
     rows = [
         build_metric_row(metrics[key], mean, metrics[key].label, subtitle, history)
         for key, mean in means.items()
@@ -65,9 +68,21 @@ def compute_shares(amounts: dict[str, float]) -> dict[str, float]:
     return {key: kcal / total for key, kcal in energies.items()} if all(energies.values()) else {}
 
 
-def describe_relative_protein(protein_g: float | None, context: CommandContext) -> list[str]:
-    weight = find_trend_weight(context, context.units)
-    if not protein_g or not weight:
-        return []
-    ratio = format_number(protein_g / weight, 2)
-    return [f"Protein comes to {ratio} g per {context.units} of body weight."]
+def handle_query_relative_protein(command: QueryRelativeProtein, context: CommandContext) -> Reply:
+    metric, unit = resolve_metric(context.user, "protein_g"), command.unit or context.units
+    sample = load_sample(context, metric, command.period)
+    period = sample.label
+    if sample.has_unfinished_day:
+        sample, period = sample.exclude_today(), f"{period}, leaving out today"
+    weight = find_trend_weight(context, unit, sample.date_range.end)
+    if not sample.values or not weight:
+        return Reply([f"For that I need your protein and a weigh-in {sample.label}."])
+    protein_g = fmean(sample.values.values())
+    ratio = emphasize_text(f"{format_number(protein_g / weight, 2)} g per {unit}")
+    sentences = [
+        f"Your protein came to {ratio} of body weight {period}.",
+        f"That’s {format_number(protein_g, 0)} g a day, at a trend weight of "
+        f"{format_quantity(weight, unit)}.",
+    ]
+    card = build_metric_chart_card(metric, sample.date_range, context)
+    return Reply(sentences, [card], follow_ups=list_metric_follow_ups(metric))

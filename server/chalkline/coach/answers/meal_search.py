@@ -14,6 +14,8 @@ from chalkline.parsing.commands.questions import SearchMeals
 from chalkline.parsing.meals.words import split_words
 from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY, list_food_groups
 
+# The latest match is usually this recent, which saves reading the older meals.
+RECENT_DAY_COUNT = 30
 MEAL_COLUMNS = ("entry_id", "local_date", "occurred_at", "name", "items")
 AMOUNT_COLUMNS = ("grams", "kcal", "protein_g", "carbs_g", "fat_g")
 
@@ -49,7 +51,15 @@ class MealMatch:
 
 
 def search_meals(command: SearchMeals, date_range: DateRange, user: User) -> list[MealMatch]:
-    """Return the matching meals of `date_range`, oldest first."""
+    """Return the matching meals of `date_range` that `command.selection` needs, oldest first."""
+    if command.selection == "latest" and date_range.day_count > RECENT_DAY_COUNT:
+        recent_range = DateRange.from_end(date_range.end, RECENT_DAY_COUNT)
+        if matches := list_matches(command, recent_range, user):
+            return matches
+    return list_matches(command, date_range, user)
+
+
+def list_matches(command: SearchMeals, date_range: DateRange, user: User) -> list[MealMatch]:
     meals = Meal.objects.filter_live(user).filter(build_date_filter(date_range))
     rows: list[Any] = list(
         meals.order_by("local_date", "occurred_at").values(*MEAL_COLUMNS, *AMOUNT_COLUMNS)

@@ -6,16 +6,17 @@ from dataclasses import replace
 from django.db.models import QuerySet
 
 from chalkline.coach.answers.entry_rows import build_entry_cards
+from chalkline.coach.answers.evidence import build_follow_ups
 from chalkline.coach.answers.periods import describe_searched_period, resolve_period
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     emphasize_text,
+    format_count,
     format_full_day,
     format_list,
     format_quantity,
     format_weight,
 )
-from chalkline.coach.handlers.workouts import describe_set
 from chalkline.coach.reply import FollowUp, Reply
 from chalkline.core.units import convert_to_kg
 from chalkline.logbook.models import WorkoutSet
@@ -37,11 +38,13 @@ MEASURE_NAMES = {
 }
 
 
-def list_exercise_follow_ups(exercise: str) -> list[FollowUp]:
-    return [
-        FollowUp("Chart it", f"Chart my {exercise}"),
-        FollowUp("What next?", f"What should I do next on {exercise}?"),
-    ][: 1 if get_load_type(exercise) == "cardio" else 2]
+def list_exercise_follow_ups(exercise: str | None) -> list[FollowUp]:
+    if exercise is None:
+        return build_follow_ups("What should I train next?")
+    chart = FollowUp("Chart it", f"Chart my {exercise}")
+    if get_load_type(exercise) == "cardio":
+        return [chart]
+    return [chart, FollowUp("What next?", f"What should I do next on {exercise}?")]
 
 
 def handle_query_record(command: QueryRecord, context: CommandContext) -> Reply:
@@ -53,10 +56,12 @@ def handle_query_record(command: QueryRecord, context: CommandContext) -> Reply:
     )
     min_load_kg = convert_to_kg(command.min_load or 0, context.units) - LOAD_TOLERANCE_KG
     sets = all_sets.filter(reps__gte=command.min_reps or 1, load_kg__gte=min_load_kg)
-    limits = describe_limits(command, context)
+    limits, measures = describe_limits(command, context), list_measures(command)
 
     sentences = []
-    best_sets = find_best_sets(sets, list_measures(command))
+    best_sets = find_best_sets(sets, measures)
+    if command.is_previous and best_sets:
+        return describe_previous_record(sets, *next(iter(best_sets.items())), context)
     if not best_sets:
         sentences.append(f"You’ve logged no {command.exercise}{limits} {period}.")
         best_sets, limits = find_best_sets(all_sets, ["max_load", "max_reps"]), ""
@@ -67,6 +72,25 @@ def handle_query_record(command: QueryRecord, context: CommandContext) -> Reply:
     return Reply(
         sentences, cards, follow_ups=list_exercise_follow_ups(command.exercise) if cards else []
     )
+
+
+def describe_previous_record(
+    sets: QuerySet[WorkoutSet], measure: str, record: WorkoutSet, context: CommandContext
+) -> Reply:
+    """Describe the best of `sets` from before the day of `record`."""
+    previous = find_best_sets(sets.filter(local_date__lt=record.local_date), [measure])
+    name = f"{MEASURE_NAMES[measure]} on {record.exercise}"
+    current_result = describe_best_set(measure, record, context)
+    sentences = [f"Your {name} is still your first: {current_result}."]
+    if previous:
+        previous_result = describe_best_set(measure, previous[measure], context)
+        sentences = [
+            f"Your previous {name} was {previous_result}.",
+            f"You beat it with {current_result}.",
+        ]
+    entry_ids = [item.entry.client_id for item in (*previous.values(), record)]
+    cards = build_entry_cards(get_entries(context.user, entry_ids), context)
+    return Reply(sentences, cards, follow_ups=list_exercise_follow_ups(record.exercise))
 
 
 def list_measures(command: QueryRecord) -> list[str]:
@@ -118,7 +142,9 @@ def describe_best_sets(
 
 
 def describe_best_set(measure: str, best_set: WorkoutSet, context: CommandContext) -> str:
-    performance = describe_set(best_set, context)
+    performance = format_count(best_set.reps or 0, "rep")
+    if best_set.load_kg:
+        performance = f"{format_weight(best_set.load_kg, context.units)} for {best_set.reps}"
     day = format_full_day(best_set.local_date, context.today)
     if measure == "1rm_est":
         return f"{format_estimate(best_set, context)}, from {performance} {day}"

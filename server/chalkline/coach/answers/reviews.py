@@ -103,10 +103,10 @@ def describe_training(
         return f"{period} you logged no training."
     days = emphasize_text(format_count(round(figures["training_days"]), "day"))
     events = list_record_events(context.user, date_range=date_range)
-    record_count = sum(bool(event.improvement) for event in events)
+    exercise_count = len({event.exercise for event in events if event.improvement})
     parts = ["trained" if date_range.day_count == 1 else f"trained on {days}"]
-    if record_count:
-        parts.append(f"set {emphasize_text(format_count(record_count, 'new record'))}")
+    if exercise_count:
+        parts.append(f"set a record on {emphasize_text(format_count(exercise_count, 'exercise'))}")
     return f"{period} you {format_list(parts)}."
 
 

@@ -1,4 +1,4 @@
-"""Goals from chat. The coach never sets under 1,200 kcal a day or a loss of over 1% a week."""
+"""Goals from chat. The coach refuses an unsafe intake, target weight or rate of loss."""
 
 from dataclasses import replace
 from math import ceil
@@ -19,7 +19,7 @@ from chalkline.coach.cards.progress import build_goal_card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_count
 from chalkline.coach.reply import Reply
-from chalkline.coach.safety_limits import MAX_SAFE_WEEKLY_LOSS, MIN_DAILY_KCAL
+from chalkline.coach.safety_limits import MAX_SAFE_WEEKLY_LOSS, MIN_DAILY_KCAL, MIN_TARGET_WEIGHT_KG
 from chalkline.core.date_range import DAYS_PER_WEEK
 from chalkline.core.errors import build_validation_error
 from chalkline.parsing.commands.progress import PauseGoal, PlanWeightChange, SetGoal
@@ -27,6 +27,10 @@ from chalkline.parsing.commands.progress import PauseGoal, PlanWeightChange, Set
 LOW_INTAKE_REFUSAL = (
     "I won’t set a goal under 1,200 kcal a day. Eating that little needs a doctor or dietitian "
     "behind it, and a moderate deficit is easier to keep."
+)
+LOW_WEIGHT_REFUSAL = (
+    "I won’t set a goal weight that low, because it isn’t safe for most adults. Please talk to a "
+    "doctor or dietitian about a weight that suits you."
 )
 DIRECTION_WORDS = {"atLeast": "at least", "atMost": "at most", "toward": "around"}
 
@@ -39,6 +43,8 @@ def handle_set_goal(command: SetGoal, context: CommandContext) -> Reply:
     daily_target = command.target / (DAYS_PER_WEEK if period == "week" else 1)
     if metric.key == "kcal" and daily_target < MIN_DAILY_KCAL:
         return Reply([LOW_INTAKE_REFUSAL])
+    if is_unsafe_target_weight(command, metric):
+        return Reply([LOW_WEIGHT_REFUSAL])
     try:
         goal = set_goal(
             user=context.user,
@@ -51,6 +57,12 @@ def handle_set_goal(command: SetGoal, context: CommandContext) -> Reply:
     except ValidationError as error:
         return Reply(["I didn’t set that goal.", build_validation_error(error.detail)["message"]])
     return build_goal_reply("set", goal, context)
+
+
+def is_unsafe_target_weight(command: SetGoal, metric: Metric) -> bool:
+    if metric.entry_kind != "weight":
+        return False
+    return convert_unit(command.target, command.unit or metric.unit, "kg") < MIN_TARGET_WEIGHT_KG
 
 
 def get_default_period(metric: Metric, target: float) -> str:

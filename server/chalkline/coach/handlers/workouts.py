@@ -2,28 +2,31 @@
 
 from collections.abc import Sequence
 
+from chalkline.coach.answers.entry_rows import describe_sets
 from chalkline.coach.cards.training import build_exercise_target_card, build_workout_plan_card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     emphasize_text,
     format_count,
-    format_effort,
     format_list,
+    format_quantity,
     format_relative_day,
-    format_weight,
     quote_text,
 )
 from chalkline.coach.handlers.workout_plans import describe_plan
 from chalkline.coach.reply import FollowUp, Reply
 from chalkline.coach.selectors import find_last_shown_plan_id, get_user_constraints
-from chalkline.core.units import convert_to_kg
 from chalkline.logbook.models import WorkoutSet
 from chalkline.parsing.commands.questions import SuggestLift
 from chalkline.parsing.commands.training import StartWorkout
 from chalkline.parsing.training.titles import find_matching_titles
 from chalkline.training.generation.movements import list_loaded_areas
 from chalkline.training.models import WorkoutPlan, WorkoutPlanStep
-from chalkline.training.selectors import choose_next_plan, find_last_top_set, list_workout_plans
+from chalkline.training.selectors import (
+    choose_next_plan,
+    list_last_session_sets,
+    list_workout_plans,
+)
 from chalkline.training.sessions import start_workout_session
 
 MAX_OFFERED_PLAN_COUNT = 4
@@ -50,48 +53,53 @@ def handle_start_workout(command: StartWorkout, context: CommandContext) -> Repl
     )
 
 
-def build_next_target_reply(exercise: str | None, context: CommandContext) -> Reply:
-    """Say what comes next for `exercise`, or without one which plan is up next."""
-    if exercise is None:
-        if not (plans := list(list_workout_plans(context.user))):
-            return build_no_plans_reply()
-        plan = choose_next_plan(plans)
-        steps = plan.steps.all()
-        return Reply(
-            [f"Up next is {describe_plan(plan)}.", describe_first_step(steps[0], context)],
-            [build_workout_plan_card(plan)],
-            closing_sentences=list_injury_warnings([step.exercise for step in steps], context),
-        )
-    if not (last_set := find_last_top_set(context.user, exercise)):
+def handle_suggest_lift(command: SuggestLift, context: CommandContext) -> Reply:
+    """The app computes the target for the card, so the text states only what was logged."""
+    if (exercise := command.exercise) is None:
+        return build_next_plan_reply(context)
+    if not (last_sets := list_last_session_sets(context.user, exercise)):
         return Reply([f"You haven’t logged {exercise} yet. Start with two reps to spare."])
-    day = format_relative_day(last_set.local_date, context.today)
-    top_set = emphasize_text(describe_set(last_set, context))
     return Reply(
-        [f"Your top set of {exercise} {day} was {top_set}. Here’s your next target."],
+        [describe_last_session(last_sets, context), f"Here’s your next {exercise} target."],
         [build_exercise_target_card(exercise)],
         closing_sentences=list_injury_warnings([exercise], context),
     )
 
 
+def build_next_plan_reply(context: CommandContext) -> Reply:
+    if not (plans := list(list_workout_plans(context.user))):
+        return build_no_plans_reply()
+    plan = choose_next_plan(plans)
+    steps = plan.steps.all()
+    return Reply(
+        [f"Up next is {describe_plan(plan)}.", describe_first_step(steps[0], context)],
+        [build_workout_plan_card(plan)],
+        closing_sentences=list_injury_warnings([step.exercise for step in steps], context),
+    )
+
+
 def describe_first_step(step: WorkoutPlanStep, context: CommandContext) -> str:
-    """Quote the plan's load until a session has progressed it, and that session from then on."""
-    amount = step.reps or format_count(step.duration_sec or 0, "second")
-    text = f"First up: {step.exercise}, {format_count(step.sets, 'set')} of {amount}"
-    last_set = find_last_top_set(context.user, step.exercise)
-    if step.load and (last_set is None or last_set.occurred_at < step.prescribed_at):
-        load_kg = convert_to_kg(step.load, step.load_unit)
-        return f"{text} at {format_weight(load_kg, context.units)}."
-    if last_set is None:
-        return f"{text}."
-    return f"{text}. Last time you did {describe_set(last_set, context)}."
+    """Quote the plan only until a session follows it. From then on, the app computes the target."""
+    text = f"First up: {step.exercise}, {format_count(step.sets, 'set')}"
+    last_sets = list_last_session_sets(context.user, step.exercise)
+    if not last_sets:
+        return f"{text} of {describe_prescription(step, context)}."
+    if last_sets[-1].occurred_at < step.prescribed_at:
+        text += f" of {describe_prescription(step, context)}"
+    return f"{text}. {describe_last_session(last_sets, context)}"
 
 
-def describe_set(workout_set: WorkoutSet, context: CommandContext) -> str:
-    if workout_set.reps is None:
-        return format_effort(workout_set.distance_m, workout_set.duration_sec, context.units)
-    if not workout_set.load_kg:
-        return format_count(workout_set.reps, "rep")
-    return f"{format_weight(workout_set.load_kg, context.units)} for {workout_set.reps}"
+def describe_prescription(step: WorkoutPlanStep, context: CommandContext) -> str:
+    amount = str(step.reps or format_count(step.duration_sec or 0, "second"))
+    # The app rounds a load in the other unit to its plates, so that load is not quoted.
+    if not step.load or step.load_unit != context.units:
+        return amount
+    return f"{amount} at {format_quantity(step.load, step.load_unit, 2)}"
+
+
+def describe_last_session(sets: Sequence[WorkoutSet], context: CommandContext) -> str:
+    day = format_relative_day(sets[0].local_date, context.today)
+    return f"Last time, {day}, you did {emphasize_text(describe_sets(sets, context.units))}."
 
 
 def list_injury_warnings(exercises: Sequence[str], context: CommandContext) -> list[str]:
@@ -115,7 +123,3 @@ def build_unknown_plan_reply(title: str, plans: Sequence[WorkoutPlan]) -> Reply:
         [f"You have no plan called {quote_text(title)}. I can start {format_list(titles, 'or')}."],
         follow_ups=[FollowUp(f"Start {title}", f"Start {title}") for title in titles],
     )
-
-
-def handle_suggest_lift(command: SuggestLift, context: CommandContext) -> Reply:
-    return build_next_target_reply(command.exercise, context)

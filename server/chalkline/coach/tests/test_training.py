@@ -77,7 +77,24 @@ def test_first_step_without_a_load_quotes_the_last_session(api_client, user):
 
     turn = send_message(api_client, "start Legs")
 
-    assert "Last time you did 120 kg for 5." in turn["reply"]["text"]
+    assert "you did **120 kg × 5**." in turn["reply"]["text"]
+
+
+def test_first_step_states_no_target_once_a_session_has_progressed_it(api_client, user):
+    create_plan(api_client)
+    send_message(api_client, "squat 100kg x 5, 5, 4")
+
+    turn = send_message(api_client, "start Legs")
+
+    assert "squat, 3 sets. Last time, today, you did **100 kg × 5, 5, 4**." in turn["reply"]["text"]
+
+
+def test_first_step_omits_a_load_in_the_other_unit(api_client):
+    create_plan(api_client, steps=[build_step(load=225, loadUnit="lb")])
+
+    turn = send_message(api_client, "start Legs")
+
+    assert "First up: squat, 3 sets of 5." in turn["reply"]["text"]
 
 
 def test_starting_without_a_title_takes_the_next_plan(api_client):
@@ -108,10 +125,10 @@ def test_workout_in_progress_is_not_replaced(api_client):
     assert "Legs is still going." in turn["reply"]["text"]
 
 
-def test_next_target_question_gets_the_last_top_set_and_a_target_card(api_client, user):
+def test_next_target_question_gets_the_last_session_and_a_target_card(api_client, user):
     create_entries(user, build_workout("squat", load=120, days_ago=1))
 
     reply = send_message(api_client, "what should I squat next?")["reply"]
 
-    assert "120 kg for 5" in reply["text"]
+    assert "Last time, yesterday, you did **120 kg × 5**." in reply["text"]
     assert {"type": "exercise_target", "exercise": "squat"} in reply["cards"]

@@ -107,9 +107,16 @@ class QueryMetric(Command):
 
 
 class QueryNutrition(Command):
-    """Give calories and macros together, with each macro's share and protein per body weight."""
+    """Give calories and macros together, with each macro's share of the energy."""
 
     period: Period
+
+
+class QueryRelativeProtein(Command):
+    """Give daily protein per kilogram or pound of body weight."""
+
+    period: Period
+    unit: WeightUnit | None = Field(default=None, description="Omit for the user's unit.")
 
 
 class QueryRecord(Command):
@@ -117,6 +124,7 @@ class QueryRecord(Command):
 
     exercise: Name
     measure: Literal["max_load", "1rm_est", "max_reps"] = "max_load"
+    is_previous: bool = Field(default=False, description="True for the record that it replaced.")
     min_reps: int | None = Field(default=None, ge=1, le=1000)
     min_load: float | None = Field(default=None, gt=0)
     unit: WeightUnit | None = Field(default=None, description="Omit for the user's unit.")
@@ -143,6 +151,13 @@ class QueryPace(Command):
     operation: Literal["fastest", "slowest", "average", "latest"] = "average"
     distance_m: float | None = Field(default=None, gt=0)
     period: Period = Period()
+
+
+class QueryRpe(Command):
+    """Average the RPE of working sets. The default is the last 30 days."""
+
+    exercise: Name | None = None
+    period: Period | None = None
 
 
 class QuerySleepTimes(Command):
@@ -221,6 +236,12 @@ class QueryConsistency(Command):
 
 class QueryExpenditure(Command):
     """Estimate daily energy expenditure and the deficit or surplus, over the last 28 days."""
+
+
+class QueryDeficit(Command):
+    """Estimate the daily energy deficit or surplus in a period."""
+
+    period: Period
 
 
 class ReviewPeriod(Command):

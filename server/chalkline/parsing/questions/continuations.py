@@ -5,11 +5,16 @@ import re
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.questions import cues
 from chalkline.parsing.questions.lexicon import clean_text
-from chalkline.parsing.questions.question import OPTIONAL_KINDS, SUBJECT_KINDS, Question, Term
+from chalkline.parsing.questions.question import (
+    MEASURE_KINDS,
+    OPTIONAL_KINDS,
+    SUBJECT_KINDS,
+    Question,
+    Term,
+)
 from chalkline.parsing.questions.terms import read_terms
 from chalkline.parsing.text.normalize import normalize_text
 
-MEASURE_KINDS = ("weight", "workout", "lift", "volume", "sets", "eat", "distance")
 # A new term replaces the earlier question's terms of the same group.
 KIND_GROUPS = (
     {"period", "day_part", "all_time", "recent"},

@@ -12,12 +12,12 @@ KEYWORD_KINDS = (
     *("fastest", "record", "records", "e1rm", "streak", "remaining", "compare", "review"),
     *("summary", "expenditure", "consistency", "volume", "latest", "current", "history", "rate"),
     *("pattern", "sets", "distance", "plateau", "count", "trend", "selected_days", "chart"),
-    *("frequent", "percentage", "relative_to_weight", "pace"),
+    *("frequent", "percentage", "relative_to_weight", "pace", "deficit", "previous"),
 )
 # A number makes a note ("bench pr 100") unless the sentence starts with one of these.
 NUMERIC_KEYWORDS = (
     *("best", "fastest", "quickest", "heaviest", "max reps", "most reps"),
-    *("days", "nights", "weeks", "eta "),
+    *("days", "nights", "weeks", "eta ", "last time i", "the last time i", "first time i"),
 )
 BARE_QUERIES = ("weight", "calories", "protein", "macros", "sleep", "steps", "goals", "progress")
 
@@ -26,8 +26,21 @@ PREAMBLE = (
 )
 INTERROGATIVE = re.compile(
     rf"{PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? | i (?:did|ate|had) \d)"
-    r"|how|when(?! i )|why|which|where"
-    r"|(?:is|are|has|does|was) (?:my|there|it|the)|(?:did|do|have|am|was|should|will|can) i)\b"
+    r"|how|when(?! i )|why|which|where|who|is|are|(?:has|does|was|were) (?:my|there|it|the)"
+    r"|(?:should|will) my|would (?:a|it|my|that|i|\d+)"
+    r"|(?:did|do|have|am|was|should|will|can|could) i|(?:did|have) you)\b"
+)
+INDIRECT_QUESTION = re.compile(
+    rf"{PREAMBLE}(?:(?:i|am|was|do|not|any|can|could|you|want|would|like|wanna|trying|to) )*"
+    r"(?:know|check|see|remember|wonder(?:ing)?|sure|idea|tell me|find out) (?:if|whether)\b"
+)
+# These have the form of a question, but ask for an action: "can I get a sleep dashboard?".
+POLITE_REQUEST = re.compile(
+    rf"{PREAMBLE}(?:(?:can|could) i|(?:how|what) about|are you able|\w+ it (?:be )?possible)\b"
+)
+CONFIRMATION_TAG = re.compile(r"\b(?:right|correct|is it|is not it)$")
+STATISTIC_OPENING = re.compile(
+    r"(?:my |the )?(?:average|avg|total|longest|highest|lowest|fewest|most(?! of)|number of)\b"
 )
 REQUEST = re.compile(
     rf"^{PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
@@ -46,7 +59,7 @@ STATEMENT = re.compile(
 )
 GOAL_NOUN = "(?:goal|target|limit|budget)"
 GOAL = re.compile(
-    r"\b(?:aim(?:ing)? (?:for|to|at)|(?:want|would like|trying) to(?! know| see)|wanna)\b"
+    r"\b(?:aim(?:ing)? (?:for|to|at)|(?:want|would like|trying) to|wanna)\b(?! know| see| check)"
     rf"|\b{GOAL_NOUN}(?: weight)? (?:(?:is|of|to|at|should be)\b|\d)"
     rf"|^{PREAMBLE}(?:(?:new )?{GOAL_NOUN}|keep|cap)\b"
     r"|\b(?:set|change|update|make|add|lower|raise|pause|stop|remove|delete|cancel|resume) "
@@ -56,12 +69,17 @@ GOAL = re.compile(
 
 
 def is_interrogative(cleaned_text: str) -> bool:
-    return INTERROGATIVE.match(cleaned_text) is not None
+    return bool(INTERROGATIVE.match(cleaned_text) or INDIRECT_QUESTION.match(cleaned_text))
+
+
+def is_factual_question(cleaned_text: str) -> bool:
+    return is_interrogative(cleaned_text) and not POLITE_REQUEST.match(cleaned_text)
 
 
 def is_goal_request(cleaned_text: str) -> bool:
     is_report = re.match(r"(?:i )?(?:hit|met|missed|reached|smashed)\b", cleaned_text)
-    return bool(GOAL.search(cleaned_text)) and not is_interrogative(cleaned_text) and not is_report
+    is_question = is_interrogative(cleaned_text) or CONFIRMATION_TAG.search(cleaned_text)
+    return bool(GOAL.search(cleaned_text)) and not is_question and not is_report
 
 
 def is_asked(text: str, cleaned_text: str) -> bool:
@@ -69,10 +87,19 @@ def is_asked(text: str, cleaned_text: str) -> bool:
     return has_cue or text.endswith("?")
 
 
-def is_only_question(text: str, cleaned_text: str) -> bool:
+def is_only_question(text: str, cleaned_text: str, question: Question) -> bool:
     """Return whether the sentence is a question with nothing in it that could be an entry."""
-    is_fragment = not has_digit(text) and not STATEMENT.match(cleaned_text)
-    return is_interrogative(cleaned_text) or (text.endswith("?") and is_fragment)
+    if is_interrogative(cleaned_text) or is_statistic_request(cleaned_text, question):
+        return True
+    return text.endswith("?") and not has_digit(text) and not STATEMENT.match(cleaned_text)
+
+
+def is_statistic_request(cleaned_text: str, question: Question) -> bool:
+    """Tell "longest stretching gap" from notes such as "longest run ever, 12 km"."""
+    has_value = any(not item.comparator for item in question.get_values("quantity"))
+    has_notation = any(map(has_digit, question.get_values("unknown")))
+    is_note = has_value or has_notation or question.has("food", "rep_count")
+    return bool(STATISTIC_OPENING.match(cleaned_text)) and not is_note
 
 
 def is_keyword_query(cleaned_text: str, question: Question) -> bool:

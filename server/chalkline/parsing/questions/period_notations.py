@@ -157,7 +157,7 @@ NOTATION_SOURCES: tuple[tuple[str, Callable[[Match, date], DateRange]], ...] = (
     (r"(?:this past|this|last|(?:over|for|from) the) weekend", resolve_weekend),
     (MONTH, resolve_month),
     (
-        r"ytd|(?:(?<=in )|(?<=of )|(?<=since )|(?<=during ))(?P<year>20[1-9]\d)(?! ?k?cal)",
+        r"ytd|(?:(?<=in |of )|(?<=for )|(?<=since )|(?<=during ))(?P<year>20[1-9]\d)(?! ?k?cal)",
         resolve_year,
     ),
     (rf"(?:over )?(?:the )?(?P<holiday>{'|'.join(HOLIDAYS)})", resolve_holiday),

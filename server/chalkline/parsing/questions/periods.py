@@ -21,6 +21,18 @@ SHARED_MONTHS = [
     re.compile(rf"\b{DAY_RANGE} (?:of )?(?P<month>{MONTH_NAME})\b"),
     re.compile(rf"\b(?P<month>{MONTH_NAME}) {DAY_RANGE}(?! (?:{MONTH_NAME}))"),
 ]
+ORDINALS = (
+    *("first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth"),
+    *("tenth", "eleventh", "twelfth", "thirteenth", "fourteenth", "fifteenth", "sixteenth"),
+    *("seventeenth", "eighteenth", "nineteenth", "twentieth"),
+)
+DAYS_BY_ORDINAL = {"thirtieth": 30} | {word: day for day, word in enumerate(ORDINALS, 1)}
+# Normalization has already turned "twenty third" into "20 third".
+SPELLED_DAY = rf"(?:(?P<tens>[23]0)[ -])?(?P<ordinal>{'|'.join(DAYS_BY_ORDINAL)})"
+SPELLED_DATES = [
+    re.compile(rf"\b(?:the )?{SPELLED_DAY} of (?P<month>{MONTH_NAME})\b"),
+    re.compile(rf"(?<!in )\b(?P<month>{MONTH_NAME}) (?:the )?{SPELLED_DAY}\b(?! week| half)"),
+]
 PREPOSITION = re.compile(
     r"\b(since|before|after|until|up to|between|over|within|week of|week starting)(?: the)? $"
 )
@@ -51,6 +63,8 @@ class PeriodMatch:
 
 def extract_periods(text: str, today: date) -> tuple[list[Term], str]:
     """Return the `period` and `day_part` terms of `text`, and the text that remains."""
+    for pattern in SPELLED_DATES:
+        text = pattern.sub(convert_spelled_date, text)
     for pattern in SHARED_MONTHS:
         text = pattern.sub(repeat_month, text)
     terms, remainder, index = [], "", 0
@@ -62,6 +76,10 @@ def extract_periods(text: str, today: date) -> tuple[list[Term], str]:
         remainder += f"{text[index : match.start]} | "
         index = match.end
     return terms, remainder + text[index:]
+
+
+def convert_spelled_date(match: re.Match[str]) -> str:
+    return f"{int(match['tens'] or 0) + DAYS_BY_ORDINAL[match['ordinal']]} {match['month']}"
 
 
 def repeat_month(match: re.Match[str]) -> str:

@@ -6,6 +6,7 @@ from typing import Any, NamedTuple
 from chalkline.parsing.context import ParseContext
 
 SUBJECT_KINDS = ("metric", "exercise", "muscle", "food", "body_weight")
+MEASURE_KINDS = ("weight", "workout", "lift", "volume", "sets", "eat", "distance")
 # These terms help to choose a rule, but ignoring one cannot change the figure that is asked for.
 OPTIONAL_KINDS = frozenset(
     {"what", "when", "how_much", "how_many", "status", "conjunction", "current", "recent"}

@@ -10,6 +10,7 @@ from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.questions import cues
+from chalkline.parsing.questions.clauses import read_independent_clauses, read_main_clause
 from chalkline.parsing.questions.continuations import (
     is_continuation,
     merge_with_previous,
@@ -17,8 +18,6 @@ from chalkline.parsing.questions.continuations import (
 )
 from chalkline.parsing.questions.food_lookups import parse_food_lookup
 from chalkline.parsing.questions.lexicon import clean_text
-from chalkline.parsing.questions.main_clause import read_main_clause
-from chalkline.parsing.questions.periods import extract_periods
 from chalkline.parsing.questions.qualifiers import count_days_until
 from chalkline.parsing.questions.question import Question, Term
 from chalkline.parsing.questions.rules import (
@@ -32,6 +31,7 @@ from chalkline.parsing.questions.rules import (
 )
 from chalkline.parsing.questions.subjects import take_metric_keys
 from chalkline.parsing.questions.terms import read_terms
+from chalkline.parsing.questions.text_search import read_text_search
 from chalkline.parsing.reminders.creation import has_reminder_cue
 from chalkline.parsing.text.phrases import remove_span
 
@@ -41,6 +41,7 @@ Rule = Callable[[Question], Sequence[Command]]
 QUESTION_RULES: tuple[Rule, ...] = (
     progress.build_chart_request,
     coaching.build_expenditure_query,
+    coaching.build_deficit_query,
     coaching.build_plateau_queries,
     coaching.build_pattern_query,
     coaching.build_food_suggestion,
@@ -55,12 +56,14 @@ QUESTION_RULES: tuple[Rule, ...] = (
     adherence.build_streak_queries,
     adherence.build_reviews,
     training.build_pace_query,
+    training.build_rpe_queries,
     records.build_lift_total_query,
     records.build_record_list,
     records.build_record_queries,
     training.build_ranking,
     training.build_workout_searches,
     metrics.build_nutrition_query,
+    metrics.build_relative_protein_query,
     history.build_meal_searches,
     history.build_sleep_times_query,
     history.build_entry_search,
@@ -72,15 +75,6 @@ TITLE = re.compile(
     r' (?:called|named|titled) "?(?P<title>.+?)"?(?= (?:with|for|showing|of|that) |[.?!]*$)'
 )
 DESTINATION = re.compile(r" (?:to|on|onto|in) (?:my|the) (?:(?P<title>.+) )?(?=dashboard)")
-SEARCH_TEXTS = (
-    re.compile(r'"([^"]+)"'),
-    re.compile(
-        r"\b(?:mention(?:s|ed|ing)?|(?:workouts|sessions|entries) with"
-        r"|notes? (?:about|with|saying|containing|that say)"
-        r"|(?:write|wrote|noted?|say|said)(?: about| that)?|search(?: my \w+)?(?: for)?)"
-        r" (?:my )?(.+?)(?: in my (?:notes|log\w*))?(?:(?: in| on| from)? *\|.*|[.?!]*)$"
-    ),
-)
 
 
 def parse_progress_request(text: str, context: ParseContext) -> Sequence[Command]:
@@ -100,7 +94,7 @@ def parse_keyword_query(text: str, context: ParseContext) -> Sequence[Command]:
     is_query = cues.is_keyword_query(cleaned_text, Question(terms, context))
     if not is_query or is_continuation(cleaned_text, terms):
         return []
-    return apply_rules(QUESTION_RULES, terms, context)
+    return parse_clauses(cleaned_text, terms, context)
 
 
 def parse_question(text: str, context: ParseContext) -> Sequence[Command]:
@@ -114,16 +108,27 @@ def parse_question(text: str, context: ParseContext) -> Sequence[Command]:
     if commands := parse_continuation(text, cleaned_text, terms, context):
         return commands
     question = Question(terms, context)
-    if not cues.is_asked(text, cleaned_text) and not question.has("chart"):
-        return []
-    commands = (
-        apply_rules(QUESTION_RULES, terms, context)
-        or parse_text_search(text, context)
-        or apply_rules(QUESTION_RULES, read_main_clause(cleaned_text, context), context)
-    )
-    if commands or not cues.is_only_question(text, cleaned_text):
+    if cues.is_asked(text, cleaned_text) or question.has("chart"):
+        commands = (
+            parse_clauses(cleaned_text, terms, context)
+            or apply_rules([history.build_entry_search], read_text_search(text, context), context)
+            or apply_rules(QUESTION_RULES, read_main_clause(cleaned_text, context), context)
+        )
+    if commands or not cues.is_only_question(text, cleaned_text, question):
         return commands
     return [DeclineQuestion(metric_key=next(iter(take_metric_keys(question)), None))]
+
+
+def is_factual_question(text: str, context: ParseContext) -> bool:
+    """Return whether `text` asks for information, in which case it must not change any data."""
+    return cues.is_factual_question(clean_text(text[: cues.MAX_SENTENCE_LENGTH], context))
+
+
+def parse_clauses(cleaned_text: str, terms: list[Term], context: ParseContext) -> list[Command]:
+    """Return the commands of each independent clause, or none unless every clause has some."""
+    clauses = read_independent_clauses(cleaned_text, context) or [terms]
+    results = [apply_rules(QUESTION_RULES, clause, context) for clause in clauses]
+    return [command for commands in results for command in commands] if all(results) else []
 
 
 def parse_continuation(
@@ -162,15 +167,6 @@ def parse_dashboard_request(text: str, context: ParseContext) -> Sequence[Comman
     cleaned_text = clean_text(text, context)
     terms += resolve_pronoun(cleaned_text, read_terms(cleaned_text, context), context)
     return apply_rules([progress.build_dashboard_request], terms, context)
-
-
-def parse_text_search(text: str, context: ParseContext) -> Sequence[Command]:
-    periods, text = extract_periods(text, context.today)
-    match = next(filter(None, (pattern.search(text) for pattern in SEARCH_TEXTS)), None)
-    if match is None:
-        return []
-    terms = [*periods, Term("search_text", match[1].strip(" '"))]
-    return apply_rules([history.build_entry_search], terms, context)
 
 
 def apply_rules(

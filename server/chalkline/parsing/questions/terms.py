@@ -40,9 +40,18 @@ def read_terms(text: str, context: ParseContext) -> list[Term]:
     phrases, text = extract_phrases(LONG_PHRASE, text)
     exercises, text = extract_exercises(text, context)
     words = read_words(text.split(), context)
-    return remove_adverbs(
-        [*plans, *numeric_terms, *periods, *quantities, *phrases, *exercises, *words]
-    )
+    terms = [*plans, *numeric_terms, *periods, *quantities, *phrases, *exercises, *words]
+    if is_ambiguous(terms):
+        terms.append(Term("unsupported"))
+    return remove_adverbs(terms)
+
+
+def is_ambiguous(terms: list[Term]) -> bool:
+    """Return true for a double negative, and for a period that is compared with itself."""
+    kinds = {term.kind for term in terms}
+    periods = [term.value for term in terms if term.kind == "period"]
+    has_repeated_period = len(periods) > len(set(periods))
+    return {"negation", "missed"} <= kinds or ("compare" in kinds and has_repeated_period)
 
 
 def remove_adverbs(terms: list[Term]) -> list[Term]:

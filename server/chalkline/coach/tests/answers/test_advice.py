@@ -90,6 +90,16 @@ def test_expenditure_follows_the_plan(api_client, user, plan, expected):
     assert expected in get_answer(api_client, "What's my TDEE?")
 
 
+def test_deficit_compares_the_intake_of_its_period_with_expenditure(api_client, user):
+    set_profile(user, plan="basic")
+    meals = [build_meal(1100 if age == 1 else 2500, days_ago=age) for age in range(1, 15)]
+    create_entries(user, *meals, build_weight(80, days_ago=22), build_weight(80, days_ago=1))
+
+    answer = get_answer(api_client, "Was I in a deficit yesterday?")
+
+    assert "deficit of about 1,300 kcal" in answer
+
+
 def test_food_suggestion_prefers_what_the_user_eats(api_client, history):
     assert "Salmon" in get_answer(api_client, "What should I eat to hit my protein?")
 

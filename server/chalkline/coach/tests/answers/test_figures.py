@@ -4,7 +4,7 @@ import pytest
 
 from chalkline.accounts.tests.builders import set_profile
 from chalkline.coach.tests.answers.helpers import get_answer, get_reply
-from chalkline.logbook.tests.builders import build_sleep, build_workout, create_entries
+from chalkline.logbook.tests.builders import build_set, build_sleep, build_workout, create_entries
 
 pytestmark = pytest.mark.usefixtures("fixed_clock")
 
@@ -26,6 +26,8 @@ EXPECTED_TEXTS = {
     "When will I reach my goal weight?": "around 7 February",
     "What do I weigh in pounds?": "176.4 lb",
     "What's my bench PR?": "110 kg for 2",
+    "What was my previous bench PR?": "was 90 kg for 10, on Tuesday 29 December",
+    "Protein per pound yesterday?": "0.95 g per lb",
     "What's my bench 1RM?": "120 kg, from 90 kg for 10",
     "What's my 5 rep max on bench?": "90 kg for 10",
     "When did I last bench?": "Tuesday 5 January, 3 days ago: 110 kg × 2, 2, 2",
@@ -59,6 +61,21 @@ def test_answer_gives_its_figure_with_evidence(api_client, history, question, ex
 
     assert expected in reply["text"].replace("**", "")
     assert reply["cards"]
+
+
+def test_average_rpe_leaves_out_unrated_sets(api_client, user):
+    sets = [build_set("squat", rpe=rpe) for rpe in (7, 8, None)]
+    create_entries(user, build_workout(sets=sets))
+
+    answer = get_answer(api_client, "What's my average RPE on squats?")
+
+    assert "RPE 7.5 on squat in the last 30 days, over 2 rated sets" in answer
+
+
+def test_review_counts_each_exercise_with_a_record_once(api_client, user):
+    create_entries(user, *(build_workout(load=100 - age, days_ago=age) for age in range(3)))
+
+    assert "set a record on 1 exercise." in get_answer(api_client, "How was my week?")
 
 
 def test_every_follow_up_is_understood(api_client, user, history):

@@ -30,7 +30,8 @@ def build_target_query(question: Question) -> list[Command]:
     [key, *other_keys] = take_metric_keys(question) or ["weight"]
     if other_keys or not key.startswith(("weight", "top_load", "e1rm")):
         return []
-    question.take("goal", "duration", "week", "days", "change", "period")
+    question.take("goal", "duration", "week", "days", "change")
+    question.take_if(question.has("future"), "period")
     is_relative = question.take("loss", "gain") and not (
         question.has("met", "absolute") or target.comparator
     )

@@ -5,6 +5,7 @@ from chalkline.parsing.commands.questions import (
     DescribePlans,
     ExplainPlateau,
     FindPatterns,
+    QueryDeficit,
     QueryExpenditure,
     QueryMetric,
     SuggestAlternatives,
@@ -13,10 +14,13 @@ from chalkline.parsing.commands.questions import (
 )
 from chalkline.parsing.questions.qualifiers import (
     take_current_period,
+    take_period,
 )
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
-from chalkline.parsing.questions.subjects import NUTRIENT_KEYS, take_metric_keys
+from chalkline.parsing.questions.subjects import take_metric_keys
+
+FOOD_KINDS = ("eat", "meal", "meal_time", "snack")
 
 
 def build_expenditure_query(question: Question) -> list[Command]:
@@ -26,6 +30,14 @@ def build_expenditure_query(question: Question) -> list[Command]:
     return [QueryExpenditure()]
 
 
+def build_deficit_query(question: Question) -> list[Command]:
+    if not question.take("deficit") or question.take_values("metric") not in ([], ["kcal"]):
+        return []
+    question.take("per_day", "average", "eat", "expenditure")
+    period = take_period(question)
+    return [QueryDeficit(period=period) if period else QueryExpenditure()]
+
+
 def build_plateau_queries(question: Question) -> list[Command]:
     is_not_changing = question.take("negation") and question.has("change", "loss", "gain")
     if not (question.take("plateau") or is_not_changing or question.has("why")):
@@ -33,8 +45,10 @@ def build_plateau_queries(question: Question) -> list[Command]:
     question.take("why", "change", "lift", "exercises", "strength", "duration", "e1rm", "workout")
     question.take("should", "new", "week", "month", "how_to", "add", "comparative")
     exercises = question.take_values("exercise")
-    # However a stall is described, the analysis is the same.
-    question.take_if(bool(exercises) and question.has("plateau"), "unknown", "quantity", "period")
+    # However a current stall is described, the analysis is the same.
+    is_current = all(item.end >= question.context.today for item in question.get_values("period"))
+    if exercises and is_current and question.has("plateau"):
+        question.take("unknown", "quantity", "period")
     if question.take("weight", "body_weight", "loss", "gain") and not exercises:
         return [
             QueryMetric(metric_key="weight", operation="rate"),
@@ -65,7 +79,7 @@ def build_pattern_query(question: Question) -> list[Command]:
 
 def build_food_suggestion(question: Question) -> list[Command]:
     nutrients = question.take_values("metric")
-    is_about_food = question.take("eat", "meal", "meal_time", "snack") or "protein_g" in nutrients
+    is_about_food = question.take(*FOOD_KINDS) or "protein_g" in nutrients
     asks_advice = question.take("should", "how_to") and not question.has("how_much", "how_many")
     # "How much chicken do I need to hit my protein?"
     asks_advice |= question.take_if(
@@ -73,9 +87,11 @@ def build_food_suggestion(question: Question) -> list[Command]:
     )
     if not (asks_advice and is_about_food):
         return []
-    question.take("goal", "remaining", "next", "comparative", "change", "quantity", "quality")
+    # "Should my protein goal be 180?" is about the goal itself.
+    question.take_if(question.has("met", "remaining", *FOOD_KINDS), "goal")
+    question.take("remaining", "next", "comparative", "change", "quantity", "quality")
     take_current_period(question)
-    return [SuggestFood()] if set(nutrients) <= set(NUTRIENT_KEYS) else []
+    return [SuggestFood()] if set(nutrients) <= {"kcal", "protein_g"} else []
 
 
 def build_alternative_query(question: Question) -> list[Command]:

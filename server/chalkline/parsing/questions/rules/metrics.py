@@ -1,7 +1,13 @@
 """The general rule: any metric, with an operation, periods, kinds of day and a threshold."""
 
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
-from chalkline.parsing.commands.questions import Grouping, Period, QueryMetric, QueryNutrition
+from chalkline.parsing.commands.questions import (
+    Grouping,
+    Period,
+    QueryMetric,
+    QueryNutrition,
+    QueryRelativeProtein,
+)
 from chalkline.parsing.questions.qualifiers import take_period, take_periods
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import complete_comparison
@@ -10,6 +16,12 @@ from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS,
 from chalkline.parsing.temporal.calendar import ONE_DAY
 
 LEVEL_NAMES = ("weight", "e1rm", "top_load", "max_reps")
+# The parts of a day for which a metric's daily value is the answer. Other metrics accept any.
+DAY_PARTS_BY_KEY: dict[str, set[str]] = {
+    **{key: set() for key in (*NUTRIENT_KEYS, "custom:steps")},
+    "weight": {"morning"},
+    "sleep_hours": {"night", "morning"},
+}
 GROUPINGS_BY_KIND = {
     "weekday": "weekday",
     **dict.fromkeys(("per_week", "week"), "week"),
@@ -19,45 +31,39 @@ GROUPINGS_BY_KIND = {
 
 def build_nutrition_query(question: Question) -> list[QueryNutrition]:
     keys = set(question.take_values("metric"))
-    is_relative = question.take_if(keys == {"protein_g"}, "relative_to_weight")
     is_share = question.take_if(not question.has("met"), "percentage")
-    if not (keys and keys <= set(NUTRIENT_KEYS) and (len(keys) > 2 or is_relative or is_share)):
+    if not (keys and keys <= set(NUTRIENT_KEYS) and (len(keys) > 2 or is_share)):
         return []
     question.take("eat", "review", "summary")
-    question.take_if(is_relative, "body_weight", "weight")
-    is_usual = (
-        question.take("average", "per_day") or question.has("status") or is_relative or is_share
-    )
-    day_count = DAYS_PER_WEEK if is_usual else 1
-    default_period = Period(start=DateRange.from_end(question.context.today, day_count).start)
-    return [QueryNutrition(period=take_period(question) or default_period)]
+    is_usual = question.take("average", "per_day") or question.has("status") or is_share
+    return [
+        QueryNutrition(period=take_period_or_recent(question, DAYS_PER_WEEK if is_usual else 1))
+    ]
+
+
+def build_relative_protein_query(question: Question) -> list[QueryRelativeProtein]:
+    if question.take_values("metric") != ["protein_g"] or not question.has("relative_to_weight"):
+        return []
+    question.take("eat", "average", "per_day", "body_weight", "weight")
+    question.take_if(question.has("met"), "goal")
+    period = take_period_or_recent(question, DAYS_PER_WEEK)
+    return [
+        QueryRelativeProtein(period=period, unit=question.take_value("relative_to_weight") or None)
+    ]
+
+
+def take_period_or_recent(question: Question, day_count: int) -> Period:
+    recent_range = DateRange.from_end(question.context.today, day_count)
+    return take_period(question) or Period(start=recent_range.start)
 
 
 def build_metric_queries(question: Question) -> list[QueryMetric]:
     keys = take_metric_keys(question)
-    compares_subjects = (
-        len(keys) == 2
-        and not question.has("cardio", "habits")
-        and len(question.get_values("period")) < 2
-    )
-    if compares_subjects and question.take("compare", "comparative"):
-        return [build_query(question, key) for key in keys if not question.has("quantity")]
-    is_list = question.has("conjunction") or set(keys) <= set(NUTRIENT_KEYS)
-    is_one_subject = question.has("cardio", "strength", "habits") and not question.has("metric")
-    # "Calories on days over 10,000 steps" names two metrics, but asks about one.
-    if len(keys) > 1 and (question.has("quantity") or not (is_list or is_one_subject)):
-        return []
-    # "The first Monday of December" has two periods, but is no comparison.
-    is_joined = question.has("conjunction", "compare", "comparative", "change")
-    if len(question.get_values("period")) > 1 and not is_joined:
-        return []
-    # In "sleep last night and weight today", each period belongs to one of the subjects.
-    is_compared = question.has("compare", "comparative")
-    if len(question.get_values("period")) > 1 and len(keys) > 1 and not is_compared:
-        return []
-    # Only a level is lost or gained: "how much fat have I lost?" is not about the fat in food.
-    is_about_level = question.has("loss", "gain") and not question.has("change")
-    if is_about_level and not all(is_level_metric(question, key) for key in keys):
+    has_two_subjects = len(keys) == 2 and not question.has("cardio", "habits")
+    has_one_period = len(question.get_values("period")) < 2
+    if has_two_subjects and has_one_period and question.take("compare", "comparative"):
+        return [] if question.has("quantity") else [build_query(question, key) for key in keys]
+    if not (is_subject_list(question, keys) and has_shared_periods(question, keys)):
         return []
     queries = [
         complete_comparison(
@@ -68,10 +74,29 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
     return queries if all(is_meaningful(question, query) for query in queries) else []
 
 
+def is_subject_list(question: Question, keys: list[str]) -> bool:
+    """False for "calories on days over 10,000 steps", in which one metric filters the other."""
+    if len(keys) < 2:
+        return True
+    is_joined = question.has("conjunction") or set(keys) <= set(NUTRIENT_KEYS)
+    is_one_group = question.has("cardio", "strength", "habits") and not question.has("metric")
+    return (is_joined or is_one_group) and not question.has("quantity")
+
+
+def has_shared_periods(question: Question, keys: list[str]) -> bool:
+    """False for "the first Monday of December", whose two periods are not a comparison."""
+    if len(question.get_values("period")) < 2 or question.has("compare", "comparative"):
+        return True
+    return len(keys) == 1 and question.has("conjunction", "change")
+
+
 def is_meaningful(question: Question, query: QueryMetric) -> bool:
     """An operation that does not suit its metric is a sign that one of the two was misread."""
     if is_level_metric(question, query.metric_key):
         return query.operation != "total"
+    # Only a level is lost or gained: "how much fat have I lost?" is not about the fat in food.
+    if question.has("loss", "gain") and not question.has("change"):
+        return False
     is_ordered = query.operation in ("first", "latest") and not query.threshold
     return not (is_ordered and query.periods) or question.has("day", "when")
 
@@ -115,8 +140,9 @@ def take_grouping(question: Question, key: str, periods: list[Period]) -> Groupi
 
 
 def shift_nights(question: Question, key: str, periods: list[Period]) -> list[Period]:
-    """Sleep belongs to the wake date, so "last night" is today's. Food has no parts of a day."""
-    day_parts = [] if key in NUTRIENT_KEYS else question.take_values("day_part")
+    """Sleep belongs to the wake date, so "last night" is today's."""
+    day_parts = set(question.get_values("day_part"))
+    question.take_if(day_parts <= DAY_PARTS_BY_KEY.get(key, day_parts), "day_part")
     if key != "sleep_hours" or "night" not in day_parts:
         return periods
     return [

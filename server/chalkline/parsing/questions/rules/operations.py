@@ -79,8 +79,7 @@ def take_operation(
     if threshold:
         question.take("count", "frequency", "percentage", "consistency", "total", "average")
         return question.take_first(ORDER_OPERATIONS) or get_threshold_operation(question, key)
-    counts_days = question.has(*COUNTED_KINDS, "day", "when", "longest", "latest")
-    if question.take("missed", "rest") or (counts_days and question.take("negation")):
+    if take_absence(question):
         question.take("count", "frequency", "latest", "total", "longest")
         return "count_missed_days"
     # "How many kg a week?" names only the unit.
@@ -94,6 +93,14 @@ def take_operation(
         question.take_if(key.startswith("e1rm"), "highest")
         return "change"
     return take_statistic(question, key, per)
+
+
+def take_absence(question: Question) -> bool:
+    """Take the terms that ask for days without an entry. "What did I skip?" asks for a name."""
+    if question.has("what") and not question.has("day", "days", "rest", "longest"):
+        return False
+    counts_days = question.has(*COUNTED_KINDS, "day", "when", "longest", "latest")
+    return question.take("missed", "rest") or question.take_if(counts_days, "negation")
 
 
 def get_threshold_operation(question: Question, key: str) -> Operation:

@@ -27,9 +27,6 @@ def build_record_list(question: Question) -> list[ListRecords]:
     is_named = question.take("record", "records") or (not exercise and question.take("e1rm"))
     if not is_named or (exercise and not is_about_events):
         return []
-    # "My previous PR" is the one before the latest.
-    if "previous" in question.get_values("latest"):
-        return []
     question.take("new", "latest", "count", "lift", "exercises", "highest", "best", "workout")
     period = take_period(question) or Period()
     is_standing = not is_about_events and period == Period()
@@ -46,6 +43,9 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
     is_best = question.take(*BEST_KINDS) or load or reps or is_bare or is_top_set
     if not exercises or not is_best or any(map(is_timed, exercises)):
         return []
+    # "How many sets of 5?" asks for a count.
+    if reps and question.has("how_many") and not question.has("unit"):
+        return []
     if load and load.comparator not in (None, "at_least"):
         return []
     if load and not load.unit and get_load_type(exercises[0]) != "external":
@@ -55,6 +55,7 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
         question.take("compare", "comparative")
     fields = {
         "measure": take_measure(question),
+        "is_previous": question.take("previous"),
         "min_reps": reps,
         "min_load": load and load.value,
         "unit": take_weight_unit(question, load.unit if load else ""),

@@ -4,6 +4,7 @@ from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE
 from chalkline.parsing.commands.questions import (
     Period,
     QueryPace,
+    QueryRpe,
     RankTraining,
     SearchWorkouts,
 )
@@ -21,6 +22,7 @@ PACE_OPERATIONS = {
     "average": "average",
     "latest": "latest",
 }
+SESSION_ORDERS = {**ORDER_OPERATIONS, "previous": "latest"}
 RANKING_MEASURES = {
     "frequent": "sessions",
     **dict.fromkeys(("change", "gain"), "progress"),
@@ -61,6 +63,17 @@ def build_pace_query(question: Question) -> list[QueryPace]:
     ]
 
 
+def build_rpe_queries(question: Question) -> list[QueryRpe]:
+    if not question.take("rpe") or question.has("when", "how_many", "which_day", "trend"):
+        return []
+    exercises, period = question.take_values("exercise"), take_period(question)
+    # "What is RPE?" asks for a definition.
+    if not (question.take("average", "workout", "lift") or exercises or period):
+        return []
+    question.take("sets")
+    return [QueryRpe(exercise=name, period=period) for name in exercises or [None]]
+
+
 def build_ranking(question: Question) -> list[RankTraining]:
     if question.take("muscles"):
         question.take("sets", "review")
@@ -87,10 +100,11 @@ def is_exercise_ranking(question: Question) -> bool:
 
 def build_workout_searches(question: Question) -> list[SearchWorkouts]:
     exercises, muscle = question.take_values("exercise"), question.take_value("muscle")
-    period, order = take_period(question), question.take_first(ORDER_OPERATIONS)
+    period, order = take_period(question), question.take_first(SESSION_ORDERS)
     # "What did I do on Tuesday?" names no subject.
-    is_open = question.has("what") and period and not question.has("log", "status")
-    if not (question.take("workout", "lift", "exercises") or exercises or muscle or is_open):
+    is_open = question.has("what") and period and not question.has("log", "status", "day")
+    has_subject = bool(question.take("workout", "lift", "exercises") or exercises or muscle)
+    if not (has_subject or is_open):
         return []
     asks_for_sets = (
         question.has("what") and question.has("sets", "reps") and not question.has("total")
@@ -99,7 +113,8 @@ def build_workout_searches(question: Question) -> list[SearchWorkouts]:
         take_session_details(question, exercises)
     elif not is_listing(question, exercises, period):
         return []
-    question.take("day_part", "weight")
+    question.take("day_part")
+    question.take_if(has_subject, "weight")
     fields = {
         "muscle": muscle,
         "is_lifting": question.has("lift") and not exercises,
