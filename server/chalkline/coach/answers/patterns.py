@@ -56,16 +56,12 @@ def handle_find_patterns(command: FindPatterns, context: CommandContext) -> Repl
         and (not result.outcome.is_level or result.outcome.key in command.metric_keys)
     ][:MAX_PATTERN_COUNT]
     if shown:
-        opening, closing = (
-            f"Here’s what stands out {period}.",
-            "Going together doesn’t show that one causes the other.",
-        )
+        opening = f"Here’s what stands out {period}."
+        closing = "Going together doesn’t show that one causes the other."
     else:
         shown = results if len(command.metric_keys) == 2 else []
-        opening, closing = (
-            f"I found no clear pattern {period}.",
-            "Differences this small can be chance.",
-        )
+        opening = f"I found no clear pattern {period}."
+        closing = "Differences this small can be chance."
     history = DateRange(date_range.start + timedelta(days=1), context.today)
     return Reply(
         [opening, *map(describe_pattern, shown), closing],
@@ -76,12 +72,10 @@ def handle_find_patterns(command: FindPatterns, context: CommandContext) -> Repl
 
 def list_pairs(keys: list[str], context: CommandContext) -> list[tuple[str, str]]:
     if len(keys) == 2:
-        # Sleep precedes the rest of its day, so it is the factor whichever is named first.
-        return [
-            (keys[1], keys[0])
-            if keys[1] == "sleep_hours" and keys[0] in OUTCOME_KEYS
-            else (keys[0], keys[1])
-        ]
+        first, second = keys
+        # In "is my mood related to my sleep?", sleep can be the factor although it is named last.
+        is_reversible = second == "sleep_hours" and not first.startswith((*FACTOR_KEYS, "habit:"))
+        return [(second, first), (first, second)] if is_reversible else [(first, second)]
     own_keys = list_own_metric_keys(context.user)[:MAX_OWN_METRIC_COUNT]
     factors = [*FACTOR_KEYS, *(key for key in own_keys if key.startswith("habit:"))]
     outcomes = dict.fromkeys(

@@ -32,7 +32,7 @@ from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.records import get_load_kg
 from chalkline.logbook.selectors import build_date_filter, filter_working_sets
-from chalkline.parsing.commands.questions import SearchWorkouts
+from chalkline.parsing.commands.questions import Period, SearchWorkouts
 from chalkline.parsing.exercises.names import get_load_type
 
 MAX_DESCRIBED_DAY_COUNT = 5
@@ -58,7 +58,7 @@ def handle_search_workouts(command: SearchWorkouts, context: CommandContext) -> 
         context.user, sets.filter(local_date__in=described_days), MAX_ENTRY_COUNT
     )
     if command.day_count == 1 or date_range.day_count == 1:
-        sentences = describe_session(command, subject, entries[::-1], context)
+        sentences = describe_session(command, subject, period, entries[::-1], context)
     else:
         count = emphasize_text(format_count(len(days), "day"))
         sentences = [] if command.day_count else [f"You logged {subject} on {count} {period}."]
@@ -82,17 +82,21 @@ def filter_sets(
 
 
 def describe_session(
-    command: SearchWorkouts, subject: str, entries: Sequence[EntryData], context: CommandContext
+    command: SearchWorkouts,
+    subject: str,
+    period: str,
+    entries: Sequence[EntryData],
+    context: CommandContext,
 ) -> list[str]:
     day, today = entries[0].local_date, context.today
     when, summary = format_full_day(day, today), describe_entries(entries, context)
     opening = f"{capitalize_first(when)} you did {summary}."
-    if command.day_count:
+    if command.day_count and not command.period.is_one_day:
         order = "first" if command.order == "first" else "last"
         when = emphasize_text(when) + describe_age(day, today)
-        opening = (
-            f"Your {order} {subject} session was {when}: {summary.removeprefix(f'{subject}, ')}."
-        )
+        scope = "" if command.period == Period() else f" {period}"
+        summary = summary.removeprefix(f"{subject}, ")
+        opening = f"Your {order} {subject} session{scope} was {when}: {summary}."
     return [opening, *describe_totals(entries, context)]
 
 

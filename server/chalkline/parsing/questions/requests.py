@@ -71,6 +71,7 @@ QUESTION_RULES: tuple[Rule, ...] = (
 )
 
 DEADLINE_CUE = re.compile(r"\b(?:by|in|within|before)\b")
+TRAILING_DEADLINE = re.compile(r" (?:by|before) [a-z ]+$")
 TITLE = re.compile(
     r' (?:called|named|titled) "?(?P<title>.+?)"?(?= (?:with|for|showing|of|that) |[.?!]*$)'
 )
@@ -148,6 +149,11 @@ def parse_goal_request(text: str, context: ParseContext) -> Sequence[Command]:
     cleaned_text = clean_text(text, context)
     if not cues.is_goal_request(cleaned_text):
         return []
+    # A goal stores no deadline, so one without a date, such as "by summer", can be dropped.
+    if (deadline := TRAILING_DEADLINE.search(cleaned_text)) and not has_period(
+        deadline[0], context
+    ):
+        cleaned_text = cleaned_text[: deadline.start()]
     terms = [
         Term("deadline", count_days_until(term.value, context.today))
         if term.kind == "period" and DEADLINE_CUE.search(cleaned_text)
@@ -155,6 +161,10 @@ def parse_goal_request(text: str, context: ParseContext) -> Sequence[Command]:
         for term in read_terms(cleaned_text, context)
     ]
     return apply_rules([progress.build_goal_request], terms, context)
+
+
+def has_period(cleaned_text: str, context: ParseContext) -> bool:
+    return Question(read_terms(cleaned_text, context), context).has("period", "next")
 
 
 def parse_dashboard_request(text: str, context: ParseContext) -> Sequence[Command]:

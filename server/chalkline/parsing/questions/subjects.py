@@ -72,20 +72,23 @@ def take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
     is_lifted = question.has("exercise", "lift") or "volume" in other_keys
     is_load = is_lifted and not question.has("conjunction")
     is_named = question.take("body_weight") or (not is_load and question.take("weight"))
-    is_implied = not other_keys and (
-        question.has("loss", "gain", "heaviest", "lightest")
-        or any(item.unit in ("kg", "lb", "st") for item in question.get_values("quantity"))
-        or (
-            question.has("change", "remaining", "goal", "per_week")
-            and {"kg", "lb"} & set(question.get_values("unit"))
-        )
-    )
-    return ["weight"] if is_named or is_implied else []
+    return ["weight"] if is_named or (not other_keys and implies_body_weight(question)) else []
+
+
+def implies_body_weight(question: Question) -> bool:
+    if question.has("loss", "gain", "heaviest", "lightest"):
+        return True
+    if any(item.unit in ("kg", "lb", "st") for item in question.get_values("quantity")):
+        return True
+    has_weight_unit = bool({"kg", "lb"} & set(question.get_values("unit")))
+    return has_weight_unit and question.has("change", "remaining", "goal", "per_week")
 
 
 def take_intake_keys(question: Question, other_keys: list[str]) -> list[str]:
     """Read "eat" as calories, unless it is the verb of a nutrient or of the user's own metric."""
-    has_object = any(key in NUTRIENT_KEYS or key.startswith("custom:") for key in other_keys)
+    has_own_metric = any(key.startswith("custom:") for key in other_keys)
+    has_object = has_own_metric or any(key in NUTRIENT_KEYS for key in other_keys)
+    question.take_if(has_own_metric, "drink")
     counts_food_days = question.take_if(question.has("streak", "negation"), "meal")
     return ["kcal"] if (question.take("eat") or counts_food_days) and not has_object else []
 
@@ -113,19 +116,25 @@ def take_general_training_keys(question: Question) -> list[str]:
         return [f"cardio_{measure}"] if measure else ["cardio_time", "cardio_distance"]
     if measure := question.take_first(TRAINING_MEASURES):
         return [measure]
-    is_amount = question.has("how_much", "total", "unit") and not question.has("count", "days")
-    is_total_load = question.has("total") and question.has("weight")
-    is_total_load &= not question.has("change", "loss", "gain")
-    if is_total_load or (question.has("lift") and is_amount and not question.has("workout")):
+    if implies_volume(question):
         question.take("weight")
-        return ["volume"]
-    is_one_session = not question.has("week", "month", "weekday", "day", "per_week", "streak")
-    if question.has("workout") and question.has("size") and is_one_session:
         return ["volume"]
     if question.has("lift", "strength"):
         return ["lifting_days"]
     is_verb = question.has("count", "days", "frequency") and question.take("exercises")
     return ["training_days"] if is_verb or question.has("workout") else []
+
+
+def implies_volume(question: Question) -> bool:
+    """Return true for "total weight", "biggest workout" and "how much did I lift?"."""
+    is_change = question.has("change", "loss", "gain")
+    if question.has("total") and question.has("weight") and not is_change:
+        return True
+    if question.has("workout"):
+        is_grouped = question.has("week", "month", "weekday", "day", "per_week", "streak")
+        return question.has("size") and not is_grouped
+    is_amount = question.has("how_much", "total", "unit") and not question.has("count", "days")
+    return question.has("lift") and is_amount
 
 
 def take_exercise_key(question: Question, exercise: str) -> str:

@@ -17,7 +17,7 @@ from chalkline.core.date_range import DAYS_PER_WEEK, get_week_start
 from chalkline.parsing.commands.questions import QueryMetric
 
 COUNT_OPERATIONS = ("count_days", "count_missed_days")
-MAX_LISTED_DAY_COUNT = 4
+MAX_LISTED_DAY_COUNT = 5
 
 
 def count_matches(sample: Sample, query: QueryMetric) -> Finding:
@@ -48,9 +48,8 @@ def count_matches(sample: Sample, query: QueryMetric) -> Finding:
 def list_judged_weeks(sample: Sample) -> list[date]:
     """Return the starts of the whole weeks, if any. Part of a week would fall short of a target."""
     day_counts = Counter(map(get_week_start, sample.date_range))
-    return [week for week, count in day_counts.items() if count == DAYS_PER_WEEK] or list(
-        day_counts
-    )
+    whole_weeks = [week for week, count in day_counts.items() if count == DAYS_PER_WEEK]
+    return whole_weeks or list(day_counts)
 
 
 def judge_single_value(sample: Sample, condition: Condition) -> str:

@@ -3,6 +3,7 @@ import pytest
 from chalkline.accounts.tests.builders import set_profile
 from chalkline.coach.tests.answers.helpers import get_answer, get_reply
 from chalkline.logbook.tests.builders import (
+    build_custom,
     build_meal,
     build_sleep,
     build_weight,
@@ -69,6 +70,15 @@ def test_pattern_states_its_sample_and_claims_no_cause(api_client, user):
 
     assert "On the 10 days with sleep of 8 h or more, your calories averaged 2,200 kcal" in answer
     assert "doesn’t show that one causes the other" in answer
+
+
+def test_sleep_is_tested_as_the_factor_when_it_is_named_last(api_client, user):
+    hours_by_age = {age: 8 if age % 4 < 2 else 5 for age in range(1, 21)}
+    for age, hours in hours_by_age.items():
+        mood = build_custom("mood", hours + 1, days_ago=age)
+        create_entries(user, build_sleep(hours, days_ago=age), mood)
+
+    assert "your mood averaged 9" in get_answer(api_client, "Is my mood related to my sleep?")
 
 
 @pytest.mark.parametrize(("plan", "expected"), [("free", "can’t tell"), ("basic", "2,200 kcal")])

@@ -59,8 +59,9 @@ def build_budget_query(question: Question) -> list[Command]:
 
 
 def build_goal_queries(question: Question) -> list[Command]:
-    asks_amount = question.has("metric") and question.has("how_much", "how_many")
-    is_asking_target = asks_amount and question.take("should")
+    asks_amount = question.has("metric") and question.has("how_much", "how_many", "goal")
+    asks_for_food = question.has("what") and question.has("eat")
+    is_asking_target = question.take_if(asks_amount and not asks_for_food, "should")
     is_implied = (
         question.has("met") and question.has("metric") and not question.has("how_much", "how_many")
     )
@@ -75,7 +76,8 @@ def build_goal_queries(question: Question) -> list[Command]:
     is_daily = any(key in (*NUTRIENT_KEYS, "sleep_hours") or "custom:" in key for key in keys)
     take_current_period(question, "day" if is_daily else "week")
     question.take("per_day", "per_week", "loss", "gain", "change")
-    question.take("comparator", "compare", "review", "percentage")
+    question.take("comparator", "review", "percentage")
+    question.take_if(question.has("goal"), "compare")
     question.take_if(question.get_values("unit") == [question.context.units], "unit")
     is_today_only = any(item.start == item.end for item in question.get_values("period")) or (
         not question.has("goal", "period")

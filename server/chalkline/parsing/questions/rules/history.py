@@ -20,6 +20,7 @@ MEAL_SELECTIONS = {kind: kind for kind in ("frequent", "latest", "first", "highe
 def build_meal_searches(question: Question) -> list[SearchMeals]:
     nutrients = question.take_values("metric")
     foods = take_foods(question)
+    question.take_if(bool(foods), "drink")
     meal_time = question.take_value("meal_time")
     meal_time = meal_time or MEAL_TIMES_BY_DAY_PART.get(question.take_value("day_part"))
     is_about_meals = question.take("meal") or foods or question.has("meal_time", "food_source")

@@ -71,7 +71,11 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
         )
         for key in keys
     ]
-    return queries if all(is_meaningful(question, query) for query in queries) else []
+    is_sound = all(
+        is_meaningful(question, query) and answers_question_word(question, query)
+        for query in queries
+    )
+    return queries if is_sound else []
 
 
 def is_subject_list(question: Question, keys: list[str]) -> bool:
@@ -90,10 +94,22 @@ def has_shared_periods(question: Question, keys: list[str]) -> bool:
     return len(keys) == 1 and question.has("conjunction", "change")
 
 
+def answers_question_word(question: Question, query: QueryMetric) -> bool:
+    """A change does not answer "when?", and a count of days does not answer "how much over?"."""
+    if query.operation == "change":
+        return not question.has("when")
+    if query.operation == "count_days" and query.threshold and question.has("how_much"):
+        return any(period.is_one_day for period in query.periods)
+    return True
+
+
 def is_meaningful(question: Question, query: QueryMetric) -> bool:
     """An operation that does not suit its metric is a sign that one of the two was misread."""
     if is_level_metric(question, query.metric_key):
         return query.operation != "total"
+    is_daily_extreme = query.operation in ("highest", "lowest") and query.per == "day"
+    if is_daily_extreme and query.metric_key.startswith(DAY_COUNT_NAMES):
+        return False
     # Only a level is lost or gained: "how much fat have I lost?" is not about the fat in food.
     if question.has("loss", "gain") and not question.has("change"):
         return False

@@ -26,7 +26,7 @@ NEGATIONS: dict[Comparator, Comparator] = {
 def take_threshold(question: Question, key: str) -> Threshold | None:
     threshold = take_quantity(question, key) or take_goal(question, key)
     is_short_of_goal = threshold and threshold.value is None and question.take("remaining")
-    if threshold and (question.take("missed", "negation") or is_short_of_goal):
+    if threshold and (question.take("missed", "failure", "negation") or is_short_of_goal):
         return threshold.model_copy(update={"comparator": NEGATIONS[threshold.comparator]})
     # "Is my average over 150?" is answered by the average.
     return None if question.has("average") and not question.has(*COUNTED_KINDS) else threshold
@@ -54,7 +54,7 @@ def can_be_threshold(question: Question) -> bool:
         return False
     is_qualified = any(item.unit or item.comparator for item in question.get_values("quantity"))
     return is_qualified or question.has(
-        "met", "how_many", "count", "frequency", "when", "streak", "period"
+        "met", "how_many", "count", "frequency", "when", "streak", "period", "all_time"
     )
 
 
@@ -74,7 +74,8 @@ def take_operation(
     question: Question, key: str, threshold: Threshold | None, per: Grouping
 ) -> Operation:
     if question.take("streak"):
-        question.take("longest", "best", "highest", "record", "duration", "count", "new")
+        question.take("longest", "best", "highest", "record", "duration", "count")
+        question.take_if(not question.has("when"), "new")
         return "streak"
     if threshold:
         question.take("count", "frequency", "percentage", "consistency", "total", "average")
@@ -96,8 +97,9 @@ def take_operation(
 
 
 def take_absence(question: Question) -> bool:
-    """Take the terms that ask for days without an entry. "What did I skip?" asks for a name."""
-    if question.has("what") and not question.has("day", "days", "rest", "longest"):
+    """Take the terms that ask for the days without an entry."""
+    asks_for_name = question.has("what") and not question.has("day", "days", "rest", "longest")
+    if asks_for_name or question.has("how_much", "sets", "reps"):
         return False
     counts_days = question.has(*COUNTED_KINDS, "day", "when", "longest", "latest")
     return question.take("missed", "rest") or question.take_if(counts_days, "negation")

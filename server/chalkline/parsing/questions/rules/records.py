@@ -51,8 +51,8 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
     if load and not load.unit and get_load_type(exercises[0]) != "external":
         reps, load = int(load.value), None
     question.take("weight", "lift")
-    if len(exercises) > 1:
-        question.take("compare", "comparative")
+    if len(exercises) > 1 and question.take("compare", "comparative"):
+        question.take("remaining")
     fields = {
         "measure": take_measure(question),
         "is_previous": question.take("previous"),
