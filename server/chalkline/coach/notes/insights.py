@@ -28,7 +28,7 @@ from chalkline.parsing.exercises.names import get_load_type
 MAX_STREAK = timedelta(days=1000)
 MIN_NIGHTS_FOR_AVERAGE = 3
 # After several entries, a sentence with one of these prefixes has to name its entry.
-SUBJECTLESS_PREFIXES = ("That’s", "Last time", "No change")
+SUBJECTLESS_PREFIXES = ("That’s", "No change")
 SET_FIELDS = ("exercise", "reps", "load", "load_unit", "duration_sec", "distance_m")
 
 
@@ -88,7 +88,7 @@ def describe_last_session(entry: EntryData, context: CommandContext) -> str | No
         else item
         for item in sets
     ]
-    return f"Last time it was {describe_sets(converted_sets, context.units)}."
+    return f"Your last {sets[0].exercise} was {describe_sets(converted_sets, context.units)}."
 
 
 def describe_weekly_distance(entry: EntryData, context: CommandContext) -> str | None:

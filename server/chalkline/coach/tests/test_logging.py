@@ -43,8 +43,8 @@ def test_reply_describes_the_saved_rows(api_client, text, expected):
     ("text", "expected"),
     [
         ("bench 102.5x5", "That bench press is your best yet, up 2.9 kg on your estimated max."),
-        ("bench 90x5", "Last time it was 5 reps at 100 kg."),
-        ("bench 200lb x 5", "Last time it was 5 reps at 220.5 lb."),
+        ("bench 90x5", "Your last bench press was 5 reps at 100 kg."),
+        ("bench 200lb x 5", "Your last bench press was 5 reps at 220.5 lb."),
         ("weight 79.6", "That’s down 0.4 kg since yesterday."),
         ("slept 5 hours", "You’ve averaged 7 h over your last 3 nights."),
         ("stretched", "That’s 3 days in a row."),
