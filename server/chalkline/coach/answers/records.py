@@ -96,9 +96,9 @@ def describe_previous_record(
 def list_measures(command: QueryRecord) -> list[str]:
     """Return the measure that was asked for, and then those that complete the picture."""
     load_type = get_load_type(command.exercise)
-    if load_type == "assisted" or (command.min_load and not command.min_reps):
-        return ["max_reps"] if load_type == "assisted" else ["max_reps", "max_load"]
-    if load_type != "external":
+    if load_type == "assisted":
+        return ["max_reps"]
+    if load_type != "external" or (command.min_load and not command.min_reps):
         return ["max_reps", "max_load"]
     if command.min_reps or command.measure == "max_reps":
         return [command.measure]

@@ -59,15 +59,8 @@ def build_budget_query(question: Question) -> list[Command]:
 
 
 def build_goal_queries(question: Question) -> list[Command]:
-    asks_amount = question.has("metric") and question.has("how_much", "how_many", "goal")
-    asks_for_food = question.has("what") and question.has("eat")
-    is_asking_target = question.take_if(asks_amount and not asks_for_food, "should")
-    is_implied = (
-        question.has("met") and question.has("metric") and not question.has("how_much", "how_many")
-    )
-    if not (question.take("goal", "remaining") or is_asking_target or is_implied):
-        return []
-    if question.has("when") and not question.has("future"):
+    is_about_past = question.has("when") and not question.has("future")
+    if is_about_past or not take_goal_cue(question):
         return []
     keys = take_metric_keys(question)
     if question.take("future"):
@@ -83,6 +76,17 @@ def build_goal_queries(question: Question) -> list[Command]:
         not question.has("goal", "period")
     )
     return [QueryGoal(metric_key=key) for key in keys] or [QueryGoal(is_today_only=is_today_only)]
+
+
+def take_goal_cue(question: Question) -> bool:
+    """A goal is named, or implied by "did I hit my protein?" or "how much should I sleep?"."""
+    is_named = question.take("goal", "remaining")
+    if not question.has("metric"):
+        return is_named
+    if question.has("how_much", "how_many"):
+        return question.take("should") or is_named
+    question.take_if(question.has("goal") and not question.has("eat"), "should")
+    return is_named or question.has("met")
 
 
 def build_weight_projection(question: Question) -> list[Command]:

@@ -123,9 +123,10 @@ def build_query(question: Question, key: str) -> QueryMetric:
     threshold, per = take_threshold(question, key), take_grouping(question, key, periods)
     if threshold and threshold.value and per == "day" and key.startswith(DAY_COUNT_NAMES):
         # No day has 4 workouts, so "did I hit 4 workouts last week?" is answered by their count.
-        threshold, per = (
-            (None, per) if periods and not question.has("frequency") else (threshold, "week")
-        )
+        if periods and not question.has("frequency"):
+            threshold = None
+        else:
+            per = "week"
     question.take("per_day", "days", "review")
     return QueryMetric(
         metric_key=key,

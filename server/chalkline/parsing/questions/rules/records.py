@@ -66,10 +66,7 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
 
 def take_measure(question: Question) -> str:
     is_unbroken = question.has("highest", "how_many") and question.take("streak")
-    if (
-        question.take("reps")
-        or is_unbroken
-        or (question.has("how_many") and not question.has("unit"))
-    ):
+    is_counted = question.has("how_many") and not question.has("unit")
+    if question.take("reps") or is_unbroken or is_counted:
         return "max_load" if question.has("heaviest") else "max_reps"
     return "1rm_est" if question.has("e1rm") else "max_load"
