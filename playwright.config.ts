@@ -28,7 +28,7 @@ export default defineConfig({
   ],
   use: {
     baseURL: PREVIEW_URL,
-    viewport: { width: Number(process.env.VIEWPORT_WIDTH ?? 390), height: 844 },
+    viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
     locale: 'en-GB',

@@ -2,7 +2,8 @@ import { setHours, setMinutes } from 'date-fns';
 import { useState } from 'react';
 
 import { MonthCalendar } from './MonthCalendar';
-import { Button, Card, Field, Row, Sheet, Stepper } from '../../src/components';
+import { Button, Row, Sheet } from '../../src/components';
+import { StepperCard } from '../../src/features/training/StepperCard';
 import { DateTimeButton } from '../../src/services/DateTimeButton';
 import type { DateTimePickerProps } from '../../src/services/DateTimePicker';
 
@@ -25,15 +26,17 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
           <MonthCalendar {...props} onChange={selectDate} />
         ) : (
           <>
-            <Row>
-              <TimePart
+            <Row wrap>
+              <StepperCard
+                isInteger
                 label="Hour"
                 value={value.getHours()}
                 max={23}
                 step={1}
                 onChange={(hours) => onChange(setHours(value, hours))}
               />
-              <TimePart
+              <StepperCard
+                isInteger
                 label="Minute"
                 value={value.getMinutes()}
                 max={59}
@@ -46,15 +49,5 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
         )}
       </Sheet>
     </>
-  );
-}
-
-function TimePart(props: Parameters<typeof Stepper>[0]) {
-  return (
-    <Field fill label={props.label}>
-      <Card>
-        <Stepper {...props} isInteger />
-      </Card>
-    </Field>
   );
 }

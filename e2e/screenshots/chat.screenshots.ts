@@ -4,7 +4,7 @@ import { expect, pressButton, test } from '../support/fixtures';
 test('notes and answers', async ({ captureScreen, page, signIn }) => {
   await signIn({ history: 'demo' });
   await expect(page.getByText(/^of [\d,]+ kcal$/)).toBeVisible();
-  await expect(page.getByText(/^Logged both/)).toBeVisible();
+  await expect(page.getByText(/this morning, then/)).toBeVisible();
   await captureScreen('coach-history');
 
   await sendMessage(page, 'Bench 3×5 at 100, then 2 eggs, toast and a latte');

@@ -46,10 +46,10 @@ def seed_chat(user: User) -> None:
 
 
 def seed_latest_note(user: User) -> None:
-    """End the thread with one note that logged today's weight and latest meal."""
+    """End the thread with one note that logged today's weight and breakfast."""
     rows = Entry.objects.filter_live(user).filter(local_date=user.profile.get_local_date())
     entry_ids = [
-        rows.filter(kind=kind).latest("occurred_at").client_id for kind in ("weight", "meal")
+        rows.filter(kind=kind).earliest("occurred_at").client_id for kind in ("weight", "meal")
     ]
     entries = sorted(get_entries(user, entry_ids), key=lambda entry: entry_ids.index(entry.id))
     Message.objects.bulk_create(build_note_turn(user, entries))

@@ -7,7 +7,7 @@ import { getProgressAccessibilityProps, useAnimatedProgress } from './useAnimate
 import { useTheme } from '../../theme';
 
 const DEFAULT_SIZE = 104;
-const MAX_SIZE_SCALE = 1.25;
+const MAX_WINDOW_FRACTION = 1 / 3;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
@@ -28,8 +28,9 @@ export function ProgressRing({
   children,
 }: ProgressRingProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  const size = fixedSize ?? DEFAULT_SIZE * clamp(fontScale, 1, MAX_SIZE_SCALE);
+  const { fontScale, width } = useWindowDimensions();
+  const size =
+    fixedSize ?? clamp(DEFAULT_SIZE * fontScale, DEFAULT_SIZE, width * MAX_WINDOW_FRACTION);
   const circle = {
     cx: size / 2,
     cy: size / 2,

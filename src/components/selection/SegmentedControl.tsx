@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Text } from '../Text';
 import type { SelectionProps } from './option';
 
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   accessibilityLabel,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isNarrow && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -48,7 +50,8 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colors.surfaceInset },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  equalWidth: { flexBasis: 0 },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

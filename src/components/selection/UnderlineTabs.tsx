@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
+import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
 import { Text } from '../Text';
 import type { SelectionProps } from './option';
 
@@ -11,6 +12,7 @@ export function UnderlineTabs<Value extends string>({
   onChange,
 }: SelectionProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View role="tablist" style={styles.tabList}>
       {options.map((option) => {
@@ -21,7 +23,7 @@ export function UnderlineTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, !isNarrow && styles.equalWidth]}
           >
             <Text
               variant="tab"
@@ -46,7 +48,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: sizes.border,
     borderColor: colors.outline,
   },
-  tab: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  equalWidth: { flexBasis: 0 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   indicator: {
     position: 'absolute',
     left: 0,

@@ -25,6 +25,7 @@ export const foods = {
     deselect: 'Remove %{name}',
     itemCount: { one: '1 item', other: '%{count} items' },
     review: 'Review and log',
+    reviewShort: 'Review',
   },
   search: {
     title: 'Find a food',

@@ -4,12 +4,21 @@ import { splitByEmphasis } from './emphasis';
 import { ReplyActions } from './ReplyActions';
 import { TypingIndicator } from './TypingIndicator';
 import type { Message } from '../../../api';
-import { Banner, Column, RiseIn, Text, useErrorToast } from '../../../components';
+import {
+  Banner,
+  Column,
+  preventLineBreaks,
+  RiseIn,
+  Text,
+  useErrorToast,
+} from '../../../components';
 import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { NudgePermissionOffer } from '../../reminders';
 import { ReplyCard } from '../cards/ReplyCard';
 import { resendMessage } from '../state/chatThunks';
+
+const QUANTITY_PATTERN = /\d (kg|lb|g|kcal|h|min|km|mi)\b/g;
 
 interface CoachMessageProps {
   message: Message;
@@ -22,7 +31,7 @@ function Paragraph({ text }: { text: string }) {
   if (!text) return null;
   return (
     <Text selectable>
-      {splitByEmphasis(text).map((part, index) =>
+      {splitByEmphasis(text.replace(QUANTITY_PATTERN, preventLineBreaks)).map((part, index) =>
         index % 2 === 0 ? (
           part
         ) : (

@@ -34,6 +34,7 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
   const items = useAppSelector(selectThreadItems);
   const messages = useAppSelector(selectMessages);
   const hasEarlierMessages = useAppSelector(selectHasEarlierMessages);
+  const [isJumpButtonVisible, setIsJumpButtonVisible] = useState(false);
   const [initialSequence] = useState(messages[0]?.sequence ?? 0);
   const [fetchPage, { isError, isFetching }] = useLazyListMessagesQuery({ refetchOnFocus: false });
   const isNew = (item: ThreadItem) =>
@@ -48,6 +49,8 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
   }
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    // Within one viewport of the end, the button would cover the reply that is being read.
+    setIsJumpButtonVisible(contentOffset.y > layoutMeasurement.height);
     const overflow = contentSize.height - layoutMeasurement.height;
     if (contentOffset.y < SCROLLED_BACK_OFFSET) onScrolledBackChange(false);
     else if (overflow > MIN_OVERFLOW) onScrolledBackChange(true);
@@ -96,7 +99,7 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
-      {isScrolledBack && (
+      {isJumpButtonVisible && (
         <RiseIn style={styles.jumpButton}>
           <IconButton
             icon="arrow-down"

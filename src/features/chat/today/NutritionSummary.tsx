@@ -21,8 +21,8 @@ interface MacroRowProps {
 function MacroRow({ label, grams, targetG }: MacroRowProps) {
   return (
     <Column gap="xs">
-      <Row gap="xs">
-        <Text fill variant="caption" color="textSecondary" numberOfLines={1}>
+      <Row wrap gap="none" justify="space-between">
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {label}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

@@ -1,4 +1,12 @@
-import { Button, Column, MetricValue, RiseIn, Row, SummaryCard } from '../../../components';
+import {
+  Button,
+  Column,
+  MetricValue,
+  RiseIn,
+  Row,
+  SummaryCard,
+  useIsNarrowWindow,
+} from '../../../components';
 import type { Meal } from '../../../entries';
 import { t } from '../../../i18n';
 import { formatNumber, joinDetails } from '../../../lib';
@@ -6,6 +14,7 @@ import { formatProtein } from '../meals/formatting';
 
 export function SelectionBar({ meal, onReview }: { meal: Meal; onReview: () => void }) {
   const itemCount = t('foods.add.itemCount', { count: meal.items.length });
+  const isNarrow = useIsNarrowWindow();
   return (
     <RiseIn>
       <SummaryCard>
@@ -17,7 +26,11 @@ export function SelectionBar({ meal, onReview }: { meal: Meal; onReview: () => v
               label={joinDetails(itemCount, formatProtein(meal.proteinG))}
             />
           </Column>
-          <Button size="small" label={t('foods.add.review')} onPress={onReview} />
+          <Button
+            size="small"
+            label={t(isNarrow ? 'foods.add.reviewShort' : 'foods.add.review')}
+            onPress={onReview}
+          />
         </Row>
       </SummaryCard>
     </RiseIn>

@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import type { WorkoutPlan } from '../../../api';
-import { Badge, Button, Column, Row, Text } from '../../../components';
+import { Badge, Button, Column, Row, Text, useIsNarrowWindow } from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -25,20 +27,24 @@ export function describePlanSize({ steps, durationMin }: WorkoutPlan): string {
 
 export function TargetRow({ step }: { step: PlannedStep }) {
   const { reason, change } = step.target;
+  const isNarrow = useIsNarrowWindow();
+  const Container = isNarrow ? Column : Row;
   return (
-    <Row gap="sm" accessible>
-      <Text variant="bodyMedium" fill numberOfLines={2}>
+    <Container accessible gap={isNarrow ? 'none' : 'sm'}>
+      <Text variant="bodyMedium" fill={!isNarrow} numberOfLines={2}>
         {capitalizeFirst(step.exercise)}
       </Text>
-      {(reason === 'progressed' || reason === 'deloaded') && (
-        <Badge
-          size="small"
-          tone={reason === 'progressed' ? 'success' : 'warning'}
-          label={formatChangeNumber(change)}
-        />
-      )}
-      <Text color="textSecondary">{formatTarget(step)}</Text>
-    </Row>
+      <Row gap="sm" style={isNarrow && styles.targetBelow}>
+        {(reason === 'progressed' || reason === 'deloaded') && (
+          <Badge
+            size="small"
+            tone={reason === 'progressed' ? 'success' : 'warning'}
+            label={formatChangeNumber(change)}
+          />
+        )}
+        <Text color="textSecondary">{formatTarget(step)}</Text>
+      </Row>
+    </Container>
   );
 }
 
@@ -73,3 +79,7 @@ export function StartPlanButton({ plan, onPress, ...buttonProps }: StartPlanButt
     : t('training.workout.start');
   return <Button {...buttonProps} icon="play" label={label} onPress={startPlan} />;
 }
+
+const styles = StyleSheet.create({
+  targetBelow: { flexDirection: 'row-reverse', alignSelf: 'flex-start' },
+});

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { ProgressRing, Text } from '../../../components';
 import { t } from '../../../i18n';
 import { formatDuration, useElapsedSec } from '../../../lib';
@@ -5,6 +7,7 @@ import type { TextVariant } from '../../../theme';
 import type { Rest } from '../types';
 
 const RING_SIZE = 272;
+const MAX_RING_WINDOW_FRACTION = 0.75;
 const RING_STROKE_WIDTH = 14;
 
 function useCountdown({ startedAtMs, endsAtMs }: Rest) {
@@ -37,9 +40,10 @@ export function RemainingRest({ rest }: { rest: Rest }) {
 export function RestRing({ rest }: { rest: Rest }) {
   const { totalSec, remainingSec } = useCountdown(rest);
   const time = formatDuration(remainingSec);
+  const { width } = useWindowDimensions();
   return (
     <ProgressRing
-      size={RING_SIZE}
+      size={Math.min(RING_SIZE, width * MAX_RING_WINDOW_FRACTION)}
       strokeWidth={RING_STROKE_WIDTH}
       progress={remainingSec / totalSec}
       accessibilityLabel={t('training.rest.remaining', { time })}
@@ -47,7 +51,9 @@ export function RestRing({ rest }: { rest: Rest }) {
       <Text variant="overline" color="textSecondary">
         {t('training.rest.title')}
       </Text>
-      <Text variant="timer">{time}</Text>
+      <Text variant="timer" allowFontScaling={false}>
+        {time}
+      </Text>
       <Text color="textSecondary">
         {t('training.rest.total', { time: formatDuration(totalSec) })}
       </Text>
