@@ -26,6 +26,7 @@ SCHEMES_BY_GOAL = {
 }
 MINUTES_PER_EXERCISE = 8
 MIN_EXERCISE_COUNT = 2
+MIN_SET_COUNT = 2
 MAX_SET_COUNT = 5
 HOLD_DURATION_SEC = 30
 
@@ -89,17 +90,22 @@ def build_step(exercise: Exercise, goal_type: str, *, is_first: bool) -> PlanSte
 
 
 def fit_to_duration(steps: list[PlanStepValues], duration_min: int) -> list[PlanStepValues]:
-    """Add sets from the first step on, or remove them from the last, while that fits better."""
+    """Add sets from the first step on, or remove them from the last, while that fits better.
+
+    A workout that is still too long loses its last exercise.
+    """
 
     def measure_error(candidate: list[PlanStepValues]) -> float:
         return abs(estimate_duration_min(candidate) - duration_min)
 
     change = 1 if estimate_duration_min(steps) < duration_min else -1
     for index in list(range(len(steps)))[::change] * MAX_SET_COUNT:
-        set_count = min(max(steps[index].sets + change, 1), MAX_SET_COUNT)
+        set_count = min(max(steps[index].sets + change, MIN_SET_COUNT), MAX_SET_COUNT)
         changed_steps = steps.copy()
         changed_steps[index] = steps[index].model_copy(update={"sets": set_count})
         steps = min(steps, changed_steps, key=measure_error)
+    if len(steps) > MIN_EXERCISE_COUNT:
+        return min(steps, steps[:-1], key=measure_error)
     return steps
 
 

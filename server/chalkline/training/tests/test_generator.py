@@ -67,3 +67,10 @@ def test_short_plan_covers_each_focus():
 
 def test_strength_goal_gives_fewer_reps_than_fat_loss():
     assert generate_plan(goal_type="strength")[0].reps < generate_plan(goal_type="lose_fat")[0].reps
+
+
+@pytest.mark.parametrize("duration_min", [15, 30, 45])
+def test_no_exercise_gets_a_single_set(duration_min):
+    steps = generate_plan(goal_type="strength", duration_min=duration_min)
+
+    assert min(step.sets for step in steps) >= 2
