@@ -78,9 +78,10 @@ def describe_last_session(entry: EntryData, context: CommandContext) -> str | No
     sets = [SetData(**values) for values in rows.values(*SET_FIELDS)]
     if not sets:
         return None
+    exercise = sets[0].exercise
     gain_kg = max(map(get_load_kg, entry.sets)) - max(map(get_load_kg, sets))
-    if gain_kg >= 0.1 and get_load_type(sets[0].exercise) != "assisted":
-        return f"That’s {format_weight(gain_kg, context.units)} more than last time."
+    if gain_kg >= 0.1 and get_load_type(exercise) != "assisted":
+        return f"That’s {format_weight(gain_kg, context.units)} more than your last {exercise}."
     unit = entry.sets[0].load_unit
     converted_sets = [
         replace(item, load=round(convert_from_kg(get_load_kg(item), unit), 1), load_unit=unit)
@@ -88,7 +89,7 @@ def describe_last_session(entry: EntryData, context: CommandContext) -> str | No
         else item
         for item in sets
     ]
-    return f"Your last {sets[0].exercise} was {describe_sets(converted_sets, context.units)}."
+    return f"Your last {exercise} was {describe_sets(converted_sets, context.units)}."
 
 
 def describe_weekly_distance(entry: EntryData, context: CommandContext) -> str | None:
