@@ -39,6 +39,10 @@ RowLoader = Callable[[User, Sequence[Metric], DateRange], Sequence[Any]]
 
 def load_workout_rows(user: User, metrics: Sequence[Metric], date_range: DateRange) -> list[Any]:
     sets = filter_working_sets(user).filter(build_date_filter(date_range))
+    if all(metric.key == "training_days" for metric in metrics):
+        # Streaks read the whole history, and need none of the totals for each exercise.
+        days = sets.values_list("local_date", flat=True).distinct().order_by("local_date")
+        return [{"local_date": day, "is_done": 1} for day in days]
     if all(metric.group == "exercise" for metric in metrics):
         sets = sets.filter(exercise__in={metric.subject for metric in metrics})
     rows = sets.values("local_date", subject=F("exercise")).order_by("local_date")
