@@ -37,6 +37,13 @@ test('reply cards', async ({ captureScreen, page, signIn }) => {
   }
 });
 
+test('summary of sleep and habits', async ({ captureScreen, page, signIn }) => {
+  await signIn();
+  await sendMessage(page, 'Slept 7.5 hours and meditated');
+  await expect(page.getByText(/^Logged/)).toBeVisible();
+  await captureScreen('coach-health');
+});
+
 test('empty, confirmation, offline and limit', async ({ captureScreen, context, page, signIn }) => {
   const { api } = await signIn();
   await expect(page.getByText('Try one')).toBeVisible();
