@@ -23,8 +23,13 @@ class Matching:
 
 def match_duplicates(entries: list[EntryData], stored: list[EntryData]) -> Matching:
     """Match equal content: first at the same minute, then within a day."""
-    exact = match_entries(entries, stored, lambda item: (build_fingerprint(item), get_minute(item)))
-    shifted = match_entries(exact.unmatched_entries, exact.unmatched_stored, build_fingerprint)
+    if not stored:
+        return Matching(entries, [], [])
+    fingerprints = {entry.id: build_fingerprint(entry) for entry in entries + stored}
+    exact = match_entries(entries, stored, lambda item: (fingerprints[item.id], get_minute(item)))
+    shifted = match_entries(
+        exact.unmatched_entries, exact.unmatched_stored, lambda item: fingerprints[item.id]
+    )
     matched_stored = exact.matched_stored + shifted.matched_stored
     return Matching(shifted.unmatched_entries, shifted.unmatched_stored, matched_stored)
 
