@@ -47,7 +47,7 @@ def anonymous_client(db):
     return APIClient()
 
 
-@pytest.fixture
+@pytest.fixture(autouse=True)
 def fixed_clock(time_machine):
     time_machine.move_to(FRIDAY_AFTERNOON)
 

@@ -17,8 +17,6 @@ from chalkline.logbook.tests.builders import (
     sync_entries,
 )
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 
 def get_series(api_client, key, **options):
     query = {"type": "line", "metricKeys": [key], "range": "7d", "aggregation": "avg"} | options

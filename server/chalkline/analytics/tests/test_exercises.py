@@ -1,9 +1,5 @@
-import pytest
-
 from chalkline.accounts.tests.builders import set_profile
 from chalkline.logbook.tests.builders import build_workout, create_entries
-
-pytestmark = pytest.mark.usefixtures("fixed_clock")
 
 
 def create_sessions(user, exercise, loads_by_age):

@@ -15,8 +15,6 @@ from chalkline.analytics.formulas.trend import (
 )
 from chalkline.core.date_range import DateRange
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 MONDAY = date(2027, 1, 4)
 
 

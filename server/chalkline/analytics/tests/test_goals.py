@@ -14,8 +14,6 @@ from chalkline.logbook.tests.builders import (
     create_entries,
 )
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 
 def list_goals(api_client):
     return api_client.get("/api/v1/goals").json()["results"]

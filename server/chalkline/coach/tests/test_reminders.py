@@ -4,9 +4,6 @@ from chalkline.accounts.tests.builders import set_profile
 from chalkline.coach.tests.helpers import list_live_entries, send_message
 from chalkline.reminders.tests.helpers import list_reminders
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
-
 CARDIO_REQUEST = "Remind me Mon, Wed, Fri at 7am to do cardio"
 
 

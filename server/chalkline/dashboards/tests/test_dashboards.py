@@ -6,8 +6,6 @@ from chalkline.dashboards.models import MAX_WIDGET_COUNT
 from chalkline.logbook.tests.builders import build_meal, build_sleep, build_workout, create_entries
 from chalkline.workflows.exercises import rename_exercise
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 URL = "/api/v1/dashboards"
 
 

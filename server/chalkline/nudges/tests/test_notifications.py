@@ -9,8 +9,6 @@ from chalkline.nudges.tests.builders import create_plateau
 from chalkline.reminders.tests.helpers import post_reminder
 from dev.fakes.llm import FakeResponse, build_completion
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 STORED_TEXT = "Check your protein"
 ADAPTED_TEXT = (
     "Check your protein. Protein today: 90 g of 160 g, 70 g left. "

@@ -16,8 +16,6 @@ from chalkline.logbook.tests.builders import (
 from chalkline.nudges.services import send_nudge
 from chalkline.nudges.tests.builders import create_plateau
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 
 def scan_user(user, days_later=0):
     """Return the reason of the nudge that a scan sends, if any."""

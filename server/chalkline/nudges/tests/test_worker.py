@@ -24,6 +24,11 @@ WORKER_TIMEOUT_SEC = 120
 
 
 @pytest.fixture
+def fixed_clock():
+    """Keep the real clock, which the worker process reads."""
+
+
+@pytest.fixture
 def worker_environment(transactional_db):
     url, prefix = urlsplit(os.environ["DATABASE_URL"]), f"chalkline-test-{uuid4().hex}"
     database_url = f"{url.scheme}://{url.netloc}/{connection.settings_dict['NAME']}?{url.query}"

@@ -8,8 +8,6 @@ from chalkline.reminders.models import Reminder
 from chalkline.reminders.tasks import advance_due_reminders
 from chalkline.reminders.tests.helpers import list_reminders, post_reminder
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 
 def create_reminder_url(api_client, **fields):
     return f"/api/v1/reminders/{post_reminder(api_client, **fields).json()['id']}"

@@ -7,8 +7,6 @@ import pytest
 from chalkline.reminders.errors import InvalidRuleError, TooFrequentError
 from chalkline.reminders.recurrence_rules import format_rule, parse_rule
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 BERLIN = ZoneInfo("Europe/Berlin")
 FRIDAY_MORNING = datetime(2027, 1, 8, 7, 30, tzinfo=UTC)
 OCCURRENCES_BY_RULE = {

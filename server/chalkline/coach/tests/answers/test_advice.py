@@ -11,8 +11,6 @@ from chalkline.logbook.tests.builders import (
     create_entries,
 )
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 
 @pytest.fixture
 def squat_plateau(user):

@@ -6,8 +6,6 @@ from chalkline.accounts.tests.builders import set_profile
 from chalkline.coach.tests.answers.helpers import get_answer, get_reply
 from chalkline.logbook.tests.builders import build_set, build_sleep, build_workout, create_entries
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 EXPECTED_TEXTS = {
     "How many calories did I eat yesterday?": "2,000 kcal yesterday",
     "What were my average calories last week?": "2,500 kcal a day last week",

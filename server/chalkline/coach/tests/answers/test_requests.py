@@ -4,8 +4,6 @@ from chalkline.coach.tests.answers.helpers import get_answer, get_reply
 from chalkline.coach.tests.helpers import list_live_entries
 from chalkline.logbook.tests.builders import build_custom, build_weight, create_entries
 
-pytestmark = pytest.mark.usefixtures("fixed_clock")
-
 
 def get_dashboard(api_client, card):
     return api_client.get(f"/api/v1/dashboards/{card['dashboardId']}").json()
