@@ -26,9 +26,11 @@ def get_first_entry_date(user: User) -> date | None:
 
 
 def list_latest_entries(user: User, payload_rows: QuerySet[Any], limit: int) -> list[EntryData]:
-    """Return the newest `limit` entries that own any of `payload_rows`, newest first."""
-    entries = Entry.objects.filter_live(user).filter(id__in=payload_rows.values("entry_id"))
-    return load_entries(entries.order_by(*NEWEST_FIRST)[:limit])
+    """Return the newest `limit` entries that own any of the live `payload_rows`, newest first."""
+    columns = ("local_date", "occurred_at", "entry_id")
+    newest_rows = payload_rows.order_by(*columns).reverse().distinct(*columns)
+    entries = Entry.objects.filter_live(user).filter(id__in=newest_rows.values("entry_id")[:limit])
+    return load_entries(entries.order_by(*NEWEST_FIRST))
 
 
 def list_metric_entries(

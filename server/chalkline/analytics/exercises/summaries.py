@@ -19,7 +19,7 @@ from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.selectors import filter_working_sets
 
 NEW_RECORD_DAYS = 7
-MAX_SESSION_COUNT = 50
+MAX_SESSION_COUNT = 20
 
 
 @dataclass(frozen=True)
