@@ -2,7 +2,7 @@ import { createLiveActivity, createWidget } from 'expo-widgets';
 import { AppRegistry, AppState, NativeModules, Platform } from 'react-native';
 
 import { skipUnchangedTimelines } from './homeWidgets';
-import * as iosServices from './widgetServices.ios';
+import * as iosServices from './widgetServices';
 import { listWidgetCases } from '../../dev/testing/homeWidgetBuilders';
 
 jest.mock('expo-widgets', () => ({ createLiveActivity: jest.fn(), createWidget: jest.fn() }));

@@ -1,3 +1,4 @@
+// The iOS implementation. On Android, Metro resolves this module to widgetServices.android.tsx.
 import { createLiveActivity, createWidget } from 'expo-widgets';
 import { AppState } from 'react-native';
 
