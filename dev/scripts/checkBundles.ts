@@ -1,4 +1,4 @@
-/** Builds the production iOS and Android bundles and asserts that they hold nothing from dev/. */
+/** Builds the bundles that no test loads, and asserts that production holds nothing from dev/. */
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -15,14 +15,28 @@ function listBundleSources(platform: string): string[] {
     );
 }
 
-execSync('expo export --platform ios --platform android --source-maps --no-bytecode', {
-  stdio: ['ignore', 'ignore', 'inherit'],
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.example.com/api/v1' },
-});
+function exportBundles(options: string): void {
+  execSync(`expo export ${options}`, {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_API_URL: 'https://api.example.com/api/v1',
+    },
+  });
+}
+
+// `npm run dev` serves a development bundle, which also resolves the other platforms' imports.
+exportBundles('--dev --platform web dev');
+exportBundles('--platform ios --platform android --source-maps --no-bytecode');
 
 for (const platform of PLATFORMS) {
   const sources = listBundleSources(platform);
   assert.ok(sources.includes('/src/App.tsx'), `The ${platform} bundle lacks src/App.tsx.`);
+  assert.equal(
+    sources.includes('/src/services/widgetServices.android.tsx'),
+    platform === 'android',
+  );
   assert.deepEqual(
     sources.filter((source) => source.startsWith('/dev/')),
     [],
