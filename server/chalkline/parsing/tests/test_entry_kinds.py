@@ -10,6 +10,8 @@ from chalkline.parsing.tests.helpers import parse_command, parse_text
     ("text", "expected"),
     [
         ("7k in 38:20", ("running", 7000, 2300)),
+        ("ran 12k in 1 hr 5 min", ("running", 12000, 3900)),
+        ("ran 3 1/4 km", ("running", 3250, None)),
         ("6 miles easy, 55 min", ("running", 9656.1, 3300)),
         ("jog 2 mi @ 10:00 pace", ("running", 3218.7, 1200)),
         ("ran 12km at 5:30/km", ("running", 12000, 3960)),
@@ -67,6 +69,9 @@ def test_reads_body_weight(text, expected):
         ("in bed 10pm-7am, asleep for 8 hours", 8),
         ("woke up 3 times, slept 6 hours total", 6),
         ("slept 6-7 hours", 6.5),
+        ("slept 6 3/4 hours", 6.75),
+        ("slept 8 1/2 hrs", 8.5),
+        ("slept 7 hr 15 min", 7.25),
         ("nap 2-3pm", 1),
         ("30 minute nap", 0.5),
     ],

@@ -17,6 +17,8 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command, parse_te
         ("150 kg (1RM)", "150x1"),
         ("120 x 1+: 3", "120x3"),
         ("triples - worked up to 130 for 3", "130x3"),
+        ("triples: 130 for 3", "130x3"),
+        ("triples: 100, 110, 120", "100x3 110x3 120x3"),
         ("70 9,8, 60 12,11", "70x9 70x8 60x12 60x11"),
         ("120 2 105 5", "120x2 105x5"),
         ("2x6 @ 85", "85x6 85x6"),

@@ -48,6 +48,10 @@ SPELLING_REWRITES = compile_rewrites(
     (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
     (r"(\d ?)pds?\b", r"\1lb"),
     (r"\b1[ -]hand(?:ed)?\b", "1 arm"),
+    # The "hr" of "1 hr 5 min" is not a heart rate.
+    (r"(?<![\d:.])(\d\d?) hr(?= [0-5]?\d(?!\d))", r"\1 hour"),
+    # "bench triples: 130 for 3" names a scheme, and then its sets.
+    (r"(?<=[a-z] )(singles|doubles|triples): ", r"\1 - "),
     # "for 7 and 5 reps"
     (r"((?:\bfor|\bof|\bgot|\d,) \d\d?),? and (?=\d\d? reps\b(?! \S+ ?\d| of))", r"\1, "),
     (r"(?<=\d )twice\b", "2 times"),

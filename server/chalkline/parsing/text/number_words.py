@@ -19,13 +19,23 @@ FRACTIONS = {"a half": ".5", "half": ".5", "a quarter": ".25", "3 quarters": ".7
 MIXED_NUMBER = re.compile(
     rf"(?<![\d.])(\d+) (?:and|&) (?!half (?:an?|and|of|the)\b)({'|'.join(FRACTIONS)})\b"
 )
+# "7 1/2 hours". Without such a unit, the first number can be a count: "2 1/2 cup servings".
+WRITTEN_MIXED_NUMBER = re.compile(
+    r"(?<![\d.x])(\d{1,4})[ -]([13])/([24])(?= ?(?:hour|hr|min|minute|mile|mi|km|lb|pound|kg)s?\b)"
+)
 SPOKEN_POINT = re.compile(r"(?<=\d) point (?=\d)")
 
 
 def replace_number_words(text: str) -> str:
     text = NUMBER_PHRASE.sub(lambda match: convert_phrase(match[0]), text)
     text = SPOKEN_POINT.sub(".", text)
+    text = WRITTEN_MIXED_NUMBER.sub(convert_mixed_number, text)
     return MIXED_NUMBER.sub(lambda match: match[1] + FRACTIONS[match[2]], text)
+
+
+def convert_mixed_number(match: re.Match[str]) -> str:
+    whole, numerator, denominator = map(int, match.groups())
+    return f"{whole + numerator / denominator:g}"
 
 
 def convert_phrase(phrase: str) -> str:
