@@ -124,6 +124,13 @@ def test_comparison_of_periods(text):
     assert parse_command(text).periods == [THIS_WEEK, LAST_WEEK]
 
 
+@pytest.mark.parametrize("phrase", ["more often", "less frequently"])
+def test_comparison_of_frequency(phrase):
+    command = parse_command(f"Did I train {phrase} this week or last week?")
+
+    assert command.periods == [THIS_WEEK, LAST_WEEK]
+
+
 def test_weekends_are_compared_with_weekdays():
     assert parse_command("Do I eat more on weekends?").days == ["weekends", "weekdays"]
 
