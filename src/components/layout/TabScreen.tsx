@@ -25,7 +25,7 @@ export function TabScreen({ title, subtitle, children }: TabScreenProps) {
     <Screen>
       <Row style={styles.header}>
         <Column fill>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
           <Text variant="title" role="heading" numberOfLines={1}>

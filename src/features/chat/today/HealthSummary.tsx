@@ -17,7 +17,7 @@ function TrackedItemRow({ entry, isLoggedToday }: TrackedItem) {
   const { title, detail, value, unit } = describeEntry(entry, useUnits());
   return (
     <Row gap="xs">
-      <Text fill variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text fill variant="caption" color="textSecondary" numberOfLines={2}>
         {title}
       </Text>
       {isLoggedToday ? (

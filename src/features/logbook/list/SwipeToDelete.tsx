@@ -30,6 +30,8 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
       onRowDidClose={() => setIsButtonMounted(false)}
       // The default wraps the row in a second touchable.
       closeOnRowPress={false}
+      // The library tracks the drag in JavaScript, so the release animates there too.
+      useNativeDriver={false}
       style={styles.container}
     >
       <View style={styles.backLayer}>
