@@ -15,8 +15,9 @@ function listBundleSources(platform: string): string[] {
     );
 }
 
-function exportBundles(options: string): void {
+function exportBundles(projectRoot: string, options: string): void {
   execSync(`expo export ${options}`, {
+    cwd: projectRoot,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
@@ -27,8 +28,8 @@ function exportBundles(options: string): void {
 }
 
 // `npm run dev` serves a development bundle, which also resolves the other platforms' imports.
-exportBundles('--dev --platform web dev');
-exportBundles('--platform ios --platform android --source-maps --no-bytecode');
+exportBundles('dev', '--platform web --dev');
+exportBundles('.', '--platform ios --platform android --source-maps --no-bytecode');
 
 for (const platform of PLATFORMS) {
   const sources = listBundleSources(platform);
