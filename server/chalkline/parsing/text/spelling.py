@@ -3,6 +3,7 @@ from collections.abc import Collection
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from chalkline.parsing.text.english import is_english_word
 from chalkline.parsing.vocabulary import read_words
 
 COMMON_WORDS = read_words("common_words.txt")
@@ -12,7 +13,7 @@ MIN_TWO_EDIT_LENGTH = 9
 
 
 def correct_word(word: str, vocabulary: Collection[str]) -> str:
-    """Return the entry of `vocabulary` that `word` misspells, or else `word` unchanged."""
+    """Return the entry of `vocabulary` that `word` misspells. An English word is unchanged."""
     if word in vocabulary or word in COMMON_WORDS:
         return word
     if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha():
@@ -22,7 +23,7 @@ def correct_word(word: str, vocabulary: Collection[str]) -> str:
         word, list(vocabulary), scorer=OSA.distance, score_cutoff=max_distance
     )
     candidates = [(distance, entry) for entry, distance, _ in matches if is_typo(word, entry)]
-    return min(candidates)[1] if candidates else word
+    return min(candidates)[1] if candidates and not is_english_word(word) else word
 
 
 def is_typo(word: str, entry: str) -> bool:
