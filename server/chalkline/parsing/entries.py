@@ -110,17 +110,14 @@ def parse_lone_clause(clause: Clause, context: ParseContext) -> list[Command]:
 def group_unread_clauses(
     clauses: list[Clause], results: dict[Clause, ParseResult]
 ) -> Iterator[list[Clause]]:
-    """Yield the runs of adjacent unread reports or questions that share a date."""
-    relevant = [
-        clause
-        for clause in clauses
-        if clause in results or (clause.text and clause.modality in ("report", "question"))
-    ]
-    for (is_read, *_), run in groupby(
-        relevant, key=lambda clause: (clause in results, clause.modality, clause.local_date)
-    ):
-        if not is_read:
-            yield list(run)
+    """Yield the unread reports of each date together, then each unread question."""
+    unread_clauses = [clause for clause in clauses if clause.text and clause not in results]
+    reports = [clause for clause in unread_clauses if clause.is_report]
+    questions = [clause for clause in unread_clauses if clause.modality == "question"]
+    for _, run in groupby(reports, key=lambda clause: clause.local_date):
+        yield list(run)
+    for _, run in groupby(questions, key=lambda clause: clause.sentence):
+        yield list(run)
 
 
 def parse_remainder(run: list[Clause], context: ParseContext) -> ParseResult:

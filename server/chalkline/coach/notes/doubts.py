@@ -1,8 +1,7 @@
 """Why the coach asks about a reading that may be wrong."""
 
-from chalkline.catalog.matching import read_food_name
 from chalkline.coach.formatting import quote_text
-from chalkline.coach.notes.descriptions import describe_unknown_foods
+from chalkline.coach.meals.doubts import describe_food_doubt
 from chalkline.logbook.payloads import EntryData
 from chalkline.parsing.commands.base import DoubtKind, LogCommand
 from chalkline.parsing.commands.meals import LogMeal
@@ -27,19 +26,3 @@ def describe_doubt(command: LogCommand, draft: EntryData) -> str | None:
         return reason
     doubt = command.doubt
     return REASONS[doubt.kind].format(text=quote_text(doubt.text)) if doubt else None
-
-
-def describe_food_doubt(command: LogMeal, draft: EntryData) -> str | None:
-    if sentences := describe_unknown_foods([draft]):
-        return " ".join(sentences)
-    measured_names = {phrase.name for phrase in command.items if phrase.unit}
-    for item in draft.meal.items if draft.meal else []:
-        # Almost any word is the name of some product.
-        is_product = item.estimated and (item.food_id or "").startswith("product-")
-        if (
-            is_product
-            and item.phrase not in measured_names
-            and read_food_name(item.phrase).food is None
-        ):
-            return f"I used a packaged product’s label for {quote_text(item.name)}."
-    return None

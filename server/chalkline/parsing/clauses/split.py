@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Iterator
 from datetime import date
-from itertools import pairwise
+from itertools import groupby, pairwise
 
 from chalkline.parsing.clauses.types import Clause, Sentence
 from chalkline.parsing.strength.notation import is_set_line
@@ -76,8 +76,12 @@ def split_clauses(sentence: Sentence, text: str, today: date) -> Iterator[Clause
 
 
 def join_clauses(clauses: Iterable[Clause]) -> str:
-    parts = [part for clause in clauses for part in (clause.separator, clause.text)]
-    return "".join(parts[1:])
+    """Return the text of `clauses`, with one line for each sentence."""
+    lines = []
+    for _, group in groupby(clauses, key=lambda clause: id(clause.sentence)):
+        first, *others = group
+        lines.append(first.text + "".join(clause.separator + clause.text for clause in others))
+    return "\n".join(lines)
 
 
 def separate_check_marks(line: str) -> str:
