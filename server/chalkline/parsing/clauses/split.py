@@ -39,6 +39,7 @@ UNSPLIT_SPANS = (
     # 1 hour and 20 minutes, but not "1 hour and 20 minutes of rowing"
     r"(?:hours?|hrs?|minutes?|mins?|stone) and "
     r"(?=\d\d? (?:min|sec|pound|lb)\w*\b(?! o[fn] | \w+ing))",
+    r"min(?:ute)?s? and (?=\d\d? sec)",
     r"(?:\d|[ap]m) - (?=\d)",
     r"\b(?:bw|body ?weight) (?:\+|plus) ",
     r"plates? (?:and|\+) (?=a |\d)",

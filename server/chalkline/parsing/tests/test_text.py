@@ -1,5 +1,6 @@
 import pytest
 
+from chalkline.parsing.text.normalize import normalize_text
 from chalkline.parsing.text.spelling import correct_word
 
 VOCABULARY = ("meat", "breast", "chicken", "crunch", "pepper")
@@ -13,3 +14,38 @@ def test_corrects_a_typo(word, expected):
 @pytest.mark.parametrize("word", ["meta", "crutch", "popper"])
 def test_keeps_an_english_word(word):
     assert correct_word(word, VOCABULARY) == word
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("**Squat:** _100x5_ `PR` :muscle:", "squat: 100x5 pr"),
+        ("[Ran 5k](https://example.com/a/12) https://example.com/9", "ran 5k"),
+        ("~~bench 90x5~~ bench 85*5, 80*5", "bench 85x5, 80x5"),
+        ("<li>fish &amp; chips</li><li>tea</li>", "fish & chips\ntea"),
+        ("dips {10, 8}", "dips (10, 8)"),
+        ("floss ✖", "floss [missed]"),
+        ("squat 3 ✖ 5", "squat 3 x 5"),
+        ("soup (300 kcal?)", "soup (300 kcal)"),
+        ("curls with the twenty fives um ten reps", "curls with the 25s 10 reps"),
+        ("two thirds of a cup", "2/3 of a cup"),
+        ('waist 33 1/2"', 'waist 33.5"'),
+        ("squat 5,5 70kg", "squat 5,5 70kg"),
+        ("Slept well.Ran 5k", "slept well. ran 5k"),
+    ],
+)
+def test_normalizes_notation(text, expected):
+    assert normalize_text(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_line_count"),
+    [
+        ("After work I might\nhave some soup", 1),
+        ("The weather was so good that we left the car at home and walked\n3 miles home.", 1),
+        ("workout a\nsquat 100x5", 2),
+        ("porridge made with oat milk and topped with banana and some honey\ncoffee", 2),
+    ],
+)
+def test_joins_only_wrapped_lines(text, expected_line_count):
+    assert len(normalize_text(text).splitlines()) == expected_line_count

@@ -5,6 +5,7 @@ import re
 import unicodedata
 
 from chalkline.core.units import convert_to_kg
+from chalkline.parsing.text.markup import remove_markup
 from chalkline.parsing.text.number_words import replace_number_words
 from chalkline.parsing.text.numbers import NUMBER
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
@@ -24,17 +25,20 @@ SYMBOLS = str.maketrans(
     | dict.fromkeys("☐⬜", " [ ] ")
     | dict.fromkeys("·●▪◦‣", "•")
     | dict.fromkeys("→➡⇒", " -> ")
-    | {"—": " - ", "⁄": "/", "°": " degrees ", "\t": " ", "\r": "\n"}
+    | {"—": " - ", "⁄": "/", "°": " degrees ", "\t": " ", "{": "(", "}": ")"}
     | {"⚖": " weight ", "💤": " sleep "}
 )
 
 # These need the letter case or the characters that folding removes.
 RAW_TEXT_REWRITES = compile_rewrites(
-    (r"\r\n", "\n"),
+    # With no figure beside it, this is a cross mark and not a multiplication sign.
+    (r"(?<!\d)(?<!\d )[✕✖](?!\ufe0f? ?\d)", "✗"),
+    # A sentence that follows another with no space.
+    (r"(?<=[a-z]{2}[.!?])(?=[A-Z][a-z]|I[ '’])", " "),
     # "1 T" is a tablespoon, and "1 t" is a teaspoon.
     (r"(?<=[\d½¼¾]) ?T\b(?![- ]?[Bb]ar)", " tbsp"),
     # The point of "1 c. rice" and "25 lb. plate" ends no sentence.
-    (r"([\d½¼¾] ?(?:c|lbs?))\.(?=,| [a-z(–-])", r"\1"),
+    (r"([\d½¼¾] ?(?:c|lbs?|mins?|hrs?|secs?|mi|yds?))\.(?=,| [a-z(–-])", r"\1"),
     (r"(?<=\d) ?½", ".5"),
     (r"(?<=\d) ?¼", ".25"),
     (r"(?<=\d) ?¾", ".75"),
@@ -42,7 +46,10 @@ RAW_TEXT_REWRITES = compile_rewrites(
 
 SPELLING_REWRITES = compile_rewrites(
     (r"\[ ?(?:\[x\]|x) ?\]", CHECKED),
-    (r"\*\*|__", ""),
+    # These mark an uncertain figure, and not a question.
+    (r" ?\(\?+\)|(?<=[/,:] )\?+(?= |$)|(?<= )\?{2,}(?= [a-z/])|\?+(?=\))", ""),
+    (r",? ?(?<![\w'-])(?:u+m+|u+h+|erm+)(?![\w'-]),?", ""),
+    (r"\b(tomorrow|tonight)s\b", r"\1's"),
     (r"(?<=[\w)])--+(?=\w)| --+ ", " - "),
     (r"(?<=[\d ])([ap])\.m\.(?= - )", r"\1m"),
     (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
@@ -83,6 +90,7 @@ BEFORE_UNIT = (
     r"|st)(?![a-wyz]))"
 )
 NOT_A_ROUND_LOAD = r"(?<![1346-9][05])(?<!20)"
+NOT_BEFORE_LOAD = r"(?! [\d.]+ ?(?:kg|lb))"
 PLATE_FRACTION = r"(5|25|75)(?!\d|,\d+(?:,|$))"
 COMMA_REWRITES = compile_rewrites(
     # Thousands: "7,400 steps", but not the next load in "100x5,110x3" or "5,110 for 3".
@@ -91,7 +99,7 @@ COMMA_REWRITES = compile_rewrites(
     (rf"{NOT_REPS}(\d+),(\d\d?){BEFORE_UNIT}{NOT_A_ROUND_LOAD}", r"\1.\2"),
     (rf"{NUMBER_START}(\d+),(\d|25|75){BEFORE_UNIT}", r"\1.\2"),
     # A decimal where a load or RPE is expected: "61,25 x 5", "@ 8,5".
-    (rf"{NOT_REPS}(?<!\d )(\d+),{PLATE_FRACTION}(?= ?x| \d| for )", r"\1.\2"),
+    (rf"{NOT_REPS}(?<!\d )(\d+),{PLATE_FRACTION}(?= ?x| \d| for ){NOT_BEFORE_LOAD}", r"\1.\2"),
     (rf"((?:@|\+|\bat|\brpe|\bwith) ?\d+),{PLATE_FRACTION}(?! ?[x@] ?\d\d)", r"\1.\2"),
     # A multiple of 2.5: "17,5", "102,5".
     (rf"{NUMBER_START}(17|[2-9][27]|\d\d[27]),(5)(?!\d)", r"\1.\2"),
@@ -107,7 +115,7 @@ CONVERSION_TOLERANCE = 0.03
 
 def normalize_text(text: str) -> str:
     """Return `text` in lowercase, with digits for number words and points for decimal commas."""
-    text = fold_characters(apply_rewrites(text, RAW_TEXT_REWRITES))
+    text = fold_characters(apply_rewrites(remove_markup(text), RAW_TEXT_REWRITES))
     text = apply_rewrites(replace_number_words(text), SPELLING_REWRITES)
     text = apply_rewrites(flatten_tables(text), COMMA_REWRITES)
     text = WEIGHT_IN_TWO_UNITS.sub(drop_conversion, text)

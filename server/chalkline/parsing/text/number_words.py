@@ -21,16 +21,32 @@ MIXED_NUMBER = re.compile(
 )
 # "7 1/2 hours". Without such a unit, the first number can be a count: "2 1/2 cup servings".
 WRITTEN_MIXED_NUMBER = re.compile(
-    r"(?<![\d.x])(\d{1,4})[ -]([13])/([24])(?= ?(?:hour|hr|min|minute|mile|mi|km|lb|pound|kg)s?\b)"
+    r"(?<![\d.x])(\d{1,4})[ -]([1357])/([248])"
+    r'(?= ?(?:"|(?:hour|hr|min|minute|mile|mi|km|lb|pound|kg|kilo|stone|st|cm|in|inch|inche)s?\b))'
 )
+SPOKEN_FRACTION = re.compile(
+    r"(?<![\d.])(?<!and )([123])[ -](half|third|fourth|quarter|eighth)s?\b"
+    r"(?= (?:of|an?|cups?|tsp|tbsp|teaspoon|tablespoon|pound|mile)\b)"
+)
+DENOMINATORS = {"half": 2, "third": 3, "fourth": 4, "quarter": 4, "eighth": 8}
+# "the thirties" and "the twenty fives" are dumbbells.
+PLURAL_NUMBER = re.compile(rf"(?<=the )((?:(?:{TENS})[ -])?[a-z]+?)(ies|s)\b")
 SPOKEN_POINT = re.compile(r"(?<=\d) point (?=\d)")
 
 
 def replace_number_words(text: str) -> str:
+    text = PLURAL_NUMBER.sub(convert_plural, text)
     text = NUMBER_PHRASE.sub(lambda match: convert_phrase(match[0]), text)
     text = SPOKEN_POINT.sub(".", text)
+    text = SPOKEN_FRACTION.sub(lambda match: f"{match[1]}/{DENOMINATORS[match[2]]}", text)
     text = WRITTEN_MIXED_NUMBER.sub(convert_mixed_number, text)
     return MIXED_NUMBER.sub(lambda match: match[1] + FRACTIONS[match[2]], text)
+
+
+def convert_plural(match: re.Match[str]) -> str:
+    singular = match[1] + ("y" if match[2] == "ies" else "")
+    is_number = singular != "one" and NUMBER_PHRASE.fullmatch(singular)
+    return f"{convert_phrase(singular)}s" if is_number else match[0]
 
 
 def convert_mixed_number(match: re.Match[str]) -> str:
