@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass, replace
 from functools import lru_cache
+from itertools import combinations
 
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import (
@@ -14,12 +15,23 @@ from chalkline.parsing.exercises.names import (
     match_exercise,
     match_variation,
 )
-from chalkline.parsing.exercises.words import ExerciseWord
+from chalkline.parsing.exercises.vocabulary import (
+    BODY_PARTS,
+    MOVEMENTS,
+    NAME_WORDS,
+    QUALIFIERS,
+    VARIATIONS,
+)
+from chalkline.parsing.exercises.words import ExerciseWord, singularize_word
 from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.text.spans import remove_overlaps
 
 NAME_GAP = re.compile(r"[ (),-]*|(?: (?:on|with|w/|using|the|a))+ ")
 CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
+DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
+# Side by side, these are a list and not one name: "squat bench deadlift".
+POWERLIFTS = frozenset({"squat", "bench", "deadlift"})
+MAX_NAME_WORDS = 9
 
 
 @dataclass(frozen=True)
@@ -32,11 +44,9 @@ class ExerciseMention:
 def find_exercise_mentions(text: str, context: ParseContext) -> list[ExerciseMention]:
     """Return the exercises named in normalized `text`, in order, under the user's own names."""
     common_mentions = [
-        ExerciseMention(
-            find_logged_name(exercise.name, context.exercise_names), words[0].start, words[-1].end
-        )
+        replace(mention, name=find_logged_name(mention.name, context.exercise_names))
         for words in group_adjacent_words(text, context)
-        if (exercise := match_words(words))
+        if (mention := match_words(words, text))
     ]
     own_pattern = compile_own_names(context.exercise_names.union(context.exercise_aliases))
     own_mentions = [
@@ -63,8 +73,12 @@ def group_adjacent_words(text: str, context: ParseContext) -> Iterator[list[Exer
     group: list[ExerciseWord] = []
     for word in TOKENIZER.split_words(text, context.food_words):
         if not word.tokens:
-            continue
-        if group and not continues_name(group[-1], word, text[group[-1].end : word.start]):
+            singular = singularize_word(text[word.start : word.end])
+            if singular not in NAME_WORDS:
+                continue
+            word = replace(word, tokens=(singular,))
+        gap = text[group[-1].end : word.start] if group else ""
+        if group and (len(group) == MAX_NAME_WORDS or not continues_name(group[-1], word, gap)):
             yield group
             group = []
         group.append(word)
@@ -75,26 +89,68 @@ def group_adjacent_words(text: str, context: ParseContext) -> Iterator[list[Exer
 def continues_name(previous: ExerciseWord, word: ExerciseWord, gap: str) -> bool:
     if CONJUNCTION.fullmatch(gap):
         return previous.tokens == ("clean",) and word.tokens in (("jerk",), ("press",))
+    if word.tokens == ("degree",):
+        return gap.strip(" -").isdigit()
     if gap.strip() not in ("", "-") and not MODIFIERS.issuperset(word.tokens):
         return gap.strip() == "("
     return NAME_GAP.fullmatch(gap) is not None
 
 
-def match_words(words: list[ExerciseWord]) -> Exercise | None:
-    """Match `words`, first removing from either end any that are not part of the name."""
-    # After a name, "bw" and "bar" are loads: "dips bw x 8", "bench bar x 10".
+def match_words(words: list[ExerciseWord], text: str) -> ExerciseMention | None:
+    """Return the name within `words`: a known exercise, and the words that describe it."""
+    # After a name, "bw" is a load: "dips bw x 8".
     if len(words) > 1 and words[-1].tokens == ("bodyweight",):
-        words.pop()
+        words = words[:-1]
     if exercise := match_exercise(list_tokens(words)):
-        return exercise
-    spans = [(start, end) for start in range(3) for end in range(len(words), len(words) - 3, -1)]
-    for start, end in sorted(spans, key=lambda span: span[0] - span[1]):
-        tokens = list_tokens(words[start:end]) if start < end else []
-        base_tokens = [token for token in tokens if token not in MODIFIERS]
-        if match_exercise(tokens) or match_exercise(base_tokens):
-            words[:] = words[start:end]
+        return ExerciseMention(exercise.name, words[0].start, words[-1].end)
+    spans = [span for span in combinations(range(len(words) + 1), 2) if is_name(words, *span)]
+    if not spans:
+        return None
+    start, end = max(spans, key=lambda span: rank_span(text, words, *span))
+    name_words = words[start:end]
+    exercise = match_variation(list_tokens(name_words))
+    if exercise and exercise.load_type != "cardio":
+        leading_words = list_leading_words(words[: start + 1], exercise, text)
+        tokens = [token for token in list_tokens(leading_words) if not is_redundant(token)]
+        exercise = match_variation([*tokens, *list_tokens(name_words)])
+        name_words = leading_words + name_words
+    span = name_words[0].start, name_words[-1].end
+    return ExerciseMention(exercise.name, *span) if exercise else None
+
+
+def is_name(words: list[ExerciseWord], start: int, end: int) -> bool:
+    tokens = list_tokens(words[start:end])
+    base_tokens = [token for token in tokens if token not in MODIFIERS]
+    return bool(match_exercise(tokens) or match_exercise(base_tokens))
+
+
+def rank_span(text: str, words: list[ExerciseWord], start: int, end: int) -> tuple[int, ...]:
+    """Prefer the span with the last head noun that is not in an aside, and then the longest."""
+    head_indexes = [index for index in range(start, end) if words[index].tokens[-1] in MOVEMENTS]
+    is_aside = "(" in text[words[0].start : words[start].start]
+    is_adjective = words[start].tokens == ("clean",) and end - start == 1
+    return not (is_aside or is_adjective), max(head_indexes, default=-1), end - start
+
+
+def list_leading_words(
+    words: list[ExerciseWord], exercise: Exercise, text: str
+) -> list[ExerciseWord]:
+    """Return the words that describe `exercise`, whose name starts at the last of `words`."""
+    start = len(words) - 1
+    while start and describes_exercise(words[start - 1].tokens, exercise):
+        if " - " in text[words[start - 1].end : words[start].start]:
             break
-    return match_variation(list_tokens(words))
+        start -= 1
+    return words[start:-1]
+
+
+def describes_exercise(tokens: tuple[str, ...], exercise: Exercise) -> bool:
+    is_list = tokens[0] in POWERLIFTS and not POWERLIFTS.isdisjoint(exercise.name.split())
+    return tokens[0] in DESCRIBING_WORDS and not is_list
+
+
+def is_redundant(token: str) -> bool:
+    return token in QUALIFIERS or token in BODY_PARTS
 
 
 def list_tokens(words: list[ExerciseWord]) -> list[str]:

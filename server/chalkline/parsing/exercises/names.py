@@ -106,10 +106,10 @@ def match_variation(tokens: Sequence[str]) -> Exercise | None:
     )
 
 
-def rank_base(key: frozenset[str], tokens: Sequence[str]) -> tuple[int, int, int]:
+def rank_base(key: frozenset[str], tokens: Sequence[str]) -> tuple[int, ...]:
     # The head noun comes last: "incline bench row" is a row.
     head_index = max(map(tokens.index, key - MODIFIERS))
-    return head_index, len(key), len(key & EQUIPMENT_WORDS)
+    return head_index, len(key - MODIFIERS), len(key), len(key & EQUIPMENT_WORDS)
 
 
 @lru_cache(maxsize=4096)

@@ -9,7 +9,7 @@ from chalkline.parsing.vocabulary import read_rows, split_cell
 
 # "1 arm" is what normalization makes of "one arm". Letters attached to a number are its unit.
 WORD = re.compile(
-    r"c&j|t2b|\bc(?:oncept)?2\b|(?<![\dx.,/])1(?=[ -](?:arm|leg))|(?<![\da-z])[a-z']+"
+    r"c&j|\b(?:t2b|c2b|k2e)|\bc(?:oncept)?2\b|(?<![\dx.,/])1(?=[ -](?:arm|leg))|(?<![\da-z])[a-z']+"
 )
 MAX_JOINED_WORDS = 3
 
@@ -78,7 +78,9 @@ def remove_separators(text: str) -> str:
     return text.replace(" ", "").replace("-", "").replace("'", "")
 
 
+def singularize_word(word: str) -> str:
+    return word[:-2] if word.endswith(("ches", "sses", "shes")) else word.removesuffix("s")
+
+
 def look_up_singular(word: str, tokens: dict[str, tuple[str, ...]]) -> tuple[str, ...]:
-    has_es_plural = word.endswith(("ches", "sses", "shes"))
-    singular = word[:-2] if has_es_plural else word.removesuffix("s")
-    return tokens.get(word) or tokens.get(singular, ())
+    return tokens.get(word) or tokens.get(singularize_word(word), ())

@@ -65,6 +65,11 @@ def test_resolves_a_whole_name(name, expected):
         ("BBB squats", "squat"),
         ("seated hammer curls", "seated hammer curl"),
         ("katana extensions", "katana extensions"),
+        ("incline bench cable flyes", "incline cable fly"),
+        ("flat bench leg raises", "leg raise"),
+        ("incline leg press", "incline leg press"),
+        ("dumbbell cheat rows", "cheat dumbbell row"),
+        ("half squats", "half squat"),
         ("Frog pumps", "frog pumps"),
     ],
 )
