@@ -10,10 +10,10 @@ from chalkline.parsing.commands.entries import SetValues
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.exercises.names import TOKENIZER, Exercise, get_exercise
+from chalkline.parsing.strength.alignment import could_be_light_load
 from chalkline.parsing.strength.commentary import blank_asides
 from chalkline.parsing.strength.groups import SetGroup
 from chalkline.parsing.strength.notation import SET_WORDS
-from chalkline.parsing.strength.revisions import could_be_light_load
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import is_unknown_word, list_words

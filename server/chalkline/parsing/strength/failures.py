@@ -2,20 +2,32 @@
 
 import re
 
-FIGURE = r"\d[\d.]*(?: ?(?:kgs?|lbs?|k))?"  # 140kg
+FIGURE = r"\d[\d.]*(?: ?(?:kgs?|lbs?|k|#))?"  # 140kg
 NEXT_FIGURE = rf" ?(?:x|for|@) ?{FIGURE}"  # x 1
 NOT_BEFORE_PRODUCT = r"(?![\d.]+ ?\w{0,3} ?x)"
 SCHEME = rf"\d ?x ?\d\d? (?:at )?{NOT_BEFORE_PRODUCT}"  # 3x5 at
 SET = rf"(?<![\w.])(?:{SCHEME})?{FIGURE}(?:{NEXT_FIGURE}){{0,2}}"
 
 # "Fail on the last rep" and "missed my lunch" are not failed sets.
-FAILURE_NOUN = r"(?:fail|miss|no lift)\b(?! (?:on|at|the|last|rep))"
-PHRASE_END = r"(?= ?(?:$|[,.;)!]))"
-FAILURE_VERB = rf"(?:failed|missed|bailed|\[missed\])(?: it| attempt)?{PHRASE_END}"
-SEPARATOR = r"[ ,:(x-]{1,4}(?:but |and )?"
-FAILURE_MARK = rf" ?x ?f\b|{SEPARATOR}(?:{FAILURE_NOUN}|{FAILURE_VERB})"
+FAILURE_NOUN = r"(?:fail|miss|no lift|no good|no go)\b(?! (?:on|at|the|last|rep|\d+(?:nd|rd|th)))"
+PHRASE_END = r"(?= ?(?:$|[,.;()!]|- ))"
+STICKING_POINT = (
+    r" (?:just )?(?:at|off|in|below|above) (?:the |my )?(?:knee|lockout|floor|chest|top|hole)s?"
+)
+FAILURE_VERB = (
+    rf"(?:(?:fail|miss)(?:ed)?{STICKING_POINT}"
+    rf"|(?:failed|missed|bailed|dumped|stapled|\[missed\])(?: it| attempt| twice)?){PHRASE_END}"
+)
+SEPARATOR = r"[ ,:=(/x-]{1,4}(?:but |and )?"
+FAILURE_LETTER = rf" ?x ?f\b| ?\([fxm]\)|(?<=[gbs]) f{PHRASE_END}| ?x ?x+\b"
+FAILURE_MARK = rf"{FAILURE_LETTER}|{SEPARATOR}(?:{FAILURE_VERB}|{FAILURE_NOUN}(?! ?@))\)?"
 
-FAILED_SET = re.compile(rf"{SET}(?:{FAILURE_MARK})\)?")
+# In a list, the item's separator goes with it, so that the list continues.
+LIST_SEPARATOR = r"(?:(?<=\d)(?:, ?|[-/]))?"
+FAILED_SET = re.compile(
+    rf"{LIST_SEPARATOR}(?:{SET}(?:{FAILURE_MARK})|\b(?:miss|fail|f|x) ?@ ?{FIGURE})"
+    r"|(?<=\d)(?:, ?|[-/])[xf](?=$|[,/)-])"  # 3,3,x
+)
 
 
 def remove_failed_sets(text: str) -> str:

@@ -11,8 +11,24 @@ from chalkline.parsing.strength.lone_amounts import (
     needs_load,
     split_mixed_list,
 )
-from chalkline.parsing.strength.roles import EFFORT_ROLES, ExerciseTraits, Roles, assign_roles
-from chalkline.parsing.strength.terms import MAX_RPE, Amount, Chain, Marker, RepMax, Rpe, Term
+from chalkline.parsing.strength.roles import (
+    EFFORT_ROLES,
+    MAX_TRAILING_SETS,
+    ExerciseTraits,
+    Roles,
+    assign_roles,
+)
+from chalkline.parsing.strength.set_indexes import drop_set_indexes, label_scheme_columns
+from chalkline.parsing.strength.terms import (
+    MAX_RPE,
+    Amount,
+    Chain,
+    Marker,
+    RepMax,
+    Rpe,
+    SetRange,
+    Term,
+)
 
 SET_TYPES: dict[str, SetType] = {
     "warmup": "warmup",
@@ -22,8 +38,10 @@ SET_TYPES: dict[str, SetType] = {
 }
 LINE_END = Marker("line_end")
 COUNT_MARKERS = ([Marker("counted_name")], [Marker("total")])
-LIST_BREAKS = frozenset({"total", "counted_name", "correction", "open_ended"})
+LIST_BREAKS = frozenset({"total", "counted_name", "correction", "open_ended", "equals", "aside"})
+MAX_SETS = 100
 LOOKAHEAD_TERMS = 4
+MAX_SCHEME_REPS = 50
 
 
 @dataclass
@@ -34,6 +52,7 @@ class SetGroup:
         markers: The names of the markers in the phrases that the group ends.
         is_bare_pair: Two of the figures came from an "AxB" with no unit.
         opens_with_set_count: The group starts like "3 sets:", which may count later groups too.
+        set_range: The sets that the group describes, as in "the last 2 sets at 90".
     """
 
     roles: Roles = field(default_factory=dict)
@@ -42,15 +61,23 @@ class SetGroup:
     markers: set[str] = field(default_factory=set)
     is_bare_pair: bool = False
     opens_with_set_count: bool = False
+    set_range: SetRange | None = None
 
     @property
     def has_effort(self) -> bool:
         return bool(EFFORT_ROLES & self.roles.keys())
 
 
+def count_sets(group: SetGroup) -> int:
+    longest = max((len(item.values) for item in group.roles.values()), default=1)
+    if "sets" in group.roles:
+        return max(longest, int(group.roles["sets"].values[0]))
+    return max(longest, group.set_range.count if group.set_range else 1)
+
+
 def build_groups(terms: list[Term], traits: ExerciseTraits) -> list[SetGroup]:
     builder = GroupBuilder(traits)
-    for phrase in split_phrases(terms, traits):
+    for phrase in split_phrases(label_scheme_columns(drop_set_indexes(terms), traits), traits):
         builder.add_phrase(phrase)
     groups = [group for group in builder.groups if group.roles]
     rep_max = next((term for term in terms if isinstance(term, RepMax)), None)
@@ -77,7 +104,7 @@ def join_around_load(first: Term, second: Term) -> Chain | None:
     """Return "8 @ 40 x 3" as the product "8 x 40 x 3"."""
     match first, second:
         case Chain((Amount((_,), None) as count,), None), Chain((load, factor), "at"):
-            is_load = load.largest > max(count.largest, MAX_RPE)
+            is_load = load.role == "load" or load.largest > max(count.largest, MAX_RPE)
             return Chain((count, replace(load, role="load"), factor)) if is_load else None
     return None
 
@@ -90,9 +117,10 @@ class GroupBuilder:
         self._traits = traits
         self._set_type: SetType = "working"
         self._phrase_groups: list[SetGroup] = []
+        self._set_range: SetRange | None = None
 
     def add_phrase(self, phrase: list[Term]) -> None:
-        self._phrase_groups = []
+        self._phrase_groups, self._set_range = [], None
         markers = {term.name for term in phrase if isinstance(term, Marker)}
         for index, term in enumerate(phrase):
             following = phrase[index + 1 : index + 1 + LOOKAHEAD_TERMS]
@@ -100,12 +128,15 @@ class GroupBuilder:
                 self.add_chain(term, following, markers)
             elif isinstance(term, Rpe):
                 self.groups[-1].rpe = term.values
+            elif isinstance(term, SetRange):
+                self._set_range = term
             elif term == Marker("open_ended"):
                 self.groups[-1].markers.add("open_ended")
             elif isinstance(term, Marker) and term.name in SET_TYPES:
                 self.apply_set_type(SET_TYPES[term.name], following)
         if self._phrase_groups or "missed_rep" in markers:
             self.groups[-1].markers |= markers
+            self.groups[-1].set_range = self.groups[-1].set_range or self._set_range
         is_type_used = self.groups[-1].set_type == self._set_type
         if is_type_used and (LINE_END in phrase or self._set_type != "warmup"):
             self._set_type = "working"
@@ -122,13 +153,14 @@ class GroupBuilder:
     def add_chain(self, chain: Chain, following: list[Term], markers: set[str]) -> None:
         group = self.groups[-1]
         next_chains = [term for term in following if isinstance(term, Chain)]
-        if self.is_rpe(chain):
+        if self.is_rpe(chain, next_chains):
             group.rpe = chain.amounts[0].values
             return
         roles = self.read_roles(chain, next_chains, is_followed_by_name(following))
         if roles.keys() == {"duration"} and not self._traits.allows_duration:
             return
-        if chain.is_bare and self.continues_reps(roles, next_chains, markers):
+        set_range, self._set_range = self._set_range, None
+        if chain.is_bare and not set_range and self.continues_reps(roles, next_chains, markers):
             reps = group.roles["reps"]
             group.roles["reps"] = replace(reps, values=reps.values + roles["reps"].values)
             return
@@ -140,11 +172,15 @@ class GroupBuilder:
             is_continued = bool(next_chains) and next_chains[0].preposition is not None
             group.opens_with_set_count = roles.keys() == {"sets"} and not is_continued
         group.roles |= roles
+        group.set_range = group.set_range or set_range
         group.is_bare_pair |= [amount.role for amount in chain.amounts] == [None, None]
         self._phrase_groups.append(group)
 
-    def is_rpe(self, chain: Chain) -> bool:
-        return could_be_rpe(chain) and "load" in self.groups[-1].roles
+    def is_rpe(self, chain: Chain, next_chains: list[Chain]) -> bool:
+        precedes_load = any(
+            is_lone_load(item) and not could_be_rpe(item) for item in next_chains[:1]
+        )
+        return could_be_rpe(chain) and ("load" in self.groups[-1].roles or precedes_load)
 
     def read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:
         group = self.groups[-1]
@@ -155,9 +191,13 @@ class GroupBuilder:
             neighbors = Neighbors({} if is_new_set else group.roles, next_chain, precedes_name)
             return {infer_lone_role(chain, neighbors, self._traits): chain.amounts[0]}
         follows_load = "load" in group.roles and not group.has_effort
+        is_scheme = (
+            chain.amounts[0].largest <= MAX_TRAILING_SETS
+            and chain.amounts[1].largest <= MAX_SCHEME_REPS
+        )
         precedes_load = (
             next_chain is not None
-            and is_lone_load(next_chain)
+            and (is_lone_load(next_chain) or (is_scheme and next_chain.is_bare))
             and not could_be_rpe(next_chain)
             and not needs_load(chain_after_next)
         )

@@ -64,7 +64,11 @@ def infer_lone_role(chain: Chain, neighbors: Neighbors, traits: ExerciseTraits) 
         return amount.role
     if chain.preposition == "at" or amount.is_fractional:
         return "load"
-    if chain.preposition == "times" and "sets" not in roles and EFFORT_ROLES & roles.keys():
+    if (
+        chain.preposition in ("times", "repeated")
+        and "sets" not in roles
+        and EFFORT_ROLES & roles.keys()
+    ):
         return "sets" if amount.largest <= MAX_USUAL_SETS and not amount.is_list else "reps"
     if chain.preposition == "for" and "load" not in roles:
         # "5 reps of 100" and "3 sets of 100 for 5".

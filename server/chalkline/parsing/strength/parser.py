@@ -4,19 +4,20 @@ from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topi
 from chalkline.parsing.commands.entries import LogWorkout, SetValues
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import can_stand_for, get_exercise
+from chalkline.parsing.strength.alignment import (
+    could_be_light_load,
+    could_swap_scheme,
+    read_sets_as_load,
+    swap_scheme,
+)
 from chalkline.parsing.strength.clause_selection import select_set_clauses
 from chalkline.parsing.strength.commentary import blank_commentary
 from chalkline.parsing.strength.doubts import find_sets_doubt, find_wording_doubt
 from chalkline.parsing.strength.groups import SetGroup, build_groups
-from chalkline.parsing.strength.revisions import (
-    could_be_light_load,
-    could_swap_scheme,
-    read_sets_as_load,
-    revise_groups,
-    swap_scheme,
-)
+from chalkline.parsing.strength.revisions import revise_groups
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.sets import expand_groups
+from chalkline.parsing.strength.sides import merge_sides
 from chalkline.parsing.strength.terms import COUNTED_NAME, parse_terms
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, list_words
@@ -94,6 +95,7 @@ def read_groups(
     )
     if not has_digit(text):
         return []
+    text = merge_sides(text, topic.name)
     is_timed = traits.is_timed or (traits.allows_duration and not re.search(r"\ds ?x ?\d\d", text))
     terms = parse_terms(text, context.units, is_timed=is_timed and "lunge" not in topic.name)
     return revise_groups(build_groups(terms, traits), traits)

@@ -4,20 +4,18 @@ from collections.abc import Iterator
 from dataclasses import replace
 from itertools import groupby, pairwise
 
-from chalkline.parsing.strength.groups import SetGroup
-from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, MAX_USUAL_SETS, ExerciseTraits
+from chalkline.parsing.strength.alignment import align_groups
+from chalkline.parsing.strength.groups import MAX_SETS, SetGroup, count_sets
+from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.terms import Amount, Role
 
-MAX_SETS = 100
+MIN_TONNAGE_RATIO = 2.5
+MAX_ATTEMPT_STEP_RATIO = 1.35
 
 
 def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
     """Return the groups that were performed, each read in the light of the others."""
-    if traits.is_loaded:
-        align_pairs(groups, traits)
-        align_products(groups)
-    else:
-        read_added_loads(groups)
+    align_groups(groups, traits)
     revised: list[SetGroup] = []
     for group in join_load_lists(groups):
         if not revised or not amend_previous(revised[-1], group):
@@ -27,74 +25,8 @@ def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGro
     drop_overall_set_count(revised)
     if traits.is_loaded:
         share_closing_load(revised)
+        continue_singles(revised)
     return revised[1:] if is_target(revised, traits) else revised
-
-
-def count_sets(group: SetGroup) -> int:
-    longest = max((len(item.values) for item in group.roles.values()), default=1)
-    if "sets" not in group.roles:
-        return longest
-    return max(longest, int(group.roles["sets"].values[0]))
-
-
-def could_be_light_load(group: SetGroup) -> bool:
-    """Return whether a group such as "8x15" can be a load and reps as well as sets and reps."""
-    is_unloaded_pair = group.is_bare_pair and group.roles.keys() == {"sets", "reps"}
-    return is_unloaded_pair and group.roles["sets"].largest > MAX_TRAILING_SETS
-
-
-def read_sets_as_load(group: SetGroup) -> SetGroup:
-    return replace(group, roles={"load": group.roles["sets"], "reps": group.roles["reps"]})
-
-
-def could_swap_scheme(group: SetGroup) -> bool:
-    """Return whether "60x3x8" may be 3 sets of 8 as well as 8 sets of 3."""
-    if list(group.roles) != ["load", "reps", "sets"]:
-        return False
-    reps, sets = group.roles["reps"], group.roles["sets"]
-    is_unlabeled = not (reps.role or sets.role or reps.is_list)
-    return (
-        is_unlabeled and sets.largest > MAX_TRAILING_SETS and reps.largest not in (1, sets.largest)
-    )
-
-
-def swap_scheme(group: SetGroup) -> SetGroup:
-    roles = group.roles
-    return replace(group, roles=roles | {"reps": roles["sets"], "sets": roles["reps"]})
-
-
-def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
-    """Read all of "12x20, 8x40" as reps by load, and all of "8x15, 12x10" as load by reps."""
-    pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
-    if any(list(group.roles) == ["reps", "load"] for group in pairs):
-        for group in pairs:
-            first, second = group.roles.values()
-            if not traits.is_load(first) and second.largest >= MAX_USUAL_SETS:
-                group.roles = {"reps": first, "load": second}
-        return
-    loads = [group.roles["load"].largest for group in groups if "load" in group.roles]
-    is_light = min(loads) <= 20 if loads else traits.has_light_loads
-    if len(pairs) > 1 and is_light:
-        for group in filter(could_be_light_load, pairs):
-            group.roles = read_sets_as_load(group).roles
-
-
-def align_products(groups: list[SetGroup]) -> None:
-    """Read the end of "3 @ 60, 3 @ 70 x 6" as reps first too."""
-    for previous, group in pairwise(groups):
-        follows_reps_first = list(previous.roles)[:2] == ["reps", "load"]
-        if follows_reps_first and list(group.roles) == ["sets", "load", "reps"]:
-            reps, load, sets = group.roles.values()
-            group.roles = {"reps": reps, "load": load, "sets": sets}
-
-
-def read_added_loads(groups: list[SetGroup]) -> None:
-    """Read the pairs after the first set of "BWx8, 10x5, 20x3" as added load by reps."""
-    if groups and list(groups[0].roles) == ["load", "reps"]:
-        for group in groups[1:]:
-            first, *others = group.roles.values()
-            if group.is_bare_pair and len(others) == 1 and first.largest >= MAX_USUAL_SETS:
-                group.roles = {"load": first, "reps": others[0]}
 
 
 def join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
@@ -132,14 +64,14 @@ def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
     if "correction" in group.markers:
         previous.roles |= group.roles
         return True
+    if is_summary(previous, group) or amend_range(previous, group):
+        return True
     set_count = count_sets(previous)
     if previous.roles.keys() == {"load"} and group.roles.keys() == {"load", "reps"}:
         loads = previous.roles["load"].values + group.roles["load"].values
         if len(loads) == len(group.roles["reps"].values):  # "35s, 40s for 10, 8"
             group.roles["load"] = replace(group.roles["load"], values=loads)
-    is_last_set = "open_ended" in previous.markers or (
-        "last_set" in group.markers and set_count > 1
-    )
+    is_last_set = "open_ended" in previous.markers
     if len(group.roles) != 1 or set_count > MAX_SETS or (set_count == 1 and not is_last_set):
         return False
     [(role, amount)] = group.roles.items()
@@ -147,6 +79,49 @@ def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
     if values:
         previous.roles[role] = replace(previous.roles[role], values=values)
     return bool(values)
+
+
+def is_summary(previous: SetGroup, group: SetGroup) -> bool:
+    """Return whether `group` is the rep total or tonnage of "3x5 at 20 = 15 reps, 300 kg"."""
+    if "equals" not in group.markers or "sets" in group.roles or not previous.has_effort:
+        return False
+    if "reps" in group.roles:
+        return next(iter(group.roles)) == "reps" and group.roles["reps"].values == (
+            count_reps(previous),
+        )
+    load, previous_load = group.roles.get("load"), previous.roles.get("load")
+    return bool(load and previous_load and load.largest > previous_load.largest * MIN_TONNAGE_RATIO)
+
+
+def amend_range(previous: SetGroup, group: SetGroup) -> bool:
+    """Apply "8 on the third set" to the scheme before it, and return whether it applied."""
+    set_range, set_count = group.set_range, count_sets(previous)
+    if not set_range or "sets" not in previous.roles or not 1 < set_count <= MAX_SETS:
+        return False
+    indexes = range(set_count)[set_range.start :][: set_range.count]
+    is_extra_set = set_range.start < 0 and len(group.roles) > 1 and not previous.set_range
+    if is_extra_set or not indexes or not group.roles.keys() <= previous.roles.keys() - {"sets"}:
+        return False
+    for role, amount in group.roles.items():
+        values = pad_values(previous.roles[role], set_count)
+        values[indexes.start : indexes.stop] = pad_values(amount, len(indexes))
+        previous.roles[role] = replace(previous.roles[role], values=tuple(values))
+    return True
+
+
+def pad_values(amount: Amount, count: int) -> list[float]:
+    return list(amount.values + amount.values[-1:] * count)[:count]
+
+
+def continue_singles(groups: list[SetGroup]) -> None:
+    """Read the loads after a single, as in "90x1, 95, 100", as singles too."""
+    for previous, group in pairwise(groups):
+        load, reps = previous.roles.get("load"), previous.roles.get("reps")
+        if not load or not reps or reps.values != (1,) or group.roles.keys() != {"load"}:
+            continue
+        ratio = group.roles["load"].values[0] / max(load.values[-1], 1)
+        if "separator" in previous.markers and 1 <= ratio <= MAX_ATTEMPT_STEP_RATIO:
+            group.roles["reps"] = reps
 
 
 def amend_values(
@@ -158,7 +133,7 @@ def amend_values(
     if "sets" in previous.roles and len(amount.values) == set_count:
         return amount.values  # "5x5 (5,5,5,4,3)"
     if is_last_set and len(values) == 1:
-        return values * (set_count - 1) + amount.values[:1]  # "3x5, last set 4"
+        return values * (set_count - 1) + amount.values[:1]  # "3x5+ (8)"
     is_similar_load = role == "load" and min(amount.values) >= values[-1] / 2
     if is_similar_load and len(values) + len(amount.values) == set_count:
         return values + amount.values  # "3x10 20kg, 25kg, 30kg"
@@ -193,7 +168,7 @@ def drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]
         if count_sets(group) > 1 or sum(map(count_sets, others)) < 2:
             continue
         is_marked = "total" in group.markers and len(group.roles) == 1
-        is_counted = not load or ("counted_name" in group.markers and not group.is_bare_pair)
+        is_counted = not load or (next(iter(group.roles)) == "reps" and not group.is_bare_pair)
         has_other_load = any("load" in other.roles for other in others)
         is_sum = 0 < count_reps(group) * 2 == total and is_counted and not (load and has_other_load)
         if is_marked or is_sum:

@@ -46,6 +46,8 @@ def assign_roles(chain: Chain, traits: ExerciseTraits, has_separate_load: bool) 
         order = (infer_last_role(unknown[0], roles, chain, traits),)
     elif len(unknown) == 2 and roles:
         order = order_remaining_pair(unknown[0], unknown[1], roles, chain)
+    elif len(unknown) == 2 and chain.preposition == "times" and ends_with_sets(*unknown):
+        order = ("reps", "sets")
     elif len(unknown) == 2:
         order = order_pair(unknown[0], unknown[1], traits, has_separate_load)
     elif len(unknown) == 3:
@@ -54,6 +56,11 @@ def assign_roles(chain: Chain, traits: ExerciseTraits, has_separate_load: bool) 
         return {}
     inferred_roles = iter(order)
     return {amount.role or next(inferred_roles): amount for amount in chain.amounts}
+
+
+def ends_with_sets(first: Amount, second: Amount) -> bool:
+    """Return whether "x8x2", which continues a load, is reps by sets."""
+    return second.largest <= MAX_TRAILING_SETS and second.largest < first.largest <= MAX_USUAL_REPS
 
 
 def order_scheme(first: Amount, second: Amount) -> tuple[Role, Role]:

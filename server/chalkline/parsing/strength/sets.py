@@ -4,8 +4,7 @@ from collections.abc import Iterator
 
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.entries import SetValues
-from chalkline.parsing.strength.groups import SetGroup
-from chalkline.parsing.strength.revisions import MAX_SETS, count_sets
+from chalkline.parsing.strength.groups import MAX_SETS, SetGroup, count_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.terms import MAX_RPE, Amount, Role
 
@@ -24,7 +23,8 @@ def expand_groups(
     sets: list[SetValues] = []
     for group in groups:
         load = group.roles.get("load", Amount(loads[-1:]))
-        loads, unit = load.values, load.unit or unit
+        offset = loads[-1] if load.is_relative else 0
+        loads, unit = tuple(max(0, offset + value) for value in load.values), load.unit or unit
         sets += expand_group(group, loads, unit, traits)
     return sets
 

@@ -14,7 +14,7 @@ from chalkline.parsing.text.numbers import find_numbers
 from chalkline.parsing.text.words import list_words
 
 Role = Literal["load", "reps", "sets", "duration", "distance"]
-Preposition = Literal["at", "for", "times"]
+Preposition = Literal["at", "for", "times", "repeated"]
 
 # Replaces a plural exercise name, so that the number before it is read as reps: "30 push-ups".
 COUNTED_NAME = "§"
@@ -26,7 +26,12 @@ QUARTER_PLATE_LOADS = {"kg": 10, "lb": 25}
 MAX_PLATES_A_SIDE = 9
 MAX_REP_WORD_SETS = 15
 MAX_ADJECTIVES = 2
-REPS_BY_WORD = {"single": 1, "double": 2, "triple": 3}
+MIN_PLURAL_LOAD = 10
+REPS_BY_WORD = {
+    **{"single": 1, "double": 2, "triple": 3},
+    **{"three": 3, "four": 4, "five": 5, "six": 6, "eight": 8, "ten": 10},
+}
+ORDINALS = ("first", "second", "third", "fourth", "fifth")
 WEIGHT_UNITS: dict[str, WeightUnit] = {"KG": "kg", "LB": "lb"}
 ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
     "KG": ("load", 1),
@@ -45,12 +50,19 @@ ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
 
 @dataclass(frozen=True)
 class Amount:
-    """A number or a list of them. `role` is None until a unit or the context decides it."""
+    """A number or a list of them.
+
+    Attributes:
+        role: None until a unit or the context decides it.
+        is_repeat: The sets repeat the one before them.
+        is_relative: The load is a change to the one before it.
+    """
 
     values: tuple[float, ...]
     role: Role | None = None
     unit: WeightUnit | None = None
     is_repeat: bool = False
+    is_relative: bool = False
 
     @property
     def largest(self) -> float:
@@ -96,7 +108,15 @@ class RepMax:
     reps: Amount
 
 
-Term = Chain | Rpe | Marker | RepMax
+@dataclass(frozen=True)
+class SetRange:
+    """The sets that "the last 2" refers to. A negative `start` counts from the end."""
+
+    start: int
+    count: int
+
+
+Term = Chain | Rpe | Marker | RepMax | SetRange
 Amounts = tuple[Amount, ...]
 
 
@@ -129,6 +149,11 @@ class TermBuilder(Transformer[Token, list[Term]]):
         values = find_numbers(numbers)
         if unit is None or not self.is_attached(numbers, unit):
             return (Amount(values),)
+        if unit.type == "MAX_REPS":
+            return (read_sets_or_load(values),)
+        is_scheme_plural = numbers.type == "REP_COUNTS" and max(values) < MIN_PLURAL_LOAD  # "5x5s"
+        if unit.type == "PLURAL" and is_scheme_plural and not self._is_timed:
+            return (Amount(values),)
         # "45s" is a pair of dumbbells, unless the exercise is held for time.
         unit_type = "SECONDS" if unit.type == "PLURAL" and self._is_timed else unit.type
         role, scale = ROLES_AND_SCALES[unit_type]
@@ -136,9 +161,7 @@ class TermBuilder(Transformer[Token, list[Term]]):
         return (Amount(scaled_values, role, WEIGHT_UNITS.get(unit_type), unit_type == "MORE_SETS"),)
 
     def rep_word_sets(self, numbers: Token, word: Token) -> Amounts:
-        values = find_numbers(numbers)
-        role: Role = "sets" if max(values) <= MAX_REP_WORD_SETS else "load"
-        return (Amount(values, role), *self.rep_word(word).amounts)
+        return (read_sets_or_load(find_numbers(numbers)), *self.rep_word(word).amounts)
 
     def reps_and_load(self, text: Token) -> Amounts:
         reps, load = find_numbers(text)
@@ -151,8 +174,13 @@ class TermBuilder(Transformer[Token, list[Term]]):
         weight_unit = WEIGHT_UNITS[unit.type] if unit else self._units
         return (Amount(find_numbers(text), "load", weight_unit),)
 
-    def empty_bar(self, _: Token) -> Amounts:
-        return (Amount((BAR_LOADS[self._units],), "load", self._units),)
+    def load_change(self, text: Token, unit: Token | None = None) -> Amounts:
+        change = find_numbers(text)[0] * (1 if text.startswith("add") else -1)
+        weight_unit = WEIGHT_UNITS[unit.type] if unit else None
+        return (Amount((change,), "load", weight_unit, is_relative=True),)
+
+    def empty_bar(self, text: Token) -> Amounts:
+        return (Amount((BAR_LOADS[self._units] + sum(find_numbers(text)),), "load", self._units),)
 
     def plates(self, text: Token) -> Amounts:
         plate_count, *extra_loads = find_numbers(re.sub("^a", "1", text))
@@ -173,7 +201,8 @@ class TermBuilder(Transformer[Token, list[Term]]):
         return Chain((Amount(find_numbers(text), "sets" if text.startswith("sets") else "reps"),))
 
     def rep_word(self, word: Token) -> Chain:
-        return Chain((Amount((REPS_BY_WORD[word.removesuffix("s")],), "reps"),))
+        reps = next(reps for stem, reps in REPS_BY_WORD.items() if word.startswith(stem))
+        return Chain((Amount((reps,), "reps"),))
 
     def rep_max(self, text: Token) -> RepMax:
         return RepMax(Amount(find_numbers(text) or (1,), "reps"))
@@ -183,6 +212,19 @@ class TermBuilder(Transformer[Token, list[Term]]):
 
     def typed_sets(self, text: Token) -> Chain:
         return Chain((Amount(find_numbers(text), "sets"),))
+
+    def repeat_count(self, text: Token) -> Chain:
+        return Chain((Amount(find_numbers(text) or (2,)),), "repeated")
+
+    def set_range(self, text: Token) -> SetRange:
+        position, _, remainder = text.partition(" ")
+        numbers = [int(number) for number in find_numbers(remainder)]
+        if position in ("on", "sets"):
+            return SetRange(numbers[0] - 1, numbers[-1] - numbers[0] + 1)
+        count = numbers[0] if numbers else 1
+        if position[0].isdigit():
+            return SetRange(int(position[0]) - 1, count)
+        return SetRange(ORDINALS.index(position) if position in ORDINALS else -count, count)
 
     def rpe(self, text: Token) -> Rpe:
         values = find_numbers(text)
@@ -203,6 +245,11 @@ class TermBuilder(Transformer[Token, list[Term]]):
 
 def parse_terms(text: str, units: WeightUnit, *, is_timed: bool = False) -> list[Term]:
     return TermBuilder(text, units, is_timed).transform(PARSER.parse(text))
+
+
+def read_sets_or_load(values: tuple[float, ...]) -> Amount:
+    """Read the number before "doubles" or "x max"."""
+    return Amount(values, "sets" if max(values) <= MAX_REP_WORD_SETS else "load")
 
 
 def flatten(groups: tuple[Amounts, ...]) -> Amounts:

@@ -1,0 +1,88 @@
+"""Reads all of an exercise's products in one order, since a writer keeps to one notation."""
+
+from dataclasses import replace
+from itertools import pairwise
+
+from chalkline.parsing.strength.groups import SetGroup
+from chalkline.parsing.strength.lone_amounts import MAX_TYPICAL_REPS
+from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, MAX_USUAL_SETS, ExerciseTraits
+
+
+def align_groups(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+    if traits.is_loaded:
+        align_pairs(groups, traits)
+        align_products(groups)
+    else:
+        read_added_loads(groups)
+
+
+def could_be_light_load(group: SetGroup) -> bool:
+    """Return whether a group such as "8x15" can be a load and reps as well as sets and reps."""
+    is_unloaded_pair = group.is_bare_pair and group.roles.keys() == {"sets", "reps"}
+    return is_unloaded_pair and group.roles["sets"].largest > MAX_TRAILING_SETS
+
+
+def read_sets_as_load(group: SetGroup) -> SetGroup:
+    return replace(group, roles={"load": group.roles["sets"], "reps": group.roles["reps"]})
+
+
+def could_swap_scheme(group: SetGroup) -> bool:
+    """Return whether "60x3x8" may be 3 sets of 8 as well as 8 sets of 3."""
+    if list(group.roles) != ["load", "reps", "sets"]:
+        return False
+    reps, sets = group.roles["reps"], group.roles["sets"]
+    is_unlabeled = not (reps.role or sets.role or reps.is_list)
+    return (
+        is_unlabeled and sets.largest > MAX_TRAILING_SETS and reps.largest not in (1, sets.largest)
+    )
+
+
+def swap_scheme(group: SetGroup) -> SetGroup:
+    roles = group.roles
+    return replace(group, roles=roles | {"reps": roles["sets"], "sets": roles["reps"]})
+
+
+def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+    """Read all of "12x20, 8x40" as reps by load, and all of "8x15, 12x10" as load by reps."""
+    pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
+    if any(list(group.roles) == ["reps", "load"] for group in pairs) or has_loads_last(
+        pairs, traits
+    ):
+        for group in pairs:
+            first, second = group.roles.values()
+            if not traits.is_load(first) and second.largest >= MAX_USUAL_SETS:
+                group.roles = {"reps": first, "load": second}
+        return
+    loads = [group.roles["load"].largest for group in groups if "load" in group.roles]
+    is_light = min(loads) <= 20 if loads else traits.has_light_loads
+    if len(pairs) > 1 and is_light:
+        for group in filter(could_be_light_load, pairs):
+            group.roles = read_sets_as_load(group).roles
+
+
+def has_loads_last(pairs: list[SetGroup], traits: ExerciseTraits) -> bool:
+    """Return whether the second numbers of "10x18, 8x22" are likelier loads than reps."""
+    values = [[amount.largest for amount in group.roles.values()] for group in pairs]
+    firsts, seconds = [pair[0] for pair in values], [pair[1] for pair in values]
+    if len(pairs) < 2 or not MAX_TRAILING_SETS < max(firsts) <= MAX_TYPICAL_REPS:
+        return False
+    is_always_larger = min(seconds) > max(firsts) and not traits.has_light_loads
+    return is_always_larger or max(seconds) > MAX_TYPICAL_REPS
+
+
+def align_products(groups: list[SetGroup]) -> None:
+    """Read the end of "3 @ 60, 3 @ 70 x 6" as reps first too."""
+    for previous, group in pairwise(groups):
+        follows_reps_first = list(previous.roles)[:2] == ["reps", "load"]
+        if follows_reps_first and list(group.roles) == ["sets", "load", "reps"]:
+            reps, load, sets = group.roles.values()
+            group.roles = {"reps": reps, "load": load, "sets": sets}
+
+
+def read_added_loads(groups: list[SetGroup]) -> None:
+    """Read the pairs after the first set of "BWx8, 10x5, 20x3" as added load by reps."""
+    if groups and list(groups[0].roles) == ["load", "reps"]:
+        for group in groups[1:]:
+            first, *others = group.roles.values()
+            if group.is_bare_pair and len(others) == 1 and first.largest >= MAX_USUAL_SETS:
+                group.roles = {"load": first, "reps": others[0]}

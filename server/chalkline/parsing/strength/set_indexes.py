@@ -1,0 +1,45 @@
+"""Columns of bare numbers, whose roles only their positions show."""
+
+from dataclasses import replace
+
+from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, ExerciseTraits
+from chalkline.parsing.strength.terms import Amount, Chain, Term
+
+
+def drop_set_indexes(terms: list[Term]) -> list[Term]:
+    """Drop the 1 and 2 of "1: 60x10 2: 70x8" and of "1 60 10 2 70 8"."""
+    positions = [index for index, term in enumerate(terms) if isinstance(term, Chain)]
+    for row_length in (2, 3):
+        index_positions = positions[::row_length]
+        is_sequence = all(
+            terms[position] == Chain((Amount((number,)),))
+            for number, position in enumerate(index_positions, start=1)
+        )
+        if is_sequence and len(positions) % row_length == 0:
+            others = [term for index, term in enumerate(terms) if index not in index_positions]
+            if len(positions) > 2 and gives_load_and_reps(others, row_length - 1):
+                return others
+    return terms
+
+
+def gives_load_and_reps(terms: list[Term], chain_count: int) -> bool:
+    """Return whether the first `chain_count` chains are a whole set, unlike "2 3" or "100"."""
+    chains = [term for term in terms if isinstance(term, Chain)][:chain_count]
+    amounts = [amount for chain in chains for amount in chain.amounts]
+    is_load_first = amounts[0].role is not None or amounts[0].largest > MAX_TRAILING_SETS
+    return len(amounts) == 2 and is_load_first and not chains[0].preposition
+
+
+def label_scheme_columns(terms: list[Term], traits: ExerciseTraits) -> list[Term]:
+    """Read "3 10 60" as sets, reps and load."""
+    match [term for term in terms if isinstance(term, Chain)]:
+        case [Chain((sets,)) as first, Chain((reps,)) as second, Chain((load,))] if (
+            first.is_bare
+            and second.is_bare
+            and not (sets.is_list or reps.is_list or traits.is_load(reps))
+            and sets.largest <= MAX_TRAILING_SETS <= reps.largest
+            and (load.role == "load" or traits.is_load(load))
+        ):
+            labeled = Chain((replace(sets, role="sets"),))
+            return [labeled if term is first else term for term in terms]
+    return terms
