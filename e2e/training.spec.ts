@@ -137,3 +137,13 @@ baseTest(
     await expect(page.getByRole('heading', { name: 'Bench press' })).toBeVisible();
   },
 );
+
+test('sets that are finished offline earn the next target', async ({ page, context }) => {
+  await context.setOffline(true);
+
+  for (const name of ['Skip rest', 'Next', 'Skip rest', 'Next', 'Finish', 'Finish workout']) {
+    await pressButton(page, name);
+  }
+
+  await expect(page.getByText(/bench press goes to 102\.5 kg/)).toBeVisible();
+});

@@ -545,6 +545,24 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /exercise-targets:
+    get:
+      operationId: listExerciseTargets
+      description: The targets, outside any plan, of each exercise trained in the
+        last 90 days.
+      tags:
+      - exerciseTargets
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExerciseTargetsPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /exercises:
     get:
       operationId: listExercises
@@ -2800,16 +2818,120 @@ components:
       - maxLoad
       - maxReps
       - unit
-    ExerciseTargetCard:
+    ExerciseTargets:
       type: object
       properties:
-        type:
-          type: string
         exercise:
           type: string
+        setCount:
+          type: integer
+        measure:
+          enum:
+          - reps
+          - seconds
+          type: string
+          x-spec-enum-id: a7147a9859f90359
+        loadKind:
+          enum:
+          - barbell
+          - dumbbell
+          - kettlebell
+          - other
+          - bodyweight
+          - assisted
+          type: string
+          x-spec-enum-id: 3819c38a8e65ca84
+        unit:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        target:
+          $ref: '#/components/schemas/Target'
+        followingTargets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Target'
+          description: Each follows a session that made the target before it.
+        lastSession:
+          allOf:
+          - $ref: '#/components/schemas/PastSession'
+          nullable: true
+          description: The latest session that `target` accounts for.
       required:
       - exercise
-      - type
+      - followingTargets
+      - lastSession
+      - loadKind
+      - measure
+      - setCount
+      - target
+      - unit
+    ExerciseTargetsPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExerciseTargets'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ExerciseTargetsRequest:
+      type: object
+      properties:
+        exercise:
+          type: string
+          minLength: 1
+        setCount:
+          type: integer
+        measure:
+          enum:
+          - reps
+          - seconds
+          type: string
+          x-spec-enum-id: a7147a9859f90359
+        loadKind:
+          enum:
+          - barbell
+          - dumbbell
+          - kettlebell
+          - other
+          - bodyweight
+          - assisted
+          type: string
+          x-spec-enum-id: 3819c38a8e65ca84
+        unit:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: acaca3d7dc8387bc
+        target:
+          $ref: '#/components/schemas/TargetRequest'
+        followingTargets:
+          type: array
+          items:
+            $ref: '#/components/schemas/TargetRequest'
+          description: Each follows a session that made the target before it.
+        lastSession:
+          allOf:
+          - $ref: '#/components/schemas/PastSessionRequest'
+          nullable: true
+          description: The latest session that `target` accounts for.
+      required:
+      - exercise
+      - followingTargets
+      - lastSession
+      - loadKind
+      - measure
+      - setCount
+      - target
+      - unit
     FactsCard:
       type: object
       properties:
@@ -3938,7 +4060,6 @@ components:
       - $ref: '#/components/schemas/ConfirmationCard'
       - $ref: '#/components/schemas/FactsCard'
       - $ref: '#/components/schemas/WorkoutPlanCard'
-      - $ref: '#/components/schemas/ExerciseTargetCard'
       - $ref: '#/components/schemas/ChartCard'
       - $ref: '#/components/schemas/EvidenceCard'
       - $ref: '#/components/schemas/DashboardCard'
@@ -3951,7 +4072,6 @@ components:
           needs_confirmation: '#/components/schemas/ConfirmationCard'
           facts: '#/components/schemas/FactsCard'
           workout_plan: '#/components/schemas/WorkoutPlanCard'
-          exercise_target: '#/components/schemas/ExerciseTargetCard'
           chart: '#/components/schemas/ChartCard'
           evidence: '#/components/schemas/EvidenceCard'
           dashboard: '#/components/schemas/DashboardCard'
@@ -4090,6 +4210,28 @@ components:
       - reason
       - sentAt
       - text
+    PastSession:
+      type: object
+      properties:
+        localDate:
+          type: string
+          format: date
+        setCount:
+          type: integer
+      required:
+      - localDate
+      - setCount
+    PastSessionRequest:
+      type: object
+      properties:
+        localDate:
+          type: string
+          format: date
+        setCount:
+          type: integer
+      required:
+      - localDate
+      - setCount
     PatchedDashboardChangesRequest:
       type: object
       description: '`widgets` replaces the whole ordered list.'
@@ -4774,6 +4916,30 @@ components:
       - isUndone
       - previousEntry
       - type
+    SetValues:
+      type: object
+      properties:
+        load:
+          type: number
+          format: double
+        amount:
+          type: integer
+          description: Reps or seconds, by `measure`.
+      required:
+      - amount
+      - load
+    SetValuesRequest:
+      type: object
+      properties:
+        load:
+          type: number
+          format: double
+        amount:
+          type: integer
+          description: Reps or seconds, by `measure`.
+      required:
+      - amount
+      - load
     SkippedRow:
       type: object
       properties:
@@ -5013,6 +5179,60 @@ components:
       required:
       - entries
       - rejected
+    Target:
+      type: object
+      properties:
+        load:
+          type: number
+          format: double
+        amount:
+          type: integer
+          description: Reps or seconds, by `measure`.
+        reason:
+          enum:
+          - first
+          - planned
+          - estimated
+          - progressed
+          - missed
+          - incomplete
+          - deloaded
+          type: string
+          x-spec-enum-id: dea24ffba77e1794
+        change:
+          $ref: '#/components/schemas/SetValues'
+      required:
+      - amount
+      - change
+      - load
+      - reason
+    TargetRequest:
+      type: object
+      properties:
+        load:
+          type: number
+          format: double
+        amount:
+          type: integer
+          description: Reps or seconds, by `measure`.
+        reason:
+          enum:
+          - first
+          - planned
+          - estimated
+          - progressed
+          - missed
+          - incomplete
+          - deloaded
+          type: string
+          x-spec-enum-id: dea24ffba77e1794
+        change:
+          $ref: '#/components/schemas/SetValuesRequest'
+      required:
+      - amount
+      - change
+      - load
+      - reason
     TokenPair:
       type: object
       properties:
@@ -5597,6 +5817,10 @@ components:
         equipment:
           type: string
           readOnly: true
+        targets:
+          allOf:
+          - $ref: '#/components/schemas/ExerciseTargets'
+          readOnly: true
       required:
       - durationSec
       - equipment
@@ -5609,6 +5833,7 @@ components:
       - reps
       - restSec
       - sets
+      - targets
     WorkoutPlanStepRequest:
       type: object
       properties:

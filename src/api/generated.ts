@@ -9,6 +9,7 @@ export const addTagTypes = [
   "customMetrics",
   "dashboards",
   "entries",
+  "exerciseTargets",
   "exercises",
   "records",
   "export",
@@ -249,6 +250,13 @@ const injectedRtkApi = api
           body: queryArg.entryBatchRequest,
         }),
         invalidatesTags: ["entries"],
+      }),
+      listExerciseTargets: build.query<
+        ListExerciseTargetsApiResponse,
+        ListExerciseTargetsApiArg
+      >({
+        query: () => ({ url: `/exercise-targets` }),
+        providesTags: ["exerciseTargets"],
       }),
       listExercises: build.query<ListExercisesApiResponse, ListExercisesApiArg>(
         {
@@ -831,6 +839,9 @@ export type SyncEntriesApiResponse = /** status 200  */ SyncResult;
 export type SyncEntriesApiArg = {
   entryBatchRequest: EntryBatchRequest;
 };
+export type ListExerciseTargetsApiResponse =
+  /** status 200  */ ExerciseTargetsPage;
+export type ListExerciseTargetsApiArg = void;
 export type ListExercisesApiResponse = /** status 200  */ ExercisePage;
 export type ListExercisesApiArg = void;
 export type RenameExerciseApiResponse = /** status 200  */ RenamedExercise;
@@ -1367,10 +1378,6 @@ export type WorkoutPlanCard = {
   planId: string;
   title: string;
 };
-export type ExerciseTargetCard = {
-  type: string;
-  exercise: string;
-};
 export type ChartConfig = {
   type: "line" | "bar" | "heatmap" | "stat" | "summary";
   metricKeys: string[];
@@ -1485,9 +1492,6 @@ export type MessageCard =
   | ({
       type: "workout_plan";
     } & WorkoutPlanCard)
-  | ({
-      type: "exercise_target";
-    } & ExerciseTargetCard)
   | ({
       type: "chart";
     } & ChartCard)
@@ -1802,6 +1806,46 @@ export type EntryRequest =
   | CustomEntryRequest;
 export type EntryBatchRequest = {
   entries: EntryRequest[];
+};
+export type SetValues = {
+  load: number;
+  /** Reps or seconds, by `measure`. */
+  amount: number;
+};
+export type Target = {
+  load: number;
+  /** Reps or seconds, by `measure`. */
+  amount: number;
+  reason:
+    | "first"
+    | "planned"
+    | "estimated"
+    | "progressed"
+    | "missed"
+    | "incomplete"
+    | "deloaded";
+  change: SetValues;
+};
+export type PastSession = {
+  localDate: string;
+  setCount: number;
+};
+export type ExerciseTargets = {
+  exercise: string;
+  setCount: number;
+  measure: "reps" | "seconds";
+  loadKind:
+    "barbell" | "dumbbell" | "kettlebell" | "other" | "bodyweight" | "assisted";
+  unit: "kg" | "lb";
+  target: Target;
+  /** Each follows a session that made the target before it. */
+  followingTargets: Target[];
+  /** The latest session that `target` accounts for. */
+  lastSession: PastSession | null;
+};
+export type ExerciseTargetsPage = {
+  results: ExerciseTargets[];
+  next: string | null;
 };
 export type Exercise = {
   /** The canonical lowercase name that a set stores. */
@@ -2207,6 +2251,7 @@ export type WorkoutPlanStep = {
   prescribedAt: string;
   loadType: "external" | "bodyweight" | "assisted" | "timed" | "cardio";
   equipment: string;
+  targets: ExerciseTargets;
 };
 export type WorkoutPlan = {
   id: string;
@@ -2314,6 +2359,8 @@ export const {
   usePullEntriesQuery,
   useLazyPullEntriesQuery,
   useSyncEntriesMutation,
+  useListExerciseTargetsQuery,
+  useLazyListExerciseTargetsQuery,
   useListExercisesQuery,
   useLazyListExercisesQuery,
   useRenameExerciseMutation,

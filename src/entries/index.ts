@@ -1,6 +1,8 @@
 export * from './bounds';
 export {
   entriesReceived,
+  entriesPulled,
+  entryCacheLoaded,
   entryCacheSlice,
   selectIsEntryCacheLoaded,
   selectNextSince,

@@ -1,23 +1,46 @@
 import type { HttpHandler } from 'msw';
 
 import type {
+  ExerciseTargets,
+  ExerciseTargetsPage,
   StarterPlanPage,
+  Target,
   WorkoutPlanPage,
   WorkoutPlan,
   WorkoutPlanRequest,
   WorkoutSessionPage,
   WorkoutSession,
 } from '../../../src/api';
-import { createId } from '../../../src/lib';
+import { createId, toLocalDate } from '../../../src/lib';
 import { buildPage, handleRoute } from '../http';
 
 interface TrainingBackend {
   plans: WorkoutPlan[];
+  exerciseTargets: ExerciseTargets[];
   sessions: WorkoutSession[];
 }
 
 /** Tests may read and replace this data. */
-export const trainingBackend: TrainingBackend = { plans: [], sessions: [] };
+export const trainingBackend: TrainingBackend = { plans: [], exerciseTargets: [], sessions: [] };
+
+export function buildRaisedTarget(load: number, amount = 5): Target {
+  return { load, amount, reason: 'progressed', change: { load: 2.5, amount: 0 } };
+}
+
+/** Builds three sets of 102.5 kg for 5 on the bench press, after a session today. */
+export function buildExerciseTargets(overrides?: Partial<ExerciseTargets>): ExerciseTargets {
+  return {
+    exercise: 'bench press',
+    setCount: 3,
+    measure: 'reps',
+    loadKind: 'barbell',
+    unit: 'kg',
+    target: buildRaisedTarget(102.5),
+    followingTargets: [],
+    lastSession: { localDate: toLocalDate(Date.now()), setCount: 3 },
+    ...overrides,
+  };
+}
 
 export function buildWorkoutPlan(
   { title, steps }: WorkoutPlanRequest,
@@ -38,6 +61,7 @@ export function buildWorkoutPlan(
       loadType: 'external',
       equipment: 'barbell',
       prescribedAt: new Date(0).toISOString(),
+      targets: buildExerciseTargets({ exercise: step.exercise, setCount: step.sets }),
       ...step,
     })),
   };
@@ -50,8 +74,11 @@ function storeItem<Item extends { id: string }>(items: Item[], item: Item): Item
 }
 
 export function createTrainingHandlers(): HttpHandler[] {
-  Object.assign(trainingBackend, { plans: [], sessions: [] });
+  Object.assign(trainingBackend, { plans: [], exerciseTargets: [], sessions: [] });
   return [
+    handleRoute<ExerciseTargetsPage>('get', '/exercise-targets', () =>
+      buildPage(trainingBackend.exerciseTargets),
+    ),
     handleRoute<WorkoutPlanPage>('get', '/workout-plans', () => buildPage(trainingBackend.plans)),
     handleRoute<StarterPlanPage>('get', '/workout-plans/starters', () =>
       buildPage([

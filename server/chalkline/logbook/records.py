@@ -38,9 +38,13 @@ INSERT_RECORDS_SQL = f"""
 """
 
 
+def get_epley_factor(reps: int) -> float:
+    return 1 + reps / 30
+
+
 def estimate_one_rep_max(load: float, reps: int) -> float:
     """Return the Epley estimate for `reps` repetitions at `load`, in the unit of `load`."""
-    return round(load * (1 + reps / 30), KG_DECIMAL_COUNT)
+    return round(load * get_epley_factor(reps), KG_DECIMAL_COUNT)
 
 
 def get_load_kg(workout_set: SetData | WorkoutSet) -> float:

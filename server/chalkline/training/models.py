@@ -9,6 +9,7 @@ from chalkline.accounts.models import User
 from chalkline.core.choices import build_choices
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.exercises.names import Equipment, LoadType, get_exercise, get_load_type
+from chalkline.training.progression.types import ExerciseTargets
 
 # A session that the server creates is `idle` until a phone takes it up.
 SessionState = Literal["idle", "active", "resting", "completed", "abandoned"]
@@ -43,6 +44,8 @@ class WorkoutPlanStep(models.Model):
     is_superset_with_next = models.BooleanField(default=False)
     # When the reps, duration or load were last set. Only later sessions progress them.
     prescribed_at = models.DateTimeField(default=now)
+    # Not stored: `progression.targets.attach_targets` sets it.
+    targets: ExerciseTargets
 
     class Meta:
         ordering = ["index"]

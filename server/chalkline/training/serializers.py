@@ -10,6 +10,8 @@ from chalkline.parsing.commands.training import DEFAULT_REST_SEC, PlanStepValues
 from chalkline.parsing.exercises.names import LoadType
 from chalkline.training.duration import estimate_duration_min, round_duration_min
 from chalkline.training.models import MAX_TITLE_LENGTH, SessionState, WorkoutPlan
+from chalkline.training.progression.loads import LoadKind
+from chalkline.training.progression.types import Measure, TargetReason
 from chalkline.training.validation import MAX_STEP_COUNT
 
 MAX_POSITION_INDEX = 1_000
@@ -29,10 +31,41 @@ class PlanStepValuesSerializer(CamelCaseSerializer):
         return PlanStepValues.model_construct(**attrs)
 
 
+class SetValuesSerializer(CamelCaseSerializer):
+    load = serializers.FloatField()
+    amount = serializers.IntegerField(help_text="Reps or seconds, by `measure`.")
+
+
+class TargetSerializer(SetValuesSerializer):
+    reason = serializers.ChoiceField(build_choices(TargetReason))
+    change = SetValuesSerializer()
+
+
+class PastSessionSerializer(CamelCaseSerializer):
+    local_date = serializers.DateField()
+    set_count = serializers.IntegerField()
+
+
+class ExerciseTargetsSerializer(CamelCaseSerializer):
+    exercise = serializers.CharField()
+    set_count = serializers.IntegerField(source="prescription.set_count")
+    measure = serializers.ChoiceField(build_choices(Measure), source="prescription.measure")
+    load_kind = serializers.ChoiceField(build_choices(LoadKind), source="prescription.load_kind")
+    unit = serializers.ChoiceField(build_choices(WeightUnit), source="prescription.unit")
+    target = TargetSerializer()
+    following_targets = TargetSerializer(
+        many=True, help_text="Each follows a session that made the target before it."
+    )
+    last_session = PastSessionSerializer(
+        allow_null=True, help_text="The latest session that `target` accounts for."
+    )
+
+
 class WorkoutPlanStepSerializer(PlanStepValuesSerializer):
     prescribed_at = serializers.DateTimeField(read_only=True)
     load_type = serializers.ChoiceField(build_choices(LoadType), read_only=True)
     equipment = serializers.CharField(read_only=True)
+    targets = ExerciseTargetsSerializer(read_only=True)
 
 
 class WorkoutPlanSerializer(CamelCaseSerializer):

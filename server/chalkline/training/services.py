@@ -52,7 +52,7 @@ def create_workout_plan(*, user: User, title: str, steps: Sequence[PlanStepValue
     plan = user.workout_plans.create(title=title)
     replace_steps(plan, steps)
     publish_event(user.id, PLANS_TAG)
-    return plan
+    return get_workout_plan(user, plan.id)
 
 
 @transaction.atomic

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -5,11 +6,15 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from chalkline.accounts.models import User
 from chalkline.accounts.views import AuthenticatedView
 from chalkline.core.serializers import build_page_serializer
 from chalkline.core.views import build_page_response
 from chalkline.training import selectors, services, sessions
+from chalkline.training.models import WorkoutPlan
+from chalkline.training.progression.targets import attach_targets, list_recent_exercise_targets
 from chalkline.training.serializers import (
+    ExerciseTargetsSerializer,
     StarterPlanSerializer,
     WorkoutPlanChangesSerializer,
     WorkoutPlanSerializer,
@@ -19,13 +24,20 @@ from chalkline.training.serializers import (
 from chalkline.training.starter_plans import STARTER_PLANS
 
 
+def serialize_plan(user: User, plan: WorkoutPlan) -> dict[str, Any]:
+    attach_targets(user, [plan])
+    return WorkoutPlanSerializer(plan).data
+
+
 @extend_schema(tags=[services.PLANS_TAG])
 class WorkoutPlanListView(AuthenticatedView):
     @extend_schema(
         operation_id="list_workout_plans", responses=build_page_serializer(WorkoutPlanSerializer)
     )
     def get(self, request: Request) -> Response:
-        return build_page_response(WorkoutPlanSerializer, selectors.list_workout_plans(self.user))
+        plans = list(selectors.list_workout_plans(self.user))
+        attach_targets(self.user, plans)
+        return build_page_response(WorkoutPlanSerializer, plans)
 
     @extend_schema(
         operation_id="create_workout_plan",
@@ -35,14 +47,14 @@ class WorkoutPlanListView(AuthenticatedView):
     def post(self, request: Request) -> Response:
         fields = self.validate_body(WorkoutPlanSerializer)
         plan = services.create_workout_plan(user=self.user, **fields)
-        return Response(WorkoutPlanSerializer(plan).data, status.HTTP_201_CREATED)
+        return Response(serialize_plan(self.user, plan), status.HTTP_201_CREATED)
 
 
 @extend_schema(tags=[services.PLANS_TAG], responses=WorkoutPlanSerializer)
 class WorkoutPlanView(AuthenticatedView):
     @extend_schema(operation_id="get_workout_plan")
     def get(self, request: Request, plan_id: UUID) -> Response:
-        return Response(WorkoutPlanSerializer(selectors.get_workout_plan(self.user, plan_id)).data)
+        return Response(serialize_plan(self.user, selectors.get_workout_plan(self.user, plan_id)))
 
     @extend_schema(operation_id="replace_workout_plan", request=WorkoutPlanSerializer)
     def put(self, request: Request, plan_id: UUID) -> Response:
@@ -60,7 +72,7 @@ class WorkoutPlanView(AuthenticatedView):
     def update_plan(self, plan_id: UUID, serializer_class: type[WorkoutPlanSerializer]) -> Response:
         plan = selectors.get_workout_plan(self.user, plan_id)
         plan = services.update_workout_plan(plan=plan, **self.validate_body(serializer_class))
-        return Response(WorkoutPlanSerializer(plan).data)
+        return Response(serialize_plan(self.user, plan))
 
 
 class StarterPlanListView(AuthenticatedView):
@@ -71,6 +83,18 @@ class StarterPlanListView(AuthenticatedView):
     )
     def get(self, request: Request) -> Response:
         return build_page_response(StarterPlanSerializer, STARTER_PLANS)
+
+
+class ExerciseTargetsListView(AuthenticatedView):
+    @extend_schema(
+        operation_id="list_exercise_targets",
+        tags=["exerciseTargets"],
+        responses=build_page_serializer(ExerciseTargetsSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        """The targets, outside any plan, of each exercise trained in the last 90 days."""
+        targets = list_recent_exercise_targets(self.user)
+        return build_page_response(ExerciseTargetsSerializer, targets)
 
 
 @extend_schema(tags=[sessions.SESSIONS_TAG])

@@ -67,6 +67,7 @@ def build_samples(ids: Json) -> dict[str, Sample]:
         "getWorkoutPlan": Sample([ids["plan"]]),
         "listCustomMetrics": Sample(),
         "listDashboards": Sample(),
+        "listExerciseTargets": Sample(),
         "listExercises": Sample(),
         "listGoals": Sample(),
         "listImports": Sample(),

@@ -54,6 +54,8 @@ export function formatExerciseList(exercises: string[]): string {
 /** Returns the coach's one line on why `step` has its target. */
 export function explainTarget(step: PlannedStep): string {
   const { reason, change } = step.target;
+  if (reason === 'first' && step.loadKind === 'bodyweight')
+    return t('training.reason.firstUnloaded');
   const isAssistanceChanged = step.loadKind === 'assisted' && change.load !== 0;
   const assistanceReason = reason === 'progressed' ? 'lessHelp' : 'moreHelp';
   return t(`training.reason.${isAssistanceChanged ? assistanceReason : reason}`, {

@@ -1,5 +1,4 @@
 export { ActiveWorkoutBar } from './ActiveWorkoutBar';
-export { ExerciseTargetCard } from './plans/ExerciseTargetCard';
 export { WorkoutPlanCard } from './plans/WorkoutPlanCard';
 export { type TrainingRoutes, trainingScreens } from './routes';
 export { NextPlanChip } from './train/NextPlanChip';

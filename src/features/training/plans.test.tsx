@@ -7,7 +7,11 @@ import {
   renderApp,
   server,
 } from '../../../dev/testing';
-import { buildWorkoutPlan, trainingBackend } from '../../../dev/testing/handlers/training';
+import {
+  buildExerciseTargets,
+  buildWorkoutPlan,
+  trainingBackend,
+} from '../../../dev/testing/handlers/training';
 import { pressButton, pressButtons } from '../../../dev/testing/interactions';
 
 function storeLegsPlan() {
@@ -64,23 +68,17 @@ test('a failed save keeps the editor open and says why', async () => {
   expect(await screen.findByText('Your plan wasn’t changed')).toBeOnTheScreen();
 });
 
-test('repeats the last workout with a new target', async () => {
-  const entries = [
-    buildWorkoutEntry([{ exercise: 'squat' }, { exercise: 'squat' }], { daysAgo: 2 }),
-  ];
-  await renderApp({ initialRoute: 'Train', entries });
+test('repeats the last workout with the server’s target', async () => {
+  trainingBackend.exerciseTargets = [buildExerciseTargets()];
+  await renderApp({ initialRoute: 'Train', entries: [buildWorkoutEntry([{}], { daysAgo: 2 })] });
 
   await pressButton(/^Repeat last workout/);
 
   expect(await screen.findByLabelText('Load, kg')).toHaveDisplayValue('102.5');
 });
 
-test('repeats a workout that was cut short with the same target', async () => {
-  const entries = [
-    buildWorkoutEntry([{}, {}, { reps: 4 }], { daysAgo: 5 }),
-    buildWorkoutEntry([{}], { daysAgo: 2 }),
-  ];
-  await renderApp({ initialRoute: 'Train', entries });
+test('repeats the last load of an exercise that has no target', async () => {
+  await renderApp({ initialRoute: 'Train', entries: [buildWorkoutEntry([{}], { daysAgo: 2 })] });
 
   await pressButton(/^Repeat last workout/);
 

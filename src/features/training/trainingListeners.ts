@@ -2,6 +2,7 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { appForegrounded, sessionStarted } from '../../api';
 import { startSyncWorker } from '../../entries';
+import { startTargetListeners } from './progression/targetListeners';
 import { workoutSessionChanged } from './sessions/sessionsReducer';
 import {
   isSessionInvalidation,
@@ -68,6 +69,7 @@ export function startTrainingListeners(startListening: AppStartListening): void 
   });
 
   startDeadlineTimer(startListening);
+  startTargetListeners(startListening);
 
   startListening({
     predicate: needsRefresh,

@@ -1,10 +1,11 @@
+import type { ExerciseTargets } from '../../api';
 import type { LocalDate, WeightUnit } from '../../lib';
 
 /** What a set's `amount` counts. */
-export type Measure = 'reps' | 'seconds';
+export type Measure = ExerciseTargets['measure'];
 
 /** How an exercise is loaded. For `bodyweight` the load is added; for `assisted` it is help. */
-export type LoadKind = 'barbell' | 'dumbbell' | 'kettlebell' | 'other' | 'bodyweight' | 'assisted';
+export type LoadKind = ExerciseTargets['loadKind'];
 
 export interface SetValues {
   amount: number;
@@ -15,11 +16,9 @@ export interface CompletedSet extends SetValues {
   completedAtMs: number;
 }
 
-export type TargetReason =
-  'first' | 'planned' | 'estimated' | 'progressed' | 'missed' | 'incomplete' | 'deloaded';
-
 export interface Target extends SetValues {
-  reason: TargetReason;
+  /** `repeated` is the phone's own, for a last session that the server has no target after. */
+  reason: ExerciseTargets['target']['reason'] | 'repeated';
   /** The difference from the last session. At most one of its two values is not zero. */
   change: SetValues;
 }

@@ -71,6 +71,8 @@ export const training = {
   },
   reason: {
     first: 'First time: pick a load that leaves two reps to spare.',
+    firstUnloaded: 'First time: stop a little short of your limit.',
+    repeated: 'The same as last time.',
     planned: 'Straight from your plan.',
     estimated: 'Worked out from your last session, which had different reps.',
     progressed: 'You made every set last time, so this is up %{change}.',
@@ -177,6 +179,7 @@ export const training = {
     nextTarget: '%{exercise} goes to %{target}',
     progressed: 'You earned a step up. Next time, %{targets}.',
     deloaded: 'After three sessions short of the target, %{targets} so you can rebuild.',
+    unsynced: 'Your next targets are set once this workout has synced.',
     unchanged: 'Your targets stay the same next time. Make every set to move them up.',
     offline: {
       title: 'Saved on this phone',

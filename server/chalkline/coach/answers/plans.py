@@ -1,14 +1,11 @@
 """Answers "what's in Upper A?" and "what can I do instead of bench press?"."""
 
 from chalkline.coach.answers.evidence import build_follow_ups
+from chalkline.coach.answers.next_lift import build_no_plans_reply, list_injury_warnings
 from chalkline.coach.cards.training import build_workout_plan_card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_count, format_list
-from chalkline.coach.handlers.workouts import (
-    MAX_OFFERED_PLAN_COUNT,
-    build_no_plans_reply,
-    list_injury_warnings,
-)
+from chalkline.coach.handlers.workouts import MAX_OFFERED_PLAN_COUNT
 from chalkline.coach.reply import Reply
 from chalkline.coach.selectors import get_user_constraints
 from chalkline.parsing.commands.questions import DescribePlans, SuggestAlternatives

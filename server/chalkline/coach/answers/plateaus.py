@@ -11,23 +11,23 @@ from chalkline.analytics.metrics.registry import resolve_metric, resolve_metrics
 from chalkline.analytics.metrics.series import load_series
 from chalkline.coach.answers.evidence import build_metric_chart_card, build_metric_row
 from chalkline.coach.answers.metrics import handle_query_metric
+from chalkline.coach.answers.next_lift import list_injury_warnings
 from chalkline.coach.answers.periods import build_recent_period
 from chalkline.coach.answers.wording import format_value, get_day_noun
 from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import emphasize_text, format_list, format_quantity
-from chalkline.coach.handlers.workouts import list_injury_warnings
 from chalkline.coach.reply import FollowUp, Reply, merge_replies
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.core.units import convert_from_kg
 from chalkline.parsing.commands.questions import ExplainPlateau, QueryMetric
 from chalkline.parsing.exercises.metrics import get_main_metric_key
+from chalkline.training.progression.loads import PLATE_INCREMENTS, round_to_increment
+from chalkline.training.progression.rule import DELOAD_FRACTION
 from chalkline.training.selectors import find_last_top_set
 
 MAX_NAMED_CHANGE_COUNT = 2
 MIN_KNOWN_DAY_COUNT = 5
-DELOAD_FRACTION = 0.9
-LOAD_INCREMENTS = {"kg": 2.5, "lb": 5}
 RULE = "A plateau takes 4 sessions over 3 weeks with no gain."
 BEDTIME_FOLLOW_UP = FollowUp("Set a bedtime reminder", "Remind me every day at 10pm to go to bed")
 
@@ -146,11 +146,11 @@ def suggest_deload(exercise: str, context: CommandContext) -> Reply:
     warnings = list_injury_warnings([exercise], context)
     if warnings or top_set is None or not top_set.reps:
         return Reply(closing_sentences=warnings)
-    increment = LOAD_INCREMENTS[context.units]
-    step_count = round(
-        convert_from_kg(top_set.load_kg, context.units) * DELOAD_FRACTION / increment
+    increment = PLATE_INCREMENTS[context.units]
+    lighter_load = convert_from_kg(top_set.load_kg, context.units) * (1 - DELOAD_FRACTION)
+    load = format_quantity(
+        max(increment, round_to_increment(lighter_load, increment)), context.units
     )
-    load = format_quantity(max(1, step_count) * increment, context.units)
     request = f"Make a plan called Lighter week: {exercise} 3x{top_set.reps} at {load}"
     return Reply(
         closing_sentences=[

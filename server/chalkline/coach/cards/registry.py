@@ -14,14 +14,13 @@ from chalkline.coach.cards.progress import (
 )
 from chalkline.coach.cards.reminders import ReminderCardSerializer
 from chalkline.coach.cards.saved import SavedCardSerializer
-from chalkline.coach.cards.training import ExerciseTargetCardSerializer, WorkoutPlanCardSerializer
+from chalkline.coach.cards.training import WorkoutPlanCardSerializer
 
 CARD_SERIALIZERS: list[type[CardSerializer]] = [
     SavedCardSerializer,
     ConfirmationCardSerializer,
     FactsCardSerializer,
     WorkoutPlanCardSerializer,
-    ExerciseTargetCardSerializer,
     ChartCardSerializer,
     EvidenceCardSerializer,
     DashboardCardSerializer,

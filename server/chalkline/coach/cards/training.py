@@ -1,4 +1,4 @@
-"""These cards hold no targets: the app computes those from its entries, as it does offline."""
+"""The card holds no steps: the app shows the plan as it is now."""
 
 from rest_framework import serializers
 
@@ -13,15 +13,5 @@ class WorkoutPlanCardSerializer(CardSerializer):
     title = serializers.CharField()
 
 
-class ExerciseTargetCardSerializer(CardSerializer):
-    card_type = "exercise_target"
-
-    exercise = serializers.CharField()
-
-
 def build_workout_plan_card(plan: WorkoutPlan) -> Card:
     return build_card(WorkoutPlanCardSerializer, plan_id=plan.id, title=plan.title)
-
-
-def build_exercise_target_card(exercise: str) -> Card:
-    return build_card(ExerciseTargetCardSerializer, exercise=exercise)

@@ -37,7 +37,6 @@ from chalkline.parsing.commands.progress import (
     ShowChart,
     SuggestMetrics,
 )
-from chalkline.parsing.commands.questions import SuggestLift
 from chalkline.parsing.commands.reminders import (
     ChangeReminderStatus,
     CreateReminder,
@@ -79,6 +78,5 @@ QUERY_HANDLERS: dict[type[Command], Handler] = {
     ListReminders: reminder_changes.handle_list_reminders,
     ShowChart: charts.handle_show_chart,
     SuggestMetrics: charts.handle_suggest_metrics,
-    SuggestLift: workouts.handle_suggest_lift,
     **QUESTION_HANDLERS,
 }

@@ -7,7 +7,7 @@ import { SavedEntryCard } from './SavedEntryCard';
 import type { MessageCard } from '../../../api';
 import { ChartCard, DashboardCard, EvidenceCard, GoalCard } from '../../progress';
 import { ReminderReplyCard } from '../../reminders';
-import { ExerciseTargetCard, WorkoutPlanCard } from '../../training';
+import { WorkoutPlanCard } from '../../training';
 
 interface ReplyCardProps {
   card: MessageCard;
@@ -35,7 +35,5 @@ export function ReplyCard({ card, location }: ReplyCardProps): ReactElement {
       return <ReminderReplyCard card={card} />;
     case 'workout_plan':
       return <WorkoutPlanCard card={card} />;
-    case 'exercise_target':
-      return <ExerciseTargetCard card={card} />;
   }
 }

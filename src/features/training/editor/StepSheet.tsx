@@ -13,8 +13,7 @@ import { capitalizeFirst } from '../../../lib';
 import { capitalizeProperNouns } from '../format';
 import { MAX_AMOUNTS, MAX_LOAD, MAX_REST_SEC, MAX_SET_COUNT } from '../limits';
 import { DEFAULT_AMOUNTS } from '../progression/buildSteps';
-import { AMOUNT_INCREMENTS } from '../progression/computeTarget';
-import { getLoadIncrement } from '../progression/loads';
+import { AMOUNT_INCREMENTS, getLoadIncrement } from '../progression/loads';
 import { StepperCard } from '../StepperCard';
 import type { StepFormValues } from './planForm';
 

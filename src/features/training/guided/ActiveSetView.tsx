@@ -28,7 +28,7 @@ export function ActiveSetView({ workout, step, onEditSet, onOpenMenu }: StepView
     step.target.reason === 'first' &&
     setIndex === 0 &&
     values.load === 0 &&
-    step.loadKind !== 'assisted';
+    !['assisted', 'bodyweight'].includes(step.loadKind);
 
   async function completeSet() {
     const isConfirmed =

@@ -1,8 +1,7 @@
 import { Row } from '../../../components';
 import { t } from '../../../i18n';
 import { MAX_AMOUNTS, MAX_LOAD } from '../limits';
-import { AMOUNT_INCREMENTS } from '../progression/computeTarget';
-import { getLoadIncrement } from '../progression/loads';
+import { AMOUNT_INCREMENTS, getLoadIncrement } from '../progression/loads';
 import { StepperCard } from '../StepperCard';
 import type { SetValues, WorkoutStep } from '../types';
 

@@ -1,14 +1,15 @@
-import type { Exercise, WorkoutPlan, WorkoutPlanStep } from '../../../api';
+import type { Exercise, ExerciseTargets, WorkoutPlanStep } from '../../../api';
 import type { WorkoutEntry } from '../../../entries';
 import type { WeightUnit } from '../../../lib';
 import type { LoadKind, Measure, PlannedStep } from '../types';
-import { computeTarget, hasSimilarAmount, type Prescription } from './computeTarget';
-import { getTopSet, listPastSessions } from './history';
-import { convertLoad } from './loads';
+import { buildUnchangedTarget, chooseTarget } from './chooseTarget';
+import { getTopSet, listPastSessions, listSimilarSets } from './history';
+import { BAR_LOAD } from './loads';
 
-/** What a target is computed from. All of it is on the phone. */
+/** What a step is built from. All of it is stored on the phone. */
 export interface TrainingContext {
   entriesByExercise: Map<string, WorkoutEntry[]>;
+  exerciseTargets: ExerciseTargets[];
   catalog: Exercise[];
   unit: WeightUnit;
 }
@@ -17,7 +18,7 @@ type ExerciseTraits = Pick<WorkoutPlanStep, 'loadType' | 'equipment'>;
 
 const DEFAULT_SET_COUNT = 3;
 export const DEFAULT_AMOUNTS: Record<Measure, number> = { reps: 10, seconds: 30 };
-const DEFAULT_REST_SEC = 90;
+const DEFAULT_PACING = { restSec: 90, isSupersetWithNext: false };
 const UNKNOWN_TRAITS: ExerciseTraits = { loadType: 'external', equipment: 'other' };
 
 function getLoadKind({ loadType, equipment }: ExerciseTraits): LoadKind {
@@ -27,82 +28,44 @@ function getLoadKind({ loadType, equipment }: ExerciseTraits): LoadKind {
   return loadType === 'assisted' ? 'assisted' : 'bodyweight';
 }
 
-function getHistory(
-  exercise: string,
-  measure: Measure,
-  { entriesByExercise, unit }: TrainingContext,
-) {
-  return listPastSessions(entriesByExercise.get(exercise) ?? [], measure, unit);
-}
-
-function buildStep(
-  exercise: string,
-  prescription: Prescription,
-  context: TrainingContext,
-): PlannedStep {
-  const { measure, loadKind, unit, setCount } = prescription;
-  const history = getHistory(exercise, measure, context);
-  const target = computeTarget(prescription, history);
+function buildStep(targets: ExerciseTargets, context: TrainingContext): PlannedStep {
+  const { exercise, measure, loadKind, unit, setCount } = targets;
+  const history = listPastSessions(context.entriesByExercise.get(exercise) ?? [], measure, unit);
+  const target = chooseTarget(targets, history);
   const previousSession =
-    history.findLast(({ sets }) => sets.some((set) => hasSimilarAmount(set, target.amount))) ??
+    history.findLast((session) => listSimilarSets(session, target.amount).length > 0) ??
     history.at(-1);
-  return {
-    exercise,
-    measure,
-    loadKind,
-    unit,
-    setCount,
-    target,
-    previousSets: previousSession?.sets ?? [],
-    restSec: DEFAULT_REST_SEC,
-    isSupersetWithNext: false,
-  };
+  const previousSets = previousSession?.sets ?? [];
+  return { exercise, measure, loadKind, unit, setCount, target, previousSets, ...DEFAULT_PACING };
 }
 
-export function buildPlanStep(planStep: WorkoutPlanStep, context: TrainingContext): PlannedStep {
-  const { exercise, sets, reps, durationSec, load, loadUnit, restSec, isSupersetWithNext } =
-    planStep;
+/** Builds a step for which the server has sent no target. It repeats the last session, if any. */
+function buildStepWithoutTargets(exercise: string, context: TrainingContext): PlannedStep {
   const { unit } = context;
-  const prescription: Prescription = {
-    setCount: sets,
-    amount: reps ?? durationSec ?? 0,
-    measure: reps === null ? 'seconds' : 'reps',
-    load: load === null ? null : convertLoad(load, loadUnit ?? unit, unit),
-    loadKind: getLoadKind(planStep),
-    unit,
-    prescribedAtMs: Date.parse(planStep.prescribedAt),
-  };
-  return { ...buildStep(exercise, prescription, context), restSec, isSupersetWithNext };
-}
-
-/** Builds a step for an exercise outside any plan, with its last session as the prescription. */
-export function buildUnplannedStep(exercise: string, context: TrainingContext): PlannedStep {
   const traits = context.catalog.find(({ name }) => name === exercise) ?? UNKNOWN_TRAITS;
-  const lastSet = context.entriesByExercise.get(exercise)?.[0]?.sets.at(-1);
+  const entries = context.entriesByExercise.get(exercise) ?? [];
+  const lastSet = entries[0]?.sets.at(-1);
   const isTimed = lastSet ? lastSet.reps === null : ['timed', 'cardio'].includes(traits.loadType);
   const measure = isTimed ? 'seconds' : 'reps';
-  const history = getHistory(exercise, measure, context);
-  const lastSession = history.at(-1);
-  // Two sessions count, so that one cut short neither lowers the set count nor passes as complete.
-  const setCounts = history.slice(-2).map(({ sets }) => sets.length);
-  const prescription: Prescription = {
-    setCount: lastSession ? Math.max(...setCounts) : DEFAULT_SET_COUNT,
-    amount: getTopSet(lastSession?.sets ?? [])?.amount ?? DEFAULT_AMOUNTS[measure],
-    measure,
-    load: null,
-    loadKind: getLoadKind(traits),
-    unit: context.unit,
-    prescribedAtMs: lastSession?.occurredAtMs ?? 0,
-  };
-  return buildStep(exercise, prescription, context);
+  const loadKind = getLoadKind(traits);
+  const previousSets = listPastSessions(entries, measure, unit).at(-1)?.sets ?? [];
+  const topSet = getTopSet(previousSets);
+  const firstLoad = loadKind === 'barbell' ? BAR_LOAD[unit] : 0;
+  const target = topSet
+    ? buildUnchangedTarget(topSet, 'repeated')
+    : buildUnchangedTarget({ amount: DEFAULT_AMOUNTS[measure], load: firstLoad }, 'first');
+  const setCount = previousSets.length || DEFAULT_SET_COUNT;
+  return { exercise, measure, loadKind, unit, setCount, target, previousSets, ...DEFAULT_PACING };
 }
 
-/** Builds the step for `exercise` from the first of `plans` that has it, or else from its history. */
-export function buildExerciseStep(
-  exercise: string,
-  plans: WorkoutPlan[],
+export function buildPlanStep(
+  { targets, restSec, isSupersetWithNext }: WorkoutPlanStep,
   context: TrainingContext,
 ): PlannedStep {
-  const planStep = plans.flatMap((plan) => plan.steps).find((step) => step.exercise === exercise);
-  return planStep ? buildPlanStep(planStep, context) : buildUnplannedStep(exercise, context);
+  return { ...buildStep(targets, context), restSec, isSupersetWithNext };
+}
+
+export function buildUnplannedStep(exercise: string, context: TrainingContext): PlannedStep {
+  const targets = context.exerciseTargets.find((item) => item.exercise === exercise);
+  return targets ? buildStep(targets, context) : buildStepWithoutTargets(exercise, context);
 }

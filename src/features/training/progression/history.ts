@@ -1,8 +1,12 @@
 import type { WorkoutEntry, WorkoutSet } from '../../../entries';
-import { groupBy, type WeightUnit } from '../../../lib';
+import { groupBy, type LocalDate, type WeightUnit } from '../../../lib';
 import type { Measure, SetValues } from '../types';
-import type { PastSession } from './computeTarget';
 import { convertLoad } from './loads';
+
+export interface PastSession {
+  localDate: LocalDate;
+  sets: SetValues[];
+}
 
 const MAX_ENTRY_COUNT = 60;
 
@@ -22,14 +26,19 @@ export function listPastSessions(
     entries.slice(0, MAX_ENTRY_COUNT).reverse(),
     (entry) => entry.localDate,
   );
-  return [...entriesByDate.values()]
-    .map((dayEntries) => ({
-      occurredAtMs: Math.max(...dayEntries.map((entry) => Date.parse(entry.occurredAt))),
+  return [...entriesByDate]
+    .map(([localDate, dayEntries]) => ({
+      localDate,
       sets: dayEntries
         .flatMap((entry) => entry.sets)
         .flatMap((set) => toSetValues(set, measure, unit)),
     }))
     .filter(({ sets }) => sets.length > 0);
+}
+
+/** Tells a plan's own sets from another plan's, such as sets of 5 from sets of 10. */
+export function listSimilarSets({ sets }: PastSession, amount: number): SetValues[] {
+  return sets.filter((set) => Math.abs(set.amount - amount) <= Math.max(2, amount * 0.3));
 }
 
 /** Returns the heaviest of `sets`; among equals, the one with the most reps or seconds. */

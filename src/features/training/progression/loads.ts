@@ -1,5 +1,7 @@
 import { convertWeight, roundTo, type WeightUnit } from '../../../lib';
-import type { LoadKind } from '../types';
+import type { LoadKind, Measure } from '../types';
+
+export const AMOUNT_INCREMENTS: Record<Measure, number> = { reps: 1, seconds: 5 };
 
 export const BAR_LOAD: Record<WeightUnit, number> = { kg: 20, lb: 45 };
 

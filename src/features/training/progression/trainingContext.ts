@@ -11,10 +11,16 @@ const selectCatalog = createSelector(
   ({ data }) => data?.results,
 );
 
+const selectExerciseTargets = createSelector(
+  [api.endpoints.listExerciseTargets.select()],
+  ({ data }) => data?.results,
+);
+
 export const selectTrainingContext = createSelector(
-  [selectWorkoutsByExercise, selectCatalog, selectUnits],
-  (entriesByExercise, catalog, unit): TrainingContext => ({
+  [selectWorkoutsByExercise, selectExerciseTargets, selectCatalog, selectUnits],
+  (entriesByExercise, exerciseTargets, catalog, unit): TrainingContext => ({
     entriesByExercise,
+    exerciseTargets: exerciseTargets ?? [],
     catalog: catalog ?? [],
     unit,
   }),

@@ -2,7 +2,7 @@ import { useListWorkoutPlansQuery } from '../../../api';
 import { Text } from '../../../components';
 import { t } from '../../../i18n';
 import { formatLoadOrAmount } from '../format';
-import { buildExerciseStep } from '../progression/buildSteps';
+import { buildPlanStep, buildUnplannedStep } from '../progression/buildSteps';
 import { useTrainingContext } from '../progression/trainingContext';
 import type { Workout } from '../types';
 import { listPerformedSteps } from '../workout/workoutStatus';
@@ -12,10 +12,12 @@ const CHANGE_REASONS = ['progressed', 'deloaded'] as const;
 /** Says which targets this workout has changed. */
 export function NextTimeAdvice({ workout }: { workout: Workout }) {
   const context = useTrainingContext();
-  const plans =
-    useListWorkoutPlansQuery().data?.results.filter(({ id }) => id === workout.planId) ?? [];
+  const plan = useListWorkoutPlansQuery().data?.results.find(({ id }) => id === workout.planId);
   const exercises = new Set(listPerformedSteps(workout).map((step) => step.exercise));
-  const nextSteps = [...exercises].map((exercise) => buildExerciseStep(exercise, plans, context));
+  const nextSteps = [...exercises].map((exercise) => {
+    const planStep = plan?.steps.find((step) => step.exercise === exercise);
+    return planStep ? buildPlanStep(planStep, context) : buildUnplannedStep(exercise, context);
+  });
 
   const sentences = CHANGE_REASONS.flatMap((reason) => {
     const targets = nextSteps
@@ -30,7 +32,7 @@ export function NextTimeAdvice({ workout }: { workout: Workout }) {
       ? t(`training.summary.${reason}`, { targets: targets.join(', ') })
       : [];
   });
-  return (
-    <Text color="textSecondary">{sentences.join(' ') || t('training.summary.unchanged')}</Text>
-  );
+  const isUnsynced = nextSteps.some((step) => step.target.reason === 'repeated');
+  const fallback = t(isUnsynced ? 'training.summary.unsynced' : 'training.summary.unchanged');
+  return <Text color="textSecondary">{sentences.join(' ') || fallback}</Text>;
 }

@@ -1,0 +1,1 @@
+"""The rule that sets the next load, reps or duration of an exercise."""
