@@ -19,7 +19,7 @@ export function getLoadIncrement(loadKind: LoadKind, unit: WeightUnit, load: num
   return loadKind === 'dumbbell' && isOnTwoKgRack ? 2 : 2.5;
 }
 
-export function roundToIncrement(value: number, increment: number): number {
+function roundToIncrement(value: number, increment: number): number {
   return roundTo(Math.round(value / increment) * increment, 2);
 }
 
