@@ -5,6 +5,7 @@ from collections import Counter
 from collections.abc import Container, Set
 
 from chalkline.parsing.cardio.parser import CARDIO_WORDS
+from chalkline.parsing.clauses.tense import REPORT_VERBS
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult
 from chalkline.parsing.commands.base import Command, Doubt, LogCommand
 from chalkline.parsing.commands.entries import LogMetric, LogWeight
@@ -15,9 +16,7 @@ from chalkline.parsing.strength.notation import SET_WORDS, has_set_notation
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import has_only_words, list_words
-from chalkline.parsing.vocabulary import read_words
 
-REPORT_VERBS = read_words("report_verbs.txt")
 FIGURE_WORDS = {"strength": SET_WORDS, "cardio": CARDIO_WORDS, "sleep": SLEEP_WORDS}
 MAX_WORDS_BESIDE_SETS = 3
 MIN_LEAD_IN_WORDS = 4

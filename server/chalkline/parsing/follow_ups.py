@@ -13,13 +13,15 @@ from chalkline.parsing.commands.follow_ups import (
     RepeatSet,
     UndoChange,
 )
+from chalkline.parsing.commands.meals import CorrectMeal, Nutrients
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.mentions import find_exercise_mentions
-from chalkline.parsing.meals import parse_meal_correction
+from chalkline.parsing.meals import is_food_text, parse_meal_correction
 from chalkline.parsing.strength.groups import build_groups
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.terms import Chain, Rpe, parse_terms
 from chalkline.parsing.temporal.dates import find_date
+from chalkline.parsing.text.normalize import normalize_text
 from chalkline.parsing.text.numbers import find_numbers, has_digit, parse_number
 from chalkline.parsing.text.phrases import remove_span
 from chalkline.parsing.text.words import has_only_words, list_words
@@ -44,6 +46,9 @@ CORRECTION_CUE = re.compile(rf"\b(?:{INTERJECTION}|{INSTRUCTION}|{EXPECTATION}|{
 REJECTED_PART = re.compile(r"\b(?:not|instead of) ([^,]+?)(?=,| but | it was|$)")
 # After a note with both sets and a meal, these are not amounts of food.
 LIFT_FIGURE = re.compile(r"\d\d(?:\.\d+)?(?: ?(?:kg|lb)s?)?$|\b(?:reps?|sets?)\b")
+ENERGY = r"\d+ ?(?:k?cals?|calories)\b"
+HEDGE = r"about|around|roughly|approx\w*|probably|maybe|like|total|in|all|so|that'?s|i think|or|ish"
+BARE_ENERGY = re.compile(rf"(?:(?:{HEDGE})\W+|~ ?)*{ENERGY}(?:\W+(?:{HEDGE}))*")
 LAST_SET = re.compile(r"\b(?:last|that|final) set\b")
 LAST_ONE = re.compile(r"\b(?:last|final) 1(?= was)")  # "last one was", after normalization
 WEIGHT_UNIT = re.compile(r"(?<![a-z])(?:(kgs?|kilos?)|lbs?|pounds?)\b")
@@ -69,10 +74,20 @@ def parse_follow_up(text: str, context: ParseContext) -> list[Command]:
         return [deletion]
     is_about_lift = context.last_exercise is not None and LIFT_FIGURE.search(text) is not None
     is_about_meal = context.last_entry_kind == "meal" and not is_about_lift
+    if is_about_meal and states_total_of_last_meal(text, context):
+        return [CorrectMeal(stated=Nutrients(kcal=find_numbers(text)[0]))]
     if is_about_meal and (commands := parse_meal_correction(text, context)):
         return list(commands)
     command = parse_repeat(text, context) or parse_correction(text, context)
     return [command] if command else []
+
+
+def states_total_of_last_meal(text: str, context: ParseContext) -> bool:
+    """Return whether `text` is bare calories, sent right after foods that had no such figure."""
+    if not BARE_ENERGY.fullmatch(text):
+        return False
+    previous_text = normalize_text(next(iter(context.list_previous_texts()), ""))
+    return is_food_text(previous_text, context) and not re.search(ENERGY, previous_text)
 
 
 def parse_deletion(text: str, context: ParseContext) -> Command | None:

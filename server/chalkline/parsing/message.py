@@ -1,12 +1,13 @@
 """The parser's entry point: normalize, split, classify, then one parser for each kind."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
-from chalkline.parsing.clauses.split import split_sentences
+from chalkline.parsing.clauses.split import PARENTHESES, split_sentences
 from chalkline.parsing.clauses.types import Sentence
 from chalkline.parsing.commands.base import Command
+from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.entries import parse_entries
 from chalkline.parsing.questions.requests import is_factual_question
@@ -38,9 +39,14 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     note: list[Sentence] = []
     # These run after the entries are saved, so that an answer includes them.
     closing_commands: list[Command] = []
-    for sentence in split_sentences(normalized_text):
+    sentences = split_sentences(normalized_text)
+    for sentence in sentences:
         follow_ups = [] if note else parse_request(sentence.text, context, FOLLOW_UP_PARSERS)
-        for part in follow_ups or separate_request(sentence, context):
+        parts = [*(follow_ups or separate_request(sentence, context))]
+        is_incidental = len(sentences) > 1 and is_incidental_request(
+            sentence, parts, context, is_last=sentence is sentences[-1]
+        )
+        for part in [sentence] if is_incidental else parts:
             if isinstance(part, Sentence):
                 note.append(part)
             else:
@@ -48,6 +54,17 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     result.extend(parse_entries(note, context))
     result.commands += closing_commands
     return result
+
+
+def is_incidental_request(
+    sentence: Sentence, parts: Sequence[Sentence | Command], context: ParseContext, *, is_last: bool
+) -> bool:
+    """Detect a sentence of a longer note that only resembles a request: "rows (goal 90kg)"."""
+    if all(isinstance(part, DeclineQuestion) for part in parts):
+        return not (is_last or sentence.text.endswith("?")) or sentence.text.startswith("which")
+    main_text = re.sub(PARENTHESES, "", sentence.text).strip()
+    has_aside = main_text not in ("", sentence.text) and isinstance(parts[0], Command)
+    return has_aside and not parse_request(main_text, context, FOLLOW_UP_PARSERS + SENTENCE_PARSERS)
 
 
 def separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Sentence | Command]:

@@ -139,3 +139,16 @@ def test_renamed_exercise_is_logged_under_its_new_name(api_client, user):
     rename_exercise(user=user, exercise="squat", new_name="low bar squat")
 
     assert log_exercise(api_client, "SQ 105x5") == "low-bar squat"
+
+
+@pytest.mark.parametrize(
+    ("first_text", "expected_kcal"),
+    [("chicken curry", [600]), ("soup 200 kcal", [200, 600]), ("300 calories", [300, 600])],
+)
+def test_bare_calories_correct_only_an_estimated_meal(api_client, first_text, expected_kcal):
+    written_at = timezone.now() - timedelta(minutes=1)
+    send_message(api_client, first_text, createdAt=written_at.isoformat())
+
+    send_message(api_client, "about 600 calories")
+
+    assert sorted(entry["meal"]["kcal"] for entry in list_live_entries(api_client)) == expected_kcal

@@ -4,7 +4,7 @@ import re
 from functools import lru_cache
 
 from chalkline.parsing.clauses.dating import assign_dates
-from chalkline.parsing.clauses.modality import read_clauses
+from chalkline.parsing.clauses.passages import read_clauses
 from chalkline.parsing.clauses.topics import split_at_topics
 from chalkline.parsing.clauses.types import Clause, Sentence
 from chalkline.parsing.context import ParseContext

@@ -2,10 +2,12 @@
 
 import re
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, Literal
 
 from chalkline.parsing.clauses.types import Modality
 from chalkline.parsing.vocabulary import read_toml
+
+Condition = Literal["past", "dated", "continued"]
 
 CUES = read_toml("cues.toml")
 PLACEHOLDERS = {
@@ -24,11 +26,15 @@ NO_MATCH = "(?!)"
 class CueGroup:
     modality: Modality
     covers_clause: bool
+    spans_sentences: bool
+    unless: Condition | None
     phrases: re.Pattern[str]
     exceptions: re.Pattern[str]
 
     def find_phrase(self, text: str) -> re.Match[str] | None:
         """Return the first phrase in `text` that overlaps no exception."""
+        if not self.phrases.search(text):
+            return None
         masked_text = self.exceptions.sub(lambda match: "_" * len(match[0]), text)
         return self.phrases.search(masked_text)
 
@@ -56,6 +62,8 @@ def compile_group(table: dict[str, Any]) -> CueGroup:
     return CueGroup(
         modality=table["modality"],
         covers_clause=table.get("covers_clause", False),
+        spans_sentences=table.get("spans_sentences", False),
+        unless=table.get("unless"),
         phrases=re.compile(f"^{at_start}|{anywhere}|{at_end}$"),
         exceptions=re.compile(exceptions),
     )

@@ -4,45 +4,67 @@ import re
 from datetime import date
 from itertools import groupby
 
+from chalkline.parsing.clauses.tense import is_past_tense
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.temporal.dates import DateMatch, find_dates
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
 
-# In "sore from yesterday" and "last night's leftovers", the date is not the entry's.
+# In "sore from yesterday" and "the stew I made last night", the date is not the entry's.
 REFERENCE_BEFORE = re.compile(
-    r"\b(?:from(?: lunch| dinner)?|after|as|like|until|till|before|by|despite|of) $"
+    r"\b(?:from(?: lunch| dinner)?|after|as|like|unlike|until|till|before|by|despite|(?<!as )of"
+    r"|against|using|day is|up for|left ?overs?|made|cooked|baked|prepped|prepared|picked up) $"
 )
-SOURCE_BEFORE = re.compile(r"(?:^|\b(?:workout|session|log|numbers|notes|lifts|this|run) )from $")
-REFERENCE_AFTER = re.compile(r" leftover")
+SOURCE_BEFORE = re.compile(
+    r"(?:^|\b(?:workout|session|log|numbers|notes|lifts|this|run|ride|food|meals|stats|results) )"
+    r"from $|\b(?:morning|afternoon|evening|night|end) of $"
+)
+REFERENCE_AFTER = re.compile(r" left ?over")
+# These are names, whatever the day.
+DATE_IN_NAME = re.compile(r"sunday roast|(?<=taco )tuesday|(?<=ruby )tuesday|(?<=tgi )friday")
 NIGHT = re.compile(r"\b(?:sle[ep]+t?|asleep|bed|woke|kip)\b|^(?:\w+ ){0,3}[\d.]+ ?h\w*$")
 AFTERTHOUGHT = re.compile(r"(?:(?:all |oh )?(?:that|this|it|these|those) (?:was|were)(?: all)?)?")
+INACTIVITY = re.compile(r"\b(?:rest(?:ed)?|day off|took off|sick|ill|nothing|no \w+|sore)\b")
 LOOKBEHIND_LENGTH = 20
 
 
 def assign_dates(clauses: list[Clause], today: date) -> None:
-    """Date `clauses`. A date holds until the next, and the first covers its whole sentence."""
-    current_date = today
+    """Date `clauses`. A date holds until the next one, unless it is part of a remark."""
+    current_date = diary_date = today
     for _, group in groupby(clauses, key=lambda clause: id(clause.sentence)):
         sentence = list(group)
-        dates = [extract_date(clause, today) for clause in sentence]
-        first_date = next(filter(None, dates), None)
-        if first_date and not is_remark(sentence[dates.index(first_date)]):
-            current_date = first_date
-        for clause, stated_date in zip(sentence, dates, strict=True):
-            clause.local_date = current_date = stated_date or current_date
-        if any(
-            clause.date_text.startswith("last ni") and clause.text[-1:] != ":"
-            for clause in sentence
-        ):
-            current_date = today if any(has_digit(item.text) for item in sentence) else current_date
+        dates = [extract_date(clause, today, diary_date) for clause in sentence]
+        if dates[0] and not any(clause.text for clause in sentence):
+            diary_date = dates[0]
+        current_date = date_sentence(sentence, dates, current_date)
+        if reports_last_night(sentence):
+            current_date = diary_date
     apply_afterthought(clauses)
 
 
-def extract_date(clause: Clause, today: date) -> date | None:
-    if clause.modality not in ("report", "negation"):
-        return None
+def date_sentence(sentence: list[Clause], dates: list[date | None], initial_date: date) -> date:
+    """Date `sentence` from the `dates` that its clauses state, and return the date after it."""
+    current_date = initial_date
+    for index, (clause, stated_date) in enumerate(zip(sentence, dates, strict=True)):
+        if index and dates[index - 1] and ends_date_scope(sentence[index - 1], clause):
+            current_date = initial_date
+        clause.local_date = stated_date or current_date
+        if stated_date and not is_remark(clause, is_first=index == 0):
+            current_date = stated_date
+            if not any(dates[:index]) and not is_independent(clause):
+                for earlier in sentence[:index]:
+                    earlier.local_date = stated_date
+    return current_date
+
+
+def extract_date(clause: Clause, today: date, diary_date: date) -> date | None:
+    """Return the date that `clause` states. `diary_date` is that of the last date heading."""
     matches = find_dates(clause.text, today)
+    if clause.modality not in ("report", "negation"):
+        # "Yesterday I meant to swim, but ran"
+        is_narrated = clause.modality in ("plan", "hearsay") and is_past_tense(clause.text)
+        return matches[0].value if matches and is_narrated and not matches[0].start else None
+    matches = [match for match in matches if not DATE_IN_NAME.match(clause.text, match.start)]
     own_matches = [match for match in matches if not is_reference(clause.text, match)]
     if own_matches:
         clause.date_text = clause.text[own_matches[-1].start : own_matches[-1].end]
@@ -53,19 +75,44 @@ def extract_date(clause: Clause, today: date) -> date | None:
         return None
     # Sleep belongs to the wake date.
     is_sleep = clause.date_text.startswith("last ni") and NIGHT.search(clause.text)
-    return today if is_sleep else own_matches[-1].value
+    is_diary_day = clause.date_text.startswith(("to", "this")) and not starts_clause
+    stated_date = own_matches[-1].value
+    return diary_date if is_sleep or (is_diary_day and stated_date == today) else stated_date
 
 
 def is_reference(text: str, match: DateMatch) -> bool:
     before = text[max(0, match.start - LOOKBEHIND_LENGTH) : match.start]
     if REFERENCE_BEFORE.search(before) and not SOURCE_BEFORE.search(before):
         return True
-    return REFERENCE_AFTER.match(text, match.end) is not None
+    is_in_parentheses = text.rfind("(", 0, match.start) > text.rfind(")", 0, match.start)
+    is_aside = is_in_parentheses and not (before.endswith("(") and text[match.end :][:1] == ")")
+    # "had yesterday's soup"
+    is_origin = text[match.end - 1] == "s" and re.search(r"\b(?:had|ate|with|was) $|: $", before)
+    return bool(is_aside or is_origin or REFERENCE_AFTER.match(text, match.end))
 
 
-def is_remark(clause: Clause) -> bool:
+def is_remark(clause: Clause, *, is_first: bool) -> bool:
     """Return whether `clause` describes another day: "ran 5k, yesterday was a rest day"."""
-    return clause.text.startswith("was ") or "but" in clause.separator
+    is_description = clause.text.startswith("was ") and not is_first
+    return not has_digit(clause.text) and bool(is_description or INACTIVITY.search(clause.text))
+
+
+def is_independent(clause: Clause) -> bool:
+    """Return whether the date of `clause` applies to no earlier one: "81 kg, ate out Friday"."""
+    has_own_verb = is_past_tense(clause.text) and not AFTERTHOUGHT.fullmatch(clause.text)
+    return "but" in clause.separator or (has_own_verb and "and" not in clause.separator)
+
+
+def ends_date_scope(dated_clause: Clause, clause: Clause) -> bool:
+    """Detect the second clause of "overate yesterday so ran 10k"."""
+    is_opening = dated_clause.sentence.text.startswith(dated_clause.date_text)
+    return clause.separator.strip(", ") == "so" and not (is_opening or has_digit(dated_clause.text))
+
+
+def reports_last_night(sentence: list[Clause]) -> bool:
+    return any(has_digit(clause.text) for clause in sentence) and any(
+        clause.date_text.startswith("last ni") and clause.text[-1:] != ":" for clause in sentence
+    )
 
 
 def apply_afterthought(clauses: list[Clause]) -> None:

@@ -4,119 +4,183 @@ import re
 from collections.abc import Iterator
 from dataclasses import replace
 from datetime import date
-from itertools import groupby, pairwise, takewhile
+from itertools import pairwise
 
+from chalkline.parsing.clauses.asides import BARE_CUE, remove_asides
+from chalkline.parsing.clauses.cue_phrases import Condition
 from chalkline.parsing.clauses.cues import Cue, find_cue
 from chalkline.parsing.clauses.split import split_clauses
+from chalkline.parsing.clauses.tense import (
+    ADVERBS,
+    OWN_ACTION,
+    PAST_ACTION,
+    PRESENT,
+    is_past_tense,
+    mentions_present,
+)
 from chalkline.parsing.clauses.types import Clause, Modality, Sentence
 from chalkline.parsing.strength.failures import remove_failed_sets
+from chalkline.parsing.strength.notation import has_complete_set
+from chalkline.parsing.temporal.dates import find_date
 from chalkline.parsing.text.numbers import has_digit
-from chalkline.parsing.text.words import PAST_VERB, has_past_verb
+from chalkline.parsing.text.phrases import remove_span
+from chalkline.parsing.text.words import has_past_verb
 
-PARENTHESES = re.compile(r"\(([^()]{1,200})\)")
-EARLIER_VALUE = re.compile(r"(?:^was|from) \d")
-
-# A clause that only gives the modality of the one before it: "bench 100x5, skipped".
-BARE_PLAN = r"(?:that's|thats|is) the (?:plan|goal)|planned|tomorrow|next (?:week|time)"
-NOT_DONE = r"skipped|cancell?ed|failed|missed|not done|didn'?t (?:do|happen|get|go)"
-BARE_CUE = re.compile(rf"{BARE_PLAN}|(?:{NOT_DONE})(?: it| today)?")
-
-CONJUNCTIONS = r"(?:(?:and|then|even|though|although|because) )*"
-SUBJECT = r"(?:(?:i|we|just|only|actually|still|instead|finally|already) )*"
-PAST_ACTION = rf"^\W*{CONJUNCTIONS}{SUBJECT}{PAST_VERB}"  # and then I just ran
 ACHIEVEMENT = r"(?:only |actually )?(?:managed|got|did)(?! not| to\b)"
-OUTCOME = rf"\b(?:ended up|{ACHIEVEMENT}|actual)\b"
-PRESENT = r"\b(?:today|now|this (?:morning|week|time)|tonight|yesterday|last night|currently)\b"
-CURRENT_STATE = r"\b(?:so|current(?:ly)?|now|this morning)\b"
-CONTRAST = r"\bbut\b"
+OUTCOME = rf"\b(?:(?:ended|wound) up|settled for|{ACHIEVEMENT}|actual)\b"
+CURRENT_STATE = r"\b(?:so(?! that)|current(?:ly)?|now|this morning)\b"
+CONTRAST = r"\b(?:but|however|instead$)\b"
+LABEL = r"\b(?:breakfast|lunch|dinner|supper|snacks?|weigh-in|workout) (?:was|were) "
 BEFORE_FIGURE = r"(?=.{0,30}\d)"
 
 # A modality continues through the sentence's later clauses until one matches its pattern here.
 SCOPE_ENDS: dict[Modality, re.Pattern[str]] = {
-    "question": re.compile(rf"^\W*i {PAST_VERB}"),
-    "request": re.compile(CONTRAST),
-    "hypothesis": re.compile(CONTRAST),
-    "plan": re.compile(f"{CONTRAST}|{CURRENT_STATE}|{OUTCOME}|{PAST_ACTION}"),
-    "memory": re.compile(f"{CONTRAST}|{PRESENT}"),
-    "hearsay": re.compile(r"\b(?:i|i'm|me|my|mine|we)\b"),
+    "question": re.compile(rf"^\W*(?:and |but |so )?(?:{PRESENT} )?{OWN_ACTION}"),
+    "request": re.compile(rf"{CONTRAST}|^\W*{OWN_ACTION}"),
+    "hypothesis": re.compile(rf"{CONTRAST}|^\W*(?:so )?{OWN_ACTION}"),
+    "plan": re.compile(f"{CONTRAST}|{CURRENT_STATE}|{OUTCOME}|{PAST_ACTION}|{LABEL}"),
+    "memory": re.compile(rf"{CONTRAST}|{PRESENT}|^\W*so "),
+    "generalization": re.compile(rf"{CONTRAST}|{PRESENT}|{PAST_ACTION}|{LABEL}"),
+    "hearsay": re.compile(r"\b(?:i|i'm|me|my|mine|we)\b|^\W*so "),
 }
 # Where a report resumes within one clause: "wanted 5 only got 4".
 RESUMPTIONS: dict[Modality, re.Pattern[str]] = {
     "plan": re.compile(f"(?<!have )(?<!'ve ){OUTCOME}{BEFORE_FIGURE}"),
-    "comparison": re.compile(rf"(?<!than )\bi {OUTCOME}{BEFORE_FIGURE}"),
+    "comparison": re.compile(
+        rf"(?<!than )\bi {OUTCOME}{BEFORE_FIGURE}|(?:(?<=day )|(?<=week ))(?:at|to) (?=\d)"
+        r"|(?<=: )\d"
+    ),
     "memory": re.compile(f"{PRESENT}{BEFORE_FIGURE}"),
+    "generalization": re.compile(f"{PRESENT}{BEFORE_FIGURE}"),
+    "negation": re.compile(r"\b(?:only|just) (?:got|had|did|managed|slept|ate|ran)\b"),
 }
-PLAN_HEADING = re.compile(r"(?:\S+ )?(?:plan|tomorrow|goal|target|next|to[ -]?do)\D{0,25}")
-REPORT_HEADING = re.compile(r"today|yesterday|actual|done|did|what i did|result|completed")
-
-
-def read_clauses(sentences: list[Sentence], today: date) -> list[Clause]:
-    """Return the clauses of `sentences`, each with its modality."""
-    clauses = [clause for sentence in sentences for clause in read_sentence(sentence, today)]
-    apply_headings(clauses)
-    return clauses
+# The main clause after one of these needs no comma: "instead of running I swam".
+FRONTED_ADVERBIAL = re.compile(r"(?:since|as|instead of|rather than|in place of|while|after) ")
+MAIN_CLAUSE = re.compile(rf"(?<!that )(?<!which )(?<!what )(?<!when ){OWN_ACTION}")
+RELATIVE_PRONOUN = re.compile(r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where)\b")
+DETERMINER = re.compile(r"\b(?:my|the|a|an|is|are)\b")
+# A clause that makes a report of the plan or purchase before it: "... and nailed it".
+FULFILLMENT = re.compile(
+    rf"(?:which |that's (?:exactly )?what )(?:i|we) (?:did|had|managed)$|(?:i |we )?{ADVERBS}"
+    r"(?:did|got|hit|nailed|managed|smashed|ate|had|drank|finished|completed|devoured) "
+    r"(?:it|them|(?:just |exactly )?that|all|half|both|the lot|the whole thing)"
+    r"(?: all| of (?:it|them|that))?(?:$| (?:on|in|at|for|with|while) )"
+)
+PURCHASE = re.compile(r"\b(?:bought|purchased)\b")
 
 
 def read_sentence(sentence: Sentence, today: date) -> list[Clause]:
-    text = PARENTHESES.sub(replace_aside, remove_failed_sets(sentence.text))
-    clauses = [
-        part for clause in split_clauses(sentence, text, today) for part in split_at_cue(clause)
-    ]
-    for previous, clause in pairwise(clauses):
-        if clause.is_report and continues_modality(previous, clause):
-            clause.modality = previous.modality
-        elif previous.is_report and BARE_CUE.fullmatch(clause.text):
-            previous.modality = clause.modality
+    """Return the clauses of `sentence`, each with the modality that the sentence gives it."""
+    text = remove_asides(remove_failed_sets(sentence.text))
+    conditions: set[Condition] = {"dated"} if find_date(text, today) else set()
+    clauses: list[Clause] = []
+    for clause in split_clauses(sentence, text, today):
+        if is_past_tense(clause.text):
+            conditions.add("past")
+        elif not re.search("and|then", clause.separator):
+            conditions.discard("past")
+        cue = find_cue(clause.text, conditions)
+        parts = list(split_at_cue(clause, cue, clauses)) if cue else [clause]
+        if cue and cue.covers_clause and cue.start and not parts[0].is_report:
+            extend_backward(parts[0], clauses)
+        clauses += parts
+        conditions.add("continued")
+    extend_forward(clauses)
+    apply_fulfillment(clauses)
     if clauses and text.rstrip("!").endswith("?"):
         mark_question(clauses)
     return clauses
 
 
-def replace_aside(match: re.Match[str]) -> str:
-    """Drop parentheses that report nothing, such as "(last week 95)"."""
-    if BARE_CUE.fullmatch(match[1]):
-        return f", {match[1]},"
-    reports = list(takewhile(is_report, match[1].split(", ")))
-    return f"({', '.join(reports)})" if reports else ""
-
-
-def is_report(text: str) -> bool:
-    return not find_cue(text) and not EARLIER_VALUE.search(text)
-
-
-def split_at_cue(clause: Clause) -> Iterator[Clause]:
-    cue = find_cue(clause.text)
-    if cue is None:
-        yield clause
-        return
+def split_at_cue(clause: Clause, cue: Cue, earlier_clauses: list[Clause]) -> Iterator[Clause]:
     text, separator = clause.text, clause.separator
-    if follows_report(text, cue):
-        yield replace(clause, text=text[: cue.start].strip())
-        text, separator = text[cue.start :], " "
-    resumption = RESUMPTIONS[cue.modality].search(text, 1) if cue.modality in RESUMPTIONS else None
-    end = resumption.start() if resumption and not find_cue(text[resumption.start() :]) else None
-    yield replace(clause, text=text[:end].strip(), separator=separator, modality=cue.modality)
+    start = find_scope_start(text, cue, is_listed=bool(earlier_clauses))
+    end = find_resumption(text, cue)
+    if start:
+        yield replace(clause, text=text[:start].strip())
+        separator = " "
+    yield replace(clause, text=text[start:end].strip(), separator=separator, modality=cue.modality)
     if end:
         yield replace(clause, text=text[end:], separator=" but ")
 
 
-def follows_report(text: str, cue: Cue) -> bool:
-    """Return whether the text before `cue` is a report: "bench 100x5 going for 105 next"."""
+def find_scope_start(text: str, cue: Cue, *, is_listed: bool) -> int:
+    """Return the length of the report before `cue`, as in "bench 100x5 going for 105 next"."""
     before, after = text[: cue.start], text[cue.end :]
     if cue.modality == "comparison":
-        return bool(before)
+        return cue.start
+    pronoun = RELATIVE_PRONOUN.search(before)
+    antecedent = before[: pronoun.start()] if pronoun else ""
+    if pronoun and (is_listed or is_past_tense(antecedent) or has_complete_set(antecedent)):
+        return pronoun.start()
     if cue.covers_clause:
-        is_purpose = cue.modality == "plan" and has_past_verb(before)
-        return is_purpose or (has_digit(before) and has_digit(after) and cue.modality != "hearsay")
-    return bool(after.strip()) and (has_digit(before) or has_past_verb(before))
+        is_purpose = cue.modality == "plan" and is_past_tense(before)
+        has_two_figures = has_digit(before) and has_digit(after) and not DETERMINER.search(before)
+        is_run_on = has_two_figures and cue.modality != "generalization"
+        is_report = is_purpose or is_run_on or (has_digit(before) and mentions_present(before))
+    else:
+        is_report = bool(after.strip()) and (has_digit(before) or has_past_verb(before))
+    return cue.start if is_report else 0
 
 
-def continues_modality(previous: Clause, clause: Clause) -> bool:
-    if previous.modality == "negation":
+def find_resumption(text: str, cue: Cue) -> int | None:
+    """Return the index at which a report follows the scope of `cue`, if one does."""
+    pattern = RESUMPTIONS.get(cue.modality)
+    match = pattern.search(text, cue.end) if pattern else None
+    is_adverbial = FRONTED_ADVERBIAL.match(text) or FRONTED_ADVERBIAL.match(text, cue.start)
+    if not match and cue.modality != "memory" and is_adverbial:
+        match = MAIN_CLAUSE.search(text, cue.end + 2)
+    return match.start() if match and not find_cue(text[match.start() :], {"past"}) else None
+
+
+def extend_backward(clause: Clause, earlier_clauses: list[Clause]) -> None:
+    """Give the modality of a list's last item to the others: "rice, fish and peas tomorrow"."""
+    if "and" not in clause.separator or re.match(r"(?:i|we|it|that|there|my|the)\b", clause.text):
+        return
+    for earlier in reversed(earlier_clauses):
+        is_past = is_past_tense(earlier.text)
+        is_separate = mentions_present(earlier.text) or (is_past and clause.modality != "memory")
+        if is_separate or not earlier.is_report:
+            return
+        earlier.modality = clause.modality
+        if is_past:
+            return
+
+
+def extend_forward(clauses: list[Clause]) -> None:
+    scope: Modality = "report"
+    for previous, clause in pairwise(clauses):
+        # A comparison or negation inside a plan does not end the plan.
+        is_nested = previous.modality in ("comparison", "negation") and scope == "plan"
+        scope = scope if is_nested and "but" not in previous.separator else previous.modality
+        if clause.is_report and continues_scope(scope, clause):
+            clause.modality = scope
+        elif previous.is_report and BARE_CUE.fullmatch(clause.text):
+            previous.modality = clause.modality
+
+
+def continues_scope(scope: Modality, clause: Clause) -> bool:
+    if scope == "negation":
         is_list_item = not has_digit(clause.text) and not has_past_verb(clause.text)
         return clause.separator == " and " and is_list_item
-    scope_end = SCOPE_ENDS.get(previous.modality)
+    scope_end = SCOPE_ENDS.get(scope)
     return scope_end is not None and not scope_end.search(clause.separator + clause.text)
+
+
+def apply_fulfillment(clauses: list[Clause]) -> None:
+    pending_clauses: list[Clause] = []
+    for clause in clauses:
+        if clause.modality == "plan" or PURCHASE.search(clause.text):
+            pending_clauses.append(clause)
+            continue
+        if clause.is_report and FULFILLMENT.match(clause.text):
+            for pending in pending_clauses:
+                cue = find_cue(pending.text)
+                pending.text = (
+                    remove_span(pending.text, cue.start, cue.end) if cue else pending.text
+                )
+                pending.modality = "report"
+        pending_clauses = []
 
 
 def mark_question(clauses: list[Clause]) -> None:
@@ -124,23 +188,3 @@ def mark_question(clauses: list[Clause]) -> None:
     is_choice = " or " in clauses[0].text
     for clause in clauses if is_choice else clauses[-1:]:
         clause.modality = "question"
-
-
-def apply_headings(clauses: list[Clause]) -> None:
-    """Give the lines under a heading such as "Plan for tomorrow:" the heading's modality."""
-    modality: Modality = "report"
-    paragraph_index, is_after_heading = -1, False
-    for _, group in groupby(clauses, key=lambda clause: clause.line_index):
-        line = list(group)
-        sentence = line[-1].sentence
-        starts_paragraph = sentence.paragraph_index != paragraph_index
-        if (starts_paragraph and not is_after_heading) or REPORT_HEADING.match(line[0].text):
-            modality = "report"
-        is_title = starts_paragraph and PLAN_HEADING.fullmatch(sentence.text) is not None
-        is_heading = is_title or sentence.text.endswith(":")
-        is_after_heading = is_heading and line[-1].modality in SCOPE_ENDS
-        if is_after_heading:
-            modality = line[-1].modality
-        for clause in line:
-            clause.modality = modality if clause.is_report else clause.modality
-        paragraph_index = sentence.paragraph_index

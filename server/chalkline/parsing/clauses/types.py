@@ -15,6 +15,7 @@ Modality = Literal[
     "plan",
     "hypothesis",
     "memory",
+    "generalization",
     "hearsay",
     "negation",
     "comparison",

@@ -68,7 +68,7 @@ SPELLING_REWRITES = compile_rewrites(
     (r"(?<=\d )(?!more|less|extra|fewer)[a-z]{4,} (?=(?:hours|minutes) (?:of|on) )", ""),
     # "3*5" and "dipsx8"
     (r"(\d(?: ?(?:kgs?|lbs?|k|s|reps|sets))?|\bbw) ?\* ?(?=\d)", r"\1x"),
-    (r"\b(bw|bar|[a-z]{2,}s|bench|squat|lift|row|curl)x(?=\d)", r"\1 x"),
+    (r"\b(?!approx|complex|hyrox)(bw|bar|row|dip|fly|abs|[a-z]{4,})x(?=\d)", r"\1 x"),
     # "(60x10) 3x"
     (r"(?<=\d\) )(\d\d?)x(?! ?\d|[a-z])", r"\1 times"),
     # "the 30's"

@@ -1,0 +1,34 @@
+"""Removes the parts of a sentence that report nothing: "(last week 95)", "as usual"."""
+
+import re
+from itertools import takewhile
+
+from chalkline.parsing.clauses.cue_phrases import CUES, translate_phrases
+from chalkline.parsing.clauses.cues import find_cue
+
+ASIDE = re.compile(rf" ?{translate_phrases(CUES['asides'])}")
+PARENTHESES = re.compile(r"\(([^()]{1,200})\)")
+EARLIER_VALUE = re.compile(r"(?:^was|from) \d|^\d\S* (?:on \w+day|yesterday)$")
+
+# A clause that only gives the modality of the one before it: "bench 100x5, skipped".
+BARE_PLAN = (
+    r"(?:that's|thats|that is|is) (?:the|my) (?:plan|goal|target|aim|dream)(?: anyway)?"
+    r"|planned|tomorrow|next (?:week|time)"
+)
+NOT_DONE = r"skipped|cancell?ed|failed|missed|not done|didn'?t (?:do|happen|get|go)"
+BARE_CUE = re.compile(rf"{BARE_PLAN}|(?:{NOT_DONE})(?: it| today)?")
+
+
+def remove_asides(text: str) -> str:
+    return PARENTHESES.sub(replace_parentheses, ASIDE.sub("", text)).lstrip(", ")
+
+
+def replace_parentheses(match: re.Match[str]) -> str:
+    if BARE_CUE.fullmatch(match[1]):
+        return f", {match[1]},"
+    reports = list(takewhile(is_report, match[1].split(", ")))
+    return f"({', '.join(reports)})" if reports else ""
+
+
+def is_report(text: str) -> bool:
+    return not find_cue(text, {"continued"}) and not EARLIER_VALUE.search(text)

@@ -1,0 +1,95 @@
+"""Carries a modality past its sentence: along a line, and from a heading to the lines below."""
+
+import re
+from datetime import date
+from itertools import groupby
+
+from chalkline.parsing.clauses.cues import find_cues
+from chalkline.parsing.clauses.modality import SCOPE_ENDS, read_sentence
+from chalkline.parsing.clauses.tense import PAST_ACTION, is_past_tense, mentions_present
+from chalkline.parsing.clauses.types import Clause, Modality, Sentence
+from chalkline.parsing.temporal.dates import find_date
+
+TITLE = re.compile(
+    r"(?:\S+ ){0,2}(?:plan|tomorrow|goal|target|next|to[ -]?do|resolution|typical|shopping|grocery"
+    r"|last (?:week|time|year))\D{0,25}(?:20\d\d)?"
+)
+OPEN_ENDING = re.compile(r"(?::|\b(?:is|are|be|as follows|like this|the following)\W*)$")
+REPORT_HEADING = re.compile(
+    r"today|yesterday|actual|done|did|what i did|result|completed|this week"
+)
+PAST_ACTION_PATTERN = re.compile(PAST_ACTION)
+# A cue after more characters than this qualifies a remark: "rest day tomorrow".
+MAX_OPENING_CUE_OFFSET = 4
+
+
+def read_clauses(sentences: list[Sentence], today: date) -> list[Clause]:
+    """Return the clauses of `sentences`, each with its modality."""
+    lines = [
+        read_line(list(line), today)
+        for _, line in groupby(sentences, key=lambda sentence: sentence.line_index)
+    ]
+    apply_headings(list(filter(None, lines)))
+    return [clause for line in lines for clause in line]
+
+
+def read_line(sentences: list[Sentence], today: date) -> list[Clause]:
+    line: list[Clause] = []
+    scope: Modality = "report"
+    for sentence in sentences:
+        clauses = read_sentence(sentence, today)
+        if scope != "report" and not continues_passage(scope, sentence.text, today):
+            scope = "report"
+        if scope == "report" and clauses and sentence is not sentences[-1]:
+            scope = find_passage_modality(clauses)
+        set_modality(clauses, scope)
+        line += clauses
+    return line
+
+
+def find_passage_modality(clauses: list[Clause]) -> Modality:
+    """Return the modality that a sentence such as "Tomorrow is leg day." gives to the next."""
+    first = clauses[0]
+    if any(clause.is_report for clause in clauses) or mentions_present(first.sentence.text):
+        return "report"
+    for cue in find_cues(first.text):
+        is_opening = cue.start <= MAX_OPENING_CUE_OFFSET
+        if cue.spans_sentences and cue.modality == first.modality and is_opening:
+            return cue.modality
+    return "report"
+
+
+def continues_passage(scope: Modality, text: str, today: date) -> bool:
+    """A memory continues in the past tense, and a plan in any other."""
+    is_dated = mentions_present(text) or find_date(text, today) is not None
+    return not is_dated and is_past_tense(text) == (scope == "memory")
+
+
+def apply_headings(lines: list[list[Clause]]) -> None:
+    """Give the lines under a heading such as "Plan for tomorrow:" the heading's modality."""
+    scope: Modality = "report"
+    paragraph_index, is_after_heading, is_double_spaced = -1, False, False
+    for line in lines:
+        sentence = line[-1].sentence
+        starts_paragraph = sentence.paragraph_index != paragraph_index
+        is_double_spaced = starts_paragraph and (is_after_heading or is_double_spaced)
+        if (starts_paragraph and not is_double_spaced) or ends_section(scope, line[0]):
+            scope = "report"
+        is_title = starts_paragraph and TITLE.fullmatch(sentence.text) and sentence.text[-1] != "."
+        is_heading = bool(is_title or OPEN_ENDING.search(sentence.text))
+        is_after_heading = is_heading and line[-1].modality in SCOPE_ENDS
+        set_modality(line, scope)
+        if is_after_heading:
+            scope = line[-1].modality
+        paragraph_index = sentence.paragraph_index
+
+
+def ends_section(scope: Modality, clause: Clause) -> bool:
+    is_outcome = scope not in ("memory", "hearsay") and PAST_ACTION_PATTERN.match(clause.text)
+    return bool(is_outcome or REPORT_HEADING.match(clause.text))
+
+
+def set_modality(clauses: list[Clause], modality: Modality) -> None:
+    for clause in clauses:
+        if clause.is_report:
+            clause.modality = modality

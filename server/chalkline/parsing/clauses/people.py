@@ -1,0 +1,69 @@
+"""Finds a subject other than the user."""
+
+import re
+
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import build_food_key
+from chalkline.parsing.text.english import is_english_word
+from chalkline.parsing.text.spelling import COMMON_WORDS, correct_word
+from chalkline.parsing.text.words import is_unknown_word
+from chalkline.parsing.vocabulary import read_words
+
+SUBJECT_POSITION = r"^(?:(?:today|yesterday|saw|watched) )?|(?<=while )|(?<=when )"
+PERSON = (
+    rf"(?:(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?(?:{'|'.join(read_words('people.txt'))})s?"
+    rf"|my coach)"
+)
+FIRST_NAMES = read_words("first_names.txt")
+PRONOUN = r"they(?! (?:were|are|felt|feel|went|came|tasted|moved|all)\b)|someone|somebody|his|her"
+POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|time|doing|been))"
+# In "my wife and I ran" and "mum made lasagne", the result is still the user's.
+SHARED_ACTION = (
+    r" (?:and (?:i|me)|(?:had )?(?:made|cooked|baked|brought|sent|prepared|packed|grilled|fixed)"
+    r"|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
+)
+ADVERB = r"(?:just |only |finally |also )?"
+ATHLETIC_VERB = (
+    r"(?:benched|squatted|deadlifted|pulled|pressed|lifted|hit|did|broke|set a|managed|can"
+    r"|ran|swam|ate|slept|weighed)\b"
+)
+EVERYDAY_VERB = r"(?:had|has|got|is|was|does|lost|drank|went|rode|took|runs|says|[a-z]+ed)\b"
+OTHER_PERSON = re.compile(
+    rf"(?:{SUBJECT_POSITION})(?:{PERSON}|{PRONOUN})"
+    rf"(?:{POSSESSED_RESULT}|(?= [a-z]))(?!{SHARED_ACTION})"
+    rf"|\b(?:he|she)(?:'s|'d)?(?= [a-z\d])(?!{SHARED_ACTION})"
+    rf"|(?<!with )(?<!and )(?<!for )\b(?=my |our ){PERSON}(?= {ADVERB}{ATHLETIC_VERB})"
+    r"|\b(?:on|for|of) (?:his|her|their)(?= \d| first| p[rb])"
+    r"|^(?:my|the) (?!body|morning)[a-z]+(?= weighed)"
+    rf"|while {PERSON}$"  # The first clause of "while my wife and son had pizza"
+)
+NAMED_PERSON = re.compile(
+    rf"(?:today |yesterday |while )?(?P<name>[a-z]+)(?!{SHARED_ACTION})"
+    rf"(?:{POSSESSED_RESULT}| {ADVERB}(?:(?P<athletic>{ATHLETIC_VERB})|{EVERYDAY_VERB}))"
+)
+MIN_TYPO_LENGTH = 6
+
+
+def find_other_subject(text: str) -> re.Match[str] | None:
+    return match_named_person(text) or find_unnamed_person(text)
+
+
+def find_unnamed_person(text: str) -> re.Match[str] | None:
+    """Return a mention of someone else, as opposed to "baby carrots" or "a hot dog"."""
+    match = OTHER_PERSON.search(text)
+    if not match:
+        return None
+    names = (match[0].split()[-2:], text[match.end() :].split()[:1])
+    is_food = any(build_food_key(" ".join(words)) in COMMON_FOODS_BY_KEY for words in names)
+    return None if is_food else match
+
+
+def match_named_person(text: str) -> re.Match[str] | None:
+    match = NAMED_PERSON.match(text)
+    if not match or match["name"] in FIRST_NAMES:
+        return match
+    name = match["name"]
+    if not match["athletic"] or not is_unknown_word(name) or is_english_word(name):
+        return None
+    is_typo = len(name) >= MIN_TYPO_LENGTH and correct_word(name, COMMON_WORDS) != name
+    return None if is_typo else match

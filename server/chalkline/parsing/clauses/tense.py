@@ -1,0 +1,34 @@
+"""Detects the words that place a clause in the past or in the present."""
+
+import re
+
+from chalkline.parsing.vocabulary import read_words
+
+REPORT_VERBS = read_words("report_verbs.txt")
+IMPERATIVES = frozenset({"log", "record", "track", "add", "mark"})
+
+# With no subject, only a listed verb counts, since "mashed" and "seated" are adjectives.
+LISTED_VERB = rf"(?:{'|'.join(sorted(REPORT_VERBS - IMPERATIVES))})\b(?! pork)"
+ADVERBS = r"(?:(?:just|only|still|instead|already|then|also|even|somehow|\w+ly) ){0,3}"
+OTHER_VERB = r"(?:meant|put|gave|found|left|bought|brought|saw|sat|lost|(?!need)[a-z]{2,}ed)\b"
+OWN_ACTION = rf"\b(?:i|we)(?:'ve)? {ADVERBS}(?:{LISTED_VERB}|{OTHER_VERB})"
+OPENERS = (
+    r"(?:(?:and|then|so|even|though|although|because|anyway|plus|in the end|afterwards"
+    r"|(?:here's|here is|this is) what) ){0,4}"
+)
+PAST_ACTION = rf"^\W*{OPENERS}{ADVERBS}(?:{OWN_ACTION}|(?!was|were){LISTED_VERB})"
+PAST_TENSE = re.compile(rf"{PAST_ACTION}|{OWN_ACTION}|\b(?:was|were|came|went|ate|had|did|ran)\b")
+PRESENT = (
+    r"\b(?:today|now|this (?:morning|afternoon|evening|am|week|time)|tonight|yesterday|last night"
+    r"|current(?:ly)?)\b"
+)
+PRESENT_PATTERN = re.compile(PRESENT)
+
+
+def is_past_tense(text: str) -> bool:
+    return PAST_TENSE.search(text) is not None
+
+
+def mentions_present(text: str) -> bool:
+    """Return whether `text` refers to the time of writing or to the day before it."""
+    return PRESENT_PATTERN.search(text) is not None
