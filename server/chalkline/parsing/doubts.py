@@ -2,22 +2,19 @@
 
 import re
 from collections import Counter
-from collections.abc import Container, Set
+from collections.abc import Container
 
-from chalkline.parsing.cardio.parser import CARDIO_WORDS
 from chalkline.parsing.clauses.tense import REPORT_VERBS
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult
 from chalkline.parsing.commands.base import Command, Doubt, LogCommand
-from chalkline.parsing.commands.entries import LogMetric, LogWeight
-from chalkline.parsing.exercises.names import TOKENIZER
-from chalkline.parsing.measurements.sleep import SLEEP_WORDS
+from chalkline.parsing.commands.entries import LogWeight, LogWorkout
+from chalkline.parsing.exercises.names import TOKENIZER, get_load_type
 from chalkline.parsing.strength.commentary import blank_asides
 from chalkline.parsing.strength.notation import SET_WORDS, has_set_notation
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import has_only_words, list_words
 
-FIGURE_WORDS = {"strength": SET_WORDS, "cardio": CARDIO_WORDS, "sleep": SLEEP_WORDS}
 MAX_WORDS_BESIDE_SETS = 3
 MIN_LEAD_IN_WORDS = 4
 
@@ -26,34 +23,30 @@ def find_segment_doubt(
     segment: Segment, parsed: SegmentResult, read_clauses: Container[Clause]
 ) -> Doubt | None:
     """Return a doubt about `parsed`. `read_clauses` are those that any entry accounts for."""
-    return (
-        find_unread_figure(segment, read_clauses)
-        or find_unreported_entry(segment, parsed)
-        or find_possible_load(segment, parsed)
-    )
+    command = parsed.commands[0]
+    if not isinstance(command, LogWorkout) or get_load_type(command.exercise) == "cardio":
+        return None  # The parsers of the other kinds judge their own figures and prose.
+    return find_unread_figure(segment, read_clauses) or find_unreported_entry(segment, parsed)
 
 
 def find_unread_figure(segment: Segment, read_clauses: Container[Clause]) -> Doubt | None:
     """Detect a clause of figures, with no prose, that is part of no entry."""
     topics = segment.head.topics
-    vocabulary = FIGURE_WORDS.get(topics[0].kind) if topics else None
-    if vocabulary is None:
+    if not topics or topics[0].kind != "strength":
         return None
     for clause in segment.reports:
-        if clause not in read_clauses and is_figure(clause.text, vocabulary):
+        if clause not in read_clauses and is_figure(clause.text):
             return Doubt(kind="unread_text", text=clause.text)
     return None
 
 
-def is_figure(text: str, vocabulary: Set[str]) -> bool:
+def is_figure(text: str) -> bool:
     is_short_set = has_set_notation(text) and len(list_words(text)) <= MAX_WORDS_BESIDE_SETS
-    return is_short_set or (has_digit(text) and has_only_words(text, vocabulary))
+    return is_short_set or (has_digit(text) and has_only_words(text, SET_WORDS))
 
 
 def find_unreported_entry(segment: Segment, parsed: SegmentResult) -> Doubt | None:
     """Detect an entry that follows prose with no verb such as "did" or "ran"."""
-    if isinstance(parsed.commands[0], LogWeight | LogMetric):
-        return None  # A measurement needs no such verb: "my weight is down to 80".
     figure_clauses = {clause for clause in parsed.used_clauses if has_digit(clause.text)}
     clause = next((item for item in segment.clauses if item in figure_clauses), segment.head)
     lead_in = re.split(r"\d", blank_asides(clause.text))[0].rpartition(":")[2]
@@ -63,13 +56,6 @@ def find_unreported_entry(segment: Segment, parsed: SegmentResult) -> Doubt | No
     preceding_text = clause.sentence.text.rpartition(clause.text)[0]
     is_reported = not REPORT_VERBS.isdisjoint(list_words(preceding_text + clause.text))
     return None if is_reported else Doubt(kind="narrative", text=clause.text)
-
-
-def find_possible_load(segment: Segment, parsed: SegmentResult) -> Doubt | None:
-    """Detect a body weight in a clause that names a lift: "my weight on bench was 80"."""
-    names_lift = any(topic.kind == "strength" for topic in segment.head.topics)
-    is_weight = isinstance(parsed.commands[0], LogWeight)
-    return Doubt(kind="narrative", text=segment.head.text) if is_weight and names_lift else None
 
 
 def mark_conflicting_weights(commands: list[Command]) -> list[Command]:

@@ -1,9 +1,9 @@
 """The fourth stage: one parser for each kind of entry."""
 
 from collections.abc import Callable, Iterator
-from itertools import groupby, pairwise, takewhile
+from itertools import groupby, pairwise
 
-from chalkline.parsing.cardio.parser import parse_cardio, parse_unnamed_run
+from chalkline.parsing.cardio.parser import parse_cardio
 from chalkline.parsing.clauses.classify import classify_sentences
 from chalkline.parsing.clauses.ranking import rank_topics
 from chalkline.parsing.clauses.segments import build_segments
@@ -16,14 +16,13 @@ from chalkline.parsing.clauses.types import (
     Topic,
     TopicKind,
 )
-from chalkline.parsing.commands.base import Command
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.doubts import attach_doubt, find_segment_doubt, mark_conflicting_weights
 from chalkline.parsing.meals import is_food_text, parse_meals
-from chalkline.parsing.measurements.body_weight import parse_unnamed_weight, parse_weight
-from chalkline.parsing.measurements.custom_metrics import parse_metric, parse_new_metric
-from chalkline.parsing.measurements.habits import parse_habit, parse_new_habit
-from chalkline.parsing.measurements.sleep import parse_sleep, parse_unnamed_sleep
+from chalkline.parsing.measurements.body_weight import parse_weights
+from chalkline.parsing.measurements.custom_metrics import parse_metric, parse_unnamed_metrics
+from chalkline.parsing.measurements.habits import parse_habits
+from chalkline.parsing.measurements.sleep import parse_sleep
 from chalkline.parsing.remarks import attach_remarks, is_remark
 from chalkline.parsing.result import ParseResult
 from chalkline.parsing.strength.parser import parse_strength
@@ -32,27 +31,21 @@ from chalkline.parsing.text.numbers import has_digit
 TOPIC_PARSERS: dict[TopicKind, Callable[[Segment, Topic, ParseContext], SegmentResult]] = {
     "metric": parse_metric,
     "strength": parse_strength,
-    "cardio": parse_cardio,
-    "weight": parse_weight,
-    "sleep": parse_sleep,
-    "habit": parse_habit,
 }
-UNNAMED_PARSERS = (parse_unnamed_weight, parse_unnamed_sleep)
-MAX_UNNAMED_CLAUSES = 3
+# These take the whole note, since one entry's figures can be spread over its sentences.
+NOTE_PARSERS = (parse_unnamed_metrics, parse_cardio, parse_weights, parse_sleep, parse_habits)
 
 
 def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResult:
     """Return the entries that `sentences` report, in the order written."""
     clauses = classify_sentences(sentences, context)
     results: dict[Clause, ParseResult] = {}
-    readings = [(item, parse_segment(item, context)) for item in build_segments(clauses, context)]
+    segments = build_segments(clauses, context)
+    readings = [(segment, parse_segment(segment, context)) for segment in segments]
+    read_clauses = {clause for _, parsed in readings for clause in parsed.used_clauses}
+    readings += parse_note(segments, read_clauses, context)
     for _, parsed in readings:
         store_result(parsed, results)
-    for index, clause in enumerate(clauses):
-        if clause not in results:
-            nearby_clauses = clauses[index : index + MAX_UNNAMED_CLAUSES]
-            unread_clauses = list(takewhile(lambda item: item not in results, nearby_clauses))
-            store_result(parse_unnamed(Segment(clause, unread_clauses), context), results)
     for segment, parsed in readings:
         store_doubt(segment, parsed, results)
     for run in list(group_unread_clauses(clauses, results)):
@@ -80,31 +73,22 @@ def store_doubt(
 
 def parse_segment(segment: Segment, context: ParseContext) -> SegmentResult:
     for topic in rank_topics(segment.head, context):
-        parsed = TOPIC_PARSERS[topic.kind](segment, topic, context)
-        if parsed.commands:
+        parse_topic = TOPIC_PARSERS.get(topic.kind)
+        if parse_topic and (parsed := parse_topic(segment, topic, context)).commands:
             return attach_remarks(parsed, segment, context)
     return SegmentResult()
 
 
-def parse_unnamed(segment: Segment, context: ParseContext) -> SegmentResult:
-    """Read clauses that no topic accounts for."""
-    if commands := parse_lone_clause(segment.head, context):
-        return SegmentResult(commands, [segment.head])
-    return parse_unnamed_run(segment, context) if segment.head.is_report else SegmentResult()
-
-
-def parse_lone_clause(clause: Clause, context: ParseContext) -> list[Command]:
-    if clause.is_report:
-        for parse_clause in UNNAMED_PARSERS:
-            if commands := parse_clause(clause, context):
-                return commands
-    if clause.modality not in ("report", "negation"):
-        return []
-    commands = parse_new_habit(clause, context)
-    if not commands and clause.is_report:
-        commands = parse_new_metric(clause, context)
-    is_food = commands and "no " not in clause.text and is_food_text(clause.text, context)
-    return [] if is_food else commands
+def parse_note(
+    segments: list[Segment], read_clauses: set[Clause], context: ParseContext
+) -> Iterator[tuple[Segment, SegmentResult]]:
+    """Yield each result of `NOTE_PARSERS` with the segment of its last used clause."""
+    segments_by_clause = {clause: segment for segment in segments for clause in segment.clauses}
+    for parse_clauses in NOTE_PARSERS:
+        for parsed in parse_clauses(list(segments_by_clause), read_clauses, context):
+            read_clauses = read_clauses.union(parsed.used_clauses)
+            segment = segments_by_clause[parsed.used_clauses[-1]]
+            yield segment, attach_remarks(parsed, segment, context)
 
 
 def group_unread_clauses(

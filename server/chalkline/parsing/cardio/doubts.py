@@ -1,20 +1,27 @@
 """Confidence rules for a cardio session."""
 
+from chalkline.core.units import SECONDS_PER_HOUR
+from chalkline.parsing.cardio.activities import get_limits
+from chalkline.parsing.cardio.sessions import Session
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import SetValues
+from chalkline.parsing.measurements.prose import find_prose_doubt
 
-# A longer distance is more often a weekly or monthly total than one session.
-MAX_DISTANCES_M = {"running": 60_000, "walking": 50_000, "cycling": 250_000, "swimming": 12_000}
-MAX_SPEEDS_M_PER_SEC = {"running": 11, "walking": 3.5, "cycling": 25, "swimming": 3}
+MAX_DURATION_SEC = 14 * SECONDS_PER_HOUR
 
 
-def find_session_doubt(exercise: str, sets: list[SetValues]) -> Doubt | None:
-    if exercise not in MAX_DISTANCES_M:
-        return None
-    is_too_long = sum(item.distance_m or 0 for item in sets) > MAX_DISTANCES_M[exercise]
+def find_session_doubt(session: Session, sets: list[SetValues]) -> Doubt | None:
+    if session.unexplained:
+        return Doubt(kind="unread_text", text=session.unexplained.clause.text)
+    limits = get_limits(session.activity)
+    # A larger amount is more often a weekly or monthly total than one session.
+    is_too_far = sum(item.distance_m or 0 for item in sets) > limits.max_distance_m
+    is_too_long = sum(item.duration_sec or 0 for item in sets) > MAX_DURATION_SEC
     is_too_fast = any(
-        item.distance_m > item.duration_sec * MAX_SPEEDS_M_PER_SEC[exercise]
+        item.distance_m > item.duration_sec * limits.max_speed_m_per_sec
         for item in sets
         if item.distance_m and item.duration_sec
     )
-    return Doubt(kind="unusual_session") if is_too_long or is_too_fast else None
+    if is_too_far or is_too_long or is_too_fast:
+        return Doubt(kind="unusual_session")
+    return find_prose_doubt(session.efforts[0].clause)

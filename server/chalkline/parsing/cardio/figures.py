@@ -1,11 +1,12 @@
 """Turns the text of a cardio session into figures."""
 
 import re
-from dataclasses import dataclass
+import string
+from dataclasses import dataclass, replace
 from pathlib import Path
-from typing import Literal
+from typing import Literal, cast
 
-from lark import Token, Transformer, v_args
+from lark import Token, Transformer, Tree, v_args
 
 from chalkline.core.units import (
     METERS_PER_KM,
@@ -19,12 +20,31 @@ from chalkline.parsing.temporal.durations import parse_duration, parse_stopwatch
 from chalkline.parsing.text.numbers import find_numbers
 
 FigureKind = Literal[
-    "distance", "named_distance", "lengths", "pool", "duration", "pace", "speed", "repeats"
+    "distance",
+    "named_distance",
+    "lengths",
+    "pool",
+    "duration",
+    "pace",
+    "clock",
+    "speed",
+    "repeats",
+    "number",
 ]
 
 PARSER = load_grammar(Path(__file__).parent)
-NAMED_DISTANCES_M = {"marathon": 42_195, "mile": METERS_PER_MILE, "parkrun": 5000}
-PACE_DISTANCE = re.compile(r"([15]00) ?[a-z]*$|(km?s?|kilomet\w+|mi|miles?)(?: pace)?$")
+NAMED_DISTANCES_M = {
+    "mile": METERS_PER_MILE,
+    "marathon": 42_195,
+    "half": 42_195,
+    "park": 5000,
+    "metric century": 100 * METERS_PER_KM,
+    "century": 100 * METERS_PER_MILE,
+}
+PACE_DISTANCE = re.compile(
+    r"(?:/|per) ?(\d+) ?([a-z]*)$|(km?s?|kilomet\w+)$|(?:mi|miles?|[/m]m|mpm)$"
+)
+PACE_TIME = re.compile(r"(\d+)(?:[:.']([0-5]\d(?:\.\d)?)|(\.\d+))?")
 
 
 @dataclass(frozen=True)
@@ -34,29 +54,33 @@ class Figure:
     Attributes:
         unit_m: The length of the written unit of a distance or pace.
         could_be_hours: The value is an "a:b" time, read as minutes and seconds.
+        start: With `end`, the figure's span in its text.
     """
 
     kind: FigureKind
     value: float
     unit_m: float | None = None
     could_be_hours: bool = False
+    start: int = 0
+    end: int = 0
+
+
+Figures = dict[FigureKind, Figure]
 
 
 @v_args(inline=True)
-class FigureBuilder(Transformer[Token, list[Figure]]):
+class FigureBuilder(Transformer[Token, Figure]):
     """Lark calls the method that has the name of each rule in grammar.lark."""
-
-    def start(self, *figures: Figure) -> list[Figure]:
-        return list(figures)
 
     def distance(self, text: Token) -> Figure:
         numerator, denominator = (*find_numbers(text), 1)[:2]
-        unit_m = get_unit_length(text)
+        words = re.findall("[a-z]+", text)
+        unit_m = get_unit_length(words[-1] if text[0].isdigit() else words[0])
         return Figure("distance", numerator / (denominator or 1) * unit_m, unit_m)
 
     def named_distance(self, text: Token) -> Figure:
         distance_m = next(value for name, value in NAMED_DISTANCES_M.items() if name in text)
-        share = 0.5 if "half" in text else 0.25 if "quarter" in text else 1
+        share = 0.5 if "half" in text or "1/2" in text else 0.25 if "quarter" in text else 1
         return Figure("named_distance", distance_m * share)
 
     def lengths(self, text: Token) -> Figure:
@@ -69,8 +93,10 @@ class FigureBuilder(Transformer[Token, list[Figure]]):
         return Figure("duration", parse_duration(text))
 
     def stopwatch(self, text: Token) -> Figure:
-        seconds = parse_stopwatch_time(text.rstrip(" hours"))
-        is_short_form = text.count(":") == 1
+        digits = text.rstrip(string.ascii_lowercase + " '\"").replace("'", ":")
+        digits = re.sub(r"^(\d)\.(\d\d)[.:]", r"\1:\2:", digits)
+        seconds = parse_stopwatch_time(digits)
+        is_short_form = digits.count(":") == 1
         if is_short_form and "h" in text:
             return Figure("duration", seconds * SECONDS_PER_MINUTE)
         return Figure("duration", seconds, could_be_hours=is_short_form)
@@ -81,11 +107,17 @@ class FigureBuilder(Transformer[Token, list[Figure]]):
         return Figure("duration", find_numbers(text)[0] * SECONDS_PER_MINUTE)
 
     def pace(self, text: Token) -> Figure:
-        minutes, *others = find_numbers(text)
-        seconds = minutes * SECONDS_PER_MINUTE + (others[0] if re.search(r"\d:", text) else 0)
+        minutes, seconds, fraction = PACE_TIME.findall(text)[0]
+        value = float(minutes + fraction) * SECONDS_PER_MINUTE + float(seconds or 0)
         unit = PACE_DISTANCE.search(text)
-        unit_m = float(unit[1] or get_unit_length(unit[2])) if unit else None
-        return Figure("pace", seconds, unit_m)
+        if unit is None:
+            return Figure("pace", value)
+        if unit[1]:
+            return Figure("pace", value, float(unit[1]) * get_unit_length(unit[2]))
+        return Figure("pace", value, METERS_PER_KM if unit[3] else METERS_PER_MILE)
+
+    def clock(self, text: Token) -> Figure:
+        return replace(self.pace(text), kind="clock")
 
     def speed(self, text: Token) -> Figure:
         unit_m = METERS_PER_KM if "k" in text else METERS_PER_MILE
@@ -94,14 +126,28 @@ class FigureBuilder(Transformer[Token, list[Figure]]):
     def repeats(self, text: Token) -> Figure:
         return Figure("repeats", find_numbers(text)[0])
 
+    def number(self, text: Token) -> Figure:
+        return Figure("number", float(text))
+
 
 def parse_figures(text: str) -> list[Figure]:
-    return FigureBuilder().transform(PARSER.parse(text))
+    """Return the figures of `text` whose meaning needs no context."""
+    return [item for item in parse_all_figures(text) if item.kind not in ("number", "clock")]
+
+
+def parse_all_figures(text: str) -> list[Figure]:
+    figures = []
+    for rule in cast(list[Tree[Token]], PARSER.parse(text).children):
+        token = cast(Token, rule.children[0])
+        start = token.start_pos or 0
+        figure = FigureBuilder().transform(rule)
+        figures.append(replace(figure, start=start, end=start + len(token)))
+    return figures
 
 
 def get_unit_length(text: str) -> float:
     if "k" in text:
         return METERS_PER_KM
-    if "mi" in text:
+    if "mi" in text or "ml" in text:
         return METERS_PER_MILE
     return METERS_PER_YARD if "y" in text else 1

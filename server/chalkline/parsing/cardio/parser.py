@@ -1,147 +1,181 @@
-import re
-from itertools import pairwise
+"""Reads a note's cardio sessions, whose figures can be spread over its sentences and lines."""
 
-from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE, SECONDS_PER_MINUTE
-from chalkline.parsing.cardio.doubts import MAX_SPEEDS_M_PER_SEC, find_session_doubt
-from chalkline.parsing.cardio.figures import Figure, FigureKind, parse_figures
-from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
-from chalkline.parsing.commands.entries import LogWorkout, SetValues
+import re
+from collections.abc import Container, Iterator
+from itertools import groupby
+
+from chalkline.parsing.cardio.activities import (
+    Mention,
+    find_mentions,
+    find_nearest_mention,
+    get_limits,
+    list_implied_activities,
+)
+from chalkline.parsing.cardio.doubts import find_session_doubt
+from chalkline.parsing.cardio.efforts import CUES, Effort, list_efforts, resolve_figures
+from chalkline.parsing.cardio.sessions import PHASES, Session, add_effort, drop_parts, is_sum
+from chalkline.parsing.cardio.sets import build_sets, get_distance, get_speed
+from chalkline.parsing.clauses.types import Clause, SegmentResult
+from chalkline.parsing.commands.entries import LogWorkout
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.measurements.labels import find_labels
 from chalkline.parsing.text.numbers import has_digit
-from chalkline.parsing.text.words import has_only_words, has_past_verb
+from chalkline.parsing.text.words import has_only_words, list_words
 from chalkline.parsing.vocabulary import read_words
 
-Effort = dict[FigureKind, Figure]
-
 CARDIO_WORDS = read_words("cardio_words.txt")
-NEXT_EFFORT = re.compile(r"\n|then|\+|and|warm|cool|tempo|steady")
-SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
-RUNNING_WORD = re.compile(r"\b(?:easy|tempo|warm ?up|long|track|5k|10k)\b")
-PACE_UNITS_M = {"rowing": 500, "ski erg": 500, "swimming": 100}
-DEFAULT_MAX_SPEED_M_PER_SEC = 11
-RUNNING_SPEEDS_M_PER_SEC = (1.7, 6.5)
-MAX_MINUTES_WRITTEN_AS_M = 99
-MAX_REPEATS = 50
+FIGURE_HINT = re.compile(r"\d|hour|mile|marathon|park ?run|century")
+MAX_SET_COUNT = 50
+MAX_WORDS_TO_DURATION = 8
+MIN_UNNAMED_DISTANCE_M = 400
+# Tried in order, for a session with a speed and no other evidence.
+USUAL_ACTIVITIES = ("running", "cycling", "walking")
+MIN_UNNAMED_RUNNING_SPEED_M_PER_SEC = 1.85
 
 
-def parse_cardio(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
-    clauses = [clause for clause in segment.reports if describes_session(clause, segment)]
-    if not any(
-        has_digit(clause.text) or has_past_verb(clause.text) or "hour" in clause.text
-        for clause in clauses
-    ):
-        return SegmentResult()
-    efforts = collect_efforts(clauses, topic.name)
-    sets = [values for effort in efforts for values in build_sets(effort, topic.name, context)]
-    if not 0 < len(sets) <= MAX_REPEATS:
-        return SegmentResult()
-    doubt = find_session_doubt(topic.name, sets)
-    command = LogWorkout(exercise=topic.name, sets=sets, local_date=segment.local_date, doubt=doubt)
-    return SegmentResult([command], clauses)
+def parse_cardio(
+    clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
+) -> list[SegmentResult]:
+    results = []
+    for _, group in groupby(clauses, key=lambda clause: clause.local_date):
+        mentions = {
+            clause: [] if clause in read_clauses else list(find_mentions(clause, context))
+            for clause in group
+        }
+        for session in collect_sessions(mentions, read_clauses, context):
+            session.activity = session.activity or infer_activity(session, clauses, context)
+            results += build_results(session, mentions, context)
+    return results
 
 
-def parse_unnamed_run(segment: Segment, context: ParseContext) -> SegmentResult:
-    """Read a distance with no activity, such as "8k in 44:10", as a run if its speed fits."""
-    if not has_only_words(segment.head.text, CARDIO_WORDS) or not parse_figures(segment.head.text):
-        return SegmentResult()
-    result = parse_cardio(segment, Topic("cardio", "running", 0, 0), context)
-    sets = [
-        item
-        for command in result.commands
-        if isinstance(command, LogWorkout)
-        for item in command.sets
-    ]
-    if not sets or not sets[0].distance_m:
-        return SegmentResult()
-    if sets[0].duration_sec:
-        min_speed, max_speed = RUNNING_SPEEDS_M_PER_SEC
-        is_run = min_speed <= sets[0].distance_m / sets[0].duration_sec <= max_speed
-    else:
-        is_run = RUNNING_WORD.search(segment.head.text) is not None
-    return result if is_run else SegmentResult()
-
-
-def describes_session(clause: Clause, segment: Segment) -> bool:
-    head = segment.head
-    if clause is head:
-        return True
-    if clause.sentence.paragraph_index != head.sentence.paragraph_index:
-        return False
-    if has_only_words(clause.text, CARDIO_WORDS):
-        return True
-    figures = parse_figures(clause.text) if clause.line_index == head.line_index else []
-    return head.is_report and any(figure.kind == "distance" for figure in figures)
-
-
-def collect_efforts(clauses: list[Clause], exercise: str) -> list[Effort]:
-    """Group the figures of `clauses`. A repeated kind is a new effort, or else a split time."""
-    efforts: list[Effort] = [{}]
-    for clause in clauses:
-        figures = parse_figures(clause.text)
-        has_time = any(figure.kind in ("duration", "repeats", "lengths") for figure in figures)
-        if not has_time and not SHORT_DISTANCES.search(f"{exercise} {clause.text}"):
-            figures = [read_m_as_minutes(figure) for figure in figures]
-        if any(figure.kind in efforts[-1] for figure in figures[:2]):
-            if figures[0].could_be_hours or not NEXT_EFFORT.search(clause.separator + clause.text):
+def collect_sessions(
+    mentions: dict[Clause, list[Mention]], read_clauses: Container[Clause], context: ParseContext
+) -> list[Session]:
+    """Return the sessions in the clauses of one date, which are the keys of `mentions`."""
+    sessions: dict[str | None, Session] = {}
+    is_continued = False
+    labels = find_labels(list(mentions))
+    for clause, subject in assign_subjects(mentions, read_clauses):
+        if mentions[clause] or any(topic.kind != "metric" for topic in clause.topics):
+            is_continued = any(item.role != "circumstance" for item in mentions[clause])
+        if not clause.is_report or clause in read_clauses or not FIGURE_HINT.search(clause.text):
+            continue
+        efforts = list_efforts(clause, labels[clause])
+        for effort in efforts:
+            mention = find_nearest_mention(mentions[clause], effort)
+            activity = choose_activity(mention, subject, mentions)
+            effort.figures = resolve_figures(effort, activity, context)
+            session = sessions.setdefault(activity, Session(activity))
+            if not has_evidence(effort, efforts, mention, is_continued=is_continued):
                 continue
-            efforts.append({})
-        for figure in drop_inner_intervals(figures):
-            efforts[-1].setdefault(figure.kind, figure)
-    return efforts
+            is_continued = True
+            counted_efforts = [item for other in sessions.values() for item in other.efforts]
+            if (
+                not mention
+                and len(counted_efforts) > len(session.efforts)
+                and len(counted_efforts) > 1
+                and is_sum(effort, counted_efforts)
+            ):
+                session.clauses.append(clause)  # "bike 20 min, run 10 min, 30 min in all"
+            else:
+                add_effort(session, effort, bool(mention and not mention.role), context)
+    return [session for session in sessions.values() if session.efforts]
 
 
-def drop_inner_intervals(figures: list[Figure]) -> list[Figure]:
-    """Keep only the total of "8 miles including 6x400m"."""
-    for index, (figure, next_figure) in enumerate(pairwise(figures)):
-        if figure.kind == "repeats":
-            is_inner = any(earlier.kind == next_figure.kind for earlier in figures[:index])
-            return figures[:index] if is_inner else figures
-    return figures
+def assign_subjects(
+    mentions: dict[Clause, list[Mention]], read_clauses: Container[Clause]
+) -> Iterator[tuple[Clause, str | None]]:
+    """Yield each clause with the activity last named, or before any, with the first one."""
+    subjects = {
+        clause: min(items, key=lambda item: item.is_generic).name
+        for clause, items in mentions.items()
+        if items
+    }
+    reported = {clause: item for clause, item in subjects.items() if clause.is_report} or subjects
+    subject = next(iter(reported.values()), None)
+    for clause in mentions:
+        if clause in read_clauses and clause.has_topic("strength"):
+            subject = None
+        subject = reported.get(clause, subject)
+        yield clause, subject
 
 
-def read_m_as_minutes(figure: Figure) -> Figure:
-    """Read the "30m" of "30m run" as a time."""
-    is_meters = figure.kind == "distance" and figure.unit_m == 1
-    if is_meters and figure.value <= MAX_MINUTES_WRITTEN_AS_M:
-        return Figure("duration", figure.value * SECONDS_PER_MINUTE)
-    return figure
+def choose_activity(
+    mention: Mention | None, subject: str | None, mentions: dict[Clause, list[Mention]]
+) -> str | None:
+    if mention is None:
+        return subject
+    if mention.is_generic and mention.name == "running":
+        names = {item.name for items in mentions.values() for item in items if not item.is_generic}
+        return "walking" if names == {"walking"} else "running"  # Either, on a treadmill.
+    return mention.name
 
 
-def build_sets(effort: Effort, exercise: str, context: ParseContext) -> list[SetValues]:
-    distance_m = round(get_distance(effort), 1)
-    duration_sec = round(get_duration(effort, distance_m, exercise, context))
-    if not distance_m and not duration_sec:
+def has_evidence(
+    effort: Effort, clause_efforts: list[Effort], mention: Mention | None, *, is_continued: bool
+) -> bool:
+    """Return whether `effort` describes cardio. A time needs more evidence than a distance.
+
+    `is_continued` means that no other kind of topic has come since the last cardio.
+    """
+    clause = effort.clause
+    if not effort.figures or effort.role == "unrelated":
+        return False
+    kinds = {kind for item in clause_efforts if item.role != "unrelated" for kind in item.figures}
+    if effort.figures.keys() == {"named_distance"}:
+        is_timed = re.search(r"\d:\d\d|\d ?(?:min|h)", clause.sentence.text) is not None
+        return is_timed or CUES.find_phrase("completion", clause.text) is not None
+    if effort.figures.keys() - {"duration", "repeats"}:
+        return mention is not None or not clause.has_topic("strength")
+    if not kinds.isdisjoint(("distance", "named_distance", "lengths")):
+        return True
+    if mention:
+        gap = clause.text[min(mention.end, effort.end) : max(mention.start, effort.start)]
+        return effort.role == "elapsed" or len(list_words(gap)) <= MAX_WORDS_TO_DURATION
+    is_terse = has_only_words(effort.lead + clause.text, CARDIO_WORDS)
+    return is_continued and (effort.role in (*PHASES, "elapsed") or is_terse)
+
+
+def infer_activity(session: Session, clauses: list[Clause], context: ParseContext) -> str | None:
+    """Return the activity that the note's jargon and the session's speed imply, if any."""
+    figures = max((effort.figures for effort in session.efforts), key=get_distance)
+    if get_distance(figures) < MIN_UNNAMED_DISTANCE_M and "pace" not in figures:
+        return None
+    implied_activities = list_implied_activities(" ".join(clause.text for clause in clauses))
+    for activity in (*implied_activities, *USUAL_ACTIVITIES):
+        speed = get_speed(figures, activity, context)
+        if speed is None:
+            if activity in implied_activities:
+                return activity
+        elif get_limits(activity).is_usual_speed(speed) and (
+            activity != "running" or speed >= MIN_UNNAMED_RUNNING_SPEED_M_PER_SEC
+        ):
+            return activity
+    return None
+
+
+def build_results(
+    session: Session, mentions: dict[Clause, list[Mention]], context: ParseContext
+) -> list[SegmentResult]:
+    activity = session.activity
+    if activity is None:
         return []
-    values = SetValues(
-        distance_m=distance_m or None, duration_sec=duration_sec or None, load_unit=context.units
+    efforts = drop_parts(session.efforts)
+    sets = [item for effort in efforts for item in build_sets(effort.figures, activity, context)]
+    if not 0 < len(sets) <= MAX_SET_COUNT:
+        return []
+    command = LogWorkout(
+        exercise=activity,
+        sets=sets,
+        local_date=efforts[0].clause.local_date,
+        doubt=find_session_doubt(session, sets),
     )
-    return [values] * (int(effort["repeats"].value) if "repeats" in effort else 1)
-
-
-def get_distance(effort: Effort) -> float:
-    if "distance" in effort:
-        return effort["distance"].value
-    if "lengths" in effort and "pool" in effort:
-        return effort["lengths"].value * effort["pool"].value
-    return effort["named_distance"].value if "named_distance" in effort else 0
-
-
-def get_duration(effort: Effort, distance_m: float, exercise: str, context: ParseContext) -> float:
-    if duration := effort.get("duration"):
-        # Nobody runs a marathon in 3 minutes 45 seconds.
-        max_speed = MAX_SPEEDS_M_PER_SEC.get(exercise, DEFAULT_MAX_SPEED_M_PER_SEC)
-        is_hours = duration.could_be_hours and distance_m > duration.value * max_speed
-        return duration.value * (SECONDS_PER_MINUTE if is_hours else 1)
-    if pace := effort.get("pace"):
-        return pace.value * distance_m / (pace.unit_m or get_pace_unit(effort, exercise, context))
-    speed = effort.get("speed")
-    return distance_m / speed.value if speed and speed.value else 0
-
-
-def get_pace_unit(effort: Effort, exercise: str, context: ParseContext) -> float:
-    written_unit_m = effort["distance"].unit_m if "distance" in effort else None
-    if exercise in PACE_UNITS_M:
-        return PACE_UNITS_M[exercise]
-    if written_unit_m and written_unit_m >= METERS_PER_KM:
-        return written_unit_m
-    return METERS_PER_MILE if context.units == "lb" else METERS_PER_KM
+    headings = [
+        clause
+        for clause, items in mentions.items()
+        if clause.is_report
+        and not has_digit(clause.text)
+        and any(item.name == activity and item.role != "circumstance" for item in items)
+        and all(topic.kind == "cardio" for topic in clause.topics)
+    ]
+    return [SegmentResult([command], [*headings, *session.clauses, efforts[0].clause])]

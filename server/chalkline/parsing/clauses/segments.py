@@ -32,7 +32,7 @@ def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment
     for clause, next_clause in zip_longest(clauses, clauses[1:]):
         current = segments[-1] if segments else None
         revise_topics(clause, next_clause, current, context)
-        if current and (not clause.topics or continues_night(current, clause)):
+        if current and not clause.topics:
             current.clauses.append(clause)
         else:
             leading_clauses = take_leading_clauses(current, clause, next_clause) if current else []
@@ -110,11 +110,6 @@ def labels_load(clause: Clause, segment: Segment) -> bool:
         awaits_load and clause.text.startswith("weight") and head.text != "good morning"
     )
     return is_first_label or SET_LABEL.search(previous.text) is not None
-
-
-def continues_night(segment: Segment, clause: Clause) -> bool:
-    names = {topic.name for topic in (*segment.head.topics, *clause.topics)}
-    return bool(segment.head.topics) and names == {"night"}
 
 
 def take_leading_clauses(

@@ -59,6 +59,9 @@ class Clause:
     def line_index(self) -> int:
         return self.sentence.line_index
 
+    def has_topic(self, kind: TopicKind) -> bool:
+        return any(topic.kind == kind for topic in self.topics)
+
 
 @dataclass
 class Segment:

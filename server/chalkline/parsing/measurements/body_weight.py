@@ -1,91 +1,209 @@
-"""Body weight: "weight 71.4", "10st 6", "from 160 to 157"."""
+"""Body weight: the current one, among a note's starting weights, goals and changes."""
 
+import math
 import re
-from dataclasses import replace
+from collections.abc import Container, Iterator
+from dataclasses import dataclass
 
-from chalkline.core.units import LB_PER_STONE, WeightUnit, convert_to_kg
-from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
-from chalkline.parsing.commands.base import Command
+from chalkline.core.units import WeightUnit, convert_to_kg
+from chalkline.parsing.clauses.types import Clause, SegmentResult
+from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import LogWeight
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.measurements.labels import find_labels
+from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed
+from chalkline.parsing.measurements.weight_values import (
+    COUNTED_NOUN,
+    WeightValue,
+    find_weight_values,
+)
 from chalkline.parsing.strength.notation import has_set_notation
-from chalkline.parsing.text.numbers import NUMBER, parse_number
-from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import has_only_words
 from chalkline.parsing.vocabulary import read_words
 
-MIN_UNITLESS_VALUE = 15
-USUAL_RANGE_KG = (35, 200)
+CUES = FigureCues("weight_cues.toml")
 WEIGHT_WORDS = read_words("weight_words.txt")
-VALUE = re.compile(
-    rf"(?<![\w.:/])(?:(?P<stones>{NUMBER}) ?(?:stones?|st)(?![a-z])(?<!\b[23]1st)(?<!\b1st)"
-    rf"(?: ?(?:and )?(?P<pounds>(?:1[0-3]|\d)(?:\.\d+)?)(?!\d)(?: ?(?:lbs?|pounds?))?)?"
-    r"|(?P<value>\d+(?:[.,]\d+)?)(?:ish)? ?(?:(?P<kg>kgs?|kilo\w*|k)|(?P<lb>lbs?|pounds?|#))?"
-    r"(?![\w/]|[.:,]\d|(?<= )[ %])(?! ?%))"
-)
-CHANGE_BEFORE = re.compile(
-    r"(?:\b(?:lost|lose|gained|gain|dropped|shed|put on|(?<!woke )up|down|by|from|under|below|over"
-    r"|above|sub|week|day|wk|another|loss|sw|hw|starting|started at|trend|avg|average)"
-    r"(?: (?:about|around|like|almost|nearly|of|a|just))*:? |(?:^|[ (])[+-])$"
-)
-OTHER_QUANTITY_AFTER = re.compile(
-    r" ?(?:(?:down|up)(?! \d| from| a )|lighter|heavier|lost|gained|loss|gain|off|to go|to lose"
-    r"|less"
-    r"|more|away"
-    r"|g|grams?|oz|cm|[ap]m|days?|weeks?|months?|years?|min\w*|hours?|times|k?cal\w*|percent)\b"
-)
 CIRCUMSTANCE = re.compile(
-    r" \(?(?:after|before|post|pre|on an empty|at the (?:doctor|clinic|gp)\S*|fully"
+    r" \(.*| (?:after|before|post|pre|(?:up)?on|at the|fully|as of|which|when|for the"
     r"|(?:with|without|no|in) (?:my )?(?:clothes|shoes|underwear))\b.*"
 )
-WEIGH_IN_CUE = re.compile(
-    r"\b(?:morning|am|fasted|(?:down|up|back) to|woke|sitting at|(?:went|down|up) from)\b"
+WEIGHED_OBJECT = re.compile(
+    r"\b(?:it|which|that|(?:the|my|a|an|our|each)(?: (?!i\b|morning|gym)\w+){1,2})"
+    r" weigh(?:ed|s|ing)\b(?! me| myself)"
 )
+LABEL = re.compile(r"(?:\w+ ){0,2}(?:weight|wt)\W*(?:\d|$)")
+MIN_UNITLESS_VALUE = 15
+USUAL_RANGE_KG = (35, 200)
+POSSIBLE_RANGE_KG = (30, 320)
+CONVERSION_TOLERANCE = 0.012
 
 
-def parse_weight(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
-    for clause in segment.reports:
-        is_near = clause.line_index <= segment.head.line_index + 1 or bool(clause.date_text)
-        is_own = clause is segment.head or (
-            is_near and has_only_words(clause.text, COMMON_WORDS | WEIGHT_WORDS)
+@dataclass(frozen=True)
+class NoteSubject:
+    """What the whole note says about the meaning of its numbers."""
+
+    is_weigh_in: bool
+    is_lifting: bool
+    unit: WeightUnit
+
+
+@dataclass(frozen=True)
+class WeighIn:
+    """A possible body weight. `is_named` means that its clause has a word such as "scale"."""
+
+    value: float
+    unit: WeightUnit
+    clause: Clause
+    is_named: bool
+
+    @property
+    def value_kg(self) -> float:
+        return convert_to_kg(self.value, self.unit)
+
+    @property
+    def is_possible(self) -> bool:
+        return POSSIBLE_RANGE_KG[0] <= self.value_kg <= POSSIBLE_RANGE_KG[1]
+
+
+def parse_weights(
+    clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
+) -> list[SegmentResult]:
+    unread_clauses = [clause for clause in clauses if clause not in read_clauses]
+    subject = read_subject(clauses, unread_clauses, context)
+    labels = find_labels(clauses)
+    weigh_ins = [
+        weigh_in
+        for clause in unread_clauses
+        if clause.is_report and not has_set_notation(clause.text)
+        for weigh_in in find_weigh_ins(clause, labels[clause], subject)
+    ]
+    dates = sorted({item.clause.local_date for item in weigh_ins})
+    return [
+        build_result(weigh_in, weigh_ins, unread_clauses)
+        for day in dates
+        for weigh_in in choose_current(
+            [item for item in weigh_ins if item.clause.local_date == day]
         )
-        if is_own and (command := read_weight(clause, context)):
-            return SegmentResult([command], [segment.head, clause])
-    return SegmentResult()
+        if day == dates[-1] or is_own_entry(weigh_in.clause)
+    ]
 
 
-def parse_unnamed_weight(clause: Clause, context: ParseContext) -> list[Command]:
-    """Read a plausible weight that stands alone, such as "77.9kg" or "181 this morning"."""
-    statement = replace(clause, text=CIRCUMSTANCE.sub("", clause.text))
-    is_alone = has_only_words(statement.text, WEIGHT_WORDS)
-    command = read_weight(statement, context) if is_alone else None
-    if command is None:
-        return []
-    has_unit_or_fraction = re.search(r"\d ?(?:kg|kilo|lb|pound|st)|\d[.,]\d", clause.text)
-    has_cue = WEIGH_IN_CUE.search(f"{clause.text} {clause.date_text}")
-    min_kg, max_kg = USUAL_RANGE_KG
-    is_plausible = min_kg <= convert_to_kg(command.value, command.unit or context.units) <= max_kg
-    return [command] if is_plausible and (has_unit_or_fraction or has_cue) else []
+def read_subject(
+    clauses: list[Clause], unread_clauses: list[Clause], context: ParseContext
+) -> NoteSubject:
+    is_lifting = any(clause.has_topic("strength") for clause in clauses)
+    is_weigh_in = any(
+        names_body_weight(clause, is_lifting)
+        or (not is_lifting and CUES.find_phrase("dieting", clause.text))
+        for clause in unread_clauses
+    )
+    units = {
+        value.unit
+        for clause in unread_clauses
+        for value in find_weight_values(clause.text)
+        if value.unit and not is_lifting
+    }
+    return NoteSubject(is_weigh_in, is_lifting, units.pop() if len(units) == 1 else context.units)
 
 
-def read_weight(clause: Clause, context: ParseContext) -> LogWeight | None:
-    """Return the first number in `clause` that is a weight, as opposed to a change in weight."""
-    text = clause.text
-    if has_set_notation(text):
-        return None
-    for match in VALUE.finditer(text):
-        is_change = CHANGE_BEFORE.search(text[max(0, match.start() - 30) : match.start()])
-        is_superseded = re.match(r" ?(?:->|>|(?:down |up )?to) ?\d\d", text[match.end() :])
-        if is_change or is_superseded or OTHER_QUANTITY_AFTER.match(text, match.end()):
+def names_body_weight(clause: Clause, is_lifting: bool) -> bool:
+    if not clause.has_topic("weight") or WEIGHED_OBJECT.search(clause.text):
+        return False
+    return not is_lifting or bool(CUES.find_phrase("body", clause.text) or LABEL.match(clause.text))
+
+
+def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator[WeighIn]:
+    """Yield the first value of `clause` that is a body weight. Any later one restates it."""
+    text = blank_earlier_values(clause.text)
+    values = find_weight_values(text)
+    if not values or WEIGHED_OBJECT.search(text):
+        return
+    is_named = names_body_weight(clause, subject.is_lifting)
+    for value, role in zip(values, CUES.list_roles(text, values, label), strict=True):
+        if role not in ("reading", None) or is_other_quantity(value, text):
             continue
-        value, unit = read_value(match)
-        if unit or value >= MIN_UNITLESS_VALUE:
-            return LogWeight(value=value, unit=unit or context.units, local_date=clause.local_date)
-    return None
+        weigh_in = WeighIn(value.value, value.unit or subject.unit, clause, is_named)
+        if has_evidence(weigh_in, value, role == "reading", subject):
+            yield weigh_in
+            if weigh_in.is_possible:
+                return
 
 
-def read_value(match: re.Match[str]) -> tuple[float, WeightUnit | None]:
-    if match["stones"]:
-        pounds = float(match["stones"]) * LB_PER_STONE + float(match["pounds"] or 0)
-        return round(pounds, 2), "lb"
-    return parse_number(match["value"]), "kg" if match["kg"] else "lb" if match["lb"] else None
+def is_other_quantity(value: WeightValue, text: str) -> bool:
+    if is_signed(text, value):
+        return True
+    is_count = value.value < MIN_UNITLESS_VALUE or COUNTED_NOUN.match(text, value.end)
+    return not value.unit and bool(is_count)
+
+
+def has_evidence(
+    weigh_in: WeighIn, value: WeightValue, is_reading: bool, subject: NoteSubject
+) -> bool:
+    """`is_reading` means that `value` follows words such as "I'm at" or "it said"."""
+    clause = weigh_in.clause
+    is_alone = has_only_words(CIRCUMSTANCE.sub("", clause.text), WEIGHT_WORDS)
+    is_precise = bool(value.unit) or value.is_decimal
+    if not weigh_in.is_possible:
+        # The coach offers a fix for a typo such as "weight 814".
+        return weigh_in.is_named and is_alone
+    if weigh_in.is_named:
+        return is_reading or is_alone or is_precise
+    if subject.is_weigh_in and (is_alone or (is_reading and not clause.has_topic("strength"))):
+        return True
+    if is_reading and value.unit and not subject.is_lifting:
+        return True
+    is_usual = USUAL_RANGE_KG[0] <= weigh_in.value_kg <= USUAL_RANGE_KG[1]
+    has_cue = CUES.find_phrase("weigh_in", f"{clause.text} {clause.date_text}") is not None
+    return is_alone and is_usual and (is_precise or has_cue)
+
+
+def choose_current(weigh_ins: list[WeighIn]) -> list[WeighIn]:
+    """Return the distinct values, of one date, that have the most evidence of being current."""
+
+    def get_rank(weigh_in: WeighIn) -> tuple[bool, bool, int, bool]:
+        clause = weigh_in.clause
+        is_current = bool(clause.date_text or CUES.find_phrase("current", clause.text))
+        mention_count = sum(is_same_weight(weigh_in, other) for other in weigh_ins)
+        return weigh_in.is_possible, is_current, mention_count, weigh_in.is_named
+
+    best_rank = max(map(get_rank, weigh_ins))
+    chosen: list[WeighIn] = []
+    for weigh_in in weigh_ins:
+        is_restated = any(is_same_weight(weigh_in, other) for other in chosen)
+        if get_rank(weigh_in) == best_rank and not is_restated:
+            chosen.append(weigh_in)
+    return chosen
+
+
+def is_same_weight(first: WeighIn, second: WeighIn) -> bool:
+    tolerance = 0 if first.unit == second.unit else CONVERSION_TOLERANCE
+    return math.isclose(first.value_kg, second.value_kg, rel_tol=tolerance)
+
+
+def is_own_entry(clause: Clause) -> bool:
+    """Tell the entry "Monday: 81" from the comparison in "I was 81 on Monday and I'm 80 today"."""
+    is_possessive = clause.date_text.endswith(("'s", "days"))
+    return not is_possessive and not re.search(r"\bwas\b", clause.text)
+
+
+def build_result(
+    weigh_in: WeighIn, weigh_ins: list[WeighIn], clauses: list[Clause]
+) -> SegmentResult:
+    clause = weigh_in.clause
+    could_be_load = clause.has_topic("strength")  # "my weight on bench was 80"
+    command = LogWeight(
+        value=weigh_in.value,
+        unit=weigh_in.unit,
+        local_date=clause.local_date,
+        doubt=Doubt(kind="narrative", text=clause.text) if could_be_load else None,
+    )
+    related_clauses = [item.clause for item in weigh_ins] + list(filter(is_about_weight, clauses))
+    return SegmentResult([command], [*related_clauses, clause])
+
+
+def is_about_weight(clause: Clause) -> bool:
+    """Return whether `clause` only gives a weigh-in's context, such as its goal or its change."""
+    roles = CUES.list_roles(clause.text, find_weight_values(clause.text))
+    is_context = clause.has_topic("weight") or not {"change", "reference"}.isdisjoint(roles)
+    return clause.is_report and is_context and has_only_words(clause.text, WEIGHT_WORDS)

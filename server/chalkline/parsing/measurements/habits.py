@@ -1,79 +1,119 @@
 """Habits: "stretched", "[x] floss", "meditated 20 min", "mark reading as missed"."""
 
 import re
+from collections.abc import Container
+from datetime import date
+from itertools import zip_longest
 
 from chalkline.core.text import normalize_key
-from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
-from chalkline.parsing.commands.base import Command
+from chalkline.parsing.clauses.types import Clause, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogHabit
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
-from chalkline.parsing.meals.words import build_food_key
-from chalkline.parsing.text.normalize import CHECKED
+from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.measurements.figure_cues import FigureCues
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, is_unknown_word, list_words
 
-MISSED = re.compile(r"\bmissed\b|\[ \]|\bnot done\b|[:=-] ?(?:no|nope|n)$|\bas skipped\b")
-GENERAL_STATEMENT = re.compile(r"\b(?:is|are|makes?|helps?|love|hate|like|needs?|mat|pants)\b")
-NOT_DONE_BEFORE = re.compile(
-    r"\b(?:no|not|zero|without|with|after|before|while|about|for)"
-    r" (?:my |\d\w* )?$|(?<!managed )(?<!remembered )(?<!time )\bto $"
+CUES = FigureCues("habit_cues.toml")
+MARK = r"\[(?:x|missed| )\]"
+DONE = re.compile(r"\[x\]|^(?:log|mark|check|tick)\b|[:=(-] ?(?:yes|yep|y)\b")
+MISSED = re.compile(
+    r"\[(?:missed| )\]|\bnot done\b|[:=(-] ?(?:no|nope|n|missed)\W*$|\bas (?:skipped|missed)\b"
 )
+VERDICT = re.compile(rf"{MARK}|missed|(?:not )?done|no|nope|yes|yep|check")
 DETAIL = re.compile(
-    r"(?:about |for |day )?\d+ ?(?:m|min\w*|g|mg|iu|pages|days?(?: streak| in a row| straight)?)?"
-    r"|done|streak\D{1,8}\d+(?: days)?"
+    r"(?:about |for |day )?\d+ ?(?:m|min\w*|h|hrs?|hours?|g|mg|iu|pages"
+    r"|days?(?: streak| in a row| straight)?)?"
+    r"|streak\D{1,8}\d+(?: days)?"
 )
 NAME = r"(?:my |the )?(?P<name>[a-z][a-z' -]{1,40}?)(?: habit)?"
-MARK = r"\[(?:x|missed| )\]"
+MARKED_NAME_PATTERNS = [
+    re.compile(rf"(?:habits?: )?{MARK} {NAME}(?: \(?\d+ ?\w*\)?)?"),
+    re.compile(rf"{NAME}:? {MARK}"),
+]
 NEW_HABIT_PATTERNS = [
     re.compile(pattern)
     for pattern in (
-        rf"(?:habits?: )?{MARK} {NAME}(?: \(?\d+ ?\w*\)?)?",
-        rf"{NAME}:? {MARK}",
         rf"(?:check|tick|cross)(?:ed)? off {NAME}(?: for)?",
         rf"(?:check|tick|cross)(?:ed)? {NAME} off(?: for)?",
         rf"(?:mark|log) {NAME} (?:as )?(?:done|completed?|missed|not done)(?: for)?",
         rf"(?:log )?habits?(?: done)?:? {NAME}(?: done)?",
-        rf"(?:did )?{NAME} habit(?: done)?",
+        rf"did {NAME} habit",
+        rf"{NAME} habit done",
         rf"practi[cs]ed {NAME}(?: (?:for )?\d+ ?min\w*)?",
         rf"(?:did )?{NAME} (?:practice|lesson) done",
     )
 ]
+READING_MATTER = re.compile(r"\b(?:pages?|chapters?|book|novel|bible|kindle|min\w*|hours?|bed)\b")
 MAX_WORDS_IN_BARE_MENTION = 4
+MAX_WORDS_IN_TERSE_SENTENCE = 12
 
 
-def parse_habit(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
-    head = segment.head
-    if head not in segment.clauses:
-        return SegmentResult()
-    line = [clause for clause in segment.clauses[:2] if clause.line_index == head.line_index]
-    is_missed = MISSED.search(head.text) or re.fullmatch("missed|not done|no|nope", line[-1].text)
-    if not (head.modality in ("report", "negation") if is_missed else is_habit_done(head, topic)):
-        return SegmentResult()
-    command = LogHabit(habit_key=topic.name, done=not is_missed, local_date=head.local_date)
-    details = [clause for clause in segment.clauses if DETAIL.fullmatch(clause.text)]
-    return SegmentResult([command], [head, *details])
+def parse_habits(
+    clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
+) -> list[SegmentResult]:
+    """Return one result for each habit and date, however often the note mentions it."""
+    results: dict[tuple[str, date], SegmentResult] = {}
+    for clause, next_clause in zip_longest(clauses, clauses[1:]):
+        if clause in read_clauses or clause.modality not in ("report", "negation"):
+            continue
+        next_text = (
+            next_clause.text if next_clause and next_clause.line_index == clause.line_index else ""
+        )
+        has_verdict = VERDICT.fullmatch(next_text) is not None
+        text = f"{clause.text}: {next_text}" if has_verdict else clause.text
+        if key := find_habit_key(clause, text, context):
+            command = LogHabit(
+                habit_key=key, done=not is_missed(text), local_date=clause.local_date
+            )
+            result = results.setdefault((key, clause.local_date), SegmentResult([command]))
+            details = [next_clause] if has_verdict or DETAIL.fullmatch(next_text) else []
+            result.used_clauses[:0] = [*details, clause]
+    return list(results.values())
 
 
-def parse_new_habit(clause: Clause, context: ParseContext) -> list[Command]:
+def is_missed(text: str) -> bool:
+    is_terse = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION
+    return bool(MISSED.search(text)) or (is_terse and "missed" in text)
+
+
+def find_habit_key(clause: Clause, text: str, context: ParseContext) -> str | None:
+    """`text` is that of `clause`, with any "yes" or check mark that follows it."""
+    for topic in clause.topics:
+        if topic.kind == "habit" and (is_missed(text) or is_done(clause, text, topic, context)):
+            return topic.name
+    return find_new_habit_key(text, context)
+
+
+def find_new_habit_key(text: str, context: ParseContext) -> str | None:
     """Read a habit that is in no vocabulary from its check mark or a "mark ... as done"."""
-    matches = (pattern.fullmatch(clause.text) for pattern in NEW_HABIT_PATTERNS)
-    match = next(filter(None, matches), None)
-    if not match or not any(map(is_unknown_word, list_words(match["name"]))):
-        return []
-    is_done = not MISSED.search(clause.text)
-    key = normalize_key(match["name"])
-    return [LogHabit(habit_key=key, done=is_done, local_date=clause.local_date)]
+    for pattern in (*MARKED_NAME_PATTERNS, *NEW_HABIT_PATTERNS):
+        if match := pattern.fullmatch(text):
+            words = list_words(match["name"])
+            is_name = any(map(is_unknown_word, words)) or (
+                pattern in MARKED_NAME_PATTERNS and CUES.find_phrase("activity", match["name"])
+            )
+            is_food = "no " not in text and is_food_text(text, context)
+            return normalize_key(match["name"]) if is_name and not is_food else None
+    return None
 
 
-def is_habit_done(clause: Clause, topic: Topic) -> bool:
-    text = clause.text
-    if not clause.is_report or NOT_DONE_BEFORE.search(text[: topic.start]):
-        return False
-    if any(build_food_key(word) in COMMON_FOODS_BY_KEY for word in text[topic.end :].split()[:1]):
-        return False  # "yoga bread"
-    if CHECKED in text or re.search(r"\b(?:done|check|tick|log|mark)\b", text):
+def is_done(clause: Clause, text: str, topic: Topic, context: ParseContext) -> bool:
+    next_word = re.match(r" ([a-z]+)", text[topic.end :])
+    if not clause.is_report or (next_word and is_food_text(next_word[1], context)):
+        return False  # "probiotic yogurt"
+    if DONE.search(text):
         return True
-    is_short = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION or topic.start == 0
-    is_event = is_short or has_past_verb(text) or has_digit(text)
-    return is_event and not GENERAL_STATEMENT.search(text)
+    role = CUES.find_role(text, topic)
+    phrase = text[topic.start : topic.end]
+    is_bare = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION
+    if phrase == "read" and len(list_words(text)) > 1 and not READING_MATTER.search(text):
+        return False
+    if role:
+        return role == "done"
+    if has_past_verb(phrase) or phrase == "read":
+        return True
+    sentence = clause.sentence.text
+    is_terse = len(list_words(sentence)) <= MAX_WORDS_IN_TERSE_SENTENCE
+    is_event = is_terse or has_digit(text) or has_past_verb(sentence)
+    return is_event and (is_bare or topic.start == 0)

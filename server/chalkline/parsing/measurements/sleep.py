@@ -1,157 +1,200 @@
-"""Sleep: "7 hours", "8h10", "slept 10 to 5:30", "bed at 11, up at 7" and naps."""
+"""Reads a note's nights and naps, counting each once however often it is described."""
 
-import re
-from datetime import date, time
+import math
+from collections.abc import Container, Iterator
+from datetime import time
 
-from chalkline.core.units import MINUTES_PER_DAY, SECONDS_PER_HOUR
-from chalkline.parsing.clauses.split import join_clauses
-from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
-from chalkline.parsing.commands.base import Command
+from chalkline.core.units import MINUTES_PER_DAY, MINUTES_PER_HOUR
+from chalkline.parsing.clauses.types import Clause, SegmentResult
+from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import LogSleep
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.temporal.clock_times import ClockTime, find_clock_times
-from chalkline.parsing.temporal.durations import DURATION, find_durations
-from chalkline.parsing.text.numbers import NUMBER, parse_number
+from chalkline.parsing.measurements.labels import find_labels
+from chalkline.parsing.measurements.prose import find_prose_doubt
+from chalkline.parsing.measurements.sleep_durations import (
+    CUES,
+    SleepAmount,
+    find_amounts,
+    find_bare_amount,
+)
+from chalkline.parsing.measurements.sleep_ranges import (
+    SLEEP_WORDS,
+    SleepRange,
+    list_events,
+    pair_events,
+)
 from chalkline.parsing.text.words import has_only_words
-from chalkline.parsing.vocabulary import read_words
 
-SLEEP_WORDS = read_words("sleep_words.txt")
-ASLEEP = re.compile(r"sle[ep]|kip|shut|zzz|nap|siesta|snooze|dozed|total|duration|crashed|passed")
-HEDGES = r"(?:(?:for|about|around|like|maybe|only|just|barely|roughly|a|solid|good|full|was|got) )*"
-TIME_AWAKE = re.compile(
-    r"(?:\b(?:awake|up|woke|took(?: me)?|deep(?: sleep)?|rem(?: sleep)?|debt"
-    rf"|in by)(?: at [\d:apm]+)?[: ]+{HEDGES}(?:{DURATION})"
-    rf"(?! (?:of )?sleep)|(?<![\d.])(?:{DURATION}) (?:of )?(?:deep|rem|light sleep|awake"
-    r"|to (?:fall|get)|early|earlier|late|before|less|more))"
-)
-ESTIMATE = re.compile(rf"(?<![\d:.])({NUMBER})(?: ?- ?| to | or )({NUMBER})(?= ?(?:hours|hrs|h)\b)")
-CONTINENTAL_RANGE = re.compile(r"\b(\d\d?)h(\d\d)?( ?- ?| to )(\d\d?)h(\d\d)?\b")
-BARE_HOURS = re.compile(
-    rf"(?:(?:slept|sleep|asleep|total|duration)[ :=~-]*|^){HEDGES}"
-    r"(\d\d?(?:[.,]\d\d?)?)(?::(\d\d))?(?:ish)?(?![\w/%]|[.:,]\d| ?(?:[ap]m|times|out of|x)\b)"
-)
-RANGE_GAP = re.compile(
-    r" ?(?:(?:at night|in the \w+) )?(?:-+>?|to|till?|'til|until|through|thru) ?(?:about "
-    r"|around |~)?"
-)
-BEDTIME_BEFORE = re.compile(r"(?:bed|sle[ep]|lights out|crashed|passed out|off|down)\D{0,22}$")
-WAKE_TIME_BEFORE = re.compile(r"\b(?:woke|wake|awake|up|alarm|out of bed|rose)\D{0,18}$")
-NOT_A_TIME_AFTER = re.compile(r" ?(?:times|x\b|hours?|hrs?|min)")
+Reading = tuple[LogSleep, Clause]
+
 USUAL_NIGHT_HOURS = (3, 13)
-HALF_DAY_MINUTES = MINUTES_PER_DAY // 2
+MAX_RANGE_HOURS = 15
+RESTATEMENT_TOLERANCE_HOURS = 0.1
 
 
-def parse_sleep(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
-    clauses = [clause for clause in segment.clauses if describes_sleep(clause)]
-    reports = [clause for clause in clauses if clause.is_report]
-    # Time asleep overrides time in bed.
-    asleep_clauses = [clause for clause in reports if not is_time_in_bed(clause.text)]
-    range_text = join_clauses(clause for clause in clauses if not is_time_in_bed(clause.text))
-    command = (
-        read_duration(asleep_clauses, segment.local_date, is_nap=topic.name == "nap")
-        or read_range(range_text, segment.local_date, is_nap=topic.name == "nap")
-        or read_range(join_clauses(clauses), segment.local_date, is_nap=False)
-        or read_duration(reports, segment.local_date, is_nap=False)
-    )
-    return SegmentResult([command], clauses) if command else SegmentResult()
-
-
-def parse_unnamed_sleep(clause: Clause, context: ParseContext) -> list[Command]:
-    """Read a night's worth of hours that stands alone, such as "8h10" or "got 7 hours"."""
-    is_alone = clause.separator == "\n" or clause.date_text.startswith("last ni")
-    if (
-        not is_alone
-        or not has_only_words(clause.text, SLEEP_WORDS)
-        or not find_durations(clause.text)
-    ):
-        return []
-    command = read_duration([clause], clause.local_date, is_nap=False)
-    min_hours, max_hours = USUAL_NIGHT_HOURS
-    return [command] if command and min_hours <= command.hours <= max_hours else []
-
-
-def describes_sleep(clause: Clause) -> bool:
-    is_late_bedtime = clause.modality == "negation" and re.search(r"\b(?:un)?till?\b", clause.text)
-    is_related = bool(clause.topics) or has_only_words(clause.text, SLEEP_WORDS)
-    return is_related and (clause.is_report or bool(is_late_bedtime))
-
-
-def is_time_in_bed(text: str) -> bool:
-    return "in bed" in text and not ASLEEP.search(text)
-
-
-def read_duration(clauses: list[Clause], local_date: date, *, is_nap: bool) -> LogSleep | None:
-    totals = [clause for clause in clauses if "total" in clause.text]
-    for clause in totals + clauses:
-        is_about_sleep = ASLEEP.search(clause.text) or has_only_words(clause.text, SLEEP_WORDS)
-        if is_about_sleep and (hours := read_hours(clause.text, is_nap)):
-            return LogSleep(hours=round(hours, 2), local_date=local_date)
-    return None
-
-
-def read_hours(text: str, is_nap: bool) -> float | None:
-    if CONTINENTAL_RANGE.search(text):
-        return None
-    if ASLEEP.search(text):
-        text = re.sub(
-            rf"in bed:? {HEDGES}(?:{DURATION})(?! a?sleep)|(?:{DURATION}) in bed", "", text
-        )
-    text = ESTIMATE.sub(lambda match: str((float(match[1]) + float(match[2])) / 2), text)
-    text = re.sub(r"\b(\d\d?):(\d\d) ?(?:hours|hrs|h\b|(?=of sleep|a?sleep))", r"\1h\2 ", text)
-    text = TIME_AWAKE.sub("", re.sub(r"(?<![\dh] )\b(\d\d)m\b", r"\1min", text))
-    if durations := find_durations(text):
-        return durations[0].seconds / SECONDS_PER_HOUR
-    match = BARE_HOURS.search(text)
-    if not match or re.match(rf"{RANGE_GAP.pattern}(?:\d|noon)", text[match.end() :]):
-        return None
-    hours = parse_number(match[1]) + int(match[2] or 0) / 60
-    return hours / 60 if is_nap and hours >= 10 else hours
-
-
-def read_range(text: str, local_date: date, *, is_nap: bool) -> LogSleep | None:
-    text = CONTINENTAL_RANGE.sub(
-        lambda match: f"{match[1]}:{match[2] or '00'}-{match[4]}:{match[5] or '00'}", text
-    )
-    times = [item for item in find_clock_times(text) if not NOT_A_TIME_AFTER.match(text, item.end)]
-    bedtime = wake_time = None
-    for previous, clock_time in zip([None, *times], times, strict=False):
-        before = text[previous.end if previous else 0 : clock_time.start]
-        if previous and RANGE_GAP.fullmatch(before):
-            bedtime, wake_time = (bedtime, wake_time) if wake_time else (previous, clock_time)
-        elif (
-            WAKE_TIME_BEFORE.search(before) and not re.search(r"\bup (?:un)?till?\b", before)
-        ) or (bedtime and re.search(r"slept (?:in )?(?:un)?till? $", before)):
-            wake_time = clock_time
-        elif BEDTIME_BEFORE.search(before) and not (bedtime and wake_time):
-            bedtime = clock_time
-    if bedtime is None or wake_time is None:
-        return None
-    start_minutes, duration_minutes = resolve_range(bedtime, wake_time, is_nap)
-    return LogSleep(
-        hours=round(duration_minutes / 60, 2),
-        start_time=time(*divmod(start_minutes, 60)),
-        end_time=time(*divmod((start_minutes + duration_minutes) % MINUTES_PER_DAY, 60)),
-        local_date=local_date,
-    )
-
-
-def resolve_range(start: ClockTime, end: ClockTime, is_nap: bool) -> tuple[int, int]:
-    """Return the start and the length, in minutes, of the shortest range that the times allow."""
-    usual_start = (14 if is_nap else 24) * 60
-
-    def rank_range(candidate: tuple[int, int]) -> tuple[int, int]:
-        offset = (candidate[0] - usual_start) % MINUTES_PER_DAY
-        return candidate[1], min(offset, MINUTES_PER_DAY - offset)
-
-    candidates = [
-        (start_minutes, (end_minutes - start_minutes - 1) % MINUTES_PER_DAY + 1)
-        for start_minutes in list_possible_minutes(start)
-        for end_minutes in list_possible_minutes(end)
+def parse_sleep(
+    clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
+) -> list[SegmentResult]:
+    unread_clauses = [clause for clause in clauses if clause not in read_clauses]
+    if not any(clause.has_topic("sleep") for clause in unread_clauses):
+        return [
+            SegmentResult([build_command([amount])], [amount.clause])
+            for amount in find_unnamed_nights(unread_clauses, len(clauses))
+        ]
+    events = list_events(unread_clauses)
+    ranges = pair_events(events, unread_clauses)
+    range_clauses = {event.clause for item in ranges for event in (item.start, item.end)}
+    amounts = list(collect_amounts(unread_clauses, range_clauses))
+    naps = read_naps(amounts, [item for item in ranges if item.start.is_nap])
+    nights = read_nights(amounts, [item for item in ranges if not item.start.is_nap], naps)
+    described_clauses = [
+        *(item.clause for item in amounts),
+        *(event.clause for event in events if event.clause.is_report),
+        *(item for item in unread_clauses if item.is_report and is_heading(item)),
     ]
-    return min(candidates, key=rank_range)
+    return [
+        SegmentResult([command], [*described_clauses, clause]) for command, clause in nights + naps
+    ]
 
 
-def list_possible_minutes(clock_time: ClockTime) -> list[int]:
-    minutes = clock_time.hour * 60 + clock_time.minute
-    offsets = (0, HALF_DAY_MINUTES) if clock_time.is_ambiguous else (0,)
-    return [(minutes + offset) % MINUTES_PER_DAY for offset in offsets]
+def is_heading(clause: Clause) -> bool:
+    return clause.has_topic("sleep") and clause.topics[0].start == 0
+
+
+def find_unnamed_nights(clauses: list[Clause], clause_count: int) -> Iterator[SleepAmount]:
+    """Yield each night's worth of hours that stands alone, such as "8h10" or "got 7 hours"."""
+    for clause in clauses:
+        is_alone = clause.date_text.startswith("last ni") or (
+            clause.separator == "\n" and (clause.line_index == 0 or len(clauses) < clause_count)
+        )
+        is_terse = is_alone and has_only_words(clause.text, SLEEP_WORDS)
+        if clause.is_report and (is_terse or CUES.find_phrase("rest", clause.text)):
+            yield from filter(is_usual_night, find_amounts(clause))
+
+
+def is_usual_night(amount: SleepAmount) -> bool:
+    return (
+        amount.role != "unrelated" and USUAL_NIGHT_HOURS[0] <= amount.hours <= USUAL_NIGHT_HOURS[1]
+    )
+
+
+def collect_amounts(
+    clauses: list[Clause], range_clauses: Container[Clause]
+) -> Iterator[SleepAmount]:
+    """Yield the amounts of sleep. One with no role continues the last clause about sleep."""
+    head = next(clause for clause in clauses if clause.has_topic("sleep"))
+    labels = find_labels(clauses)
+    for previous, clause, next_clause in zip(
+        [None, *clauses], clauses, [*clauses[1:], None], strict=False
+    ):
+        head = clause if clause.has_topic("sleep") else head
+        is_nap = any(topic.name == "nap" for topic in head.topics)
+        is_terse = has_only_words(clause.text, SLEEP_WORDS)
+        amounts = list(find_amounts(clause, labels[clause])) if clause.is_report else []
+        for amount in amounts:
+            if amount.role in ("asleep", "nap", "in_bed") or (
+                amount.role == "total" and (is_terse or clause is head)
+            ):
+                yield amount
+            elif amount.role is None and is_nap and (is_terse or clause is head):
+                yield SleepAmount(amount.hours, "nap", clause)
+            elif is_usual_night(amount) and (is_terse or CUES.find_phrase("rest", clause.text)):
+                yield SleepAmount(amount.hours, "asleep", clause)
+            elif amount.role is None and is_terse and head is previous:
+                yield SleepAmount(amount.hours, "asleep" if amount.hours >= 1 else None, clause)
+        is_labeled = clause is head or (is_terse and head is previous and "sle" in head.text)
+        can_be_bare = (
+            clause.is_report and is_labeled and not amounts and clause not in range_clauses
+        )
+        is_label = next_clause and labels[next_clause]  # "nap 2 | 14:00-14:20"
+        if (
+            can_be_bare
+            and not is_label
+            and (bare_amount := find_bare_amount(clause, is_nap=is_nap))
+        ):
+            yield bare_amount
+
+
+def read_naps(amounts: list[SleepAmount], ranges: list[SleepRange]) -> list[Reading]:
+    readings = [(build_command([item]), item.clause) for item in amounts if item.role == "nap"]
+    timed_sentences = {clause.sentence for _, clause in readings}
+    readings += [
+        (build_range_command([item]), item.end.clause)
+        for item in ranges
+        if item.start.clause.sentence not in timed_sentences
+    ]
+    distinct_readings = {
+        (command.hours, command.local_date, clause.line_index, is_addition(clause)): (
+            command,
+            clause,
+        )
+        for command, clause in readings
+    }
+    return list(distinct_readings.values())
+
+
+def read_nights(
+    amounts: list[SleepAmount], ranges: list[SleepRange], naps: list[Reading]
+) -> list[Reading]:
+    """Read time asleep, or else the times of day, or else time in bed."""
+    nap_hours = sum(command.hours for command, _ in naps)
+    asleep = [item for item in amounts if item.role in ("asleep", "total")]
+    if naps and (ranges or any(item.role == "asleep" for item in asleep)):
+        asleep = [item for item in asleep if item.role != "total"]  # It includes the naps.
+    if not asleep and ranges:
+        readings = [
+            (build_range_command(group), group[-1].end.clause) for group in group_ranges(ranges)
+        ]
+    else:
+        stated = asleep or [item for item in amounts if item.role == "in_bed"]
+        dates = dict.fromkeys(item.clause.local_date for item in stated)
+        groups = [[item for item in stated if item.clause.local_date == day] for day in dates]
+        readings = [(build_command(group), group[0].clause) for group in groups]
+    return [item for item in readings if not (naps and is_same_amount(item[0].hours, nap_hours))]
+
+
+def group_ranges(ranges: list[SleepRange]) -> Iterator[list[SleepRange]]:
+    """Yield the ranges of each wake date. Time asleep overrides time in bed."""
+    for day in dict.fromkeys(item.end.clause.local_date for item in ranges):
+        group = [item for item in ranges if item.end.clause.local_date == day]
+        asleep = [item for item in group if not item.start.clause.text.startswith("in bed")]
+        yield asleep or group
+
+
+def is_same_amount(hours: float, other_hours: float) -> bool:
+    return math.isclose(hours, other_hours, abs_tol=RESTATEMENT_TOLERANCE_HOURS)
+
+
+def is_addition(clause: Clause) -> bool:
+    return "then" in clause.separator or bool(
+        CUES.find_phrase("addition", clause.separator + clause.text)
+    )
+
+
+def build_command(amounts: list[SleepAmount]) -> LogSleep:
+    """Return the sleep that `amounts`, which share a date, describe."""
+    first, *others = [item for item in amounts if item.role == "total"][:1] or amounts
+    hours = first.hours + sum(item.hours for item in others if is_addition(item.clause))
+    conflicts = (
+        Doubt(kind="unread_text", text=item.clause.text)
+        for item in others
+        if not is_addition(item.clause) and item.hours > hours + RESTATEMENT_TOLERANCE_HOURS
+    )
+    return LogSleep(
+        hours=round(hours, 2),
+        local_date=first.clause.local_date,
+        doubt=next(conflicts, None) or find_prose_doubt(first.clause),
+    )
+
+
+def build_range_command(ranges: list[SleepRange]) -> LogSleep:
+    spans = [item.resolve_minutes() for item in ranges]
+    hours = round(sum(length for _, length in spans) / MINUTES_PER_HOUR, 2)
+    clause = ranges[-1].end.clause
+    return LogSleep(
+        hours=hours,
+        start_time=time(*divmod(spans[0][0], MINUTES_PER_HOUR)),
+        end_time=time(*divmod(sum(spans[-1]) % MINUTES_PER_DAY, MINUTES_PER_HOUR)),
+        local_date=clause.local_date,
+        doubt=Doubt(kind="narrative", text=clause.text) if hours > MAX_RANGE_HOURS else None,
+    )

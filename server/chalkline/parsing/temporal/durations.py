@@ -10,6 +10,7 @@ END = r"(?![a-wyz])"
 HOURS = rf"[ -]?(?:hours?|hrs?|h){END}"
 MINUTES = rf"[ -]?(?:minutes?|mins?|mn){END}"
 SECONDS = rf"[ -]?(?:seconds?|secs?|s){END}"
+ROUGHLY = r"(?:[ -]?ish|\+|[ -]odd| or so)?"
 AND = r"(?: and| &)? ?"
 BARE_PART = r"\d\d(?![\d.:]| ?(?:k|km|mi|miles?|x|%)\b|[a-z/])"
 
@@ -18,16 +19,16 @@ DURATION = "|".join(
     (
         r"(?:half an?|a half|1/2(?: an)?|half)[ -]hour",
         r"(?:a )?quarter (?:of an )?hour",
-        rf"(?:{NUMBER}(?:ish)?|\ban){HOURS}"
+        rf"(?:{NUMBER}{ROUGHLY}|\ban){HOURS}"
         rf"(?: and a half| and a quarter|{AND}\d\d?(?:{MINUTES}| ?m\b|m(?=\d))"
         rf"(?: ?\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
         rf"\d+m ?\d\d?{SECONDS}",
-        rf"{NUMBER}(?:ish)?{MINUTES}(?:{AND}\d\d?{SECONDS}|{BARE_PART}| \d\d$)?",
+        rf"{NUMBER}{ROUGHLY}{MINUTES}(?:{AND}\d\d?{SECONDS}|{BARE_PART}| \d\d$)?",
         rf"{NUMBER}{SECONDS}",
     )
 )
 DURATION_PATTERN = re.compile(rf"(?<![\d.:])(?:{DURATION})")
-PART = re.compile(rf"({NUMBER}|\ban\b)(?:ish)?[ -]?([hms]?)")
+PART = re.compile(rf"({NUMBER}|\ban\b){ROUGHLY}[ -]?([hms]?)")
 SECONDS_PER_UNIT = {"h": SECONDS_PER_HOUR, "m": SECONDS_PER_MINUTE, "s": 1}
 
 

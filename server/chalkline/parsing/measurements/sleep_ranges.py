@@ -1,0 +1,149 @@
+"""Sleep given by times of day: "slept 10 to 5:30", "bed at 11, up at 7"."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from chalkline.core.units import MINUTES_PER_DAY, MINUTES_PER_HOUR
+from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.measurements.labels import INDEX, find_labels
+from chalkline.parsing.temporal.clock_times import ClockTime, find_clock_times
+from chalkline.parsing.text.words import has_only_words, has_past_verb
+from chalkline.parsing.vocabulary import read_words
+
+CUES = FigureCues("sleep_time_cues.toml")
+SLEEP_WORDS = read_words("sleep_words.txt")
+CONTINENTAL_RANGE = re.compile(r"\b(\d\d?)h(\d\d)?( ?- ?| to )(\d\d?)h(\d\d)?\b")
+RANGE_GAP = re.compile(
+    r" ?(?:(?:at night|in the \w+|straight|right) )?"
+    r"(?:-+>?|~|to|'?till?|until|through(?: to)?|thru)"
+    r" ?(?:(?:about|around|almost|nearly|just|after|before) |~)*"
+)
+NOT_A_TIME_AFTER = re.compile(
+    r"[ -]?(?:x|h|hr|hour|min|minute|or \d+ times|(?!this|was)[a-z]{2,}s)\b"
+)
+# A number with no colon or "am" is a time of day only after one of these.
+TIME_PREPOSITION = re.compile(
+    r"(?:\b(?:at|by|around|round|about|until|till?|from|since|before|after|past|near|nearly|almost"
+    r"|like|was|bed|bedtime|up|woke|wake|slept|asleep|sleep|alarm|out|nap|napped)|^|[:@~(-]) ?$"
+)
+NAP = re.compile(r"nap\b|napp|siesta")
+START_ROLES = ("bed", "asleep")
+HALF_DAY_MINUTES = MINUTES_PER_DAY // 2
+MAX_MINUTES_BEFORE_RISING = 90
+
+
+@dataclass(frozen=True)
+class SleepEvent:
+    """`role` is from sleep_time_cues.toml."""
+
+    role: str
+    time: ClockTime
+    clause: Clause
+    is_nap: bool
+
+
+@dataclass(frozen=True)
+class SleepRange:
+    start: SleepEvent
+    end: SleepEvent
+
+    def resolve_minutes(self) -> tuple[int, int]:
+        """Return the start and the length of the shortest range that the two times allow."""
+        usual_start = (14 if self.start.is_nap else 24) * MINUTES_PER_HOUR
+
+        def rank_range(candidate: tuple[int, int]) -> tuple[int, int]:
+            offset = (candidate[0] - usual_start) % MINUTES_PER_DAY
+            return candidate[1], min(offset, MINUTES_PER_DAY - offset)
+
+        candidates = [
+            (start_minutes, (end_minutes - start_minutes - 1) % MINUTES_PER_DAY + 1)
+            for start_minutes in list_possible_minutes(self.start.time)
+            for end_minutes in list_possible_minutes(self.end.time)
+        ]
+        return min(candidates, key=rank_range)
+
+
+def list_possible_minutes(clock_time: ClockTime) -> list[int]:
+    minutes = clock_time.hour * MINUTES_PER_HOUR + clock_time.minute
+    offsets = (0, HALF_DAY_MINUTES) if clock_time.is_ambiguous else (0,)
+    return [(minutes + offset) % MINUTES_PER_DAY for offset in offsets]
+
+
+def list_events(clauses: list[Clause]) -> list[SleepEvent]:
+    labels = find_labels(clauses)
+    events: list[SleepEvent] = []
+    lead = ""
+    for clause in clauses:
+        is_late_start = clause.modality == "negation" and re.search(
+            r"\b(?:un)?till?\b", clause.text
+        )
+        # "went to bed early, around 9"
+        label = lead if lead and has_only_words(clause.text, SLEEP_WORDS) else labels[clause]
+        found = list(find_events(clause, label)) if clause.is_report or is_late_start else []
+        events += found
+        lead = f"{clause.text} " if clause.has_topic("sleep") and not found else ""
+    return events
+
+
+def find_events(clause: Clause, label: str) -> Iterator[SleepEvent]:
+    text = CONTINENTAL_RANGE.sub(
+        lambda match: f"{match[1]}:{match[2] or '00'}-{match[4]}:{match[5] or '00'}",
+        INDEX.sub(r"\1", clause.text),
+    )
+    is_nap = NAP.search(label + text) is not None
+    times = [item for item in find_clock_times(text) if not NOT_A_TIME_AFTER.match(text, item.end)]
+    previous_end, previous_role = 0, None
+    for time in times:
+        before = text[previous_end : time.start]
+        if previous_role in START_ROLES and RANGE_GAP.fullmatch(before):
+            role: str | None = "wake"
+        elif text[time.start : time.end].isdigit() and not TIME_PREPOSITION.search(before):
+            role = None
+        elif previous_role and re.fullmatch(r" ?(?:-|or|/) ?", before):
+            role = None  # "woke at 6 or 7"
+        else:
+            role = CUES.find_role(text, time, previous_end, label)
+        if clause.modality == "negation" and role:
+            # "didn't get up until 9" is a waking, and "didn't get to bed until 2" a bedtime.
+            role = "wake" if re.search(r"wake|woke|get up|out of bed", before) else "asleep"
+        if role and role != "unrelated":
+            yield SleepEvent(role, time, clause, is_nap)
+            previous_end, previous_role = time.end, role
+
+
+def pair_events(events: list[SleepEvent], clauses: list[Clause]) -> list[SleepRange]:
+    """Return a range from each last start to the waking that ended that sleep."""
+    is_sleepless = any(CUES.find_phrase("sleepless", clause.text) for clause in clauses)
+    ranges: list[SleepRange] = []
+    start = None
+    for event in put_start_first(events):
+        if event.role in START_ROLES:
+            start = event
+        elif start:
+            ranges.append(SleepRange(start, event))
+            start = None
+        elif ranges and not is_sleepless and not is_rising(ranges[-1].end, event):
+            ranges[-1] = SleepRange(ranges[-1].start, event)
+    return ranges
+
+
+def put_start_first(events: list[SleepEvent]) -> list[SleepEvent]:
+    """Reorder "woke at 7 after going to bed at 11", but not a day from waking to bedtime."""
+    starts = [event for event in events if event.role in START_ROLES]
+    if not starts or events[-len(starts) :] != starts:
+        return events
+    clause = starts[0].clause
+    is_earlier = (
+        clause.date_text.startswith(("last", "yest"))
+        or not has_past_verb(clause.text)
+        or CUES.find_phrase("earlier_event", clause.separator + clause.text)
+    )
+    return starts + events[: -len(starts)] if is_earlier else events
+
+
+def is_rising(waking: SleepEvent, event: SleepEvent) -> bool:
+    """Detect the second time of "woke at 6, got up at 6:30"."""
+    _, minutes = SleepRange(waking, event).resolve_minutes()
+    return event.role == "rise" and minutes <= MAX_MINUTES_BEFORE_RISING

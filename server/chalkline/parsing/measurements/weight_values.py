@@ -1,0 +1,40 @@
+"""The numbers that could be a body weight: "71.4", "157 lbs", "10st 6"."""
+
+import re
+from dataclasses import dataclass
+
+from chalkline.core.units import LB_PER_STONE, WeightUnit
+from chalkline.parsing.text.numbers import NUMBER, parse_number
+
+STONES = (
+    rf"(?P<stones>{NUMBER})[ -]?(?:stones?|st)(?![a-z])(?<!\b[23]1st)(?<!\b1st)"
+    r"(?:\.? ?(?:and )?(?P<pounds>(?:1[0-3]|0?\d)(?:\.\d+)?)(?!\d)(?: ?(?:lbs?|pounds?))?)?"
+)
+UNIT = r"[ -]?(?:(?P<kg>kg'?s?|kilo(?:gram(?:me)?)?s?|k)|(?P<lb>[li]b'?s?|pounds?|#))"
+VALUE = re.compile(
+    rf"(?<![\w/$£€])(?<!\d[.:])(?:{STONES}"
+    rf"|(?P<value>\d+(?:[.,]\d+)?)(?:-?ish)?(?:{UNIT})?(?![\w/'\"]|[.:,]\d| ?%))"
+)
+COUNTED_NOUN = re.compile(r" (?!(?:this|was|yes|thanks|plus|its|seems|feels)\b)[a-z]{2,}s\b")
+
+
+@dataclass(frozen=True)
+class WeightValue:
+    value: float
+    unit: WeightUnit | None
+    is_decimal: bool
+    start: int
+    end: int
+
+
+def find_weight_values(text: str) -> list[WeightValue]:
+    return [build_weight_value(match) for match in VALUE.finditer(text)]
+
+
+def build_weight_value(match: re.Match[str]) -> WeightValue:
+    if match["stones"]:
+        pounds = float(match["stones"]) * LB_PER_STONE + float(match["pounds"] or 0)
+        return WeightValue(round(pounds, 2), "lb", False, *match.span())
+    unit: WeightUnit | None = "kg" if match["kg"] else "lb" if match["lb"] else None
+    is_decimal = not match["value"].isdigit()
+    return WeightValue(parse_number(match["value"]), unit, is_decimal, *match.span())
