@@ -7,6 +7,7 @@ from typing import Any, Literal
 from chalkline.parsing.clauses.types import Modality
 from chalkline.parsing.vocabulary import read_toml
 
+Coverage = Literal["remainder", "subject", "clause"]
 Condition = Literal["past", "dated", "continued"]
 
 CUES = read_toml("cues.toml")
@@ -25,7 +26,7 @@ NO_MATCH = "(?!)"
 @dataclass(frozen=True)
 class CueGroup:
     modality: Modality
-    covers_clause: bool
+    coverage: Coverage
     spans_sentences: bool
     unless: Condition | None
     phrases: re.Pattern[str]
@@ -61,7 +62,7 @@ def compile_group(table: dict[str, Any]) -> CueGroup:
     )
     return CueGroup(
         modality=table["modality"],
-        covers_clause=table.get("covers_clause", False),
+        coverage=table.get("coverage", "remainder"),
         spans_sentences=table.get("spans_sentences", False),
         unless=table.get("unless"),
         phrases=re.compile(f"^{at_start}|{anywhere}|{at_end}$"),

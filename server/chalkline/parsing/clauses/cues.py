@@ -3,7 +3,7 @@
 from collections.abc import Set
 from dataclasses import dataclass
 
-from chalkline.parsing.clauses.cue_phrases import CUE_GROUPS, Condition
+from chalkline.parsing.clauses.cue_phrases import CUE_GROUPS, Condition, Coverage
 from chalkline.parsing.clauses.people import find_other_subject
 from chalkline.parsing.clauses.types import Modality
 
@@ -13,14 +13,14 @@ class Cue:
     modality: Modality
     start: int
     end: int
-    covers_clause: bool = False
+    coverage: Coverage = "remainder"
     spans_sentences: bool = False
 
 
 def find_cues(text: str, conditions: Set[Condition] = frozenset()) -> list[Cue]:
     """Return each group's first cue in `text`, in order. `conditions` disable their groups."""
     cues = [
-        Cue(group.modality, *match.span(), group.covers_clause, group.spans_sentences)
+        Cue(group.modality, *match.span(), group.coverage, group.spans_sentences)
         for group in CUE_GROUPS
         if group.unless not in conditions and (match := group.find_phrase(text))
     ]

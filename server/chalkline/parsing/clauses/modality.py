@@ -15,6 +15,7 @@ from chalkline.parsing.clauses.tense import (
     OWN_ACTION,
     PAST_ACTION,
     PRESENT,
+    has_past_action,
     is_past_tense,
     mentions_present,
 )
@@ -81,7 +82,7 @@ def read_sentence(sentence: Sentence, today: date) -> list[Clause]:
             conditions.discard("past")
         cue = find_cue(clause.text, conditions)
         parts = list(split_at_cue(clause, cue, clauses)) if cue else [clause]
-        if cue and cue.covers_clause and cue.start and not parts[0].is_report:
+        if cue and cue.coverage == "clause" and cue.start and not parts[0].is_report:
             extend_backward(parts[0], clauses)
         clauses += parts
         conditions.add("continued")
@@ -113,13 +114,17 @@ def find_scope_start(text: str, cue: Cue, *, is_listed: bool) -> int:
     antecedent = before[: pronoun.start()] if pronoun else ""
     if pronoun and (is_listed or is_past_tense(antecedent) or has_complete_set(antecedent)):
         return pronoun.start()
-    if cue.covers_clause:
-        is_purpose = cue.modality == "plan" and is_past_tense(before)
+    if cue.coverage == "subject":
+        is_report = has_past_action(before) or has_complete_set(before)
+    elif cue.coverage == "clause":
+        is_purpose = cue.modality in ("plan", "hypothesis") and is_past_tense(before)
         has_two_figures = has_digit(before) and has_digit(after) and not DETERMINER.search(before)
         is_run_on = has_two_figures and cue.modality != "generalization"
         is_report = is_purpose or is_run_on or (has_digit(before) and mentions_present(before))
     else:
-        is_report = bool(after.strip()) and (has_digit(before) or has_past_verb(before))
+        is_report = bool(after.strip()) and (
+            has_digit(before) or has_past_verb(before) or has_past_action(before)
+        )
     return cue.start if is_report else 0
 
 

@@ -6,19 +6,18 @@ from itertools import groupby
 
 from chalkline.parsing.clauses.cues import find_cues
 from chalkline.parsing.clauses.modality import SCOPE_ENDS, read_sentence
-from chalkline.parsing.clauses.tense import PAST_ACTION, is_past_tense, mentions_present
+from chalkline.parsing.clauses.tense import is_past_tense, mentions_present
 from chalkline.parsing.clauses.types import Clause, Modality, Sentence
 from chalkline.parsing.temporal.dates import find_date
 
 TITLE = re.compile(
     r"(?:\S+ ){0,2}(?:plan|tomorrow|goal|target|next|to[ -]?do|resolution|typical|shopping|grocery"
-    r"|last (?:week|time|year))\D{0,25}(?:20\d\d)?"
+    r"|last (?:week|time|year))[^\d.!]{0,25}(?:20\d\d)?"
 )
 OPEN_ENDING = re.compile(r"(?::|\b(?:is|are|be|as follows|like this|the following)\W*)$")
 REPORT_HEADING = re.compile(
     r"today|yesterday|actual|done|did|what i did|result|completed|this week"
 )
-PAST_ACTION_PATTERN = re.compile(PAST_ACTION)
 # A cue after more characters than this qualifies a remark: "rest day tomorrow".
 MAX_OPENING_CUE_OFFSET = 4
 
@@ -75,7 +74,7 @@ def apply_headings(lines: list[list[Clause]]) -> None:
         is_double_spaced = starts_paragraph and (is_after_heading or is_double_spaced)
         if (starts_paragraph and not is_double_spaced) or ends_section(scope, line[0]):
             scope = "report"
-        is_title = starts_paragraph and TITLE.fullmatch(sentence.text) and sentence.text[-1] != "."
+        is_title = starts_paragraph and TITLE.fullmatch(sentence.text)
         is_heading = bool(is_title or OPEN_ENDING.search(sentence.text))
         is_after_heading = is_heading and line[-1].modality in SCOPE_ENDS
         set_modality(line, scope)
@@ -85,7 +84,7 @@ def apply_headings(lines: list[list[Clause]]) -> None:
 
 
 def ends_section(scope: Modality, clause: Clause) -> bool:
-    is_outcome = scope not in ("memory", "hearsay") and PAST_ACTION_PATTERN.match(clause.text)
+    is_outcome = scope not in ("memory", "hearsay") and is_past_tense(clause.text)
     return bool(is_outcome or REPORT_HEADING.match(clause.text))
 
 

@@ -17,12 +17,18 @@ OPENERS = (
     r"|(?:here's|here is|this is) what) ){0,4}"
 )
 PAST_ACTION = rf"^\W*{OPENERS}{ADVERBS}(?:{OWN_ACTION}|(?!was|were){LISTED_VERB})"
+PAST_ACTION_PATTERN = re.compile(rf"(?:{PAST_ACTION}|{OWN_ACTION})(?<!was)(?<!were) \w")
 PAST_TENSE = re.compile(rf"{PAST_ACTION}|{OWN_ACTION}|\b(?:was|were|came|went|ate|had|did|ran)\b")
 PRESENT = (
     r"\b(?:today|now|this (?:morning|afternoon|evening|am|week|time)|tonight|yesterday|last night"
     r"|current(?:ly)?)\b"
 )
 PRESENT_PATTERN = re.compile(PRESENT)
+
+
+def has_past_action(text: str) -> bool:
+    """Return whether `text` has a past verb whose subject is the user, and its object."""
+    return PAST_ACTION_PATTERN.search(text) is not None
 
 
 def is_past_tense(text: str) -> bool:
