@@ -18,6 +18,8 @@ CIRCUMSTANCE = re.compile(
 )
 NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
 EQUIPMENT_LINK = re.compile(r" \(?(?:with |w/ ?|on |in |using )(?:[a-z]+ ){0,2}")
+COUNTED_WORD = re.compile(r"\d ?[a-z]")
+FOOD_NAMES = ("dip", "crunch", "curl", "jerk")
 MAX_CANDIDATES = 5
 
 
@@ -64,4 +66,6 @@ def is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) 
     start, end = exercises[0].start, exercises[0].end
     if any(topic.kind == "cardio" for topic in topics):
         return bool(parse_figures(text))
+    if not (COUNTED_WORD.search(text) or text[start:end].removesuffix("s") in FOOD_NAMES):
+        return False
     return is_food_text(NOT_FOOD.sub("", remove_span(text, start, end)), context)

@@ -5,11 +5,14 @@ from collections.abc import Iterator
 from dataclasses import replace
 from itertools import groupby, takewhile, zip_longest
 
-from chalkline.parsing.clauses.shared_figures import assign_rounds, share_figures
+from chalkline.parsing.clauses.exercise_remarks import is_set_remark, merge_exercise_remarks
+from chalkline.parsing.clauses.rounds import assign_rounds
+from chalkline.parsing.clauses.set_orders import label_ambiguous_products
+from chalkline.parsing.clauses.shared_figures import share_figures
+from chalkline.parsing.clauses.shared_schemes import share_schemes
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.clauses.unknown_exercises import (
     extend_generic_name,
-    find_shortened_name,
     find_unknown_exercise,
 )
 from chalkline.parsing.context import ParseContext
@@ -23,6 +26,7 @@ STYLE_NAMES = re.compile(
     r"(?:close|narrow)[ -]?grip|cg|conventional|sumo|hammer|overhead|incline|decline"
     r"|ssb|(?:safety|trap|hex|high|low)[ -]bar"
 )
+LOADING = re.compile(r"\b(?:loaded|grabbed|picked up|put|up to)\b\D{1,20}\d")
 REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 
 
@@ -37,7 +41,10 @@ def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment
         else:
             leading_clauses = take_leading_clauses(current, clause, next_clause) if current else []
             segments.append(Segment(clause, [*leading_clauses, clause]))
+    segments = merge_exercise_remarks(segments)
+    label_ambiguous_products(segments)
     share_figures(segments)
+    share_schemes(segments)
     assign_rounds(segments)
     return [part for segment in segments for part in split_by_date(segment)]
 
@@ -50,20 +57,15 @@ def revise_topics(
     clause: Clause, next_clause: Clause | None, current: Segment | None, context: ParseContext
 ) -> None:
     """Remove the topics that only describe the `current` segment, and add an unknown exercise."""
-    is_within_exercise = has_kind(current, "strength")
     clause.topics = [
         extend_generic_name(topic, clause.text)
         for topic in clause.topics
         if not is_stray_score(topic, clause, current)
         and not (current and is_detail(topic, clause, current))
     ]
-    awaits_sets = current and is_within_exercise and current.clauses == [current.head]
-    if current and awaits_sets and current.head.is_report and not has_digit(current.head.text):
-        return
     if all(topic.kind in ("metric", "weight") for topic in clause.topics):
-        topic = find_unknown_exercise(clause, next_clause, is_within_exercise, context)
-        if current and is_within_exercise and not topic and has_digit(current.head.text):
-            topic = find_shortened_name(clause, current.head.topics[-1].name)
+        exercise = current if has_kind(current, "strength") else None
+        topic = find_unknown_exercise(clause, next_clause, exercise, context)
         clause.topics += [topic] if topic else []
 
 
@@ -84,7 +86,7 @@ def is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
     if topic.kind == "weight":
         is_label = is_same_paragraph and labels_load(clause, segment)
         return is_label or has_set_notation(clause.text) or not WEIGH_IN.search(clause.text)
-    if is_set_style(topic, clause, segment.head):
+    if is_set_style(topic, clause, segment.head) or is_set_remark(topic, clause, segment):
         return True
     if topic.kind == "strength" and REMARK_NAMES.fullmatch(clause.text, topic.start, topic.end):
         is_aside = topic.name == "clean" and (topic.start > 0 or clause.separator != "\n")
@@ -119,19 +121,26 @@ def take_leading_clauses(
     is_continued = next_clause and next_clause.line_index == head.line_index
     next_text = next_clause.text if next_clause and is_continued and not next_clause.topics else ""
     has_figures = has_digit(head.text + next_text)
-    if previous.head.topics and (has_figures or previous.head.line_index == head.line_index):
+    # In "5x5 squats, 2x5 & 1x4 rows", every name follows its sets.
+    is_sets_first = all(map(starts_with_scheme, (previous.head, head))) and head.separator in (" & ", " and ")
+    is_claimed = has_figures or previous.head.line_index == head.line_index
+    if previous.head.topics and is_claimed and not is_sets_first:
         return []
     if not head.is_report or all(topic.kind not in ("strength", "cardio") for topic in head.topics):
         return []
 
     def is_leading(clause: Clause) -> bool:
         is_near = clause.sentence is head.sentence or not has_figures
-        is_own_entry = has_figures and not has_set_notation(clause.text)
-        return clause.line_index == head.line_index and is_near and not is_own_entry
+        is_own_entry = has_figures and not (has_set_notation(clause.text) or LOADING.search(clause.text))
+        return clause.line_index == head.line_index and is_near and not (is_own_entry or clause.topics)
 
     leading_clauses = list(takewhile(is_leading, reversed(previous.clauses)))[::-1]
     del previous.clauses[len(previous.clauses) - len(leading_clauses) :]
     return leading_clauses
+
+
+def starts_with_scheme(clause: Clause) -> bool:
+    return bool(clause.topics) and has_set_notation(clause.text[: clause.topics[0].start])
 
 
 def split_by_date(segment: Segment) -> Iterator[Segment]:

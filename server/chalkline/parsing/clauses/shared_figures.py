@@ -1,17 +1,19 @@
 """Figures that are written once for several exercises."""
 
 import re
+from dataclasses import replace
 from itertools import groupby
 
+from chalkline.parsing.clauses.exercise_remarks import get_exercise_topic
+from chalkline.parsing.clauses.shared_schemes import append_scheme, find_lone_scheme
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment
+from chalkline.parsing.strength.implied_figures import OLYMPIC_LIFT
 from chalkline.parsing.strength.notation import has_complete_set
 from chalkline.parsing.text.numbers import has_digit
 
-ROUNDS = re.compile(
-    r"(?<![\d.])(\d\d?) ?(?:rounds|rds|circuits|times through)\b|(?:circuit|superset) ?x ?(\d)\b"
-)
-SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)")
+SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)(?: (?:at|with|@) ?[\w. ]+)?")
+LIST_SEPARATORS = ("and", "&", "+", "/")
 
 
 def share_figures(segments: list[Segment]) -> None:
@@ -25,7 +27,36 @@ def share_figures(segments: list[Segment]) -> None:
             for segment in listed_segments:
                 segment.head.text += figures
         elif listed_segments and all(map(is_bare_name, listed_segments)):
-            distribute_sets(listed_segments, last, name_end)
+            share_sets(listed_segments, last, name_end)
+
+
+def share_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> None:
+    head, topic = last.head, get_exercise_topic(last)
+    is_joined = topic and not topic.start and head.separator.strip(", ") in LIST_SEPARATORS
+    names = [segment.head.topics[0].name for segment in listed_segments]
+    if topic and is_joined and OLYMPIC_LIFT.search(names[0]):
+        # A complex is one lift: "power clean + push press".
+        head.topics = [replace(topic, name=" + ".join([*names, topic.name]))]
+        for segment in listed_segments:
+            segment.head.text, segment.head.topics = "", []
+    elif is_joined and (scheme := find_lone_scheme(head.text[name_end:])):
+        append_scheme(listed_segments, scheme)
+    elif not (is_joined and distribute_columns([*listed_segments, last], name_end)):
+        distribute_sets(listed_segments, last, name_end)
+
+
+def distribute_columns(segments: list[Segment], name_end: int) -> bool:
+    """Pair "bench / row" with rows such as "80x8 / 60x8", and return whether all rows fit."""
+    head = segments[-1].head
+    clauses = [clause for clause in segments[-1].reports if has_digit(clause.text)]
+    rows = [clause.text[name_end if clause is head else 0 :].split("/") for clause in clauses]
+    if not all(len(row) == len(segments) and all(map(has_complete_set, row)) for row in rows):
+        return False
+    for clause in clauses:
+        clause.text = clause.text[:name_end] if clause is head else ""
+    for segment, cells in zip(segments, zip(*rows, strict=True), strict=False):
+        segment.head.text += f" {';'.join(cells)}"
+    return True
 
 
 def is_exercise_without_figures(segment: Segment) -> bool:
@@ -56,20 +87,3 @@ def distribute_sets(listed_segments: list[Segment], last: Segment, name_end: int
         segment.head.text += f" {text}"
     for clause in others:
         clause.text = ""
-
-
-def assign_rounds(segments: list[Segment]) -> None:
-    """Apply "3 rounds" to the rest of its paragraph, or to the start if it closes the paragraph."""
-    for _, group in groupby(segments, key=lambda segment: segment.head.sentence.paragraph_index):
-        paragraph = list(group)
-        round_count = 1
-        for segment in paragraph:
-            for clause in segment.clauses:
-                if match := ROUNDS.search(clause.text):
-                    round_count = int(match[1] or match[2])
-                if clause is segment.head:
-                    segment.round_count = round_count
-        is_closing = all(segment.round_count == 1 for segment in paragraph[:-1])
-        if is_closing and not ROUNDS.match(paragraph[-1].head.text):
-            for segment in paragraph:
-                segment.round_count = round_count

@@ -3,49 +3,141 @@
 import re
 from itertools import dropwhile
 
-from chalkline.parsing.clauses.types import Clause, Topic
+from chalkline.parsing.clauses.shared_schemes import LOAD_WITH_UNIT
+from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises.names import MODIFIERS, TOKENIZER, resolve_exercise_name
+from chalkline.parsing.exercises.names import (
+    EQUIPMENT_WORDS,
+    MODIFIERS,
+    TOKENIZER,
+    match_variation,
+    resolve_exercise_name,
+    tokenize_name,
+)
+from chalkline.parsing.exercises.vocabulary import BODY_PARTS, GEAR, MOVEMENTS, NAME_WORDS
+from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set, has_set_notation
+from chalkline.parsing.strength.wording import JUDGMENTS, get_lead_in, list_extra_words
+from chalkline.parsing.text.english import is_english_word
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import is_unknown_word
+from chalkline.parsing.vocabulary import read_rows, split_cell
 
 NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
-LEADING_TEXT = re.compile(r"[^\d(@]*")
 TRAILING_TEXT = re.compile(
     r"\d(?:\w*| (?:kgs?|lbs?|reps?)) (?:o[fn] )?([a-z' -]{3,}?)(?= at | with |$| ?[@(\d])"
 )
 GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
 EQUIPMENT_PLURAL = re.compile(r"(?:dumbbell|db|kettlebell|kb|band|cable|ring|pin|block)s")
 LINE_LABEL = re.compile(r"(?!belt)([a-z]+(?: [a-z]+)?):? \d")
+NAMES_BY_LABEL = {
+    label: row["name"]
+    for row in read_rows("exercise_labels.csv")
+    for label in split_cell(row["labels"])
+}
+LABEL = re.compile(rf"(?:i |then )?({'|'.join(NAMES_BY_LABEL)})(?:[ :]+(?=\d)|:?$)")
+COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")
+NAME_FIRST = re.compile(r"([a-z' -]+s):? (?:x ?)?\d[\d,/ ]*")
+COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")
+COMBINATION = re.compile(
+    r"((?:\w+ )?[a-z-]+[a-rt-z]) (?:to|into) ([a-z -]{2,20}[a-z])(?=[ :]+\d|$)"
+)
+# Beside a name, these show a sentence, in which any word can be unknown.
+FUNCTION_WORDS = JUDGMENTS | {
+    "i",
+    "i'm",
+    "we",
+    "a",
+    "an",
+    "the",
+    "to",
+    "it",
+    "that",
+    "this",
+    "from",
+}
 MAX_NAME_WORDS = 5
 # With more words around it, an unknown word is part of a remark.
 MAX_SURROUNDING_WORDS = 5
 
 
 def find_unknown_exercise(
+    clause: Clause, next_clause: Clause | None, current: Segment | None, context: ParseContext
+) -> Topic | None:
+    """Return the name in `clause`. `current` is the exercise in progress, if there is one."""
+    if not has_digit(clause.text):
+        topic = find_title(clause, next_clause, current is not None, context)
+    elif has_set_notation(clause.text):
+        topic = find_label(clause) or find_name_beside_sets(clause.text, current, context)
+    else:
+        topic = find_name_beside_count(clause, current is not None, context)
+    if current is None:
+        return topic
+    head = current.head
+    if current.clauses == [head] and head.is_report and not has_digit(head.text):
+        # The title above still awaits its sets, so only an unmistakable name replaces it.
+        is_other_line = clause.line_index != head.line_index
+        return topic if topic and is_other_line and has_movement(topic.name) else None
+    if not topic and has_digit(head.text):
+        return find_shortened_name(clause, head.topics[-1].name)
+    return topic
+
+
+def find_title(
     clause: Clause, next_clause: Clause | None, is_within_exercise: bool, context: ParseContext
 ) -> Topic | None:
-    """Return the name in `clause`. Within another exercise, words after sets are often remarks."""
     text = clause.text
-    if not has_digit(text):
-        heads_sets = next_clause and not next_clause.topics and starts_with_sets(next_clause.text)
-        topic = read_name(text, 0, len(text), context) if heads_sets else None
-        is_whole_line = topic and clause.separator == "\n" and topic.name == text.strip(" :-")
-        return topic if is_whole_line or not is_within_exercise else None
-    if not has_set_notation(text):
+    if not next_clause or next_clause.topics or not starts_with_sets(next_clause.text):
         return None
-    leading_text = LEADING_TEXT.match(text)
-    if leading_text and (topic := read_name(text, *leading_text.span(), context)):
+    topic = find_label(clause) or read_name(text, 0, len(get_lead_in(text)), context)
+    if not topic or not is_within_exercise or has_movement(topic.name):
         return topic
+    return topic if clause.separator == "\n" and topic.name == text.strip(" :-") else None
+
+
+def find_label(clause: Clause) -> Topic | None:
+    """Read an abbreviation, such as "pc", that is a name only directly before sets."""
+    match = LABEL.match(clause.text)
+    return Topic("strength", NAMES_BY_LABEL[match[1]], *match.span(1)) if match else None
+
+
+def find_name_beside_sets(
+    text: str, current: Segment | None, context: ParseContext
+) -> Topic | None:
+    if topic := read_name(text, 0, len(get_lead_in(text).partition("@")[0]), context):
+        return topic
+    # Within an exercise that is named before its sets, words after sets are often remarks.
+    is_name_expected = current is None or has_digit(
+        current.head.text[: current.head.topics[0].start]
+    )
     for trailing_text in TRAILING_TEXT.finditer(text):
         topic = read_name(text, *trailing_text.span(1), context)
         is_plural = topic and topic.start == trailing_text.start(1) and topic.name.endswith("s")
-        if topic and (is_plural or not is_within_exercise):
+        if topic and (is_plural or is_name_expected):
             return topic
     return None
+
+
+def find_name_beside_count(
+    clause: Clause, is_within_exercise: bool, context: ParseContext
+) -> Topic | None:
+    """Read "20 ski jumps" or "ski jumps 20, 15", whose figures alone do not show an exercise."""
+    if LOAD_WITH_UNIT.search(clause.text) and (label := find_label(clause)):
+        return label
+    match = COUNT_FIRST.fullmatch(clause.text) or NAME_FIRST.fullmatch(clause.text)
+    topic = read_name(clause.text, *match.span(1), context) if match else None
+    if not topic or not match or (topic.start, topic.end) != match.span(1):
+        return None
+    is_coined = is_within_exercise and COINED_NAME.search(topic.name) is not None
+    is_compound = is_within_exercise or " " in topic.name
+    return topic if is_coined or (has_movement(topic.name) and is_compound) else None
+
+
+def has_movement(name: str) -> bool:
+    """Return whether `name` ends with a noun such as "press" or "jumps"."""
+    return any(singularize_word(token) in MOVEMENTS for token in tokenize_name(name)[-1:])
 
 
 def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
@@ -54,6 +146,9 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
     if not label or clause.separator != "\n" or not has_complete_set(clause.text):
         return None
     words = label[1].split()
+    if " ".join(tokenize_name(label[1])) in EQUIPMENT_WORDS - {"band"}:
+        variation = match_variation(tokenize_name(f"{label[1]} {previous_exercise}"))
+        return Topic("strength", variation.name if variation else label[1], *label.span(1))
     if not SET_WORDS.isdisjoint(words) or any(
         word in COMMON_WORDS and word not in TOKENIZER for word in words
     ):
@@ -64,36 +159,71 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
 
 
 def extend_generic_name(topic: Topic, text: str) -> Topic:
-    """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
-    is_generic = topic.kind == "strength" and GENERIC_NAME.fullmatch(text, topic.start, topic.end)
-    words = list(dropwhile(COMMON_WORDS.__contains__, text[: topic.start].split()))
-    is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
-    if not (is_generic and is_name and 0 < len(words) <= 2):
+    """Keep "katana extension" and "squat to press" as written, since their last word misleads."""
+    if topic.kind != "strength":
         return topic
-    start = text.rindex(" ".join(words), 0, topic.start)
+    combination = COMBINATION.match(text)
+    if (
+        combination
+        and topic.end <= combination.end()
+        and all(map(has_movement, combination.groups()))
+    ):
+        return Topic("strength", combination[0], *combination.span())
+    words = list(dropwhile(is_filler, text[: topic.start].split()))
+    is_name = all(
+        word.isalpha() and (is_unknown_word(word) or word in BODY_PARTS) for word in words
+    )
+    if not (
+        GENERIC_NAME.fullmatch(text, topic.start, topic.end) and is_name and 0 < len(words) <= 2
+    ):
+        return topic
+    start = text.rindex(words[0], 0, topic.start)
     return Topic("strength", text[start : topic.end], start, topic.end)
 
 
 def starts_with_sets(text: str) -> bool:
-    return has_set_notation(text) and re.match(r"\d|set\b|bw", text) is not None
+    return has_set_notation(text) and re.match(r"x? ?\d|set\b|bw|bar\b", text) is not None
 
 
 def read_name(text: str, start: int, end: int, context: ParseContext) -> Topic | None:
-    def is_filler(word: re.Match[str]) -> bool:
-        return not is_unknown_word(word[0]) and word[0] not in TOKENIZER
-
     all_words = list(NAME_WORD.finditer(text, start, end))
-    words = list(dropwhile(is_filler, all_words))
-    words = list(dropwhile(is_filler, reversed(words)))[::-1]
-    if len(all_words) - len(words) > MAX_SURROUNDING_WORDS:
+    matches = list(dropwhile(lambda match: is_filler(match[0]), all_words))
+    while matches and is_filler(matches[-1][0]):
+        matches.pop()
+    words = [match[0] for match in matches]
+    if not words or len(all_words) - len(words) > MAX_SURROUNDING_WORDS:
         return None
-    has_name = any(is_unknown_word(word[0]) or is_plural_noun(word[0]) for word in words)
-    if not has_name or len(words) > MAX_NAME_WORDS or sum(map(is_filler, words)) > 1:
+    name = text[matches[0].start() : matches[-1].end()]
+    if len(name.split()) > MAX_NAME_WORDS or sum(map(is_filler, name.split())) > 1:
         return None
-    name = text[words[0].start() : words[-1].end()]
-    if is_food_text(name, context):
+    surrounding_words = [match[0] for match in all_words if match not in matches]
+    if not has_name_evidence(words, not FUNCTION_WORDS.isdisjoint(surrounding_words)):
         return None
-    return Topic("strength", name, words[0].start(), words[-1].end())
+    is_food = is_food_text(name, context) and not (has_movement(name) and has_complete_set(text))
+    return None if is_food else Topic("strength", name, matches[0].start(), matches[-1].end())
+
+
+def is_filler(word: str) -> bool:
+    return not (is_unknown_word(word) or word in TOKENIZER or singularize_word(word) in NAME_WORDS)
+
+
+def has_name_evidence(words: list[str], is_in_prose: bool) -> bool:
+    """Return whether `words` say more than how a set was done, as "hook grip" does."""
+    singulars = [singularize_word(word) for word in words]
+    if singulars[-1] in GEAR or singulars[-1] in ("grip", "stance"):
+        return False
+    if len(words) > 1 and (singulars[-1] in MOVEMENTS or singulars[-1] == "machine"):
+        return True
+    distinctive_words = list_extra_words(" ".join(words))
+    if is_in_prose:
+        is_phrase = not any(map(is_filler, words))
+        return is_phrase and any(
+            is_plural_noun(word) or not is_english_word(word) for word in distinctive_words[-1:]
+        )
+    return any(
+        is_unknown_word(word) or is_plural_noun(word) or singularize_word(word) in BODY_PARTS
+        for word in distinctive_words
+    )
 
 
 def is_plural_noun(word: str) -> bool:

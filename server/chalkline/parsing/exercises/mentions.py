@@ -90,7 +90,9 @@ def continues_name(previous: ExerciseWord, word: ExerciseWord, gap: str) -> bool
     if CONJUNCTION.fullmatch(gap):
         return previous.tokens == ("clean",) and word.tokens in (("jerk",), ("press",))
     if word.tokens == ("degree",):
-        return gap.strip(" -").isdigit()
+        return gap.strip(" -(").isdigit()
+    if previous.tokens == ("degree",):
+        return not gap.strip(" )")
     if gap.strip() not in ("", "-") and not MODIFIERS.issuperset(word.tokens):
         return gap.strip() == "("
     return NAME_GAP.fullmatch(gap) is not None
@@ -141,7 +143,8 @@ def list_leading_words(
         if " - " in text[words[start - 1].end : words[start].start]:
             break
         start -= 1
-    return words[start:-1]
+    # The number of "45 degree" is outside the name, and must keep its unit.
+    return words[start + (words[start].tokens == ("degree",)) : -1]
 
 
 def describes_exercise(tokens: tuple[str, ...], exercise: Exercise) -> bool:

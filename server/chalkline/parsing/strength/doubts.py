@@ -8,20 +8,21 @@ from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import SetValues
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.exercises.names import TOKENIZER, Exercise, get_exercise
 from chalkline.parsing.strength.alignment import could_be_light_load
 from chalkline.parsing.strength.commentary import blank_asides
 from chalkline.parsing.strength.groups import SetGroup
 from chalkline.parsing.strength.notation import SET_WORDS
+from chalkline.parsing.strength.wording import JUDGMENTS, list_extra_words
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import is_unknown_word, list_words
 
 # What follows these describes the sets or the equipment: "shrugs on the calf machine".
-NAME_END = re.compile(r"\d|\b(?:with|w/|on|in|using|at|for)\b")
-# The grammar has no nesting, so it ignores the factor of "2 x (60x5, 70x3)".
-NESTED_PRODUCT = re.compile(r"(?<![\d.])[2-9] ?x ?\(.*")
+NAME_END = re.compile(r"[\d(]|\b(?:with|w/|on|in|using|at|for|from|off|after|before)\b")
+APPARATUS = re.compile(r"\b(?:rack|bar|belt|machine|station|grip|style|day):?$")
+FAILURE = re.compile(r"(?:fail|miss|bail|n't (?:finish|complete|get|make)).{0,25}\b(?:set|rep)s?\b")
+SCHEME = re.compile(r"(?<![\d.])[2-9] ?(?:x|sets of) ?\d\d?\b")
 SET_LABEL_WORDS = frozenset({"set", "sets", "warm"})
 ADJACENT_WORD_COUNT = 2
 MAX_WORDS_AROUND_UNKNOWN_NAME = 2
@@ -38,22 +39,29 @@ def find_wording_doubt(
     segment: Segment, topic: Topic, set_clauses: list[Clause], context: ParseContext
 ) -> Doubt | None:
     text = blank_asides(segment.head.text)
-    if has_second_name(text, topic, context) or is_guessed_from_prose(text, topic, context):
+    if has_second_name(text, topic) or is_guessed_from_prose(text, topic, context):
         return Doubt(kind="exercise_name", text=segment.head.text)
-    for clause in set_clauses:
-        if product := NESTED_PRODUCT.search(clause.text):
-            return Doubt(kind="unread_text", text=product[0])
-    heading = find_skipped_heading(segment, set_clauses)
-    return Doubt(kind="unread_text", text=heading.text) if heading else None
+    clause = find_skipped_heading(segment, set_clauses) or find_unread_failure(segment, set_clauses)
+    return Doubt(kind="unread_text", text=clause.text) if clause else None
 
 
-def has_second_name(text: str, topic: Topic, context: ParseContext) -> bool:
-    """Return whether the words beside `topic` name an unrelated exercise: "squat curl 3x8"."""
+def find_unread_failure(segment: Segment, set_clauses: list[Clause]) -> Clause | None:
+    """Return the "failed the last set" after a scheme, if no reps that were made follow it."""
+    figure_clauses = [clause for clause in set_clauses if has_digit(clause.text)]
+    if not figure_clauses or not SCHEME.search(figure_clauses[-1].text):
+        return None
+    later_clauses = segment.clauses[segment.clauses.index(figure_clauses[-1]) :]
+    negations = [clause for clause in later_clauses if clause.modality == "negation"]
+    return next((clause for clause in negations if FAILURE.search(clause.text)), None)
+
+
+def has_second_name(text: str, topic: Topic) -> bool:
+    """Return whether the words beside `topic` name an unrelated exercise: "deadlift curl 3x8"."""
     before = NAME_END.split(text[: topic.start])[-1].split()[-ADJACENT_WORD_COUNT:]
     after = NAME_END.split(text[topic.end :])[0].split()[:ADJACENT_WORD_COUNT]
-    mentions = find_exercise_mentions(" ".join([*before, ";", *after]), context)
-    exercises = filter(None, map(get_exercise, [topic.name, *(item.name for item in mentions)]))
-    return len({item.muscles[0] for item in exercises if item.load_type != "cardio"}) > 1
+    names = [topic.name, " ".join(before), " ".join(after)]
+    exercises = [get_exercise(name) for name in names if not APPARATUS.search(name)]
+    return len({item.muscles[0] for item in exercises if item and item.load_type != "cardio"}) > 1
 
 
 def is_guessed_from_prose(text: str, topic: Topic, context: ParseContext) -> bool:
@@ -76,9 +84,10 @@ def find_skipped_heading(segment: Segment, set_clauses: list[Clause]) -> Clause 
 
 
 def can_name_exercise(words: list[str]) -> bool:
-    is_set_label = not SET_LABEL_WORDS.isdisjoint(words)
-    return not is_set_label and any(
-        is_unknown_word(word) or (word in TOKENIZER and word not in COMMON_WORDS) for word in words
+    is_label_or_remark = not (SET_LABEL_WORDS | JUDGMENTS).isdisjoint(words)
+    return not is_label_or_remark and any(
+        is_unknown_word(word) or (word in TOKENIZER and word not in COMMON_WORDS)
+        for word in list_extra_words(" ".join(words))
     )
 
 

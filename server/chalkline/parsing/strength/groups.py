@@ -164,7 +164,7 @@ class GroupBuilder:
             reps = group.roles["reps"]
             group.roles["reps"] = replace(reps, values=reps.values + roles["reps"].values)
             return
-        if self.starts_group(roles, next_chains):
+        if self.starts_group(roles, next_chains) or (set_range and group.set_range):
             group = SetGroup()
             self.groups.append(group)
         if not group.roles:
@@ -177,9 +177,7 @@ class GroupBuilder:
         self._phrase_groups.append(group)
 
     def is_rpe(self, chain: Chain, next_chains: list[Chain]) -> bool:
-        precedes_load = any(
-            is_lone_load(item) and not could_be_rpe(item) for item in next_chains[:1]
-        )
+        precedes_load = any(map(is_certain_load, next_chains[:1]))
         return could_be_rpe(chain) and ("load" in self.groups[-1].roles or precedes_load)
 
     def read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:
@@ -219,11 +217,11 @@ class GroupBuilder:
         next_chain = next_chains[0] if next_chains else None
         if not group.has_effort:
             # The load of "worked up to 100, then 3x8 at 80" is not that of the sets.
-            has_own_load = next_chain and is_lone_load(next_chain) and not could_be_rpe(next_chain)
-            return "load" in group.roles and bool(has_own_load) and not self._phrase_groups
+            has_own_load = any(map(is_certain_load, next_chains[: 1 + ("sets" in roles)]))
+            return "load" in group.roles and has_own_load and not self._phrase_groups
         has_own_reps = needs_load(next_chain) or (next_chain is not None and next_chain.is_bare)
         if "sets" in roles and next_chain and "load" in group.roles:
-            return has_own_reps or (is_lone_load(next_chain) and not could_be_rpe(next_chain))
+            return has_own_reps or is_certain_load(next_chain)
         return has_own_reps and (not self._phrase_groups or "sets" in roles)
 
 
@@ -232,6 +230,10 @@ def is_followed_by_name(following: list[Term]) -> bool:
     first = following[0] if following else None
     has_load = isinstance(first, Chain) and not first.preposition and is_lone_load(first)
     return following[has_load : has_load + 1] in COUNT_MARKERS
+
+
+def is_certain_load(chain: Chain) -> bool:
+    return is_lone_load(chain) and not could_be_rpe(chain)
 
 
 def could_be_rpe(chain: Chain) -> bool:

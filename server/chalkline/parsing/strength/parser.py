@@ -14,7 +14,10 @@ from chalkline.parsing.strength.clause_selection import select_set_clauses
 from chalkline.parsing.strength.commentary import blank_commentary
 from chalkline.parsing.strength.doubts import find_sets_doubt, find_wording_doubt
 from chalkline.parsing.strength.groups import SetGroup, build_groups
+from chalkline.parsing.strength.implied_figures import imply_single_reps
+from chalkline.parsing.strength.notation import has_complete_set
 from chalkline.parsing.strength.revisions import revise_groups
+from chalkline.parsing.strength.rewrites import rewrite_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.sets import expand_groups
 from chalkline.parsing.strength.sides import merge_sides
@@ -33,6 +36,7 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
     clauses = select_set_clauses(segment)
     groups = read_groups(clauses, segment, topic, traits, context)
     inherit_planned_load(groups, segment, topic, traits, context)
+    imply_single_reps(groups, topic.name, segment.head.sentence.text)
     sets = expand_groups(groups, traits, context.units)
     if not sets and segment.head.is_report:
         sets = build_doubtful_sets(groups, segment.head.text, context)
@@ -95,7 +99,7 @@ def read_groups(
     )
     if not has_digit(text):
         return []
-    text = merge_sides(text, topic.name)
+    text = rewrite_sets(merge_sides(text, topic.name), traits.is_loaded)
     is_timed = traits.is_timed or (traits.allows_duration and not re.search(r"\ds ?x ?\d\d", text))
     terms = parse_terms(text, context.units, is_timed=is_timed and "lunge" not in topic.name)
     return revise_groups(build_groups(terms, traits), traits)
@@ -109,8 +113,11 @@ def get_separator(clause: Clause) -> str:
 def mask_name(text: str, topic: Topic) -> str:
     name = text[topic.start : topic.end]
     is_plural = re.search(r"(?<!s)s\b", name) is not None
-    is_counted = is_plural and COUNT_BEFORE_NAME.search(text[: topic.start]) is not None
-    return f"{text[: topic.start]} {COUNTED_NAME if is_counted else ''} {text[topic.end :]}"
+    before, after = text[: topic.start], text[topic.end :]
+    if before.endswith(": ") and has_complete_set(after):
+        before = " ".join(list_words(before))  # The figures of "5x5 day 3:" are a heading's.
+    is_counted = is_plural and COUNT_BEFORE_NAME.search(before) is not None
+    return f"{before} {COUNTED_NAME if is_counted else ''} {after}"
 
 
 def inherit_planned_load(

@@ -21,7 +21,7 @@ def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGro
         if not revised or not amend_previous(revised[-1], group):
             revised.append(group)
             subtract_missed_rep(group)
-    revised = drop_total(revised, traits)
+    revised = drop_total(divide_total(revised), traits)
     drop_overall_set_count(revised)
     if traits.is_loaded:
         share_closing_load(revised)
@@ -34,6 +34,7 @@ def join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
     for is_lone_load, run in groupby(groups, key=lambda group: group.roles.keys() == {"load"}):
         first, *others = run
         if is_lone_load:
+            first.markers = first.markers.union(*(group.markers for group in others))
             values = tuple(
                 value for group in (first, *others) for value in group.roles["load"].values
             )
@@ -67,9 +68,11 @@ def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
     if is_summary(previous, group) or amend_range(previous, group):
         return True
     set_count = count_sets(previous)
-    if previous.roles.keys() == {"load"} and group.roles.keys() == {"load", "reps"}:
+    if previous.roles.keys() == {"load"} and group.roles.keys() >= {"load", "reps"}:
         loads = previous.roles["load"].values + group.roles["load"].values
-        if len(loads) == len(group.roles["reps"].values):  # "35s, 40s for 10, 8"
+        # "35s, 40s for 10, 8" and "40 60 80 x 12"
+        is_one_list = len(loads) > 2 and not previous.markers
+        if is_one_list or len(loads) == len(group.roles["reps"].values):
             group.roles["load"] = replace(group.roles["load"], values=loads)
     is_last_set = "open_ended" in previous.markers
     if len(group.roles) != 1 or set_count > MAX_SETS or (set_count == 1 and not is_last_set):
@@ -155,6 +158,15 @@ def keep_last(amount: Amount) -> Amount:
 def count_reps(group: SetGroup) -> float:
     reps = group.roles["reps"].values if "reps" in group.roles else (0,)
     return sum(reps) if len(reps) > 1 else reps[0] * count_sets(group)
+
+
+def divide_total(groups: list[SetGroup]) -> list[SetGroup]:
+    """Give "100 push-ups in sets of 20" its set count."""
+    if len(groups) == 2 and "in_sets" in groups[1].markers and count_sets(groups[1]) == 1:
+        set_count, remainder = divmod(count_reps(groups[0]), count_reps(groups[1]) or 1)
+        if not remainder:
+            groups[1].roles["sets"] = Amount((set_count,))
+    return groups
 
 
 def drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:

@@ -83,7 +83,7 @@ def order_around_load(first: Amount, last: Amount) -> tuple[Role, Role]:
 def order_pair(
     first: Amount, second: Amount, traits: ExerciseTraits, has_separate_load: bool
 ) -> tuple[Role, Role]:
-    if first.is_fractional:
+    if first.is_fractional or (first.largest == 0 and not traits.is_load(second)):
         return "load", "reps"
     if has_separate_load and not traits.is_load(first):
         return order_scheme(first, second)

@@ -2,27 +2,32 @@
 
 import re
 
-PAIR = re.compile(r"(?<![\d/.+])(\d\d?) ?[/+] ?(\d\d?)(?![\d/+]|\.\d)")
+PAIR = re.compile(r"(?<![\d/.+])(1?\d|20) ?[/+] ?(\d\d?)(?![\d/+]|\.\d| ?kg| ?lb)")
 SIDE = r"(?:left|right|[lr])\b(?: arm| leg| side| hand)?"
 LINK = r"(?: ?[,/+;] ?| and | )"
+REPS = r"(?: reps)? ?"
 # "10l/10r", "10 left, 10 right" and "l 10 r 10"
 LABELED_PAIRS = (
-    re.compile(rf"(?<![\d.])(\d\d?)(?: reps)? ?(?=(.)){SIDE}{LINK}\1(?: reps)? ?(?!\2){SIDE}"),
+    re.compile(rf"(?<![\d.])(\d\d?){REPS}(?=(.)){SIDE}{LINK}\1{REPS}(?!\2){SIDE}"),
     re.compile(rf"\b{SIDE}:? (\d\d?){LINK}{SIDE}:? \1(?!\d)"),
 )
-EQUAL_LOADS = re.compile(r"(?<![\d.x])([\d.]+)(?: ?kg| ?lb)? ?\+ ?\1(?= ?(?:x|kg|lb))")  # 20+20kg
+# "20+20kg"
+EQUAL_LOADS = re.compile(r"(?<![\d.x])([\d.]+)(?: ?kg| ?lb)? ?\+ ?\1(?= ?(?:x|kg|lb))")
 ONE_SIDED_NAME = re.compile(
     r"single-|unilateral|concentration|lunge|split squat|pistol|step-up|get-up|windmill|kroc"
-    r"|kettlebell (?:snatch|press|clean|row|jerk)|side (?:plank|bend)| and | \+ "
+    r"|dumbbell row|kettlebell (?:snatch|press|clean|row|jerk)|side (?:plank|bend)| and | \+ "
 )
 
 
 def merge_sides(text: str, exercise: str) -> str:
     """Return `text` with one number for each pair such as "8/8"."""
-    for pattern in (*LABELED_PAIRS, EQUAL_LOADS):
-        text = pattern.sub(r"\1", text)
+    text = EQUAL_LOADS.sub(r"\1", text)
+    for pattern in LABELED_PAIRS:
+        text = pattern.sub(r"\1 reps", text)
     pairs = list(PAIR.finditer(text))
     if any(pair[1] != pair[2] for pair in pairs):
         return text
     is_pair_list = len(pairs) > 1 and not text[pairs[0].end() : pairs[1].start()].strip(", ")
-    return PAIR.sub(r"\1", text) if is_pair_list or ONE_SIDED_NAME.search(exercise) else text
+    is_multiplied = any(text[pair.end() :].lstrip().startswith("x") for pair in pairs[:1])
+    is_one_sided = is_pair_list or is_multiplied or ONE_SIDED_NAME.search(exercise)
+    return PAIR.sub(r"\1 reps", text) if is_one_sided else text

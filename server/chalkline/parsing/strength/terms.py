@@ -31,7 +31,7 @@ REPS_BY_WORD = {
     **{"single": 1, "double": 2, "triple": 3},
     **{"three": 3, "four": 4, "five": 5, "six": 6, "eight": 8, "ten": 10},
 }
-ORDINALS = ("first", "second", "third", "fourth", "fifth")
+SET_INDEXES = {"opening": 0, "first": 0, "second": 1, "third": 2, "fourth": 3, "fifth": 4}
 WEIGHT_UNITS: dict[str, WeightUnit] = {"KG": "kg", "LB": "lb"}
 ROLES_AND_SCALES: dict[str, tuple[Role, float]] = {
     "KG": ("load", 1),
@@ -224,7 +224,7 @@ class TermBuilder(Transformer[Token, list[Term]]):
         count = numbers[0] if numbers else 1
         if position[0].isdigit():
             return SetRange(int(position[0]) - 1, count)
-        return SetRange(ORDINALS.index(position) if position in ORDINALS else -count, count)
+        return SetRange(SET_INDEXES.get(position, -count), count)
 
     def rpe(self, text: Token) -> Rpe:
         values = find_numbers(text)
@@ -239,8 +239,10 @@ class TermBuilder(Transformer[Token, list[Term]]):
 
     def is_attached(self, numbers: Token, unit: Token) -> bool:
         """Return True for "3 heavy sets", and False for "100x5 last rep was slow"."""
-        word_count = len(list_words(self._text[numbers.end_pos : unit.start_pos]))
-        return word_count <= (0 if numbers.type == "REP_COUNTS" else MAX_ADJECTIVES)
+        gap = self._text[numbers.end_pos : unit.start_pos]
+        if re.search(r"[§(]|\bin $", gap):  # "100 push-ups in sets of 20"
+            return False
+        return len(list_words(gap)) <= (0 if numbers.type == "REP_COUNTS" else MAX_ADJECTIVES)
 
 
 def parse_terms(text: str, units: WeightUnit, *, is_timed: bool = False) -> list[Term]:

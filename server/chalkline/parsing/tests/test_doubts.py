@@ -10,7 +10,7 @@ def list_doubt_kinds(text):
 @pytest.mark.parametrize(
     ("text", "expected_kind"),
     [
-        ("press 2 x (40x6, 45x4)", "unread_text"),
+        ("press 3x5 at 50 but failed the last set", "unread_text"),
         ("dips (2)\n\n12, 9, 7", "unread_text"),
         ("bench 80x5 and go for 3 sets", "unread_text"),
         ("lunch: office mystery (200g), rice", "unread_text"),

@@ -1,0 +1,136 @@
+"""Sentences that name an exercise and start no entry: "happy with 140x3 on squats"."""
+
+import re
+from dataclasses import replace
+from itertools import dropwhile
+
+from chalkline.parsing.clauses.split import join_clauses
+from chalkline.parsing.clauses.types import Clause, Segment, Topic
+from chalkline.parsing.exercises.names import tokenize_name
+from chalkline.parsing.exercises.vocabulary import BODY_PARTS
+from chalkline.parsing.exercises.words import singularize_word
+from chalkline.parsing.strength.notation import has_complete_set, has_set_notation
+from chalkline.parsing.strength.wording import has_action, is_echo, is_sentence, list_extra_words
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.phrases import remove_span
+
+DETERMINER = re.compile(r"\b(?:the|these|those|my|of) $")
+CAUSE = re.compile(r"\b(?:from|after|before|than|like|because of) (?:\w+ ){0,2}$")
+MAX_COMPARED_SEGMENTS = 30
+
+
+def get_exercise_topic(segment: Segment) -> Topic | None:
+    topics = [topic for topic in segment.head.topics if topic.kind == "strength"]
+    return topics[-1] if topics else None
+
+
+def merge_exercise_remarks(segments: list[Segment]) -> list[Segment]:
+    """Return `segments`, with each one that starts with a remark joined to the one before it."""
+    logged_segments = list(filter(is_logged, segments))[:MAX_COMPARED_SEGMENTS]
+    merged: list[Segment] = []
+    for segment in segments:
+        topic = get_exercise_topic(segment)
+        previous = merged[-1] if merged else None
+        if topic and comments_on_log(segment, topic, logged_segments):
+            for clause in list_sentence_clauses(segment):
+                clause.modality, clause.topics = "comparison", []
+        elif topic and previous and is_passing_mention(segment, topic, previous):
+            segment.head.topics = []
+        elif topic and previous:
+            resolve_reference(segment, topic, previous)
+        if previous and not segment.head.topics:
+            previous.clauses += segment.clauses
+        else:
+            merged.append(segment)
+    resume_exercises(merged)
+    return merged
+
+
+def resume_exercises(segments: list[Segment]) -> None:
+    """Return the sets after a remark on another topic, such as "slept badly", to their exercise."""
+    exercise = None
+    for segment in segments:
+        head = segment.head
+        is_cardio = any(topic.kind == "cardio" for topic in head.topics)
+        if get_exercise_topic(segment):
+            exercise = segment if head.is_report else None
+        elif not is_sentence(head.sentence.text) or (is_cardio and has_digit(head.sentence.text)):
+            exercise = None
+        elif exercise:
+            later_clauses = segment.clauses[segment.clauses.index(head) + 1 :]
+            set_clauses = list(dropwhile(lambda item: not has_set_notation(item.text), later_clauses))
+            del segment.clauses[len(segment.clauses) - len(set_clauses) :]
+            exercise.clauses += set_clauses
+
+
+def is_set_remark(topic: Topic, clause: Clause, segment: Segment) -> bool:
+    """Detect the topics of "100x5, hips were tight" and "100x5 - more of a good morning"."""
+    previous = segment.clauses[-1]
+    other_words = list_extra_words(remove_span(clause.text, topic.start, topic.end))
+    if topic.kind == "metric":
+        is_body_part = singularize_word(topic.name) in BODY_PARTS
+        is_unmeasured = not has_digit(clause.text) or has_complete_set(clause.text)
+        return is_body_part and is_unmeasured and bool(other_words)
+    is_in_set_line = previous is not segment.head and clause.sentence.text[0].isdigit()
+    is_after_sets = is_in_set_line and previous.sentence is clause.sentence
+    is_under_title = not has_digit(segment.head.text)
+    return is_after_sets and is_under_title and bool(other_words) and not has_digit(clause.text)
+
+
+def is_logged(segment: Segment) -> bool:
+    text = segment.head.text
+    is_stated = has_action(text) or not is_sentence(text)
+    has_sets = has_complete_set(join_clauses(segment.reports))
+    return is_stated and has_sets and get_exercise_topic(segment) is not None
+
+
+def list_sentence_clauses(segment: Segment) -> list[Clause]:
+    return [clause for clause in segment.reports if clause.sentence is segment.head.sentence]
+
+
+def refers_to(segment: Segment, topic: Topic, other: Segment) -> bool:
+    """Return whether `topic` names the exercise of `other`, as "squats" does a front squat."""
+    other_topic = get_exercise_topic(other)
+    if other_topic is None:
+        return False
+    tokens = set(tokenize_name(segment.head.text[topic.start : topic.end]))
+    return topic.name == other_topic.name or tokens <= set(tokenize_name(other_topic.name))
+
+
+def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segment]) -> bool:
+    head = segment.head
+    if not is_sentence(head.text) or len(head.topics) > 1:
+        return False
+    reported_text = "\n".join(
+        join_clauses(other.reports)
+        for other in logged_segments
+        if other is not segment
+        and refers_to(segment, topic, other)
+        and not (is_sentence(other.head.text) and has_action(head.text))
+    )
+    text = join_clauses(list_sentence_clauses(segment))
+    adds_sets = has_complete_set(text) or has_action(text)
+    return bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
+
+
+def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> bool:
+    """Return whether the sets after `segment`'s head still belong to `previous`."""
+    head = segment.head
+    if has_digit(head.text) or not get_exercise_topic(previous) or len(head.topics) > 1:
+        return False
+    if CAUSE.search(head.text[: topic.start]):
+        return True
+    if not is_sentence(head.text) or has_action(head.text) or head.text.endswith(":"):
+        return False
+    is_title = not (has_digit(join_clauses(previous.clauses)) or is_sentence(previous.head.text))
+    return previous.head.is_report and (is_title or refers_to(segment, topic, previous))
+
+
+def resolve_reference(segment: Segment, topic: Topic, previous: Segment) -> None:
+    """Give "the presses" the full name of the exercise that was just introduced."""
+    previous_topic = get_exercise_topic(previous)
+    is_reference = DETERMINER.search(segment.head.text[: topic.start]) is not None
+    is_introduction = not has_digit(join_clauses(previous.clauses))
+    if previous_topic and is_reference and is_introduction and refers_to(segment, topic, previous):
+        topics = segment.head.topics
+        topics[topics.index(topic)] = replace(topic, name=previous_topic.name)

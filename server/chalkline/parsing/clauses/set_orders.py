@@ -1,0 +1,47 @@
+"""Reads a note's ambiguous products in the order that its other exercises show."""
+
+import re
+
+from chalkline.parsing.clauses.exercise_remarks import get_exercise_topic
+from chalkline.parsing.clauses.split import join_clauses
+from chalkline.parsing.clauses.types import Segment
+from chalkline.parsing.exercises.names import get_load_type
+from chalkline.parsing.text.numbers import has_digit
+
+START = r"(?<![\d.x])(?<!x )"
+END = r"(?![\d.]| ?x| ?sets)"
+TIMES = " ?x ?"
+HEAVY_LOAD = r"(?:\d{3}|3[1-9]|[4-9]\d)(?:\.\d+)?"
+LOAD = r"(\d\d+(?:\.\d+)?(?: ?(?:kgs?|lbs?|s|#))?)"
+REPS_FIRST = re.compile(rf"{START}[12]?\d{TIMES}{HEAVY_LOAD}{END}")
+LOAD_FIRST = re.compile(rf"{START}{HEAVY_LOAD}(?: ?(?:kgs?|lbs?|s|#))?{TIMES}\d")
+LIGHT_PAIR = re.compile(rf"{START}([6-9]|1\d|20){TIMES}([12]\d|30){END}(?! ?(?:reps|s\b))")
+SETS_BEFORE_REPS = re.compile(rf"{START}{LOAD}{TIMES}[2-5]{TIMES}[12]\d{END}")
+REPS_BEFORE_SETS = re.compile(rf"{START}{LOAD}{TIMES}(?:[6-9]|[12]\d){TIMES}[1-5]{END}")
+TRIPLE = re.compile(rf"{START}{LOAD}{TIMES}(\d){TIMES}(\d|10){END}")
+
+
+def label_ambiguous_products(segments: list[Segment]) -> None:
+    loaded_segments = list(filter(is_loaded, segments))
+    text = "\n".join(join_clauses(segment.reports) for segment in loaded_segments)
+    is_reps_first = REPS_FIRST.search(text) and not LOAD_FIRST.search(text)
+    is_sets_first, is_sets_last = SETS_BEFORE_REPS.search(text), REPS_BEFORE_SETS.search(text)
+    for segment in loaded_segments:
+        if is_reps_first and not has_digit(LIGHT_PAIR.sub("", join_clauses(segment.reports))):
+            rewrite_sets(segment, LIGHT_PAIR, r"\1 reps at \2")
+        elif is_sets_first and not is_sets_last:
+            rewrite_sets(segment, TRIPLE, r"\1 x \2 sets x \3 reps")
+        elif is_sets_last and not is_sets_first:
+            rewrite_sets(segment, TRIPLE, r"\1 x \2 reps x \3 sets")
+
+
+def is_loaded(segment: Segment) -> bool:
+    topic = get_exercise_topic(segment)
+    return topic is not None and get_load_type(topic.name) == "external"
+
+
+def rewrite_sets(segment: Segment, pattern: re.Pattern[str], replacement: str) -> None:
+    """Rewrite only the text after each clause's topics, whose offsets must still hold."""
+    for clause in segment.reports:
+        start = max((topic.end for topic in clause.topics), default=0)
+        clause.text = clause.text[:start] + pattern.sub(replacement, clause.text[start:])

@@ -1,0 +1,27 @@
+"""Rep counts that lifters leave out."""
+
+import re
+
+from chalkline.parsing.exercises.names import get_exercise
+from chalkline.parsing.strength.groups import SetGroup
+from chalkline.parsing.strength.roles import MAX_USUAL_REPS
+from chalkline.parsing.strength.terms import Amount
+
+NEW_RECORD = re.compile(
+    r"\b(?:new|hit|got|set|pulled)\b.{0,30}\b(?:pr|pb|personal (?:best|record)|max)\b"
+    r"|\bp[rb]'?e?d\b"
+)
+OLYMPIC_LIFT = re.compile(r"clean|snatch|jerk")
+MIN_ATTEMPT_COUNT = 3
+
+
+def imply_single_reps(groups: list[SetGroup], name: str, sentence: str) -> None:
+    """Read the load of a new record, or an Olympic lift's list of loads, as singles."""
+    exercise = get_exercise(name)
+    is_barbell_lift = exercise and exercise.equipment == "barbell" and exercise.is_compound
+    if not is_barbell_lift or [list(group.roles) for group in groups] != [["load"]]:
+        return
+    loads = groups[0].roles["load"].values
+    is_record = len(loads) == 1 and loads[0] > MAX_USUAL_REPS and NEW_RECORD.search(sentence)
+    if is_record or (len(loads) >= MIN_ATTEMPT_COUNT and OLYMPIC_LIFT.search(name)):
+        groups[0].roles["reps"] = Amount((1,), "reps")

@@ -1,0 +1,57 @@
+"""Rewrites rarer spellings of sets as those that the grammar reads."""
+
+import re
+
+from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
+
+START = r"(?<![\d./x-])"
+END = r"(?![\d/]|\.\d| ?x)"
+UNIT = r"(?: ?(?:kgs?|lbs?|#))"
+TIMES = " ?x ?"
+# Too large for a rep count.
+LOAD = r"(?:\d{3}|3[1-9]|[4-9]\d)(?:\.\d+)?"
+REPS = r"(?:1?\d|20)"
+
+REWRITES = compile_rewrites(
+    # A conversion with no unit: "100lb/45.36"
+    (r"(lbs?|kgs?) ?/ ?\d+\.\d\d+", r"\1"),
+    # "3s 5r"
+    (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
+    # "100/5 x3" and "100/8x3"
+    (rf"({LOAD}{UNIT}?|\d{UNIT})/({REPS}(?= x)|[6-9]|1\d){TIMES}(\d){END}", r"\1 x \2 reps x \3"),
+    # "3/10/60", "3x10-60" and "10-60"
+    (rf"{START}([1-5])/({REPS})/({LOAD}){END}", r"\1x\2 @ \3"),
+    (rf"{START}(\d{TIMES}{REPS})[-/]({LOAD}){END}", r"\1 @ \2"),
+    (rf"{START}(?<!x )({REPS})-({LOAD}){END}(?!-| ?s)", r"\1 @ \2"),
+    # "100x5(3)" and "100x5, 3x"
+    (rf"({LOAD}{UNIT}?{TIMES}{REPS})\(([2-5])\)", r"\1 x \2 sets"),
+    (r"(?<![\d.x])([2-9])x(?=$|\))", r"\1 times"),
+    # A part of a rep counts for nothing: "100x4.5"
+    (rf"({LOAD}{UNIT}?{TIMES}1?\d)\.(?:5|25|75){END}(?!{UNIT})", r"\1"),
+    # A pair of dumbbells after the scheme: "3x10 2x20kg"
+    (rf"{START}(\d{TIMES}{REPS})(?: x)? 2{TIMES}(?=[\d.]+{UNIT}{END})", r"\1 @ "),
+    # A rest after a complete set: "100x5x3 (90s)"
+    (rf"({LOAD}{UNIT}?(?:{TIMES}{REPS})+)[ ,;(]+(?:r ?\d+s?|(?:60|90|120|180)s)\)?$", r"\1"),
+)
+SET_LIST = r"\d[^(),x]{0,9}x[^(),]{1,9},[^()]{1,60}"
+LADDER = r"\b1[,-] ?2(?:[,-] ?\d){1,8}"
+# "3 x (40x6, 45x4)" and the ladder "1,2,3 x 3"
+REPEATED_SETS = (
+    re.compile(rf"{START}(?P<count>[2-9]){TIMES}\((?P<sets>{SET_LIST}|{LADDER})\)"),
+    re.compile(rf"(?P<sets>\({SET_LIST}\)|\(?{LADDER}\)?){TIMES}(?P<count>[2-9])\b"),
+)
+DOTTED_LIST = re.compile(r"\b\d\d?(?:\.\d\d?){2,}\b")  # 5.5.4
+SLASH_PAIRS = re.compile(r"\D*(?:[\d.]+/\d\d?(?:[,;\n] ?| |$)){2,}\D*")
+
+
+def rewrite_sets(text: str, is_loaded: bool) -> str:
+    text = DOTTED_LIST.sub(lambda match: match[0].replace(".", ","), text)
+    for pattern in REPEATED_SETS:
+        text = pattern.sub(repeat_sets, text)
+    if is_loaded and SLASH_PAIRS.fullmatch(text):  # "15/12, 20/10"
+        return text.replace("/", "x")
+    return apply_rewrites(text, REWRITES)
+
+
+def repeat_sets(match: re.Match[str]) -> str:
+    return ", ".join([match["sets"].strip("()")] * int(match["count"]))

@@ -1,0 +1,60 @@
+"""Tests on the words around sets, which tell a log line from a sentence about it."""
+
+import re
+
+from chalkline.parsing.exercises.names import MODIFIERS, TOKENIZER
+from chalkline.parsing.exercises.vocabulary import GEAR, QUALIFIERS
+from chalkline.parsing.exercises.words import singularize_word
+from chalkline.parsing.strength.notation import SET_WORDS
+from chalkline.parsing.text.numbers import find_numbers
+from chalkline.parsing.text.words import has_past_verb, list_words
+from chalkline.parsing.vocabulary import read_toml
+
+WORD_CLASSES = {
+    name: frozenset(words.split()) for name, words in read_toml("set_prose_words.toml").items()
+}
+ACTIONS = WORD_CLASSES["actions"]
+JUDGMENTS = WORD_CLASSES["judgments"]
+SEQUENCE_WORDS = WORD_CLASSES["sequence"]
+STYLE_WORDS = GEAR | QUALIFIERS | MODIFIERS
+# The figure is the subject: "the 100x5 was slow", but not the log line "100x5 felt slow".
+JUDGED_FIGURE = re.compile(r"\b(?:the|that|those) \d|\d\w* (?:reps )?(?:was|were|is)\b")
+
+
+def list_extra_words(text: str) -> list[str]:
+    """Return the words of `text` that describe neither sets nor how they were done."""
+    return [
+        word
+        for word in list_words(text)
+        if word not in SET_WORDS and singularize_word(word) not in STYLE_WORDS
+    ]
+
+
+def is_sentence(text: str) -> bool:
+    """Return whether the words before the first figure are more than a name."""
+    words = [word for word in list_words(get_lead_in(text)) if word not in TOKENIZER]
+    return len(list_extra_words(" ".join(words))) > 2 or not JUDGMENTS.isdisjoint(words)
+
+
+def get_lead_in(text: str) -> str:
+    return re.split(r"[\d(]", text)[0]
+
+
+def has_action(text: str) -> bool:
+    """Return whether a word such as "did" or "then" precedes the first figure."""
+    words = list_words(get_lead_in(text))
+    return not (ACTIONS.isdisjoint(words) and SEQUENCE_WORDS.isdisjoint(words))
+
+
+def is_past_action(text: str) -> bool:
+    """Return whether any past verb that is no judgment precedes the first figure."""
+    lead_in = get_lead_in(text)
+    return has_past_verb(lead_in) and JUDGMENTS.isdisjoint(list_words(lead_in))
+
+
+def is_echo(text: str, reported_text: str) -> bool:
+    """Return whether `text` only comments on figures of `reported_text`."""
+    is_comment = is_sentence(text) or JUDGED_FIGURE.search(text) is not None
+    is_repeated = not SEQUENCE_WORDS.isdisjoint(list_words(text))
+    has_new_number = not set(find_numbers(text)) <= set(find_numbers(reported_text))
+    return is_comment and not (is_repeated or has_new_number)
