@@ -6,6 +6,8 @@ from dataclasses import dataclass, field
 from chalkline.coach.cards.base import Card
 from chalkline.logbook.payloads import EntryData
 
+CHART_LABEL = "Chart it"
+
 
 @dataclass(frozen=True)
 class FollowUp:
@@ -26,7 +28,12 @@ class Reply:
     follow_ups: list[FollowUp] = field(default_factory=list)
 
 
+def build_chart_follow_up(subject: str) -> FollowUp:
+    return FollowUp(CHART_LABEL, f"Chart my {subject}")
+
+
 def merge_replies(replies: Iterable[Reply]) -> Reply:
+    """Join `replies`, without repeated cards and without the offer of a chart under a chart."""
     merged = Reply()
     for reply in replies:
         merged.sentences += reply.sentences
@@ -34,4 +41,6 @@ def merge_replies(replies: Iterable[Reply]) -> Reply:
         merged.entries += reply.entries
         merged.closing_sentences += reply.closing_sentences
         merged.follow_ups += reply.follow_ups
+    if any(card["type"] == "chart" for card in merged.cards):
+        merged.follow_ups = [item for item in merged.follow_ups if item.label != CHART_LABEL]
     return merged

@@ -8,7 +8,7 @@ from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.cards.base import Card
 from chalkline.coach.cards.progress import EvidenceRow, build_chart_card
 from chalkline.coach.context import CommandContext
-from chalkline.coach.reply import FollowUp
+from chalkline.coach.reply import FollowUp, build_chart_follow_up
 from chalkline.core.date_range import DateRange
 from chalkline.dashboards.starters import build_config, get_default_chart_type
 
@@ -44,9 +44,8 @@ def build_follow_ups(*questions: str) -> list[FollowUp]:
 
 
 def list_metric_follow_ups(metric: Metric, answered_operation: str = "") -> list[FollowUp]:
-    """Return two other things to ask about `metric`."""
+    """Return other things to ask about `metric`."""
     noun = get_noun(metric)
-    chart = FollowUp("Chart it", f"Chart my {noun}")
     comparison = FollowUp("Against last week", f"Compare my {noun} this week with last week")
     if metric.entry_kind == "weight":
         follow_ups = {
@@ -54,12 +53,15 @@ def list_metric_follow_ups(metric: Metric, answered_operation: str = "") -> list
             "goal": FollowUp("When will I get there?", "When will I reach my goal weight?"),
         }
     elif metric.is_level:
-        follow_ups = {"change": FollowUp("How has it changed?", f"How has my {noun} changed?")}
+        follow_ups = {
+            "change": FollowUp("How has it changed?", f"How has my {noun} changed?"),
+            "highest": FollowUp("My highest", f"What’s my highest {noun}?"),
+        }
     elif metric.is_day_count:
         streak = FollowUp("My streak", f"What’s my {noun} streak?")
         follow_ups = {"streak": streak, "compare": comparison}
     else:
         average = FollowUp("30-day average", f"What’s my average {noun} over the last 30 days?")
         follow_ups = {"compare": comparison, "average": average}
-    follow_ups["chart"] = chart
-    return [item for operation, item in follow_ups.items() if operation != answered_operation][:2]
+    follow_ups["chart"] = build_chart_follow_up(noun)
+    return [item for operation, item in follow_ups.items() if operation != answered_operation]

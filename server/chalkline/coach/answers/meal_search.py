@@ -2,11 +2,12 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, time, tzinfo
 from functools import lru_cache
 from typing import Any, NamedTuple
 
 from chalkline.accounts.models import User
+from chalkline.coach.meals.times import MEAL_WINDOWS, MealWindow
 from chalkline.core.date_range import DateRange
 from chalkline.logbook.models import Meal
 from chalkline.logbook.selectors import build_date_filter
@@ -16,22 +17,28 @@ from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY, list
 
 # The latest match is usually this recent, which saves reading the older meals.
 RECENT_DAY_COUNT = 30
+MAX_SNACK_KCAL = 250
 MEAL_COLUMNS = ("entry_id", "local_date", "occurred_at", "name", "items")
 AMOUNT_COLUMNS = ("grams", "kcal", "protein_g", "carbs_g", "fat_g")
 
 
 class MealTime(NamedTuple):
-    hours: range
+    window: MealWindow
     label: str
     noun: str
 
 
+AFTERNOON = MealWindow(time(12), time(15), time(17))
 MEAL_TIMES = {
-    "breakfast": MealTime(range(11), "before 11:00", "breakfast"),
-    "lunch": MealTime(range(11, 15), "between 11:00 and 15:00", "lunch"),
-    "afternoon": MealTime(range(12, 17), "between 12:00 and 17:00", "afternoon meal"),
-    "dinner": MealTime(range(17, 24), "after 17:00", "dinner"),
+    "breakfast": MealTime(MEAL_WINDOWS["breakfast"], "between 04:00 and 11:00", "breakfast"),
+    "lunch": MealTime(MEAL_WINDOWS["lunch"], "between 11:00 and 15:00", "lunch"),
+    "afternoon": MealTime(AFTERNOON, "between 12:00 and 17:00", "afternoon meal"),
+    "dinner": MealTime(MEAL_WINDOWS["dinner"], "after 17:00", "dinner"),
+    "snack": MealTime(MEAL_WINDOWS["snack"], "", "snack"),
 }
+SNACK_DEFINITION = (
+    f"I count food between 15:00 and 17:00, or under {MAX_SNACK_KCAL} kcal, as a snack."
+)
 
 
 @dataclass(frozen=True)
@@ -65,9 +72,15 @@ def list_matches(command: SearchMeals, date_range: DateRange, user: User) -> lis
         meals.order_by("local_date", "occurred_at").values(*MEAL_COLUMNS, *AMOUNT_COLUMNS)
     )
     if command.meal_time:
-        hours, zone = MEAL_TIMES[command.meal_time].hours, user.profile.zone
-        rows = [row for row in rows if row["occurred_at"].astimezone(zone).hour in hours]
+        rows = [row for row in rows if is_meal_time(row, command.meal_time, user.profile.zone)]
     return [match for row in rows if (match := match_meal(row, command.food))]
+
+
+def is_meal_time(row: Mapping[str, Any], meal_time: str, zone: tzinfo) -> bool:
+    """A meal stores no type, so its time decides, and for a snack also its name or size."""
+    if meal_time == "snack" and (row["kcal"] < MAX_SNACK_KCAL or has_words(row["name"], "snack")):
+        return True
+    return MEAL_TIMES[meal_time].window.includes(row["occurred_at"].astimezone(zone))
 
 
 def match_meal(row: Mapping[str, Any], food: str | None) -> MealMatch | None:

@@ -6,7 +6,12 @@ from collections.abc import Sequence
 from chalkline.analytics.history import list_latest_entries
 from chalkline.coach.answers.entry_rows import MAX_ROW_COUNT, build_entry_cards
 from chalkline.coach.answers.evidence import build_follow_ups
-from chalkline.coach.answers.meal_search import MEAL_TIMES, MealMatch, search_meals
+from chalkline.coach.answers.meal_search import (
+    MEAL_TIMES,
+    SNACK_DEFINITION,
+    MealMatch,
+    search_meals,
+)
 from chalkline.coach.answers.periods import (
     describe_searched_period,
     limit_to_last_year,
@@ -36,12 +41,11 @@ NUTRIENT_UNITS = {
 def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
     period = command.period or get_default_period(context)
     date_range = resolve_period(period, context)
-    food = f" with {command.food}" if command.food else ""
-    hours = f" {MEAL_TIMES[command.meal_time].label}" if command.meal_time else ""
-    scope = f"{food}{hours} {describe_searched_period(period, date_range, context.today)}"
+    scope = describe_scope(command, describe_searched_period(period, date_range, context.today))
+    remarks = [SNACK_DEFINITION] if command.meal_time == "snack" else []
     matches = search_meals(command, date_range, context.user)
     if not matches:
-        return Reply([f"You’ve logged no meal{scope}."])
+        return Reply([f"You’ve logged no {get_meal_noun(command)}{scope}.", *remarks])
 
     if command.selection == "all" and len(matches) == 1 and command.meal_time and not command.food:
         day = format_full_day(matches[0].local_date, context.today)
@@ -51,17 +55,30 @@ def handle_search_meals(command: SearchMeals, context: CommandContext) -> Reply:
         sentences = describe_all(command, matches, scope, context)
     elif command.selection == "average":
         means = describe_nutrients(command, matches, len(matches))
-        sentences = [f"Your {format_count(len(matches), 'meal')}{scope} averaged {means}."]
+        count = format_count(len(matches), get_meal_noun(command))
+        sentences = [f"Your {count}{scope} averaged {means}."]
     elif command.selection == "frequent" and command.nutrients:
         sentences = [describe_sources(command.nutrients[0], matches, scope)]
     elif command.selection == "frequent":
-        sentences = describe_frequent(matches, scope)
+        sentences = describe_frequent(command, matches, scope)
     else:
         matches = [select_meal(command, matches)]
         sentences = describe_one(command, matches[0], scope.removesuffix(" so far"), context)
     meals = Meal.objects.filter(entry_id__in=[item.entry_id for item in matches[-MAX_ROW_COUNT:]])
     cards = build_entry_cards(list_latest_entries(context.user, meals, MAX_ROW_COUNT), context)
-    return Reply(sentences, cards, follow_ups=build_follow_ups("What’s left today?"))
+    follow_ups = build_follow_ups("What’s left today?")
+    return Reply(sentences, cards, closing_sentences=remarks, follow_ups=follow_ups)
+
+
+def get_meal_noun(command: SearchMeals) -> str:
+    return "snack" if command.meal_time == "snack" else "meal"
+
+
+def describe_scope(command: SearchMeals, period: str) -> str:
+    """Return the words that follow the noun: ` with eggs before 11:00 last week`."""
+    food = f"with {command.food}" if command.food else ""
+    hours = MEAL_TIMES[command.meal_time].label if command.meal_time else ""
+    return "".join(f" {part}" for part in (food, hours, period) if part)
 
 
 def get_default_period(context: CommandContext) -> Period:
@@ -81,13 +98,13 @@ def select_meal(command: SearchMeals, matches: Sequence[MealMatch]) -> MealMatch
 def describe_one(
     command: SearchMeals, match: MealMatch, scope: str, context: CommandContext
 ) -> list[str]:
-    day = format_full_day(match.local_date, context.today)
+    day = emphasize_text(format_full_day(match.local_date, context.today))
     selection: str = command.selection
     if selection in ("highest", "lowest"):
         selection += f"-{NUTRIENT_NAMES[next(iter(command.nutrients), 'kcal')]}"
     subject = f"The {command.food}" if match.is_partial else "It"
     return [
-        f"Your {selection} meal{scope} was {match.name}, {emphasize_text(day)}.",
+        f"Your {selection} {get_meal_noun(command)}{scope} was {match.name}, {day}.",
         f"{subject} had {describe_nutrients(command, [match])}.",
     ]
 
@@ -96,7 +113,8 @@ def describe_all(
     command: SearchMeals, matches: Sequence[MealMatch], scope: str, context: CommandContext
 ) -> list[str]:
     day_count = len({item.local_date for item in matches})
-    sentence = f"You logged {emphasize_text(format_count(len(matches), 'meal'))}{scope}"
+    count = format_count(len(matches), get_meal_noun(command))
+    sentence = f"You logged {emphasize_text(count)}{scope}"
     if day_count > 1:
         last_day = format_full_day(matches[-1].local_date, context.today)
         sentence += f", on {day_count} days, most recently {last_day}"
@@ -117,10 +135,11 @@ def describe_all(
     return sentences
 
 
-def describe_frequent(matches: Sequence[MealMatch], scope: str) -> list[str]:
+def describe_frequent(command: SearchMeals, matches: Sequence[MealMatch], scope: str) -> list[str]:
     meal_counts = Counter(item.name for item in matches)
     food_counts = Counter(food["name"] for match in matches for food in match.foods)
-    sentences = [f"Your most frequent meals{scope}: {describe_top_counts(meal_counts)}."]
+    noun = get_meal_noun(command)
+    sentences = [f"Your most frequent {noun}s{scope}: {describe_top_counts(meal_counts)}."]
     return sentences + (
         [f"By food: {describe_top_counts(food_counts)}."] if food_counts != meal_counts else []
     )

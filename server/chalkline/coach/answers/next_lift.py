@@ -15,7 +15,7 @@ from chalkline.coach.formatting import (
     format_relative_day,
 )
 from chalkline.coach.handlers.workout_plans import describe_plan
-from chalkline.coach.reply import FollowUp, Reply
+from chalkline.coach.reply import FollowUp, Reply, build_chart_follow_up
 from chalkline.coach.selectors import get_user_constraints
 from chalkline.logbook.selectors import filter_working_sets
 from chalkline.parsing.commands.questions import SuggestLift
@@ -84,7 +84,7 @@ def build_exercise_reply(exercise: str, context: CommandContext) -> Reply:
         sentences,
         build_entry_cards(list_latest_entries(context.user, sets, EVIDENCE_ENTRY_COUNT), context),
         closing_sentences=list_injury_warnings([exercise], context),
-        follow_ups=[FollowUp("Chart it", f"Chart my {exercise}")],
+        follow_ups=[build_chart_follow_up(exercise)],
     )
 
 

@@ -22,7 +22,7 @@ from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.selectors import build_date_filter, filter_working_sets
 from chalkline.parsing.commands.questions import QueryPace
 
-# A watch records a "5k" as anything within this share of 5,000 m.
+# The distance that a watch records for a "5k" is within this share of 5,000 m.
 DISTANCE_TOLERANCE = 0.02
 
 

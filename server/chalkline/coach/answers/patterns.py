@@ -66,7 +66,7 @@ def handle_find_patterns(command: FindPatterns, context: CommandContext) -> Repl
     return Reply(
         [opening, *map(describe_pattern, shown), closing],
         build_evidence_cards([build_pattern_row(result, history) for result in shown]),
-        follow_ups=build_follow_ups("Has anything stalled?"),
+        follow_ups=build_follow_ups("Is anything stalling?"),
     )
 
 

@@ -17,7 +17,7 @@ from chalkline.coach.formatting import (
     format_quantity,
     format_weight,
 )
-from chalkline.coach.reply import FollowUp, Reply
+from chalkline.coach.reply import FollowUp, Reply, build_chart_follow_up
 from chalkline.core.units import convert_to_kg
 from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.selectors import build_date_filter, filter_working_sets, get_entries
@@ -41,7 +41,7 @@ MEASURE_NAMES = {
 def list_exercise_follow_ups(exercise: str | None) -> list[FollowUp]:
     if exercise is None:
         return build_follow_ups("What should I train next?")
-    chart = FollowUp("Chart it", f"Chart my {exercise}")
+    chart = build_chart_follow_up(exercise)
     if get_load_type(exercise) == "cardio":
         return [chart]
     return [chart, FollowUp("What next?", f"What should I do next on {exercise}?")]

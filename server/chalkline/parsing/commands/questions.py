@@ -44,7 +44,7 @@ Operation = Literal[
 ]
 Grouping = Literal["day", "week", "month", "weekday"]
 Comparator = Literal["above", "at_least", "below", "at_most", "goal_met", "goal_missed"]
-MealTime = Literal["breakfast", "lunch", "afternoon", "dinner"]
+MealTime = Literal["breakfast", "lunch", "afternoon", "dinner", "snack"]
 Nutrient = Literal["kcal", "protein_g", "carbs_g", "fat_g"]
 
 THRESHOLD_OPERATIONS = {"count_days", "latest", "first", "streak"}

@@ -9,8 +9,8 @@ from datetime import date
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.questions.period_notations import MONTH_NAME, NOTATIONS
 from chalkline.parsing.questions.question import Term
-from chalkline.parsing.temporal.calendar import ONE_DAY, get_calendar_range
-from chalkline.parsing.temporal.dates import find_dates
+from chalkline.parsing.temporal.calendar import ONE_DAY, UNIT_LENGTHS, get_calendar_range
+from chalkline.parsing.temporal.dates import WEEKDAYS, find_dates
 from chalkline.parsing.text.spans import remove_overlaps
 
 DAY = r"\d\d?(?:st|nd|rd|th)?"
@@ -39,6 +39,7 @@ PREPOSITION = re.compile(
 OVER_GOAL = r"\b(?:(?:was|am) i|go|went|gone) over $"
 DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)(?:s ago)?\b")
 DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
+WEEKDAY_NIGHT = re.compile(rf"(?<!this )\b(?:{'|'.join(WEEKDAYS)}) (?:night|evening)$")
 
 
 @dataclass(frozen=True)
@@ -105,7 +106,11 @@ def match_notations(text: str, today: date) -> Iterator[PeriodMatch]:
     for day in find_dates(re.sub(r"\bon (?=\w+day\b)", "   ", text), today):
         suffix = DAY_PART_SUFFIX.match(text, day.end)
         end_index = suffix.end() if suffix else day.end
-        yield PeriodMatch(PeriodMention(day.value, day.value), day.start, end_index)
+        value = day.value
+        # On a Friday, that night is not over, so "Friday night" is the one a week earlier.
+        if value == today and WEEKDAY_NIGHT.search(text, 0, end_index):
+            value -= UNIT_LENGTHS["week"]
+        yield PeriodMatch(PeriodMention(value, value), day.start, end_index)
 
 
 def join_ranges(text: str, matches: list[PeriodMatch]) -> list[PeriodMatch]:

@@ -106,3 +106,14 @@ def test_goal_is_paused(api_client):
     get_reply(api_client, "Pause my protein goal")
 
     assert list_goals(api_client) == []
+
+
+@pytest.mark.parametrize(
+    ("question", "is_offered"),
+    [("What's my bench PR?", True), ("How has my bench changed?", False)],
+)
+def test_chart_is_offered_only_when_none_is_shown(api_client, history, question, is_offered):
+    labels = [item["label"] for item in get_reply(api_client, question)["followUps"]]
+
+    assert labels
+    assert ("Chart it" in labels) == is_offered

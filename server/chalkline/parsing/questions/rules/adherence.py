@@ -45,7 +45,7 @@ def build_target_query(question: Question) -> list[Command]:
 
 def build_budget_query(question: Question) -> list[Command]:
     """Answer "can I fit a 600 kcal dinner?" and "room for pizza?" with what is left today."""
-    is_about_meal = question.take("meal", "meal_time", "snack", "food")
+    is_about_meal = question.take("meal", "meal_time", "dessert", "food")
     amount = question.take_value("quantity")
     if not (question.has("budget") and question.take("remaining", "goal")):
         return []

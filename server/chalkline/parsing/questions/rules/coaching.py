@@ -20,7 +20,7 @@ from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
 from chalkline.parsing.questions.subjects import take_metric_keys
 
-FOOD_KINDS = ("eat", "meal", "meal_time", "snack")
+FOOD_KINDS = ("eat", "meal", "meal_time", "dessert")
 
 
 def build_expenditure_query(question: Question) -> list[Command]:

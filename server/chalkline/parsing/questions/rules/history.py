@@ -24,8 +24,7 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
     meal_time = question.take_value("meal_time")
     meal_time = meal_time or MEAL_TIMES_BY_DAY_PART.get(question.take_value("day_part"))
     is_about_meals = question.take("meal") or foods or question.has("meal_time", "food_source")
-    is_about_snacks = question.take_if(not nutrients, "snack")
-    is_about_food = question.take("eat") or nutrients or is_about_snacks
+    is_about_food = question.take("eat") or nutrients
     is_listing = (
         question.has("what", "when", "history")
         and not nutrients

@@ -1,0 +1,47 @@
+import pytest
+
+from chalkline.parsing.commands.questions import DeclineQuestion
+from chalkline.parsing.tests.questions.helpers import (
+    parse_command,
+)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "What's my median sleep?",
+        "What's my second best bench?",
+        "How many calories did I eat on holiday?",
+        "How many calories did I eat on days over 10,000 steps?",
+        "How many calories did I eat on the first Monday of December?",
+        "How many calories did I eat on 31 February?",
+        "How many squat sets over 100?",
+        "How much sugar did I eat?",
+        "How much fat have I lost?",
+        "How many push workouts have I done?",
+        "How many good nights did I have?",
+        "How do I squat?",
+        "What was my previous weight?",
+        "What is 225 lb in kg?",
+        "What did my wife eat?",
+        "How much does my mate bench?",
+        "How many reps per set on bench?",
+        "How many sets of 5 on bench last week?",
+        "How many drop sets did I do?",
+        "How many calories did I drink yesterday?",
+        "How many times did I fail bench?",
+        "How far over my calories was I last week?",
+        "When did my weight go up?",
+        "What's my longest workout?",
+        "How many steps this morning?",
+        "How many days did I not miss my protein goal?",
+        "How far from 78 kg was I in November?",
+        "What have I not trained this week?",
+        "What should I eat to hit my carbs?",
+        "Why did my bench stall in August?",
+        "How do my calories last Monday compare with this Monday?",
+        "What was my average sleep when I said tired?",
+    ],
+)
+def test_question_with_an_unused_qualifier_is_declined(text):
+    assert isinstance(parse_command(text), DeclineQuestion)
