@@ -1,7 +1,7 @@
 """Finds the one food that a name denotes. Unlike search, it returns nothing over a look-alike."""
 
 from collections.abc import Collection, Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from django.db.models.functions import Length
 
@@ -15,14 +15,18 @@ from chalkline.catalog.records import (
 )
 from chalkline.catalog.search import build_search_query
 from chalkline.catalog.vocabulary import load_food_word_set
+from chalkline.parsing.meals.brackets import NAME_KINDS
+from chalkline.parsing.meals.common_foods import CommonFood
+from chalkline.parsing.meals.lexicon import has_kind, is_ordinary_word
 from chalkline.parsing.meals.names import FoodName, split_food_names
-from chalkline.parsing.meals.segments import has_kind
 from chalkline.parsing.meals.tokens import tokenize_line
-from chalkline.parsing.meals.vocabulary import SOURCED_NAMES
+from chalkline.parsing.meals.vocabulary import REDUCED_ENERGY_CLAIMS, SOURCED_NAMES
 from chalkline.parsing.meals.words import build_food_key, split_words
 
 PRODUCT_SAMPLE_SIZE = 15
-NAME_KINDS = ("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND")
+# A label may say "light" from a reduction of 30%.
+REDUCED_ENERGY_FACTOR = 0.7
+REDUCIBLE_GROUPS = ("bread", "cheese", "dish", "drink", "fat", "hot drink", "sauce", "sweet")
 
 
 @dataclass(frozen=True)
@@ -31,6 +35,8 @@ class FoodMatch:
     piece_g: float | None = None
     # True when the name has a word that `record` does not account for.
     is_partial: bool = False
+    # Scales the nutrients of `record`.
+    energy_factor: float = 1
 
 
 def match_foods(user: User, names: Collection[str]) -> dict[str, FoodMatch | None]:
@@ -62,21 +68,34 @@ def match_reference_food(name: FoodName, common_rows: dict[str, Food]) -> FoodMa
     if not has_kind(name.tokens, "FOOD", "UNKNOWN"):
         return None
     has_unknown_word = has_kind(name.tokens, "UNKNOWN")
-    if has_unknown_word or not name.food:
-        record = find_usda_food(name) or find_product_by_name(name)
-        if record:
-            return FoodMatch(record, name.food.piece_g if name.food else None)
+    needs_lookup = has_unknown_word or not name.food
+    if needs_lookup and (record := find_usda_food(name) or find_product_by_name(name)):
+        # A label has one serving, so household measures come from the common food.
+        portions = record.portions + (name.food.portions if name.food else ())
+        return FoodMatch(
+            replace(record, portions=portions), name.food.piece_g if name.food else None
+        )
     if not name.food or is_look_alike(name) or name.food.id not in common_rows:
         return None
     record = build_food_record(common_rows[name.food.id])
-    return FoodMatch(record, name.food.piece_g, is_partial=has_unknown_word)
+    energy_factor = REDUCED_ENERGY_FACTOR if has_unapplied_claim(name, name.food) else 1
+    return FoodMatch(record, name.food.piece_g, has_unknown_word, energy_factor)
+
+
+def has_unapplied_claim(name: FoodName, food: CommonFood) -> bool:
+    """Return whether `name` is a light version of `food` that has no row of its own."""
+    is_claimed = any(token.key in REDUCED_ENERGY_CLAIMS for token in name.tokens)
+    is_applied = not REDUCED_ENERGY_CLAIMS.isdisjoint(" ".join(food.keys).split())
+    return is_claimed and not is_applied and food.group in REDUCIBLE_GROUPS
 
 
 def is_look_alike(name: FoodName) -> bool:
     """Return whether an unknown word says what the food is: "apple snail", "kangaroo steak"."""
     head_index = name.tokens.index(name.head)
     has_unknown_source = has_kind(name.tokens[:head_index][-1:], "UNKNOWN")
-    return name.head.kind == "UNKNOWN" or (has_unknown_source and name.head.key in SOURCED_NAMES)
+    if name.head.kind == "UNKNOWN":
+        return not is_ordinary_word(name.head, load_food_word_set())  # Unlike "pasta stars".
+    return has_unknown_source and name.head.key in SOURCED_NAMES
 
 
 def list_words(name: FoodName, kinds: Iterable[str]) -> list[str]:

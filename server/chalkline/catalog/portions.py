@@ -65,7 +65,8 @@ def measure_portion(
         grams = (quantity or 1) * estimate_unit_weight(unit, portions, piece_g)
         return Portion(quantity or 1, unit.name, grams * (1 if unit.is_exact else size_factor))
     if quantity is None:
-        return Portion(usual.quantity, usual.unit, usual.grams * size_factor)
+        quantity = round(usual.quantity * phrase.portion_factor, 2)
+        return Portion(quantity, usual.unit, quantity * usual.unit_g * size_factor)
     each_g = piece_g or find_unit_weight(portions, "whole") or usual.grams
     labels = (portion.unit for portion in portions if abs(portion.unit_g - each_g) < 0.5)
     label = next(labels, "piece" if piece_g else SERVING_UNIT)

@@ -1,5 +1,6 @@
 """Gives food phrases their weights and nutrients."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -44,7 +45,9 @@ def estimate_food(phrase: FoodPhrase, match: FoodMatch | None) -> ResolvedFood:
         return ResolvedFood(phrase, phrase.estimate or Nutrients(), True, portion=weight)
     portion = measure_portion(phrase, match.record.portions, match.piece_g)
     nutrients100 = {name: getattr(match.record, field) for name, field in NUTRIENT_FIELDS.items()}
-    nutrients = scale_nutrients(Nutrients(**nutrients100), portion.grams / 100)
+    nutrients = scale_nutrients(
+        Nutrients(**nutrients100), match.energy_factor * portion.grams / 100
+    )
     return ResolvedFood(phrase, nutrients, True, match, portion)
 
 
@@ -77,7 +80,9 @@ def covers_foods(stated: Nutrients, food: ResolvedFood, others: Sequence[Resolve
     if not others or stated_kcal is None:
         return False
     other_kcal = sum(other.nutrients.kcal or 0 for other in others)
-    return stated_kcal > (food.nutrients.kcal or other_kcal / 2) + other_kcal / 2
+    own_kcal = food.nutrients.kcal or other_kcal / 2
+    # Estimates err by a ratio, so the midpoint is geometric.
+    return stated_kcal > math.sqrt(own_kcal * (own_kcal + other_kcal))
 
 
 def merge_foods(foods: Sequence[ResolvedFood], stated: Nutrients) -> ResolvedFood:

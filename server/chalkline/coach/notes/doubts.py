@@ -14,7 +14,6 @@ REASONS: dict[DoubtKind, str] = {
     "unusual_sets": "These sets look unusual. Did I read the loads and reps correctly?",
     "unusual_session": "That’s unusually far or fast for one session.",
     "conflicting_weights": "Your note has more than one weight for that day.",
-    "split_food_name": "I counted {text} as separate foods.",
     "food_choice": "I counted {text} too, though you wrote “or”.",
     "food_amount": "I don’t know what one piece of {text} weighs, so I counted servings.",
 }

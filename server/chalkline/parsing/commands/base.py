@@ -12,7 +12,6 @@ DoubtKind = Literal[
     "unusual_sets",
     "unusual_session",
     "conflicting_weights",
-    "split_food_name",
     "food_choice",
     "food_amount",
 ]

@@ -44,6 +44,8 @@ class FoodPhrase(CommandModel):
     )
     # How many preceding items `stated` may cover too, as in "eggs and toast 350 kcal".
     shared_count: SkipJsonSchema[int] = Field(default=0, ge=0)
+    # The fraction of the usual serving that a topping with no `quantity` gets.
+    portion_factor: SkipJsonSchema[float] = Field(default=1, gt=0)
 
 
 class LogMeal(LogCommand):

@@ -1,4 +1,4 @@
-"""Meal notes. A line goes through `tokens`, `segments`, `grammar`, `phrases` and `dishes`."""
+"""Meal notes. A line goes through `tokens`, `segments`, `phrases`, `lines` and `parser`."""
 
 from chalkline.parsing.meals.follow_ups import parse_meal_correction, parse_meal_repeat
 from chalkline.parsing.meals.parser import is_food_text, parse_meals

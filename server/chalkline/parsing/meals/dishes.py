@@ -1,97 +1,154 @@
-"""Reads the foods of one line together, so that a dish and its ingredients count once."""
+"""Reads the foods of a meal together, so that a dish and its ingredients count once."""
 
-from itertools import pairwise
+from dataclasses import dataclass
+from itertools import pairwise, takewhile, zip_longest
 
-from chalkline.parsing.meals.grammar import Amount
-from chalkline.parsing.meals.names import split_food_names
-from chalkline.parsing.meals.phrases import Phrase
-from chalkline.parsing.meals.tokens import Token, tokenize_line
-from chalkline.parsing.meals.vocabulary import CATEGORY_NAMES, DISH_INGREDIENTS, DISH_SHELLS, UNITS
-from chalkline.parsing.meals.words import is_plural
-
-FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
+from chalkline.parsing.meals.phrases import Phrase, parse_phrases
+from chalkline.parsing.meals.segments import Segment
+from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.vocabulary import FOOD_RULES, read_names, split_keys
+from chalkline.parsing.meals.words import build_food_key
 
 
-def combine_phrases(phrases: list[Phrase]) -> list[Phrase]:
-    read_shells(phrases)
+@dataclass(frozen=True)
+class DishType:
+    # The groups that the dish includes. The first is its base.
+    groups: tuple[str, ...] = ()
+    shell: str = ""
+
+
+DISH_TYPES = {
+    build_food_key(word): DishType(split_keys(row["groups"]), row.get("shell", ""))
+    for word, row in FOOD_RULES["dishes"].items()
+}
+CATEGORY_NAMES = read_names("categories")
+PREPARED_NAMES = read_names("prepared")
+LISTING_SEPARATORS = ("COLON", "MADE_OF")
+# Served beside a dish even when they are listed like its ingredients.
+SIDE_GROUPS = ("alcohol", "dish", "drink", "hot drink")
+# Their rows are for the plain food, so the milk of porridge and the whey of a smoothie are extra.
+PLAIN_BASE_GROUPS = ("cereal", "drink", "supplement")
+MIN_RECIPE_LENGTH = 2
+
+
+def get_dish_type(dish: Phrase) -> DishType:
+    food = dish.name.food
+    keys = (food.keys[0], dish.name.head.key) if food else ()
+    dish_types = (DISH_TYPES.get(key.split()[-1]) for key in keys)
+    return next(filter(None, dish_types), DishType())
+
+
+def is_composite(phrase: Phrase) -> bool:
+    """Return whether `phrase` names something that is made from other foods."""
+    is_prepared = phrase.name.head.key.split()[-1] in PREPARED_NAMES
+    is_unknown = phrase.name.food is None
+    return phrase.group == "dish" or is_prepared or is_unknown or bool(get_dish_type(phrase).groups)
+
+
+def split_courses(phrases: list[Phrase]) -> list[list[Phrase]]:
+    """Group each food with the list of sides, toppings or ingredients that follows it."""
     courses: list[list[Phrase]] = []
-    for phrase in join_fillings(drop_labels(phrases)):
-        if courses and is_addition(courses[-1], phrase):
+    for phrase, following in zip_longest(phrases, phrases[1:]):
+        has_own_list = following and following.separator == "MADE_OF"
+        if courses and is_addition(courses[-1], phrase) and not has_own_list:
             courses[-1].append(phrase)
         else:
             courses.append([phrase])
-    return [phrase for main, *additions in courses for phrase in combine_course(main, additions)]
-
-
-def read_shells(phrases: list[Phrase]) -> None:
-    """Read the "wrap" of "120g chicken, 30g cheese, wrap" as a tortilla, not as a filled wrap."""
-    if not any(phrase.group in FILLING_GROUPS and phrase.amount.unit for phrase in phrases):
-        return
-    for phrase in phrases:
-        shell = DISH_SHELLS.get(phrase.name.head.key)
-        if shell and sum(token.kind == "FOOD" for token in phrase.name.tokens) == 1:
-            [phrase.name] = split_food_names(tokenize_line(shell))
-
-
-def is_recipe(title: Phrase, phrases: list[Phrase]) -> bool:
-    """Return whether `phrases` measure the ingredients of the dish that `title` names."""
-    groups = list_ingredient_groups(title)
-    ingredients = [phrase for phrase in phrases if phrase.group in groups and is_measured(phrase)]
-    if not ingredients or title.amounts or title.figures:
-        return False
-    return len(ingredients) > 1 or (len(groups) == 1 and ingredients[0] is phrases[0])
-
-
-def list_ingredient_groups(dish: Phrase) -> tuple[str, ...]:
-    return DISH_INGREDIENTS.get(dish.name.food.keys[0].split()[-1], ()) if dish.name.food else ()
+    return courses
 
 
 def is_addition(course: list[Phrase], phrase: Phrase) -> bool:
-    """Return whether `phrase` starts or continues the "with" list of `course`."""
-    if phrase.group in ("dish", "hot drink"):
+    if phrase.group in ("dish", "hot drink") or (phrase.group == "drink" and is_composite(phrase)):
         return False
-    return phrase.separator in ("WITH", "COLON") or (
-        len(course) > 1 and phrase.separator in ("AND", "COMMA")
-    )
+    if phrase.separator in ("WITH", *LISTING_SEPARATORS):
+        return True
+    is_after_last_item = phrase.separator == "COMMA" and course[-1].separator == "AND"
+    takes_milk = phrase.group == "milk" and course[0].group in ("cereal", "hot drink")
+    is_list = len(course) > 1 or takes_milk
+    return is_list and phrase.separator in ("AND", "COMMA") and not is_after_last_item
 
 
 def combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
-    base_group, *other_groups = list_ingredient_groups(main) or [None]
-    included = [
+    """Return either `main` without its ingredients, or the ingredients without `main`."""
+    ingredients = list_ingredients(main, additions)
+    if not main.figures and is_itemized(main, ingredients, additions):
+        return [*build_shell(main, ingredients), *additions]
+    is_complete = main.group not in PLAIN_BASE_GROUPS or bool(main.figures)
+    groups = get_dish_type(main).groups or (main.group, "fruit", "vegetable")
+    included = {item for item in ingredients if is_complete or item.group in groups}
+    return [main, *(item for item in additions if item.figures or item not in included)]
+
+
+def list_ingredients(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
+    if not additions:
+        return []
+    if not is_composite(main):
+        # Only a food of the same kind describes it: "3 eggs (1 yolk)", but "toast (jam)".
+        return [item for item in list_spelled_out(main, additions) if item.group == main.group]
+    groups = get_dish_type(main).groups
+    listed = set(list_spelled_out(main, additions))
+    return [
         phrase
         for phrase in additions
-        if phrase.group in (base_group, *other_groups) or is_named_in(phrase, main)
+        if phrase in listed
+        or (phrase.group in groups and not is_side(phrase))
+        or is_named_in(phrase, main)
     ]
-    has_base = any(phrase.group == base_group for phrase in included)
-    has_only_base = all(phrase.group == base_group for phrase in additions)
-    names_filling = base_group == "bread" and (" " in main.name.text or has_only_base)
-    is_spelled_out = (has_base and any(map(is_measured, included))) or is_itemized(main, additions)
-    if is_spelled_out and not (main.figures or names_filling):
-        return additions  # "omelette with 3 eggs and 30g cheese"
-    for phrase in additions:
-        if main.group == "hot drink" and phrase.group == "milk" and not phrase.amounts:
-            phrase.amounts = [Amount(1, UNITS["splash"])]
-    return [main, *(phrase for phrase in additions if phrase.figures or phrase not in included)]
+
+
+def list_spelled_out(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
+    """Return the foods in the brackets of `main`, or after its colon or "made with"."""
+    first, *others = additions
+    listed = [first, *takewhile(lambda phrase: phrase.separator in ("AND", "COMMA"), others)]
+    is_list = first.separator == "MADE_OF" or (first.separator == "COLON" and len(listed) > 1)
+    return [
+        phrase
+        for phrase in listed
+        if is_list and (phrase.group not in SIDE_GROUPS or phrase.group == main.group)
+    ]
+
+
+def is_side(phrase: Phrase) -> bool:
+    """Return whether `phrase` is the apple of "a smoothie with kale and an apple"."""
+    is_one_piece = phrase.has_leading_amount and not phrase.is_measured
+    return phrase.separator == "AND" and is_one_piece and phrase.group != "bread"
 
 
 def is_named_in(phrase: Phrase, dish: Phrase) -> bool:
     """Return whether `phrase` repeats the filling of `dish`: "tuna salad with tinned tuna"."""
     filling_words = [word for token in dish.name.tokens for word in token.key.split()][:-1]
-    is_repeated = phrase.name.head.key.split()[-1] in filling_words
-    return dish.group == "dish" and is_repeated and not phrase.amounts
+    return not {*phrase.name.head.key.split()}.isdisjoint(filling_words)
 
 
-def is_itemized(main: Phrase, additions: list[Phrase]) -> bool:
-    """Return whether `additions` spell out a dish: "chili: 200g beef, 1 can of beans"."""
-    if len(additions) < 2 or additions[0].separator != "COLON":
-        return False
-    if main.group in ("dish", "drink"):
-        return sum(map(is_measured, additions)) > 1
-    return main.group == additions[0].group == "meat" and not main.amounts  # "pot roast: beef, ..."
+def is_itemized(main: Phrase, ingredients: list[Phrase], additions: list[Phrase]) -> bool:
+    """Return whether `ingredients` say what `main` holds more exactly than its usual recipe."""
+    if not main.name.food:
+        return len(ingredients) >= MIN_RECIPE_LENGTH
+    if main.is_measured:
+        return False  # The amounts of "1 cup chili (2 lb beef, 2 cans beans)" are for the pot.
+    dish_type = get_dish_type(main)
+    measured = [phrase for phrase in ingredients if phrase.is_measured]
+    if dish_type.groups[:1] == ("bread",):
+        has_filling = any(phrase.group in ("meat", "fish", "egg") for phrase in measured)
+        is_unnamed = " " not in main.name.text and len(additions) > 1
+        has_shell = bool(dish_type.shell) or any(phrase.group == "bread" for phrase in ingredients)
+        is_spelled_out = any(is_named_in(phrase, main) for phrase in measured)
+        return has_shell and (has_filling or is_spelled_out or (is_unnamed and bool(measured)))
+    has_base = any(phrase.group in dish_type.groups[:1] for phrase in measured)
+    is_recipe = additions[0].separator in LISTING_SEPARATORS if additions else False
+    counted = [phrase for phrase in ingredients if phrase.amounts]
+    is_mostly_counted = len(counted) >= max(MIN_RECIPE_LENGTH, len(ingredients) / 2)
+    return has_base or (is_recipe and is_mostly_counted and bool(measured))
 
 
-def is_measured(phrase: Phrase) -> bool:
-    return bool(phrase.amount.unit) or phrase.amount.count not in (None, 1)
+def build_shell(main: Phrase, ingredients: list[Phrase]) -> list[Phrase]:
+    """Return the bread of a sandwich, or the eggs of an omelette, if `ingredients` lack them."""
+    dish_type = get_dish_type(main)
+    if not dish_type.shell or any(phrase.group == dish_type.groups[0] for phrase in ingredients):
+        return []
+    [shell] = parse_phrases(Segment(main.separator, tokenize_line(dish_type.shell)))
+    shell.line_index = main.line_index
+    return [shell]
 
 
 def drop_labels(phrases: list[Phrase]) -> list[Phrase]:
@@ -101,55 +158,12 @@ def drop_labels(phrases: list[Phrase]) -> list[Phrase]:
 
 
 def is_label(phrase: Phrase, following: Phrase) -> bool:
-    if phrase.amount.count or phrase.figures or following.separator == "AND" or not phrase.group:
+    has_amount = phrase.amount.count and following.separator != "MADE_OF"
+    if has_amount or phrase.figures or following.separator == "AND" or not phrase.group:
         return False
-    is_category = phrase.name.head.key in CATEGORY_NAMES and phrase.group == following.group
-    return is_category or phrase.name.food is following.name.food
-
-
-def join_fillings(phrases: list[Phrase]) -> list[Phrase]:
-    """Make one phrase of "turkey and swiss sandwich" and "ham, onion and olive pizza"."""
-    joined: list[Phrase] = []
-    for phrase in phrases:
-        if joined and is_filling(joined[-1], phrase):
-            prepend_filling(joined.pop(), phrase)
-            while joined and is_listed_topping(joined[-1], phrase):
-                prepend_filling(joined.pop(), phrase)
-        joined.append(phrase)
-    return joined
-
-
-def prepend_filling(filling: Phrase, dish: Phrase) -> None:
-    dish.name.tokens[:0] = [*filling.name.tokens, Token("AND", "and", "and")]
-    dish.amounts += filling.amounts
-    dish.separator = filling.separator
-
-
-def is_listed_topping(phrase: Phrase, dish: Phrase) -> bool:
-    """Return whether `phrase`, which precedes a comma, has no amount that only it can have."""
-    dish_units = {portion.unit for portion in dish.name.food.portions} if dish.name.food else set()
-    has_own_amount = any(
-        not item.unit or item.unit.name not in dish_units for item in phrase.amounts
+    head_word = phrase.name.head.key.split()[-1]
+    is_category = phrase.name.head.key in CATEGORY_NAMES or (
+        head_word in (*CATEGORY_NAMES, "salad") and following.separator in LISTING_SEPARATORS
     )
-    is_listed = dish.separator == "COMMA" and not dish.amounts
-    return is_listed and can_fill_dish(phrase) and not has_own_amount
-
-
-def is_filling(phrase: Phrase, dish: Phrase) -> bool:
-    has_first_filling = " " in dish.name.text and dish.name.tokens[0].kind == "FOOD"
-    return (
-        dish.separator == "AND"
-        and dish.group == "dish"
-        and has_first_filling
-        and not dish.has_leading_amount
-        and can_fill_dish(phrase)
-    )
-
-
-def can_fill_dish(phrase: Phrase) -> bool:
-    return (
-        phrase.separator != "WITH"
-        and phrase.group in FILLING_GROUPS
-        and not (phrase.figures or is_plural(phrase.name.text))
-        and not any(amount.unit and amount.unit.is_exact for amount in phrase.amounts)
-    )
+    is_same_group = phrase.group == following.group and not phrase.is_measured
+    return (is_category and is_same_group) or phrase.name.food is following.name.food

@@ -1,22 +1,14 @@
-"""Decides whether a line reports food, and which of its segments do."""
+"""Decides whether a line reports food."""
 
+from chalkline.parsing.meals.narrative import is_heading, select_reports
 from chalkline.parsing.meals.segments import Segment
-from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES, DISH_SHELLS
+from chalkline.parsing.meals.tokens import is_prose_word
+from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES
 
 # Units that measure loads and bodies more often than food.
 BODY_UNITS = frozenset(
-    {"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "plate", "row", "round", "side"}
+    {"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "plate", "row", "round", "side", "drop"}
 )
-
-
-def is_remark(segment: Segment) -> bool:
-    """Return whether `segment` only mentions food: "craving pizza", "my glutes are toast"."""
-    is_description = segment.has("COPULA") and not segment.has("MEAL", "NUTRIENT")
-    return is_description or segment.has("REMARK", "IDIOM")
-
-
-def is_heading(segment: Segment) -> bool:
-    return segment.has("MEAL") and not segment.has("PLAIN", "REMARK")
 
 
 def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_listed: bool) -> bool:
@@ -24,11 +16,12 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
     is_eaten = any(segment.separator == "EATING" for segment in segments)
     if not segments or (not is_eaten and any(segment.has("SHOPPING") for segment in segments)):
         return False
-    candidates = [segment for segment in segments if not is_remark(segment)]
-    if any(map(states_intake, candidates)):
-        return len(candidates) == len(segments) or any(other.has("FOOD") for other in candidates)
+    candidates = select_reports(segments)
+    if any(states_intake(segment, is_listed=is_listed) for segment in candidates):
+        has_food = is_listed or is_eaten or any(segment.has("FOOD") for segment in candidates)
+        return has_food or len(candidates) == len(segments)
     starts_with_heading = is_heading(segments[0])
-    has_cue = any(segment.has("MEAL") or has_verb(segment) for segment in candidates)
+    has_cue = any(map(is_cue, candidates))
     if not (has_cue or is_listed) and is_mostly_unknown(segments, food_words):
         return False
     is_listed |= len({key for segment in candidates for key in segment.list_keys("FOOD")}) > 1
@@ -36,15 +29,28 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
         names_known_food(segment, has_cue=has_cue, is_listed=is_listed)
         or names_rare_food(segment, food_words, is_listed=is_listed)
         for segment in candidates
+        if has_cue or is_listed or not names_other_thing(segment, food_words)
     )
+
+
+def is_cue(segment: Segment) -> bool:
+    """Return whether `segment` shows that its line is about eating, unlike "had a walk"."""
+    has_other_object = segment.has("PLAIN") and not segment.has("FOOD")
+    is_eating = segment.separator == "EATING" or (segment.has_verb and not has_other_object)
+    return is_eating or segment.has("MEAL")
+
+
+def names_other_thing(segment: Segment, food_words: frozenset[str]) -> bool:
+    """Return whether a food only qualifies an ordinary noun: "orange hoodie"."""
+    head = segment.tokens[-1]
+    is_ordinary = head.kind == "UNKNOWN" and is_ordinary_word(head, food_words)
+    return is_ordinary and len(segment.list_keys("FOOD")) == 1 and not has_food_unit(segment)
 
 
 def names_unknown_food(segment: Segment) -> bool:
     """Return whether `segment`, in a line that reports food, names one outside the vocabulary."""
-    is_occasion = segment.separator == "ASIDE" or segment.tokens[-1].kind == "MEAL"
-    words = segment.list_keys("UNKNOWN")
-    ends_with_noun = bool(words) and not words[-1].endswith(("ed", "ly"))
-    return ends_with_noun and not segment.has("PLAIN") and not is_occasion
+    is_occasion = segment.separator in ("ASIDE", "SUBJECT") or segment.tokens[-1].kind == "MEAL"
+    return segment.has("UNKNOWN") and not segment.has("PLAIN") and not is_occasion
 
 
 def has_food_unit(segment: Segment) -> bool:
@@ -57,12 +63,10 @@ def is_mostly_unknown(segments: list[Segment], food_words: frozenset[str]) -> bo
     return unknown_count > len(segments) - len(others)
 
 
-def has_verb(segment: Segment) -> bool:
-    return segment.separator in ("EATING", "HAVING")
-
-
-def states_intake(segment: Segment) -> bool:
-    return segment.has("NUTRIENT") and (segment.has("FOOD", "MEAL") or not segment.has("PLAIN"))
+def states_intake(segment: Segment, *, is_listed: bool) -> bool:
+    is_label = is_listed and (segment.has_detached_figures or segment.has("TOTAL"))
+    is_prose = any(map(is_prose_word, segment.tokens)) if is_listed else segment.has("PLAIN")
+    return segment.has("NUTRIENT") and (segment.has("FOOD", "MEAL") or is_label or not is_prose)
 
 
 def names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> bool:
@@ -71,12 +75,15 @@ def names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> boo
         return False
     if segment.separator == "EATING":
         return True
-    has_support = has_cue or has_food_unit(segment)
+    is_purpose = segment.separator_key == "for" and segment.tokens[0].kind == "FACTOR"
+    has_support = has_cue or has_food_unit(segment) or (is_purpose and not segment.has("PLAIN"))
     if AMBIGUOUS_NAMES.issuperset(food_keys):
-        is_counted = segment.tokens[0].kind == "NUMBER" and food_keys[0] in DISH_SHELLS
-        return (has_support or is_listed or is_counted) and not segment.has("PLAIN", "UNKNOWN")
+        is_counted = segment.tokens[0].kind == "NUMBER" and food_keys[0] == "wrap"
+        is_supported = has_support or is_listed or is_counted or segment.has("BRAND")
+        return is_supported and not segment.has("PLAIN", "UNKNOWN")
     is_bare_name = not segment.has("PLAIN") and len(segment.list_keys("UNKNOWN")) <= 2
-    return has_support or (is_bare_name and (is_listed or segment.separator != "ASIDE"))
+    is_list_item = is_listed and not any(map(is_prose_word, segment.tokens))
+    return has_support or is_list_item or (is_bare_name and segment.separator != "ASIDE")
 
 
 def names_rare_food(segment: Segment, food_words: frozenset[str], *, is_listed: bool) -> bool:
@@ -86,5 +93,5 @@ def names_rare_food(segment: Segment, food_words: frozenset[str], *, is_listed: 
         return True
     is_in_catalog = food_words.issuperset(segment.list_keys("UNKNOWN"))
     if has_food_unit(segment):
-        return is_in_catalog or has_verb(segment) or segment.has("NUMBER")
-    return is_in_catalog and has_verb(segment) and segment.tokens[0].kind in ("NUMBER", "FACTOR")
+        return is_in_catalog or segment.has_verb or segment.has("NUMBER")
+    return is_in_catalog and segment.has_verb and segment.tokens[0].kind in ("NUMBER", "FACTOR")

@@ -6,10 +6,10 @@ from collections.abc import Sequence
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.meals import CorrectMeal, RepeatMeal
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals.brackets import AMOUNT_KINDS
 from chalkline.parsing.meals.items import build_food_phrase
 from chalkline.parsing.meals.lines import read_segments
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
-from chalkline.parsing.meals.segments import AMOUNT_KINDS
 from chalkline.parsing.meals.vocabulary import MEAL_TYPES
 from chalkline.parsing.meals.words import split_words
 from chalkline.parsing.temporal.dates import find_dates
@@ -70,7 +70,7 @@ def parse_meal_correction(text: str, context: ParseContext) -> Sequence[Command]
     command = CorrectMeal.model_validate(
         {
             "items": [
-                build_food_phrase(phrase, context)
+                build_food_phrase(phrase)
                 for phrase in added
                 if phrase.name.tokens or not phrase.figures
             ],

@@ -9,7 +9,8 @@ import lark
 
 from chalkline.parsing.meals import vocabulary
 from chalkline.parsing.meals.energy import KJ_PER_KCAL
-from chalkline.parsing.meals.tokens import Token, parse_amount
+from chalkline.parsing.meals.lexicon import Token
+from chalkline.parsing.meals.tokens import parse_amount
 from chalkline.parsing.meals.vocabulary import Unit
 from chalkline.parsing.meals.words import is_plural
 
@@ -33,6 +34,8 @@ class Amount:
     unit: Unit | None = None
     size: str | None = None
     is_per_piece: bool = False
+    # Set for "x2", which multiplies any other amount.
+    is_multiplier: bool = False
 
 
 @dataclass(frozen=True)
@@ -92,6 +95,9 @@ class ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
             size=vocabulary.SIZES.get(parts.get("SIZE", "")),
             is_per_piece="EACH" in parts,
         )
+
+    def multiplier(self, children: list[lark.Token]) -> Amount:
+        return Amount(self.count(children), is_multiplier=True)
 
     def figure(self, children: list[Any]) -> Figure | None:
         parts = index_children(children)

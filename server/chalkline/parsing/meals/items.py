@@ -4,25 +4,27 @@ from dataclasses import replace
 
 from chalkline.parsing.commands.meals import MAX_FOOD_NAME_LENGTH, FoodPhrase
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals.columns import MIN_UNLABELED_FIGURE
 from chalkline.parsing.meals.grammar import Amount
+from chalkline.parsing.meals.names import FLAVORED_GROUPS
 from chalkline.parsing.meals.phrases import Phrase
-from chalkline.parsing.meals.vocabulary import BRITISH_MEANINGS, FLAVORED_GROUPS, UNITS, Unit
+from chalkline.parsing.meals.vocabulary import UNITS, Unit
 from chalkline.parsing.meals.words import is_plural
 
-# From this value, a bare number after a food is a weight or an energy, not a count.
-MIN_UNLABELED_FIGURE = 25
 PLURAL_COUNT = 2
-PACKAGE_UNITS = ("bag", "pack", "handful", "oz")
+# The plural of a heavier piece, as in "we had burgers", says nothing about the count.
+MAX_PLURAL_PIECE_G = 110
 
 
-def build_food_phrase(phrase: Phrase, context: ParseContext) -> FoodPhrase:
+def build_food_phrase(phrase: Phrase) -> FoodPhrase:
     amount = infer_amount(phrase)
     return FoodPhrase.model_validate(
         {
-            "name": localize_name(phrase, context)[:MAX_FOOD_NAME_LENGTH],
+            "name": phrase.name.text[:MAX_FOOD_NAME_LENGTH],
             "quantity": amount.count,
             "unit": amount.unit.name if amount.unit else "",
             "size": amount.size,
+            "portion_factor": phrase.portion_factor,
             "stated": phrase.figures or None,
             "shared_count": phrase.shared_count if phrase.figures else 0,
         }
@@ -56,14 +58,5 @@ def infer_amount(phrase: Phrase) -> Amount:
         # "a large fries" and "half the noodles" count servings.
         return replace(amount, unit=UNITS["serving"]) if amount.count <= 1 else amount
     is_served_singly = food.portions[0].grams == food.piece_g and not is_plural(food.names[0])
-    is_topping = phrase.separator == "WITH" and food.group in ("fruit", "vegetable")
-    return replace(amount, count=PLURAL_COUNT) if is_served_singly and not is_topping else amount
-
-
-def localize_name(phrase: Phrase, context: ParseContext) -> str:
-    name, unit = phrase.name, phrase.amount.unit
-    food_keys = [token.key for token in name.tokens if token.kind == "FOOD"]
-    meaning = BRITISH_MEANINGS.get(" ".join(food_keys))
-    if context.units != "kg" or not meaning or (unit and unit.name in PACKAGE_UNITS):
-        return name.text
-    return meaning
+    is_small = food.portions[0].grams <= MAX_PLURAL_PIECE_G and phrase.portion_factor == 1
+    return replace(amount, count=PLURAL_COUNT) if is_served_singly and is_small else amount

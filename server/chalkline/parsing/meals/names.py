@@ -3,14 +3,29 @@
 from dataclasses import dataclass, field
 
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY, CommonFood
-from chalkline.parsing.meals.tokens import Token
-from chalkline.parsing.meals.vocabulary import (
-    ADJECTIVE_NAMES,
-    FLAVORED_GROUPS,
-    FLAVORED_NAMES,
-    GENERIC_NAMES,
-)
+from chalkline.parsing.meals.lexicon import Token
+from chalkline.parsing.meals.vocabulary import FOOD_RULES, read_names, split_keys
+from chalkline.parsing.meals.words import build_food_key, is_plural
 
+ADJECTIVE_NAMES = read_names("adjectives")
+GENERIC_NAMES = read_names("generic")
+TOPPED_NAMES = read_names("topped")
+FLAVORED_NAMES = read_names("flavored")
+STAPLE_FLAVORED_NAMES = read_names("flavored_by_staples")
+FLAVOR_GROUPS = {
+    build_food_key(group): split_keys(groups) for group, groups in FOOD_RULES["flavors"].items()
+}
+# Made-up foods, whose names mostly start with a flavour.
+FLAVORED_GROUPS = (
+    "dish",
+    "sweet",
+    "snack",
+    "drink",
+    "hot drink",
+    "alcohol",
+    "supplement",
+    "yogurt",
+)
 # Reversed, so that the earlier food keeps a set of words that two foods share.
 FOODS_BY_WORD_SET = {
     frozenset(key.split()): food for key, food in reversed(COMMON_FOODS_BY_KEY.items())
@@ -56,6 +71,8 @@ def split_food_names(tokens: list[Token]) -> list[FoodName]:
     if not names:
         return [FoodName(modifiers)]
     names[-1].tokens += modifiers
+    if all(is_flavor(name, names[-1]) for name in names[:-1]):
+        names = [FoodName(list(tokens), names[-1].food)]
     if tokens[-1].key in FLAVOR_WORDS:
         return [FoodName(tokens, names[0].food)]  # "oatmeal, maple flavor"
     return [
@@ -99,15 +116,24 @@ def combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
         return name.food
     if modifier.food is name.food or (is_same_group and head_key in GENERIC_NAMES):
         return modifier.food
-    return name.food if is_flavor(modifier.food.group, name.food.group, head_key) else None
+    is_flavored = name.food.group in FLAVORED_GROUPS or head_key in FLAVORED_NAMES
+    is_compound = (
+        modifier.food.group == "seasoning"
+        or name.food.group == "dish"
+        or head_key in STAPLE_FLAVORED_NAMES
+        or (is_flavored and is_flavor(modifier, name))
+    )
+    return name.food if is_compound else None
 
 
-def is_flavor(modifier_group: str, group: str, head_key: str) -> bool:
-    if modifier_group == "seasoning" or group == "dish":
-        return True
-    if (modifier_group, group) == ("sweet", "cereal"):
-        return True
-    if modifier_group == "cereal":
-        return group in ("sweet", "snack")
-    is_flavored = group in FLAVORED_GROUPS or head_key in FLAVORED_NAMES
-    return is_flavored and modifier_group not in STAPLE_GROUPS
+def is_flavor(modifier: FoodName, name: FoodName) -> bool:
+    """Return whether `modifier` can name the flavour or kind of `name`: "honey ham"."""
+    if not modifier.food or not name.food:
+        return False
+    group, head_key = modifier.food.group, name.head.key
+    if head_key in FLAVORED_NAMES:
+        return group not in STAPLE_GROUPS
+    if head_key in TOPPED_NAMES:
+        return group == "sweet"
+    is_listed_item = is_plural(modifier.text) and name.food.group not in FLAVORED_GROUPS
+    return group in FLAVOR_GROUPS.get(name.food.group, ()) and not is_listed_item

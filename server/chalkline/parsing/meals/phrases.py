@@ -1,7 +1,9 @@
 """Assigns the amounts and figures of a segment to its foods."""
 
 from dataclasses import dataclass, field, replace
+from itertools import pairwise
 
+from chalkline.parsing.meals.columns import MIN_UNLABELED_FIGURE
 from chalkline.parsing.meals.grammar import (
     Amount,
     Element,
@@ -10,12 +12,14 @@ from chalkline.parsing.meals.grammar import (
     multiply_counts,
     parse_elements,
 )
+from chalkline.parsing.meals.lexicon import Token, has_kind
 from chalkline.parsing.meals.names import FoodName, split_food_names
-from chalkline.parsing.meals.segments import Segment, has_kind
-from chalkline.parsing.meals.tokens import Token
+from chalkline.parsing.meals.segments import Segment
+
+BASE_PREPOSITIONS = ("on", "in", "over", "into", "onto", "atop", "on top of")
 
 
-@dataclass
+@dataclass(eq=False)
 class Phrase:
     """One food as written. A phrase of figures alone has a name with no tokens."""
 
@@ -24,8 +28,14 @@ class Phrase:
     figures: dict[str, float] = field(default_factory=dict)
     separator: str = "COMMA"
     has_leading_amount: bool = False
+    has_leading_figures: bool = False
+    # Set after "on" or "in", which make it the base of the food before it.
+    is_underneath: bool = False
     # How many preceding phrases `figures` may also cover.
     shared_count: int = 0
+    # The fraction of the usual portion that was eaten, if `amounts` is empty.
+    portion_factor: float = 1
+    line_index: int = 0
 
     @property
     def group(self) -> str:
@@ -35,13 +45,25 @@ class Phrase:
     def amount(self) -> Amount:
         return merge_amounts(self.amounts)
 
+    @property
+    def is_measured(self) -> bool:
+        return bool(self.amount.unit) or self.amount.count not in (None, 1)
+
     def add_details(self, details: list[Amount | Figure]) -> None:
         for detail in details:
             if isinstance(detail, Figure):
                 factor = (self.amount.count or detail.basis) / detail.basis if detail.basis else 1
                 self.figures.setdefault(detail.nutrient, detail.value * factor)
-            else:
+            elif not (self.is_measured and is_stray_count(detail)):
                 self.amounts.append(detail)
+
+
+def is_stray_count(amount: Amount) -> bool:
+    """Return whether `amount`, after another amount, counts something else: "1 cup rice (4)"."""
+    is_bare = not (amount.unit or amount.size or amount.is_multiplier)
+    return (
+        is_bare and not 0 < (amount.count or 0) < 1 and (amount.count or 0) < MIN_UNLABELED_FIGURE
+    )
 
 
 def merge_amounts(amounts: list[Amount]) -> Amount:
@@ -69,6 +91,7 @@ def parse_phrases(segment: Segment) -> list[Phrase]:
     names, gaps = split_at_names(parse_elements(segment.tokens))
     groups = [[Phrase(name) for name in split_food_names(tokens)] for tokens in names or [[]]]
     groups[0][0].separator = segment.separator
+    groups[0][0].is_underneath = segment.separator_key in BASE_PREPOSITIONS
     add_leading_details(groups[0], gaps[0])
     is_name_first = not gaps[0] and any(isinstance(detail, Amount) for detail in gaps[-1])
     for index, gap in enumerate(gaps[1:]):
@@ -78,7 +101,10 @@ def parse_phrases(segment: Segment) -> list[Phrase]:
             split_index -= 1
             add_leading_details(groups[index + 1], gap[split_index:])
         phrase.add_details(gap[:split_index])
-    return [phrase for group in groups for phrase in group]
+    phrases = [phrase for group in groups for phrase in group]
+    for previous, phrase in pairwise(phrases):
+        phrase.separator = "WITH" if previous.group == "dish" else "COMMA"  # "sandwich ham"
+    return phrases
 
 
 def split_at_names(
@@ -111,9 +137,13 @@ def add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> 
     # In "2 slices peanut butter toast", the amount counts the bread.
     phrase = group[-1] if group[-1].group == "bread" and group[0].group != "egg" else group[0]
     phrase.has_leading_amount = bool(details)
+    group[-1].has_leading_figures = any(isinstance(detail, Figure) for detail in details)
+    match details:
+        case [Amount() as amount, Figure(basis=None) as figure] if not is_exact(amount):
+            details = [amount, replace(figure, basis=1)]  # "2 90 kcal bars"
     phrase.add_details(details)
     match phrase.amounts:
-        case [Amount(unit=None) as count, measure, *others]:  # "2 8oz steaks"
-            phrase.amounts = [count, replace(measure, is_per_piece=True), *others]
+        case [Amount(unit=None) as pieces, measure, *others]:  # "2 8oz steaks"
+            phrase.amounts = [pieces, replace(measure, is_per_piece=True), *others]
     if phrase is not group[-1]:
         group[-1].figures, phrase.figures = phrase.figures, {}

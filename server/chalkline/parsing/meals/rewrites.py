@@ -3,36 +3,43 @@
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
 CLAUSE_START = r"(?:^|(?<=[,;.|/] ))"
+POINTS = r"(?:(?:ww |smart ?|pro ?)?points?(?: ?plus)?|syns?|pts|sp|pp)"
+SNACK_TIME = r"(?:mid[ -]?(?:morning|afternoon)|late night|bedtime|(?:pre|post)[ -]?workout)"
 
 REWRITES = compile_rewrites(
     # List markers, clock times, prices and numbered headings are not amounts.
     (r"^\W*\d+[.)] |^[^\w(]+", ""),
     (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
-    (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)", r"\1"),
+    (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)|^(?:m|meal ?#?)\d\b(?![./])", r"\1"),
     (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
-    # The "(4)" of "1 cup rice (4)" counts diet points, since the amount is already given.
-    (r"(\d[a-z ]{2,40}) ?\( ?\d(?:\.5)?\)", r"\1"),
-    (r"\(?\b\d\d?(?:\.5)? ?(?:points?|syns?)(?: plus)?\b\)?|\(\d\d? ?pts?\)", " "),
-    # In brackets, the ingredients of a dish count only if they have amounts.
-    (r"\b(?:made (?:from|of)|consisting of) ([^.()]{1,200})", r"(\1)"),
+    (r"\b\d+(?:st|nd|rd|th)\b(?<!/\d..)|\b(?:day|week|whole) ?\d+\b(?! ?(?:g|oz|inch|\"))", " "),
+    (r"(?<=/\d)(?:rd|th)s?\b", ""),
+    # Nor are the points of slimming clubs.
+    (rf"\b\d\d?(?:\.\d)? ?{POINTS}\b|\(\d\d? ?pt\)|\b{POINTS} ?[:=] ?\d+", " "),
     # An alternative was not eaten: "milk (or oat milk)".
     (r" \(or [^()]{1,60}\)", ""),
     # Headings.
-    (rf"{CLAUSE_START}bf? ?[:=-] ", "breakfast: "),
-    (rf"{CLAUSE_START}l ?[:=-] ", "lunch: "),
-    (rf"{CLAUSE_START}d ?[:=-] |^tea: ", "dinner: "),
-    (rf"{CLAUSE_START}s\d? ?[:=-] ", "snack: "),
-    (r"\bfor tea\b", "for dinner"),
+    (rf"{CLAUSE_START}(?:bf?|br|bk) ?[:=-] ", "breakfast: "),
+    (rf"{CLAUSE_START}l[un]? ?[:=-] ", "lunch: "),
+    (rf"{CLAUSE_START}(?:d|dn|din) ?[:=-] |^tea ?[:-] (?!\d+ ?(?:k?cal|$))", "dinner: "),
+    (rf"{CLAUSE_START}sn?\d? ?[:=-] |^{SNACK_TIME} ?:", "snack: "),
+    (r"^(?:pudding|pud|afters)(?::| was)|(?<=\bfor )(?:pudding|pud|afters)\b", "dessert:"),
+    (r"(?<=\bfor )(?:my )?tea\b|^tea(?= was (?:a |\d))", "dinner"),
     (r"(?<=left)((?: ?overs?)?) from (?:lunch|dinner)\b", r"\1"),
     (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
     # Symbols, abbreviations and spoken amounts.
-    (r"\b(fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx|dr)\.", r"\1 "),
+    (r"\b(mrs?|mt|fl|oz|tbsp|tbs|tsp|c|lbs?|lg|med|sm|pkg|pcs?|approx|dr)\.", r"\1 "),
     (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
+    (r"(^|, |and |with )wedges\b(?! of)", r"\1potato wedges"),
     (r"\b(small|medium|large) fry\b", r"\1 fries"),
     (r"\b(whole[ -]?(?:wheat|grain|meal)) (mini|small|large)\b", r"\2 \1"),
     (r"\b(?:double|triple) (?=choc)", ""),
     (r"\bno (?:sugar added|added sugar)\b", "unsweetened"),
     (r"\bv-?8(?: juice)?\b", "vegetable juice"),
+    (r"\b(?:[5-9]|1[025])[ -]grain\b", "multigrain"),
+    (r"\b[345][ -](?=(?:cheese|bean) (?:\w+ )?(?:sauce|pizza|chill?i|soup|blend)|spice\b)", ""),
+    (r"\bchili's", "restaurant"),
+    (r"\blike (?=\d|half)", "about "),
     (r"\bw/o(?:ut)?\b", " without "),
     (r"\bw/", " with "),
     (r"&", " and "),
@@ -43,18 +50,22 @@ REWRITES = compile_rewrites(
     (r"\b(\d)\.(\d)k(?= k?cal)", r"\1\g<2>00"),
     (r"\b(\d)k(?= k?cal)", r"\g<1>000"),
     (r"(?<=\d{3}) ?/ ?\d{4}(?= ?k?cal)", ""),
-    (r"(\(\d+(?: ?k?cal\w*)?\)) ?= ?(?=\d+ ?k?cal)", r"\1, total "),
+    (r"\b(?:for|of|in) (?:the|my) (?:whole |entire )?day\b|\bfor today\b", " "),
+    # Nobody eats ten cups, so "95c" is an energy unless it stands among macros.
+    (r"(?<![\d/.])(?<![pf][ /])(?<![pf], )(\d{2,4}) ?c\b(?![ /,]*\d+ ?[pf]\b)", r"\1 kcal"),
     (r"\bhit (?=\d+ ?k?cal)", "ate "),
     (r"(?<=[a-z]) ?/ ?(?=100 ?(?:g|ml)\b(?! ?\w))", " per "),
     # Fat content: "93/7 beef", "5% mince", "0% fat yogurt".
     (r"\b(?:9\d/(?:10|\d)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
     (r"(?:\d/\d|\d+%) less fat", " light "),
     (r"\b[78]\d/[123]\d\b", " "),
+    (r"\b9\d ?% fat free", "light"),
     (r"(?<=\d) ?%(?: fat)?", "%"),
     # Normalization turns "coke zero" and "zero sugar" into digits.
     (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
     # Foods that go without saying.
     (r"\bbulletproof coffee\b", "coffee, 1 tbsp butter, 1 tbsp coconut oil"),
+    (r"\b(?:ham|cheese)?burgers?\W+(?:\w+ )?(?:no|without) (?:a |the )?buns?\b\)?", "beef patty"),
     (r"\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
     (r"(burger|mac|pounder|whopper|nuggets|mcchicken) (?:meal|combo)\b", r"\1, fries, cola"),
     (r"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?)(?=$|[,.]| at | with )", r"\1 beer"),

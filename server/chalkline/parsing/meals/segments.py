@@ -2,20 +2,22 @@
 
 from dataclasses import dataclass, field
 
-from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
-from chalkline.parsing.meals.tokens import Token
+from chalkline.parsing.meals.brackets import AMOUNT_KINDS, DETAIL_KINDS, NAME_KINDS, remove_brackets
+from chalkline.parsing.meals.columns import states_calories
+from chalkline.parsing.meals.lexicon import Token, has_kind
+from chalkline.parsing.meals.tokens import is_prose_word
 
 PUNCTUATION_KINDS = ("COMMA", "COLON", "STOP")
-SEPARATOR_KINDS = (*PUNCTUATION_KINDS, "AND", "WITH", "ASIDE", "NEGATION", "EATING", "HAVING")
-AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
+VERB_KINDS = ("EATING", "HAVING")
+LINK_KINDS = ("AND", "WITH", "MADE_OF")
+SEPARATOR_KINDS = (*PUNCTUATION_KINDS, *VERB_KINDS, *LINK_KINDS, "ASIDE", "SUBJECT", "NEGATION")
 # Longer than any real phrase. It keeps the time to rejoin fragments linear.
 MAX_PHRASE_TOKEN_COUNT = 40
 CORRECTION_LOOKAHEAD = 6
-MIN_COMMENT_WORDS = 3
-MIXED_GROUPS = ("dish", "drink", "snack", "sweet")
+TOTAL = Token("TOTAL", "total", "total")
 
 
-@dataclass
+@dataclass(eq=False)
 class Segment:
     """The tokens between two separators. `separator` is the kind of the one before them."""
 
@@ -23,8 +25,7 @@ class Segment:
     tokens: list[Token] = field(default_factory=list)
     # Set when a colon or dash precedes its last figures: "toast: 90 kcal".
     has_detached_figures: bool = False
-    # Set after "or".
-    is_alternative: bool = False
+    separator_key: str = ""
 
     def has(self, *kinds: str) -> bool:
         return has_kind(self.tokens, *kinds)
@@ -33,12 +34,12 @@ class Segment:
         return [token.key for token in self.tokens if token.kind == kind]
 
     @property
+    def has_verb(self) -> bool:
+        return self.separator in VERB_KINDS
+
+    @property
     def text(self) -> str:
         return " ".join(token.text for token in self.tokens)
-
-
-def has_kind(tokens: list[Token], *kinds: str) -> bool:
-    return any(token.kind in kinds for token in tokens)
 
 
 def split_segments(tokens: list[Token]) -> list[Segment]:
@@ -49,16 +50,49 @@ def split_segments(tokens: list[Token]) -> list[Segment]:
         current = segments[-1]
         if token.kind == "CORRECTION":
             retract_food(segments, tokens[index + 1 : index + CORRECTION_LOOKAHEAD])
+        elif token.key == "or" and current.separator == "NEGATION":
+            continue  # "no milk or sugar"
         elif token.kind in SEPARATOR_KINDS:
-            if current.tokens or not is_outranked(token.kind, current.separator):
-                segments.append(Segment(token.kind, is_alternative=token.key == "or"))
+            if current.tokens or not is_outranked(token, current.separator):
+                segments.append(Segment(token.kind, separator_key=token.key))
         elif token.kind == "MEAL" and current.has("FOOD", "NUTRIENT") and token is not tokens[-1]:
             segments.append(Segment("STOP", [token]))
+        elif ends_object(current, token):
+            segments.append(Segment("ASIDE", [token]))
         else:
             current.tokens.append(token)
+    link_pronoun_objects(segments)
     return join_fragments(
         [segment for segment in segments if segment.tokens and segment.separator != "NEGATION"]
     )
+
+
+def link_pronoun_objects(segments: list[Segment]) -> None:
+    """Give the verb and amount of "found a bun in my bag and ate half of it" to the food."""
+    food = None
+    for segment in segments:
+        if segment.has("FOOD"):
+            food = None if segment.separator == "NEGATION" or segment.has("NUTRIENT") else segment
+        elif food and segment.has_verb and is_fragment(segment) and not segment.has("NUTRIENT"):
+            move_verb(segment, food)
+            food = None
+
+
+def move_verb(segment: Segment, food: Segment) -> None:
+    """Make `food` the object of `segment`. A new amount replaces its own, and a half divides it."""
+    if segment.has(*AMOUNT_KINDS) or (segment.separator == "EATING" and not food.has("REMARK")):
+        is_replaced = segment.has("NUMBER", "UNIT")
+        kinds = (*NAME_KINDS, "MEAL", *(() if is_replaced else DETAIL_KINDS))
+        food.tokens = [token for token in food.tokens if token.kind in kinds]
+        food.separator = food.separator if food.separator in LINK_KINDS else "EATING"
+    food.tokens += segment.tokens
+    segment.tokens = []
+
+
+def ends_object(segment: Segment, token: Token) -> bool:
+    """Return whether `token` starts the prose after a reported food: "had a bun felt awful"."""
+    is_prose = is_prose_word(token) or token.kind == "COPULA" or token.key in ("felt", "feeling")
+    return is_prose and segment.has_verb and has_kind(segment.tokens[-1:], "FOOD")
 
 
 def retract_food(segments: list[Segment], following: list[Token]) -> None:
@@ -70,92 +104,46 @@ def retract_food(segments: list[Segment], following: list[Token]) -> None:
     segments[-1].tokens = [token for token in segments[-1].tokens if token.kind == "MEAL"]
 
 
-def is_outranked(separator: str, previous_separator: str) -> bool:
+def is_outranked(separator: Token, previous_separator: str) -> bool:
     """Return whether the first of two adjacent separators applies: "didn't eat", "and for"."""
-    is_negated_verb = previous_separator == "NEGATION" and separator in ("EATING", "HAVING")
-    return is_negated_verb or (
-        separator == "ASIDE" and previous_separator in ("AND", *PUNCTUATION_KINDS)
-    )
-
-
-def remove_brackets(tokens: list[Token]) -> list[Token]:
-    result: list[Token] = []
-    open_index = None
-    for token in tokens:
-        if token.kind == "OPEN":
-            open_index = len(result)
-        elif token.kind != "CLOSE":
-            result.append(token)
-        elif open_index is not None:
-            start = max(0, open_index - 1)
-            result[start:] = inline_brackets(result[start:open_index], result[open_index:])
-            open_index = None
-    return result
-
-
-def inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
-    """Return the token before a bracket, if any, followed by the bracket's `content`."""
-    comma = Token("COMMA", ",", ",")
-    if has_kind(content, "FOOD") and is_comment(content):
-        return [*previous, comma]
-    if not has_kind(content, "FOOD"):
-        # An amount or a remark: "(2 slices, 140 kcal)", "(so good)".
-        ignored_kinds = ("PLAIN", "UNKNOWN", "COPULA", "REMARK", *SEPARATOR_KINDS)
-        details = [token for token in content if token.kind not in ignored_kinds]
-        is_remark = has_kind(content, "PLAIN") and not has_kind(content, "UNIT", "NUTRIENT")
-        return [*previous, *([] if is_remark else details), comma]
-    if has_kind(previous, "FOOD") and not has_kind(content, *SEPARATOR_KINDS, *AMOUNT_KINDS):
-        # Another name, as in "minced beef (beef patty)", or a type: "yogurt (strawberry)".
-        is_synonym = not set(previous[0].key.split()).isdisjoint(content[-1].key.split())
-        return previous if is_synonym and " " in previous[0].key else [*content, *previous]
-    if lists_ingredients(previous, content):
-        return [*previous, comma]
-    return [*previous, Token("COLON", ":", ":"), *content, comma]
-
-
-def is_comment(content: list[Token]) -> bool:
-    """Return whether a bracket talks about food without adding any: "(I love cheese)"."""
-    prose_kinds = ("PLAIN", "ASIDE", "NEGATION", "COPULA")
-    is_prose = sum(token.kind in prose_kinds for token in content) >= MIN_COMMENT_WORDS
-    return (is_prose or has_kind(content, "REMARK")) and not has_kind(content, "NUTRIENT")
-
-
-def lists_ingredients(previous: list[Token], content: list[Token]) -> bool:
-    """Return whether a bracket only says what a mixed food contains: "trail mix (nuts, dates)"."""
-    food = COMMON_FOODS_BY_KEY.get(previous[0].key) if previous else None
-    is_mixed = food is not None and food.group in MIXED_GROUPS
-    is_addition = content[0].kind in ("AND", "WITH")
-    return is_mixed and not is_addition and not has_kind(content, "NUMBER", "UNIT")
+    match previous_separator, separator.kind:
+        case ("NEGATION", "EATING" | "HAVING") | ("EATING" | "HAVING" | "MADE_OF", "COLON"):
+            return True
+        case "EATING", "WITH":
+            return separator.key in ("on", "in")
+        case "STOP", "COMMA" | "AND":
+            return True
+        case _:
+            return separator.kind == "ASIDE" and previous_separator in ("AND", *PUNCTUATION_KINDS)
 
 
 def join_fragments(segments: list[Segment]) -> list[Segment]:
     """Rejoin the parts of one phrase: "skyr, 150g, 95 kcal", "a pizza, ate half", "2 - eggs"."""
-    joined: list[Segment] = []
-    for segment in segments:
-        if (
-            joined
-            and len(joined[-1].tokens) < MAX_PHRASE_TOKEN_COUNT
-            and is_continuation(joined[-1], segment)
-        ):
-            joined[-1].tokens += segment.tokens
-            joined[-1].has_detached_figures |= segment.separator == "COLON"
-        else:
+    joined = segments[:1]
+    for segment in segments[1:]:
+        previous = joined[-1]
+        if len(previous.tokens) >= MAX_PHRASE_TOKEN_COUNT or not is_continuation(previous, segment):
             joined.append(segment)
+        elif states_calories(segment.tokens) and states_calories(previous.tokens):
+            joined.append(Segment(segment.separator, [TOTAL, *segment.tokens]))
+        else:
+            previous.tokens += [token for token in segment.tokens if token.kind != "COPULA"]
+            is_detached = segment.separator == "COLON" and states_calories(segment.tokens)
+            previous.has_detached_figures |= is_detached
     return joined
 
 
 def is_fragment(segment: Segment) -> bool:
-    return not segment.has("FOOD", "UNKNOWN", "PLAIN", "MEAL", "REMARK", "TOTAL", "IDIOM")
+    kinds = (*DETAIL_KINDS, "DESCRIPTOR", "BRAND", "COPULA")
+    return all(token.kind in kinds and token.kind != "TOTAL" for token in segment.tokens)
 
 
 def is_continuation(previous: Segment, segment: Segment) -> bool:
-    if previous.has("REMARK") and previous.has("FOOD") and segment.separator in ("AND", "WITH"):
-        return True  # "craving pizza and beer"
     if is_fragment(segment):
-        is_detail = segment.separator in (*PUNCTUATION_KINDS, "EATING", "HAVING")
+        is_detail = segment.separator in PUNCTUATION_KINDS
         return segment.has("NUTRIENT") or (is_detail and not segment.has("COPULA"))
     return (
         segment.separator in PUNCTUATION_KINDS
         and is_fragment(previous)
-        and not previous.has("NUTRIENT")
+        and not previous.has("NUTRIENT", "COPULA")
     )

@@ -1,4 +1,4 @@
-"""The units and function words of meal notes, by their normalized keys."""
+"""The units, function words and food rules of meal notes, by their normalized keys."""
 
 from dataclasses import dataclass
 
@@ -24,14 +24,20 @@ class Unit:
 
 
 WORDS = read_toml("meal_words.toml")
+MODIFIERS = read_toml("food_modifiers.toml")
+FOOD_RULES = read_toml("food_rules.toml")
 
 
 def split_keys(words: str) -> tuple[str, ...]:
     return tuple(map(build_food_key, words.split()))
 
 
-def invert_section(name: str) -> dict[str, str]:
-    return {key: value for value, words in WORDS[name].items() for key in split_keys(words)}
+def invert_section(section: dict[str, str]) -> dict[str, str]:
+    return {key: value for value, words in section.items() for key in split_keys(words)}
+
+
+def read_names(name: str) -> frozenset[str]:
+    return frozenset(split_keys(FOOD_RULES["names"][name]))
 
 
 UNITS = {
@@ -39,20 +45,11 @@ UNITS = {
     for row in read_rows("food_units.csv")
     for spelling in (row["name"], *split_cell(row["aliases"]))
 }
-FACTORS = {key: float(value) for key, value in invert_section("factors").items()}
-SIZES = invert_section("sizes")
-NUTRIENTS = invert_section("nutrients")
-MEAL_TYPES = invert_section("meal_types")
-ROLES = invert_section("roles")
-AMBIGUOUS_NAMES = frozenset(split_keys(WORDS["foods"]["ambiguous"]))
-GENERIC_NAMES = frozenset(split_keys(WORDS["foods"]["generic"]))
-ADJECTIVE_NAMES = frozenset(split_keys(WORDS["foods"]["adjectives"]))
-CATEGORY_NAMES = frozenset(split_keys(WORDS["foods"]["categories"]))
-SOURCED_NAMES = frozenset(split_keys(WORDS["foods"]["sourced"]))
-FLAVORED_GROUPS = frozenset(split_keys(WORDS["foods"]["flavored_groups"]))
-FLAVORED_NAMES = frozenset(split_keys(WORDS["foods"]["flavored_names"]))
-BRITISH_MEANINGS: dict[str, str] = WORDS["british_meanings"]
-DISH_SHELLS: dict[str, str] = WORDS["dish_shells"]
-DISH_INGREDIENTS = {
-    build_food_key(word): split_keys(groups) for word, groups in WORDS["dish_ingredients"].items()
-}
+FACTORS = {key: float(value) for key, value in invert_section(WORDS["factors"]).items()}
+SIZES = invert_section(WORDS["sizes"])
+NUTRIENTS = invert_section(WORDS["nutrients"])
+MEAL_TYPES = invert_section(WORDS["meal_types"])
+ROLES = invert_section(WORDS["roles"] | MODIFIERS["roles"])
+REDUCED_ENERGY_CLAIMS = frozenset(split_keys(MODIFIERS["modifiers"]["reduced"]))
+AMBIGUOUS_NAMES = read_names("ambiguous")
+SOURCED_NAMES = read_names("sourced")

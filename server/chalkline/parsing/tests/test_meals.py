@@ -80,7 +80,7 @@ def test_amount_is_read(text, expected):
         ("chili - 200g beef, 1 can beans", ["200 g beef", "1 can beans"]),
         ("fruit (apple, banana)", ["apple", "banana"]),
         ("coffee at 7, toast at 9", ["coffee", "toast"]),
-        ("tea with milk, no sugar", ["tea", "1 splash milk"]),
+        ("tea with milk, no sugar", ["tea", "milk"]),
         ("skipped the fries, just had a burger", ["1 burger"]),
         ("2 tacos from taco bell on the way home", ["2 tacos"]),
         ("rice and 200g zorblax", ["rice", "200 g zorblax"]),

@@ -1,0 +1,69 @@
+"""Labels the bare numbers that end the items of a diary: "toast - 120", "toast (120)"."""
+
+from statistics import median
+
+from chalkline.parsing.meals.lexicon import Token, has_kind
+from chalkline.parsing.meals.tokens import parse_amount
+from chalkline.parsing.meals.vocabulary import NUTRIENTS
+
+# From this value, a bare number after a food is a weight or an energy, not a count.
+MIN_UNLABELED_FIGURE = 25
+MIN_COLUMN_LENGTH = 2
+MAX_COUNT = 12
+KCAL_LABEL = Token("NUTRIENT", "kcal", "kcal")
+NAME_END_KINDS = ("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND", "UNIT", "CLOSE", "MEAL", "TOTAL")
+DETACHING_KINDS = ("COLON", "OPEN")
+
+
+def label_calorie_column(lines: list[list[Token]], units: str) -> list[list[Token]]:
+    """Return `lines` with a label after each bare number, if together they are calories."""
+    indexes = [list_item_numbers(tokens) for tokens in lines]
+    cells = [(tokens, index) for tokens, row in zip(lines, indexes, strict=True) for index in row]
+    labeled_count = sum(map(states_calories, lines))
+    if not cells or len(cells) + labeled_count < MIN_COLUMN_LENGTH:
+        return lines
+    is_detached = all(
+        not index or tokens[index - 1].kind in DETACHING_KINDS for tokens, index in cells
+    )
+    has_total = any(has_kind(tokens, "TOTAL") for tokens in lines)
+    can_be_grams = units == "kg" and not (is_detached or has_total or labeled_count)
+    values = [parse_amount(tokens[index].text) for tokens, index in cells]
+    if can_be_grams or median(values) < MIN_UNLABELED_FIGURE:
+        return lines
+    return [insert_labels(tokens, set(row)) for tokens, row in zip(lines, indexes, strict=True)]
+
+
+def states_calories(tokens: list[Token]) -> bool:
+    return any(token.kind == "NUTRIENT" and NUTRIENTS[token.key] == "kcal" for token in tokens)
+
+
+def list_item_numbers(tokens: list[Token]) -> list[int]:
+    """Return the indexes of the numbers that end an item of a line about food, or head it."""
+    if not has_kind(tokens, "FOOD", "BRAND", "MEAL", "TOTAL", "UNKNOWN"):
+        return []
+    kinds = [*(token.kind for token in tokens), "STOP"]
+    indexes = [
+        index
+        for index in range(1, len(tokens))
+        if kinds[index] == "NUMBER"
+        and kinds[index - 1] in (*NAME_END_KINDS, *DETACHING_KINDS)
+        and kinds[index + 1] in ("CLOSE", "COMMA", "STOP", "AND")
+        and not is_count(tokens[index], tokens[index + 1 : index + 4])
+    ]
+    is_heading = kinds[:2] == ["NUMBER", "COLON"] and parse_amount(tokens[0].text) > MAX_COUNT
+    return [0] if is_heading and not indexes else indexes
+
+
+def is_count(number: Token, following: list[Token]) -> bool:
+    """Return whether `number` is a fraction, or the count of "eggs (2) - 140"."""
+    has_later_number = has_kind(following[:1], "CLOSE") and has_kind(following, "NUMBER")
+    is_same_item = has_later_number and not has_kind(following, "COMMA", "STOP", "AND")
+    return "/" in number.text or (is_same_item and parse_amount(number.text) <= MAX_COUNT)
+
+
+def insert_labels(tokens: list[Token], indexes: set[int]) -> list[Token]:
+    return [
+        item
+        for index, token in enumerate(tokens)
+        for item in ([token, KCAL_LABEL] if index in indexes else [token])
+    ]

@@ -1,0 +1,72 @@
+"""Joins the fillings that are listed before a dish to its name."""
+
+from chalkline.parsing.meals.lexicon import Token
+from chalkline.parsing.meals.names import split_food_names
+from chalkline.parsing.meals.phrases import Phrase
+from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.words import is_plural
+
+FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
+SAVORY_GROUPS = (*FILLING_GROUPS, "potato", "sauce")
+# The groups that can be the first flavour of a food in each group: "apple and pear juice".
+FLAVOR_GROUPS = {
+    "dish": SAVORY_GROUPS,
+    **dict.fromkeys(("drink", "sweet", "snack", "yogurt"), ("fruit", "nut", "seasoning")),
+}
+
+
+def read_shells(phrases: list[Phrase]) -> None:
+    """Read the "wrap" of "120g chicken, 30g cheese, wrap" as a tortilla, not as a filled wrap."""
+    is_weighed = any(phrase.group in FILLING_GROUPS and phrase.amount.unit for phrase in phrases)
+    for phrase in phrases:
+        food_keys = [token.key for token in phrase.name.tokens if token.kind == "FOOD"]
+        if food_keys == ["wrap"] and (is_weighed or phrase.separator == "WITH"):
+            [phrase.name] = split_food_names(tokenize_line("tortilla wrap"))
+
+
+def join_fillings(phrases: list[Phrase]) -> list[Phrase]:
+    """Make one phrase of "turkey and swiss sandwich" and "ham, onion and olive pizza"."""
+    joined: list[Phrase] = []
+    for phrase in phrases:
+        if joined and is_filling(joined[-1], phrase):
+            prepend_filling(joined.pop(), phrase)
+            while joined and is_listed_topping(joined[-1], phrase):
+                prepend_filling(joined.pop(), phrase)
+        joined.append(phrase)
+    return joined
+
+
+def prepend_filling(filling: Phrase, dish: Phrase) -> None:
+    dish.name.tokens[:0] = [*filling.name.tokens, Token("AND", "and", "and")]
+    dish.amounts += filling.amounts
+    dish.separator = filling.separator
+
+
+def is_listed_topping(phrase: Phrase, dish: Phrase) -> bool:
+    """Return whether `phrase`, which precedes a comma, has no amount that only it can have."""
+    dish_units = {portion.unit for portion in dish.name.food.portions} if dish.name.food else set()
+    has_own_amount = any(item.unit and item.unit.name not in dish_units for item in phrase.amounts)
+    is_listed = dish.group == "dish" and dish.separator == "COMMA" and not dish.amounts
+    return is_listed and can_fill(phrase, dish) and not has_own_amount
+
+
+def is_filling(phrase: Phrase, dish: Phrase) -> bool:
+    first_token = dish.name.tokens[0]
+    [first_name, *_] = split_food_names(tokenize_line(first_token.text.split()[0]))
+    first_group = first_name.food.group if first_name.food else None
+    has_first_filling = " " in dish.name.text and first_group in FLAVOR_GROUPS.get(dish.group, ())
+    return (
+        dish.separator == "AND"
+        and has_first_filling
+        and not dish.has_leading_amount
+        and can_fill(phrase, dish)
+    )
+
+
+def can_fill(phrase: Phrase, dish: Phrase) -> bool:
+    return (
+        phrase.separator != "WITH"
+        and phrase.group in FLAVOR_GROUPS.get(dish.group, ())
+        and not (phrase.figures or is_plural(phrase.name.text))
+        and not any(amount.unit and amount.unit.is_exact for amount in phrase.amounts)
+    )

@@ -1,0 +1,129 @@
+"""Gives each word or phrase of a line its kind, out of context."""
+
+import re
+from collections.abc import Container
+from dataclasses import dataclass
+from functools import lru_cache
+
+from chalkline.parsing.meals import vocabulary
+from chalkline.parsing.meals.common_foods import COMMON_FOODS, COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import WORD_PATTERN, Word, build_food_key, fold_text, is_plural
+from chalkline.parsing.text.english import is_english_word
+from chalkline.parsing.text.numbers import NUMBER
+from chalkline.parsing.text.spelling import COMMON_WORDS, correct_word
+from chalkline.parsing.vocabulary import read_words
+
+MAX_PHRASE_WORD_COUNT = 6
+MIN_NAME_LENGTH = 3
+MAX_WORD_LENGTH = 30
+# A word this frequent in English that no catalog food has in its name is no food.
+MIN_ORDINARY_WORD_COUNT = 1_000_000
+
+AMOUNT = rf"(?:\d+[ -])?\d/(?:1[026]|[2-8])(?!\d)|{NUMBER}(?:-{NUMBER})?"
+AMOUNT_PATTERN = re.compile(AMOUNT)
+PARTICIPLE = re.compile(r"\w{2,}[^e]ed")
+INFLECTION = re.compile(r"(\w{3,}?)(?:ed|ing|er|est|ly|ish)")
+NON_FOOD_FORM = re.compile(
+    r"(?:\w{3}(?:ly|ing|ous|ful|less|ness|[ts]ions?|ments?|[ai]ble|ive|ity|[ae]nce|i[sz]e|ical)$)"
+    r"|(\w)\1\1|'(?:t|re|ve|ll|d|m)$"
+)
+
+KINDS_BY_KEY = {
+    **dict.fromkeys(",/|•", "COMMA"),
+    **dict.fromkeys(":=-", "COLON"),
+    **dict.fromkeys(".;!?", "STOP"),
+    **{"+": "AND", "@": "ASIDE", "(": "OPEN", "[": "OPEN", ")": "CLOSE", "]": "CLOSE"},
+    **{key: role.upper() for key, role in vocabulary.ROLES.items()},
+    **dict.fromkeys(COMMON_FOODS_BY_KEY, "FOOD"),
+    **dict.fromkeys(vocabulary.UNITS, "UNIT"),
+    **dict.fromkeys(vocabulary.FACTORS, "FACTOR"),
+    **dict.fromkeys(vocabulary.SIZES, "SIZE"),
+    **dict.fromkeys(vocabulary.MEAL_TYPES, "MEAL"),
+}
+KNOWN_KEYS = frozenset(word for key in KINDS_BY_KEY for word in key.split())
+PROSE_KEYS = frozenset(map(build_food_key, read_words("meal_prose_words.txt")))
+PLAIN_KEYS = PROSE_KEYS.union(
+    map(build_food_key, COMMON_WORDS | read_words("people.txt") | read_words("non_food_words.txt"))
+)
+SPELLINGS = frozenset(
+    WORD_PATTERN.findall(fold_text(" ".join(name for food in COMMON_FOODS for name in food.names)))
+).union(vocabulary.UNITS, vocabulary.MEAL_TYPES.values(), ["calories"])
+
+
+@dataclass(frozen=True)
+class Token:
+    """`kind` is a vocabulary role in upper case, or FOOD, NUMBER, PLAIN or UNKNOWN."""
+
+    kind: str
+    text: str
+    key: str
+    # Set on a food that may have been mentioned before, as after "the".
+    is_definite: bool = False
+
+
+def has_kind(tokens: list[Token], *kinds: str) -> bool:
+    return any(token.kind in kinds for token in tokens)
+
+
+def is_listed_form(key: str, keys: Container[str]) -> bool:
+    """Return whether `key` is in `keys`, or is a regular inflection of a word that is."""
+    match = INFLECTION.fullmatch(key)
+    if key in keys or not match:
+        return key in keys
+    stem = match[1]
+    base = stem[:-1] if stem[-1] == stem[-2] else re.sub("i$", "y", stem)
+    return any(form in keys for form in (stem, f"{stem}e", base))
+
+
+def is_ordinary_word(token: Token, food_words: Container[str]) -> bool:
+    """Return whether an UNKNOWN `token` is too common to be a food that the catalog lacks."""
+    return token.key not in food_words and is_english_word(token.text, MIN_ORDINARY_WORD_COUNT)
+
+
+@lru_cache(maxsize=4096)
+def correct_spelling(text: str) -> tuple[str, ...]:
+    """Return the food word that `text` misspells, or the two that it runs together."""
+    key = build_food_key(text)
+    if key in KNOWN_KEYS or key in vocabulary.NUTRIENTS or is_listed_form(key, PLAIN_KEYS):
+        return (text,)
+    if not text.isalpha() or is_english_word(text):
+        return (text,)
+    if is_plural(text) and (singular := correct_word(text[:-1], SPELLINGS)) != text[:-1]:
+        return (singular if singular.endswith("s") else f"{singular}s",)
+    spelling = correct_word(text, SPELLINGS)
+    return (spelling,) if spelling != text else split_compound(text)
+
+
+def split_compound(text: str) -> tuple[str, ...]:
+    indexes = range(MIN_NAME_LENGTH, min(len(text), MAX_WORD_LENGTH) - MIN_NAME_LENGTH + 1)
+    for parts in ((text[:index], text[index:]) for index in indexes):
+        first_kind, last_kind = (KINDS_BY_KEY.get(build_food_key(part)) for part in parts)
+        if first_kind in ("FOOD", "DESCRIPTOR") and last_kind == "FOOD":
+            return parts
+    return (text,)
+
+
+def match_phrases(words: list[Word], food_names: frozenset[str]) -> list[Token]:
+    """Take the longest known phrase from the right, since a name ends with its head noun."""
+    tokens = []
+    keys = [word.key for word in words]
+    end = len(words)
+    while end:
+        for start in range(max(0, end - MAX_PHRASE_WORD_COUNT), end):
+            key = " ".join(keys[start:end])
+            if kind := "FOOD" if key in food_names else KINDS_BY_KEY.get(key):
+                break
+        text = " ".join(word.text for word in words[start:end])
+        tokens.append(Token(kind or classify_word(text, key), text, key))
+        end = start
+    return tokens[::-1]
+
+
+def classify_word(text: str, key: str) -> str:
+    if text.endswith("%"):
+        return "DESCRIPTOR"
+    if AMOUNT_PATTERN.fullmatch(text):
+        return "NUMBER"
+    if len(key) < MIN_NAME_LENGTH or is_listed_form(key, PLAIN_KEYS) or NON_FOOD_FORM.search(text):
+        return "PLAIN"
+    return "PLAIN" if PARTICIPLE.fullmatch(text) or text.endswith("'s") else "UNKNOWN"

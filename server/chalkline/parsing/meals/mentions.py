@@ -1,0 +1,35 @@
+"""Counts a food once when a note comes back to it: "I had soup. The soup was cold"."""
+
+from chalkline.parsing.meals.phrases import Phrase
+
+# How many earlier phrases a mention is compared with. It keeps the time linear.
+MAX_MENTION_DISTANCE = 30
+
+
+def merge_mentions(earlier: list[Phrase], phrases: list[Phrase], *, is_prose: bool) -> list[Phrase]:
+    """Return the `phrases` that name a new food. The others add their details to its first."""
+    kept: list[Phrase] = []
+    for phrase in phrases:
+        candidates = (earlier[-MAX_MENTION_DISTANCE:] + kept)[-MAX_MENTION_DISTANCE:]
+        first = next((other for other in reversed(candidates) if is_same_food(phrase, other)), None)
+        if first and (is_prose or phrase.name.head.is_definite) and adds_no_food(phrase, first):
+            first.amounts = first.amounts if first.is_measured else phrase.amounts or first.amounts
+            first.figures = first.figures or phrase.figures
+        else:
+            kept.append(phrase)
+    return kept
+
+
+def is_same_food(phrase: Phrase, first: Phrase) -> bool:
+    if phrase.name.food and phrase.name.food is first.name.food:
+        return True
+    # A later mention is often shorter: "tomato soup", then "the soup".
+    return first.name.head.key.endswith(f" {phrase.name.head.key}") and phrase.group == first.group
+
+
+def adds_no_food(phrase: Phrase, first: Phrase) -> bool:
+    """Return whether `phrase` is not a second helping, which has an amount as `first` does."""
+    if phrase.figures and first.figures:
+        return False
+    is_restated = phrase.separator == "MADE_OF"  # "a few grapes (10 grapes)"
+    return is_restated or not phrase.amount.count or not first.amounts

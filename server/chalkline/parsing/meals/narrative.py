@@ -1,0 +1,77 @@
+"""Decides which segments of a sentence report food, and which only mention it."""
+
+from dataclasses import replace
+from itertools import takewhile
+
+from chalkline.parsing.meals.brackets import AMOUNT_KINDS
+from chalkline.parsing.meals.lexicon import has_kind, is_ordinary_word
+from chalkline.parsing.meals.segments import LINK_KINDS, Segment
+from chalkline.parsing.meals.tokens import is_prose_word
+from chalkline.parsing.meals.vocabulary import ROLES
+
+
+def is_remark(segment: Segment) -> bool:
+    """Return whether `segment` only mentions food: "craving pizza", "my glutes are toast"."""
+    is_description = segment.has("COPULA") and not segment.has("MEAL", "NUTRIENT")
+    is_subject = segment.separator == "SUBJECT" and segment.tokens[0].kind == "FOOD"
+    return is_description or is_subject or segment.has("REMARK", "IDIOM") or is_expenditure(segment)
+
+
+def is_expenditure(segment: Segment) -> bool:
+    """Detect "treadmill - 300 kcal"."""
+    names_activity = any(ROLES.get(key) == "activity" for key in segment.list_keys("PLAIN"))
+    return names_activity and segment.has("NUTRIENT") and not segment.has("FOOD", "MEAL")
+
+
+def is_heading(segment: Segment) -> bool:
+    return segment.has("MEAL") and not segment.has("PLAIN", "REMARK")
+
+
+def is_narration(segment: Segment) -> bool:
+    """Return whether a verb other than one of eating governs the food: "he saw the cake"."""
+    lead_in = list(takewhile(lambda token: token.kind != "FOOD", segment.tokens))
+    is_reported = segment.has_verb or segment.has("MEAL", "NUTRIENT")
+    return any(map(is_prose_word, lead_in)) and not (
+        is_reported or has_kind(lead_in, *AMOUNT_KINDS)
+    )
+
+
+def tag_prose_words(segments: list[Segment], food_words: frozenset[str]) -> None:
+    """Tag the unlisted English words of a sentence as plain. In a list, they may be foods."""
+    is_sentence = any(
+        segment.separator == "SUBJECT" or segment.has("COPULA") for segment in segments
+    )
+    for segment in segments:
+        if is_sentence and not (segment.has_verb or segment.has("FOOD", "NUMBER")):
+            segment.tokens = [
+                replace(token, kind="PLAIN")
+                if token.kind == "UNKNOWN" and is_ordinary_word(token, food_words)
+                else token
+                for token in segment.tokens
+            ]
+
+
+def is_prose_object(previous: list[Segment], segment: Segment) -> bool:
+    """Return whether the food of `segment` completes another verb: "brought in bagels"."""
+    is_object = segment.separator in ("WITH", "MADE_OF") and segment.separator_key != "with"
+    follows_prose = any(item.tokens[-1].kind == "PLAIN" for item in previous)
+    return is_object and follows_prose and segment.has("FOOD") and not segment.has(*AMOUNT_KINDS)
+
+
+def select_reports(segments: list[Segment]) -> list[Segment]:
+    """Return `segments` without the remarks and their lists: "I love eggs, ham and toast"."""
+    reports: list[Segment] = []
+    is_in_remark = has_reported_food = False
+    for segment in segments:
+        is_linked = segment.separator in LINK_KINDS or (
+            segment.separator == "COMMA" and not (has_reported_food or segment.has(*AMOUNT_KINDS))
+        )
+        is_in_remark &= is_linked and not segment.has("MEAL", "NUTRIENT")
+        if is_remark(segment):
+            is_in_remark = segment.has("REMARK") and segment.has("FOOD")
+        elif not has_reported_food and is_prose_object(reports[-1:], segment):
+            is_in_remark = True
+        elif not is_in_remark:
+            reports.append(segment)
+            has_reported_food |= segment.has("FOOD", "MEAL")
+    return reports

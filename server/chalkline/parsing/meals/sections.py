@@ -1,0 +1,30 @@
+"""The phrases that share one meal heading."""
+
+from dataclasses import dataclass, field
+
+from chalkline.parsing.commands.base import Doubt
+from chalkline.parsing.meals.phrases import Phrase
+
+
+@dataclass(eq=False)
+class Section:
+    meal_type: str | None = None
+    phrases: list[Phrase] = field(default_factory=list)
+    totals: dict[str, float] = field(default_factory=dict)
+    unparsed: list[str] = field(default_factory=list)
+    # Set by a heading or a total that follows its foods: "eggs for breakfast".
+    is_closed: bool = False
+    doubt: Doubt | None = None
+
+    @property
+    def is_empty(self) -> bool:
+        return not (self.phrases or self.totals)
+
+    @property
+    def stated_kcal(self) -> float | None:
+        """The calories, if the note gives them for the whole section or for each of its foods."""
+        if "kcal" in self.totals:
+            return self.totals["kcal"]
+        if self.phrases and all("kcal" in phrase.figures for phrase in self.phrases):
+            return sum(phrase.figures["kcal"] for phrase in self.phrases)
+        return None

@@ -1,0 +1,51 @@
+"""Chooses between the foods that one name can mean, such as British and American "chips"."""
+
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.names import split_food_names
+from chalkline.parsing.meals.phrases import Phrase
+from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.vocabulary import FOOD_RULES, split_keys
+from chalkline.parsing.meals.words import WORD_PATTERN, fold_text
+
+BRITISH_WORDS = frozenset(FOOD_RULES["dialect"]["british"].split())
+BRITISH_SENSES: dict[str, str | None] = {
+    key: row.get("british") for key, row in FOOD_RULES["senses"].items()
+}
+SENSES_BY_COMPANION: dict[str, dict[str, str]] = {
+    key: {
+        companion: sense
+        for sense, companions in row.get("companions", {}).items()
+        for companion in split_keys(companions)
+    }
+    for key, row in FOOD_RULES["senses"].items()
+}
+PACKAGE_UNITS = ("bag", "pack", "handful", "oz")
+PORRIDGE = COMMON_FOODS_BY_KEY["porridge"]
+# No bowl of cooked porridge is this small, in grams and in cups.
+MAX_DRY_OAT_AMOUNTS = {"g": 100, "oz": 3, "cup": 0.6, "tbsp": 8, "scoop": 2}
+
+
+def is_british(text: str, units: str) -> bool:
+    return units == "kg" or not BRITISH_WORDS.isdisjoint(WORD_PATTERN.findall(fold_text(text)))
+
+
+def choose_senses(line: list[Phrase], *, is_british: bool) -> None:
+    head_keys = [phrase.name.head.key for phrase in line]
+    companions = {*head_keys, *(key.split()[-1] for key in head_keys)}
+    for phrase in line:
+        if sense := find_sense(phrase, companions, is_british=is_british):
+            [phrase.name] = split_food_names(tokenize_line(sense))
+
+
+def find_sense(phrase: Phrase, companions: set[str], *, is_british: bool) -> str | None:
+    amount = phrase.amount
+    unit = amount.unit.name if amount.unit else ""
+    key = " ".join(token.key for token in phrase.name.tokens if token.kind == "FOOD")
+    if phrase.figures:
+        return None
+    if phrase.name.food is PORRIDGE and (amount.count or 1) <= MAX_DRY_OAT_AMOUNTS.get(unit, 0):
+        return "oats"
+    if key not in BRITISH_SENSES or unit in PACKAGE_UNITS:
+        return None
+    senses = (sense for other, sense in SENSES_BY_COMPANION[key].items() if other in companions)
+    return next(senses, BRITISH_SENSES[key] if is_british else None)
