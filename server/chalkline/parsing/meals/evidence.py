@@ -1,5 +1,6 @@
 """Decides whether a line reports food."""
 
+from chalkline.parsing.meals.lexicon import is_ordinary_word
 from chalkline.parsing.meals.narrative import is_heading, select_reports
 from chalkline.parsing.meals.segments import Segment
 from chalkline.parsing.meals.tokens import is_prose_word

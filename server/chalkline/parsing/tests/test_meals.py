@@ -165,6 +165,7 @@ def test_each_heading_starts_a_meal(text):
         "it was Easter dinner",
         "protein 150g",
         "t-bar row",
+        "orange jumper",
     ],
 )
 def test_mention_of_food_is_no_meal(text):
