@@ -1,22 +1,18 @@
 """Confidence rules for every kind of entry. Strength and meals have more of their own."""
 
-import re
 from collections import Counter
 from collections.abc import Container
 
-from chalkline.parsing.clauses.tense import REPORT_VERBS
+from chalkline.parsing.clauses.prose import find_prose_doubt
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult
 from chalkline.parsing.commands.base import Command, Doubt, LogCommand
 from chalkline.parsing.commands.entries import LogWeight, LogWorkout
-from chalkline.parsing.exercises.names import TOKENIZER, get_load_type
-from chalkline.parsing.strength.commentary import blank_asides
+from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.strength.notation import SET_WORDS, has_set_notation
 from chalkline.parsing.text.numbers import has_digit
-from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import has_only_words, list_words
 
 MAX_WORDS_BESIDE_SETS = 3
-MIN_LEAD_IN_WORDS = 4
 
 
 def find_segment_doubt(
@@ -49,13 +45,7 @@ def find_unreported_entry(segment: Segment, parsed: SegmentResult) -> Doubt | No
     """Detect an entry that follows prose with no verb such as "did" or "ran"."""
     figure_clauses = {clause for clause in parsed.used_clauses if has_digit(clause.text)}
     clause = next((item for item in segment.clauses if item in figure_clauses), segment.head)
-    lead_in = re.split(r"\d", blank_asides(clause.text))[0].rpartition(":")[2]
-    words = [word for word in list_words(lead_in) if word in COMMON_WORDS and word not in TOKENIZER]
-    if len(words) < MIN_LEAD_IN_WORDS:
-        return None
-    preceding_text = clause.sentence.text.rpartition(clause.text)[0]
-    is_reported = not REPORT_VERBS.isdisjoint(list_words(preceding_text + clause.text))
-    return None if is_reported else Doubt(kind="narrative", text=clause.text)
+    return find_prose_doubt(clause)
 
 
 def mark_conflicting_weights(commands: list[Command]) -> list[Command]:

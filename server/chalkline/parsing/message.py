@@ -1,13 +1,15 @@
 """The parser's entry point: normalize, split, classify, then one parser for each kind."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from dataclasses import replace
 
 from chalkline.parsing.clauses.split import PARENTHESES, split_sentences
 from chalkline.parsing.clauses.types import Sentence
 from chalkline.parsing.commands.base import Command
+from chalkline.parsing.commands.memory import RememberFact
 from chalkline.parsing.commands.questions import DeclineQuestion
+from chalkline.parsing.commands.reminders import CreateReminder
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.entries import parse_entries
 from chalkline.parsing.questions.requests import is_factual_question
@@ -20,11 +22,25 @@ from chalkline.parsing.requests import (
 from chalkline.parsing.result import ParseResult
 from chalkline.parsing.text.normalize import normalize_text
 
-MAX_MESSAGE_LENGTH = 4000
+Part = Sentence | Command
 
+MAX_MESSAGE_LENGTH = 4000
+MIN_DIARY_SENTENCES = 2
+
+EXPLICIT_REQUEST = re.compile(
+    r"\?$|\b(?:please|(?:can|could) you|(?:show|tell) me|set (?:my|a) (?:\w+ )?(?:goal|target))\b"
+    r"|^(?:(?:and|also|oh|oops|sorry),? )*(?:set|change|show|chart|graph|plot|add|make|pause|forget"
+    r"|delete|remove|undo|scratch|cancel|actually|what's|how (?:much|many)|my goal|same|my usual"
+    r"|another set)\b(?! \d\d?:)"
+)
+
+NARRATIVE_OPENING = re.compile(
+    r"(?:what|how) (?:i|we)\b[^:]{1,40}: |when (?:we|s?he|they|it|the|my) |which (?:is how|meant) "
+)
 REQUEST_START = re.compile(
     r"(?:[,;:]| -)? (?:(?:and|so|also|then|now|but) ){0,3}"
-    r"(?=(?:what|what's|whats|how|how's|why|when (?:did|was|will)|(?:should|can|am|did|have) i"
+    r"(?=(?:what(?! (?:was left|i|we|an?|felt|seemed) )|what's|whats|how|how's|why"
+    r"|when (?:did|was|will)|(?:should|can|am|did|have) i"
     r"|is (?:that|this)|(?:can|could) you|(?:remind|show|tell) me|chart|graph|plot"
     r"|set (?:my|a) (?:\w+ )?(?:goal|target|reminder)|my (?:\w+ ){1,2}(?:is|hurts))\b)"
 )
@@ -40,13 +56,17 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     # These run after the entries are saved, so that an answer includes them.
     closing_commands: list[Command] = []
     sentences = split_sentences(normalized_text)
-    for sentence in sentences:
-        follow_ups = [] if note else parse_request(sentence.text, context, FOLLOW_UP_PARSERS)
-        parts = [*(follow_ups or separate_request(sentence, context))]
-        is_incidental = len(sentences) > 1 and is_incidental_request(
-            sentence, parts, context, is_last=sentence is sentences[-1]
-        )
-        for part in [sentence] if is_incidental else parts:
+    parts_by_sentence = [list(separate_request(sentence, context)) for sentence in sentences]
+    note_count = sum(isinstance(parts[0], Sentence) for parts in parts_by_sentence)
+    is_diary = note_count >= MIN_DIARY_SENTENCES
+    for sentence, parts in zip(sentences, parts_by_sentence, strict=True):
+        if is_diary and not is_explicit_request(sentence, parts, is_last=sentence is sentences[-1]):
+            parts = [sentence]
+        elif not note and (follow_ups := parse_request(sentence.text, context, FOLLOW_UP_PARSERS)):
+            parts = [*follow_ups]
+        elif resembles_request(sentence, parts, context, has_note=note_count > 0):
+            parts = [sentence]
+        for part in parts:
             if isinstance(part, Sentence):
                 note.append(part)
             else:
@@ -56,18 +76,30 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
     return result
 
 
-def is_incidental_request(
-    sentence: Sentence, parts: Sequence[Sentence | Command], context: ParseContext, *, is_last: bool
+def is_explicit_request(sentence: Sentence, parts: list[Part], *, is_last: bool) -> bool:
+    """Return whether a sentence of a diary is addressed to the coach, and is not narration."""
+    if any(isinstance(part, DeclineQuestion) for part in parts):
+        return is_last and sentence.text.endswith("?")
+    is_unambiguous = any(isinstance(part, CreateReminder | RememberFact) for part in parts)
+    return is_last or is_unambiguous or EXPLICIT_REQUEST.search(sentence.text) is not None
+
+
+def resembles_request(
+    sentence: Sentence, parts: list[Part], context: ParseContext, *, has_note: bool
 ) -> bool:
-    """Detect a sentence of a longer note that only resembles a request: "rows (goal 90kg)"."""
-    if all(isinstance(part, DeclineQuestion) for part in parts):
-        return not (is_last or sentence.text.endswith("?")) or sentence.text.startswith("which")
+    """Detect a note that was taken for a request: "what I ate: toast", "rows (goal 90kg)"."""
+    if isinstance(parts[0], Sentence):
+        return False
+    if NARRATIVE_OPENING.match(sentence.text) and parse_entries([sentence], context).commands:
+        return True
+    if isinstance(parts[0], DeclineQuestion):
+        return has_note and sentence.text.endswith((".", ":", "!"))
     main_text = re.sub(PARENTHESES, "", sentence.text).strip()
-    has_aside = main_text not in ("", sentence.text) and isinstance(parts[0], Command)
-    return has_aside and not parse_request(main_text, context, FOLLOW_UP_PARSERS + SENTENCE_PARSERS)
+    has_aside = has_note and main_text not in ("", sentence.text)
+    return has_aside and not parse_request(main_text, context, SENTENCE_PARSERS)
 
 
-def separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Sentence | Command]:
+def separate_request(sentence: Sentence, context: ParseContext) -> Iterator[Part]:
     """Yield the part of `sentence` that is a note, then the commands of any request in it."""
     if match := REQUEST_START.search(sentence.text):
         note = replace(sentence, text=sentence.text[: match.start()])

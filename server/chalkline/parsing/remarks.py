@@ -3,10 +3,12 @@
 import re
 
 from chalkline.parsing.clauses.split import join_clauses
+from chalkline.parsing.clauses.tense import has_past_action
 from chalkline.parsing.clauses.types import Segment, SegmentResult
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.text.english import is_english_word
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import is_unknown_word, list_words
 
@@ -16,6 +18,8 @@ INCIDENTAL_NUMBER = re.compile(
     r"|\b(?:at|under|over|lost|down|up) \d+(?:\.\d+)?(?! ?x)|[\d.]{1,5}%|(?:last|first|that) 1"
 )
 MUSCLE_GROUPS = re.compile(r"\b(?:biceps?|triceps?|bis?|tris?|calves|cardio|clean|good morning)\b")
+DESCRIPTION = re.compile(r"\b(?:is|are|was|were|felt|feels?|seemed|looked|moved)\b")
+MIN_SENTENCE_WORDS = 3
 
 
 def is_remark(text: str, context: ParseContext) -> bool:
@@ -23,8 +27,17 @@ def is_remark(text: str, context: ParseContext) -> bool:
     if has_digit(INCIDENTAL_NUMBER.sub("", text)):
         return False
     words = list_words(text)
-    is_prose = 2 * sum(map(is_unknown_word, words)) < len(words) or not words
-    return is_prose and not find_exercise_mentions(MUSCLE_GROUPS.sub("", text), context)
+    is_sentence = len(words) >= MIN_SENTENCE_WORDS
+    # On its own, an English word can be the name of a food or an exercise.
+    names = [
+        word
+        for word in words
+        if is_unknown_word(word) and not (is_sentence and is_english_word(word))
+    ]
+    if words and 2 * len(names) >= len(words):
+        return False
+    is_description = is_sentence and DESCRIPTION.search(text) and not has_past_action(text)
+    return bool(is_description) or not find_exercise_mentions(MUSCLE_GROUPS.sub("", text), context)
 
 
 def attach_remarks(parsed: SegmentResult, segment: Segment, context: ParseContext) -> SegmentResult:

@@ -12,6 +12,7 @@ from chalkline.parsing.clauses.cues import Cue, find_cue
 from chalkline.parsing.clauses.split import split_clauses
 from chalkline.parsing.clauses.tense import (
     ADVERBS,
+    LISTED_VERB,
     OWN_ACTION,
     PAST_ACTION,
     PRESENT,
@@ -29,7 +30,9 @@ from chalkline.parsing.text.words import has_past_verb
 
 ACHIEVEMENT = r"(?:only |actually )?(?:managed|got|did)(?! not| to\b)"
 OUTCOME = rf"\b(?:(?:ended|wound) up|settled for|{ACHIEVEMENT}|actual)\b"
-CURRENT_STATE = r"\b(?:so(?! that)|current(?:ly)?|now|this morning)\b"
+CURRENT_STATE = (
+    r"\b(?:so(?! that)|current(?:ly)?|now|this morning|weight today|scales? (?:said|read|showed))\b"
+)
 CONTRAST = r"\b(?:but|however|instead$)\b"
 LABEL = r"\b(?:breakfast|lunch|dinner|supper|snacks?|weigh-in|workout) (?:was|were) "
 BEFORE_FIGURE = r"(?=.{0,30}\d)"
@@ -56,15 +59,22 @@ RESUMPTIONS: dict[Modality, re.Pattern[str]] = {
     "negation": re.compile(r"\b(?:only|just) (?:got|had|did|managed|slept|ate|ran)\b"),
 }
 # The main clause after one of these needs no comma: "instead of running I swam".
-FRONTED_ADVERBIAL = re.compile(r"(?:since|as|instead of|rather than|in place of|while|after) ")
+FRONTED_ADVERBIAL = re.compile(
+    r"(?:since|as|instead of|rather than|in place of|while|after|in order|to|(?:not )?wanting) "
+)
+# After a colon, a past verb starts a new statement: "I never learn: ran 8k".
+RESTART = re.compile(rf"(?<=: )(?:{OWN_ACTION}|{LISTED_VERB})|(?<= while ){OWN_ACTION}")
 MAIN_CLAUSE = re.compile(rf"(?<!that )(?<!which )(?<!what )(?<!when ){OWN_ACTION}")
-RELATIVE_PRONOUN = re.compile(r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where)\b")
+RELATIVE_PRONOUN = re.compile(
+    r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where|i (?:have|eat|do))\b"
+)
 DETERMINER = re.compile(r"\b(?:my|the|a|an|is|are)\b")
 # A clause that makes a report of the plan or purchase before it: "... and nailed it".
 FULFILLMENT = re.compile(
     rf"(?:which |that's (?:exactly )?what )(?:i|we) (?:did|had|managed)$|(?:i |we )?{ADVERBS}"
     r"(?:did|got|hit|nailed|managed|smashed|ate|had|drank|finished|completed|devoured) "
-    r"(?:it|them|(?:just |exactly )?that|all|half|both|the lot|the whole thing)"
+    r"(?:it|them|(?:just |exactly )?that|all|half|both"
+    r"|the lot|the whole thing|(?:all|every) (?:the |my )?reps?)"
     r"(?: all| of (?:it|them|that))?(?:$| (?:on|in|at|for|with|while) )"
 )
 PURCHASE = re.compile(r"\b(?:bought|purchased)\b")
@@ -131,7 +141,7 @@ def find_scope_start(text: str, cue: Cue, *, is_listed: bool) -> int:
 def find_resumption(text: str, cue: Cue) -> int | None:
     """Return the index at which a report follows the scope of `cue`, if one does."""
     pattern = RESUMPTIONS.get(cue.modality)
-    match = pattern.search(text, cue.end) if pattern else None
+    match = (pattern and pattern.search(text, cue.end)) or RESTART.search(text, cue.end)
     is_adverbial = FRONTED_ADVERBIAL.match(text) or FRONTED_ADVERBIAL.match(text, cue.start)
     if not match and cue.modality != "memory" and is_adverbial:
         match = MAIN_CLAUSE.search(text, cue.end + 2)

@@ -12,7 +12,7 @@ from chalkline.parsing.vocabulary import read_words
 SUBJECT_POSITION = r"^(?:(?:today|yesterday|saw|watched) )?|(?<=while )|(?<=when )"
 PERSON = (
     rf"(?:(?:(?:my|our|the|a|this|that|some) (?:\w+ )?)?(?:{'|'.join(read_words('people.txt'))})s?"
-    rf"|my coach)"
+    rf"(?:[ -]in[ -]law)?|my coach)"
 )
 FIRST_NAMES = read_words("first_names.txt")
 PRONOUN = r"they(?! (?:were|are|felt|feel|went|came|tasted|moved|all)\b)|someone|somebody|his|her"
@@ -23,10 +23,9 @@ SHARED_ACTION = (
     r"|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
 )
 ADVERB = r"(?:just |only |finally |also )?"
-ATHLETIC_VERB = (
-    r"(?:benched|squatted|deadlifted|pulled|pressed|lifted|hit|did|broke|set a|managed|can"
-    r"|ran|swam|ate|slept|weighed)\b"
-)
+AGENTIVE_VERB = r"(?:benched|squatted|deadlifted|ran|swam|ate|slept|weighed)\b"
+ATHLETIC_VERB = rf"(?:{AGENTIVE_VERB}|pulled|pressed|lifted|hit|did|broke|set a|managed|can)\b"
+NON_AGENT = r"body|scale|morning|afternoon|evening|night|day|time|gym|later|just|then|i |we "
 EVERYDAY_VERB = r"(?:had|has|got|is|was|does|lost|drank|went|rode|took|runs|says|[a-z]+ed)\b"
 OTHER_PERSON = re.compile(
     rf"(?:{SUBJECT_POSITION})(?:{PERSON}|{PRONOUN})"
@@ -34,7 +33,8 @@ OTHER_PERSON = re.compile(
     rf"|\b(?:he|she)(?:'s|'d)?(?= [a-z\d])(?!{SHARED_ACTION})"
     rf"|(?<!with )(?<!and )(?<!for )\b(?=my |our ){PERSON}(?= {ADVERB}{ATHLETIC_VERB})"
     r"|\b(?:on|for|of) (?:his|her|their)(?= \d| first| p[rb])"
-    r"|^(?:my|the) (?!body|morning)[a-z]+(?= weighed)"
+    rf"|^(?:my|the|our|an?|some) (?:[a-z]+ )?(?!{NON_AGENT})[a-z]+(?= {AGENTIVE_VERB})"
+    rf"|\bwho(?= {ADVERB}{AGENTIVE_VERB})"
     rf"|while {PERSON}$"  # The first clause of "while my wife and son had pizza"
 )
 NAMED_PERSON = re.compile(

@@ -31,16 +31,30 @@ SPOKEN_FRACTION = re.compile(
 DENOMINATORS = {"half": 2, "third": 3, "fourth": 4, "quarter": 4, "eighth": 8}
 # "the thirties" and "the twenty fives" are dumbbells.
 PLURAL_NUMBER = re.compile(rf"(?<=the )((?:(?:{TENS})[ -])?[a-z]+?)(ies|s)\b")
+# The "one" of "a tough one" is not a figure.
+PRONOUN = re.compile(
+    r"\b(?:(?:an?|another) (?!quick)[a-z]+|no|each|every|good|bad|tough|hard|big|easy|new|old) one$"
+)
+PRONOUN_END = re.compile(
+    r"[.,;:!?)\n]|$| (?:-|is|was|felt|and|but|at|for|in|on|with|to|today|tonight|this|yesterday)\b"
+)
+LOOKBEHIND_LENGTH = 30
 SPOKEN_POINT = re.compile(r"(?<=\d) point (?=\d)")
 
 
 def replace_number_words(text: str) -> str:
     text = PLURAL_NUMBER.sub(convert_plural, text)
-    text = NUMBER_PHRASE.sub(lambda match: convert_phrase(match[0]), text)
+    text = NUMBER_PHRASE.sub(convert_match, text)
     text = SPOKEN_POINT.sub(".", text)
     text = SPOKEN_FRACTION.sub(lambda match: f"{match[1]}/{DENOMINATORS[match[2]]}", text)
     text = WRITTEN_MIXED_NUMBER.sub(convert_mixed_number, text)
     return MIXED_NUMBER.sub(lambda match: match[1] + FRACTIONS[match[2]], text)
+
+
+def convert_match(match: re.Match[str]) -> str:
+    before = match.string[max(0, match.start() - LOOKBEHIND_LENGTH) : match.end()]
+    is_pronoun = PRONOUN.search(before) and PRONOUN_END.match(match.string, match.end())
+    return match[0] if is_pronoun else convert_phrase(match[0])
 
 
 def convert_plural(match: re.Match[str]) -> str:

@@ -1,0 +1,33 @@
+"""Tells a sentence about an event from a general statement with the same figures."""
+
+import re
+
+from chalkline.parsing.clauses.tense import REPORT_VERBS, is_past_tense
+from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.commands.base import Doubt
+from chalkline.parsing.text.words import list_words
+
+PARENTHESES = re.compile(r"\([^()]*\)?")
+# A log entry has no verb, or a past one. These are the signs of any other kind of sentence.
+FUNCTION_WORD = re.compile(
+    r"\b(?:i|you|we|they|it|is|are|do|does|have|has|get|can|that|who|when|your"
+    r"|(?<!up )(?<!down )to(?! \w+ $))\b"
+)
+GERUND = r"(?!morning|evening|\w+thing|(?:walk|stand|ly|alternat|work)ing [a-z])[a-z]{2,}ing\b"
+PRESENT_VERB = re.compile(
+    rf"\b(?:are|means|seems|sounds|makes|takes|gives|puts|beats|gets|goes|(?:about|on|at) {GERUND}"
+    r"|(?:thought|idea|prospect|fear|habit) of|i (?:figure|believe|know|love|hate|like|prefer))\b"
+    r"|^(?:a|an|any\w*) .* is\b"
+)
+MIN_LEAD_IN_WORDS = 4
+
+
+def find_prose_doubt(clause: Clause) -> Doubt | None:
+    """Detect a figure in prose that has no past verb and no date."""
+    text = clause.sentence.text.rpartition(clause.text)[0] + clause.text
+    if clause.date_text or is_past_tense(text) or not REPORT_VERBS.isdisjoint(list_words(text)):
+        return None
+    lead_in = re.split(r"\d", PARENTHESES.sub("", clause.text))[0].rpartition(":")[2]
+    is_long = len(list_words(lead_in)) >= MIN_LEAD_IN_WORDS
+    is_prose = PRESENT_VERB.search(lead_in) or (is_long and FUNCTION_WORD.search(lead_in))
+    return Doubt(kind="narrative", text=clause.text) if is_prose else None
