@@ -10,12 +10,12 @@ from chalkline.parsing.exercises.names import tokenize_name
 from chalkline.parsing.exercises.vocabulary import BODY_PARTS
 from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.strength.notation import has_complete_set, has_set_notation
-from chalkline.parsing.strength.wording import has_action, is_echo, is_sentence, list_extra_words
+from chalkline.parsing.strength.wording import has_action, is_comment, is_echo, is_sentence, list_extra_words
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
 
 DETERMINER = re.compile(r"\b(?:the|these|those|my|of) $")
-CAUSE = re.compile(r"\b(?:from|after|before|than|like|because of) (?:\w+ ){0,2}$")
+CAUSE = re.compile(r"\b(?:from|after|before|than|like|because of) (?:(?:the|my|all|those|doing|heavy|[a-z]+'s) ){0,2}$")
 MAX_COMPARED_SEGMENTS = 30
 
 
@@ -99,7 +99,7 @@ def refers_to(segment: Segment, topic: Topic, other: Segment) -> bool:
 
 def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segment]) -> bool:
     head = segment.head
-    if not is_sentence(head.text) or len(head.topics) > 1:
+    if not is_comment(head.text) or len(head.topics) > 1:
         return False
     reported_text = "\n".join(
         join_clauses(other.reports)

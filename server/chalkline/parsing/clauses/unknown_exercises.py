@@ -37,7 +37,7 @@ NAMES_BY_LABEL = {
     for row in read_rows("exercise_labels.csv")
     for label in split_cell(row["labels"])
 }
-LABEL = re.compile(rf"(?:i |then )?({'|'.join(NAMES_BY_LABEL)})(?:[ :]+(?=\d)|:?$)")
+LABEL = re.compile(rf"(?:i |then |[12]h )?({'|'.join(NAMES_BY_LABEL)})(?:[ :]+(?=\d)|:?$)")
 COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")
 NAME_FIRST = re.compile(r"([a-z' -]+s):? (?:x ?)?\d[\d,/ ]*")
 COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")

@@ -79,7 +79,9 @@ def remove_separators(text: str) -> str:
 
 
 def singularize_word(word: str) -> str:
-    return word[:-2] if word.endswith(("ches", "sses", "shes")) else word.removesuffix("s")
+    if word.endswith(("ches", "sses", "shes")):
+        return word[:-2]
+    return word if word.endswith("ss") else word.removesuffix("s")
 
 
 def look_up_singular(word: str, tokens: dict[str, tuple[str, ...]]) -> tuple[str, ...]:

@@ -5,13 +5,21 @@ from itertools import pairwise
 
 from chalkline.parsing.strength.groups import SetGroup
 from chalkline.parsing.strength.lone_amounts import MAX_TYPICAL_REPS
-from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, MAX_USUAL_SETS, ExerciseTraits
+from chalkline.parsing.strength.roles import (
+    MAX_TRAILING_SETS,
+    MAX_USUAL_SETS,
+    ExerciseTraits,
+    ends_with_sets,
+)
+
+MAX_LOAD_STEP_RATIO = 1.5
 
 
 def align_groups(groups: list[SetGroup], traits: ExerciseTraits) -> None:
     if traits.is_loaded:
         align_pairs(groups, traits)
         align_products(groups)
+        continue_notation(groups)
     else:
         read_added_loads(groups)
 
@@ -77,6 +85,24 @@ def align_products(groups: list[SetGroup]) -> None:
         if follows_reps_first and list(group.roles) == ["sets", "load", "reps"]:
             reps, load, sets = group.roles.values()
             group.roles = {"reps": reps, "load": load, "sets": sets}
+
+
+def continue_notation(groups: list[SetGroup]) -> None:
+    """Read the last pair of "10 kg x 15, 10 x 12" and of "25 (12x2, 15x1)" like the first."""
+    for previous, group in pairwise(groups):
+        if not group.is_bare_pair or len(group.roles) != 2:
+            continue
+        first, second = group.roles.values()
+        order = list(previous.roles)
+        if order == ["load", "reps"] and "sets" in group.roles:
+            if first.largest * MAX_LOAD_STEP_RATIO >= previous.roles["load"].largest:
+                group.roles = {"load": first, "reps": second}
+        elif (
+            order[-2:] == ["reps", "sets"]
+            and previous.is_bare_pair
+            and ends_with_sets(first, second)
+        ):
+            group.roles = {"reps": first, "sets": second}
 
 
 def read_added_loads(groups: list[SetGroup]) -> None:

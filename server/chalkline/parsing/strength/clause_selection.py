@@ -20,6 +20,7 @@ LIST_ITEM = re.compile(r"\d+ (\w+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 NUMBERED_SET = re.compile(r"(?:set|round) \d\d?: \d")
 ORDINAL_SET = re.compile(r"(?:first|second|third|fourth|fifth|last|final|next|\d[a-z]{2}) set\b")
+REP_LIST = re.compile(r"(?<![\d/.-])(?!5/3/1)\d\d?(?:(?:, ?|[/-])\d\d?){2,}(?![\d/.])")
 NEXT_LOAD = re.compile(r"[\d.]+ ?[a-z#]{0,3} next")
 MAX_EXTRA_WORDS = 5
 
@@ -44,9 +45,9 @@ def gives_sets(clause: Clause, head: Clause, figures: str, continued: Clause | N
     """
     text = blank_asides(clause.text)
     extra_words = list_extra_words(text)
-    if starts_other_exercise(clause, head) or is_comment(clause, figures):
+    if starts_other_exercise(clause, head) or is_afterthought(clause, figures):
         return False
-    if NUMBERED_SET.match(text):
+    if NUMBERED_SET.match(text) or REP_LIST.search(text):
         return True
     if has_complete_set(text):
         is_brief = len(extra_words) <= MAX_EXTRA_WORDS
@@ -68,7 +69,7 @@ def gives_sets(clause: Clause, head: Clause, figures: str, continued: Clause | N
     return is_plain and (adds_load or (has_set_notation(text) and not figures))
 
 
-def is_comment(clause: Clause, figures: str) -> bool:
+def is_afterthought(clause: Clause, figures: str) -> bool:
     """Return whether `clause` is a sentence about the sets before it, or about the next load."""
     if clause.separator != "\n" or not has_digit(clause.text) or ORDINAL_SET.search(clause.text):
         return False

@@ -113,6 +113,7 @@ def has_unused_load(groups: list[SetGroup], sets: list[SetValues]) -> bool:
         minimum <= value <= maximum and value not in used_loads
         for group in candidates
         if "load" in group.roles and not group.has_effort
+        if "sets" in group.roles or "prose" not in group.markers
         for value in group.roles["load"].values
     )
 

@@ -183,6 +183,12 @@ class GroupBuilder:
     def read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:
         group = self.groups[-1]
         next_chain, chain_after_next = [*next_chains, None, None][:2]
+        if (
+            chain.is_bare
+            and self._set_range
+            and not (next_chain or self._traits.is_load(chain.amounts[0]))
+        ):
+            return {"reps": chain.amounts[0]}
         if len(chain.amounts) == 1:
             # After a separator, "x8" is another set rather than a set count.
             is_new_set = chain.preposition == "times" and not self._phrase_groups

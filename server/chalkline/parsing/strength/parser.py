@@ -21,7 +21,8 @@ from chalkline.parsing.strength.rewrites import rewrite_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.sets import expand_groups
 from chalkline.parsing.strength.sides import merge_sides
-from chalkline.parsing.strength.terms import COUNTED_NAME, parse_terms
+from chalkline.parsing.strength.terms import COUNTED_NAME, PROSE, parse_terms
+from chalkline.parsing.strength.wording import is_sentence
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, list_words
 
@@ -94,6 +95,7 @@ def read_groups(
 ) -> list[SetGroup]:
     text = "".join(
         get_separator(clause)
+        + (PROSE if is_sentence(clause.text) else "")
         + blank_commentary(mask_name(clause.text, topic) if clause is segment.head else clause.text)
         for clause in clauses
     )

@@ -31,7 +31,7 @@ def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGro
 
 def join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
     """Yield `groups` with each run of lone loads, such as "25kg, 30kg", as one list."""
-    for is_lone_load, run in groupby(groups, key=lambda group: group.roles.keys() == {"load"}):
+    for is_lone_load, run in groupby(groups, key=has_only_load):
         first, *others = run
         if is_lone_load:
             first.markers = first.markers.union(*(group.markers for group in others))
@@ -40,6 +40,10 @@ def join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
             )
             first.roles["load"] = replace(first.roles["load"], values=values)
         yield from [first] if is_lone_load else [first, *others]
+
+
+def has_only_load(group: SetGroup) -> bool:
+    return group.roles.keys() == {"load"} and not group.set_range
 
 
 def share_closing_load(groups: list[SetGroup]) -> None:

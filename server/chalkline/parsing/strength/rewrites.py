@@ -15,6 +15,8 @@ REPS = r"(?:1?\d|20)"
 REWRITES = compile_rewrites(
     # A conversion with no unit: "100lb/45.36"
     (r"(lbs?|kgs?) ?/ ?\d+\.\d\d+", r"\1"),
+    # Two sets with no load: "x5 x5"
+    (r"^(\D* x\d) x(\d)$", r"\1, x\2"),
     # "3s 5r"
     (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"

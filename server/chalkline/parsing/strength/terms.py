@@ -18,6 +18,8 @@ Preposition = Literal["at", "for", "times", "repeated"]
 
 # Replaces a plural exercise name, so that the number before it is read as reps: "30 push-ups".
 COUNTED_NAME = "§"
+# Starts a clause of prose, in which a load with no reps may be a remark.
+PROSE = "¶"
 MAX_RPE = 10
 
 PARSER = load_grammar(Path(__file__).parent)
@@ -27,6 +29,8 @@ MAX_PLATES_A_SIDE = 9
 MAX_REP_WORD_SETS = 15
 MAX_ADJECTIVES = 2
 MIN_PLURAL_LOAD = 10
+# "100 push-ups in sets of 20" and "70 for all sets"
+UNIT_BREAK = re.compile(r"[§(:]|\b(?:in|for|on|the|all|each|per|with|my|this|that|a|no)\b")
 REPS_BY_WORD = {
     **{"single": 1, "double": 2, "triple": 3},
     **{"three": 3, "four": 4, "five": 5, "six": 6, "eight": 8, "ten": 10},
@@ -240,7 +244,7 @@ class TermBuilder(Transformer[Token, list[Term]]):
     def is_attached(self, numbers: Token, unit: Token) -> bool:
         """Return True for "3 heavy sets", and False for "100x5 last rep was slow"."""
         gap = self._text[numbers.end_pos : unit.start_pos]
-        if re.search(r"[§(]|\bin $", gap):  # "100 push-ups in sets of 20"
+        if UNIT_BREAK.search(gap):
             return False
         return len(list_words(gap)) <= (0 if numbers.type == "REP_COUNTS" else MAX_ADJECTIVES)
 

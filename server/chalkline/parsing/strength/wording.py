@@ -52,9 +52,12 @@ def is_past_action(text: str) -> bool:
     return has_past_verb(lead_in) and JUDGMENTS.isdisjoint(list_words(lead_in))
 
 
+def is_comment(text: str) -> bool:
+    return is_sentence(text) or JUDGED_FIGURE.search(text) is not None
+
+
 def is_echo(text: str, reported_text: str) -> bool:
     """Return whether `text` only comments on figures of `reported_text`."""
-    is_comment = is_sentence(text) or JUDGED_FIGURE.search(text) is not None
     is_repeated = not SEQUENCE_WORDS.isdisjoint(list_words(text))
     has_new_number = not set(find_numbers(text)) <= set(find_numbers(reported_text))
-    return is_comment and not (is_repeated or has_new_number)
+    return is_comment(text) and not (is_repeated or has_new_number)
