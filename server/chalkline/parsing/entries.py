@@ -20,9 +20,10 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.doubts import attach_doubt, find_segment_doubt, mark_conflicting_weights
 from chalkline.parsing.meals import is_food_text, parse_meals
 from chalkline.parsing.measurements.body_weight import parse_weights
-from chalkline.parsing.measurements.custom_metrics import parse_metric, parse_unnamed_metrics
+from chalkline.parsing.measurements.custom_metrics import parse_metric
 from chalkline.parsing.measurements.habits import parse_habits
 from chalkline.parsing.measurements.sleep import parse_sleep
+from chalkline.parsing.measurements.unnamed_metrics import parse_unnamed_metrics
 from chalkline.parsing.remarks import attach_remarks, is_remark
 from chalkline.parsing.result import ParseResult
 from chalkline.parsing.strength.parser import parse_strength
@@ -84,11 +85,18 @@ def parse_note(
 ) -> Iterator[tuple[Segment, SegmentResult]]:
     """Yield each result of `NOTE_PARSERS` with the segment of its last used clause."""
     segments_by_clause = {clause: segment for segment in segments for clause in segment.clauses}
+    # A metric leaves the other figures of its clause unread: "weighed 80 with 18% body fat".
+    read_clauses = {clause for clause in read_clauses if not has_metric_and_entry(clause)}
     for parse_clauses in NOTE_PARSERS:
         for parsed in parse_clauses(list(segments_by_clause), read_clauses, context):
             read_clauses = read_clauses.union(parsed.used_clauses)
             segment = segments_by_clause[parsed.used_clauses[-1]]
             yield segment, attach_remarks(parsed, segment, context)
+
+
+def has_metric_and_entry(clause: Clause) -> bool:
+    kinds = {topic.kind for topic in clause.topics}
+    return "metric" in kinds and not kinds.isdisjoint(("cardio", "weight", "sleep"))
 
 
 def group_unread_clauses(

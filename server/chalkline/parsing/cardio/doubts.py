@@ -3,9 +3,9 @@
 from chalkline.core.units import SECONDS_PER_HOUR
 from chalkline.parsing.cardio.activities import get_limits
 from chalkline.parsing.cardio.sessions import Session
+from chalkline.parsing.clauses.prose import find_prose_doubt
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import SetValues
-from chalkline.parsing.measurements.prose import find_prose_doubt
 
 MAX_DURATION_SEC = 14 * SECONDS_PER_HOUR
 

@@ -6,16 +6,20 @@ from dataclasses import dataclass, replace
 
 from chalkline.core.units import METERS_PER_MILE, SECONDS_PER_MINUTE
 from chalkline.parsing.cardio.figures import Figure, Figures, parse_all_figures
-from chalkline.parsing.cardio.sets import get_default_unit
+from chalkline.parsing.cardio.sets import get_default_unit, get_distance
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.temporal.durations import parse_stopwatch_time
 
 CUES = FigureCues("cardio_cues.toml")
+PHASES = ("warm_up", "cool_down")
 LINK = re.compile(
-    r"(?:[^\w,+]|\b(?:in|at|of|for|was|were|an?|the|about|around|just|under|over|each)\b)*"
+    r"(?:[^\w,+]|\b(?:in|on|at|of|for|was|were|an?|the|about|around|just|under|over|each)\b)*"
 )
 SPLIT_LIST = re.compile(r"(?:\b\d\d?:\d\d(?:\.\d)?(?:,? and |, ?| ?[|/;] ?| - )){2,}\d\d?:\d\d")
+RATIO_PART = re.compile(r"(?:running|jogging|walking) (?:for )?\d\d? (?:min|sec)\w*")
+RUN_WALK_RATIO = re.compile(rf"{RATIO_PART.pattern},? (?:and |then )*{RATIO_PART.pattern}")
 SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
 NUMBER_END = re.compile(r"$| ?[@(,]| (?:in|at|on|with|w/|easy|before|after|and|for|around)\b")
 MAX_MINUTES_WRITTEN_AS_M = 99
@@ -44,17 +48,11 @@ class Effort:
 def list_efforts(clause: Clause, label: str = "") -> list[Effort]:
     """Return the efforts of `clause`. A figure takes the role of the one that it is linked to."""
     text = clause.text
-    figures = parse_all_figures(text)
-    split_times = "".join(SPLIT_LIST.findall(clause.sentence.text))
     efforts: list[Effort] = []
     previous_end = 0
-    for figure in figures:
+    for figure in parse_all_figures(text):
         last = efforts[-1] if efforts else None
-        role = CUES.find_role(text, figure, previous_end, label)
-        if role == "inner" and figure.kind in ("pace", "speed"):
-            role = None
-        elif figure.could_be_hours and text[figure.start : figure.end] in split_times:
-            role = "part"
+        role = revise_role(CUES.find_role(text, figure, previous_end, label), figure, clause)
         lead = (
             text[last.end : figure.start]
             if last
@@ -62,13 +60,30 @@ def list_efforts(clause: Clause, label: str = "") -> list[Effort]:
         )
         if last and is_linked(last, figure, lead) and role != "unrelated":
             last.figures[figure.kind] = figure
-            last.role, last.end = last.role or role, figure.end
+            last.role = last.role or (None if figure.kind == "number" else role)
+            last.end = figure.end
         else:
             efforts.append(
                 Effort(clause, {figure.kind: figure}, role, lead, figure.start, figure.end)
             )
         previous_end = previous_end if figure.kind == "number" else figure.end
     return efforts
+
+
+def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
+    """Apply the evidence that is outside `clause`, or that depends on the kind of `figure`."""
+    text, sentence = clause.text[figure.start : figure.end], clause.sentence.text
+    if figure.could_be_hours and any(text in times for times in SPLIT_LIST.findall(sentence)):
+        return "part"
+    if f"day's {text}" in sentence and not clause.date_text.endswith("day's"):
+        return "unrelated"  # "stiff after sunday's 20k"
+    if (
+        clause.separator != "\n"
+        and RUN_WALK_RATIO.search(sentence)
+        and RATIO_PART.match(clause.text)
+    ):
+        return "part"
+    return None if role == "inner" and figure.kind in ("pace", "speed") else role
 
 
 def is_linked(effort: Effort, figure: Figure, gap: str) -> bool:
@@ -82,20 +97,36 @@ def resolve_figures(effort: Effort, activity: str | None, context: ParseContext)
     for figure in sorted(effort.figures.values(), key=lambda item: item.kind == "number"):
         for reading in read_figure(figure, effort, activity, context):
             resolved.setdefault(reading.kind, reading)
+    if re.match(r" each way", effort.clause.text[effort.end :]):
+        for kind in resolved.keys() & {"distance", "duration"}:
+            resolved[kind] = replace(resolved[kind], value=2 * resolved[kind].value)
     return resolved
 
 
 def read_figure(
     figure: Figure, effort: Effort, activity: str | None, context: ParseContext
 ) -> Iterator[Figure]:
+    text = effort.clause.text[figure.start : figure.end]
     if figure.kind == "number":
-        if unit_m := find_omitted_unit(figure, effort, activity, context):
+        is_time = effort.role == "elapsed" or (
+            get_distance(effort.figures) and figure.end == effort.end
+        )
+        is_last = figure.end == len(effort.clause.text)
+        if (is_time or (is_last and effort.lead.startswith(" - "))) and re.fullmatch(
+            r"\d\d\.[0-5]\d", text
+        ):
+            yield Figure("duration", parse_stopwatch_time(text.replace(".", ":")))
+        elif is_last and effort.lead.endswith(" for ") and " min" in effort.clause.sentence.text:
+            yield Figure("duration", figure.value * SECONDS_PER_MINUTE)
+        elif unit_m := find_omitted_unit(figure, effort, activity, context):
             yield Figure("distance", figure.value * unit_m, unit_m)
     elif figure.kind == "clock":
         if is_pace(figure, effort):
             yield replace(figure, kind="pace")
-    elif figure.kind == "distance" and effort.clause.text[: figure.end].endswith("m"):
+    elif figure.kind == "distance" and text.endswith("m"):
         yield read_letter_m(figure, effort, activity)
+    elif effort.figures.keys() == {"pace"} and effort.role == "distance" and text.endswith(" mile"):
+        yield from (figure, Figure("distance", METERS_PER_MILE))  # "ran a 7 minute mile"
     else:
         yield figure
 
@@ -112,8 +143,15 @@ def find_omitted_unit(
     if activity in ("swimming", "rowing"):
         follows_name = re.search(r"(?:sw[iau]m|row|erg|total)\w*\W*$", effort.lead) is not None
         return 1 if follows_name and is_round and figure.value >= MIN_UNITLESS_METERS else None
-    has_pace = "pace" in effort.figures and figure.start == effort.start
-    is_distance = effort.role == "distance" or has_pace
+    if figure.start != effort.start:
+        return None
+    follows_verb = re.search(r"\b(?:walked|hiked|biked|rode|running) $", effort.lead) is not None
+    # A multiple of 5 could as well be minutes.
+    is_distance = (
+        effort.role == "distance"
+        or "pace" in effort.figures
+        or (follows_verb and figure.value % 5 > 0)
+    )
     is_usual = figure.value <= MAX_UNITLESS_DISTANCE or "dist" in effort.lead
     return get_default_unit(context) if is_distance and is_usual else None
 

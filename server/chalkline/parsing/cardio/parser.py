@@ -1,8 +1,7 @@
 """Reads a note's cardio sessions, whose figures can be spread over its sentences and lines."""
 
 import re
-from collections.abc import Container, Iterator
-from itertools import groupby
+from collections.abc import Container
 
 from chalkline.parsing.cardio.activities import (
     Mention,
@@ -13,21 +12,21 @@ from chalkline.parsing.cardio.activities import (
 )
 from chalkline.parsing.cardio.doubts import find_session_doubt
 from chalkline.parsing.cardio.efforts import CUES, Effort, list_efforts, resolve_figures
-from chalkline.parsing.cardio.sessions import PHASES, Session, add_effort, drop_parts, is_sum
+from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage, has_evidence, list_passages
+from chalkline.parsing.cardio.sessions import Session, add_effort, drop_parts, is_sum, start_effort
 from chalkline.parsing.cardio.sets import build_sets, get_distance, get_speed
 from chalkline.parsing.clauses.types import Clause, SegmentResult
+from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import LogWorkout
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.measurements.labels import find_labels
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_only_words, list_words
-from chalkline.parsing.vocabulary import read_words
 
-CARDIO_WORDS = read_words("cardio_words.txt")
 FIGURE_HINT = re.compile(r"\d|hour|mile|marathon|park ?run|century")
 MAX_SET_COUNT = 50
-MAX_WORDS_TO_DURATION = 8
+MAX_WORDS_IN_LIST_ITEM = 4
 MIN_UNNAMED_DISTANCE_M = 400
+USUAL_RUN_DISTANCES_M = (1500, 35_000)
 # Tried in order, for a session with a speed and no other evidence.
 USUAL_ACTIVITIES = ("running", "cycling", "walking")
 MIN_UNNAMED_RUNNING_SPEED_M_PER_SEC = 1.85
@@ -37,115 +36,85 @@ def parse_cardio(
     clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
 ) -> list[SegmentResult]:
     results = []
-    for _, group in groupby(clauses, key=lambda clause: clause.local_date):
-        mentions = {
-            clause: [] if clause in read_clauses else list(find_mentions(clause, context))
-            for clause in group
-        }
-        for session in collect_sessions(mentions, read_clauses, context):
+    for day in dict.fromkeys(clause.local_date for clause in clauses):
+        day_clauses = [clause for clause in clauses if clause.local_date == day]
+        passages = list(list_passages(day_clauses, read_clauses, context))
+        for session in collect_sessions(passages, context):
             session.activity = session.activity or infer_activity(session, clauses, context)
-            results += build_results(session, mentions, context)
+            results += build_results(session, passages, context)
     return results
 
 
-def collect_sessions(
-    mentions: dict[Clause, list[Mention]], read_clauses: Container[Clause], context: ParseContext
-) -> list[Session]:
-    """Return the sessions in the clauses of one date, which are the keys of `mentions`."""
+def collect_sessions(passages: list[Passage], context: ParseContext) -> list[Session]:
+    names = {item.name for passage in passages for item in passage.mentions if not item.is_generic}
     sessions: dict[str | None, Session] = {}
-    is_continued = False
-    labels = find_labels(list(mentions))
-    for clause, subject in assign_subjects(mentions, read_clauses):
-        if mentions[clause] or any(topic.kind != "metric" for topic in clause.topics):
-            is_continued = any(item.role != "circumstance" for item in mentions[clause])
-        if not clause.is_report or clause in read_clauses or not FIGURE_HINT.search(clause.text):
-            continue
-        efforts = list_efforts(clause, labels[clause])
+    previous_session = None
+    for passage in passages:
+        has_figures = FIGURE_HINT.search(passage.clause.text) is not None
+        efforts = list_efforts(passage.clause, passage.label) if has_figures else []
         for effort in efforts:
-            mention = find_nearest_mention(mentions[clause], effort)
-            activity = choose_activity(mention, subject, mentions)
+            mention = find_nearest_mention(passage.mentions, effort)
+            activity = resolve_mention(mention, names) if mention else passage.subject
             effort.figures = resolve_figures(effort, activity, context)
-            session = sessions.setdefault(activity, Session(activity))
-            if not has_evidence(effort, efforts, mention, is_continued=is_continued):
+            if not has_evidence(effort, efforts, passage):
                 continue
-            is_continued = True
-            counted_efforts = [item for other in sessions.values() for item in other.efforts]
-            if (
-                not mention
-                and len(counted_efforts) > len(session.efforts)
-                and len(counted_efforts) > 1
-                and is_sum(effort, counted_efforts)
+            session = sessions.setdefault(activity, Session(activity))
+            is_named = mention is not None and mention.role is None
+            is_switch = previous_session not in (None, session)
+            if (is_switch and effort.role == "inner") or (
+                not mention and is_grand_total(effort, sessions)
             ):
-                session.clauses.append(clause)  # "bike 20 min, run 10 min, 30 min in all"
+                session.clauses.append(passage.clause)
+            elif is_switch and is_named and resumes_list(session, effort):
+                start_effort(session, effort)
             else:
-                add_effort(session, effort, bool(mention and not mention.role), context)
+                add_effort(session, effort, is_named, context)
+            previous_session = session if session.efforts else previous_session
     return [session for session in sessions.values() if session.efforts]
 
 
-def assign_subjects(
-    mentions: dict[Clause, list[Mention]], read_clauses: Container[Clause]
-) -> Iterator[tuple[Clause, str | None]]:
-    """Yield each clause with the activity last named, or before any, with the first one."""
-    subjects = {
-        clause: min(items, key=lambda item: item.is_generic).name
-        for clause, items in mentions.items()
-        if items
-    }
-    reported = {clause: item for clause, item in subjects.items() if clause.is_report} or subjects
-    subject = next(iter(reported.values()), None)
-    for clause in mentions:
-        if clause in read_clauses and clause.has_topic("strength"):
-            subject = None
-        subject = reported.get(clause, subject)
-        yield clause, subject
+def resolve_mention(mention: Mention, specific_names: set[str]) -> str:
+    """Return the activity of `mention`. A treadmill is for walking if the note names only that."""
+    is_treadmill = mention.is_generic and mention.name == "running"
+    return "walking" if is_treadmill and specific_names == {"walking"} else mention.name
 
 
-def choose_activity(
-    mention: Mention | None, subject: str | None, mentions: dict[Clause, list[Mention]]
-) -> str | None:
-    if mention is None:
-        return subject
-    if mention.is_generic and mention.name == "running":
-        names = {item.name for items in mentions.values() for item in items if not item.is_generic}
-        return "walking" if names == {"walking"} else "running"  # Either, on a treadmill.
-    return mention.name
+def resumes_list(session: Session, effort: Effort) -> bool:
+    """Detect the last item of "5 min walk, 20 min run, 5 min walk"."""
+    is_terse = len(list_words(effort.clause.text)) <= MAX_WORDS_IN_LIST_ITEM
+    return bool(session.efforts) and is_terse and effort.role not in ("total", "part")
 
 
-def has_evidence(
-    effort: Effort, clause_efforts: list[Effort], mention: Mention | None, *, is_continued: bool
-) -> bool:
-    """Return whether `effort` describes cardio. A time needs more evidence than a distance.
-
-    `is_continued` means that no other kind of topic has come since the last cardio.
-    """
-    clause = effort.clause
-    if not effort.figures or effort.role == "unrelated":
-        return False
-    kinds = {kind for item in clause_efforts if item.role != "unrelated" for kind in item.figures}
-    if effort.figures.keys() == {"named_distance"}:
-        is_timed = re.search(r"\d:\d\d|\d ?(?:min|h)", clause.sentence.text) is not None
-        return is_timed or CUES.find_phrase("completion", clause.text) is not None
-    if effort.figures.keys() - {"duration", "repeats"}:
-        return mention is not None or not clause.has_topic("strength")
-    if not kinds.isdisjoint(("distance", "named_distance", "lengths")):
-        return True
-    if mention:
-        gap = clause.text[min(mention.end, effort.end) : max(mention.start, effort.start)]
-        return effort.role == "elapsed" or len(list_words(gap)) <= MAX_WORDS_TO_DURATION
-    is_terse = has_only_words(effort.lead + clause.text, CARDIO_WORDS)
-    return is_continued and (effort.role in (*PHASES, "elapsed") or is_terse)
+def is_grand_total(effort: Effort, sessions: dict[str | None, Session]) -> bool:
+    """Detect the last figure of "bike 20 min, run 10 min, 30 min in all"."""
+    efforts = [item for session in sessions.values() for item in session.efforts]
+    return len(sessions) > 1 and len(efforts) > 1 and is_sum(effort, efforts)
 
 
 def infer_activity(session: Session, clauses: list[Clause], context: ParseContext) -> str | None:
     """Return the activity that the note's jargon and the session's speed imply, if any."""
     figures = max((effort.figures for effort in session.efforts), key=get_distance)
-    if get_distance(figures) < MIN_UNNAMED_DISTANCE_M and "pace" not in figures:
+    if get_distance(figures) < MIN_UNNAMED_DISTANCE_M and figures.keys().isdisjoint(
+        ("pace", "lengths")
+    ):
         return None
-    implied_activities = list_implied_activities(" ".join(clause.text for clause in clauses))
+    implied_activities = [
+        *list_implied_activities(" ".join(clause.text for clause in session.clauses)),
+        *(
+            mention.name
+            for clause in clauses
+            if not has_digit(clause.text)
+            for mention in find_mentions(clause, context)
+        ),
+        *list_implied_activities(" ".join(clause.text for clause in clauses)),
+    ]
     for activity in (*implied_activities, *USUAL_ACTIVITIES):
         speed = get_speed(figures, activity, context)
         if speed is None:
-            if activity in implied_activities:
+            if (
+                activity in implied_activities
+                and get_distance(figures) <= get_limits(activity).max_distance_m
+            ):
                 return activity
         elif get_limits(activity).is_usual_speed(speed) and (
             activity != "running" or speed >= MIN_UNNAMED_RUNNING_SPEED_M_PER_SEC
@@ -154,11 +123,20 @@ def infer_activity(session: Session, clauses: list[Clause], context: ParseContex
     return None
 
 
+def could_be_run(session: Session) -> bool:
+    """Detect a distance with no activity, such as "did 6 miles", which the coach asks about."""
+    effort = session.efforts[0]
+    min_m, max_m = USUAL_RUN_DISTANCES_M
+    is_terse = has_only_words(effort.clause.text, CARDIO_WORDS) and effort.clause.separator == "\n"
+    return is_terse and effort.role != "total" and min_m <= get_distance(effort.figures) <= max_m
+
+
 def build_results(
-    session: Session, mentions: dict[Clause, list[Mention]], context: ParseContext
+    session: Session, passages: list[Passage], context: ParseContext
 ) -> list[SegmentResult]:
-    activity = session.activity
-    if activity is None:
+    activity = session.activity or "running"
+    clause = session.efforts[0].clause
+    if session.activity is None and not could_be_run(session):
         return []
     efforts = drop_parts(session.efforts)
     sets = [item for effort in efforts for item in build_sets(effort.figures, activity, context)]
@@ -168,14 +146,25 @@ def build_results(
         exercise=activity,
         sets=sets,
         local_date=efforts[0].clause.local_date,
-        doubt=find_session_doubt(session, sets),
+        doubt=find_session_doubt(session, sets)
+        if session.activity
+        else Doubt(kind="narrative", text=clause.text),
     )
-    headings = [
-        clause
-        for clause, items in mentions.items()
-        if clause.is_report
-        and not has_digit(clause.text)
-        and any(item.name == activity and item.role != "circumstance" for item in items)
-        and all(topic.kind == "cardio" for topic in clause.topics)
-    ]
-    return [SegmentResult([command], [*headings, *session.clauses, efforts[0].clause])]
+    accessories = [passage.clause for passage in passages if is_accessory(passage, activity)]
+    return [SegmentResult([command], [*accessories, *session.clauses, efforts[0].clause])]
+
+
+def is_accessory(passage: Passage, activity: str) -> bool:
+    """Detect a heading such as "went for a run", or a figure such as "300 calories"."""
+    clause = passage.clause
+    if has_digit(clause.text):
+        is_own = passage.is_continued and passage.subject == activity
+        return (
+            is_own
+            and has_only_words(clause.text.partition(" on the ")[0], CARDIO_WORDS)
+            and CUES.find_phrase("accessory", clause.text) is not None
+        )
+    is_named = any(
+        item.name == activity and item.role != "circumstance" for item in passage.mentions
+    )
+    return is_named and all(topic.kind == "cardio" for topic in clause.topics)

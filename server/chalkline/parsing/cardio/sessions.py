@@ -4,21 +4,20 @@ import math
 from dataclasses import dataclass, field
 
 from chalkline.parsing.cardio.activities import get_limits
-from chalkline.parsing.cardio.efforts import CUES, Effort
-from chalkline.parsing.cardio.figures import Figures
+from chalkline.parsing.cardio.efforts import CUES, PHASES, Effort
+from chalkline.parsing.cardio.figures import Figure, FigureKind, Figures
 from chalkline.parsing.cardio.sets import get_distance, get_repeat_count, get_speed
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.text.words import list_words
 
-PHASES = ("warm_up", "cool_down")
 RESTATEMENT_TOLERANCE = 0.05
 MAX_WORDS_BEFORE_LIST_ITEM = 3
 # A "total" that is this many times the only effort covers more than one day.
 MIN_PERIOD_TOTAL_RATIO = 2.2
 
 
-@dataclass
+@dataclass(eq=False)
 class Session:
     """One activity on one date. `activity` is None until it is inferred.
 
@@ -45,12 +44,11 @@ def add_effort(session: Session, effort: Effort, is_named: bool, context: ParseC
     if effort.role == "part" or (last and is_inside(effort, last)):
         session.has_breakdown = True
     elif last is None:
-        session.efforts.append(effort)
+        start_effort(session, effort)
     elif effort.role == "total":
         apply_total(session, effort)
     elif is_separate(effort, last, session, is_named):
-        session.efforts.append(effort)
-        session.has_breakdown = False
+        start_effort(session, effort)
     elif is_detail(effort, last, session, context):
         last.figures = effort.figures | last.figures
     elif not any(list_amounts(effort.figures)):
@@ -61,6 +59,12 @@ def add_effort(session: Session, effort: Effort, is_named: bool, context: ParseC
         session.unexplained = effort
     else:
         session.has_breakdown = True
+
+
+def start_effort(session: Session, effort: Effort) -> None:
+    session.clauses.append(effort.clause)
+    session.efforts.append(effort)
+    session.has_breakdown = False
 
 
 def list_amounts(figures: Figures) -> tuple[float, float]:
@@ -95,7 +99,12 @@ def is_inside(effort: Effort, last: Effort) -> bool:
         return False
     is_interval = "repeats" in effort.figures and "repeats" not in last.figures
     is_smaller = not exceeds(effort.figures, last.figures)
-    is_total = any(list_amounts(last.figures))
+    is_same_sentence = effort.clause.sentence is last.clause.sentence
+    is_total = any(
+        list_amounts(last.figures)
+        if is_same_sentence or is_interval
+        else pair_amounts(effort.figures, last.figures)
+    )
     return is_total and is_smaller and (is_interval or effort.role in ("inner", "warm_up"))
 
 
@@ -156,8 +165,21 @@ def apply_total(session: Session, total: Effort) -> None:
     elif is_whole and not exceeds(total.figures, last.figures):
         session.efforts.append(total)  # "ran 5k and finished with 1k easy"
     elif not is_whole or not exceeds(total.figures, last.figures, MIN_PERIOD_TOTAL_RATIO):
+        total.figures = ({} if is_whole else sum_amounts(session.efforts)) | total.figures
         session.efforts = [total]
         session.has_breakdown = True
+
+
+def sum_amounts(efforts: list[Effort]) -> Figures:
+    """Return the sum of the distances, if every one of `efforts` has one, and so for durations."""
+    kinds: tuple[FigureKind, ...] = ("distance", "duration")
+    columns = zip(*(list_amounts(effort.figures) for effort in efforts), strict=True)
+    has_intervals = any("repeats" in effort.figures for effort in efforts)
+    return {
+        kind: Figure(kind, sum(column))
+        for kind, column in zip(kinds, columns, strict=True)
+        if all(column) and not has_intervals
+    }
 
 
 def drop_parts(efforts: list[Effort]) -> list[Effort]:

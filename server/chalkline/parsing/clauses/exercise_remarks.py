@@ -58,7 +58,9 @@ def resume_exercises(segments: list[Segment]) -> None:
             exercise = None
         elif exercise:
             later_clauses = segment.clauses[segment.clauses.index(head) + 1 :]
-            set_clauses = list(dropwhile(lambda item: not has_set_notation(item.text), later_clauses))
+            set_clauses = list(
+                dropwhile(lambda item: not has_set_notation(item.text), later_clauses)
+            )
             del segment.clauses[len(segment.clauses) - len(set_clauses) :]
             exercise.clauses += set_clauses
 
@@ -110,7 +112,9 @@ def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segmen
     )
     text = join_clauses(list_sentence_clauses(segment))
     adds_sets = has_complete_set(text) or has_action(text)
-    return bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
+    return (
+        bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
+    )
 
 
 def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> bool:

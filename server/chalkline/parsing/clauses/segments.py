@@ -122,7 +122,10 @@ def take_leading_clauses(
     next_text = next_clause.text if next_clause and is_continued and not next_clause.topics else ""
     has_figures = has_digit(head.text + next_text)
     # In "5x5 squats, 2x5 & 1x4 rows", every name follows its sets.
-    is_sets_first = all(map(starts_with_scheme, (previous.head, head))) and head.separator in (" & ", " and ")
+    is_sets_first = all(map(starts_with_scheme, (previous.head, head))) and head.separator in (
+        " & ",
+        " and ",
+    )
     is_claimed = has_figures or previous.head.line_index == head.line_index
     if previous.head.topics and is_claimed and not is_sets_first:
         return []
@@ -131,8 +134,12 @@ def take_leading_clauses(
 
     def is_leading(clause: Clause) -> bool:
         is_near = clause.sentence is head.sentence or not has_figures
-        is_own_entry = has_figures and not (has_set_notation(clause.text) or LOADING.search(clause.text))
-        return clause.line_index == head.line_index and is_near and not (is_own_entry or clause.topics)
+        is_own_entry = has_figures and not (
+            has_set_notation(clause.text) or LOADING.search(clause.text)
+        )
+        return (
+            clause.line_index == head.line_index and is_near and not (is_own_entry or clause.topics)
+        )
 
     leading_clauses = list(takewhile(is_leading, reversed(previous.clauses)))[::-1]
     del previous.clauses[len(previous.clauses) - len(leading_clauses) :]

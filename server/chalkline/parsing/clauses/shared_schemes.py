@@ -15,7 +15,9 @@ SCHEME = re.compile(
     r"(?<![\d.x])(?:(?:\d|10) ?x ?\d\d?|\d sets,? (?:each )?(?:of |x ?)?\d\d?|\d\d?(?:-\d\d?){2,}"
     r"|\d\d?(?= reps))(?: reps)?(?![\d.]| ?(?:x|kg|lb|pound|#))"
 )
-UNIVERSAL_WORD = re.compile(r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b")
+UNIVERSAL_WORD = re.compile(
+    r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b"
+)
 LOAD_WITH_UNIT = re.compile(r"\d ?(?:kg|kilo|lb|pound|#)")
 MAX_EXTRA_WORDS = 1
 MAX_HEADING_WORDS = 4

@@ -12,7 +12,7 @@ from chalkline.parsing.commands.entries import LogWeight
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.measurements.figure_cues import FigureCues
 from chalkline.parsing.measurements.labels import find_labels
-from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed
+from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed_or_index
 from chalkline.parsing.measurements.weight_values import (
     COUNTED_NOUN,
     WeightValue,
@@ -32,6 +32,7 @@ WEIGHED_OBJECT = re.compile(
     r"\b(?:it|which|that|(?:the|my|a|an|our|each)(?: (?!i\b|morning|gym)\w+){1,2})"
     r" weigh(?:ed|s|ing)\b(?! me| myself)"
 )
+RANGE = re.compile(r"\d\d-\d\d")
 LABEL = re.compile(r"(?:\w+ ){0,2}(?:weight|wt)\W*(?:\d|$)")
 MIN_UNITLESS_VALUE = 15
 USUAL_RANGE_KG = (35, 200)
@@ -79,20 +80,28 @@ def parse_weights(
         for weigh_in in find_weigh_ins(clause, labels[clause], subject)
     ]
     dates = sorted({item.clause.local_date for item in weigh_ins})
+    is_chronological = bool(dates) and weigh_ins[-1].clause.local_date == dates[-1]
     return [
         build_result(weigh_in, weigh_ins, unread_clauses)
         for day in dates
         for weigh_in in choose_current(
             [item for item in weigh_ins if item.clause.local_date == day]
         )
-        if day == dates[-1] or is_own_entry(weigh_in.clause)
+        if day == dates[-1] or (is_chronological and is_own_entry(weigh_in.clause))
     ]
 
 
 def read_subject(
     clauses: list[Clause], unread_clauses: list[Clause], context: ParseContext
 ) -> NoteSubject:
-    is_lifting = any(clause.has_topic("strength") for clause in clauses)
+    is_lifting = any(
+        (
+            clause.has_topic("strength")
+            and (has_set_notation(clause.text) or clause not in unread_clauses)
+        )
+        or CUES.find_phrase("lifting", clause.text)
+        for clause in clauses
+    )
     is_weigh_in = any(
         names_body_weight(clause, is_lifting)
         or (not is_lifting and CUES.find_phrase("dieting", clause.text))
@@ -121,51 +130,70 @@ def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator
         return
     is_named = names_body_weight(clause, subject.is_lifting)
     for value, role in zip(values, CUES.list_roles(text, values, label), strict=True):
-        if role not in ("reading", None) or is_other_quantity(value, text):
+        if role not in ("reading", "level", None) or is_other_quantity(value, text):
             continue
         weigh_in = WeighIn(value.value, value.unit or subject.unit, clause, is_named)
-        if has_evidence(weigh_in, value, role == "reading", subject):
+        if has_evidence(weigh_in, value, role, subject):
             yield weigh_in
             if weigh_in.is_possible:
                 return
 
 
 def is_other_quantity(value: WeightValue, text: str) -> bool:
-    if is_signed(text, value):
+    if is_signed_or_index(text, value) or RANGE.search(
+        text, max(0, value.start - 4), value.end + 4
+    ):
         return True
     is_count = value.value < MIN_UNITLESS_VALUE or COUNTED_NOUN.match(text, value.end)
     return not value.unit and bool(is_count)
 
 
 def has_evidence(
-    weigh_in: WeighIn, value: WeightValue, is_reading: bool, subject: NoteSubject
+    weigh_in: WeighIn, value: WeightValue, role: str | None, subject: NoteSubject
 ) -> bool:
-    """`is_reading` means that `value` follows words such as "I'm at" or "it said"."""
+    """`role` is "reading" after words such as "it said", and "level" after a bare "at" or "to"."""
     clause = weigh_in.clause
     is_alone = has_only_words(CIRCUMSTANCE.sub("", clause.text), WEIGHT_WORDS)
-    is_precise = bool(value.unit) or value.is_decimal
+    is_precise = bool(value.unit) or value.has_fraction
     if not weigh_in.is_possible:
         # The coach offers a fix for a typo such as "weight 814".
         return weigh_in.is_named and is_alone
-    if weigh_in.is_named:
-        return is_reading or is_alone or is_precise
-    if subject.is_weigh_in and (is_alone or (is_reading and not clause.has_topic("strength"))):
-        return True
-    if is_reading and value.unit and not subject.is_lifting:
-        return True
-    is_usual = USUAL_RANGE_KG[0] <= weigh_in.value_kg <= USUAL_RANGE_KG[1]
     has_cue = CUES.find_phrase("weigh_in", f"{clause.text} {clause.date_text}") is not None
-    return is_alone and is_usual and (is_precise or has_cue)
+    if weigh_in.is_named:
+        return is_alone or is_precise or role is not None
+    if subject.is_lifting:
+        return (
+            (is_alone or role == "reading")
+            and (has_cue or subject.is_weigh_in)
+            and not clause.has_topic("strength")
+        )
+    if clause.separator == " and " and value.start == 0 and not value.unit:
+        return False  # The end of "between 80 and 82"
+    if subject.is_weigh_in:
+        return is_alone or role is not None or value.is_scale_reading
+    if value.has_fraction and has_cue:
+        is_alone = is_alone or has_only_words(clause.text.rpartition(":")[2], WEIGHT_WORDS)
+    is_usual = USUAL_RANGE_KG[0] <= weigh_in.value_kg <= USUAL_RANGE_KG[1]
+    is_stated = (role == "reading" and bool(value.unit)) or (
+        role is not None and value.is_scale_reading
+    )
+    return is_stated or (is_alone and is_usual and (is_precise or has_cue))
 
 
 def choose_current(weigh_ins: list[WeighIn]) -> list[WeighIn]:
     """Return the distinct values, of one date, that have the most evidence of being current."""
 
-    def get_rank(weigh_in: WeighIn) -> tuple[bool, bool, int, bool]:
+    def get_rank(weigh_in: WeighIn) -> tuple[int, ...]:
         clause = weigh_in.clause
-        is_current = bool(clause.date_text or CUES.find_phrase("current", clause.text))
+        is_current = CUES.find_phrase("current", clause.text) is not None
         mention_count = sum(is_same_weight(weigh_in, other) for other in weigh_ins)
-        return weigh_in.is_possible, is_current, mention_count, weigh_in.is_named
+        return (
+            weigh_in.is_possible,
+            is_current,
+            mention_count,
+            bool(clause.date_text),
+            weigh_in.is_named,
+        )
 
     best_rank = max(map(get_rank, weigh_ins))
     chosen: list[WeighIn] = []

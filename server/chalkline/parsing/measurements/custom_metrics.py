@@ -1,18 +1,16 @@
 """Custom metrics: "hips 96", "7400 steps", "mood 8/10", "BP 118/76"."""
 
 import re
-from collections.abc import Container, Iterator
+from collections.abc import Iterator
 
-from chalkline.core.text import normalize_key
 from chalkline.core.units import SECONDS_PER_HOUR
+from chalkline.parsing.clauses.prose import find_prose_doubt
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.entries import LogMetric
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.measurements.figure_cues import FigureCues
 from chalkline.parsing.measurements.metric_values import (
-    UNITS,
     VALUE,
     Metric,
     MetricValue,
@@ -20,14 +18,13 @@ from chalkline.parsing.measurements.metric_values import (
     find_metric_values,
     get_metric,
 )
-from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed
-from chalkline.parsing.measurements.prose import find_prose_doubt
+from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed_or_index
 from chalkline.parsing.measurements.weight_values import COUNTED_NOUN
 from chalkline.parsing.strength.notation import has_set_notation
 from chalkline.parsing.temporal.durations import find_durations
-from chalkline.parsing.text.numbers import parse_number
+from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
-from chalkline.parsing.text.words import has_only_words, is_unknown_word, list_words
+from chalkline.parsing.text.words import has_only_words, list_words
 from chalkline.parsing.vocabulary import read_words
 
 CUES = FigureCues("metric_cues.toml")
@@ -35,52 +32,47 @@ METRIC_WORDS = read_words("metric_words.txt")
 GAP_BEFORE_NAME = re.compile(r" ?(?:(?:of|total|for|on|plain|around|at|my|the|daily) )*\(?")
 ASIDE = re.compile(r"\([^()]*\)|\b(?:1|0)-10\b")
 BLOOD_PRESSURE = re.compile(
-    r"(?<![\d/])([12]\d\d|[7-9]\d) ?(?:/|over) ?(1[0-4]\d|[4-9]\d)(?:/(1[0-4]\d|[4-9]\d))?(?![\d/])"
+    r"(?<![\d/])([12]\d\d|[7-9]\d) ?(?:/|over) ?(1[0-4]\d|[4-9]\d)"
+    r"(?:(?:/| p:? ?)(1[0-4]\d|[4-9]\d))?(?![\d/])"
 )
 PRESSURE_KEYS = ("blood_pressure_systolic", "blood_pressure_diastolic", "heart_rate")
-KEYS_BY_UNIT = {"mmhg": "blood_pressure", "mg/dl": "blood_glucose", "mmol": "blood_glucose"}
-NEW_METRIC = re.compile(
-    rf"(?P<verb>(?:track|log|record) )?(?:my )?(?P<label>[a-z][a-z ]{{1,30}}?)[ :=]+{VALUE}"
-)
-# People take these several times a day, and list the values after one name.
-REPEATED_DIMENSIONS = ("pressure", "concentration")
-MAX_CLAUSES_TO_VALUE = 3
+NO_NAME = Topic("metric", "", 0, 0)
+MAX_RESTING_BPM = 100
+MAX_CLAUSES_TO_VALUE = 2
 MAX_WORDS_TO_VALUE = 12
 
 
 def parse_metric(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
     head = segment.head
-    is_threshold = CUES.find_role(head.text, topic) == "threshold"
-    if not head.is_report or has_set_notation(head.text) or is_threshold:
+    if CUES.find_role(head.text, topic) == "threshold" or has_set_notation(head.text):
         return SegmentResult()
     metric = get_metric(topic.name, context)
-    result = SegmentResult(used_clauses=[head])
-    for index, clause in enumerate(segment.reports):
-        is_expected = (
-            metric.dimension in REPEATED_DIMENSIONS
-            if result.commands
-            else index <= MAX_CLAUSES_TO_VALUE
-        )
-        if clause is head:
-            commands = read_clause(clause, topic, metric, context)
-        elif is_expected and continues_metric(clause, head, is_first=not result.commands):
-            commands = read_clause(clause, Topic("metric", topic.name, 0, 0), metric, context)
-        else:
-            continue
-        result.commands += commands
-        result.used_clauses += [clause] if commands else []
-    return result
+    reports = [
+        clause for clause in segment.reports if clause is head or continues_metric(clause, head)
+    ]
+    for clause in reports[:MAX_CLAUSES_TO_VALUE]:
+        name = topic if clause is head else NO_NAME
+        if commands := read_clause(clause, name, metric, context):
+            return SegmentResult(commands, [head, clause] if head.is_report else [clause])
+    return SegmentResult()
 
 
-def continues_metric(clause: Clause, head: Clause, *, is_first: bool) -> bool:
+def continues_metric(clause: Clause, head: Clause) -> bool:
     """Detect the second clause of "measured my waist, it was 84"."""
-    text = re.sub(VALUE, "", BLOOD_PRESSURE.sub("", clause.text))
-    if has_set_notation(clause.text):
+    if has_set_notation(clause.text) or not has_digit(clause.text):
         return False
-    if has_only_words(text, METRIC_WORDS):
-        return len(list_words(head.text)) <= MAX_WORDS_TO_VALUE
-    is_measured = re.search(r"\b(?:measur|tape|check|test|took|taken|did)", head.text) is not None
-    return is_first and is_measured and CUES.find_phrase("result", text) is not None
+    if not head.is_report:
+        return clause.sentence is head.sentence and is_terse(clause.text)  # "..., only 8200"
+    if is_terse(clause.text):
+        is_near = clause.sentence.paragraph_index <= head.sentence.paragraph_index + 1
+        return is_near and len(list_words(head.text)) <= MAX_WORDS_TO_VALUE
+    return bool(
+        CUES.find_phrase("measuring", head.text) and CUES.find_phrase("result", clause.text)
+    )
+
+
+def is_terse(text: str) -> bool:
+    return has_only_words(re.sub(f"{VALUE}|mmhg", "", ASIDE.sub("", text)), METRIC_WORDS)
 
 
 def read_clause(
@@ -91,7 +83,15 @@ def read_clause(
     if metric.aggregation == "sum" and CUES.find_phrase("other_period", clause.text):
         return []
     reading = next(find_readings(blank_earlier_values(clause.text), name, metric), None)
-    return [build_command(metric, *reading, clause)] if reading else []
+    if reading is None:
+        return []
+    command = build_command(metric, *reading, clause)
+    if metric.key != "heart_rate":
+        return [command]
+    is_exercising = clause.has_topic("cardio") or (
+        reading[0] > MAX_RESTING_BPM and not is_terse(clause.text[name.end :])
+    )
+    return [] if is_exercising else [*read_blood_pressure(clause, context)[:2], command]
 
 
 def find_readings(text: str, name: Topic, metric: Metric) -> Iterator[tuple[float, str]]:
@@ -101,7 +101,7 @@ def find_readings(text: str, name: Topic, metric: Metric) -> Iterator[tuple[floa
     values = [item for item in find_metric_values(text) if not name.start <= item.start < name.end]
     for value, role in zip(values, CUES.list_roles(text, values), strict=True):
         reading = convert_value(value, metric)
-        if reading is None or role not in (None, "reading") or is_signed(text, value):
+        if reading is None or role not in (None, "reading") or is_signed_or_index(text, value):
             continue
         if value.start < name.start:
             if leads_name(value, text, name, metric):
@@ -164,44 +164,3 @@ def build_command(metric: Metric, value: float, unit: str, clause: Clause) -> Lo
         # A state needs no past tense: "my waist is down to 84".
         doubt=find_prose_doubt(clause) if metric.aggregation == "sum" else None,
     )
-
-
-def parse_unnamed_metrics(
-    clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
-) -> list[SegmentResult]:
-    return [
-        SegmentResult(commands, [clause])
-        for clause in clauses
-        if clause.is_report and clause not in read_clauses
-        if (commands := read_by_unit(clause, context) or read_new_metric(clause, context))
-    ]
-
-
-def read_by_unit(clause: Clause, context: ParseContext) -> list[Command]:
-    """Read a value whose unit identifies its metric: "118/76 mmHg"."""
-    key = next((key for unit, key in KEYS_BY_UNIT.items() if unit in clause.text), None)
-    if key is None or not has_only_words(re.sub(f"{VALUE}|mmhg", "", clause.text), METRIC_WORDS):
-        return []
-    return read_clause(clause, Topic("metric", key, 0, 0), get_metric(key, context), context)
-
-
-def read_new_metric(clause: Clause, context: ParseContext) -> list[Command]:
-    """Read a metric that is in no vocabulary from its score, its unit or a "track ..."."""
-    match = NEW_METRIC.fullmatch(clause.text)
-    if not match:
-        return []
-    is_sleep = match["label"] in ("sleep", "slept")
-    label = "sleep quality" if is_sleep else match["label"]
-    units = (UNITS.get((name, match["unit"])) for name in ("length", "rate", "concentration"))
-    unit = next(filter(None, units), "")
-    is_name = is_sleep or is_unknown_word(list_words(label)[-1])
-    if not is_name or not (match["scale"] or unit or match["verb"]):
-        return []
-    if is_food_text(clause.text, context):
-        return []
-    metric = Metric(
-        normalize_key(label), label.capitalize(), "own", "avg" if match["scale"] else "last", ""
-    )
-    return [
-        build_command(metric, parse_number(match["value"]), unit or match["unit"] or "", clause)
-    ]

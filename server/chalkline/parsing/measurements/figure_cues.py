@@ -15,6 +15,7 @@ from chalkline.parsing.vocabulary import read_toml, read_words
 
 HEDGES = read_words("hedge_words.txt")
 LAST_WORD = re.compile(r"[a-z']*$")
+ADJECTIVE = re.compile(r"\b(?:is|was|at|now|to|am|i'm|out) an? [a-z]+$")
 PUNCTUATION = ' :=~(.*`"-'
 LOOKBEHIND_LENGTH = 80
 
@@ -68,8 +69,6 @@ class FigureCues:
                 "(",
                 "/",
                 "or",
-                "-",
-                "=",
             )
             roles.append(role or roles[-1] if is_restatement else role)
             previous_end = span.end
@@ -83,7 +82,9 @@ class FigureCues:
 
 def list_unhedged_prefixes(text: str) -> list[str]:
     """Return "lost about a", "lost about" and "lost" for `text` "lost about a "."""
-    prefixes = [text.rstrip(PUNCTUATION)]
-    while (word := LAST_WORD.search(prefixes[-1])) and word[0] in HEDGES:
+    prefixes = [text.rstrip(), text.rstrip(PUNCTUATION)]
+    while (word := LAST_WORD.search(prefixes[-1])) and (
+        word[0] in HEDGES or ADJECTIVE.search(prefixes[-1])
+    ):
         prefixes.append(prefixes[-1][: word.start()].rstrip(PUNCTUATION))
-    return prefixes
+    return list(dict.fromkeys(prefixes))

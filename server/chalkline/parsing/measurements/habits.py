@@ -44,6 +44,7 @@ NEW_HABIT_PATTERNS = [
         rf"(?:did )?{NAME} (?:practice|lesson) done",
     )
 ]
+OTHER_SUBJECT = re.compile(r"(?:the|my|a) (?:\w+ ){1,2}(?<! i )(?<! we )(?:\w+ed|read)")
 READING_MATTER = re.compile(r"\b(?:pages?|chapters?|book|novel|bible|kindle|min\w*|hours?|bed)\b")
 MAX_WORDS_IN_BARE_MENTION = 4
 MAX_WORDS_IN_TERSE_SENTENCE = 12
@@ -104,6 +105,8 @@ def is_done(clause: Clause, text: str, topic: Topic, context: ParseContext) -> b
         return False  # "probiotic yogurt"
     if DONE.search(text):
         return True
+    if text.endswith(":") or OTHER_SUBJECT.fullmatch(text[: topic.end]):
+        return False
     role = CUES.find_role(text, topic)
     phrase = text[topic.start : topic.end]
     is_bare = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION

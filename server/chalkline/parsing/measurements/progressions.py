@@ -8,14 +8,14 @@ from chalkline.parsing.text.spans import Span
 
 UNIT = r"(?: ?(?:st(?:one)? ?[\d.]* ?)?(?:kgs?|lbs?|pounds|kilos|cm|in|inches|bpm|%|\")?)"
 ARROW = re.compile(
-    rf"(?<![\d.:/])(?P<earlier>{NUMBER}){UNIT} ?(?:[-=]*>|(?:down |up )?to) ?"
+    rf"(?:from )?(?<![\d.:/])(?P<earlier>{NUMBER}){UNIT} ?(?:[-=]*>|(?:down |up )?to) ?"
     rf"(?=(?P<later>{NUMBER}))"
 )
 PAIR_WITH_CHANGE = re.compile(
     rf"(?<![\d.:/])(?P<earlier>{NUMBER}){UNIT} ?/ ?"
     rf"(?=(?P<later>{NUMBER}){UNIT} \((?:(?:[-+]|down|up) ?(?P<change>{NUMBER})|no change|same))"
 )
-SIGN = re.compile(r"(?:(?:^|[ (:])[+-]|\+ )$")
+SIGN_OR_INDEX = re.compile(r"(?:(?:^|[ (:])[+-]|\+ |(?<!this )(?<!the )\b(?:day|week|wk) #?|#)$")
 MAX_RELATIVE_CHANGE = 0.6
 
 
@@ -37,5 +37,6 @@ def blank_pair(match: re.Match[str]) -> str:
     return " " * len(match[0]) if is_stated else match[0]
 
 
-def is_signed(text: str, number: Span) -> bool:
-    return SIGN.search(text, max(0, number.start - 2), number.start) is not None
+def is_signed_or_index(text: str, number: Span) -> bool:
+    """Detect the numbers of "-1.5" and "day 45", which are no measurements."""
+    return SIGN_OR_INDEX.search(text, max(0, number.start - 6), number.start) is not None

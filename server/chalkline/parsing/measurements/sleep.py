@@ -5,12 +5,12 @@ from collections.abc import Container, Iterator
 from datetime import time
 
 from chalkline.core.units import MINUTES_PER_DAY, MINUTES_PER_HOUR
+from chalkline.parsing.clauses.prose import find_prose_doubt
 from chalkline.parsing.clauses.types import Clause, SegmentResult
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import LogSleep
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.measurements.labels import find_labels
-from chalkline.parsing.measurements.prose import find_prose_doubt
 from chalkline.parsing.measurements.sleep_durations import (
     CUES,
     SleepAmount,

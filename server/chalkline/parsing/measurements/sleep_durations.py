@@ -25,7 +25,7 @@ REWRITES = compile_rewrites(
 )
 BARE_HOURS = re.compile(
     rf"(?:(?:slept|sleep|nap|napped|total|duration|hours|hrs)[ :=~)-]*|^)"
-    rf"(?:(?:{'|'.join(HEDGES)}|for|got) )*"
+    rf"(?:(?:{'|'.join(HEDGES)}|for|got|another) )*"
     r"(?P<hours>[1-9]\d?(?:[.,]\d\d?)?)(?::(?P<minutes>\d\d))?(?:ish)?"
     rf"(?![\w/%]|[.:,]\d| ?(?:[ap]\.?m|out of|x|o'clock|[a-z]{{3,}}s)\b"
     rf"|{RANGE_GAP.pattern}(?:\d|noon|mid))"
@@ -49,7 +49,7 @@ def find_amounts(clause: Clause, label: str = "") -> Iterator[SleepAmount]:
     """Yield the durations with a unit in `clause`, whatever they measure."""
     text = apply_rewrites(CONTINENTAL_RANGE.sub("", clause.text), REWRITES)
     text = ESTIMATE.sub(replace_estimate, text)
-    durations = find_durations(text)
+    durations = [] if CUES.find_phrase("several_nights", text) else find_durations(text)
     for duration, role in zip(durations, CUES.list_roles(text, durations, label), strict=True):
         count = COUNT_BEFORE.search(text[: duration.start])
         is_repeated = count and not re.search(r"(?:nap|day|night) $", text[: count.start()])

@@ -84,6 +84,8 @@ def list_events(clauses: list[Clause]) -> list[SleepEvent]:
         found = list(find_events(clause, label)) if clause.is_report or is_late_start else []
         events += found
         lead = f"{clause.text} " if clause.has_topic("sleep") and not found else ""
+        if len(found) > 1:  # "slept 10 to 2, then 4 to 7"
+            lead = "napped " if found[0].is_nap else "slept "
     return events
 
 

@@ -22,9 +22,14 @@ COUNTED_NOUN = re.compile(r" (?!(?:this|was|yes|thanks|plus|its|seems|feels)\b)[
 class WeightValue:
     value: float
     unit: WeightUnit | None
-    is_decimal: bool
+    has_fraction: bool
     start: int
     end: int
+
+    @property
+    def is_scale_reading(self) -> bool:
+        """Return whether the notation, as in "81.4 kg" or "12st 3", is typical of a weigh-in."""
+        return self.has_fraction and self.unit is not None
 
 
 def find_weight_values(text: str) -> list[WeightValue]:
@@ -34,7 +39,7 @@ def find_weight_values(text: str) -> list[WeightValue]:
 def build_weight_value(match: re.Match[str]) -> WeightValue:
     if match["stones"]:
         pounds = float(match["stones"]) * LB_PER_STONE + float(match["pounds"] or 0)
-        return WeightValue(round(pounds, 2), "lb", False, *match.span())
+        return WeightValue(round(pounds, 2), "lb", True, *match.span())
     unit: WeightUnit | None = "kg" if match["kg"] else "lb" if match["lb"] else None
-    is_decimal = not match["value"].isdigit()
-    return WeightValue(parse_number(match["value"]), unit, is_decimal, *match.span())
+    has_fraction = not match["value"].isdigit()
+    return WeightValue(parse_number(match["value"]), unit, has_fraction, *match.span())

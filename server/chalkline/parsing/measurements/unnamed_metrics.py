@@ -1,0 +1,78 @@
+"""Metrics with no known name in their clause: further readings, and the user's own inventions."""
+
+import re
+from collections.abc import Container
+
+from chalkline.core.text import normalize_key
+from chalkline.parsing.clauses.types import Clause, SegmentResult
+from chalkline.parsing.commands.base import Command
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.measurements.custom_metrics import (
+    BLOOD_PRESSURE,
+    CUES,
+    NO_NAME,
+    build_command,
+    is_terse,
+    read_clause,
+)
+from chalkline.parsing.measurements.metric_values import UNITS, VALUE, Metric, get_metric
+from chalkline.parsing.text.numbers import has_digit, parse_number
+from chalkline.parsing.text.words import is_unknown_word, list_words
+
+GLUCOSE_KEYS = ("blood_sugar", "blood_glucose")
+GLUCOSE_NOTATION = re.compile(r"mg/dl|mmol|fasting\D{1,25}(?:[6-9]\d|[1-3]\d\d)$")
+NEW_METRIC = re.compile(
+    rf"(?P<verb>(?:track|log|record) )?(?:my )?(?P<label>[a-z][a-z ]{{1,30}}?)[ :=]+{VALUE}"
+)
+
+
+def parse_unnamed_metrics(
+    clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
+) -> list[SegmentResult]:
+    named_keys = {topic.name for clause in clauses for topic in clause.topics}
+    results = []
+    for clause in clauses:
+        if not clause.is_report or clause in read_clauses or not has_digit(clause.text):
+            continue
+        key = find_implied_key(clause, named_keys) if is_terse(clause.text) else None
+        commands = read_clause(clause, NO_NAME, get_metric(key, context), context) if key else []
+        if commands := commands or read_new_metric(clause, context):
+            results.append(SegmentResult(commands, [clause]))
+    return results
+
+
+def find_implied_key(clause: Clause, named_keys: set[str]) -> str | None:
+    """Return the metric of "118/76 mmHg", or of "140 after lunch" in a note about blood sugar."""
+    text = clause.text
+    if BLOOD_PRESSURE.search(text):
+        is_pressure = "blood_pressure" in named_keys or re.search("mmhg|reading", text)
+        return "blood_pressure" if is_pressure else None
+    if "bpm" in text and BLOOD_PRESSURE.search(clause.sentence.text):
+        return "heart_rate"
+    glucose_key = next((key for key in GLUCOSE_KEYS if key in named_keys), None)
+    if GLUCOSE_NOTATION.search(text):
+        return glucose_key or "blood_glucose"
+    return glucose_key if CUES.find_phrase("timing", text) else None
+
+
+def read_new_metric(clause: Clause, context: ParseContext) -> list[Command]:
+    """Read a metric that is in no vocabulary from its score, its unit or a "track ..."."""
+    match = NEW_METRIC.fullmatch(clause.text)
+    if not match:
+        return []
+    is_sleep = match["label"] in ("sleep", "slept")
+    label = "sleep quality" if is_sleep else match["label"]
+    units = (UNITS.get((name, match["unit"])) for name in ("length", "rate", "concentration"))
+    unit = next(filter(None, units), "")
+    is_name = is_sleep or is_unknown_word(list_words(label)[-1])
+    if not is_name or not (match["scale"] or unit or match["verb"]):
+        return []
+    if is_food_text(clause.text, context):
+        return []
+    metric = Metric(
+        normalize_key(label), label.capitalize(), "own", "avg" if match["scale"] else "last", ""
+    )
+    return [
+        build_command(metric, parse_number(match["value"]), unit or match["unit"] or "", clause)
+    ]
