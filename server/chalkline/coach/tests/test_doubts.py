@@ -31,6 +31,6 @@ def test_confirmation_saves_the_doubtful_reading(api_client):
 
 
 def test_reason_quotes_the_doubtful_text(api_client):
-    [card] = send_message(api_client, "press 2 x (40x6, 45x4)")["reply"]["cards"]
+    [card] = send_message(api_client, "bench 80x5 and go for 3 sets")["reply"]["cards"]
 
-    assert card["reason"] == "I didn’t understand “2 x (40x6, 45x4)”, so this may be wrong."
+    assert card["reason"] == "I didn’t understand “go for 3 sets”, so this may be wrong."

@@ -9,6 +9,9 @@ from chalkline.parsing.clauses.cues import find_cue
 ASIDE = re.compile(rf" ?{translate_phrases(CUES['asides'])}")
 PARENTHESES = re.compile(r"\(([^()]{1,200})\)")
 EARLIER_VALUE = re.compile(r"(?:^was|from) \d|^\d\S* (?:on \w+day|yesterday)$")
+ENERGY_ESTIMATE = re.compile(
+    r"[a-z' ]*\b(?:say|be|guess\w*|call it|is|thinking) (?:\w+ )?(\d+ ?(?:k?cals?|calories))[a-z ]*"
+)
 
 # A clause that only gives the modality of the one before it: "bench 100x5, skipped".
 BARE_PLAN = (
@@ -26,6 +29,8 @@ def remove_asides(text: str) -> str:
 def replace_parentheses(match: re.Match[str]) -> str:
     if BARE_CUE.fullmatch(match[1]):
         return f", {match[1]},"
+    if estimate := ENERGY_ESTIMATE.fullmatch(match[1]):
+        return f"({estimate[1]})"
     reports = list(takewhile(is_report, match[1].split(", ")))
     return f"({', '.join(reports)})" if reports else ""
 

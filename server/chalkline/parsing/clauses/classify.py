@@ -22,7 +22,7 @@ LOG_REQUEST = re.compile(
 def classify_sentences(sentences: list[Sentence], context: ParseContext) -> list[Clause]:
     corrected_sentences = [correct_sentence(sentence, context) for sentence in sentences]
     clauses = read_clauses(corrected_sentences, context.today)
-    assign_dates(clauses, context.today)
+    assign_dates(clauses, context)
     return [part for clause in clauses for part in split_at_topics(clause, context)]
 
 

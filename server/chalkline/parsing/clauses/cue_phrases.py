@@ -14,7 +14,8 @@ CUES = read_toml("cues.toml")
 PLACEHOLDERS = {
     "<number>": r"\d[\w.]*?",
     "<year>": r"(?:19|20)\d\d",
-    "<clock>": r"\d\d?:\d\d",
+    "<clock>": r"\d\d?:\d\ds?",
+    "<ratio>": r"\d+/\d+",
     **{f"<{name}>": "|".join(words.split()) for name, words in CUES["word_sets"].items()},
 }
 # A number needs no space before the next word: "30g", "15-minute".

@@ -4,8 +4,11 @@ import re
 from datetime import date
 from itertools import groupby
 
-from chalkline.parsing.clauses.tense import is_past_tense
+from chalkline.parsing.clauses.tense import OWN_ACTION, is_past_tense
+from chalkline.parsing.clauses.topics import find_topics
 from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.strength.notation import has_complete_set
 from chalkline.parsing.temporal.dates import DateMatch, find_dates
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
@@ -13,7 +16,8 @@ from chalkline.parsing.text.phrases import remove_span
 # In "sore from yesterday" and "the stew I made last night", the date is not the entry's.
 REFERENCE_BEFORE = re.compile(
     r"\b(?:from(?: lunch| dinner)?|after|as|like|unlike|until|till|before|by|despite|(?<!as )of"
-    r"|against|using|day is|up for|left ?overs?|made|cooked|baked|prepped|prepared|picked up) $"
+    r"|against|using|day is|up for|left ?overs?|made|cooked|baked|prepped"
+    r"|prepared|grilled|roasted|picked up) $"
 )
 SOURCE_BEFORE = re.compile(
     r"(?:^|\b(?:workout|session|log|numbers|notes|lifts|this|run|ride|food|meals|stats|results) )"
@@ -24,22 +28,46 @@ REFERENCE_AFTER = re.compile(r" left ?over")
 DATE_IN_NAME = re.compile(r"sunday roast|(?<=taco )tuesday|(?<=ruby )tuesday|(?<=tgi )friday")
 NIGHT = re.compile(r"\b(?:sle[ep]+t?|asleep|bed|woke|kip)\b|^(?:\w+ ){0,3}[\d.]+ ?h\w*$")
 AFTERTHOUGHT = re.compile(r"(?:(?:all |oh )?(?:that|this|it|these|those) (?:was|were)(?: all)?)?")
-INACTIVITY = re.compile(r"\b(?:rest(?:ed)?|day off|took off|sick|ill|nothing|no \w+|sore)\b")
+INACTIVITY = re.compile(
+    r"\b(?:rest(?:ed)?(?! of)|day off|took off|sick|ill|did nothing|sore"
+    r"|no (?:gym|workout|run|training|exercise|lifting))\b"
+)
+LAST_NIGHT = "last ni"
+MORNING = re.compile(r"\b(?:breakfast|lunch|woke|weigh(?:ed|-in)?)\b|^weight")
+SUBORDINATE_CLAUSE = re.compile(rf" (?:where |which |that |{OWN_ACTION})\D{{0,30}}$")
 LOOKBEHIND_LENGTH = 20
 
 
-def assign_dates(clauses: list[Clause], today: date) -> None:
+def assign_dates(clauses: list[Clause], context: ParseContext) -> None:
     """Date `clauses`. A date holds until the next one, unless it is part of a remark."""
-    current_date = diary_date = today
+    current_date = diary_date = today = context.today
+    evening_text = ""
     for _, group in groupby(clauses, key=lambda clause: id(clause.sentence)):
         sentence = list(group)
+        text = sentence[0].sentence.text
+        if evening_text and not continues_evening(evening_text, text, context):
+            current_date, evening_text = diary_date, ""
         dates = [extract_date(clause, today, diary_date) for clause in sentence]
-        if dates[0] and not any(clause.text for clause in sentence):
+        if dates[0] and not any(clause.text for clause in sentence) and LAST_NIGHT not in text:
             diary_date = dates[0]
         current_date = date_sentence(sentence, dates, current_date)
-        if reports_last_night(sentence):
-            current_date = diary_date
+        if any(dates):
+            evening_text = text if LAST_NIGHT in text and current_date != diary_date else ""
     apply_afterthought(clauses)
+
+
+def continues_evening(evening_text: str, text: str, context: ParseContext) -> bool:
+    """Return whether the "last night" of `evening_text` also dates the later sentence `text`."""
+    if MORNING.search(text):
+        return False
+    evening_kinds, kinds = (
+        {topic.kind for topic in find_topics(item, context)} for item in (evening_text, text)
+    )
+    if not has_digit(evening_text) and not evening_kinds:
+        return True  # "Went to the gym last night."
+    is_detail = not has_digit(evening_text) or has_complete_set(text)
+    is_same_subject = not kinds.isdisjoint(evening_kinds)
+    return is_same_subject or (kinds <= {"meal"} and (is_past_tense(text) or is_detail))
 
 
 def date_sentence(sentence: list[Clause], dates: list[date | None], initial_date: date) -> date:
@@ -74,7 +102,7 @@ def extract_date(clause: Clause, today: date, diary_date: date) -> date | None:
     if not own_matches or not (clause.is_report or starts_clause or "missed" in clause.text):
         return None
     # Sleep belongs to the wake date.
-    is_sleep = clause.date_text.startswith("last ni") and NIGHT.search(clause.text)
+    is_sleep = clause.date_text.startswith(LAST_NIGHT) and NIGHT.search(clause.text)
     is_diary_day = clause.date_text.startswith(("to", "this")) and not starts_clause
     stated_date = own_matches[-1].value
     return diary_date if is_sleep or (is_diary_day and stated_date == today) else stated_date
@@ -84,6 +112,9 @@ def is_reference(text: str, match: DateMatch) -> bool:
     before = text[max(0, match.start - LOOKBEHIND_LENGTH) : match.start]
     if REFERENCE_BEFORE.search(before) and not SOURCE_BEFORE.search(before):
         return True
+    subordinate = SUBORDINATE_CLAUSE.search(text, 0, match.start)
+    if subordinate and is_past_tense(text[: subordinate.start()]):
+        return not re.search(r"\b(?:when|as|while)$", text[: subordinate.start()])
     is_in_parentheses = text.rfind("(", 0, match.start) > text.rfind(")", 0, match.start)
     is_aside = is_in_parentheses and not (before.endswith("(") and text[match.end :][:1] == ")")
     # "had yesterday's soup"
@@ -107,12 +138,6 @@ def ends_date_scope(dated_clause: Clause, clause: Clause) -> bool:
     """Detect the second clause of "overate yesterday so ran 10k"."""
     is_opening = dated_clause.sentence.text.startswith(dated_clause.date_text)
     return clause.separator.strip(", ") == "so" and not (is_opening or has_digit(dated_clause.text))
-
-
-def reports_last_night(sentence: list[Clause]) -> bool:
-    return any(has_digit(clause.text) for clause in sentence) and any(
-        clause.date_text.startswith("last ni") and clause.text[-1:] != ":" for clause in sentence
-    )
 
 
 def apply_afterthought(clauses: list[Clause]) -> None:

@@ -45,7 +45,7 @@ SCOPE_ENDS: dict[Modality, re.Pattern[str]] = {
     "plan": re.compile(f"{CONTRAST}|{CURRENT_STATE}|{OUTCOME}|{PAST_ACTION}|{LABEL}"),
     "memory": re.compile(rf"{CONTRAST}|{PRESENT}|^\W*so "),
     "generalization": re.compile(rf"{CONTRAST}|{PRESENT}|{PAST_ACTION}|{LABEL}"),
-    "hearsay": re.compile(r"\b(?:i|i'm|me|my|mine|we)\b|^\W*so "),
+    "hearsay": re.compile(r"(?<!\w while )(?<!\w as )\b(?:i|i'm|me|my|mine|we)\b|^\W*so "),
 }
 # Where a report resumes within one clause: "wanted 5 only got 4".
 RESUMPTIONS: dict[Modality, re.Pattern[str]] = {
@@ -66,7 +66,8 @@ FRONTED_ADVERBIAL = re.compile(
 RESTART = re.compile(rf"(?<=: )(?:{OWN_ACTION}|{LISTED_VERB})|(?<= while ){OWN_ACTION}")
 MAIN_CLAUSE = re.compile(rf"(?<!that )(?<!which )(?<!what )(?<!when ){OWN_ACTION}")
 RELATIVE_PRONOUN = re.compile(
-    r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where|i (?:have|eat|do))\b"
+    r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where"
+    r"|(?:i|we) (?:have|eat|do|made|baked|cooked|bought|froze|picked up))\b"
 )
 DETERMINER = re.compile(r"\b(?:my|the|a|an|is|are)\b")
 # A clause that makes a report of the plan or purchase before it: "... and nailed it".
@@ -175,9 +176,10 @@ def extend_forward(clauses: list[Clause]) -> None:
 
 
 def continues_scope(scope: Modality, clause: Clause) -> bool:
-    if scope == "negation":
+    if scope in ("negation", "comparison"):
         is_list_item = not has_digit(clause.text) and not has_past_verb(clause.text)
-        return clause.separator == " and " and is_list_item
+        is_name = scope == "negation" or len(clause.text.split()) == 1
+        return clause.separator == " and " and is_list_item and is_name
     scope_end = SCOPE_ENDS.get(scope)
     return scope_end is not None and not scope_end.search(clause.separator + clause.text)
 

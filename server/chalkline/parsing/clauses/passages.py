@@ -12,7 +12,7 @@ from chalkline.parsing.temporal.dates import find_date
 
 TITLE = re.compile(
     r"(?:\S+ ){0,2}(?:plan|tomorrow|goal|target|next|to[ -]?do|resolution|typical|shopping|grocery"
-    r"|last (?:week|time|year))[^\d.!]{0,25}(?:20\d\d)?"
+    r"|last (?:week|time|year)|totals)[^\d.!]{0,25}(?:20\d\d)?"
 )
 OPEN_ENDING = re.compile(r"(?::|\b(?:is|are|be|as follows|like this|the following)\W*)$")
 REPORT_HEADING = re.compile(

@@ -5,7 +5,7 @@ import re
 from chalkline.parsing.clauses.tense import REPORT_VERBS, is_past_tense
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.commands.base import Doubt
-from chalkline.parsing.text.words import list_words
+from chalkline.parsing.text.words import PAST_VERB, list_words
 
 PARENTHESES = re.compile(r"\([^()]*\)?")
 # A log entry has no verb, or a past one. These are the signs of any other kind of sentence.
@@ -19,13 +19,15 @@ PRESENT_VERB = re.compile(
     r"|(?:thought|idea|prospect|fear|habit) of|i (?:figure|believe|know|love|hate|like|prefer))\b"
     r"|^(?:a|an|any\w*) .* is\b"
 )
+OPENING_VERB = re.compile(rf"(?:then |just )?(?:{PAST_VERB}|ground|gave|put)")
 MIN_LEAD_IN_WORDS = 4
 
 
 def find_prose_doubt(clause: Clause) -> Doubt | None:
     """Detect a figure in prose that has no past verb and no date."""
     text = clause.sentence.text.rpartition(clause.text)[0] + clause.text
-    if clause.date_text or is_past_tense(text) or not REPORT_VERBS.isdisjoint(list_words(text)):
+    has_verb = not REPORT_VERBS.isdisjoint(list_words(text)) or OPENING_VERB.match(text)
+    if clause.date_text or has_verb or is_past_tense(text):
         return None
     lead_in = re.split(r"\d", PARENTHESES.sub("", clause.text))[0].rpartition(":")[2]
     is_long = len(list_words(lead_in)) >= MIN_LEAD_IN_WORDS

@@ -23,6 +23,7 @@ SENTENCE = re.compile(rf"((?:{PARENTHESES}|.)+?)(?:{SENTENCE_END}|$)")
 MARK = r"\[(?:x|missed| )\]"
 CONJUNCTION = r"(?:and|then|but|so|plus|also|followed by|because|although|even though|though) "
 SEPARATORS = (
+    r", since (?=i (?!started|began|last))",  # A reason, as opposed to a starting time.
     r", |,(?!\d)|(?<!\d),",  # A comma, unless it is between digits.
     r"[;|•]|\.\.+| -+ | & ",
     rf" (?={CONJUNCTION})",
@@ -40,6 +41,10 @@ UNSPLIT_SPANS = (
     r"(?:hours?|hrs?|minutes?|mins?|stone) and "
     r"(?=\d\d? (?:min|sec|pound|lb)\w*\b(?! o[fn] | \w+ing))",
     r"min(?:ute)?s? and (?=\d\d? sec)",
+    r" so far\b|\bor so\b|\bbetween \S{1,10} and ",
+    r"\b(?:(?:out|there) and back|back and forth|on and off|off and on|toss\w+ and turn)",
+    # 5 hot, humid miles
+    r"(?<=\d )[a-z]+(?:,| and) [a-z]+ (?=miles|km|kilomet|laps|hours|minutes)",
     r"(?:\d|[ap]m) - (?=\d)",
     r"\b(?:bw|body ?weight) (?:\+|plus) ",
     r"plates? (?:and|\+) (?=a |\d)",

@@ -16,14 +16,14 @@ def correct_word(word: str, vocabulary: Collection[str]) -> str:
     """Return the entry of `vocabulary` that `word` misspells. An English word is unchanged."""
     if word in vocabulary or word in COMMON_WORDS:
         return word
-    if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha():
+    if len(word) < MIN_CORRECTED_LENGTH or not word.isalpha() or is_english_word(word):
         return word
     max_distance = 2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1
     matches = process.extract(
         word, list(vocabulary), scorer=OSA.distance, score_cutoff=max_distance
     )
     candidates = [(distance, entry) for entry, distance, _ in matches if is_typo(word, entry)]
-    return min(candidates)[1] if candidates and not is_english_word(word) else word
+    return min(candidates)[1] if candidates else word
 
 
 def is_typo(word: str, entry: str) -> bool:
