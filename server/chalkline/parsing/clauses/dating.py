@@ -4,7 +4,7 @@ import re
 from datetime import date
 from itertools import groupby
 
-from chalkline.parsing.clauses.tense import OWN_ACTION, is_past_tense
+from chalkline.parsing.clauses.tense import OWN_ACTION, has_past_action, is_past_tense
 from chalkline.parsing.clauses.topics import find_topics
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.context import ParseContext
@@ -16,7 +16,7 @@ from chalkline.parsing.text.phrases import remove_span
 # In "sore from yesterday" and "the stew I made last night", the date is not the entry's.
 REFERENCE_BEFORE = re.compile(
     r"\b(?:from(?: lunch| dinner)?|after|as|like|unlike|until|till|before|by|despite|(?<!as )of"
-    r"|against|using|day is|up for|left ?overs?|made|cooked|baked|prepped"
+    r"|against|using|happy|day is|up for|left ?overs?|made|cooked|baked|prepped"
     r"|prepared|grilled|roasted|picked up) $"
 )
 SOURCE_BEFORE = re.compile(
@@ -50,10 +50,19 @@ def assign_dates(clauses: list[Clause], context: ParseContext) -> None:
         dates = [extract_date(clause, today, diary_date) for clause in sentence]
         if dates[0] and not any(clause.text for clause in sentence) and LAST_NIGHT not in text:
             diary_date = dates[0]
-        current_date = date_sentence(sentence, dates, current_date)
-        if any(dates):
+        last_date = date_sentence(sentence, dates, current_date)
+        if any(dates) and not is_digression(sentence, clauses[0]):
+            current_date = last_date
             evening_text = text if LAST_NIGHT in text and current_date != diary_date else ""
     apply_afterthought(clauses)
+
+
+def is_digression(sentence: list[Clause], first_clause: Clause) -> bool:
+    """Detect a sentence that only mentions another day: "Meet on Saturday."."""
+    text = sentence[0].sentence.text
+    is_comment = sentence[0] is not first_clause and text.endswith((".", "!"))
+    is_heading = not any(clause.text for clause in sentence) or re.search(":| - ", text)
+    return is_comment and not (is_heading or has_digit(text) or has_past_action(text))
 
 
 def continues_evening(evening_text: str, text: str, context: ParseContext) -> bool:

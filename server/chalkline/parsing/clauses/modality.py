@@ -56,7 +56,7 @@ RESUMPTIONS: dict[Modality, re.Pattern[str]] = {
     ),
     "memory": re.compile(f"{PRESENT}{BEFORE_FIGURE}"),
     "generalization": re.compile(f"{PRESENT}{BEFORE_FIGURE}"),
-    "negation": re.compile(r"\b(?:only|just) (?:got|had|did|managed|slept|ate|ran)\b"),
+    "negation": re.compile(r"\b(?:only|just) (?:(?:got|had|did|managed|slept|ate|ran)\b|\d)"),
 }
 # The main clause after one of these needs no comma: "instead of running I swam".
 FRONTED_ADVERBIAL = re.compile(
@@ -64,6 +64,8 @@ FRONTED_ADVERBIAL = re.compile(
 )
 # After a colon, a past verb starts a new statement: "I never learn: ran 8k".
 RESTART = re.compile(rf"(?<=: )(?:{OWN_ACTION}|{LISTED_VERB})|(?<= while ){OWN_ACTION}")
+# "the scale didn't move: 80", but not "didn't do: 5k"
+NEGATIVE_COMMENT = re.compile(r"(?:\w+n'?t|not) (?!do|eat|have|get|make)[a-z ]{1,40}: (?=\d)")
 MAIN_CLAUSE = re.compile(rf"(?<!that )(?<!which )(?<!what )(?<!when ){OWN_ACTION}")
 RELATIVE_PRONOUN = re.compile(
     r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where"
@@ -77,6 +79,13 @@ FULFILLMENT = re.compile(
     r"(?:it|them|(?:just |exactly )?that|all|half|both"
     r"|the lot|the whole thing|(?:all|every) (?:the |my )?reps?)"
     r"(?: all| of (?:it|them|that))?(?:$| (?:on|in|at|for|with|while) )"
+)
+ATTEMPT = re.compile(r"\b(?:tried|attempted|went for|loaded)(?: [a-z]+){0,2} \d")
+FAILED_OUTCOME = re.compile(
+    r"(?:it |i )?(?:just )?(?:stalled|failed|missed|bailed|dumped|no (?:luck|dice|joy)"
+    r"|got (?:stuck|pinned|stapled|buried)"
+    r"|(?:did|could|would)n'?t (?:go|move|budge|lock|stand|(?:get|make|do) it))\b"
+    r"(?!.*\b(?:rep|set))"
 )
 PURCHASE = re.compile(r"\b(?:bought|purchased)\b")
 
@@ -143,6 +152,8 @@ def find_resumption(text: str, cue: Cue) -> int | None:
     """Return the index at which a report follows the scope of `cue`, if one does."""
     pattern = RESUMPTIONS.get(cue.modality)
     match = (pattern and pattern.search(text, cue.end)) or RESTART.search(text, cue.end)
+    if cue.modality == "negation" and (comment := NEGATIVE_COMMENT.match(text, cue.start)):
+        return comment.end()
     is_adverbial = FRONTED_ADVERBIAL.match(text) or FRONTED_ADVERBIAL.match(text, cue.start)
     if not match and cue.modality != "memory" and is_adverbial:
         match = MAIN_CLAUSE.search(text, cue.end + 2)
@@ -173,6 +184,8 @@ def extend_forward(clauses: list[Clause]) -> None:
             clause.modality = scope
         elif previous.is_report and BARE_CUE.fullmatch(clause.text):
             previous.modality = clause.modality
+        elif ATTEMPT.search(previous.text) and FAILED_OUTCOME.match(clause.text):
+            previous.modality = "negation"
 
 
 def continues_scope(scope: Modality, clause: Clause) -> bool:

@@ -19,6 +19,10 @@ PRESENT_VERB = re.compile(
     r"|(?:thought|idea|prospect|fear|habit) of|i (?:figure|believe|know|love|hate|like|prefer))\b"
     r"|^(?:a|an|any\w*) .* is\b"
 )
+FIGURE_AS_SUBJECT = re.compile(
+    r"(?:an? |[a-z]+ing )?\d\S*(?: [a-z]+){1,3} (?:is|are|does|makes|helps|takes|seems|sounds) "
+    r"(?!done|in\b|all\b|complete|(?:an? |my )?(?:new|p[br]|personal))|it'?s an? (?:[a-z]+ )?\d"
+)
 OPENING_VERB = re.compile(rf"(?:then |just )?(?:{PAST_VERB}|ground|gave|put)")
 MIN_LEAD_IN_WORDS = 4
 
@@ -31,5 +35,9 @@ def find_prose_doubt(clause: Clause) -> Doubt | None:
         return None
     lead_in = re.split(r"\d", PARENTHESES.sub("", clause.text))[0].rpartition(":")[2]
     is_long = len(list_words(lead_in)) >= MIN_LEAD_IN_WORDS
-    is_prose = PRESENT_VERB.search(lead_in) or (is_long and FUNCTION_WORD.search(lead_in))
+    is_prose = (
+        PRESENT_VERB.search(lead_in)
+        or (is_long and FUNCTION_WORD.search(lead_in))
+        or FIGURE_AS_SUBJECT.match(clause.text)
+    )
     return Doubt(kind="narrative", text=clause.text) if is_prose else None

@@ -22,13 +22,14 @@ SENTENCE_END = rf"{NOT_ABBREVIATION}(?<=[.!?]) (?!x ?\d|for \d|@|of )"
 SENTENCE = re.compile(rf"((?:{PARENTHESES}|.)+?)(?:{SENTENCE_END}|$)")
 MARK = r"\[(?:x|missed| )\]"
 CONJUNCTION = r"(?:and|then|but|so|plus|also|followed by|because|although|even though|though) "
+UNIT = r"rep|set|lb|kg|pound|kilo|min|sec|hour|hr|mile|k?cal|carb|fat|pro|fib|gram|for|stone"
 SEPARATORS = (
     r", since (?=i (?!started|began|last))",  # A reason, as opposed to a starting time.
     r", |,(?!\d)|(?<!\d),",  # A comma, unless it is between digits.
     r"[;|•]|\.\.+| -+ | & ",
     rf" (?={CONJUNCTION})",
     r" (?:after|before) (?=(?:my |a |the )?\d+(?![\d:]| ?[ap]m|$))",  # a banana after my 5k
-    r" /+ (?=[a-z])",
+    rf" /+ (?=[a-z]|\d\d? (?!{UNIT})[a-z]{{3}})",
     r" \+ (?!\d+ ?(?:kg|lb|x))",  # A plus sign, unless it adds a load.
     r"(?:(?<=\d)|(?<=bar)) \+ (?=\w+ ?x)",  # 5x100 + 3x110
 )

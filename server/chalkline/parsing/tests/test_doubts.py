@@ -14,6 +14,7 @@ def list_doubt_kinds(text):
         ("dips (2)\n\n12, 9, 7", "unread_text"),
         ("bench 80x5 and go for 3 sets", "unread_text"),
         ("lunch: office mystery (200g), rice", "unread_text"),
+        ("a 20 minute walk does wonders", "narrative"),
         ("the idea is now to get 140x2 on squat", "narrative"),
         ("my weight was a light 70 kg on bench", "narrative"),
         ("deadlift crunch 3x8 at 40", "exercise_name"),

@@ -29,6 +29,8 @@ def test_keeps_an_english_word(word):
         ("soup (300 kcal?)", "soup (300 kcal)"),
         ("curls with the twenty fives um ten reps", "curls with the 25s 10 reps"),
         ("a tough one, one more set", "a tough one, 1 more set"),
+        ("10 000 steps, then 2,314.", "10000 steps, then 2314."),
+        ("day 4/30: dips #30daychallenge", "day 4: dips"),
         ("two thirds of a cup", "2/3 of a cup"),
         ('waist 33 1/2"', 'waist 33.5"'),
         ("squat 5,5 70kg", "squat 5,5 70kg"),

@@ -26,7 +26,8 @@ SYMBOLS = str.maketrans(
     | dict.fromkeys("·●▪◦‣", "•")
     | dict.fromkeys("→➡⇒", " -> ")
     | {"—": " - ", "⁄": "/", "°": " degrees ", "\t": " ", "{": "(", "}": ")"}
-    | {"⚖": " weight ", "💤": " sleep "}
+    | dict.fromkeys("💤😴🛌", " sleep ")
+    | {"⚖": " weight ", "💧": " water ", "👣": " steps "}
 )
 
 # These need the letter case or the characters that folding removes.
@@ -49,6 +50,9 @@ SPELLING_REWRITES = compile_rewrites(
     # These mark an uncertain figure, and not a question.
     (r" ?\(\?+\)|(?<=[/,:] )\?+(?= |$)|(?<= )\?{2,}(?= [a-z/])|\?+(?=\))", ""),
     (r",? ?(?<![\w'-])(?:u+m+|u+h+|erm+)(?![\w'-]),?", ""),
+    (r"\by'day\b", "yesterday"),
+    (r"\b((?:day|week) \d+) ?(?:/|of) ?\d+(?=:| - |$)", r"\1"),
+    (r"\b(?:nothing|anything) (?:except(?: for)?|apart from|other than)\b", "nothing but"),
     (r"\b(tomorrow|tonight)s\b", r"\1's"),
     (r"(?<=[\w)])--+(?=\w)| --+ ", " - "),
     (r"(?<=[\d ])([ap])\.m\.(?= - )", r"\1m"),
@@ -94,7 +98,8 @@ NOT_BEFORE_LOAD = r"(?! [\d.]+ ?(?:kg|lb))"
 PLATE_FRACTION = r"(5|25|75)(?!\d|,\d+(?:,|$))"
 COMMA_REWRITES = compile_rewrites(
     # Thousands: "7,400 steps", but not the next load in "100x5,110x3" or "5,110 for 3".
-    (rf"{NOT_REPS}(?<!@)(\d\d?),(\d{{3}})(?![\d.]|,\d| ?x ?\d| for \d)", r"\1\2"),
+    (rf"{NOT_REPS}(?<!@)(\d\d?),(\d{{3}})(?!\.?\d|,\d| ?x ?\d| for \d)", r"\1\2"),
+    (rf"{NOT_REPS}(\d\d?)(?:'| (?=\d{{3}} steps))(\d{{3}})\b", r"\1\2"),
     # A decimal before a unit: "71,42 kg" and "5x72,5kg", but not the list "50,60kg".
     (rf"{NOT_REPS}(\d+),(\d\d?){BEFORE_UNIT}{NOT_A_ROUND_LOAD}", r"\1.\2"),
     (rf"{NUMBER_START}(\d+),(\d|25|75){BEFORE_UNIT}", r"\1.\2"),
