@@ -62,8 +62,10 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
-            # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets close.
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15}],
+            # With a socket_timeout, redis-py writes through asyncio.wait_for, which on Python 3.11
+            # can swallow a cancellation, so that a closed WebSocket's consumer never exits.
+            # TCP keepalive detects a dead connection instead.
+            "hosts": [{"address": REDIS_URL, "socket_timeout": None, "socket_keepalive": True}],
             "prefix": REDIS_PREFIX,
         },
     },
