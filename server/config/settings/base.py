@@ -49,7 +49,7 @@ MIDDLEWARE = [
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "allauth.account.middleware.AccountMiddleware",
     # WhiteNoise is synchronous. In last position it costs one thread switch under ASGI.
-    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "chalkline.core.static_files.StaticFileMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"

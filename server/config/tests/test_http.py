@@ -13,3 +13,10 @@ def test_unreadable_json_gets_the_error_shape(anonymous_client, body):
     response = anonymous_client.post("/api/v1/auth/code", body, content_type="application/json")
 
     assert (response.status_code, response.json()["code"]) == (400, "bad_request")
+
+
+@pytest.mark.filterwarnings("error:StreamingHttpResponse must consume")
+async def test_static_file_is_served_under_asgi_without_a_warning(async_client):
+    response = await async_client.get("/static/billing/logo.svg")
+
+    assert b"".join([chunk async for chunk in response]).startswith(b"<svg")
