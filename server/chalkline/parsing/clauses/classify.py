@@ -8,11 +8,14 @@ from chalkline.parsing.clauses.passages import read_clauses
 from chalkline.parsing.clauses.topics import split_at_topics
 from chalkline.parsing.clauses.types import Clause, Sentence
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.text.number_words import PRONOUN_END
 from chalkline.parsing.text.spelling import correct_word
 from chalkline.parsing.vocabulary import read_words
 
 KEYWORDS = read_words("keywords.txt")
 WORD = re.compile(r"[a-z]{4,}")
+# Requests depend on the digit that normalization puts in "this one", and entries must not see it.
+DEMONSTRATIVE = re.compile(rf"\b(this|(?<!after )that) 1(?![.,:]\d)(?={PRONOUN_END.pattern})")
 LOG_REQUEST = re.compile(
     r"^(?:(?:can|could|would|will) (?:you|u) (?:please )?|i (?:want|need) to |i'd like to )"
     r"((?:log|add|record|track|note|put down|mark)\b.*?)\??$"
@@ -34,6 +37,7 @@ def correct_sentence(sentence: Sentence, context: ParseContext) -> Sentence:
         return match[0] if is_food else correct_keyword(match[0])
 
     text = LOG_REQUEST.sub(r"\1", WORD.sub(correct_match, sentence.text))
+    text = DEMONSTRATIVE.sub(r"\1 one", text)
     return Sentence(text, sentence.line_index, sentence.paragraph_index)
 
 

@@ -1,7 +1,7 @@
 """Finds the words that make a clause a question, a plan, a negation and so on."""
 
 from collections.abc import Set
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from chalkline.parsing.clauses.cue_phrases import CUE_GROUPS, Condition, Coverage
 from chalkline.parsing.clauses.people import find_other_subject
@@ -31,4 +31,9 @@ def find_cues(text: str, conditions: Set[Condition] = frozenset()) -> list[Cue]:
 
 def find_cue(text: str, conditions: Set[Condition] = frozenset()) -> Cue | None:
     """Return the first cue in `text`, and the longest of those that start together."""
-    return next(iter(find_cues(text, conditions)), None)
+    cues = find_cues(text, conditions)
+    # "I could run 10k in college" is a memory, whose scope includes later past verbs.
+    is_memory = any(cue.modality == "memory" and cue.spans_sentences for cue in cues)
+    if is_memory and cues[0].modality in ("plan", "generalization"):
+        return replace(cues[0], modality="memory")
+    return next(iter(cues), None)

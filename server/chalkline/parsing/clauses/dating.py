@@ -34,7 +34,7 @@ INACTIVITY = re.compile(
 )
 LAST_NIGHT = "last ni"
 MORNING = re.compile(r"\b(?:breakfast|lunch|woke|weigh(?:ed|-in)?)\b|^weight")
-SUBORDINATE_CLAUSE = re.compile(rf" (?:where |which |that |{OWN_ACTION})\D{{0,30}}$")
+SUBORDINATE_CLAUSE = re.compile(rf" (?:where |what |same as |which |that |{OWN_ACTION})\D{{0,30}}$")
 LOOKBEHIND_LENGTH = 20
 
 

@@ -18,7 +18,7 @@ PARENTHESES = r"\([^()]{0,200}\)"
 NOT_ABBREVIATION = "".join(
     rf"(?<!(?<![a-z]){re.escape(word)}\.)" for word in read_words("abbreviations.txt")
 )
-SENTENCE_END = rf"{NOT_ABBREVIATION}(?<=[.!?]) (?!x ?\d|for \d|@|of )"
+SENTENCE_END = rf"{NOT_ABBREVIATION}(?:(?<=[.!?])|(?<=[a-z][.!?]\")) (?!x ?\d|for \d|@|of )"
 SENTENCE = re.compile(rf"((?:{PARENTHESES}|.)+?)(?:{SENTENCE_END}|$)")
 MARK = r"\[(?:x|missed| )\]"
 CONJUNCTION = r"(?:and|then|but|so|plus|also|followed by|because|although|even though|though) "

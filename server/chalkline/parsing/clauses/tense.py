@@ -13,12 +13,15 @@ ADVERBS = r"(?:(?:just|only|still|instead|already|then|also|even|somehow|\w+ly) 
 OTHER_VERB = r"(?:meant|put|gave|found|left|bought|brought|saw|sat|lost|(?!need)[a-z]{2,}ed)\b"
 OWN_ACTION = rf"\b(?:i|we)(?:'ve)? {ADVERBS}(?:{LISTED_VERB}|{OTHER_VERB})"
 OPENERS = (
-    r"(?:(?:and|then|so|even|though|although|because|anyway|plus|in the end|afterwards"
+    r"(?:(?:and|then|so|even|though|although|because|since|anyway|plus|in the end|afterwards"
     r"|(?:here's|here is|this is) what) ){0,4}"
 )
 PAST_ACTION = rf"^\W*{OPENERS}{ADVERBS}(?:{OWN_ACTION}|(?!was|were){LISTED_VERB})"
 PAST_ACTION_PATTERN = re.compile(rf"(?:{PAST_ACTION}|{OWN_ACTION})(?<!was)(?<!were) \w")
-PAST_TENSE = re.compile(rf"{PAST_ACTION}|{OWN_ACTION}|\b(?:was|were|came|went|ate|had|did|ran)\b")
+PAST_TENSE = re.compile(
+    rf"{PAST_ACTION}|{OWN_ACTION}|\b(?:was|were|came|went|ate|had|did|ran)\b"
+    rf"|\b(?:it|which) (?:{LISTED_VERB}|{OTHER_VERB})"
+)
 PRESENT = (
     r"\b(?:today|now|this (?:morning|afternoon|evening|am|week|time)|tonight|yesterday|last night"
     r"|current(?:ly)?)\b"

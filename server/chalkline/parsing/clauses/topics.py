@@ -33,6 +33,7 @@ LEADING_FIGURES = re.compile(
 )
 PREPOSITION = re.compile(r"\b(?:on|the|my|in|to|for|at|with|a|after|before|post|pre|from|of) $")
 LEADING_WEIGHT = re.compile(r"[\d.]+ ?(?:kg|lb)s? ")
+OPENING_FIGURE = re.compile(r"(?:(?:i|did|done|an?) ){0,3}\d")
 MAX_GAP_LENGTH = 60
 
 
@@ -138,7 +139,7 @@ def find_cut_offset(before: str, after: str, owner: Topic, topic: Topic) -> int 
 
     figures = LEADING_FIGURES.search(before)
     can_take_figures = figures and is_complete(before[: figures.start()]) and topic.kind != "meal"
-    if figures and can_take_figures and (before[:1].isdigit() or not has_digit(after)):
+    if figures and can_take_figures and (OPENING_FIGURE.match(before) or not has_digit(after)):
         return len(figures[0])
     is_object = (
         PREPOSITION.search(before) is not None and not owner.kind == topic.kind == "strength"

@@ -86,6 +86,8 @@ FRAGMENTS = [
         ("Long day. I want to bench 100 kg. Anyway, ran 5k. Who knew? Not me.", [LogWorkout]),
         ("Benched 90x5. What's my best bench? Felt good.", [LogWorkout, QueryRecord]),
         ("weight 80.2 / 2 eggs", [LogWeight, LogMeal]),
+        ("did a 1k swim 20k ride 5k run", [LogWorkout] * 3),
+        ("Aunt Bessie's roast potatoes", [LogMeal]),
         ("flapjack, 300 cals", [LogMeal]),
         ("soup for lunch, while my wife and son had pizza", [LogMeal]),
         ("a hot dog and some baby carrots", [LogMeal]),

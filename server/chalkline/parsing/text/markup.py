@@ -31,7 +31,7 @@ OPEN_ENDING = re.compile(
     r"(?:^| )(?:a|an|the|my|some|of|and|but|or|with|to|for|from|into|than|because|which|was|were"
     r"|I|we|\w+['’](?:ll|d|ve|m)|will|would|might|probably|\w+n['’]t)$"
 )
-CONTINUATION = re.compile(r"(?![\w ]{1,20}: |\w{1,2}[.)] )[a-z\d(]")
+CONTINUATION = re.compile(r"(?![\w ]{1,20}: |\w{1,2}[.)] )(?:[a-z\d(]|I\b)")
 SENTENCE_END = re.compile(r"[.!?][\"')”]?(?: |$)")
 
 
