@@ -2978,6 +2978,10 @@ components:
           type: number
           format: double
           nullable: true
+        isWeighed:
+          type: boolean
+          description: False when the user gave no weight, so that the portion's grams
+            are nominal.
         kcal100:
           type: number
           format: double
@@ -3005,6 +3009,7 @@ components:
       - dataSource
       - fat100
       - id
+      - isWeighed
       - kcal100
       - name
       - portions

@@ -1903,6 +1903,8 @@ export type Food = {
   brand: string;
   dataSource: "usda" | "off" | "user";
   servingG: number | null;
+  /** False when the user gave no weight, so that the portion's grams are nominal. */
+  isWeighed: boolean;
   kcal100: number;
   protein100: number | null;
   carbs100: number | null;

@@ -68,6 +68,8 @@ class UserFood(NutritionFacts):
     portion_quantity = models.FloatField()
     portion_unit = models.TextField()
     portion_g = models.FloatField()
+    # False when `portion_g` is only a nominal weight for one serving.
+    is_weighed = models.BooleanField(default=True)
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["user", "key"], name="unique_user_food")]

@@ -29,6 +29,7 @@ class FoodRecord:
     portions: tuple[Portion, ...]
     brand: str = ""
     barcode: str | None = None
+    is_weighed: bool = True
 
     @property
     def serving_g(self) -> float | None:
@@ -66,5 +67,6 @@ def build_user_food_record(food: UserFood) -> FoodRecord:
         source="user",
         portions=(Portion(food.portion_quantity, food.portion_unit, food.portion_g),),
         barcode=food.barcode or None,
+        is_weighed=food.is_weighed,
         **get_nutrition_fields(food),
     )

@@ -23,6 +23,9 @@ class FoodSerializer(CamelCaseSerializer):
     brand = serializers.CharField(allow_blank=True)
     data_source = serializers.ChoiceField(build_choices(FoodSource), source="source")
     serving_g = serializers.FloatField(allow_null=True)
+    is_weighed = serializers.BooleanField(
+        help_text="False when the user gave no weight, so that the portion's grams are nominal."
+    )
     kcal100 = serializers.FloatField()
     protein100 = serializers.FloatField(allow_null=True)
     carbs100 = serializers.FloatField(allow_null=True)

@@ -18,7 +18,7 @@ Serving = Mapping[str, Any]
 MIN_PORTION_G = 0.01
 UPDATE_FIELDS = [
     *NUTRIENT_FIELDS.values(),
-    *("name", "search_vector", "portion_quantity", "portion_unit", "portion_g"),
+    *("name", "search_vector", "portion_quantity", "portion_unit", "portion_g", "is_weighed"),
 ]
 
 
@@ -38,6 +38,7 @@ def build_user_food(user: User, serving: Serving, *, key: str, barcode: str = ""
         portion_quantity=serving.get("quantity") or 1,
         portion_unit=serving.get("unit") or SERVING_UNIT,
         portion_g=grams,
+        is_weighed=bool(serving.get("grams")),
         **nutrients,
     )
 

@@ -58,6 +58,13 @@ def test_product_entered_by_hand_is_known_next_time(api_client):
     assert body.items() >= {"name": "Seed bar", "servingG": 30, "kcal100": 500}.items()
 
 
+@pytest.mark.parametrize(("grams", "expected"), [(30, True), (None, False)])
+def test_product_entered_by_hand_says_whether_it_was_weighed(api_client, grams, expected):
+    sync_product_meal(api_client, UNKNOWN_BARCODE, grams=grams)
+
+    assert get_product(api_client, UNKNOWN_BARCODE).json()["isWeighed"] is expected
+
+
 def test_product_entered_by_hand_stays_private(api_client, other_api_client):
     sync_product_meal(api_client, UNKNOWN_BARCODE)
 

@@ -23,7 +23,9 @@ def build_item(food: ResolvedFood) -> MealItemData:
         name = f"{name} (as {food.match.record.name.lower()})"
     values = food.nutrients.model_dump(exclude_none=True)
     if food.portion:
-        values |= {"quantity": food.portion.quantity, "grams": food.portion.grams}
+        values["quantity"] = food.portion.quantity
+        if not food.match or food.match.record.is_weighed:
+            values["grams"] = food.portion.grams
     return MealItemData(
         name=name[:MAX_NAME_LENGTH],
         phrase=food.phrase.name,
