@@ -20,13 +20,10 @@ from chalkline.parsing.meals.common_foods import CommonFood
 from chalkline.parsing.meals.lexicon import has_kind, is_ordinary_word
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.tokens import tokenize_line
-from chalkline.parsing.meals.vocabulary import REDUCED_ENERGY_CLAIMS, SOURCED_NAMES
+from chalkline.parsing.meals.vocabulary import ENERGY_FACTORS, SOURCED_NAMES
 from chalkline.parsing.meals.words import build_food_key, split_words
 
 PRODUCT_SAMPLE_SIZE = 15
-# A label may say "light" from a reduction of 30%.
-REDUCED_ENERGY_FACTOR = 0.7
-REDUCIBLE_GROUPS = ("bread", "cheese", "dish", "drink", "fat", "hot drink", "sauce", "sweet")
 
 
 @dataclass(frozen=True)
@@ -78,15 +75,15 @@ def match_reference_food(name: FoodName, common_rows: dict[str, Food]) -> FoodMa
     if not name.food or is_look_alike(name) or name.food.id not in common_rows:
         return None
     record = build_food_record(common_rows[name.food.id])
-    energy_factor = REDUCED_ENERGY_FACTOR if has_unapplied_claim(name, name.food) else 1
+    energy_factor = find_energy_factor(name, name.food)
     return FoodMatch(record, name.food.piece_g, has_unknown_word, energy_factor)
 
 
-def has_unapplied_claim(name: FoodName, food: CommonFood) -> bool:
-    """Return whether `name` is a light version of `food` that has no row of its own."""
-    is_claimed = any(token.key in REDUCED_ENERGY_CLAIMS for token in name.tokens)
-    is_applied = not REDUCED_ENERGY_CLAIMS.isdisjoint(" ".join(food.keys).split())
-    return is_claimed and not is_applied and food.group in REDUCIBLE_GROUPS
+def find_energy_factor(name: FoodName, food: CommonFood) -> float:
+    """Return the effect of a word such as "light", unless the row of `food` accounts for it."""
+    applied = {ENERGY_FACTORS.get((food.group, word)) for word in " ".join(food.keys).split()}
+    factors = (ENERGY_FACTORS.get((food.group, token.key)) for token in name.tokens)
+    return next((factor for factor in factors if factor and factor not in applied), 1)
 
 
 def is_look_alike(name: FoodName) -> bool:
@@ -94,7 +91,9 @@ def is_look_alike(name: FoodName) -> bool:
     head_index = name.tokens.index(name.head)
     has_unknown_source = has_kind(name.tokens[:head_index][-1:], "UNKNOWN")
     if name.head.kind == "UNKNOWN":
-        return not is_ordinary_word(name.head, load_food_word_set())  # Unlike "pasta stars".
+        # A word after a dish is its style, and an ordinary one is a shape: "pasta stars".
+        is_dish = name.food is not None and name.food.group == "dish"
+        return not (is_dish or is_ordinary_word(name.head, load_food_word_set()))
     return has_unknown_source and name.head.key in SOURCED_NAMES
 
 

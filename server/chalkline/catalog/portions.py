@@ -1,5 +1,6 @@
 """The weight of an amount of food, as people write amounts."""
 
+import math
 from collections.abc import Sequence
 
 from chalkline.catalog.records import DEFAULT_SERVING_G, SERVING_UNIT
@@ -62,7 +63,11 @@ def measure_portion(
     if unit and unit.kind == "length" and not find_unit_weight(portions, unit.name):
         unit, quantity = None, 1
     if unit:
-        grams = (quantity or 1) * estimate_unit_weight(unit, portions, piece_g)
+        unit_g = estimate_unit_weight(unit, portions, piece_g)
+        grams = (quantity or 1) * unit_g
+        if unit.kind == "piece" and usual.unit == SERVING_UNIT and unit_g == usual.grams:
+            # With no piece weight, more pieces mean smaller ones.
+            grams = min(grams, math.sqrt(quantity or 1) * unit_g)
         return Portion(quantity or 1, unit.name, grams * (1 if unit.is_exact else size_factor))
     if quantity is None:
         quantity = round(usual.quantity * phrase.portion_factor, 2)

@@ -5,6 +5,7 @@ from chalkline.coach.formatting import quote_text
 from chalkline.coach.notes.descriptions import describe_unknown_foods
 from chalkline.logbook.payloads import EntryData, MealItemData
 from chalkline.parsing.commands.meals import LogMeal
+from chalkline.parsing.text.english import is_english_word
 
 MAX_ESTIMATED_ITEM_KCAL = 2500
 
@@ -22,6 +23,7 @@ def describe_food_doubt(command: LogMeal, draft: EntryData) -> str | None:
 
 
 def is_product_guess(item: MealItemData) -> bool:
-    """Return whether only a product's name matches `item`, as one does for almost any word."""
+    """Return whether only a product's name matches `item`, as one does for most English words."""
     is_product = item.estimated and (item.food_id or "").startswith("product-")
-    return is_product and read_food_name(item.phrase).food is None
+    is_english = all(map(is_english_word, item.phrase.split()))
+    return is_product and is_english and read_food_name(item.phrase).food is None

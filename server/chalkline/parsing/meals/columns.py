@@ -15,43 +15,61 @@ NAME_END_KINDS = ("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND", "UNIT", "CLOSE", "ME
 DETACHING_KINDS = ("COLON", "OPEN")
 
 
-def label_calorie_column(lines: list[list[Token]], units: str) -> list[list[Token]]:
-    """Return `lines` with a label after each bare number, if together they are calories."""
-    indexes = [list_item_numbers(tokens) for tokens in lines]
-    cells = [(tokens, index) for tokens, row in zip(lines, indexes, strict=True) for index in row]
-    labeled_count = sum(map(states_calories, lines))
-    if not cells or len(cells) + labeled_count < MIN_COLUMN_LENGTH:
+def label_number_column(lines: list[list[Token]], units: str) -> list[list[Token]]:
+    """Return `lines` with their bare numbers labeled as calories, or removed as diet points."""
+    rows = [(tokens, list_item_numbers(tokens)) for tokens in lines]
+    cells = [
+        (tokens, index)
+        for tokens, indexes in rows
+        if has_kind(tokens, "FOOD", "MEAL", "TOTAL")
+        for index in indexes
+    ]
+    if not cells:
         return lines
+    if median(parse_amount(tokens[index].text) for tokens, index in cells) < MIN_UNLABELED_FIGURE:
+        return [remove_numbers(*row) for row in rows] if counts_points(cells) else lines
+    labeled_count = sum(map(states_calories, lines))
     is_detached = all(
         not index or tokens[index - 1].kind in DETACHING_KINDS for tokens, index in cells
     )
     has_total = any(has_kind(tokens, "TOTAL") for tokens in lines)
     can_be_grams = units == "kg" and not (is_detached or has_total or labeled_count)
-    values = [parse_amount(tokens[index].text) for tokens, index in cells]
-    if can_be_grams or median(values) < MIN_UNLABELED_FIGURE:
+    if can_be_grams or len(cells) + labeled_count < MIN_COLUMN_LENGTH:
         return lines
-    return [insert_labels(tokens, set(row)) for tokens, row in zip(lines, indexes, strict=True)]
+    return [insert_labels(*row) for row in rows]
+
+
+def counts_points(cells: list[tuple[list[Token], int]]) -> bool:
+    """Return whether small numbers are no counts, since one is zero or follows an amount."""
+    return len(cells) >= MIN_COLUMN_LENGTH and any(
+        tokens[index].text == "0" or has_kind(tokens[max(0, index - 4) : index - 1], "UNIT")
+        for tokens, index in cells
+    )
+
+
+def remove_numbers(tokens: list[Token], indexes: set[int]) -> list[Token]:
+    return [token for index, token in enumerate(tokens) if index not in indexes]
 
 
 def states_calories(tokens: list[Token]) -> bool:
     return any(token.kind == "NUTRIENT" and NUTRIENTS[token.key] == "kcal" for token in tokens)
 
 
-def list_item_numbers(tokens: list[Token]) -> list[int]:
+def list_item_numbers(tokens: list[Token]) -> set[int]:
     """Return the indexes of the numbers that end an item of a line about food, or head it."""
     if not has_kind(tokens, "FOOD", "BRAND", "MEAL", "TOTAL", "UNKNOWN"):
-        return []
+        return set()
     kinds = [*(token.kind for token in tokens), "STOP"]
-    indexes = [
+    indexes = {
         index
         for index in range(1, len(tokens))
         if kinds[index] == "NUMBER"
         and kinds[index - 1] in (*NAME_END_KINDS, *DETACHING_KINDS)
         and kinds[index + 1] in ("CLOSE", "COMMA", "STOP", "AND")
         and not is_count(tokens[index], tokens[index + 1 : index + 4])
-    ]
+    }
     is_heading = kinds[:2] == ["NUMBER", "COLON"] and parse_amount(tokens[0].text) > MAX_COUNT
-    return [0] if is_heading and not indexes else indexes
+    return {0} if is_heading and not indexes else indexes
 
 
 def is_count(number: Token, following: list[Token]) -> bool:

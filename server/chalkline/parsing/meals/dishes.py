@@ -12,14 +12,18 @@ from chalkline.parsing.meals.words import build_food_key
 
 @dataclass(frozen=True)
 class DishType:
-    # The groups that the dish includes. The first is its base.
+    base: str | None = None
+    # The groups that the dish includes, with its base.
     groups: tuple[str, ...] = ()
     shell: str = ""
 
 
+def build_dish_type(base: str | None = None, groups: str = "", shell: str = "") -> DishType:
+    return DishType(base, split_keys(f"{base or ''} {groups}"), shell)
+
+
 DISH_TYPES = {
-    build_food_key(word): DishType(split_keys(row["groups"]), row.get("shell", ""))
-    for word, row in FOOD_RULES["dishes"].items()
+    build_food_key(word): build_dish_type(**row) for word, row in FOOD_RULES["dishes"].items()
 }
 CATEGORY_NAMES = read_names("categories")
 PREPARED_NAMES = read_names("prepared")
@@ -58,6 +62,8 @@ def split_courses(phrases: list[Phrase]) -> list[list[Phrase]]:
 
 
 def is_addition(course: list[Phrase], phrase: Phrase) -> bool:
+    if phrase.separator == "MADE_OF":
+        return True
     if phrase.group in ("dish", "hot drink") or (phrase.group == "drink" and is_composite(phrase)):
         return False
     if phrase.separator in ("WITH", *LISTING_SEPARATORS):
@@ -128,13 +134,13 @@ def is_itemized(main: Phrase, ingredients: list[Phrase], additions: list[Phrase]
         return False  # The amounts of "1 cup chili (2 lb beef, 2 cans beans)" are for the pot.
     dish_type = get_dish_type(main)
     measured = [phrase for phrase in ingredients if phrase.is_measured]
-    if dish_type.groups[:1] == ("bread",):
+    if dish_type.base == "bread":
         has_filling = any(phrase.group in ("meat", "fish", "egg") for phrase in measured)
         is_unnamed = " " not in main.name.text and len(additions) > 1
         has_shell = bool(dish_type.shell) or any(phrase.group == "bread" for phrase in ingredients)
         is_spelled_out = any(is_named_in(phrase, main) for phrase in measured)
         return has_shell and (has_filling or is_spelled_out or (is_unnamed and bool(measured)))
-    has_base = any(phrase.group in dish_type.groups[:1] for phrase in measured)
+    has_base = any(phrase.group == dish_type.base for phrase in measured)
     is_recipe = additions[0].separator in LISTING_SEPARATORS if additions else False
     counted = [phrase for phrase in ingredients if phrase.amounts]
     is_mostly_counted = len(counted) >= max(MIN_RECIPE_LENGTH, len(ingredients) / 2)
@@ -144,7 +150,7 @@ def is_itemized(main: Phrase, ingredients: list[Phrase], additions: list[Phrase]
 def build_shell(main: Phrase, ingredients: list[Phrase]) -> list[Phrase]:
     """Return the bread of a sandwich, or the eggs of an omelette, if `ingredients` lack them."""
     dish_type = get_dish_type(main)
-    if not dish_type.shell or any(phrase.group == dish_type.groups[0] for phrase in ingredients):
+    if not dish_type.shell or any(phrase.group == dish_type.base for phrase in ingredients):
         return []
     [shell] = parse_phrases(Segment(main.separator, tokenize_line(dish_type.shell)))
     shell.line_index = main.line_index
@@ -158,12 +164,12 @@ def drop_labels(phrases: list[Phrase]) -> list[Phrase]:
 
 
 def is_label(phrase: Phrase, following: Phrase) -> bool:
-    has_amount = phrase.amount.count and following.separator != "MADE_OF"
+    is_listing = following.separator in LISTING_SEPARATORS
+    has_amount = phrase.amount.count and not is_listing
     if has_amount or phrase.figures or following.separator == "AND" or not phrase.group:
         return False
-    head_word = phrase.name.head.key.split()[-1]
     is_category = phrase.name.head.key in CATEGORY_NAMES or (
-        head_word in (*CATEGORY_NAMES, "salad") and following.separator in LISTING_SEPARATORS
+        is_listing and not {*CATEGORY_NAMES, "salad"}.isdisjoint(phrase.name.head.key.split())
     )
     is_same_group = phrase.group == following.group and not phrase.is_measured
     return (is_category and is_same_group) or phrase.name.food is following.name.food

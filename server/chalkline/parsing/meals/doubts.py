@@ -12,7 +12,7 @@ def find_segment_doubt(segment: Segment, section: Section) -> Doubt | None:
     """Return a doubt about the food in `segment`, which is about to join `section`."""
     if segment.separator_key == "or" and section.phrases:
         return Doubt(kind="food_choice", text=segment.text)
-    if segment.has("FOOD") and is_narration(segment):
+    if segment.has("FOOD") and is_narration(segment) and not (section.phrases or section.meal_type):
         return Doubt(kind="narrative", text=segment.text)
     return None
 

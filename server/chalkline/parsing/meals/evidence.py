@@ -8,14 +8,15 @@ from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES
 
 # Units that measure loads and bodies more often than food.
 BODY_UNITS = frozenset(
-    {"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "plate", "row", "round", "side", "drop"}
+    {"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "plate", "row", "round", "side"}
 )
+PURCHASE_VERBS = frozenset({"bought", "picked up"})
 
 
 def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_listed: bool) -> bool:
     """Return whether a line is about a meal. `is_listed` says that it continues a list of foods."""
     is_eaten = any(segment.separator == "EATING" for segment in segments)
-    if not segments or (not is_eaten and any(segment.has("SHOPPING") for segment in segments)):
+    if not segments or (not is_eaten and is_shopping(segments)):
         return False
     candidates = select_reports(segments)
     if any(states_intake(segment, is_listed=is_listed) for segment in candidates):
@@ -32,6 +33,17 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
         for segment in candidates
         if has_cue or is_listed or not names_other_thing(segment, food_words)
     )
+
+
+def is_shopping(segments: list[Segment]) -> bool:
+    """Return whether a line is about food for later, unlike "picked up sushi for lunch"."""
+    keys = {key for segment in segments for key in segment.list_keys("SHOPPING")}
+    is_portion = any(
+        segment.has("MEAL") or (segment.has("SHOPPING") and segment.list_keys("FACTOR") == ["a"])
+        for segment in segments
+    )
+    is_in_bulk = any(segment.has("UNIT") for segment in segments)
+    return bool(keys) and not (keys <= PURCHASE_VERBS and is_portion and not is_in_bulk)
 
 
 def is_cue(segment: Segment) -> bool:

@@ -1,17 +1,18 @@
 """Joins the fillings that are listed before a dish to its name."""
 
 from chalkline.parsing.meals.lexicon import Token
-from chalkline.parsing.meals.names import split_food_names
+from chalkline.parsing.meals.names import FLAVOR_WORDS, is_flavor, split_food_names
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.tokens import tokenize_line
 from chalkline.parsing.meals.words import is_plural
 
 FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
+COMMON_FLAVORS = ("blueberry", "caramel", "chocolate", "raspberry", "strawberry")
 SAVORY_GROUPS = (*FILLING_GROUPS, "potato", "sauce")
 # The groups that can be the first flavour of a food in each group: "apple and pear juice".
 FLAVOR_GROUPS = {
     "dish": SAVORY_GROUPS,
-    **dict.fromkeys(("drink", "sweet", "snack", "yogurt"), ("fruit", "nut", "seasoning")),
+    **dict.fromkeys(("drink", "sweet", "snack", "yogurt"), ("fruit", "nut", "sauce", "seasoning")),
 }
 
 
@@ -28,12 +29,25 @@ def join_fillings(phrases: list[Phrase]) -> list[Phrase]:
     """Make one phrase of "turkey and swiss sandwich" and "ham, onion and olive pizza"."""
     joined: list[Phrase] = []
     for phrase in phrases:
+        if joined and is_variety(phrase, joined[-1]):
+            joined[-1].figures = joined[-1].figures or phrase.figures
+            continue
         if joined and is_filling(joined[-1], phrase):
             prepend_filling(joined.pop(), phrase)
             while joined and is_listed_topping(joined[-1], phrase):
                 prepend_filling(joined.pop(), phrase)
         joined.append(phrase)
     return joined
+
+
+def is_variety(phrase: Phrase, product: Phrase) -> bool:
+    """Return whether `phrase` is the flavour of the food before it: "protein bar - caramel"."""
+    if phrase.amounts or phrase.separator not in ("COLON", "COMMA") or product.figures:
+        return False
+    is_named_flavor = phrase.name.tokens[-1].key in FLAVOR_WORDS
+    is_packaged = product.group in ("supplement", "yogurt") or product.name.text.endswith("bar")
+    is_attached = phrase.separator == "COLON" or phrase.name.text in COMMON_FLAVORS
+    return is_named_flavor or (is_packaged and is_attached and is_flavor(phrase.name, product.name))
 
 
 def prepend_filling(filling: Phrase, dish: Phrase) -> None:
@@ -57,6 +71,7 @@ def is_filling(phrase: Phrase, dish: Phrase) -> bool:
     has_first_filling = " " in dish.name.text and first_group in FLAVOR_GROUPS.get(dish.group, ())
     return (
         dish.separator == "AND"
+        and not (phrase.has_leading_amount and dish.name.head.is_definite)
         and has_first_filling
         and not dish.has_leading_amount
         and can_fill(phrase, dish)

@@ -77,7 +77,9 @@ def is_listed_form(key: str, keys: Container[str]) -> bool:
 
 def is_ordinary_word(token: Token, food_words: Container[str]) -> bool:
     """Return whether an UNKNOWN `token` is too common to be a food that the catalog lacks."""
-    return token.key not in food_words and is_english_word(token.text, MIN_ORDINARY_WORD_COUNT)
+    is_adjective = token.text.endswith("y") and is_english_word(token.text)
+    is_frequent = is_english_word(token.text, MIN_ORDINARY_WORD_COUNT)
+    return token.key not in food_words and (is_adjective or is_frequent)
 
 
 @lru_cache(maxsize=4096)
@@ -111,7 +113,9 @@ def match_phrases(words: list[Word], food_names: frozenset[str]) -> list[Token]:
     while end:
         for start in range(max(0, end - MAX_PHRASE_WORD_COUNT), end):
             key = " ".join(keys[start:end])
-            if kind := "FOOD" if key in food_names else KINDS_BY_KEY.get(key):
+            kind = "FOOD" if key in food_names else KINDS_BY_KEY.get(key)
+            # "olive garden salad" has no garden salad.
+            if kind and KINDS_BY_KEY.get(" ".join(keys[start - 1 : start + 1])) != "BRAND":
                 break
         text = " ".join(word.text for word in words[start:end])
         tokens.append(Token(kind or classify_word(text, key), text, key))

@@ -8,8 +8,9 @@ from chalkline.parsing.meals import evidence
 from chalkline.parsing.meals.brackets import DETAIL_KINDS
 from chalkline.parsing.meals.doubts import find_segment_doubt
 from chalkline.parsing.meals.items import label_trailing_number
+from chalkline.parsing.meals.lexicon import classify_word
 from chalkline.parsing.meals.names import FoodName
-from chalkline.parsing.meals.narrative import select_reports, tag_prose_words
+from chalkline.parsing.meals.narrative import is_narration, select_reports, tag_prose_words
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
 from chalkline.parsing.meals.sections import Section
 from chalkline.parsing.meals.segments import Segment, split_segments
@@ -95,15 +96,18 @@ def is_unread_measure(segment: Segment) -> bool:
 
 def is_unread_name(segment: Segment) -> bool:
     is_counted = segment.tokens[0].kind == "NUMBER" and segment.has("PLAIN")
-    is_described = segment.tokens[-1].kind in ("BRAND", "DESCRIPTOR")
-    return (is_counted or is_described) and segment.separator != "ASIDE"
+    last = segment.tokens[-1]
+    is_described = last.kind in ("BRAND", "DESCRIPTOR")
+    is_unlisted = last.kind == "PLAIN" and classify_word(last.text, last.key) == "UNKNOWN"
+    return (is_counted or is_described or is_unlisted) and segment.separator != "ASIDE"
 
 
 def names_food(section: Section, segment: Segment, context: ParseContext) -> bool:
     has_amount = segment.has("NUMBER", "UNIT")
     if segment.has("FOOD"):
         # After a food, an aside says where it came from or went: "added honey to the tea".
-        is_circumstance = segment.separator == "ASIDE" and not section.is_empty
+        is_narrated = segment.separator == "SUBJECT" and is_narration(segment)
+        is_circumstance = (segment.separator == "ASIDE" or is_narrated) and not section.is_empty
         return not is_circumstance or has_amount or segment.tokens[0].kind == "FACTOR"
     if not evidence.names_unknown_food(segment):
         return False

@@ -9,6 +9,7 @@ from chalkline.parsing.meals.words import build_food_key, is_plural
 
 ADJECTIVE_NAMES = read_names("adjectives")
 GENERIC_NAMES = read_names("generic")
+PRODUCT_LINES = read_names("product_lines")
 TOPPED_NAMES = read_names("topped")
 FLAVORED_NAMES = read_names("flavored")
 STAPLE_FLAVORED_NAMES = read_names("flavored_by_staples")
@@ -101,6 +102,8 @@ def combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
     """Return the food that two adjacent names denote together, or None if they are two foods."""
     if not modifier.food or not name.food:
         return None
+    if any(token.key in PRODUCT_LINES for token in modifier.tokens):
+        return modifier.food
     head_key = name.head.key
     is_same_group = modifier.food.group == name.food.group
     if reordered := FOODS_BY_WORD_SET.get(frozenset(f"{modifier.head.key} {head_key}".split())):
@@ -134,6 +137,6 @@ def is_flavor(modifier: FoodName, name: FoodName) -> bool:
     if head_key in FLAVORED_NAMES:
         return group not in STAPLE_GROUPS
     if head_key in TOPPED_NAMES:
-        return group == "sweet"
+        return group in ("grain", "sweet") and head_key != "salad"
     is_listed_item = is_plural(modifier.text) and name.food.group not in FLAVORED_GROUPS
     return group in FLAVOR_GROUPS.get(name.food.group, ()) and not is_listed_item

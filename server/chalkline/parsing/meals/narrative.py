@@ -4,23 +4,39 @@ from dataclasses import replace
 from itertools import takewhile
 
 from chalkline.parsing.meals.brackets import AMOUNT_KINDS
-from chalkline.parsing.meals.lexicon import has_kind, is_ordinary_word
+from chalkline.parsing.meals.lexicon import Token, has_kind, is_ordinary_word
 from chalkline.parsing.meals.segments import LINK_KINDS, Segment
 from chalkline.parsing.meals.tokens import is_prose_word
 from chalkline.parsing.meals.vocabulary import ROLES
+from chalkline.parsing.text.english import is_english_word
 
 
 def is_remark(segment: Segment) -> bool:
     """Return whether `segment` only mentions food: "craving pizza", "my glutes are toast"."""
-    is_description = segment.has("COPULA") and not segment.has("MEAL", "NUTRIENT")
+    is_description = segment.has("COPULA") and not (
+        segment.has("MEAL", "NUTRIENT") or presents_food(segment)
+    )
     is_subject = segment.separator == "SUBJECT" and segment.tokens[0].kind == "FOOD"
     return is_description or is_subject or segment.has("REMARK", "IDIOM") or is_expenditure(segment)
 
 
+def presents_food(segment: Segment) -> bool:
+    """Detect "the highlight was a slice of tart"."""
+    subject = list(takewhile(lambda token: token.key not in ("was", "were"), segment.tokens))
+    complement = segment.tokens[len(subject) + 1 :]
+    is_portion = has_kind(complement[:1], *AMOUNT_KINDS) and has_kind(complement[-1:], "FOOD")
+    return is_portion and not (has_kind(subject, "FOOD") or has_non_intake_word(segment))
+
+
+def has_non_intake_word(segment: Segment) -> bool:
+    return any(ROLES.get(key) == "non_intake" for key in segment.list_keys("PLAIN"))
+
+
 def is_expenditure(segment: Segment) -> bool:
     """Detect "treadmill - 300 kcal"."""
-    names_activity = any(ROLES.get(key) == "activity" for key in segment.list_keys("PLAIN"))
-    return names_activity and segment.has("NUTRIENT") and not segment.has("FOOD", "MEAL")
+    return (
+        has_non_intake_word(segment) and segment.has("NUTRIENT") and not segment.has("FOOD", "MEAL")
+    )
 
 
 def is_heading(segment: Segment) -> bool:
@@ -37,15 +53,18 @@ def is_narration(segment: Segment) -> bool:
 
 
 def tag_prose_words(segments: list[Segment], food_words: frozenset[str]) -> None:
-    """Tag the unlisted English words of a sentence as plain. In a list, they may be foods."""
-    is_sentence = any(
-        segment.separator == "SUBJECT" or segment.has("COPULA") for segment in segments
-    )
+    """Tag as plain the unlisted English words that no amount or food marks as a name."""
+    is_sentence = any(item.separator == "SUBJECT" or item.has("COPULA") for item in segments)
+
+    def is_prose(token: Token) -> bool:
+        is_english = token.key not in food_words and is_english_word(token.text)
+        return is_ordinary_word(token, food_words) or (is_sentence and is_english)
+
     for segment in segments:
-        if is_sentence and not (segment.has_verb or segment.has("FOOD", "NUMBER")):
+        if segment.separator != "EATING" and not segment.has("FOOD", "NUMBER", "BRAND"):
             segment.tokens = [
                 replace(token, kind="PLAIN")
-                if token.kind == "UNKNOWN" and is_ordinary_word(token, food_words)
+                if token.kind == "UNKNOWN" and is_prose(token)
                 else token
                 for token in segment.tokens
             ]

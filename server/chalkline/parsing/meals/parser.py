@@ -6,7 +6,7 @@ from datetime import date
 from chalkline.parsing.commands.meals import LogMeal
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import totals
-from chalkline.parsing.meals.columns import label_calorie_column
+from chalkline.parsing.meals.columns import label_number_column
 from chalkline.parsing.meals.dishes import combine_course, drop_labels, split_courses
 from chalkline.parsing.meals.doubts import find_meal_doubt
 from chalkline.parsing.meals.evidence import reports_food
@@ -98,7 +98,7 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
 def read_diary(lines: list[str], context: ParseContext) -> Diary:
     diary = Diary()
     token_lines = [tokenize_line(line, context.food_names, context.food_words) for line in lines]
-    for index, tokens in enumerate(label_calorie_column(token_lines, context.units)):
+    for index, tokens in enumerate(label_number_column(token_lines, context.units)):
         segments = split_segments(tokens)
         if not reports_food(segments, context.food_words, is_listed=bool(diary.meals)):
             diary.unparsed += [lines[index]] if segments and not lines[index].endswith(":") else []
@@ -115,7 +115,7 @@ def read_diary(lines: list[str], context: ParseContext) -> Diary:
 def combine_phrases(phrases: list[Phrase], title_line_indexes: set[int]) -> list[Phrase]:
     phrases = join_fillings(totals.drop_subtotals(phrases))
     share_measures(phrases)
-    link_recipes(phrases, title_line_indexes)
+    phrases = link_recipes(phrases, title_line_indexes)
     read_shells(phrases)
     for course in split_courses(phrases):
         reduce_toppings(course)

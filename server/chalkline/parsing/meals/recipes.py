@@ -1,7 +1,7 @@
 """Links a dish on a line of its own to the lines that list its ingredients."""
 
 from collections.abc import Container
-from itertools import takewhile
+from itertools import chain, takewhile
 
 from chalkline.parsing.meals.dishes import (
     MIN_RECIPE_LENGTH,
@@ -9,35 +9,46 @@ from chalkline.parsing.meals.dishes import (
     is_composite,
     is_named_in,
 )
+from chalkline.parsing.meals.mentions import is_same_food
 from chalkline.parsing.meals.phrases import Phrase
-from chalkline.parsing.meals.totals import MAX_RECIPE_LENGTH
+from chalkline.parsing.meals.totals import MAX_RECIPE_LENGTH, split_lines
 
 
-def link_recipes(phrases: list[Phrase], title_line_indexes: Container[int]) -> None:
+def link_recipes(phrases: list[Phrase], title_line_indexes: Container[int]) -> list[Phrase]:
     """Join each recipe's lines into one list. `title_line_indexes` end with a colon."""
-    for index, title in enumerate(phrases):
-        following = phrases[index + 1 : index + MAX_RECIPE_LENGTH]
-        if title.separator != "STOP" or not following or following[0].separator != "STOP":
-            continue
-        ingredients = list(
-            takewhile(
-                lambda item: item.group != "dish" and item.line_index not in title_line_indexes,
-                following,
-            )
-        )
-        if title.line_index in title_line_indexes or is_recipe(title, ingredients):
+
+    def is_ingredient(phrase: Phrase) -> bool:
+        return phrase.group != "dish" and phrase.line_index not in title_line_indexes
+
+    lines = split_lines(phrases)
+    for index, title in enumerate(lines):
+        following = chain.from_iterable(lines[index + 1 : index + MAX_RECIPE_LENGTH])
+        ingredients = list(takewhile(is_ingredient, following))
+        if title[0].line_index in title_line_indexes or is_recipe(title, ingredients):
+            title[:] = [phrase for phrase in title if not is_measured_in(phrase, ingredients)]
             for phrase in ingredients:
-                if phrase.separator == "STOP":
+                if phrase.separator == "STOP" and title:
                     phrase.separator = "MADE_OF" if phrase is ingredients[0] else "COMMA"
+    return list(chain.from_iterable(lines))
 
 
-def is_recipe(title: Phrase, phrases: list[Phrase]) -> bool:
-    """Return whether `phrases` measure the ingredients of the dish that `title` names."""
+def is_measured_in(phrase: Phrase, ingredients: list[Phrase]) -> bool:
+    return not phrase.figures and any(
+        item.amounts and is_same_food(phrase, item) for item in ingredients
+    )
+
+
+def is_recipe(title: list[Phrase], phrases: list[Phrase]) -> bool:
+    """Return whether `phrases` measure the ingredients of what the line `title` names."""
     counted = [phrase for phrase in phrases if phrase.amounts]
-    if title.amounts or not is_composite(title) or len(counted) < MIN_RECIPE_LENGTH:
+    if any(phrase.is_measured for phrase in title) or len(counted) < MIN_RECIPE_LENGTH:
         return False
-    base_groups = get_dish_type(title).groups[:1]
-    starts_with_base = any(phrase.group in base_groups for phrase in counted[:2])
-    is_varied = sum(phrase.group in get_dish_type(title).groups for phrase in counted) > 1
-    has_base = starts_with_base and (is_varied or base_groups != ("fruit",))
-    return has_base or any(is_named_in(phrase, title) for phrase in counted)
+    dish = title[-1]
+    dish_type = get_dish_type(dish)
+    starts_with_base = any(phrase.group == dish_type.base for phrase in counted[:2])
+    is_varied = sum(phrase.group in dish_type.groups for phrase in counted) > 1
+    return (
+        (starts_with_base and (is_varied or dish_type.base != "fruit"))
+        or (is_composite(dish) and any(is_named_in(phrase, dish) for phrase in counted))
+        or any(not phrase.amounts and is_measured_in(phrase, counted[:2]) for phrase in title)
+    )

@@ -37,7 +37,7 @@ REWRITES = compile_rewrites(
     (r"\bno (?:sugar added|added sugar)\b", "unsweetened"),
     (r"\bv-?8(?: juice)?\b", "vegetable juice"),
     (r"\b(?:[5-9]|1[025])[ -]grain\b", "multigrain"),
-    (r"\b[345][ -](?=(?:cheese|bean) (?:\w+ )?(?:sauce|pizza|chill?i|soup|blend)|spice\b)", ""),
+    (r"\b[345][ -](?=(?:cheese|bean) (?:\w+ )?(?:sauce|pizza|chill?i|soup|ziti)|spice\b)", ""),
     (r"\bchili's", "restaurant"),
     (r"\blike (?=\d|half)", "about "),
     (r"\bw/o(?:ut)?\b", " without "),
@@ -64,8 +64,11 @@ REWRITES = compile_rewrites(
     # Normalization turns "coke zero" and "zero sugar" into digits.
     (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
     # Foods that go without saying.
-    (r"\bbulletproof coffee\b", "coffee, 1 tbsp butter, 1 tbsp coconut oil"),
+    (r"\b(?:bulletproof coffee|bpc)\b(?= +with| \()", "coffee"),
+    (r"\b(?:bulletproof coffee|bpc)\b", "coffee, 1 tbsp butter, 1 tbsp coconut oil"),
     (r"\b(?:ham|cheese)?burgers?\W+(?:\w+ )?(?:no|without) (?:a |the )?buns?\b\)?", "beef patty"),
+    (r"\b((?:glass|bottle)\w* of (?:red|white))(?= ?(?:$|[,.;(]|and |with |at ))", r"\1 wine"),
+    (r"(?<=\d )whites\b", "egg whites"),
     (r"\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
     (r"(burger|mac|pounder|whopper|nuggets|mcchicken) (?:meal|combo)\b", r"\1, fries, cola"),
     (r"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?)(?=$|[,.]| at | with )", r"\1 beer"),

@@ -11,6 +11,7 @@ from chalkline.parsing.meals.lexicon import (
     PROSE_KEYS,
     Token,
     correct_spelling,
+    has_kind,
     is_listed_form,
     match_phrases,
 )
@@ -69,7 +70,7 @@ def find_kind(previous: Token, token: Token, following: Token) -> str | None:
             return "REMARK"
         case "SUBJECT", "EATING" | "HAVING", "FOOD" | "DESCRIPTOR" if token.text in ("eat", "have"):
             return "PLAIN"  # The present tense of a habit: "I eat oats".
-        case _, "ACTIVITY" | "QUANTITY_NOUN", _:
+        case _, "NON_INTAKE" | "QUANTITY_NOUN", _:
             return "PLAIN"
     return None
 
@@ -125,8 +126,15 @@ def tag_nutrients(tokens: list[Token]) -> list[Token]:
 
 def is_beside_number(tokens: list[Token], index: int) -> bool:
     def is_link(token: Token) -> bool:
-        return token.kind in ("COLON", "COPULA", "TOTAL") or token.key in ("g", "gram", "count")
+        return token.kind in ("COLON", "COPULA", "TOTAL") or token.key in (
+            "g",
+            "gram",
+            "mg",
+            "count",
+        )
 
     before = [token for token in tokens[max(0, index - 2) : index] if not is_link(token)]
     after = [token for token in tokens[index + 1 : index + 4] if not is_link(token)]
-    return any(token.kind == "NUMBER" for token in before[-1:] + after[:1])
+    # In "protein 2 scoops", the number is an amount.
+    is_amount = has_kind(after[1:2], "UNIT") and after[1].key not in vocabulary.NUTRIENTS
+    return has_kind(before[-1:], "NUMBER") or (has_kind(after[:1], "NUMBER") and not is_amount)
