@@ -16,6 +16,7 @@ from chalkline.logbook.selectors import build_date_filter
 from chalkline.parsing.commands.questions import SearchEntries
 from chalkline.parsing.questions.lexicon import FILLER_WORDS
 
+OLDEST_FIRST = tuple(column.removeprefix("-") for column in NEWEST_FIRST)
 MAX_DAY_ENTRY_COUNT = 20
 MAX_SEARCH_WORD_COUNT = 5
 
@@ -24,25 +25,29 @@ def handle_search_entries(command: SearchEntries, context: CommandContext) -> Re
     date_range = resolve_period(command.period, context)
     scope = describe_scope(command, date_range, context)
     entries = filter_entries(command, date_range, context)
-    # The text filter scans the history, so it runs once for both the count and the latest entries.
-    entry_ids = list(entries.order_by(*NEWEST_FIRST).values_list("id", flat=True))
+    ordering = OLDEST_FIRST if command.order == "first" else NEWEST_FIRST
+    # The text filter scans the history, so it runs once for both the count and the shown entries.
+    entry_ids = list(entries.order_by(*ordering).values_list("id", flat=True))
     if not entry_ids:
         return Reply([f"You have no entry {scope}."])
 
     is_one_day = date_range.day_count == 1
     shown_ids = entry_ids[: MAX_DAY_ENTRY_COUNT if is_one_day else MAX_ROW_COUNT]
-    shown_entries = Entry.objects.filter_live(context.user).filter(id__in=shown_ids)
-    latest = load_entries(shown_entries.order_by(*NEWEST_FIRST))
+    shown_rows = Entry.objects.filter_live(context.user).filter(id__in=shown_ids)
+    shown = load_entries(shown_rows.order_by(*ordering))
     summary = f"You have {emphasize_text(format_count(len(entry_ids), 'entry', 'entries'))} {scope}"
     if is_one_day:
-        descriptions = [describe_entry(entry, context) for entry in reversed(latest)]
+        descriptions = [
+            describe_entry(entry, context)
+            for entry in sorted(shown, key=lambda entry: entry.occurred_at)
+        ]
     else:
-        summary += ". The latest"
+        summary += f". The {command.order}"
         descriptions = [
             f"{describe_entry(entry, context)} {format_full_day(entry.local_date, context.today)}"
-            for entry in (latest if command.kind else latest[:1])
+            for entry in (shown if command.kind else shown[:1])
         ]
-    return Reply([f"{summary}: {'; '.join(descriptions)}."], build_entry_cards(latest, context))
+    return Reply([f"{summary}: {'; '.join(descriptions)}."], build_entry_cards(shown, context))
 
 
 def filter_entries(

@@ -108,4 +108,4 @@ def is_food(name: str, food: str) -> bool:
 
 @lru_cache(maxsize=4096)
 def has_words(name: str, food: str) -> bool:
-    return set(split_words(food)) <= set(split_words(name))
+    return set(split_words(food)) - {"and"} <= set(split_words(name))

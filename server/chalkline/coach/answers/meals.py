@@ -129,9 +129,8 @@ def describe_all(
         weight = f"{format_quantity(sum(grams), 'g', 0)}, with " if all(grams) else ""
         sentences = [f"{sentence}.", f"The {command.food} came to {weight}{totals}."]
     if day_count > 1:
-        sentences.append(
-            f"On average, {describe_nutrients(command, matches, len(matches))} a meal."
-        )
+        means = describe_nutrients(command, matches, len(matches))
+        sentences.append(f"On average, {means} a {get_meal_noun(command)}.")
     return sentences
 
 

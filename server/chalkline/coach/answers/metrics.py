@@ -29,6 +29,8 @@ CHART_AGGREGATIONS = {"total": "sum", "average": "avg", "highest": "max", "chang
 
 def find_summary(sample: Sample, query: QueryMetric) -> Finding:
     """Give the figures that "how much?" or "how was?" most likely means for the metric."""
+    if query.threshold:
+        return counts.judge_amount(sample, query)
     metric, is_one_day = sample.metric, sample.date_range.day_count == 1
     if metric.is_level or (is_one_day and not sample.is_additive):
         reading = levels.find_reading(sample, query)
@@ -49,6 +51,7 @@ FINDERS: dict[str, Callable[[Sample, QueryMetric], Finding]] = {
     "summary": find_summary,
     "total": amounts.find_total,
     "average": amounts.find_average,
+    "median": amounts.find_median,
     "highest": extremes.find_extreme,
     "lowest": extremes.find_extreme,
     "latest": levels.find_reading,
@@ -96,7 +99,8 @@ def choose_operation(query: QueryMetric, metric: Metric) -> str:
         return "count_days"
     if query.operation == "average" and {period.is_one_day for period in query.periods} == {True}:
         return "summary"
-    return "average" if query.days and query.operation == "summary" else query.operation
+    is_average = query.days and query.operation == "summary" and not query.threshold
+    return "average" if is_average else query.operation
 
 
 def list_default_periods(
@@ -112,6 +116,8 @@ def list_default_periods(
         return [build_recent_period(90, today) if operation == "average" else Period()]
     if operation == "average":
         return [build_recent_period(28, today)] if is_training_total else [month, week]
+    if operation == "median":
+        return [month]
     if operation == "rate":
         return [build_recent_period(60, today)]
     if operation == "summary" and not metric.is_level:

@@ -2,7 +2,9 @@
 
 from collections.abc import Sequence
 
+from chalkline.analytics.exercises.plateaus import find_plateaus
 from chalkline.analytics.history import list_latest_entries
+from chalkline.analytics.metrics.muscles import is_muscle_trained
 from chalkline.coach.answers.entry_rows import build_entry_cards, describe_sets
 from chalkline.coach.cards.training import build_workout_plan_card
 from chalkline.coach.context import CommandContext
@@ -52,8 +54,8 @@ REASON_SENTENCES: dict[TargetReason, str] = {
 def handle_suggest_lift(command: SuggestLift, context: CommandContext) -> Reply:
     if command.exercise:
         return build_exercise_reply(command.exercise, context)
-    if not (plans := list(list_workout_plans(context.user))):
-        return build_usual_lifts_reply(context)
+    if command.muscle or not (plans := list(list_workout_plans(context.user))):
+        return build_usual_lifts_reply(command.muscle, context)
     plan = choose_next_plan(plans)
     return Reply(
         [f"Up next is {describe_plan(plan)}.", describe_first_step(plan, context)],
@@ -80,25 +82,32 @@ def build_exercise_reply(exercise: str, context: CommandContext) -> Reply:
     day = format_relative_day(last_sets[0].local_date, context.today)
     sentences.append(f"Last time, {day}, you did {describe_sets(last_sets, context.units)}.")
     sets = filter_working_sets(context.user).filter(exercise=exercise)
+    follow_ups = [build_chart_follow_up(exercise)]
+    if plateau := find_plateaus(context.user, context.today).get(exercise):
+        sentences.append(f"It has been flat for {plateau.week_count} weeks.")
+        follow_ups.insert(0, FollowUp("Why has it stalled?", f"Why has my {exercise} stalled?"))
     return Reply(
         sentences,
         build_entry_cards(list_latest_entries(context.user, sets, EVIDENCE_ENTRY_COUNT), context),
         closing_sentences=list_injury_warnings([exercise], context),
-        follow_ups=[build_chart_follow_up(exercise)],
+        follow_ups=follow_ups,
     )
 
 
-def build_usual_lifts_reply(context: CommandContext) -> Reply:
-    """Give a user who has no plan the targets of their most frequent lifts."""
+def build_usual_lifts_reply(muscle: str | None, context: CommandContext) -> Reply:
+    """Give the targets of the user's most frequent lifts, or of those that train `muscle`."""
     session_counts = count_recent_sessions_by_exercise(context.user)
     all_targets = list_recent_exercise_targets(context.user)
     lifts = [item for item in all_targets if item.prescription.measure == "reps"]
+    if muscle:
+        lifts = [item for item in lifts if is_muscle_trained(muscle, item.exercise)]
     lifts.sort(key=lambda item: session_counts[item.exercise], reverse=True)
     if not (lifts := lifts[:MAX_SUGGESTED_LIFT_COUNT]):
-        return build_no_plans_reply()
+        return build_no_lifts_reply(muscle) if muscle else build_no_plans_reply()
+    subject = f"lifts for {muscle}" if muscle else "lifts"
     parts = [f"{item.exercise}, {emphasize_text(describe_target(item))}" for item in lifts]
     return Reply(
-        [f"Next for your usual lifts: {'; '.join(parts)}."],
+        [f"Next for your usual {subject}: {'; '.join(parts)}."],
         closing_sentences=list_injury_warnings([item.exercise for item in lifts], context),
         follow_ups=[BUILD_PLAN],
     )
@@ -128,6 +137,11 @@ def list_injury_warnings(exercises: Sequence[str], context: CommandContext) -> l
         if names := [name for name in exercises if area in list_loaded_areas(name)]:
             warnings.append(f"Mind your {area} on {format_list(names)}, and stop if it hurts.")
     return warnings
+
+
+def build_no_lifts_reply(muscle: str) -> Reply:
+    follow_up = FollowUp(BUILD_PLAN.label, f"Give me a 45 minute {muscle} workout")
+    return Reply([f"You’ve logged no recent lifts for {muscle}."], follow_ups=[follow_up])
 
 
 def build_no_plans_reply() -> Reply:

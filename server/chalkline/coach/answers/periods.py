@@ -32,6 +32,15 @@ def resolve_period(period: Period, context: CommandContext) -> DateRange:
     return DateRange(period.start, end)
 
 
+def limit_to_history(date_range: DateRange, context: CommandContext) -> DateRange:
+    """Drop the weeks before the user's first entry, which would count as rest or missed days."""
+    if date_range.day_count <= DAYS_PER_WEEK:
+        return date_range
+    first_day = get_first_entry_date(context.user) or date_range.start
+    starts_early = first_day in date_range and (first_day - date_range.start).days >= DAYS_PER_WEEK
+    return DateRange(first_day, date_range.end) if starts_early else date_range
+
+
 def limit_to_last_year(date_range: DateRange) -> DateRange:
     return DateRange.from_end(date_range.end, min(date_range.day_count, MAX_YEAR_DAYS))
 

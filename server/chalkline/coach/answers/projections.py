@@ -18,6 +18,7 @@ from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.commands.questions import ProjectWeight, QueryTarget
 
 PROJECTION_CHART_DAYS = 90
+NO_LIFT_DATE = "Strength doesn’t rise steadily enough for me to put a date on it."
 
 
 def handle_query_target(command: QueryTarget, context: CommandContext) -> Reply:
@@ -39,7 +40,8 @@ def handle_query_target(command: QueryTarget, context: CommandContext) -> Reply:
     card = build_metric_chart_card(
         metric, DateRange.from_end(context.today, PROJECTION_CHART_DAYS), context
     )
-    return Reply([describe_progress(progress, context)], [card])
+    remarks = [] if metric.entry_kind == "weight" or progress.is_met else [NO_LIFT_DATE]
+    return Reply([describe_progress(progress, context), *remarks], [card])
 
 
 def handle_project_weight(command: ProjectWeight, context: CommandContext) -> Reply:

@@ -8,6 +8,7 @@ from django.db.models import QuerySet
 from chalkline.coach.answers.entry_rows import build_entry_cards
 from chalkline.coach.answers.evidence import build_follow_ups
 from chalkline.coach.answers.periods import describe_searched_period, resolve_period
+from chalkline.coach.cards.base import Card
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import (
     emphasize_text,
@@ -67,8 +68,7 @@ def handle_query_record(command: QueryRecord, context: CommandContext) -> Reply:
         best_sets, limits = find_best_sets(all_sets, ["max_load", "max_reps"]), ""
     shown = list(best_sets.items())[:2]
     sentences += describe_best_sets(shown, f"on {command.exercise}{limits} {period}", context)
-    entry_ids = dict.fromkeys(best_set.entry.client_id for _, best_set in shown)
-    cards = build_entry_cards(get_entries(context.user, entry_ids), context)
+    cards = build_set_cards([best_set for _, best_set in shown], context)
     return Reply(
         sentences, cards, follow_ups=list_exercise_follow_ups(command.exercise) if cards else []
     )
@@ -88,9 +88,13 @@ def describe_previous_record(
             f"Your previous {name} was {previous_result}.",
             f"You beat it with {current_result}.",
         ]
-    entry_ids = [item.entry.client_id for item in (*previous.values(), record)]
-    cards = build_entry_cards(get_entries(context.user, entry_ids), context)
+    cards = build_set_cards([*previous.values(), record], context)
     return Reply(sentences, cards, follow_ups=list_exercise_follow_ups(record.exercise))
+
+
+def build_set_cards(sets: Sequence[WorkoutSet], context: CommandContext) -> list[Card]:
+    entry_ids = dict.fromkeys(item.entry.client_id for item in sets)
+    return build_entry_cards(get_entries(context.user, entry_ids), context)
 
 
 def list_measures(command: QueryRecord) -> list[str]:
@@ -170,5 +174,4 @@ def handle_query_lift_total(command: QueryLiftTotal, context: CommandContext) ->
         f"Your heaviest {format_list(command.exercises)} add up to {emphasize_text(total)}, "
         f"or {emphasize_text(format_weight(estimate_kg, context.units))} by estimated 1RM."
     )
-    entries = get_entries(context.user, [item.entry.client_id for item in heaviest_sets])
-    return Reply([sentence], build_entry_cards(entries, context))
+    return Reply([sentence], build_set_cards(heaviest_sets, context))

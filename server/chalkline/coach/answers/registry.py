@@ -24,6 +24,7 @@ from chalkline.coach.answers import (
     reviews,
     rpe,
     sleep_times,
+    strength,
     workouts,
 )
 from chalkline.coach.answers.unanswered import handle_decline_question
@@ -32,6 +33,7 @@ from chalkline.coach.reply import Reply
 from chalkline.parsing.commands import questions
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.meals import LookUpFood
+from chalkline.parsing.commands.strength_questions import EstimateLoad, QueryRelativeStrength
 
 QUESTION_HANDLERS: dict[type[Command], Callable[[Any, CommandContext], Reply]] = {
     questions.QueryMetric: metrics.handle_query_metric,
@@ -39,6 +41,8 @@ QUESTION_HANDLERS: dict[type[Command], Callable[[Any, CommandContext], Reply]] =
     questions.QueryRelativeProtein: macros.handle_query_relative_protein,
     questions.QueryRecord: records.handle_query_record,
     questions.QueryLiftTotal: records.handle_query_lift_total,
+    EstimateLoad: strength.handle_estimate_load,
+    QueryRelativeStrength: strength.handle_query_relative_strength,
     questions.ListRecords: record_lists.handle_list_records,
     questions.QueryPace: pace.handle_query_pace,
     questions.QueryRpe: rpe.handle_query_rpe,

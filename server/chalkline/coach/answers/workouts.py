@@ -13,6 +13,7 @@ from chalkline.coach.answers.entry_rows import (
     describe_sets,
     list_working_sets,
 )
+from chalkline.coach.answers.next_lift import handle_suggest_lift
 from chalkline.coach.answers.periods import describe_age, describe_searched_period, resolve_period
 from chalkline.coach.answers.records import list_exercise_follow_ups
 from chalkline.coach.context import CommandContext
@@ -26,13 +27,13 @@ from chalkline.coach.formatting import (
     format_relative_day,
     format_weight,
 )
-from chalkline.coach.reply import Reply
+from chalkline.coach.reply import Reply, merge_replies
 from chalkline.core.date_range import DateRange
 from chalkline.logbook.models import WorkoutSet
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.records import get_load_kg
 from chalkline.logbook.selectors import build_date_filter, filter_working_sets
-from chalkline.parsing.commands.questions import Period, SearchWorkouts
+from chalkline.parsing.commands.questions import Period, SearchWorkouts, SuggestLift
 from chalkline.parsing.exercises.names import get_load_type
 
 MAX_DESCRIBED_DAY_COUNT = 5
@@ -51,7 +52,9 @@ def handle_search_workouts(command: SearchWorkouts, context: CommandContext) -> 
         sets.values_list("local_date", flat=True).distinct().order_by(ordering)[: command.day_count]
     )
     if not days:
-        return Reply([f"You’ve logged no {subject} {period}."])
+        absence = Reply([f"You’ve logged no {subject} {period}."])
+        is_today = command.period.start == context.today
+        return merge_replies([absence, suggest_session(command, context)]) if is_today else absence
 
     described_days = days[: command.day_count or MAX_DESCRIBED_DAY_COUNT]
     entries = list_latest_entries(
@@ -65,6 +68,14 @@ def handle_search_workouts(command: SearchWorkouts, context: CommandContext) -> 
         sentences += [summarize_day(day, subject, entries[::-1], context) for day in described_days]
     follow_ups = list_exercise_follow_ups(command.exercise)
     return Reply(sentences, build_entry_cards(entries, context), follow_ups=follow_ups)
+
+
+def suggest_session(command: SearchWorkouts, context: CommandContext) -> Reply:
+    """Before any training, "what's today's session?" most likely asks what to do."""
+    if command.exercise and get_load_type(command.exercise) == "cardio":
+        return Reply()
+    suggestion = SuggestLift(exercise=command.exercise, muscle=command.muscle)
+    return handle_suggest_lift(suggestion, context)
 
 
 def filter_sets(

@@ -32,6 +32,7 @@ Operation = Literal[
     "summary",
     "total",
     "average",
+    "median",
     "highest",
     "lowest",
     "latest",
@@ -47,7 +48,7 @@ Comparator = Literal["above", "at_least", "below", "at_most", "goal_met", "goal_
 MealTime = Literal["breakfast", "lunch", "afternoon", "dinner", "snack"]
 Nutrient = Literal["kcal", "protein_g", "carbs_g", "fat_g"]
 
-THRESHOLD_OPERATIONS = {"count_days", "latest", "first", "streak"}
+THRESHOLD_OPERATIONS = {"summary", "count_days", "latest", "first", "streak"}
 OPERATIONS_BY_GROUPING = {
     "week": {"average", "highest", "lowest", "rate", "count_days", "streak"},
     "month": {"average", "highest", "lowest", "rate"},
@@ -91,6 +92,7 @@ class QueryMetric(Command):
     days: list[DaySelection] = Field(default=[], max_length=2, description="Give two to compare.")
     per: Grouping = "day"
     threshold: Threshold | None = None
+    rank_count: int = Field(default=1, ge=1, le=10, description="How many highest or lowest days.")
     unit: str = Field(default="", description="Omit to answer in the user's units.")
 
     @model_validator(mode="after")
@@ -193,6 +195,7 @@ class SearchEntries(Command):
     text: Name | None = None
     kind: Literal["sleep", "weight", "habit"] | None = None
     has_note: bool = False
+    order: Literal["latest", "first"] = "latest"
     period: Period = Period()
 
 
@@ -266,6 +269,7 @@ class SuggestLift(Command):
     """Suggest the next load for an exercise, or what to train next."""
 
     exercise: Name | None = None
+    muscle: Name | None = None
 
 
 class SuggestAlternatives(Command):

@@ -2,6 +2,7 @@
 
 import re
 
+from chalkline.parsing.questions.quantities import SUPERLATIVE
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.text.numbers import has_digit
 
@@ -13,10 +14,11 @@ KEYWORD_KINDS = (
     *("summary", "expenditure", "consistency", "volume", "latest", "current", "history", "rate"),
     *("pattern", "sets", "distance", "plateau", "count", "trend", "selected_days", "chart"),
     *("frequent", "percentage", "relative_to_weight", "pace", "deficit", "previous"),
+    *("median", "slowest", "top_set"),
 )
 # A number makes a note ("bench pr 100") unless the sentence starts with one of these.
 NUMERIC_KEYWORDS = (
-    *("best", "fastest", "quickest", "heaviest", "max reps", "most reps"),
+    *("best", "fastest", "slowest", "quickest", "heaviest", "max reps", "most reps"),
     *("days", "nights", "weeks", "eta ", "last time i", "the last time i", "first time i"),
 )
 BARE_QUERIES = ("weight", "calories", "protein", "macros", "sleep", "steps", "goals", "progress")
@@ -40,7 +42,8 @@ POLITE_REQUEST = re.compile(
 )
 CONFIRMATION_TAG = re.compile(r"\b(?:right|correct|is it|is not it)$")
 STATISTIC_OPENING = re.compile(
-    r"(?:my |the )?(?:average|avg|total|longest|highest|lowest|fewest|most(?! of)|number of)\b"
+    r"(?:my |the )?(?:average|avg|median|total|longest|highest|lowest|fewest|most(?! of)|number of"
+    rf"|top \d\d?(?= [a-z]{{3}})|\d\d? (?:{SUPERLATIVE}))\b"
 )
 REQUEST = re.compile(
     rf"^{PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
@@ -122,4 +125,5 @@ def is_keyword_query(cleaned_text: str, question: Question) -> bool:
         or has_long_period
         or (has_measurement and question.has("period", "goal", "so_far"))
         or cleaned_text in BARE_QUERIES
+        or re.match("next (?!time)", cleaned_text) is not None
     )

@@ -135,8 +135,9 @@ NOTATION_SOURCES: tuple[tuple[str, Callable[[Match, date], DateRange]], ...] = (
     (rf"(?:the )?{CALENDAR_UNIT} before last", resolve_before_last),
     (rf"(?:{COUNT}|a) (?P<unit>week|fortnight|month|year)s? (?:ago|back)", resolve_ago),
     (
+        r"(?<!top )(?<!best )(?<!worst )(?<!first )"
         rf"(?:(?:the |these )?(?:last|past|previous) )?{COUNT} ?{UNIT}s?"
-        r"\b(?! (?:ago|back|in a row|straight|(?:a|per|each|every) (?:week|month)))",
+        r"\b(?! (?:ago|back|before|after|in a row|straight|(?:a|per|each|every) (?:week|month)))",
         resolve_rolling,
     ),
     (

@@ -36,6 +36,10 @@ SPELLED_DATES = [
 PREPOSITION = re.compile(
     r"\b(since|before|after|until|up to|between|over|within|week of|week starting)(?: the)? $"
 )
+OFFSET = re.compile(
+    r"\b(?:(?:the|last|past|in|over) (?P<length>[1-9]\d?)|(?P<distance>[1-9]\d?)|the) "
+    r"(?P<unit>day|week|fortnight|month)s? (?P<direction>before|after)(?: the)? $"
+)
 OVER_GOAL = r"\b(?:(?:was|am) i|go|went|gone) over $"
 DAY_PART = re.compile(r"\b(?:to)?(night|morning|afternoon|evening)(?:s ago)?\b")
 DAY_PART_SUFFIX = re.compile(r" (?:night|morning|afternoon|evening)\b")
@@ -132,6 +136,8 @@ def apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatch
     if open_end := re.match(rf" (?:{RANGE_WORD}|and) now\b| onwards?\b", text[match.end :]):
         end_index = match.end + open_end.end()
         return PeriodMatch(PeriodMention(start, today), match.start, end_index)
+    if offset := OFFSET.search(text, 0, match.start):
+        return PeriodMatch(apply_offset(offset, match.mention), offset.start(), match.end)
     preposition = PREPOSITION.search(text, 0, match.start)
     # In "was I over last week?", "over" refers to the goal.
     is_over_goal = re.search(r"\bover $" if start == end else OVER_GOAL, text[: match.start])
@@ -149,3 +155,15 @@ def apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatch
     }
     mention = mentions.get(preposition[1], match.mention)
     return replace(match, mention=mention, start=preposition.start())
+
+
+def apply_offset(offset: re.Match[str], mention: PeriodMention) -> PeriodMention:
+    """Read "the 2 weeks before" as a range, and "2 weeks before" as the day at its far end."""
+    length = UNIT_LENGTHS[offset["unit"]] * int(offset["length"] or offset["distance"] or 1)
+    if offset["direction"] == "after":
+        near_day, far_day = mention.end + ONE_DAY, mention.end + ONE_DAY + length - ONE_DAY
+    else:
+        start = mention.start or mention.end
+        near_day, far_day = start - ONE_DAY, start - length
+    days = [far_day] if offset["distance"] else [near_day, far_day]
+    return PeriodMention(min(days), max(days))

@@ -28,9 +28,14 @@ QUANTITY = re.compile(
     rf"(?:(?P<noun> [a-z]+)?? ?(?P<suffix>{SUFFIX}))?(?![\w.:/])"
 )
 REP_COUNT = re.compile(
-    r"\b(\d+) ?(?:reps?|(rm))\b|\b(?:sets? of|for) (\d\d?)(?= *(?:$|\||on\b|in\b))"
+    r"\b(\d+) ?(?:reps?|(rm))\b|\b(?:sets? of|for|best|heaviest) (\d\d?)(?= *(?:$|\||on\b|in\b))"
 )
-ITEM_COUNT = re.compile(r"\b(last|latest|first|top|previous|recent) (\d\d?)\b(?! ?(?:k|mi|rep))")
+SUPERLATIVE = "best|worst|heaviest|lightest|highest|lowest|longest|shortest|biggest|fastest"
+ITEM_COUNT = re.compile(
+    rf"\b(last|latest|first|top|previous|recent|{SUPERLATIVE}) (\d\d?)\b(?! ?(?:k|mi|rep))"
+)
+LEADING_ITEM_COUNT = re.compile(rf"\b(\d\d?) ({SUPERLATIVE})\b")
+SESSIONS_AGO = re.compile(r"\b(\d) (?:sessions|workouts) (?:ago|back)\b")
 
 
 @dataclass(frozen=True)
@@ -54,6 +59,7 @@ def extract_quantities(text: str) -> tuple[list[Term], str]:
     """Return the `rep_count`, `item_count` and `quantity` terms, and the text that remains."""
     terms = [Term("rep_count", int(match[1] or match[3])) for match in REP_COUNT.finditer(text)]
     text = REP_COUNT.sub(lambda match: " | max " if match[2] else " | ", text)
+    text = SESSIONS_AGO.sub(r"last \1 sessions", LEADING_ITEM_COUNT.sub(r"\2 \1", text))
     terms += [Term("item_count", int(match[2])) for match in ITEM_COUNT.finditer(text)]
     text = ITEM_COUNT.sub(r"\1 |", text)
     terms += [Term("quantity", read_quantity(match)) for match in QUANTITY.finditer(text)]

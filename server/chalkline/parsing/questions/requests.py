@@ -57,6 +57,8 @@ QUESTION_RULES: tuple[Rule, ...] = (
     adherence.build_reviews,
     training.build_pace_query,
     training.build_rpe_queries,
+    records.build_load_estimate,
+    records.build_relative_strength_queries,
     records.build_lift_total_query,
     records.build_record_list,
     records.build_record_queries,

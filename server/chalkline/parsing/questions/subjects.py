@@ -1,6 +1,6 @@
 """Turns the subject terms of a question into metric keys."""
 
-from chalkline.core.bounds import Bounds
+from chalkline.core.bounds import LOAD, Bounds
 from chalkline.parsing.exercises.metrics import get_main_metric_key
 from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.questions.question import Question
@@ -134,7 +134,8 @@ def implies_volume(question: Question) -> bool:
         is_grouped = question.has("week", "month", "weekday", "day", "per_week", "streak")
         return question.has("size") and not is_grouped
     is_amount = question.has("how_much", "total", "unit") and not question.has("count", "days")
-    return question.has("lift") and is_amount
+    exceeds_any_load = any(item.value > LOAD.maximum for item in question.get_values("quantity"))
+    return question.has("lift") and (is_amount or exceeds_any_load)
 
 
 def take_exercise_key(question: Question, exercise: str) -> str:
@@ -165,7 +166,7 @@ def take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
     has_number = question.has("quantity") and not is_weekly_count
     if question.take("weight") or question.has("heaviest", "lightest", "unit"):
         return "top_load"
-    if has_number:
+    if has_number or (question.has("lowest") and not question.has("weekday", "week", "month")):
         return "top_load" if is_loaded else "max_reps"
     counts_reps = question.has("how_many", "total") and not question.has("count", "days", "workout")
     return "reps" if counts_reps else None
@@ -173,7 +174,7 @@ def take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
 
 def is_count(question: Question) -> bool:
     if question.has("count", "frequency", "streak", "consistency", "missed", "how_many") or (
-        question.has("which_day") and not question.has("heaviest", "best")
+        question.has("which_day", "weekday") and not question.has("heaviest", "best")
     ):
         return True
     return question.has("workout", "days") and not question.has(*EXTREME_KINDS, "change")

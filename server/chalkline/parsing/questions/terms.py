@@ -29,18 +29,30 @@ PLAN_CONTENTS = re.compile(
     r"(?:what|which) (?:is|exercises (?:are|do i do)) (?:in|on) (?:my |the )?(.+?)(?: plan)?"
 )
 LONG_PHRASE = compile_phrases(phrase for phrase in TERMS_BY_PHRASE if " " in phrase)
+COMPLEMENTS_BY_DAY_KIND = {
+    "weekend": "weekdays",
+    "weekday": "weekends",
+    "rest day": "training_days",
+    "training day": "rest_days",
+}
+EXCLUDED_DAYS = re.compile(
+    r"\b(?:exclud(?:e|ing)|except(?: for| on)?|not (?:count|includ)ing|ignoring|without|minus"
+    r"|apart from|other than|leaving out) (?:the |my )?"
+    rf"({'|'.join(COMPLEMENTS_BY_DAY_KIND)})s?\b"
+)
 
 
 def read_terms(text: str, context: ParseContext) -> list[Term]:
     """Return the terms of cleaned `text`. A word that no stage knows is an `unknown` term."""
     plans, text = extract_plan_title(text, context)
     numeric_terms, text = extract_phrases(NUMERIC_PHRASE, text)
+    days, text = extract_excluded_days(text)
     periods, text = extract_periods(text, context.today)
     quantities, text = extract_quantities(text)
     phrases, text = extract_phrases(LONG_PHRASE, text)
     exercises, text = extract_exercises(text, context)
     words = read_words(text.split(), context)
-    terms = [*plans, *numeric_terms, *periods, *quantities, *phrases, *exercises, *words]
+    terms = [*plans, *numeric_terms, *days, *periods, *quantities, *phrases, *exercises, *words]
     if is_ambiguous(terms):
         terms.append(Term("unsupported"))
     return remove_adverbs(terms)
@@ -68,8 +80,25 @@ def extract_plan_title(text: str, context: ParseContext) -> tuple[list[Term], st
 
 
 def extract_phrases(pattern: re.Pattern[str], text: str) -> tuple[list[Term], str]:
-    terms = [term for match in pattern.finditer(text) for term in TERMS_BY_PHRASE[match[1]]]
-    return terms, pattern.sub(" | ", text)
+    """Of two overlapping phrases, take the one with more words: "day of the week" rather than
+    "which day"."""
+    terms: list[Term] = []
+    while match := pattern.search(text):
+        rival = pattern.search(text, match.start() + 1)
+        if rival and rival.start() < match.end() and rival[1].count(" ") > match[1].count(" "):
+            match = rival
+        terms += TERMS_BY_PHRASE[match[1]]
+        text = f"{text[: match.start()]} | {text[match.end() :]}"
+    return terms, text
+
+
+def extract_excluded_days(text: str) -> tuple[list[Term], str]:
+    """Read "except weekends" as weekdays."""
+    terms = [
+        Term("selected_days", COMPLEMENTS_BY_DAY_KIND[match[1]])
+        for match in EXCLUDED_DAYS.finditer(text)
+    ]
+    return terms, EXCLUDED_DAYS.sub(" | ", text)
 
 
 def extract_exercises(text: str, context: ParseContext) -> tuple[list[Term], str]:
@@ -87,10 +116,11 @@ def extract_exercises(text: str, context: ParseContext) -> tuple[list[Term], str
 
 
 def find_logged_name(name: str, phrase: str, context: ParseContext) -> str:
-    """Read "curls" as the user's only kind of curl when they have never logged the default one."""
+    """Read "curls" as the user's only kind of curl when they have never logged the default one,
+    and "rowed" as their barbell row when they have never been rowing."""
     if name in context.exercise_names:
         return name
-    words = set(split_words(phrase))
+    words = set(split_words(phrase.removesuffix("ed")))
     candidates = [item for item in context.exercise_names if words <= set(split_words(item))]
     return candidates[0] if len(candidates) == 1 else name
 

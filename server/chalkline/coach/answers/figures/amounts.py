@@ -1,6 +1,6 @@
 """Totals and averages."""
 
-from statistics import fmean
+from statistics import fmean, median
 
 from chalkline.coach.answers.figures.sample import Finding, Sample
 from chalkline.coach.answers.wording import format_amount, format_value, get_day_noun, get_noun
@@ -29,6 +29,8 @@ def find_average(sample: Sample, query: QueryMetric) -> Finding:
     metric = sample.metric
     if metric.default_aggregation == "sum" and (query.per != "day" or metric.is_day_count):
         return find_average_total(sample, "month" if query.per == "month" else "week")
+    if sample.is_additive and sample.date_range.day_count == 1:
+        return find_total(sample, query)
     mean = fmean(sample.values.values())
     if sample.is_additive:
         subject = (
@@ -46,6 +48,17 @@ def find_average(sample: Sample, query: QueryMetric) -> Finding:
         finished_mean = format_value(metric, fmean(sample.exclude_today().values.values()))
         sentences.append(f"Without today, which isn’t over, it’s {finished_mean} a day.")
     return Finding(sentences, mean)
+
+
+def find_median(sample: Sample, query: QueryMetric) -> Finding:
+    finished = sample.exclude_today() if sample.has_unfinished_day else sample
+    value = median(finished.values.values())
+    figure = emphasize_text(format_value(sample.metric, value))
+    sentence = (
+        f"Your median for {get_noun(sample.metric)} {sample.label} was {figure}, "
+        f"over {describe_size(finished)}{'' if finished is sample else ', leaving out today'}."
+    )
+    return Finding([sentence], value)
 
 
 def find_average_total(sample: Sample, unit: str) -> Finding:

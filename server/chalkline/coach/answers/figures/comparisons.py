@@ -9,6 +9,7 @@ from chalkline.coach.answers.figures.counts import COUNT_OPERATIONS
 from chalkline.coach.answers.figures.sample import Finding, Sample
 from chalkline.coach.answers.wording import (
     CHANGE_WORDS,
+    COUNT_UNITS,
     describe_difference,
     format_value,
     get_noun,
@@ -51,7 +52,7 @@ def describe_comparison(
     if query.operation in COUNT_OPERATIONS or (samples[0].is_additive and not metric.unit):
         words = ("{} more", "{} fewer")
     # Subtracting the rounded figures keeps the difference consistent with them.
-    decimals = max(metric.decimals, query.per != "day")
+    decimals = max(metric.decimals, query.per != "day", metric.unit in COUNT_UNITS)
     difference = round(first.value, decimals) - round(second.value, decimals)
     is_every_day = len(query.days) == 2 and samples[1].selection == "all_days"
     baseline = "across all days" if is_every_day else samples[1].label

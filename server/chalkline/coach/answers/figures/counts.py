@@ -1,7 +1,9 @@
 """How many days or weeks, in all and in a row."""
 
 from collections import Counter
+from dataclasses import replace
 from datetime import date
+from math import sqrt
 
 from chalkline.analytics.formulas.consistency import compute_streaks
 from chalkline.coach.answers.figures.conditions import Condition, build_condition
@@ -43,6 +45,16 @@ def count_matches(sample: Sample, query: QueryMetric) -> Finding:
     if condition.unit == "day" and 0 < len(matches) <= MAX_LISTED_DAY_COUNT:
         sentence += f": {format_list([f'{day:%a} {day.day} {day:%b}' for day in matches])}"
     return Finding([f"{sentence}.", *list_count_remarks(sample, query)], len(matches))
+
+
+def judge_amount(sample: Sample, query: QueryMetric) -> Finding:
+    """Test the threshold against the total or against each day, whichever is nearer by ratio."""
+    condition, total = build_condition(sample, query), sum(sample.values.values())
+    midpoint = total / sqrt(len(sample.values))
+    if not sample.is_additive or (condition.limit or 0) <= midpoint:
+        return count_matches(sample, query)
+    condition = replace(condition, values={sample.date_range.start: total})
+    return Finding([judge_single_value(sample, condition)], total)
 
 
 def list_judged_weeks(sample: Sample) -> list[date]:

@@ -6,8 +6,8 @@ from dataclasses import replace
 from statistics import fmean
 
 from chalkline.coach.answers.figures.sample import Finding, Sample
-from chalkline.coach.answers.wording import format_value, get_noun
-from chalkline.coach.formatting import emphasize_text, format_date, format_list
+from chalkline.coach.answers.wording import format_value, get_day_noun, get_noun
+from chalkline.coach.formatting import emphasize_text, format_date, format_list, format_number
 from chalkline.parsing.commands.questions import QueryMetric
 from chalkline.parsing.temporal.calendar import get_calendar_range
 
@@ -24,6 +24,8 @@ def find_extreme(sample: Sample, query: QueryMetric) -> Finding:
 
 
 def find_day(sample: Sample, query: QueryMetric) -> Finding:
+    if query.rank_count > 1:
+        return rank_days(sample, query)
     value = SELECTORS[query.operation](sample.values.values())
     days = [day for day, day_value in sample.values.items() if day_value == value]
     figure = emphasize_text(format_value(sample.metric, value))
@@ -32,6 +34,18 @@ def find_day(sample: Sample, query: QueryMetric) -> Finding:
         f"{'first ' if len(days) > 1 else ''}{sample.describe_day(days[0])}."
     )
     return Finding([sentence], value, days[:1])
+
+
+def rank_days(sample: Sample, query: QueryMetric) -> Finding:
+    metric, values = sample.metric, sample.values
+    days = sorted(values, key=values.__getitem__, reverse=query.operation == "highest")
+    days = days[: query.rank_count]
+    figures = [
+        f"{emphasize_text(format_value(metric, values[day]))} {sample.describe_day(day)}"
+        for day in days
+    ]
+    subject = f"{query.operation} {get_day_noun(metric)}s for {get_noun(metric)}"
+    return Finding([f"Your {subject} {sample.label}: {format_list(figures)}."], days=days)
 
 
 def name_extreme(sample: Sample, operation: str) -> str:
@@ -79,4 +93,9 @@ def find_weekday(sample: Sample, query: QueryMetric) -> Finding:
         f"{emphasize_text(names)}, {'with' if metric.is_day_count else 'averaging'} "
         f"{format_value(metric, score)}."
     )
-    return Finding([sentence], score)
+    figures = [
+        f"{name[:3]} {format_number(scores[name], metric.decimals)}"
+        for name in day_name
+        if name in scores
+    ]
+    return Finding([sentence, f"By day: {format_list(figures)}."], score)

@@ -6,7 +6,7 @@ from chalkline.analytics.formulas.daily_values import DailyValues, group_values
 from chalkline.analytics.metrics.definitions import Metric
 from chalkline.analytics.metrics.registry import resolve_metric
 from chalkline.analytics.metrics.series import load_daily_values
-from chalkline.coach.answers.periods import describe_period, resolve_period
+from chalkline.coach.answers.periods import describe_period, limit_to_history, resolve_period
 from chalkline.coach.context import CommandContext
 from chalkline.coach.formatting import format_full_day
 from chalkline.core.date_range import DateRange
@@ -90,7 +90,7 @@ class Finding:
 def load_sample(
     context: CommandContext, metric: Metric, period: Period, selection: DaySelection = "all_days"
 ) -> Sample:
-    date_range = resolve_period(period, context)
+    date_range = limit_to_history(resolve_period(period, context), context)
     days = select_days(context, date_range, selection)
     all_values = load_daily_values(context.user, metric, date_range)
     values = {day: all_values[day] for day in days if day in all_values}

@@ -119,3 +119,22 @@ def test_food_suggestion_respects_diet_and_allergies(api_client, history):
     [card] = get_reply(api_client, "What should I eat to hit my protein?")["cards"]
 
     assert {row["title"] for row in card["rows"]} == {"Seitan", "Pea protein", "Lentils"}
+
+
+def test_next_load_of_a_stalled_lift_mentions_the_plateau(api_client, squat_plateau):
+    assert "flat for 3 weeks" in get_answer(api_client, "Can I go up on squats?")
+
+
+def test_next_lifts_for_a_muscle_leave_out_other_lifts(api_client, user):
+    create_entries(user, build_workout("squat", days_ago=2), build_workout(days_ago=2))
+
+    answer = get_answer(api_client, "What should I do for legs today?")
+
+    assert "squat" in answer
+    assert "bench press" not in answer
+
+
+def test_question_about_today_before_training_gives_the_next_load(api_client, history):
+    answer = get_answer(api_client, "What am I benching today?")
+
+    assert "no bench press today. Next for bench press" in answer

@@ -50,6 +50,18 @@ EXPECTED_TEXTS = {
     "Protein per kg yesterday?": "2.1 g per kg",
     "What will I weigh in 4 weeks?": "78.1 kg on 5 February",
     "What was my average weight each month?": "Dec 83 kg and Jan 80 kg",
+    "What's my median sleep?": "was 6.5 h, over 3 logged nights",
+    "Which day of the week do I sleep the least?": "Tuesday, averaging 5 h",
+    "My 2 worst nights": "5 h in the night to Tuesday 5 January and 6.5 h last night",
+    "Did I eat more than 4,500 calories last week?": "came to 5,000 kcal last week",
+    "Did I eat more than 2,500 calories last week?": "on 1 of 2 logged days",
+    "Did I eat more than usual yesterday?": "500 kcal less than from 8 December to 6 January",
+    "Was yesterday my highest calorie day?": "was 2,800 kcal, on Sunday 3 January",
+    "What's 80% of my bench max?": "80% of that is 96 kg",
+    "What could I bench for 6?": "about 100 kg",
+    "Bench to bodyweight ratio?": "110 kg, is 1.36 times",
+    "What did I bench the session before last?": "On 29 December: 90 kg × 10",
+    "When did I start logging?": "on Monday 22 June 2026",
 }
 
 
@@ -91,7 +103,8 @@ def test_every_follow_up_is_understood(api_client, user, history):
     assert unanswered == []
 
 
-def test_empty_logbook_gives_no_figure(other_api_client, history):
+def test_empty_logbook_gives_no_figure(other_api_client, other_user, history):
+    set_profile(other_user, plan="basic")
     answers = [get_answer(other_api_client, question) for question in EXPECTED_TEXTS]
 
     assert [answer for answer in answers if re.search(r"\d (kg|lb|g|h|kcal)\b", answer)] == []
@@ -162,3 +175,9 @@ def test_short_question_continues_the_previous_one(api_client, history):
     get_reply(api_client, "Total protein this week?")
 
     assert "260 g of protein last week" in get_answer(api_client, "And last week?")
+
+
+def test_days_before_the_first_entry_are_no_rest_days(api_client, user):
+    create_entries(user, build_workout(days_ago=10), build_workout(days_ago=8))
+
+    assert "leaves 1 rest day." in get_answer(api_client, "How many rest days last year?")

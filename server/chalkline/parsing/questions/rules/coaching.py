@@ -1,5 +1,7 @@
 """Questions that ask for analysis or advice rather than for one figure."""
 
+from datetime import date
+
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.questions import (
     DescribePlans,
@@ -12,6 +14,7 @@ from chalkline.parsing.commands.questions import (
     SuggestFood,
     SuggestLift,
 )
+from chalkline.parsing.questions.periods import PeriodMention
 from chalkline.parsing.questions.qualifiers import (
     take_current_period,
     take_period,
@@ -19,8 +22,11 @@ from chalkline.parsing.questions.qualifiers import (
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
 from chalkline.parsing.questions.subjects import take_metric_keys
+from chalkline.parsing.temporal.calendar import ONE_DAY
 
-FOOD_KINDS = ("eat", "meal", "meal_time", "dessert")
+FOOD_KINDS = ("eat", "meal", "meal_time", "dessert", "food_source")
+TRAINING_KINDS = ("lift", "workout", "exercises", "plan", "muscles")
+LOAD_ADVICE_KINDS = ("loss", "comparative", "same", "quality", "first", "latest", "remaining")
 
 
 def build_expenditure_query(question: Question) -> list[Command]:
@@ -91,7 +97,7 @@ def build_food_suggestion(question: Question) -> list[Command]:
     question.take_if(question.has("met", "remaining", *FOOD_KINDS), "goal")
     question.take("remaining", "next", "comparative", "change", "quantity", "quality")
     take_current_period(question)
-    return [SuggestFood()] if set(nutrients) <= {"kcal", "protein_g"} else []
+    return [SuggestFood()] if "protein_g" in nutrients or nutrients in ([], ["kcal"]) else []
 
 
 def build_alternative_query(question: Question) -> list[Command]:
@@ -111,16 +117,29 @@ def build_plan_query(question: Question) -> list[Command]:
 
 
 def build_lift_suggestions(question: Question) -> list[Command]:
-    exercises = question.take_values("exercise")
-    is_about_training = question.take("lift", "workout", "exercises", "plan") or exercises
-    is_open = question.has("what") and question.has("period", "next")
+    exercises, muscle = question.take_values("exercise"), question.take_value("muscle")
+    is_about_training = question.take(*TRAINING_KINDS) or exercises
+    is_open = question.has("what", "muscle") and question.has("period", "next")
     is_next = question.take("should", "next") or (question.has("plan") and question.has("period"))
+    is_next |= question.has("muscles") and question.has("future")
     if not (is_next and (is_about_training or is_open)):
         return []
     if question.has("when") or (question.has("how_many") and not exercises):
         return []
     question.take("weight", "reps", "sets", "intent", "goal", "change", "add", "gain", "future")
     question.take("week", "quantity")
-    question.take_if(bool(exercises), "muscle")
+    # The next session is the same on whichever day it falls: "on Monday", "this weekend".
+    today = question.context.today
+    if all(can_be_upcoming(mention, today) for mention in question.get_values("period")):
+        question.take("period", "day_part")
     take_current_period(question)
-    return [SuggestLift(exercise=exercise) for exercise in exercises or [None]]
+    # An exercise's target also answers whether to raise, keep or lower its load.
+    question.take_if(bool(exercises), "how_to", *LOAD_ADVICE_KINDS)
+    return [SuggestLift(exercise=name) for name in exercises] or [SuggestLift(muscle=muscle)]
+
+
+def can_be_upcoming(mention: PeriodMention, today: date) -> bool:
+    """A weekday or a weekend resolves to its latest occurrence, though it can mean the next."""
+    if mention.start is None or mention.start == today - ONE_DAY:
+        return False
+    return mention.end - mention.start <= ONE_DAY

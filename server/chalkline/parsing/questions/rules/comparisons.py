@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Any
 
-from chalkline.core.date_range import DateRange
+from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.parsing.commands.questions import Period, QueryMetric
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.temporal.calendar import ONE_DAY, get_previous_range
@@ -19,7 +19,10 @@ def complete_comparison(question: Question, query: QueryMetric, *, is_level: boo
     if is_compared and (query.periods or is_level):
         question.take("latest" if query.periods else "first")
     changes: dict[str, Any] = {}
-    if is_compared and len(query.days) == 1 and len(query.periods) < 2:
+    if not (is_level or query.days or query.threshold) and question.take("usual"):
+        changes = compare_with_usual(question, query)
+    elif is_compared and len(query.days) == 1 and len(query.periods) < 2:
+        question.take("usual")
         default_pair = [query.days[0], "all_days"]
         changes["days"] = next(
             (pair for pair in OPPOSITE_DAYS if query.days[0] in pair), default_pair
@@ -30,6 +33,18 @@ def complete_comparison(question: Question, query: QueryMetric, *, is_level: boo
         changes["operation"] = "summary" if query.operation == "change" else query.operation
         changes["periods"] = add_baseline(question, query.periods)
     return QueryMetric.model_validate(dict(query) | changes)
+
+
+def compare_with_usual(question: Question, query: QueryMetric) -> dict[str, Any]:
+    """Compare the mean of the period, or of the last 7 days, with that of the 30 days before."""
+    last_week = DateRange.from_end(question.context.today, DAYS_PER_WEEK)
+    periods = query.periods or [Period(start=last_week.start)]
+    baseline_end = (periods[0].start or last_week.start) - ONE_DAY
+    baseline = DateRange.from_end(baseline_end, PRESENT_DAY_COUNT)
+    return {
+        "operation": "average",
+        "periods": [*periods, Period(start=baseline.start, end=baseline.end)],
+    }
 
 
 def compare_levels(question: Question, query: QueryMetric, *, is_compared: bool) -> dict[str, Any]:

@@ -1,10 +1,13 @@
 """Searches for meals, and for entries of any kind."""
 
+from itertools import product
+
 from chalkline.parsing.commands.questions import Period, QuerySleepTimes, SearchEntries, SearchMeals
 from chalkline.parsing.meals.words import stem_word
 from chalkline.parsing.questions.lexicon import list_food_stems
 from chalkline.parsing.questions.qualifiers import take_period
 from chalkline.parsing.questions.question import Question
+from chalkline.parsing.questions.rules.operations import ORDER_OPERATIONS
 from chalkline.parsing.questions.subjects import NUTRIENT_KEYS
 from chalkline.parsing.temporal.calendar import ONE_DAY
 
@@ -21,8 +24,7 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
     nutrients = question.take_values("metric")
     foods = take_foods(question)
     question.take_if(bool(foods), "drink")
-    meal_time = question.take_value("meal_time")
-    meal_time = meal_time or MEAL_TIMES_BY_DAY_PART.get(question.take_value("day_part"))
+    meal_times = take_meal_times(question)
     is_about_meals = question.take("meal") or foods or question.has("meal_time", "food_source")
     is_about_food = question.take("eat") or nutrients
     is_listing = (
@@ -30,23 +32,33 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
         and not nutrients
         and not question.has("day", "week", "month", "weekday")
     )
-    if not (is_about_meals or (is_about_food and (meal_time or is_listing))):
+    if not (is_about_meals or (is_about_food and (meal_times or is_listing))):
         return []
     period = take_period(question)
     # "How much protein is in an egg?" is not about the logbook.
-    is_general = foods and nutrients and not (period or question.has("eat", "latest"))
+    is_general = foods and nutrients and not (period or question.has("eat", "latest", "habitual"))
     if is_general or not set(nutrients) <= set(NUTRIENT_KEYS):
         return []
-    question.take("count", "frequency", "total", "days", "search", "day_part", "food_source")
+    question.take("count", "frequency", "total", "days", "search", "food_source")
     if period and period.is_one_day:
         question.take("missed")
     search = {
-        "meal_time": meal_time,
         "selection": take_selection(question, has_nutrients=bool(nutrients)),
         "nutrients": nutrients,
         "period": period or get_default_period(question),
     }
-    return [SearchMeals.model_validate({"food": food or None, **search}) for food in foods or [""]]
+    return [
+        SearchMeals.model_validate({"food": food or None, "meal_time": meal_time or None, **search})
+        for food, meal_time in product(foods or [""], meal_times or [""])
+    ]
+
+
+def take_meal_times(question: Question) -> list[str]:
+    """A part of the day implies a meal. It stays unused beside "snack", which has no one time."""
+    meal_times = question.take_values("meal_time")
+    day_parts = [] if "snack" in meal_times else question.take_values("day_part")
+    question.take_if(len(meal_times) > 1, "compare", "comparative")
+    return meal_times or [MEAL_TIMES_BY_DAY_PART[day_part] for day_part in day_parts]
 
 
 def take_foods(question: Question) -> list[str]:
@@ -55,6 +67,10 @@ def take_foods(question: Question) -> list[str]:
     is_food_word = [stem_word(word) in list_food_stems() for word in question.get_values("unknown")]
     if question.has("eat", "food") and all(is_food_word):
         words += question.take_values("unknown")
+    # "How often do I have fish and chips?" counts the meals that hold both.
+    is_about_occasions = question.has("count", "days", "frequency", "when", "latest")
+    if len(words) > 1 and is_about_occasions and question.get_values("conjunction") == ["and"]:
+        return [" and ".join(words)]
     if len(words) > 1 and question.has("conjunction", "compare"):
         question.take("compare", "comparative")
         return words
@@ -62,7 +78,10 @@ def take_foods(question: Question) -> list[str]:
 
 
 def take_selection(question: Question, *, has_nutrients: bool) -> str:
-    is_usual = question.take("average")
+    is_usual = question.take("average") or question.has("habitual")
+    if question.take_if(question.has("food_source"), "highest"):
+        question.take("item_count")
+        return "frequent"
     asks_for_name = question.has("what") and not has_nutrients and not question.has("food")
     if asks_for_name and (is_usual or (question.has("eat") and question.take("highest"))):
         return "frequent"
@@ -71,9 +90,10 @@ def take_selection(question: Question, *, has_nutrients: bool) -> str:
 
 
 def get_default_period(question: Question) -> Period | None:
-    is_about_history = question.has("food", "average", "how_many", "frequency", *MEAL_SELECTIONS)
-    is_about_today = question.has("metric") and not question.has("average", *MEAL_SELECTIONS)
-    return Period(start=question.context.today) if is_about_today or not is_about_history else None
+    if question.has("average", "habitual", *MEAL_SELECTIONS):
+        return None
+    is_about_history = question.has("food", "how_many", "frequency") and not question.has("metric")
+    return None if is_about_history else Period(start=question.context.today)
 
 
 def build_entry_search(question: Question) -> list[SearchEntries]:
@@ -89,7 +109,8 @@ def build_entry_search(question: Question) -> list[SearchEntries]:
     if question.get_values("search") == ["notes"]:
         question.take("search", "workout")
         return [SearchEntries(has_note=True, period=period or Period())]
-    return [SearchEntries(period=period or Period())] if question.has("log") else []
+    order = question.take_first(ORDER_OPERATIONS) or "latest"
+    return [SearchEntries(order=order, period=period or Period())] if question.has("log") else []
 
 
 def build_sleep_times_query(question: Question) -> list[QuerySleepTimes]:

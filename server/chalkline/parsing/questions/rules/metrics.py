@@ -11,9 +11,13 @@ from chalkline.parsing.commands.questions import (
 from chalkline.parsing.questions.qualifiers import take_period, take_periods
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import complete_comparison
-from chalkline.parsing.questions.rules.operations import take_operation, take_threshold
+from chalkline.parsing.questions.rules.operations import (
+    COUNTED_KINDS,
+    take_operation,
+    take_threshold,
+)
 from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS, take_metric_keys
-from chalkline.parsing.temporal.calendar import ONE_DAY
+from chalkline.parsing.temporal.calendar import ONE_DAY, get_calendar_range
 
 LEVEL_NAMES = ("weight", "e1rm", "top_load", "max_reps")
 # The parts of a day for which a metric's daily value is the answer. Other metrics accept any.
@@ -75,13 +79,28 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
         is_meaningful(question, query) and answers_question_word(question, query)
         for query in queries
     )
-    return queries if is_sound else []
+    return [item for query in queries for item in widen_extreme(query)] if is_sound else []
+
+
+def widen_extreme(query: QueryMetric) -> list[QueryMetric]:
+    """Answer "was May my best month?" with May, and with the best month of the whole history."""
+    if query.operation not in ("highest", "lowest") or len(query.periods) != 1:
+        return [query]
+    start, end = query.periods[0].start, query.periods[0].end
+    if not (start and end and end in get_calendar_range(query.per, start)):
+        return [query]
+    return [
+        query.model_copy(update={"operation": "summary", "per": "day"}),
+        query.model_copy(update={"periods": [Period()]}),
+    ]
 
 
 def is_subject_list(question: Question, keys: list[str]) -> bool:
     """False for "calories on days over 10,000 steps", in which one metric filters the other."""
     if len(keys) < 2:
         return True
+    if question.has("both") and question.has(*COUNTED_KINDS, "when"):
+        return False
     is_joined = question.has("conjunction") or set(keys) <= set(NUTRIENT_KEYS)
     is_one_group = question.has("cardio", "strength", "habits") and not question.has("metric")
     return (is_joined or is_one_group) and not question.has("quantity")
@@ -98,7 +117,10 @@ def answers_question_word(question: Question, query: QueryMetric) -> bool:
     """A change does not answer "when?", and a count of days does not answer "how much over?"."""
     if query.operation == "change":
         return not question.has("when")
-    if query.operation == "count_days" and query.threshold and question.has("how_much"):
+    asks_for_amount = question.has("how_much") or (
+        question.has("how_many") and question.has("metric") and not question.has(*COUNTED_KINDS)
+    )
+    if query.operation == "count_days" and query.threshold and asks_for_amount:
         return any(period.is_one_day for period in query.periods)
     return True
 
@@ -109,6 +131,10 @@ def is_meaningful(question: Question, query: QueryMetric) -> bool:
         return query.operation != "total"
     is_daily_extreme = query.operation in ("highest", "lowest") and query.per == "day"
     if is_daily_extreme and query.metric_key.startswith(DAY_COUNT_NAMES):
+        return False
+    # In "did I lift over 100 kg?", the number is no count of days.
+    has_unit = any(item.unit for item in question.get_values("quantity"))
+    if has_unit and query.metric_key.startswith(DAY_COUNT_NAMES):
         return False
     # Only a level is lost or gained: "how much fat have I lost?" is not about the fat in food.
     if question.has("loss", "gain") and not question.has("change"):
@@ -128,9 +154,12 @@ def build_query(question: Question, key: str) -> QueryMetric:
         else:
             per = "week"
     question.take("per_day", "days", "review")
+    operation = take_operation(question, key, threshold, per)
+    is_ranked = operation in ("highest", "lowest") and per == "day"
     return QueryMetric(
         metric_key=key,
-        operation=take_operation(question, key, threshold, per),
+        operation=operation,
+        rank_count=(is_ranked and question.take_value("item_count")) or 1,
         periods=periods,
         days=question.take_values("selected_days"),
         per=per,
@@ -148,10 +177,11 @@ def is_level_metric(question: Question, key: str) -> bool:
 def take_grouping(question: Question, key: str, periods: list[Period]) -> Grouping:
     if any(period.is_one_day for period in periods):
         return "day"
-    is_about_routine = question.has("average", "frequent") or (
-        key.startswith(DAY_COUNT_NAMES) and question.has("highest", "lowest")
+    is_day_count = key.startswith(DAY_COUNT_NAMES)
+    is_about_routine = question.has("average", "frequent", "habitual") or (
+        is_day_count and question.has("highest", "lowest")
     )
-    if is_about_routine and question.has("which_day"):
+    if is_about_routine and (question.has("which_day") or (is_day_count and question.has("when"))):
         return "weekday"
     return question.take_first(GROUPINGS_BY_KIND) or "day"
 

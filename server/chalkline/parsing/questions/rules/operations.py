@@ -6,11 +6,16 @@ from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS
 
 CHANGE_KINDS = ("change", "loss", "gain")
 COUNTED_KINDS = ("days", "count", "frequency", "week", "workout")
+DAILY_KINDS = (
+    *("how_many", "how_much", "when", "day", "per_day", "per_week", "percentage", "consistency"),
+    *("compare", "comparative", "preceding"),
+)
 LOWER_IS_BETTER_KEYS = ("kcal", "carbs_g", "fat_g", "weight", "weight_trend")
 OPERATIONS_BY_KIND = {
     **dict.fromkeys(("highest", "longest", "heaviest", "record"), "highest"),
     **dict.fromkeys(("lowest", "lightest"), "lowest"),
     "average": "average",
+    "median": "median",
     "total": "total",
 }
 ORDER_OPERATIONS = {"first": "first", "latest": "latest"}
@@ -108,8 +113,15 @@ def take_absence(question: Question) -> bool:
 def get_threshold_operation(question: Question, key: str) -> Operation:
     """With "when", a weight or a load is a milestone, so its first day is the one asked for."""
     if not question.has("when") or question.has("period"):
-        return "count_days"
+        return "summary" if can_bound_total(question, key) else "count_days"
     return "first" if key.startswith(("weight", "top_load", "e1rm")) else "latest"
+
+
+def can_bound_total(question: Question, key: str) -> bool:
+    """True for "did I run over 20 km in May?", which does not say if it means one day or all."""
+    is_about_days = question.has(*COUNTED_KINDS, *DAILY_KINDS) or key.startswith(DAY_COUNT_NAMES)
+    has_one_period = len(question.get_values("period")) == 1
+    return question.has("quantity") and has_one_period and not is_about_days
 
 
 def take_statistic(question: Question, key: str, per: Grouping) -> Operation:

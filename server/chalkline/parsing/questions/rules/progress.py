@@ -44,6 +44,7 @@ def build_dashboard_request(question: Question) -> list[Command]:
         return []
     title = question.take_value("title") or question.take_value("destination") or ""
     if question.has("destination"):
+        question.take("should")
         fields = take_chart_fields(question)
         if not fields["metric_keys"]:
             return [take_metric_suggestion(question)]

@@ -1,6 +1,7 @@
 """Questions about personal records and best sets."""
 
 from chalkline.parsing.commands.questions import ListRecords, Period, QueryLiftTotal, QueryRecord
+from chalkline.parsing.commands.strength_questions import EstimateLoad, QueryRelativeStrength
 from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.questions.qualifiers import take_period, take_weight_unit
 from chalkline.parsing.questions.question import Question
@@ -14,6 +15,27 @@ def build_lift_total_query(question: Question) -> list[QueryLiftTotal]:
         return []
     question.take("strength", "all_time", *BEST_KINDS)
     return [QueryLiftTotal(exercises=question.take_values("exercise") or list(MAIN_LIFTS))]
+
+
+def build_load_estimate(question: Question) -> list[EstimateLoad]:
+    exercise = question.take_value("exercise")
+    if not exercise or get_load_type(exercise) != "external" or question.has("when", "how_many"):
+        return []
+    question.take("weight", "lift", "highest", "e1rm")
+    quantity = question.take_value("quantity") if question.take("percentage") else None
+    if quantity and not (quantity.unit or quantity.comparator):
+        return [EstimateLoad(exercise=exercise, percent=quantity.value)]
+    if question.has("percentage") or not question.has("estimate"):
+        return []
+    return [EstimateLoad(exercise=exercise, reps=question.take_value("rep_count"))]
+
+
+def build_relative_strength_queries(question: Question) -> list[QueryRelativeStrength]:
+    is_ratio = question.take("body_weight") and question.take("percentage", "compare")
+    if not (question.take("relative_to_weight") or is_ratio):
+        return []
+    question.take("lift", *BEST_KINDS)
+    return [QueryRelativeStrength(exercise=name) for name in take_exercises(question)]
 
 
 def build_record_list(question: Question) -> list[ListRecords]:
@@ -53,6 +75,7 @@ def build_record_queries(question: Question) -> list[QueryRecord]:
     question.take("weight", "lift")
     if len(exercises) > 1 and question.take("compare", "comparative"):
         question.take("remaining")
+        question.take_if(question.has("strength"), "change")
     fields = {
         "measure": take_measure(question),
         "is_previous": question.take("previous"),

@@ -1,7 +1,9 @@
+from dataclasses import replace
+
 import pytest
 
 from chalkline.parsing.commands import progress, questions
-from chalkline.parsing.tests.questions.helpers import LAST_WEEK, parse_command
+from chalkline.parsing.tests.questions.helpers import FRIDAY_CONTEXT, LAST_WEEK, parse_command
 
 
 @pytest.mark.parametrize(
@@ -62,6 +64,22 @@ from chalkline.parsing.tests.questions.helpers import LAST_WEEK, parse_command
         ("I'm short on protein, what do you suggest", questions.SuggestFood()),
         ("What should I squat on my next leg day?", questions.SuggestLift(exercise="squat")),
         ("What will I weigh in a month?", questions.ProjectWeight(day_count=30)),
+        (
+            "How often do I have chicken and rice?",
+            questions.SearchMeals(food="chicken and rice"),
+        ),
+        (
+            "top 3 foods for protein",
+            questions.SearchMeals(selection="frequent", nutrients=["protein_g"]),
+        ),
+        (
+            "How many calories do I eat at dinner?",
+            questions.SearchMeals(meal_time="dinner", selection="average", nutrients=["kcal"]),
+        ),
+        ("dinner ideas to finish my macros?", questions.SuggestFood()),
+        ("What foods should I eat tonight?", questions.SuggestFood()),
+        ("What's my best 5 on squat?", questions.QueryRecord(exercise="squat", min_reps=5)),
+        ("Can I add weight to my dashboard?", progress.AddWidget(metric_keys=["weight"])),
         ("eta to 78", questions.QueryTarget(target=78)),
         ("What should my protein goal be?", questions.QueryGoal(metric_key="protein_g")),
         ("calories left", questions.QueryGoal(metric_key="kcal")),
@@ -91,3 +109,9 @@ from chalkline.parsing.tests.questions.helpers import LAST_WEEK, parse_command
 )
 def test_command(text, expected):
     assert parse_command(text) == expected
+
+
+def test_verb_names_the_exercise_that_the_user_has_logged():
+    context = replace(FRIDAY_CONTEXT, exercise_names=frozenset({"barbell row"}))
+
+    assert parse_command("What have I rowed this week?", context).exercise == "barbell row"

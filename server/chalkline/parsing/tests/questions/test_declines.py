@@ -9,7 +9,13 @@ from chalkline.parsing.tests.questions.helpers import (
 @pytest.mark.parametrize(
     "text",
     [
-        "What's my median sleep?",
+        "How many calories did I eat at work?",
+        "How many steps did I take at night?",
+        "What did I snack on this morning?",
+        "How many days did I hit both protein and calories?",
+        "How many calories over was I this week in total?",
+        "Did I lift more than 100 kg last week?",
+        "What were my average calories on weekends excluding Christmas?",
         "What's my second best bench?",
         "How many calories did I eat on holiday?",
         "How many calories did I eat on days over 10,000 steps?",
@@ -21,6 +27,8 @@ from chalkline.parsing.tests.questions.helpers import (
         "How many push workouts have I done?",
         "How many good nights did I have?",
         "How do I squat?",
+        "What was I supposed to bench on Tuesday?",
+        "What should I do about my back?",
         "What was my previous weight?",
         "What is 225 lb in kg?",
         "What did my wife eat?",

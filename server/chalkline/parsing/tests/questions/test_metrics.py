@@ -75,3 +75,25 @@ def test_comparison_of_frequency(phrase):
 
 def test_weekends_are_compared_with_weekdays():
     assert parse_command("Do I eat more on weekends?").days == ["weekends", "weekdays"]
+
+
+@pytest.mark.parametrize(
+    "text", ["Which day of the week do I sleep the least?", "When do I usually work out?"]
+)
+def test_grouping_by_weekday(text):
+    assert parse_command(text).per == "weekday"
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected"),
+    [("excluding the weekend", "weekdays"), ("apart from rest days", "training_days")],
+)
+def test_excluded_days_select_their_complement(phrase, expected):
+    assert parse_command(f"Average calories last week {phrase}").days == [expected]
+
+
+@pytest.mark.parametrize("text", ["top 3 days for steps", "my 3 heaviest squats", "3 worst nights"])
+def test_number_beside_a_superlative_is_a_rank_count(text):
+    command = parse_command(text)
+
+    assert (command.rank_count, command.periods) == (3, [])

@@ -30,6 +30,11 @@ from chalkline.parsing.tests.questions.helpers import (
         ("before November", None, "2026-10-31"),
         ("between 1 and 15 December", "2026-12-01", "2026-12-15"),
         ("from October to December", "2026-10-01", "2026-12-31"),
+        ("the week before Christmas", "2026-12-18", "2026-12-24"),
+        ("the day after Christmas", "2026-12-26", "2026-12-26"),
+        ("in the two weeks after November", "2026-12-01", "2026-12-14"),
+        ("in the month after November", "2026-12-01", "2026-12-31"),
+        ("3 days before Christmas", "2026-12-22", "2026-12-22"),
         ("in 2026", "2026-01-01", "2026-12-31"),
     ],
 )
