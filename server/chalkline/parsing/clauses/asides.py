@@ -9,6 +9,10 @@ from chalkline.parsing.clauses.cues import find_cue
 ASIDE = re.compile(rf" ?{translate_phrases(CUES['asides'])}")
 PARENTHESES = re.compile(r"\(([^()]{1,200})\)")
 EARLIER_VALUE = re.compile(r"(?:^was|from) \d|^\d\S* (?:on \w+day|yesterday)$")
+# The time of "from 90 last week to 88" describes only the first figure.
+START_TIME = re.compile(
+    r"(\bfrom \d\S*(?: [a-z]+)??) (?:last \w+|(?:back )?in \w+|\w+ \w+ ago)(?= (?:down |up )?to \d)"
+)
 ENERGY_ESTIMATE = re.compile(
     r"[a-z' ]*\b(?:say|be|guess\w*|call it|is|thinking) (?:\w+ )?(\d+ ?(?:k?cals?|calories))[a-z ]*"
 )
@@ -23,7 +27,8 @@ BARE_CUE = re.compile(rf"{BARE_PLAN}|(?:{NOT_DONE})(?: it| today)?")
 
 
 def remove_asides(text: str) -> str:
-    return PARENTHESES.sub(replace_parentheses, ASIDE.sub("", text)).lstrip(", ")
+    text = ASIDE.sub("", START_TIME.sub(r"\1", text))
+    return PARENTHESES.sub(replace_parentheses, text).lstrip(", ")
 
 
 def replace_parentheses(match: re.Match[str]) -> str:

@@ -32,6 +32,7 @@ INACTIVITY = re.compile(
     r"\b(?:rest(?:ed)?(?! of)|day off|took off|sick|ill|did nothing|sore"
     r"|no (?:gym|workout|run|training|exercise|lifting))\b"
 )
+FUTURE_EVENT = re.compile(r"\b(?:is|are|have|has|starts|coming)\b[^,]{0,40} (?:on|this) \w+day\b")
 LAST_NIGHT = "last ni"
 MORNING = re.compile(r"\b(?:breakfast|lunch|woke|weigh(?:ed|-in)?)\b|^weight")
 SUBORDINATE_CLAUSE = re.compile(rf" (?:where |what |same as |which |that |{OWN_ACTION})\D{{0,30}}$")
@@ -60,7 +61,8 @@ def assign_dates(clauses: list[Clause], context: ParseContext) -> None:
 def is_digression(sentence: list[Clause], first_clause: Clause) -> bool:
     """Detect a sentence that only mentions another day: "Meet on Saturday."."""
     text = sentence[0].sentence.text
-    is_comment = sentence[0] is not first_clause and text.endswith((".", "!"))
+    is_introduction = sentence[0] is first_clause and not FUTURE_EVENT.search(text)
+    is_comment = not is_introduction and text.endswith((".", "!"))
     is_heading = not any(clause.text for clause in sentence) or re.search(":| - ", text)
     return is_comment and not (is_heading or has_digit(text) or has_past_action(text))
 

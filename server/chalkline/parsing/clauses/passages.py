@@ -18,6 +18,8 @@ OPEN_ENDING = re.compile(r"(?::|\b(?:is|are|be|as follows|like this|the followin
 REPORT_HEADING = re.compile(
     r"today|yesterday|actual|done|did|what i did|result|completed|this week"
 )
+# "A year ago I couldn't have done this" introduces today's result.
+COUNTERFACTUAL = re.compile(r"\b(?:would|could)(?:n'?t| not| never)? have\b")
 # A cue after more characters than this qualifies a remark: "rest day tomorrow".
 MAX_OPENING_CUE_OFFSET = 4
 
@@ -50,6 +52,8 @@ def find_passage_modality(clauses: list[Clause]) -> Modality:
     """Return the modality that a sentence such as "Tomorrow is leg day." gives to the next."""
     first = clauses[0]
     if any(clause.is_report for clause in clauses) or mentions_present(first.sentence.text):
+        return "report"
+    if COUNTERFACTUAL.search(first.sentence.text):
         return "report"
     for cue in find_cues(first.text):
         is_opening = cue.start <= MAX_OPENING_CUE_OFFSET

@@ -21,7 +21,7 @@ POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|time|do
 SHARED_ACTION = (
     r" (?:and (?:i|me)|(?:had )?(?:made|cooked|baked|brought|sent|prepared|packed|grilled|fixed)"
     r"|[a-z]+'s(?! (?:bench|squat|deadlift|weight|p[rb]|max|best|time))"
-    r"|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
+    r"|makers?|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
 )
 ADVERB = r"(?:just |only |finally |also )?"
 AGENTIVE_VERB = r"(?:benched|squatted|deadlifted|ran|swam|ate|slept|weighed)\b"

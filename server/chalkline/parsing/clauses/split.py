@@ -41,7 +41,8 @@ UNSPLIT_SPANS = (
     # 1 hour and 20 minutes, but not "1 hour and 20 minutes of rowing"
     r"(?:hours?|hrs?|minutes?|mins?|stone) and "
     r"(?=\d\d? (?:min|sec|pound|lb)\w*\b(?! o[fn] | \w+ing))",
-    r"min(?:ute)?s? and (?=\d\d? sec)",
+    r"min(?:ute)?s?(?:,|,? and) (?=\d\d? sec\w*\b(?! rest| o[fn]f?\b(?! the)))",
+    r"(?:hours?|hrs?|stone), (?=\d\d? (?:min|pound|lb)\w*(?:$|[,.!]| and| of sleep| last| this))",
     r" so far\b|\bor so\b|\bbetween \S{1,10} and ",
     r"\b(?:(?:out|there) and back|back and forth|on and off|off and on|toss\w+ and turn)",
     # 5 hot, humid miles

@@ -57,6 +57,9 @@ def test_logs_nothing_within_the_scope_of_a_cue(text):
         ("the scale didn't move: 80.4 kg", LogWeight),
         ("I haven't eaten anything except 2 eggs", LogMeal),
         ("I should add that I had 2 beers", LogMeal),
+        ("weight went from 90 last week to 88", LogWeight),
+        ("A year ago I could not have done this. I ran 10k.", LogWorkout),
+        ("man makers 3x10", LogWorkout),
         ("I'd say I slept 6 hours", LogSleep),
     ],
 )
@@ -76,6 +79,7 @@ def test_logs_a_report_beside_a_cue(text, expected_type):
         ("had yesterday's curry", [0]),
         ("I had the trout I smoked yesterday", [0]),
         ("Squat 100x5. Meet on Saturday. Bench 80x5.", [0, 0]),
+        ("We have guests on Saturday. Weight 80", [0]),
         ("Pizza last night. Weight 81", [1, 0]),
         ("Had 2 beers last night. Ran 5k", [1, 0]),
         ("Squatted 100x5 last night. Then benched 80x5.", [1, 1]),

@@ -40,6 +40,8 @@ RAW_TEXT_REWRITES = compile_rewrites(
     (r"(?<=[\d½¼¾]) ?T\b(?![- ]?[Bb]ar)", " tbsp"),
     # The point of "1 c. rice" and "25 lb. plate" ends no sentence.
     (r"([\d½¼¾] ?(?:c|lbs?|mins?|hrs?|secs?|mi|yds?))\.(?=,| [a-z(–-])", r"\1"),
+    (r"(?i)\b([bcdeko])\.([bgzh])\.(?= [a-z])", r"\1\2"),
+    (r"(?i)\b(incl?|decl|alt|rev|mil|lat|wtd|conc|(?:dec|tri)(?=\. [bdepk]))\.(?= [a-z])", r"\1"),
     (r"(?<=\d) ?½", ".5"),
     (r"(?<=\d) ?¼", ".25"),
     (r"(?<=\d) ?¾", ".75"),
