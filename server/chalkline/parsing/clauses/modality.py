@@ -52,7 +52,6 @@ RESUMPTIONS: dict[Modality, re.Pattern[str]] = {
     "plan": re.compile(f"(?<!have )(?<!'ve ){OUTCOME}{BEFORE_FIGURE}"),
     "comparison": re.compile(
         rf"(?<!than )\bi {OUTCOME}{BEFORE_FIGURE}|(?:(?<=day )|(?<=week ))(?:at|to) (?=\d)"
-        r"|(?<=: )\d"
     ),
     "memory": re.compile(f"{PRESENT}{BEFORE_FIGURE}"),
     "generalization": re.compile(f"{PRESENT}{BEFORE_FIGURE}"),
@@ -65,7 +64,10 @@ FRONTED_ADVERBIAL = re.compile(
 # After a colon, a past verb starts a new statement: "I never learn: ran 8k".
 RESTART = re.compile(rf"(?<=: )(?:{OWN_ACTION}|{LISTED_VERB})|(?<= while ){OWN_ACTION}")
 # "the scale didn't move: 80", but not "didn't do: 5k"
-NEGATIVE_COMMENT = re.compile(r"(?:\w+n'?t|not) (?!do|eat|have|get|make)[a-z ]{1,40}: (?=\d)")
+COMMENT_LABEL = re.compile(
+    r"(?:\w+n'?t|not|since|same|than|like) (?!do|eat|have|get|make|today)[a-z ]{1,40}: "
+    rf"{BEFORE_FIGURE}"
+)
 MAIN_CLAUSE = re.compile(rf"(?<!that )(?<!which )(?<!what )(?<!when ){OWN_ACTION}")
 RELATIVE_PRONOUN = re.compile(
     r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where"
@@ -152,8 +154,9 @@ def find_resumption(text: str, cue: Cue) -> int | None:
     """Return the index at which a report follows the scope of `cue`, if one does."""
     pattern = RESUMPTIONS.get(cue.modality)
     match = (pattern and pattern.search(text, cue.end)) or RESTART.search(text, cue.end)
-    if cue.modality == "negation" and (comment := NEGATIVE_COMMENT.match(text, cue.start)):
-        return comment.end()
+    label = COMMENT_LABEL.match(text, cue.start)
+    if label and cue.modality in ("negation", "comparison"):
+        return label.end()
     is_adverbial = FRONTED_ADVERBIAL.match(text) or FRONTED_ADVERBIAL.match(text, cue.start)
     if not match and cue.modality != "memory" and is_adverbial:
         match = MAIN_CLAUSE.search(text, cue.end + 2)

@@ -9,14 +9,15 @@ from chalkline.parsing.clauses.modality import SCOPE_ENDS, read_sentence
 from chalkline.parsing.clauses.tense import is_past_tense, mentions_present
 from chalkline.parsing.clauses.types import Clause, Modality, Sentence
 from chalkline.parsing.temporal.dates import find_date
+from chalkline.parsing.text.normalize import CHECKED
 
 TITLE = re.compile(
     r"(?:\S+ ){0,2}(?:plan|tomorrow|goal|target|next|to[ -]?do|resolution|typical|shopping|grocery"
-    r"|last (?:week|time|year)|totals)[^\d.!]{0,25}(?:20\d\d)?"
+    r"|last (?:week|time|year)|totals)[^\d.!:]{0,25}(?:20\d\d)?"
 )
 OPEN_ENDING = re.compile(r"(?::|\b(?:is|are|be|as follows|like this|the following)\W*)$")
 REPORT_HEADING = re.compile(
-    r"today|yesterday|actual|done|did|what i did|result|completed|this week"
+    r"today|yesterday|actual|done|did|what i did|result|completed|this week|current|me\b"
 )
 # "A year ago I couldn't have done this" introduces today's result.
 COUNTERFACTUAL = re.compile(r"\b(?:would|could)(?:n'?t| not| never)? have\b")
@@ -94,5 +95,5 @@ def ends_section(scope: Modality, clause: Clause) -> bool:
 
 def set_modality(clauses: list[Clause], modality: Modality) -> None:
     for clause in clauses:
-        if clause.is_report:
+        if clause.is_report and CHECKED not in clause.text:
             clause.modality = modality

@@ -40,7 +40,8 @@ OTHER_PERSON = re.compile(
 )
 NAMED_PERSON = re.compile(
     rf"(?:today |yesterday |while )?(?P<name>[a-z]+)(?!{SHARED_ACTION})"
-    rf"(?:{POSSESSED_RESULT}| {ADVERB}(?:(?P<athletic>{ATHLETIC_VERB})|{EVERYDAY_VERB}))"
+    rf"(?:{POSSESSED_RESULT}|:|(?= \d+ ?(?:kg|lb)?s? ?x)"
+    rf"| {ADVERB}(?:(?P<athletic>{ATHLETIC_VERB})|{EVERYDAY_VERB}))"
 )
 MIN_TYPO_LENGTH = 6
 

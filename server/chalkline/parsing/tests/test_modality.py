@@ -60,6 +60,11 @@ def test_logs_nothing_within_the_scope_of_a_cue(text):
         ("weight went from 90 last week to 88", LogWeight),
         ("A year ago I could not have done this. I ran 10k.", LogWorkout),
         ("man makers 3x10", LogWorkout),
+        ("same as last time: bench 80x5", LogWorkout),
+        ("squats: me 100x5, Dave 140x5", LogWorkout),
+        ("Goals:\n[x] run 5k\nswim 1k", LogWorkout),
+        ("Goal: stay tight\nsquat 100x5", LogWorkout),
+        ("last session of the week: bench 80x5", LogWorkout),
         ("I'd say I slept 6 hours", LogSleep),
     ],
 )
