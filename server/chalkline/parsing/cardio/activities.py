@@ -56,7 +56,8 @@ EQUIPMENT = re.compile(
     r"|(?P<swimming>pool|lido)"
     r"|(?P<running>mill|tm))\b"
 )
-GENERIC_WORDS = ("cardio", "treadmill", "cross training", "hiit")
+ASIDE_START = re.compile(r"\([a-z ]+$")  # "ran 5k (some walking)"
+GENERIC_WORDS = ("cardio", "treadmill", "cross training", "hiit", "marathon")
 
 
 def get_limits(activity: str | None) -> ActivityLimits:
@@ -65,10 +66,13 @@ def get_limits(activity: str | None) -> ActivityLimits:
 
 def find_mentions(clause: Clause, context: ParseContext) -> Iterator[Mention]:
     for topic in clause.topics:
+        if topic.name in context.habit_keys and clause.has_topic("habit"):
+            continue
         if topic.kind == "cardio" and (role := CUES.find_role(clause.text, topic)) != "idiom":
             is_generic = clause.text[topic.start : topic.end] in GENERIC_WORDS
             name = get_base_name(topic.name, context)
-            yield Mention(name, role, is_generic, topic.start, topic.end)
+            is_aside = ASIDE_START.search(clause.text, 0, topic.start) is not None
+            yield Mention(name, role, is_generic or is_aside, topic.start, topic.end)
     for match in EQUIPMENT.finditer(clause.text):
         yield Mention(str(match.lastgroup), None, match.lastgroup == "running", *match.span())
 
@@ -87,6 +91,10 @@ def find_nearest_mention(mentions: list[Mention], span: Span) -> Mention | None:
         key=lambda item: (item.is_generic, max(item.start - span.end, span.start - item.end)),
         default=None,
     )
+
+
+def get_gap(text: str, first: Span, second: Span) -> str:
+    return text[min(first.end, second.end) : max(first.start, second.start)]
 
 
 def list_implied_activities(text: str) -> list[str]:

@@ -87,7 +87,7 @@ class FigureBuilder(Transformer[Token, Figure]):
         return Figure("lengths", find_numbers(text)[0])
 
     def pool(self, text: Token) -> Figure:
-        return Figure("pool", find_numbers(text)[0] * get_unit_length(text))
+        return Figure("pool", find_numbers(text)[0] * get_unit_length(re.split(r"\d", text)[-1]))
 
     def duration(self, text: Token) -> Figure:
         return Figure("duration", parse_duration(text))

@@ -4,7 +4,12 @@ import re
 from collections.abc import Container, Iterator
 from dataclasses import dataclass
 
-from chalkline.parsing.cardio.activities import Mention, find_mentions, find_nearest_mention
+from chalkline.parsing.cardio.activities import (
+    Mention,
+    find_mentions,
+    find_nearest_mention,
+    get_gap,
+)
 from chalkline.parsing.cardio.efforts import CUES, PHASES, Effort
 from chalkline.parsing.cardio.figures import parse_figures
 from chalkline.parsing.clauses.types import Clause
@@ -63,6 +68,8 @@ def list_passages(
             is_continued = any(item.role != "circumstance" for item in mentions[clause])
         elif first_clause and clause.sentence is first_clause.sentence:
             is_continued = is_continued or clause.separator == "\n"
+        if CUES.find_phrase("period", clause.text):
+            is_continued = False
         if clause.is_report and clause not in read_clauses:
             yield Passage(clause, labels[clause], mentions[clause], subject, is_continued)
 
@@ -120,10 +127,11 @@ def has_evidence(effort: Effort, clause_efforts: list[Effort], passage: Passage)
 def is_session_time(effort: Effort, passage: Passage) -> bool:
     text = passage.clause.text
     if mention := find_nearest_mention(passage.mentions, effort):
-        gap = text[min(mention.end, effort.end) : max(mention.start, effort.start)]
+        gap = get_gap(text, mention, effort)
         is_near = len(list_words(gap)) <= MAX_WORDS_TO_DURATION and not OTHER_ACTION.search(gap)
         return is_near or effort.role == "elapsed"
     is_terse = has_only_words(re.split(r" (?:incl|count|with|\()", text)[0], CARDIO_WORDS)
     if not passage.is_continued:
         return is_terse and effort.role == "elapsed" and passage.subject is not None
-    return is_terse or effort.role in (*PHASES, "elapsed")
+    is_finish_time = effort.lead.endswith(" in ") and ":" in text[effort.start : effort.end]
+    return is_terse or is_finish_time or effort.role in (*PHASES, "elapsed")

@@ -1,7 +1,7 @@
 """Combines the efforts of one activity and date, so that nothing is counted twice."""
 
 import math
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from chalkline.parsing.cardio.activities import get_limits
 from chalkline.parsing.cardio.efforts import CUES, PHASES, Effort
@@ -11,7 +11,7 @@ from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.text.words import list_words
 
-RESTATEMENT_TOLERANCE = 0.05
+RESTATEMENT_TOLERANCE = 0.07
 MAX_WORDS_BEFORE_LIST_ITEM = 3
 # A "total" that is this many times the only effort covers more than one day.
 MIN_PERIOD_TOTAL_RATIO = 2.2
@@ -23,48 +23,88 @@ class Session:
 
     Attributes:
         efforts: The efforts that become sets.
-        has_breakdown: Some figures were parts of the last of `efforts`.
+        last_part: The latest effort that was a part of the last of `efforts`.
         unexplained: An effort that is neither a set nor a part of one.
     """
 
     activity: str | None
-    clauses: list[Clause] = field(default_factory=list)
+    clauses: list[Clause]
     efforts: list[Effort] = field(default_factory=list)
-    has_breakdown: bool = False
+    last_part: Effort | None = None
     unexplained: Effort | None = None
 
 
-def add_effort(session: Session, effort: Effort, is_named: bool, context: ParseContext) -> None:
-    """Add `effort` as a set, a detail of the last set, a part of it or the total of all.
+def build_session(activity: str | None, efforts: list[Effort], context: ParseContext) -> Session:
+    session = Session(activity, [effort.clause for effort in efforts])
+    for effort in efforts:
+        add_effort(session, effort, context)
+    split_times = [
+        item for item in efforts if item.role == "part" and item.figures.keys() == {"duration"}
+    ]
+    session.efforts = [
+        interval
+        for effort in drop_parts(session.efforts)
+        for interval in time_intervals(effort, split_times)
+    ]
+    return session
 
-    `is_named` means that its clause introduces the activity, as "ran" does and "the run" does not.
-    """
-    session.clauses.append(effort.clause)
+
+def time_intervals(effort: Effort, split_times: list[Effort]) -> list[Effort]:
+    """Give each interval of "3x1k: 4:10, 4:05, 4:01" its own time."""
+    if "repeats" not in effort.figures or get_repeat_count(effort.figures) != len(split_times):
+        return [effort]
+    figures: Figures = {kind: item for kind, item in effort.figures.items() if kind != "repeats"}
+    if not get_distance(figures):
+        return [effort]
+    return [replace(effort, figures=figures | split.figures) for split in split_times]
+
+
+def add_effort(session: Session, effort: Effort, context: ParseContext) -> None:
+    """Add `effort` as a set, a detail of the last set, a part of it or the total of all."""
     last = session.efforts[-1] if session.efforts else None
-    if effort.role == "part" or (last and is_inside(effort, last)):
-        session.has_breakdown = True
-    elif last is None:
-        start_effort(session, effort)
-    elif effort.role == "total":
+    if (
+        effort.role == "part"
+        or continues_part(effort, session)
+        or (last and is_inside(effort, last))
+    ):
+        session.last_part = effort
+    elif last and effort.role == "total":
         apply_total(session, effort)
-    elif is_separate(effort, last, session, is_named):
-        start_effort(session, effort)
-    elif is_detail(effort, last, session, context):
-        last.figures = effort.figures | last.figures
-    elif not any(list_amounts(effort.figures)):
-        return
-    elif not session.has_breakdown and is_list_item(effort, last, is_named):
+    elif last is None or is_separate(effort, last, session):
         session.efforts.append(effort)
-    elif exceeds(effort.figures, last.figures):
-        session.unexplained = effort
+        session.last_part = None
+    elif is_detail(effort, last, session, context):
+        last.figures = merge_figures(last.figures, effort.figures)
+    elif any(list_amounts(effort.figures)):
+        add_conflicting_effort(session, effort, last)
+
+
+def add_conflicting_effort(session: Session, effort: Effort, last: Effort) -> None:
+    if not session.last_part and is_list_item(effort, last):
+        session.efforts.append(effort)
+    elif not exceeds(effort.figures, last.figures):
+        session.last_part = effort
+    elif is_complete(effort.figures) and not is_complete(last.figures):
+        session.efforts[-1] = effort
     else:
-        session.has_breakdown = True
+        session.unexplained = effort
 
 
-def start_effort(session: Session, effort: Effort) -> None:
-    session.clauses.append(effort.clause)
-    session.efforts.append(effort)
-    session.has_breakdown = False
+def is_complete(figures: Figures) -> bool:
+    return bool(get_distance(figures)) and not figures.keys().isdisjoint(("duration", "pace"))
+
+
+def merge_figures(first: Figures, second: Figures) -> Figures:
+    """Combine two descriptions of one effort. A timed distance is more exact than a bare one."""
+    units = {item["distance"].unit_m for item in (first, second) if "distance" in item}
+    is_more_exact = is_complete(second) and not is_complete(first) and len(units) == 1
+    return first | second if is_more_exact else second | first
+
+
+def continues_part(effort: Effort, session: Session) -> bool:
+    """Detect the pace of "10 miles including 4 hard at around 7:00 pace"."""
+    is_same_clause = session.last_part is not None and session.last_part.clause is effort.clause
+    return is_same_clause and effort.role != "total" and effort.figures.keys() != {"duration"}
 
 
 def list_amounts(figures: Figures) -> tuple[float, float]:
@@ -105,27 +145,33 @@ def is_inside(effort: Effort, last: Effort) -> bool:
         if is_same_sentence or is_interval
         else pair_amounts(effort.figures, last.figures)
     )
-    return is_total and is_smaller and (is_interval or effort.role in ("inner", "warm_up"))
+    is_in_parentheses = effort.lead.endswith("(") and not agrees_with(effort.figures, last.figures)
+    is_marked = is_interval or is_in_parentheses or effort.role in ("inner", "warm_up")
+    return is_total and is_smaller and is_marked
 
 
-def is_separate(effort: Effort, last: Effort, session: Session, is_named: bool) -> bool:
+def is_separate(effort: Effort, last: Effort, session: Session) -> bool:
     """Return whether the wording marks `effort` as done besides `last`."""
     if not any(list_amounts(effort.figures)) or effort.role == "elapsed":
         return False
-    if follows_in_sequence(effort) and not session.has_breakdown:
+    if follows_in_sequence(effort) and not session.last_part:
         return True
-    if effort.clause is last.clause:
+    if effort.follows_other_activity and effort.is_named and effort.is_terse:
+        return True  # "5 min walk, 20 min run, 5 min walk"
+    has_same_kind = bool(pair_amounts(effort.figures, last.figures))
+    if effort.clause is last.clause or not (effort.is_named or has_same_kind):
         return False
-    if not (is_named or pair_amounts(effort.figures, last.figures)):
-        return False
-    day_part, last_day_part = (
-        CUES.find_phrase("day_part", f"{item.lead} {item.clause.text} {item.clause.date_text}")
-        for item in (effort, last)
-    )
-    return day_part not in (None, last_day_part) or bool(
-        CUES.find_phrase("repetition", effort.clause.separator + effort.clause.text)
-        and not session.has_breakdown
-    )
+    day_part, last_day_part = find_day_part(effort), find_day_part(last)
+    if day_part and day_part != last_day_part:
+        return bool(last_day_part) or not agrees_with(effort.figures, last.figures)
+    is_entry = effort.is_named or effort.clause.sentence is last.clause.sentence
+    text = effort.clause.separator + effort.clause.text
+    return is_entry and not session.last_part and CUES.find_phrase("repetition", text) is not None
+
+
+def find_day_part(effort: Effort) -> str | None:
+    clause = effort.clause
+    return CUES.find_phrase("day_part", f"{effort.lead} {clause.text} {clause.date_text}")
 
 
 def is_detail(effort: Effort, last: Effort, session: Session, context: ParseContext) -> bool:
@@ -137,22 +183,24 @@ def is_detail(effort: Effort, last: Effort, session: Session, context: ParseCont
         return False
     if effort.lead.strip(" ") == "\n" and effort.clause.text == last.clause.text:
         return False  # The same line twice is two sets.
-    speed = get_speed(effort.figures | last.figures, session.activity, context)
+    activity = session.activity or ("running" if session.last_part else None)
+    speed = get_speed(effort.figures | last.figures, activity, context)
     is_stated = effort.role == "elapsed" or not any(list_amounts(effort.figures))
-    return is_stated or speed is None or get_limits(session.activity).is_usual_speed(speed)
+    return is_stated or speed is None or get_limits(activity).is_usual_speed(speed)
 
 
-def is_list_item(effort: Effort, last: Effort, is_named: bool) -> bool:
+def is_list_item(effort: Effort, last: Effort) -> bool:
     if effort.role in PHASES or last.role in PHASES:
         return True
     if effort.clause is last.clause:
         return False
     if effort.clause.sentence is last.clause.sentence:
-        is_interval = "repeats" in effort.figures or exceeds(effort.figures, last.figures)
-        return is_named or is_interval or effort.lead.strip() == "and"
+        is_longer = exceeds(effort.figures, last.figures) and not list_words(effort.lead)
+        is_interval = "repeats" in effort.figures or is_longer
+        return effort.is_named or is_interval or effort.lead.strip() == "and"
     starts_line = effort.clause.line_index != last.clause.line_index
     is_terse = len(list_words(effort.lead)) <= MAX_WORDS_BEFORE_LIST_ITEM
-    return starts_line and is_terse and (is_named or bool(get_distance(effort.figures)))
+    return starts_line and is_terse and (effort.is_named or bool(get_distance(effort.figures)))
 
 
 def apply_total(session: Session, total: Effort) -> None:
@@ -163,11 +211,12 @@ def apply_total(session: Session, total: Effort) -> None:
     ):
         last.figures |= total.figures
     elif is_whole and not exceeds(total.figures, last.figures):
-        session.efforts.append(total)  # "ran 5k and finished with 1k easy"
+        is_continuation = total.clause.sentence is last.clause.sentence
+        session.efforts += [total] if is_continuation else []  # "ran 5k and finished with 1k easy"
     elif not is_whole or not exceeds(total.figures, last.figures, MIN_PERIOD_TOTAL_RATIO):
         total.figures = ({} if is_whole else sum_amounts(session.efforts)) | total.figures
         session.efforts = [total]
-        session.has_breakdown = True
+        session.last_part = last
 
 
 def sum_amounts(efforts: list[Effort]) -> Figures:

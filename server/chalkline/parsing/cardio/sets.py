@@ -39,7 +39,9 @@ def get_duration(figures: Figures, activity: str | None, context: ParseContext) 
     if duration := figures.get("duration"):
         readings = [duration.value]
         if duration.could_be_hours and distance_m:
-            readings += [duration.value * SECONDS_PER_MINUTE, duration.value * unit_count]
+            has_tenths = not duration.value.is_integer()
+            readings += [] if has_tenths else [duration.value * SECONDS_PER_MINUTE]
+            readings.append(duration.value * unit_count)
         elif duration.could_be_hours and "repeats" not in figures:
             is_hours = duration.value < MAX_HOURS_WITHOUT_DISTANCE * SECONDS_PER_MINUTE
             return duration.value * (SECONDS_PER_MINUTE if is_hours else 1)

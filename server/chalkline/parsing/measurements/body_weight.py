@@ -11,7 +11,7 @@ from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import LogWeight
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.measurements.figure_cues import FigureCues
-from chalkline.parsing.measurements.labels import find_labels
+from chalkline.parsing.measurements.labels import INDEX, find_labels
 from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed_or_index
 from chalkline.parsing.measurements.weight_values import (
     COUNTED_NOUN,
@@ -32,7 +32,9 @@ WEIGHED_OBJECT = re.compile(
     r"\b(?:it|which|that|(?:the|my|a|an|our|each)(?: (?!i\b|morning|gym)\w+){1,2})"
     r" weigh(?:ed|s|ing)\b(?! me| myself)"
 )
+ATTRIBUTE = re.compile(r"a [\d.]+[ -](?:pound|kilo) [a-z]")  # "a 200 pound man"
 RANGE = re.compile(r"\d\d-\d\d")
+SERIES_LABEL = re.compile(r"(?:week|wk|day|month) ?#?\d|\d\d?/\d\d?\b")
 LABEL = re.compile(r"(?:\w+ ){0,2}(?:weight|wt)\W*(?:\d|$)")
 MIN_UNITLESS_VALUE = 15
 USUAL_RANGE_KG = (35, 200)
@@ -45,6 +47,7 @@ class NoteSubject:
     """What the whole note says about the meaning of its numbers."""
 
     is_weigh_in: bool
+    is_first_weigh_in: bool
     is_lifting: bool
     unit: WeightUnit
 
@@ -113,7 +116,17 @@ def read_subject(
         for value in find_weight_values(clause.text)
         if value.unit and not is_lifting
     }
-    return NoteSubject(is_weigh_in, is_lifting, units.pop() if len(units) == 1 else context.units)
+    figure_count = sum(
+        len(find_weight_values(INDEX.sub("", clause.text))) > 0
+        for clause in unread_clauses
+        if clause.is_report
+    )
+    has_history = figure_count > 1 or any(
+        CUES.find_phrase("history", clause.text) for clause in clauses
+    )
+    units |= {unit for unit in ("kg", "lb") if any(f"({unit}" in item.text for item in clauses)}
+    unit = units.pop() if len(units) == 1 else context.units
+    return NoteSubject(is_weigh_in, not has_history, is_lifting, unit)
 
 
 def names_body_weight(clause: Clause, is_lifting: bool) -> bool:
@@ -130,6 +143,8 @@ def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator
         return
     is_named = names_body_weight(clause, subject.is_lifting)
     for value, role in zip(values, CUES.list_roles(text, values, label), strict=True):
+        if role == "start" and subject.is_first_weigh_in:
+            role = "reading"
         if role not in ("reading", "level", None) or is_other_quantity(value, text):
             continue
         weigh_in = WeighIn(value.value, value.unit or subject.unit, clause, is_named)
@@ -143,6 +158,8 @@ def is_other_quantity(value: WeightValue, text: str) -> bool:
     if is_signed_or_index(text, value) or RANGE.search(
         text, max(0, value.start - 4), value.end + 4
     ):
+        return True
+    if ATTRIBUTE.match(text, max(0, value.start - 2)):
         return True
     is_count = value.value < MIN_UNITLESS_VALUE or COUNTED_NOUN.match(text, value.end)
     return not value.unit and bool(is_count)
@@ -175,7 +192,7 @@ def has_evidence(
         is_alone = is_alone or has_only_words(clause.text.rpartition(":")[2], WEIGHT_WORDS)
     is_usual = USUAL_RANGE_KG[0] <= weigh_in.value_kg <= USUAL_RANGE_KG[1]
     is_stated = (role == "reading" and bool(value.unit)) or (
-        role is not None and value.is_scale_reading
+        (role is not None or value.is_in_stones) and value.is_scale_reading
     )
     return is_stated or (is_alone and is_usual and (is_precise or has_cue))
 
@@ -191,10 +208,12 @@ def choose_current(weigh_ins: list[WeighIn]) -> list[WeighIn]:
             weigh_in.is_possible,
             is_current,
             mention_count,
-            bool(clause.date_text),
+            bool(clause.date_text) and not clause.date_text.startswith("last"),
             weigh_in.is_named,
         )
 
+    if all(SERIES_LABEL.match(item.clause.sentence.text) for item in weigh_ins):
+        return weigh_ins[-1:]
     best_rank = max(map(get_rank, weigh_ins))
     chosen: list[WeighIn] = []
     for weigh_in in weigh_ins:

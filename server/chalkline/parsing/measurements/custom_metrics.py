@@ -30,6 +30,9 @@ from chalkline.parsing.vocabulary import read_words
 CUES = FigureCues("metric_cues.toml")
 METRIC_WORDS = read_words("metric_words.txt")
 GAP_BEFORE_NAME = re.compile(r" ?(?:(?:of|total|for|on|plain|around|at|my|the|daily) )*\(?")
+LABEL_END = re.compile(
+    r" (?:at|around|over|across|above|below|after|before|on|upon)(?: [a-z]+){1,3} ?[:=] ?"
+)
 ASIDE = re.compile(r"\([^()]*\)|\b(?:1|0)-10\b")
 BLOOD_PRESSURE = re.compile(
     r"(?<![\d/])([12]\d\d|[7-9]\d) ?(?:/|over) ?(1[0-4]\d|[4-9]\d)"
@@ -50,7 +53,11 @@ def parse_metric(segment: Segment, topic: Topic, context: ParseContext) -> Segme
     reports = [
         clause for clause in segment.reports if clause is head or continues_metric(clause, head)
     ]
-    for clause in reports[:MAX_CLAUSES_TO_VALUE]:
+    # "was 36, now 34"
+    candidates = sorted(
+        reports[:MAX_CLAUSES_TO_VALUE], key=lambda item: not item.text.startswith("now")
+    )
+    for clause in candidates:
         name = topic if clause is head else NO_NAME
         if commands := read_clause(clause, name, metric, context):
             return SegmentResult(commands, [head, clause] if head.is_report else [clause])
@@ -86,6 +93,11 @@ def read_clause(
     if reading is None:
         return []
     command = build_command(metric, *reading, clause)
+    if metric.key == "temperature":
+        is_own = CUES.find_phrase("own_temperature", clause.text) or not reading[0].is_integer()
+        return (
+            [command] if is_own or (name.start == 0 and clause.text == clause.sentence.text) else []
+        )
     if metric.key != "heart_rate":
         return [command]
     is_exercising = clause.has_topic("cardio") or (
@@ -132,7 +144,8 @@ def follows_name(
     if re.match(r"-10\b", text[value.end :]) or text[: value.start].endswith(("1-", "0-")):
         return False  # The scale of "mood (1-10): 7"
     gap = ASIDE.sub("", text[name.end : value.start]).removeprefix("'s")
-    if has_only_words(gap, METRIC_WORDS):
+    is_label = name.start == 0 and LABEL_END.fullmatch(gap) is not None
+    if is_label or has_only_words(gap, METRIC_WORDS):
         return True
     # Body parts and moods are everyday words, so a distant number needs its unit or scale.
     is_everyday = metric.dimension in ("length", "score", "volume", "hours", "own")

@@ -112,6 +112,12 @@ def is_done(clause: Clause, text: str, topic: Topic, context: ParseContext) -> b
     is_bare = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION
     if phrase == "read" and len(list_words(text)) > 1 and not READING_MATTER.search(text):
         return False
+    if (
+        phrase == "read"
+        and not has_digit(text)
+        and len(list_words(clause.sentence.text)) > MAX_WORDS_IN_TERSE_SENTENCE
+    ):
+        return False
     if role:
         return role == "done"
     if has_past_verb(phrase) or phrase == "read":

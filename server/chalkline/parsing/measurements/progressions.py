@@ -27,7 +27,7 @@ def blank_earlier_values(text: str) -> str:
 def blank_arrow(match: re.Match[str]) -> str:
     earlier, later = float(match["earlier"]), float(match["later"])
     is_same_quantity = math.isclose(earlier, later, rel_tol=MAX_RELATIVE_CHANGE)
-    return "now ".rjust(len(match[0]))[-len(match[0]) :] if is_same_quantity else match[0]
+    return "to ".rjust(len(match[0]))[-len(match[0]) :] if is_same_quantity else match[0]
 
 
 def blank_pair(match: re.Match[str]) -> str:

@@ -10,24 +10,20 @@ from chalkline.parsing.clauses.types import Clause, SegmentResult
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import LogSleep
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.measurements.labels import find_labels
 from chalkline.parsing.measurements.sleep_durations import (
     CUES,
     SleepAmount,
-    find_amounts,
-    find_bare_amount,
+    collect_amounts,
+    find_unnamed_nights,
 )
 from chalkline.parsing.measurements.sleep_ranges import (
-    SLEEP_WORDS,
     SleepRange,
     list_events,
     pair_events,
 )
-from chalkline.parsing.text.words import has_only_words
 
 Reading = tuple[LogSleep, Clause]
 
-USUAL_NIGHT_HOURS = (3, 13)
 MAX_RANGE_HOURS = 15
 RESTATEMENT_TOLERANCE_HOURS = 0.1
 
@@ -59,60 +55,6 @@ def parse_sleep(
 
 def is_heading(clause: Clause) -> bool:
     return clause.has_topic("sleep") and clause.topics[0].start == 0
-
-
-def find_unnamed_nights(clauses: list[Clause], clause_count: int) -> Iterator[SleepAmount]:
-    """Yield each night's worth of hours that stands alone, such as "8h10" or "got 7 hours"."""
-    for clause in clauses:
-        is_alone = clause.date_text.startswith("last ni") or (
-            clause.separator == "\n" and (clause.line_index == 0 or len(clauses) < clause_count)
-        )
-        is_terse = is_alone and has_only_words(clause.text, SLEEP_WORDS)
-        if clause.is_report and (is_terse or CUES.find_phrase("rest", clause.text)):
-            yield from filter(is_usual_night, find_amounts(clause))
-
-
-def is_usual_night(amount: SleepAmount) -> bool:
-    return (
-        amount.role != "unrelated" and USUAL_NIGHT_HOURS[0] <= amount.hours <= USUAL_NIGHT_HOURS[1]
-    )
-
-
-def collect_amounts(
-    clauses: list[Clause], range_clauses: Container[Clause]
-) -> Iterator[SleepAmount]:
-    """Yield the amounts of sleep. One with no role continues the last clause about sleep."""
-    head = next(clause for clause in clauses if clause.has_topic("sleep"))
-    labels = find_labels(clauses)
-    for previous, clause, next_clause in zip(
-        [None, *clauses], clauses, [*clauses[1:], None], strict=False
-    ):
-        head = clause if clause.has_topic("sleep") else head
-        is_nap = any(topic.name == "nap" for topic in head.topics)
-        is_terse = has_only_words(clause.text, SLEEP_WORDS)
-        amounts = list(find_amounts(clause, labels[clause])) if clause.is_report else []
-        for amount in amounts:
-            if amount.role in ("asleep", "nap", "in_bed") or (
-                amount.role == "total" and (is_terse or clause is head)
-            ):
-                yield amount
-            elif amount.role is None and is_nap and (is_terse or clause is head):
-                yield SleepAmount(amount.hours, "nap", clause)
-            elif is_usual_night(amount) and (is_terse or CUES.find_phrase("rest", clause.text)):
-                yield SleepAmount(amount.hours, "asleep", clause)
-            elif amount.role is None and is_terse and head is previous:
-                yield SleepAmount(amount.hours, "asleep" if amount.hours >= 1 else None, clause)
-        is_labeled = clause is head or (is_terse and head is previous and "sle" in head.text)
-        can_be_bare = (
-            clause.is_report and is_labeled and not amounts and clause not in range_clauses
-        )
-        is_label = next_clause and labels[next_clause]  # "nap 2 | 14:00-14:20"
-        if (
-            can_be_bare
-            and not is_label
-            and (bare_amount := find_bare_amount(clause, is_nap=is_nap))
-        ):
-            yield bare_amount
 
 
 def read_naps(amounts: list[SleepAmount], ranges: list[SleepRange]) -> list[Reading]:
@@ -147,7 +89,9 @@ def read_nights(
         ]
     else:
         stated = asleep or [item for item in amounts if item.role == "in_bed"]
-        dates = dict.fromkeys(item.clause.local_date for item in stated)
+        dates = list(dict.fromkeys(item.clause.local_date for item in stated))
+        # An earlier night that follows a later one is only a comparison.
+        dates = dates if dates == sorted(dates) else dates[:1]
         groups = [[item for item in stated if item.clause.local_date == day] for day in dates]
         readings = [(build_command(group), group[0].clause) for group in groups]
     return [item for item in readings if not (naps and is_same_amount(item[0].hours, nap_hours))]
@@ -166,9 +110,7 @@ def is_same_amount(hours: float, other_hours: float) -> bool:
 
 
 def is_addition(clause: Clause) -> bool:
-    return "then" in clause.separator or bool(
-        CUES.find_phrase("addition", clause.separator + clause.text)
-    )
+    return CUES.find_phrase("addition", clause.separator + clause.text) is not None
 
 
 def build_command(amounts: list[SleepAmount]) -> LogSleep:

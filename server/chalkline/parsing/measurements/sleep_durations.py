@@ -1,16 +1,19 @@
 """Stated amounts of sleep: "7 hours", "8h10", "slept 7", "a 20 minute nap"."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import dataclass
+from collections.abc import Container, Iterator
+from dataclasses import dataclass, replace
+from itertools import zip_longest
 
 from chalkline.core.units import MINUTES_PER_HOUR, SECONDS_PER_HOUR
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.measurements.figure_cues import HEDGES, FigureCues
-from chalkline.parsing.measurements.sleep_ranges import CONTINENTAL_RANGE, RANGE_GAP
+from chalkline.parsing.measurements.labels import find_labels
+from chalkline.parsing.measurements.sleep_ranges import CONTINENTAL_RANGE, RANGE_GAP, SLEEP_WORDS
 from chalkline.parsing.temporal.durations import find_durations
-from chalkline.parsing.text.numbers import NUMBER, parse_number
+from chalkline.parsing.text.numbers import NUMBER, has_digit, parse_number
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
+from chalkline.parsing.text.words import has_only_words
 
 CUES = FigureCues("sleep_duration_cues.toml")
 ESTIMATE = re.compile(
@@ -26,13 +29,20 @@ REWRITES = compile_rewrites(
 BARE_HOURS = re.compile(
     rf"(?:(?:slept|sleep|nap|napped|total|duration|hours|hrs)[ :=~)-]*|^)"
     rf"(?:(?:{'|'.join(HEDGES)}|for|got|another) )*"
-    r"(?P<hours>[1-9]\d?(?:[.,]\d\d?)?)(?::(?P<minutes>\d\d))?(?:ish)?"
+    r"(?P<hours>\d\d?(?:[.,]\d\d?)?)(?::(?P<minutes>\d\d))?(?:ish)?"
     rf"(?![\w/%]|[.:,]\d| ?(?:[ap]\.?m|out of|x|o'clock|[a-z]{{3,}}s)\b"
     rf"|{RANGE_GAP.pattern}(?:\d|noon|mid))"
 )
 COUNT_BEFORE = re.compile(
     r"(?<![\d.:])([2-6]) ?(?:x ?|(?:naps|sessions|blocks|lots|chunks) of | )$"
 )
+AMOUNT_NAME = re.compile("sle|nap")
+OBTAINED_HOURS = re.compile(
+    r"\b(?:got|had|managed|bagged|clocked|logged|grabbed|snatched|caught|on|better|worse)\b"
+    r"\D{1,20}[\d.]+ ?h[a-z]*"
+    r"(?:$| in\b| straight| or\b| at\b| before)"
+)
+USUAL_NIGHT_HOURS = (3, 13)
 MIN_NAP_MINUTES = 5
 
 
@@ -43,6 +53,73 @@ class SleepAmount:
     hours: float
     role: str | None
     clause: Clause
+
+
+def find_unnamed_nights(clauses: list[Clause], clause_count: int) -> Iterator[SleepAmount]:
+    """Yield each night's worth of hours that stands alone, such as "8h10" or "got 7 hours"."""
+    for clause in clauses:
+        is_alone = clause.date_text.startswith("last ni") or (
+            clause.separator == "\n" and (clause.line_index == 0 or len(clauses) < clause_count)
+        )
+        is_obtained = clause.date_text.startswith("last ni") and OBTAINED_HOURS.search(clause.text)
+        is_terse = is_alone and has_only_words(clause.text, SLEEP_WORDS)
+        if clause.is_report and (is_terse or is_obtained or CUES.find_phrase("rest", clause.text)):
+            yield from filter(is_usual_night, find_amounts(clause))
+
+
+def is_usual_night(amount: SleepAmount) -> bool:
+    return (
+        amount.role != "unrelated" and USUAL_NIGHT_HOURS[0] <= amount.hours <= USUAL_NIGHT_HOURS[1]
+    )
+
+
+def collect_amounts(
+    clauses: list[Clause], range_clauses: Container[Clause]
+) -> Iterator[SleepAmount]:
+    """Yield the amounts of sleep in `clauses`, of which at least one is about sleep."""
+    head = next(clause for clause in clauses if clause.has_topic("sleep"))
+    labels = find_labels(clauses)
+    previous = None
+    for clause, next_clause in zip_longest(clauses, clauses[1:]):
+        head = clause if clause.has_topic("sleep") else head
+        is_terse = has_only_words(clause.text, SLEEP_WORDS)
+        is_direct = clause is head or (is_terse and head is previous)
+        amounts = list(find_amounts(clause, labels[clause])) if clause.is_report else []
+        for amount in amounts:
+            if role := resolve_role(amount, head, is_direct=is_direct):
+                yield replace(amount, role=role)
+        # The number of "nap 2 | 14:00-14:20" is an index.
+        is_taken = (
+            amounts
+            or (clause is not head and has_digit(head.text))
+            or clause in range_clauses
+            or labels[next_clause]
+        )
+        if clause.is_report and is_direct and not is_taken and AMOUNT_NAME.search(head.text):
+            yield from find_bare_amounts(clause, is_nap=is_about_nap(head))
+        previous = clause
+
+
+def is_about_nap(clause: Clause) -> bool:
+    return any(topic.name == "nap" for topic in clause.topics)
+
+
+def resolve_role(amount: SleepAmount, head: Clause, *, is_direct: bool) -> str | None:
+    """Return what `amount` measures, if it is sleep. `head` is the last clause about sleep.
+
+    `is_direct` means that `amount` is in `head`, or stands alone directly after it.
+    """
+    text = amount.clause.text
+    is_terse = has_only_words(text, SLEEP_WORDS)
+    if amount.role == "total":
+        return "total" if is_direct or is_terse or is_usual_night(amount) else None
+    if amount.role is not None:
+        return None if amount.role == "unrelated" else amount.role
+    if is_about_nap(head) and (is_direct or is_terse):
+        return "nap"
+    is_obtained = is_terse or CUES.find_phrase("rest", text) or OBTAINED_HOURS.search(text)
+    is_short_night = is_direct and is_terse and amount.hours >= 1
+    return "asleep" if is_short_night or (is_usual_night(amount) and is_obtained) else None
 
 
 def find_amounts(clause: Clause, label: str = "") -> Iterator[SleepAmount]:
@@ -61,14 +138,9 @@ def replace_estimate(match: re.Match[str]) -> str:
     return str((float(match[1]) + float(match[2])) / 2)
 
 
-def find_bare_amount(clause: Clause, *, is_nap: bool) -> SleepAmount | None:
-    """Return the amount of "slept 7", "sleep: 6:30" or "nap 20"."""
-    match = BARE_HOURS.search(clause.text)
-    if match is None:
-        return None
-    value = parse_number(match["hours"]) + int(match["minutes"] or 0) / MINUTES_PER_HOUR
-    if is_nap:
-        return SleepAmount(
-            value / MINUTES_PER_HOUR if value >= MIN_NAP_MINUTES else value, "nap", clause
-        )
-    return SleepAmount(value, "asleep", clause)
+def find_bare_amounts(clause: Clause, *, is_nap: bool) -> Iterator[SleepAmount]:
+    """Yield the amount of "slept 7", "sleep: 6:30" or "nap 20"."""
+    if match := BARE_HOURS.search(clause.text):
+        value = parse_number(match["hours"]) + int(match["minutes"] or 0) / MINUTES_PER_HOUR
+        hours = value / MINUTES_PER_HOUR if is_nap and value >= MIN_NAP_MINUTES else value
+        yield SleepAmount(hours, "nap" if is_nap else "asleep", clause)

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from chalkline.core.units import MINUTES_PER_DAY, MINUTES_PER_HOUR
+from chalkline.parsing.clauses.tense import is_past_tense
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.measurements.figure_cues import FigureCues
 from chalkline.parsing.measurements.labels import INDEX, find_labels
@@ -26,7 +27,7 @@ NOT_A_TIME_AFTER = re.compile(
 # A number with no colon or "am" is a time of day only after one of these.
 TIME_PREPOSITION = re.compile(
     r"(?:\b(?:at|by|around|round|about|until|till?|from|since|before|after|past|near|nearly|almost"
-    r"|like|was|bed|bedtime|up|woke|wake|slept|asleep|sleep|alarm|out|nap|napped)|^|[:@~(-]) ?$"
+    r"|to|like|was|bed|bedtime|up|woke|wake|slept|asleep|sleep|alarm|out|nap|napped)|^|[:@~(-]) ?$"
 )
 NAP = re.compile(r"nap\b|napp|siesta")
 START_ROLES = ("bed", "asleep")
@@ -127,7 +128,8 @@ def pair_events(events: list[SleepEvent], clauses: list[Clause]) -> list[SleepRa
             ranges.append(SleepRange(start, event))
             start = None
         elif ranges and not is_sleepless and not is_rising(ranges[-1].end, event):
-            ranges[-1] = SleepRange(ranges[-1].start, event)
+            candidates = (ranges[-1], SleepRange(ranges[-1].start, event))
+            ranges[-1] = max(candidates, key=lambda item: item.resolve_minutes()[1])
     return ranges
 
 
@@ -139,7 +141,7 @@ def put_start_first(events: list[SleepEvent]) -> list[SleepEvent]:
     clause = starts[0].clause
     is_earlier = (
         clause.date_text.startswith(("last", "yest"))
-        or not has_past_verb(clause.text)
+        or not (has_past_verb(clause.text) or is_past_tense(clause.text))
         or CUES.find_phrase("earlier_event", clause.separator + clause.text)
     )
     return starts + events[: -len(starts)] if is_earlier else events

@@ -20,6 +20,7 @@ from chalkline.parsing.measurements.metric_values import UNITS, VALUE, Metric, g
 from chalkline.parsing.text.numbers import has_digit, parse_number
 from chalkline.parsing.text.words import is_unknown_word, list_words
 
+PRESSURE_WORD = re.compile("mmhg|reading|pulse|pressure|cuff")
 GLUCOSE_KEYS = ("blood_sugar", "blood_glucose")
 GLUCOSE_NOTATION = re.compile(r"mg/dl|mmol|fasting\D{1,25}(?:[6-9]\d|[1-3]\d\d)$")
 NEW_METRIC = re.compile(
@@ -35,7 +36,7 @@ def parse_unnamed_metrics(
     for clause in clauses:
         if not clause.is_report or clause in read_clauses or not has_digit(clause.text):
             continue
-        key = find_implied_key(clause, named_keys) if is_terse(clause.text) else None
+        key = find_implied_key(clause, named_keys)
         commands = read_clause(clause, NO_NAME, get_metric(key, context), context) if key else []
         if commands := commands or read_new_metric(clause, context):
             results.append(SegmentResult(commands, [clause]))
@@ -46,8 +47,13 @@ def find_implied_key(clause: Clause, named_keys: set[str]) -> str | None:
     """Return the metric of "118/76 mmHg", or of "140 after lunch" in a note about blood sugar."""
     text = clause.text
     if BLOOD_PRESSURE.search(text):
-        is_pressure = "blood_pressure" in named_keys or re.search("mmhg|reading", text)
-        return "blood_pressure" if is_pressure else None
+        has_own_name = any(
+            topic.name == "blood_pressure" or topic.kind == "strength" for topic in clause.topics
+        )
+        is_pressure = "blood_pressure" in named_keys or PRESSURE_WORD.search(clause.sentence.text)
+        return "blood_pressure" if is_pressure and not has_own_name else None
+    if not is_terse(text):
+        return None
     if "bpm" in text and BLOOD_PRESSURE.search(clause.sentence.text):
         return "heart_rate"
     glucose_key = next((key for key in GLUCOSE_KEYS if key in named_keys), None)

@@ -7,7 +7,7 @@ from chalkline.core.units import LB_PER_STONE, WeightUnit
 from chalkline.parsing.text.numbers import NUMBER, parse_number
 
 STONES = (
-    rf"(?P<stones>{NUMBER})[ -]?(?:stones?|st)(?![a-z])(?<!\b[23]1st)(?<!\b1st)"
+    rf"(?P<stones>{NUMBER})[ -]?(?:stones?|stn?|s(?= ?[\d.]+ ?lb))(?![a-z])(?<!\b[23]1st)(?<!\b1st)"
     r"(?:\.? ?(?:and )?(?P<pounds>(?:1[0-3]|0?\d)(?:\.\d+)?)(?!\d)(?: ?(?:lbs?|pounds?))?)?"
 )
 UNIT = r"[ -]?(?:(?P<kg>kg'?s?|kilo(?:gram(?:me)?)?s?|k)|(?P<lb>[li]b'?s?|pounds?|#))"
@@ -25,6 +25,7 @@ class WeightValue:
     has_fraction: bool
     start: int
     end: int
+    is_in_stones: bool = False
 
     @property
     def is_scale_reading(self) -> bool:
@@ -39,7 +40,9 @@ def find_weight_values(text: str) -> list[WeightValue]:
 def build_weight_value(match: re.Match[str]) -> WeightValue:
     if match["stones"]:
         pounds = float(match["stones"]) * LB_PER_STONE + float(match["pounds"] or 0)
-        return WeightValue(round(pounds, 2), "lb", True, *match.span())
+        return WeightValue(
+            round(pounds, 2), "lb", True, *match.span(), is_in_stones=bool(match["pounds"])
+        )
     unit: WeightUnit | None = "kg" if match["kg"] else "lb" if match["lb"] else None
     has_fraction = not match["value"].isdigit()
     return WeightValue(parse_number(match["value"]), unit, has_fraction, *match.span())

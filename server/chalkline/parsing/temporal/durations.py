@@ -21,9 +21,9 @@ DURATION = "|".join(
         r"(?:a )?quarter (?:of an )?hour",
         rf"(?:{NUMBER}{ROUGHLY}|\ban){HOURS}"
         rf"(?: and a half| and a quarter|{AND}\d\d?(?:{MINUTES}| ?m\b|m(?=\d))"
-        rf"(?: ?\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
-        rf"\d+m ?\d\d?{SECONDS}",
-        rf"{NUMBER}{ROUGHLY}{MINUTES}(?:{AND}\d\d?{SECONDS}|{BARE_PART}| \d\d$)?",
+        rf"(?:{AND}\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
+        rf"\d+m ?\d\d?(?:\.\d+)?{SECONDS}",
+        rf"{NUMBER}{ROUGHLY}{MINUTES}(?:,?{AND}\d\d?(?:\.\d+)?{SECONDS}|{BARE_PART}| \d\d$)?",
         rf"{NUMBER}{SECONDS}",
     )
 )

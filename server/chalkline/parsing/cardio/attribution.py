@@ -1,0 +1,105 @@
+"""Assigns each effort of a date to an activity, and drops those that are only narrative."""
+
+import re
+from collections.abc import Iterator
+
+from chalkline.parsing.cardio.activities import Mention, find_nearest_mention, get_gap
+from chalkline.parsing.cardio.efforts import CUES, Effort, list_efforts
+from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage, has_evidence
+from chalkline.parsing.cardio.sessions import is_sum
+from chalkline.parsing.cardio.sets import get_distance
+from chalkline.parsing.cardio.units import resolve_figures
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.words import has_past_verb, list_words
+
+FIGURE_HINT = re.compile(r"\d|hour|mile|marathon|park ?run|century")
+SUMMARY_LABEL = re.compile(r"(?:[a-z']+ )?(?:distance|dist|mileage|miles|kms?)\b[^\d]{0,16}\d")
+MAX_WORDS_TO_MENTION = 4
+MAX_OTHER_WORDS_IN_LOG = 2
+
+
+def group_efforts(passages: list[Passage], context: ParseContext) -> dict[str | None, list[Effort]]:
+    """Return the efforts of each activity. The key is None for those with no named activity."""
+    names = {
+        mention.name
+        for passage in passages
+        for mention in passage.mentions
+        if not mention.is_generic and not has_digit(passage.clause.text)
+    }
+    groups: dict[str | None, list[Effort]] = {}
+    earlier: list[Effort] = []
+    for passage in passages:
+        for activity, effort in attribute_efforts(passage, names, context):
+            group = groups.setdefault(activity, [])
+            effort.follows_other_activity = bool(earlier) and earlier[-1] not in group
+            # "bike 20 min, run 10 min, 30 min in all"
+            is_grand_total = len(group) < len(earlier) > 1 and is_sum(effort, earlier)
+            is_inner = effort.follows_other_activity and effort.role == "inner"
+            if is_inner or (is_grand_total and not effort.is_named):
+                effort.role = "part"
+            group.append(effort)
+            earlier.append(effort)
+    for group in groups.values():
+        mark_narrative_parts(group)
+    return groups
+
+
+def attribute_efforts(
+    passage: Passage, specific_names: set[str], context: ParseContext
+) -> Iterator[tuple[str | None, Effort]]:
+    text = passage.clause.text
+    efforts = list_efforts(passage.clause, passage.label) if FIGURE_HINT.search(text) else []
+    other_words = [word for word in list_words(text) if word not in CARDIO_WORDS]
+    for effort in efforts:
+        mention = find_nearest_mention(passage.mentions, effort)
+        activity = resolve_mention(mention, specific_names) if mention else passage.subject
+        effort.figures = resolve_figures(effort, activity, context)
+        effort.is_named = bool(
+            mention
+            and mention.role is None
+            and len(list_words(get_gap(text, mention, effort))) <= MAX_WORDS_TO_MENTION
+        )
+        effort.is_terse = len(other_words) <= MAX_OTHER_WORDS_IN_LOG
+        if has_evidence(effort, efforts, passage):
+            yield activity, effort
+
+
+def resolve_mention(mention: Mention, specific_names: set[str]) -> str:
+    """Return the activity of `mention`. A treadmill is for walking if the note names only that."""
+    is_treadmill = mention.is_generic and mention.name == "running"
+    return "walking" if is_treadmill and specific_names == {"walking"} else mention.name
+
+
+def mark_narrative_parts(efforts: list[Effort]) -> None:
+    """Make a part of each distance that has less evidence than another of `efforts`."""
+    distances = [item for item in efforts if get_distance(item.figures) and item.role != "part"]
+    if summaries := list(filter(is_summary, distances)):
+        # After the day's own distance, a total is that of the trip.
+        has_own_distance = any(item.role != "total" for item in summaries)
+        for effort in efforts:
+            is_cumulative = has_own_distance and effort in distances and effort.role == "total"
+            if is_cumulative or not effort.is_terse or is_smaller_story(effort, summaries[0]):
+                effort.role = "part"
+    elif any(map(is_stated, distances)):
+        for effort in distances:
+            effort.role = effort.role if is_stated(effort) else "part"
+
+
+def is_summary(effort: Effort) -> bool:
+    """Detect a line such as "Distance: 42.5 km"."""
+    return effort.clause.separator == "\n" and SUMMARY_LABEL.match(effort.clause.text) is not None
+
+
+def is_smaller_story(effort: Effort, summary: Effort) -> bool:
+    is_smaller = 0 < get_distance(effort.figures) < get_distance(summary.figures)
+    return is_smaller and has_past_verb(effort.clause.sentence.text) and not is_summary(effort)
+
+
+def is_stated(effort: Effort) -> bool:
+    """Return whether `effort` is worded as what was done, as opposed to a landmark on the way."""
+    is_timed = not effort.figures.keys().isdisjoint(("duration", "pace"))
+    has_verb = CUES.find_phrase("completion", effort.lead) is not None
+    opens_line = effort.start == 0 and effort.clause.separator == "\n"
+    is_marked = effort.role in ("total", "equivalent")
+    return effort.is_named or effort.is_terse or is_timed or has_verb or opens_line or is_marked

@@ -1,0 +1,47 @@
+"""The activity of a session that names none, as in "8 miles at 7:40 pace"."""
+
+from chalkline.parsing.cardio.activities import find_mentions, get_limits, list_implied_activities
+from chalkline.parsing.cardio.figures import Figures
+from chalkline.parsing.cardio.sessions import Session
+from chalkline.parsing.cardio.sets import get_distance, get_speed
+from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.text.numbers import has_digit
+
+# Tried in order, for a session with a speed and no other evidence.
+USUAL_ACTIVITIES = ("running", "cycling", "walking")
+MIN_RUNNING_SPEED_M_PER_SEC = 1.85
+MIN_DISTANCE_M = 400
+USUAL_RUN_DISTANCES_M = (1500, 35_000)
+
+
+def infer_activity(session: Session, clauses: list[Clause], context: ParseContext) -> str | None:
+    """Return the activity that the jargon of `clauses` and the speed of `session` imply, if any."""
+    figures = max((effort.figures for effort in session.efforts), key=get_distance)
+    if get_distance(figures) < MIN_DISTANCE_M and figures.keys().isdisjoint(("pace", "lengths")):
+        return None
+    headings = [clause for clause in clauses if not has_digit(clause.text)]
+    candidates = [
+        *list_implied_activities(" ".join(clause.text for clause in session.clauses)),
+        *(mention.name for clause in headings for mention in find_mentions(clause, context)),
+        *list_implied_activities(" ".join(clause.text for clause in clauses)),
+        *(USUAL_ACTIVITIES if get_speed(figures, None, context) else ()),
+    ]
+    return next((name for name in candidates if suits_activity(figures, name, context)), None)
+
+
+def suits_activity(figures: Figures, activity: str, context: ParseContext) -> bool:
+    limits = get_limits(activity)
+    speed = get_speed(figures, activity, context)
+    if speed is None or get_distance(figures) > limits.max_distance_m:
+        return get_distance(figures) <= limits.max_distance_m
+    is_walking_speed = activity == "running" and speed < MIN_RUNNING_SPEED_M_PER_SEC
+    return limits.is_usual_speed(speed) and not is_walking_speed
+
+
+def could_be_run(session: Session) -> bool:
+    """Detect a distance with no other evidence, such as "did 6 miles"."""
+    effort = session.efforts[0]
+    min_m, max_m = USUAL_RUN_DISTANCES_M
+    is_entry = effort.is_terse and effort.clause.separator == "\n" and effort.role != "total"
+    return is_entry and min_m <= get_distance(effort.figures) <= max_m

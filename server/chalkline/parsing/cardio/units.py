@@ -1,0 +1,121 @@
+"""Figures whose unit is omitted or ambiguous: "ran 5", "30m run", "6 miles at 7:40"."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import replace
+
+from chalkline.core.units import METERS_PER_MILE, SECONDS_PER_MINUTE
+from chalkline.parsing.cardio.efforts import CUES, Effort
+from chalkline.parsing.cardio.figures import Figure, Figures
+from chalkline.parsing.cardio.sets import get_default_unit, get_distance
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.temporal.durations import parse_stopwatch_time
+
+SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
+NUMBER_END = re.compile(r"$| ?[@(,]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total)\b")
+MAX_MINUTES_WRITTEN_AS_M = 99
+MAX_UNITLESS_DISTANCE = 27
+MIN_UNITLESS_METERS = 200
+QUARTER_HOUR_MINUTES = 15
+
+
+def resolve_figures(effort: Effort, activity: str | None, context: ParseContext) -> Figures:
+    """Return the figures of `effort`, with those that depend on `activity` read or dropped."""
+    resolved: Figures = {}
+    # A figure with a unit takes precedence over a bare number that is read as the same kind.
+    for figure in sorted(effort.figures.values(), key=lambda item: item.kind == "number"):
+        for reading in read_figure(figure, effort, activity, context):
+            resolved.setdefault(reading.kind, reading)
+    if re.match(r" each way", effort.clause.text[effort.end :]):
+        for kind in resolved.keys() & {"distance", "duration"}:
+            resolved[kind] = replace(resolved[kind], value=2 * resolved[kind].value)
+    return resolved
+
+
+def read_figure(
+    figure: Figure, effort: Effort, activity: str | None, context: ParseContext
+) -> Iterator[Figure]:
+    text = effort.clause.text[figure.start : figure.end]
+    if figure.kind == "number":
+        if seconds := read_unitless_time(figure, effort):
+            yield Figure("duration", seconds)
+        elif unit_m := find_omitted_unit(figure, effort, activity, context):
+            yield Figure("distance", figure.value * unit_m, unit_m)
+    elif figure.kind == "clock":
+        if is_pace(figure, effort):
+            yield replace(figure, kind="pace")
+    elif figure.kind == "distance" and text.endswith("m"):
+        yield read_letter_m(figure, effort, activity)
+    elif effort.figures.keys() == {"pace"} and effort.role == "distance" and text.endswith(" mile"):
+        yield from (figure, Figure("distance", METERS_PER_MILE))  # "ran a 7 minute mile"
+    else:
+        yield figure
+
+
+def read_unitless_time(figure: Figure, effort: Effort) -> float | None:
+    """Return the seconds of "10k 48.32", or of the 15 in "30 min on the bike, 15 on the rower"."""
+    text, after = effort.clause.text[figure.start : figure.end], effort.clause.text[figure.end :]
+    follows_distance = get_distance(effort.figures) or (effort.lead.startswith(" - ") and not after)
+    if (effort.role == "elapsed" or follows_distance) and re.fullmatch(r"\d\d\.[0-5]\d", text):
+        return parse_stopwatch_time(text.replace(".", ":"))
+    is_listed = after.startswith(" on the ") or (effort.lead.endswith(" for ") and not after)
+    return (
+        figure.value * SECONDS_PER_MINUTE
+        if is_listed and " min" in effort.clause.sentence.text
+        else None
+    )
+
+
+def find_omitted_unit(
+    figure: Figure, effort: Effort, activity: str | None, context: ParseContext
+) -> float | None:
+    """Return the unit of "ran 5", "6x800" or "swam 1500", in metres."""
+    is_round = figure.value % 25 == 0
+    if "repeats" in effort.figures:
+        return 1 if is_round and figure.start >= effort.figures["repeats"].end else None
+    if not NUMBER_END.match(effort.clause.text, figure.end):
+        return None
+    if activity in ("swimming", "rowing"):
+        follows_name = re.search(r"(?:sw[iau]m|row|erg|total)\w*\W*$", effort.lead) is not None
+        return 1 if follows_name and is_round and figure.value >= MIN_UNITLESS_METERS else None
+    if figure.start != effort.start:
+        return None
+    follows_verb = re.search(r"\b(?:walked|hiked|biked|rode|running) $", effort.lead) is not None
+    # A multiple of 5 could as well be minutes.
+    is_distance = (
+        effort.role == "distance"
+        or (
+            effort.role == "total"
+            and activity in ("running", None)
+            and figure.end < len(effort.clause.text)
+        )
+        or "pace" in effort.figures
+        or (follows_verb and figure.value % 5 > 0)
+    )
+    is_usual = figure.value <= MAX_UNITLESS_DISTANCE or "dist" in effort.lead
+    return get_default_unit(context) if is_distance and is_usual else None
+
+
+def is_pace(figure: Figure, effort: Effort) -> bool:
+    """Tell the pace of "6 miles at 7:40" from the time of day of "5k at 6:30"."""
+    distance = effort.figures.get("distance")
+    text = f"{effort.clause.text[figure.end :]} {effort.clause.date_text}"
+    if distance is None or distance.start > figure.start:
+        return False
+    is_round = figure.value % QUARTER_HOUR_MINUTES == 0
+    is_in_miles = distance.unit_m == METERS_PER_MILE
+    return not is_round or (is_in_miles and not CUES.find_phrase("day_part", text))
+
+
+def read_letter_m(figure: Figure, effort: Effort, activity: str | None) -> Figure:
+    """Read the "m" of "400m" as metres, of "30m run" as minutes and of "8m in 62:00" as miles."""
+    is_short = SHORT_DISTANCES.search(f"{activity} {effort.clause.text}")
+    is_counted = not {"repeats", "lengths"}.isdisjoint(effort.figures)
+    if figure.unit_m != 1 or figure.value > MAX_MINUTES_WRITTEN_AS_M or is_short or is_counted:
+        return figure
+    is_timed = not {"duration", "pace", "clock"}.isdisjoint(effort.figures)
+    is_run = activity in ("running", None) and figure.value <= MAX_UNITLESS_DISTANCE
+    has_other_distance = re.search(r"\d ?(?:k|mi(?!n))", effort.clause.sentence.text)
+    if is_timed or (not has_other_distance and figure.value % (5 if is_run else 1)):
+        return Figure("distance", figure.value * METERS_PER_MILE, METERS_PER_MILE)
+    return Figure("duration", figure.value * SECONDS_PER_MINUTE)
