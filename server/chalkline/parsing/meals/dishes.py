@@ -77,6 +77,8 @@ def is_addition(course: list[Phrase], phrase: Phrase) -> bool:
 def combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
     """Return either `main` without its ingredients, or the ingredients without `main`."""
     ingredients = list_ingredients(main, additions)
+    if len(ingredients) >= MIN_RECIPE_LENGTH and all(item.figures for item in ingredients):
+        return additions
     if not main.figures and is_itemized(main, ingredients, additions):
         return [*build_shell(main, ingredients), *additions]
     is_complete = main.group not in PLAIN_BASE_GROUPS or bool(main.figures)

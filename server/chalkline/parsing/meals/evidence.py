@@ -1,6 +1,6 @@
 """Decides whether a line reports food."""
 
-from chalkline.parsing.meals.lexicon import is_ordinary_word
+from chalkline.parsing.meals.lexicon import PEOPLE, is_ordinary_word
 from chalkline.parsing.meals.narrative import is_heading, select_reports
 from chalkline.parsing.meals.segments import Segment
 from chalkline.parsing.meals.tokens import is_prose_word
@@ -36,14 +36,20 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
 
 
 def is_shopping(segments: list[Segment]) -> bool:
-    """Return whether a line is about food for later, unlike "picked up sushi for lunch"."""
+    """Return whether the food is for later or for others, unlike "bought sushi for lunch"."""
     keys = {key for segment in segments for key in segment.list_keys("SHOPPING")}
     is_portion = any(
         segment.has("MEAL") or (segment.has("SHOPPING") and segment.list_keys("FACTOR") == ["a"])
         for segment in segments
     )
     is_in_bulk = any(segment.has("UNIT") for segment in segments)
+    if any(map(is_for_others, segments)):
+        return True
     return bool(keys) and not (keys <= PURCHASE_VERBS and is_portion and not is_in_bulk)
+
+
+def is_for_others(segment: Segment) -> bool:
+    return segment.separator_key == "for" and len(segment.tokens) == 1 and segment.text in PEOPLE
 
 
 def is_cue(segment: Segment) -> bool:

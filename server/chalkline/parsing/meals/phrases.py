@@ -15,7 +15,9 @@ from chalkline.parsing.meals.grammar import (
 from chalkline.parsing.meals.lexicon import Token, has_kind
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.segments import Segment
+from chalkline.parsing.meals.vocabulary import UNITS
 
+MIN_WEIGHT_RATIO = 0.27
 BASE_PREPOSITIONS = ("on", "in", "over", "into", "onto", "atop", "on top of")
 
 
@@ -54,8 +56,20 @@ class Phrase:
             if isinstance(detail, Figure):
                 factor = (self.amount.count or detail.basis) / detail.basis if detail.basis else 1
                 self.figures.setdefault(detail.nutrient, detail.value * factor)
-            elif not (self.is_measured and is_stray_count(detail)):
+            elif not ((self.is_measured and is_stray_count(detail)) or self.is_nutrient(detail)):
                 self.amounts.append(detail)
+
+    def is_nutrient(self, weight: Amount) -> bool:
+        """Return whether `weight` is far too small for the food's own: "2 eggs (12 g)"."""
+        food, amount = self.name.food, self.amount
+        if not (food and amount.count and weight.unit is UNITS["g"]) or weight.is_per_piece:
+            return False
+        unit_weights = {portion.unit: portion.unit_g for portion in food.portions}
+        unit_g = unit_weights.get(amount.unit.name) if amount.unit else food.piece_g
+        return (
+            not amount.size
+            and (weight.count or 0) < amount.count * (unit_g or 0) * MIN_WEIGHT_RATIO
+        )
 
 
 def is_stray_count(amount: Amount) -> bool:

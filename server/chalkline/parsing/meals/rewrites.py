@@ -40,6 +40,8 @@ REWRITES = compile_rewrites(
     (r"\b[345][ -](?=(?:cheese|bean) (?:\w+ )?(?:sauce|pizza|chill?i|soup|ziti)|spice\b)", ""),
     (r"\bchili's", "restaurant"),
     (r"\blike (?=\d|half)", "about "),
+    (r"\bw/(?:m|w|meal)\b", "wholemeal"),
+    (r"\bs/s\b", "semi skimmed"),
     (r"\bw/o(?:ut)?\b", " without "),
     (r"\bw/", " with "),
     (r"&", " and "),
@@ -53,6 +55,8 @@ REWRITES = compile_rewrites(
     (r"\b(?:for|of|in) (?:the|my) (?:whole |entire )?day\b|\bfor today\b", " "),
     # Nobody eats ten cups, so "95c" is an energy unless it stands among macros.
     (r"(?<![\d/.])(?<![pf][ /])(?<![pf], )(\d{2,4}) ?c\b(?![ /,]*\d+ ?[pf]\b)", r"\1 kcal"),
+    (r"\b(k?cal\w*) (?:consumed|eaten|in|taken in)(?= ?[:=-]? ?\d{3})", r"\1"),
+    (r"\b(?:intake|eaten|consumed) ?[:=-] ?(\d{3,4})$", r"\1 kcal"),
     (r"\bhit (?=\d+ ?k?cal)", "ate "),
     (r"(?<=[a-z]) ?/ ?(?=100 ?(?:g|ml)\b(?! ?\w))", " per "),
     # Fat content: "93/7 beef", "5% mince", "0% fat yogurt".
