@@ -66,7 +66,8 @@ def get_limits(activity: str | None) -> ActivityLimits:
 
 def find_mentions(clause: Clause, context: ParseContext) -> Iterator[Mention]:
     for topic in clause.topics:
-        if topic.name in context.habit_keys and clause.has_topic("habit"):
+        is_own_habit = topic.name in context.habit_keys and clause.has_topic("habit")
+        if is_own_habit or (topic.start == 0 and clause.text.startswith(")", topic.end)):
             continue
         if topic.kind == "cardio" and (role := CUES.find_role(clause.text, topic)) != "idiom":
             is_generic = clause.text[topic.start : topic.end] in GENERIC_WORDS

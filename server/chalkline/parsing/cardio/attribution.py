@@ -15,6 +15,7 @@ from chalkline.parsing.text.words import has_past_verb, list_words
 
 FIGURE_HINT = re.compile(r"\d|hour|mile|marathon|park ?run|century")
 SUMMARY_LABEL = re.compile(r"(?:[a-z']+ )?(?:distance|dist|mileage|miles|kms?)\b[^\d]{0,16}\d")
+MAX_SUMMED_EFFORTS = 10
 MAX_WORDS_TO_MENTION = 4
 MAX_OTHER_WORDS_IN_LOG = 2
 
@@ -32,9 +33,11 @@ def group_efforts(passages: list[Passage], context: ParseContext) -> dict[str | 
     for passage in passages:
         for activity, effort in attribute_efforts(passage, names, context):
             group = groups.setdefault(activity, [])
-            effort.follows_other_activity = bool(earlier) and earlier[-1] not in group
+            effort.follows_other_activity = bool(earlier) and earlier[-1:] != group[-1:]
             # "bike 20 min, run 10 min, 30 min in all"
-            is_grand_total = len(group) < len(earlier) > 1 and is_sum(effort, earlier)
+            is_grand_total = len(group) < len(earlier) > 1 and is_sum(
+                effort, earlier[-MAX_SUMMED_EFFORTS:]
+            )
             is_inner = effort.follows_other_activity and effort.role == "inner"
             if is_inner or (is_grand_total and not effort.is_named):
                 effort.role = "part"
@@ -51,6 +54,10 @@ def attribute_efforts(
     text = passage.clause.text
     efforts = list_efforts(passage.clause, passage.label) if FIGURE_HINT.search(text) else []
     other_words = [word for word in list_words(text) if word not in CARDIO_WORDS]
+    has_distance = any(
+        item.role != "unrelated" and (get_distance(item.figures) or "lengths" in item.figures)
+        for item in efforts
+    )
     for effort in efforts:
         mention = find_nearest_mention(passage.mentions, effort)
         activity = resolve_mention(mention, specific_names) if mention else passage.subject
@@ -61,7 +68,7 @@ def attribute_efforts(
             and len(list_words(get_gap(text, mention, effort))) <= MAX_WORDS_TO_MENTION
         )
         effort.is_terse = len(other_words) <= MAX_OTHER_WORDS_IN_LOG
-        if has_evidence(effort, efforts, passage):
+        if has_evidence(effort, passage, is_beside_distance=has_distance):
             yield activity, effort
 
 

@@ -2,10 +2,12 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 from chalkline.parsing.cardio.figures import Figure, Figures, parse_all_figures
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.text.numbers import has_digit
 
 CUES = FigureCues("cardio_cues.toml")
 PHASES = ("warm_up", "cool_down")
@@ -13,6 +15,7 @@ LINK = re.compile(
     r"(?:[^\w,+]|\b(?:in|on|at|of|for|was|were|an?|the|about|around|just|under|over|each)\b)*"
 )
 SPLIT_LIST = re.compile(r"(?:\b\d\d?:\d\d(?:\.\d)?(?:,? and |, ?| ?[|/;] ?| - )){2,}\d\d?:\d\d")
+TIME_OF_DAY = re.compile(r"(?:0?[5-9]|1[0-2]):[0-5][05]")
 RATIO_PART = re.compile(r"(?:running|jogging|walking) (?:for )?\d\d? (?:min|sec)\w*")
 RUN_WALK_RATIO = re.compile(rf"{RATIO_PART.pattern},? (?:and |then )*{RATIO_PART.pattern}")
 
@@ -67,8 +70,11 @@ def list_efforts(clause: Clause, label: str = "") -> list[Effort]:
 def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
     """Apply the evidence that is outside `clause`, or that depends on the kind of `figure`."""
     text, sentence = clause.text[figure.start : figure.end], clause.sentence.text
-    if figure.could_be_hours and any(text in times for times in SPLIT_LIST.findall(sentence)):
+    if figure.could_be_hours and text in find_split_lists(sentence):
         return "part"
+    is_timestamp = sentence.startswith(f"{text} - ") or f"it was {text}" in sentence
+    if is_timestamp and TIME_OF_DAY.fullmatch(text):
+        return "unrelated"
     if f"day's {text}" in sentence and not clause.date_text.endswith("day's"):
         return "unrelated"  # "stiff after sunday's 20k"
     if (
@@ -77,10 +83,19 @@ def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
         and RATIO_PART.match(clause.text)
     ):
         return "part"
+    if role in PHASES and clause.text[: figure.start].endswith("(") and has_digit(clause.text[:1]):
+        return None  # The total of "1k cool-down (8k)"
     return None if role == "inner" and figure.kind in ("pace", "speed") else role
 
 
+@lru_cache(maxsize=1)
+def find_split_lists(sentence: str) -> str:
+    return " ".join(SPLIT_LIST.findall(sentence))
+
+
 def is_linked(effort: Effort, figure: Figure, gap: str, role: str | None) -> bool:
+    if effort.role == "unrelated" and gap == " - ":
+        return False
     if role in ("unrelated", "part") and effort.figures.keys() != {"repeats"}:
         return False
     return figure.kind not in effort.figures and LINK.fullmatch(gap) is not None

@@ -12,6 +12,7 @@ from chalkline.core.units import (
     METERS_PER_KM,
     METERS_PER_MILE,
     METERS_PER_YARD,
+    MINUTES_PER_DAY,
     SECONDS_PER_HOUR,
     SECONDS_PER_MINUTE,
 )
@@ -118,6 +119,12 @@ class FigureBuilder(Transformer[Token, Figure]):
 
     def clock(self, text: Token) -> Figure:
         return replace(self.pace(text), kind="clock")
+
+    def clock_range(self, text: Token) -> Figure:
+        start_minutes, end_minutes = map(parse_stopwatch_time, re.findall(r"\d+:\d+", text))
+        return Figure(
+            "duration", (end_minutes - start_minutes) % (MINUTES_PER_DAY / 2) * SECONDS_PER_MINUTE
+        )
 
     def speed(self, text: Token) -> Figure:
         unit_m = METERS_PER_KM if "k" in text else METERS_PER_MILE

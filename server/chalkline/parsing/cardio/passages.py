@@ -20,7 +20,6 @@ from chalkline.parsing.text.words import has_only_words, list_words
 from chalkline.parsing.vocabulary import read_words
 
 CARDIO_WORDS = read_words("cardio_words.txt")
-DISTANCE_KINDS = ("distance", "named_distance", "lengths")
 OTHER_ACTION = re.compile(
     r"\b(?!(?:do|play|morn|even|dur|includ|amaz|relax|bor|last|train|go|tak|mov|rid|teach)ing)"
     r"[a-z]{2,}ing\b|^ for (?:the|my) $"
@@ -103,25 +102,19 @@ def has_other_topic(clause: Clause) -> bool:
     return is_night or any(topic.kind != "metric" for topic in clause.topics)
 
 
-def has_evidence(effort: Effort, clause_efforts: list[Effort], passage: Passage) -> bool:
+def has_evidence(effort: Effort, passage: Passage, *, is_beside_distance: bool) -> bool:
     """Return whether `effort` describes cardio. A time needs more evidence than a distance."""
     clause = passage.clause
     if not effort.figures or effort.role == "unrelated":
         return False
     if effort.figures.keys() == {"named_distance"}:
         is_timed = re.search(r"\d[:.]\d\d|\d ?(?:min|h)", clause.sentence.text) is not None
-        return (is_timed and effort is clause_efforts[0]) or CUES.find_phrase(
+        return (is_timed and not has_digit(clause.text[: effort.start])) or CUES.find_phrase(
             "completion", effort.lead + clause.text[effort.start :]
         ) is not None
     if effort.figures.keys() - {"duration", "repeats"}:
         return bool(passage.mentions) or not clause.has_topic("strength")
-    has_distance = any(
-        kind in item.figures
-        for item in clause_efforts
-        for kind in DISTANCE_KINDS
-        if item.role != "unrelated"
-    )
-    return has_distance or is_session_time(effort, passage)
+    return is_beside_distance or is_session_time(effort, passage)
 
 
 def is_session_time(effort: Effort, passage: Passage) -> bool:
@@ -132,6 +125,6 @@ def is_session_time(effort: Effort, passage: Passage) -> bool:
         return is_near or effort.role == "elapsed"
     is_terse = has_only_words(re.split(r" (?:incl|count|with|\()", text)[0], CARDIO_WORDS)
     if not passage.is_continued:
-        return is_terse and effort.role == "elapsed" and passage.subject is not None
+        return is_terse and effort.role == "elapsed"
     is_finish_time = effort.lead.endswith(" in ") and ":" in text[effort.start : effort.end]
     return is_terse or is_finish_time or effort.role in (*PHASES, "elapsed")

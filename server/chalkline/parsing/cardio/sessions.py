@@ -1,6 +1,7 @@
 """Combines the efforts of one activity and date, so that nothing is counted twice."""
 
 import math
+import re
 from dataclasses import dataclass, field, replace
 
 from chalkline.parsing.cardio.activities import get_limits
@@ -11,6 +12,7 @@ from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.text.words import list_words
 
+NUMBERED_SESSION = re.compile(r"(?:run|ride|walk|swim|session|workout) #?[2-4]\b[ :-]+\d")
 RESTATEMENT_TOLERANCE = 0.07
 MAX_WORDS_BEFORE_LIST_ITEM = 3
 # A "total" that is this many times the only effort covers more than one day.
@@ -68,7 +70,7 @@ def add_effort(session: Session, effort: Effort, context: ParseContext) -> None:
         or (last and is_inside(effort, last))
     ):
         session.last_part = effort
-    elif last and effort.role == "total":
+    elif last and is_total(effort, session):
         apply_total(session, effort)
     elif last is None or is_separate(effort, last, session):
         session.efforts.append(effort)
@@ -77,6 +79,24 @@ def add_effort(session: Session, effort: Effort, context: ParseContext) -> None:
         last.figures = merge_figures(last.figures, effort.figures)
     elif any(list_amounts(effort.figures)):
         add_conflicting_effort(session, effort, last)
+
+
+def is_total(effort: Effort, session: Session) -> bool:
+    """Detect a figure that is called a total, follows the cool-down or covers all the intervals."""
+    if effort.role == "total":
+        return True
+    last = session.efforts[-1]
+    if (
+        effort.role in PHASES
+        or "repeats" in effort.figures
+        or effort.is_named
+        or follows_in_sequence(effort)
+    ):
+        return False
+    distance_m = sum(list_amounts(item.figures)[0] for item in session.efforts)
+    is_covering = "repeats" in last.figures and 0 < distance_m <= get_distance(effort.figures)
+    is_closing = last.role == "cool_down" and len(session.efforts) > 1 and effort.is_terse
+    return is_covering or (is_closing and get_distance(effort.figures) >= max(distance_m, 1))
 
 
 def add_conflicting_effort(session: Session, effort: Effort, last: Effort) -> None:
@@ -140,14 +160,14 @@ def is_inside(effort: Effort, last: Effort) -> bool:
     is_interval = "repeats" in effort.figures and "repeats" not in last.figures
     is_smaller = not exceeds(effort.figures, last.figures)
     is_same_sentence = effort.clause.sentence is last.clause.sentence
-    is_total = any(
+    has_total = any(
         list_amounts(last.figures)
         if is_same_sentence or is_interval
         else pair_amounts(effort.figures, last.figures)
     )
     is_in_parentheses = effort.lead.endswith("(") and not agrees_with(effort.figures, last.figures)
     is_marked = is_interval or is_in_parentheses or effort.role in ("inner", "warm_up")
-    return is_total and is_smaller and is_marked
+    return has_total and is_smaller and is_marked
 
 
 def is_separate(effort: Effort, last: Effort, session: Session) -> bool:
@@ -158,6 +178,8 @@ def is_separate(effort: Effort, last: Effort, session: Session) -> bool:
         return True
     if effort.follows_other_activity and effort.is_named and effort.is_terse:
         return True  # "5 min walk, 20 min run, 5 min walk"
+    if NUMBERED_SESSION.match(effort.clause.text) and effort.clause is not last.clause:
+        return True
     has_same_kind = bool(pair_amounts(effort.figures, last.figures))
     if effort.clause is last.clause or not (effort.is_named or has_same_kind):
         return False

@@ -6,12 +6,14 @@ from dataclasses import replace
 
 from chalkline.core.units import METERS_PER_MILE, SECONDS_PER_MINUTE
 from chalkline.parsing.cardio.efforts import CUES, Effort
-from chalkline.parsing.cardio.figures import Figure, Figures
+from chalkline.parsing.cardio.figures import Figure, Figures, get_unit_length
 from chalkline.parsing.cardio.sets import get_default_unit, get_distance
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.temporal.durations import parse_stopwatch_time
 
 SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
+LONG_UNIT = re.compile(r"\d[ -]?(miles?|km|k)\b")
+DAY_PART_AFTER = re.compile(r" in the (?:morning|afternoon|evening|[ap]m)")
 NUMBER_END = re.compile(r"$| ?[@(,]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total)\b")
 MAX_MINUTES_WRITTEN_AS_M = 99
 MAX_UNITLESS_DISTANCE = 27
@@ -80,6 +82,12 @@ def find_omitted_unit(
         return 1 if follows_name and is_round and figure.value >= MIN_UNITLESS_METERS else None
     if figure.start != effort.start:
         return None
+    sentence = effort.clause.sentence.text
+    is_compared = CUES.find_phrase(
+        "shortfall", " ".join(effort.lead.split()[-2:])
+    ) or DAY_PART_AFTER.match(effort.clause.text, figure.end)
+    if is_compared and " min" not in sentence and (unit := LONG_UNIT.search(sentence)):
+        return get_unit_length(unit[1])
     follows_verb = re.search(r"\b(?:walked|hiked|biked|rode|running) $", effort.lead) is not None
     # A multiple of 5 could as well be minutes.
     is_distance = (

@@ -40,7 +40,7 @@ AMOUNT_NAME = re.compile("sle|nap")
 OBTAINED_HOURS = re.compile(
     r"\b(?:got|had|managed|bagged|clocked|logged|grabbed|snatched|caught|on|better|worse)\b"
     r"\D{1,20}[\d.]+ ?h[a-z]*"
-    r"(?:$| in\b| straight| or\b| at\b| before)"
+    r"(?:$| ?\d| in\b| straight| or\b| at\b| before)"
 )
 USUAL_NIGHT_HOURS = (3, 13)
 MIN_NAP_MINUTES = 5

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from chalkline.core.units import MINUTES_PER_DAY, MINUTES_PER_HOUR
 from chalkline.parsing.clauses.tense import is_past_tense
 from chalkline.parsing.clauses.types import Clause
-from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.measurements.figure_cues import LOOKBEHIND_LENGTH, FigureCues
 from chalkline.parsing.measurements.labels import INDEX, find_labels
 from chalkline.parsing.temporal.clock_times import ClockTime, find_clock_times
 from chalkline.parsing.text.words import has_only_words, has_past_verb
@@ -99,7 +99,7 @@ def find_events(clause: Clause, label: str) -> Iterator[SleepEvent]:
     times = [item for item in find_clock_times(text) if not NOT_A_TIME_AFTER.match(text, item.end)]
     previous_end, previous_role = 0, None
     for time in times:
-        before = text[previous_end : time.start]
+        before = text[max(previous_end, time.start - LOOKBEHIND_LENGTH) : time.start]
         if previous_role in START_ROLES and RANGE_GAP.fullmatch(before):
             role: str | None = "wake"
         elif text[time.start : time.end].isdigit() and not TIME_PREPOSITION.search(before):

@@ -11,7 +11,7 @@ HOURS = rf"[ -]?(?:hours?|hrs?|h){END}"
 MINUTES = rf"[ -]?(?:minutes?|mins?|mn){END}"
 SECONDS = rf"[ -]?(?:seconds?|secs?|s){END}"
 ROUGHLY = r"(?:[ -]?ish|\+|[ -]odd| or so)?"
-AND = r"(?: and| &)? ?"
+AND = r"(?:,(?= ))?(?: and| &)? ?"
 BARE_PART = r"\d\d(?![\d.:]| ?(?:k|km|mi|miles?|x|%)\b|[a-z/])"
 
 # Lark terminals reuse this pattern, so it has no capturing group.
@@ -23,7 +23,7 @@ DURATION = "|".join(
         rf"(?: and a half| and a quarter|{AND}\d\d?(?:{MINUTES}| ?m\b|m(?=\d))"
         rf"(?:{AND}\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
         rf"\d+m ?\d\d?(?:\.\d+)?{SECONDS}",
-        rf"{NUMBER}{ROUGHLY}{MINUTES}(?:,?{AND}\d\d?(?:\.\d+)?{SECONDS}|{BARE_PART}| \d\d$)?",
+        rf"{NUMBER}{ROUGHLY}{MINUTES}(?:{AND}\d\d?(?:\.\d+)?{SECONDS}|{BARE_PART}| \d\d$)?",
         rf"{NUMBER}{SECONDS}",
     )
 )

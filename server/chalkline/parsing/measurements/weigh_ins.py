@@ -1,0 +1,176 @@
+"""Finds the numbers of a note that are a body weight, as opposed to a goal, a change or a load."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from chalkline.core.units import WeightUnit, convert_to_kg
+from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed_or_index
+from chalkline.parsing.measurements.weight_values import (
+    COUNTED_NOUN,
+    WeightValue,
+    find_weight_values,
+)
+from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.text.words import has_only_words
+from chalkline.parsing.vocabulary import read_words
+
+CUES = FigureCues("weight_cues.toml")
+WEIGHT_WORDS = read_words("weight_words.txt")
+CIRCUMSTANCE = re.compile(
+    r" \(.*| (?:after|before|post|pre|(?:up)?on|at the|fully|as of|which|when|for the"
+    r"|(?:with|without|no|in) (?:my )?(?:clothes|shoes|underwear))\b.*"
+)
+WEIGHED_OBJECT = re.compile(
+    r"\b(?:it|which|that|(?:the|my|a|an|our|each)(?: (?!i\b|morning|gym)\w+){1,2})"
+    r" weigh(?:ed|s|ing)\b(?! me| myself)"
+)
+WEIGHT_LABEL = re.compile(r"(?:\w+ ){0,2}(?:weight|wt)\W*(?:\d|$)")
+UNIT_LABEL = re.compile(r"\((?:kg|(lb))s?\)")
+RANGE = re.compile(r"\d\d-\d\d")
+ATTRIBUTE = re.compile(r"a [\d.]+[ -](?:pound|kilo) [a-z]")  # "a 200 pound man"
+MIN_UNITLESS_VALUE = 15
+USUAL_RANGE_KG = (35, 200)
+POSSIBLE_RANGE_KG = (30, 320)
+
+
+@dataclass(frozen=True)
+class NoteSubject:
+    """What the whole note says about the meaning of its numbers.
+
+    Attributes:
+        has_history: It tells of progress, so a starting weight is not today's.
+        unit: The unit of a number that has none.
+    """
+
+    is_weigh_in: bool
+    is_lifting: bool
+    has_history: bool
+    unit: WeightUnit
+
+
+@dataclass(frozen=True)
+class WeighIn:
+    """A possible body weight. `is_named` means that its clause has a word such as "scale"."""
+
+    value: float
+    unit: WeightUnit
+    clause: Clause
+    is_named: bool
+
+    @property
+    def value_kg(self) -> float:
+        return convert_to_kg(self.value, self.unit)
+
+    @property
+    def is_possible(self) -> bool:
+        return POSSIBLE_RANGE_KG[0] <= self.value_kg <= POSSIBLE_RANGE_KG[1]
+
+
+def read_subject(
+    clauses: list[Clause], unread_clauses: list[Clause], context: ParseContext
+) -> NoteSubject:
+    values = {clause: find_weight_values(clause.text) for clause in unread_clauses}
+    is_lifting = any(describes_lifting(clause, values.get(clause)) for clause in clauses)
+    is_weigh_in = any(
+        names_body_weight(clause, is_lifting)
+        or (not is_lifting and CUES.find_phrase("dieting", clause.text))
+        for clause in unread_clauses
+    )
+    weight_count = sum(
+        clause.is_report and any(item.value >= POSSIBLE_RANGE_KG[0] for item in items)
+        for clause, items in values.items()
+    )
+    has_history = weight_count > 1 or any(
+        CUES.find_phrase("history", clause.text) for clause in clauses
+    )
+    unit = None if is_lifting else find_only_unit(values)
+    return NoteSubject(is_weigh_in, is_lifting, has_history, unit or context.units)
+
+
+def describes_lifting(clause: Clause, values: list[WeightValue] | None) -> bool:
+    """`values` is None for a clause that is already part of an entry."""
+    has_load = (
+        values is None or any(value.unit for value in values) or has_set_notation(clause.text)
+    )
+    is_exercise = clause.has_topic("strength") and has_load
+    return is_exercise or CUES.find_phrase("lifting", clause.text) is not None
+
+
+def find_only_unit(values: dict[Clause, list[WeightValue]]) -> WeightUnit | None:
+    units = {value.unit for items in values.values() for value in items if value.unit}
+    for clause in values:
+        if label := UNIT_LABEL.search(clause.text):
+            units.add("lb" if label[1] else "kg")
+    return units.pop() if len(units) == 1 else None
+
+
+def names_body_weight(clause: Clause, is_lifting: bool) -> bool:
+    if not clause.has_topic("weight") or WEIGHED_OBJECT.search(clause.text):
+        return False
+    return not is_lifting or bool(
+        CUES.find_phrase("body", clause.text) or WEIGHT_LABEL.match(clause.text)
+    )
+
+
+def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator[WeighIn]:
+    """Yield the values of `clause` up to the first possible one. Any later one restates it."""
+    text = blank_earlier_values(clause.text)
+    values = find_weight_values(text)
+    if not values or WEIGHED_OBJECT.search(text) or has_set_notation(text):
+        return
+    is_named = names_body_weight(clause, subject.is_lifting)
+    for value, role in zip(values, CUES.list_roles(text, values, label), strict=True):
+        if role == "start" and not subject.has_history:
+            role = "reading"
+        if role not in ("reading", "level", None) or is_other_quantity(value, text):
+            continue
+        weigh_in = WeighIn(value.value, value.unit or subject.unit, clause, is_named)
+        if has_evidence(weigh_in, value, role, subject):
+            yield weigh_in
+            if weigh_in.is_possible:
+                return
+
+
+def is_other_quantity(value: WeightValue, text: str) -> bool:
+    is_range = RANGE.search(text, max(0, value.start - 4), value.end + 4)
+    if (
+        is_range
+        or is_signed_or_index(text, value)
+        or ATTRIBUTE.match(text, max(0, value.start - 2))
+    ):
+        return True
+    is_count = value.value < MIN_UNITLESS_VALUE or COUNTED_NOUN.match(text, value.end)
+    return not value.unit and bool(is_count)
+
+
+def has_evidence(
+    weigh_in: WeighIn, value: WeightValue, role: str | None, subject: NoteSubject
+) -> bool:
+    """`role` is "reading" after words such as "it said", and "level" after a bare "at" or "to"."""
+    clause = weigh_in.clause
+    is_alone = has_only_words(CIRCUMSTANCE.sub("", clause.text), WEIGHT_WORDS)
+    is_precise = bool(value.unit) or value.has_fraction
+    if not weigh_in.is_possible:
+        return weigh_in.is_named and is_alone  # The coach offers a fix for "weight 814".
+    if weigh_in.is_named:
+        return is_alone or is_precise or role is not None
+    has_cue = CUES.find_phrase("weigh_in", f"{clause.text} {clause.date_text}") is not None
+    is_expected = has_cue or subject.is_weigh_in
+    if subject.is_lifting:
+        return is_expected and (is_alone or role == "reading") and not clause.has_topic("strength")
+    if clause.separator == " and " and value.start == 0 and not value.unit:
+        return False  # The end of "between 80 and 82"
+    is_labeled = value.has_fraction and clause.text[: value.start].endswith((": ", " - "))
+    if subject.is_weigh_in:
+        is_daily = is_labeled and (has_cue or "day" in clause.text)
+        return is_alone or is_daily or role is not None or value.is_scale_reading
+    if role == "reading" or value.is_scale_reading:
+        is_introduced = role is not None or value.is_in_stones
+        if value.unit and is_introduced:
+            return True
+    is_usual = USUAL_RANGE_KG[0] <= weigh_in.value_kg <= USUAL_RANGE_KG[1]
+    return is_usual and ((is_alone and (is_precise or has_cue)) or (is_labeled and has_cue))
