@@ -502,9 +502,9 @@ paths:
         name: limit
         schema:
           type: integer
-          maximum: 1000
           minimum: 1
           default: 1000
+        description: Clamped to 1000.
       - in: query
         name: since
         schema:
@@ -4349,7 +4349,6 @@ components:
         rrule:
           type: string
           nullable: true
-          minLength: 1
           description: In the profile's time zone. Null for a one-time reminder.
           maxLength: 300
         nextFireAt:
@@ -4778,7 +4777,6 @@ components:
         rrule:
           type: string
           nullable: true
-          minLength: 1
           description: In the profile's time zone. Null for a one-time reminder.
           maxLength: 300
         nextFireAt:
@@ -4873,6 +4871,14 @@ components:
           type: integer
           nullable: true
           description: -1 is last.
+        months:
+          type: array
+          items:
+            type: integer
+          description: January is 1. Empty is all.
+        weekStart:
+          type: integer
+          description: Monday is 0.
         startDate:
           type: string
           format: date
@@ -6080,7 +6086,6 @@ components:
           nullable: true
       required:
       - exercise
-      - loadUnit
   securitySchemes:
     bearerAuth:
       type: http

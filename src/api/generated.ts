@@ -832,6 +832,7 @@ export type AddWidgetApiArg = {
 };
 export type PullEntriesApiResponse = /** status 200  */ EntryChanges;
 export type PullEntriesApiArg = {
+  /** Clamped to 1000. */
   limit?: number;
   since?: string;
 };
@@ -1456,6 +1457,10 @@ export type ReminderSchedule = {
   monthDays: number[];
   /** -1 is last. */
   weekOfMonth: number | null;
+  /** January is 1. Empty is all. */
+  months?: number[];
+  /** Monday is 0. */
+  weekStart?: number;
   startDate: string;
   endDate: string | null;
 };
@@ -1639,7 +1644,7 @@ export type WorkoutSetRequest = {
   setType?: "working" | "warmup" | "drop" | "failure";
   reps?: number | null;
   load?: number;
-  loadUnit: "kg" | "lb";
+  loadUnit?: "kg" | "lb";
   rpe?: number | null;
   durationSec?: number | null;
   distanceM?: number | null;

@@ -1,12 +1,15 @@
 from functools import cache
+from typing import Any
 from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
 from chalkline.accounts.models import GoalType, PlanKey, ThemeName
 from chalkline.accounts.social import ProviderName
+from chalkline.core.bounds import MAX_KEY_LENGTH
 from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer, ChangesSerializer
+from chalkline.core.text import convert_to_snake_case
 from chalkline.core.units import WeightUnit
 
 get_timezone_names = cache(available_timezones)
@@ -15,6 +18,11 @@ get_timezone_names = cache(available_timezones)
 def validate_timezone_name(name: str) -> None:
     if name not in get_timezone_names():
         raise serializers.ValidationError("That time zone isn’t recognised.")
+
+
+class GoalTypeField(serializers.ChoiceField):
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(convert_to_snake_case(str(data)[:MAX_KEY_LENGTH]))
 
 
 class LoginEmailSerializer(CamelCaseSerializer):
@@ -58,7 +66,7 @@ class ProfileSerializer(CamelCaseSerializer):
     email = serializers.EmailField(source="user.email", read_only=True)
     display_name = serializers.CharField(max_length=60, allow_blank=True)
     units = serializers.ChoiceField(build_choices(WeightUnit))
-    goal_type = serializers.ChoiceField(build_choices(GoalType))
+    goal_type = GoalTypeField(build_choices(GoalType))
     theme = serializers.ChoiceField(build_choices(ThemeName))
     plan = serializers.ChoiceField(build_choices(PlanKey), read_only=True)
     proactive_enabled = serializers.BooleanField()

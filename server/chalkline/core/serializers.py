@@ -27,6 +27,20 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
             exposed_fields[exposed_name] = field
         return exposed_fields
 
+    def to_internal_value(self, data: Any) -> Any:
+        # Many clients serialize an unset field as null.
+        if isinstance(data, dict) and None in data.values():
+            data = {
+                name: value
+                for name, value in data.items()
+                if value is not None or not self.is_null_an_omission(name)
+            }
+        return super().to_internal_value(data)
+
+    def is_null_an_omission(self, field_name: str) -> bool:
+        field = self.fields.get(field_name)
+        return field is not None and not (field.required or field.allow_null)
+
 
 class ChangesSerializer(CamelCaseSerializer):
     # Makes each field optional. DRF's `partial` would also make those of nested objects optional.
@@ -36,6 +50,17 @@ class ChangesSerializer(CamelCaseSerializer):
         for field in fields.values():
             field.required = False
         return fields
+
+
+class PageLimitField(serializers.IntegerField):
+    """A page size. One over `maximum` is clamped, since the response says whether more follows."""
+
+    def __init__(self, *, maximum: int, default: int) -> None:
+        super().__init__(min_value=1, default=default, help_text=f"Clamped to {maximum}.")
+        self.maximum = maximum
+
+    def to_internal_value(self, data: Any) -> int:
+        return min(super().to_internal_value(data), self.maximum)
 
 
 @cache

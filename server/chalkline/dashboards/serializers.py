@@ -1,3 +1,6 @@
+from typing import Any
+from uuid import NAMESPACE_OID, UUID, uuid5
+
 from rest_framework import serializers
 
 from chalkline.analytics.serializers.charts import ChartConfigSerializer, ChartSerializer
@@ -7,8 +10,19 @@ from chalkline.dashboards.models import MAX_TITLE_LENGTH, MAX_WIDGET_COUNT
 from chalkline.dashboards.starters import WidgetConfig
 
 
+class WidgetIdField(serializers.UUIDField):
+    """Map an ID that is not a UUID to one, always the same, so that it survives edits."""
+
+    def to_internal_value(self, data: Any) -> UUID:
+        text = serializers.CharField().run_validation(data)
+        try:
+            return UUID(text)
+        except ValueError:
+            return uuid5(NAMESPACE_OID, text)
+
+
 class WidgetInputSerializer(ChartConfigSerializer):
-    id = serializers.UUIDField(source="client_id", required=False)
+    id = WidgetIdField(source="client_id", required=False)
 
 
 class DashboardInputSerializer(CamelCaseSerializer):

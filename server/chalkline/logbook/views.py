@@ -6,6 +6,7 @@ from chalkline.accounts.views import AuthenticatedView
 from chalkline.core.serializers import build_page_serializer
 from chalkline.core.views import build_page_response
 from chalkline.logbook.custom_metrics import save_custom_metric
+from chalkline.logbook.deletions import complete_deletions
 from chalkline.logbook.selectors import list_custom_metrics, list_personal_records
 from chalkline.logbook.serializers.custom_metrics import CustomMetricSerializer
 from chalkline.logbook.serializers.records import PersonalRecordSerializer
@@ -40,7 +41,8 @@ class EntrySyncView(AuthenticatedView):
     )
     def post(self, request: Request) -> Response:
         body = self.validate_body(EntryBatchSerializer)
-        valid_entries, rejections = parse_entries(body["entries"], self.user.profile.zone)
+        items = complete_deletions(self.user, body["entries"])
+        valid_entries, rejections = parse_entries(items, self.user.profile)
         entries = push_entries(user=self.user, entries=valid_entries)
         return Response(SyncResultSerializer({"entries": entries, "rejected": rejections}).data)
 

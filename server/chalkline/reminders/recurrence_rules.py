@@ -1,38 +1,21 @@
-"""Conversion between a `Schedule` and the subset of RFC 5545's RRULE that the API accepts.
-
-dateutil's parser also accepts rules that never match, whose expansion runs to the year 9999.
-"""
+"""Conversion between a `Schedule` and an RRULE."""
 
 import re
+from calendar import monthrange
 from dataclasses import replace
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from itertools import islice
+from math import gcd
 from typing import cast
 
-from dateutil.parser import isoparse
-
 from chalkline.core.units import HOURS_PER_DAY
-from chalkline.parsing.commands.reminders import Frequency
-from chalkline.reminders.errors import InvalidRuleError, TooFrequentError
-from chalkline.reminders.schedule import Schedule
+from chalkline.parsing.commands.reminders import LAST, Frequency
+from chalkline.reminders.errors import InvalidRuleError
+from chalkline.reminders.rule_syntax import WEEKDAY_CODES, parse_timestamp, split_rule
+from chalkline.reminders.schedule import MAX_DATE, Schedule
 
-WEEKDAY_CODES = ("MO", "TU", "WE", "TH", "FR", "SA", "SU")
-
-WEEKDAY = f"(?:{'|'.join(WEEKDAY_CODES)})"
-HOUR = r"(?:[01]?\d|2[0-3])"
-MONTH_DAY = r"(?:-1|0?[1-9]|[12]\d|3[01])"
-VALUE_PATTERNS = {
-    "FREQ": "HOURLY|DAILY|WEEKLY|MONTHLY|YEARLY",
-    "INTERVAL": r"[1-9]\d?",
-    "BYDAY": f"{WEEKDAY}(?:,{WEEKDAY})*|(?:-1|[1-4]){WEEKDAY}",
-    "BYMONTHDAY": f"{MONTH_DAY}(?:,{MONTH_DAY})*",
-    "BYHOUR": f"{HOUR}(?:,{HOUR})*",
-    "BYMINUTE": r"[0-5]?\d",
-    "BYSECOND": "0",
-    "COUNT": r"[1-9]\d{0,2}",
-    "UNTIL": r"2\d{7}(?:T\d{6}Z?)?",
-    "WKST": "MO",
-}
+MONTHS_PER_YEAR = 12
+LEAP_YEAR = 2000
 
 
 def parse_rule(rule: str | None, start: datetime) -> Schedule:
@@ -40,7 +23,7 @@ def parse_rule(rule: str | None, start: datetime) -> Schedule:
     if not rule:
         return Schedule(start, (start.hour,), start.minute)
     parts = split_rule(rule)
-    position = re.match(r"-?\d", parts.get("BYDAY", ""))
+    position = re.match(r"[+-]?\d", parts.get("BYDAY", ""))
     schedule = Schedule(
         start=start,
         hours=parse_numbers(parts.get("BYHOUR", "")),
@@ -52,12 +35,19 @@ def parse_rule(rule: str | None, start: datetime) -> Schedule:
         ),
         month_days=parse_numbers(parts.get("BYMONTHDAY", "")),
         week_of_month=int(position[0]) if position else None,
+        months=parse_numbers(parts.get("BYMONTH", "")),
+        week_start=WEEKDAY_CODES.index(parts.get("WKST", "MO")),
         until=parse_until(parts["UNTIL"], start) if "UNTIL" in parts else None,
     )
     if parts["FREQ"] == "HOURLY":
         schedule = expand_hourly_interval(schedule)
+    schedule = replace(schedule, hours=schedule.hours or (start.hour,))
+    if schedule.frequency == "yearly":
+        schedule = simplify_yearly_schedule(schedule)
     validate_day_filters(schedule)
-    schedule = apply_defaults(schedule)
+    schedule = apply_default_days(schedule)
+    if schedule.months and schedule.frequency == "monthly":
+        validate_months(schedule)
     return limit_count(schedule, int(parts["COUNT"])) if "COUNT" in parts else schedule
 
 
@@ -68,28 +58,15 @@ def format_rule(schedule: Schedule) -> str | None:
     parts = {
         "FREQ": schedule.frequency.upper(),
         "INTERVAL": str(schedule.interval) if schedule.interval > 1 else "",
+        "BYMONTH": ",".join(map(str, schedule.months)),
         "BYDAY": ",".join(f"{position}{WEEKDAY_CODES[index]}" for index in schedule.weekdays),
         "BYMONTHDAY": ",".join(map(str, schedule.month_days)),
         "BYHOUR": ",".join(map(str, schedule.hours)),
         "BYMINUTE": str(schedule.minute),
         "UNTIL": f"{schedule.end_date:%Y%m%d}" if schedule.end_date else "",
+        "WKST": WEEKDAY_CODES[schedule.week_start] if schedule.week_start else "",
     }
     return ";".join(f"{name}={value}" for name, value in parts.items() if value)
-
-
-def split_rule(rule: str) -> dict[str, str]:
-    if re.search(r"MINUTELY|SECONDLY|BY(?:MINUTE|SECOND)=\d+,", rule):
-        raise TooFrequentError
-    parts = {}
-    for part in rule.split(";"):
-        name, _, value = part.partition("=")
-        pattern = VALUE_PATTERNS.get(name)
-        if name in parts or not pattern or not re.fullmatch(pattern, value, re.ASCII):
-            raise InvalidRuleError
-        parts[name] = value
-    if "FREQ" not in parts:
-        raise InvalidRuleError
-    return parts
 
 
 def parse_numbers(text: str) -> tuple[int, ...]:
@@ -97,10 +74,7 @@ def parse_numbers(text: str) -> tuple[int, ...]:
 
 
 def parse_until(text: str, start: datetime) -> datetime:
-    try:
-        until = isoparse(text)
-    except ValueError:
-        raise InvalidRuleError from None
+    until = parse_timestamp(text)
     end_time = until.time() if "T" in text else time.max
     return datetime.combine(until, end_time, until.tzinfo or start.tzinfo)
 
@@ -114,29 +88,63 @@ def expand_hourly_interval(schedule: Schedule) -> Schedule:
     return replace(schedule, hours=hours, interval=1)
 
 
+def simplify_yearly_schedule(schedule: Schedule) -> Schedule:
+    """Return an equal schedule that is monthly, or yearly on the date of its `start`."""
+    start = schedule.start
+    if schedule.week_of_month and not schedule.months:
+        # Without BYMONTH, the position counts through the whole year.
+        raise InvalidRuleError
+    months = schedule.months or (() if schedule.weekdays or schedule.month_days else (start.month,))
+    days = schedule.month_days or (start.day,)
+    if len(months) == len(days) == 1 and LAST not in days and not schedule.weekdays:
+        first_date = find_first_yearly_date(schedule, months[0], days[0])
+        first_start = max(start, datetime.combine(first_date, time.min, start.tzinfo))
+        return replace(schedule, start=first_start, months=(), month_days=())
+    if schedule.interval > 1:
+        raise InvalidRuleError
+    return replace(schedule, frequency="monthly")
+
+
+def find_first_yearly_date(schedule: Schedule, month: int, day: int) -> date:
+    for year in range(schedule.start.year, MAX_DATE.year, schedule.interval):
+        if day <= monthrange(year, month)[1] and date(year, month, day) >= schedule.start_date:
+            return date(year, month, day)
+    raise InvalidRuleError
+
+
 def validate_day_filters(schedule: Schedule) -> None:
-    if schedule.frequency == "monthly":
-        is_valid = not schedule.month_days if schedule.week_of_month else not schedule.weekdays
+    is_monthly = schedule.frequency == "monthly"
+    if schedule.month_days:
+        is_valid = is_monthly and not schedule.weekdays
+    elif schedule.week_of_month:
+        is_valid = is_monthly
     else:
-        is_every_day = (schedule.frequency, schedule.interval) == ("daily", 1)
-        is_valid = not (schedule.month_days or schedule.week_of_month) and (
-            not schedule.weekdays or is_every_day or schedule.frequency == "weekly"
-        )
+        is_valid = not schedule.weekdays or schedule.interval == 1 or schedule.frequency == "weekly"
     if not is_valid:
         raise InvalidRuleError
 
 
-def apply_defaults(schedule: Schedule) -> Schedule:
+def apply_default_days(schedule: Schedule) -> Schedule:
     start = schedule.start
-    schedule = replace(schedule, hours=schedule.hours or (start.hour,))
     if schedule.week_of_month:
         return schedule
-    if schedule.frequency == "monthly":
-        return replace(schedule, month_days=schedule.month_days or (start.day,))
     if schedule.frequency == "weekly" or schedule.weekdays:
         weekdays = schedule.weekdays or (start.weekday(),)
         return replace(schedule, frequency="weekly", weekdays=weekdays)
+    if schedule.frequency == "monthly":
+        return replace(schedule, month_days=schedule.month_days or (start.day,))
     return schedule
+
+
+def validate_months(schedule: Schedule) -> None:
+    """Require one of `months` that the monthly `interval` reaches and that has a listed day."""
+    step = gcd(schedule.interval, MONTHS_PER_YEAR)
+    first_day = min(schedule.month_days, default=1)
+    if not any(
+        (month - schedule.start.month) % step == 0 and first_day <= monthrange(LEAP_YEAR, month)[1]
+        for month in schedule.months
+    ):
+        raise InvalidRuleError
 
 
 def limit_count(schedule: Schedule, count: int) -> Schedule:

@@ -9,6 +9,8 @@ from dateutil import rrule
 from chalkline.parsing.commands.reminders import LAST, Frequency
 
 SHORTEST_MONTH_DAYS = 28
+# Keeps a sparse rule with a large COUNT within the range of `datetime`.
+MAX_DATE = date(2999, 12, 31)
 
 
 @dataclass(frozen=True)
@@ -19,6 +21,8 @@ class Schedule:
         start: No occurrence precedes it, and `interval` counts from it.
         weekdays: Monday is 0.
         week_of_month: With `weekdays`, selects the first to fourth or the `LAST` one of a month.
+        months: January is 1. Empty means every month.
+        week_start: The weekday on which a week of a weekly `interval` begins.
     """
 
     start: datetime
@@ -29,6 +33,8 @@ class Schedule:
     weekdays: tuple[int, ...] = ()
     month_days: tuple[int, ...] = ()
     week_of_month: int | None = None
+    months: tuple[int, ...] = ()
+    week_start: int = 0
     until: datetime | None = None
 
     @property
@@ -76,6 +82,9 @@ class Schedule:
             getattr(rrule, self.frequency.upper()),
             dtstart=self.start.date(),
             interval=self.interval,
+            wkst=self.week_start,
+            until=MAX_DATE,
+            bymonth=self.months or None,
             byweekday=self.weekdays or None,
             bymonthday=month_days or None,
             bysetpos=position,

@@ -8,6 +8,7 @@ from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.parsing.commands.reminders import MAX_REMINDER_LENGTH, Frequency
 from chalkline.reminders.errors import PastScheduleError
+from chalkline.reminders.rule_syntax import separate_start
 
 MAX_RULE_LENGTH = 300
 
@@ -17,6 +18,7 @@ class ReminderInputSerializer(CamelCaseSerializer):
     rrule = serializers.CharField(
         max_length=MAX_RULE_LENGTH,
         required=False,
+        allow_blank=True,
         allow_null=True,
         help_text="In the profile's time zone. Null for a one-time reminder.",
     )
@@ -34,10 +36,11 @@ class ReminderInputSerializer(CamelCaseSerializer):
     active = serializers.BooleanField(required=False)
     condition_metric_key = serializers.CharField(max_length=200, required=False, allow_null=True)
 
-    def validate_rrule(self, rule: str | None) -> str | None:
-        return (rule or "").upper().removeprefix("RRULE:").rstrip(";") or None
-
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.get("rrule") is not None:
+            zone = self.context["user"].profile.zone
+            attrs["rrule"], start = separate_start(attrs["rrule"], zone)
+            attrs["starts_at"] = start or attrs.get("starts_at")
         if attrs.get("starts_at") is None:
             attrs.pop("starts_at", None)
         if not (self.partial or attrs.get("rrule") or attrs.get("starts_at")):
@@ -53,6 +56,11 @@ class ReminderScheduleSerializer(CamelCaseSerializer):
     weekdays = serializers.ListField(child=serializers.IntegerField(), help_text="Monday is 0.")
     month_days = serializers.ListField(child=serializers.IntegerField(), help_text="-1 is last.")
     week_of_month = serializers.IntegerField(allow_null=True, help_text="-1 is last.")
+    # These two are optional because the reminder cards stored in older messages lack them.
+    months = serializers.ListField(
+        child=serializers.IntegerField(), required=False, help_text="January is 1. Empty is all."
+    )
+    week_start = serializers.IntegerField(required=False, help_text="Monday is 0.")
     start_date = serializers.DateField()
     end_date = serializers.DateField(allow_null=True)
 

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from chalkline.analytics.errors import UnknownMetricError
 from chalkline.analytics.formulas.daily_values import Aggregation
+from chalkline.analytics.metrics.aliases import find_canonical_key
 from chalkline.analytics.metrics.definitions import MetricGroup
 from chalkline.analytics.metrics.listing import list_own_metric_keys
 from chalkline.analytics.metrics.registry import is_metric_key
@@ -23,11 +24,8 @@ class MetricKeyField(serializers.CharField):
         key = super().to_internal_value(data)
         if is_metric_key(key):
             return key
-        # Entries name a habit or a custom metric without its prefix, so that form is accepted too.
-        own_keys = list_own_metric_keys(self.context["user"]) if "user" in self.context else []
-        for own_key in own_keys:
-            if own_key.partition(":")[2] == key:
-                return own_key
+        if canonical_key := find_canonical_key(key, list_own_metric_keys(self.context["user"])):
+            return canonical_key
         raise serializers.ValidationError(UnknownMetricError.message)
 
 

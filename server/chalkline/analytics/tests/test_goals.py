@@ -152,3 +152,23 @@ def test_goal_accepts_the_key_that_entries_use(user, api_client, key, expected):
     create_entries(user, build_custom("steps"), build_habit("stretch"))
 
     assert post_goal(api_client, key, 1).json()["metric"] == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("calories", "kcal"),
+        ("proteinG", "protein_g"),
+        ("workouts", "training_days"),
+        ("steps", "custom:steps"),
+        ("Cold shower", "habit:cold_shower"),
+    ],
+)
+def test_metric_alias_is_stored_as_its_key(api_client, user, name, expected):
+    create_entries(user, build_habit("Cold shower"))
+
+    assert post_goal(api_client, name, 3, period="week").json()["metric"] == expected
+
+
+def test_user_can_set_a_calorie_goal_that_the_coach_would_not_propose(api_client):
+    assert post_goal(api_client, "kcal", 1_000).status_code == 201

@@ -26,7 +26,8 @@ from chalkline.parsing.commands.progress import PauseGoal, PlanWeightChange, Set
 
 LOW_INTAKE_REFUSAL = (
     "I won’t set a goal under 1,200 kcal a day. Eating that little needs a doctor or dietitian "
-    "behind it, and a moderate deficit is easier to keep."
+    "behind it, and a moderate deficit is easier to keep. If yours has prescribed it, you can add "
+    "it yourself under Progress, in Goals."
 )
 LOW_WEIGHT_REFUSAL = (
     "I won’t set a goal weight that low, because it isn’t safe for most adults. Please talk to a "

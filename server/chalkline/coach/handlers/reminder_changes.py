@@ -11,7 +11,12 @@ from chalkline.coach.handlers.reminder_creation import (
     save_reminder,
 )
 from chalkline.coach.reminders.matching import find_reminders
-from chalkline.coach.reminders.schedules import build_schedules, convert_to_values, merge_values
+from chalkline.coach.reminders.schedules import (
+    build_schedules,
+    convert_to_values,
+    has_new_days,
+    merge_values,
+)
 from chalkline.coach.reminders.wording import describe_schedule
 from chalkline.coach.reply import Reply
 from chalkline.parsing.commands.reminders import (
@@ -71,7 +76,8 @@ def move_reminder(reminder: Reminder, command: MoveReminder, context: CommandCon
         return Reply([question], build_reminder_cards(context.user, [reminder]))
     current = convert_to_values(reminder.schedule, command.shift_min, context.written_at)
     values = merge_values(current, command.schedule)
-    first, *others = schedules = build_schedules(values, context.written_at)
+    previous = None if has_new_days(command.schedule) else reminder.schedule
+    first, *others = schedules = build_schedules(values, context.written_at, previous)
     if question_reply := build_schedule_question(values, schedules):
         return question_reply
     update_reminder(reminder=reminder, rrule=format_rule(first), starts_at=first.start, active=True)

@@ -25,19 +25,26 @@ def get_default_time(text: str) -> time:
     return next(matches, DEFAULT_TIME)
 
 
-def build_schedules(values: ScheduleValues, now: datetime) -> list[Schedule]:
-    """Return one schedule for each minute in `values.times`, because a rule has only one."""
+def build_schedules(
+    values: ScheduleValues, now: datetime, previous: Schedule | None = None
+) -> list[Schedule]:
+    """Return one schedule for each minute in `values.times`, because a rule has only one.
+
+    `previous` supplies `months` and `week_start`, which chat cannot express.
+    """
     if values.delay_min:
         start = now.astimezone(UTC) + timedelta(minutes=values.delay_min)
         return [parse_rule(None, start.replace(microsecond=0).astimezone(now.tzinfo))]
     times = sorted({time(item.hour, item.minute) for item in values.times})
     return [
-        build_schedule(values, [item for item in times if item.minute == minute], now)
+        build_schedule(values, [item for item in times if item.minute == minute], now, previous)
         for minute in dict.fromkeys(item.minute for item in times)
     ]
 
 
-def build_schedule(values: ScheduleValues, times: list[time], now: datetime) -> Schedule:
+def build_schedule(
+    values: ScheduleValues, times: list[time], now: datetime, previous: Schedule | None
+) -> Schedule:
     frequency, end_date = values.frequency or "once", values.end_date
     start_date = values.start_date or now.date()
     if frequency == "once":
@@ -53,6 +60,8 @@ def build_schedule(values: ScheduleValues, times: list[time], now: datetime) -> 
         week_of_month=values.week_of_month,
         until=datetime.combine(end_date, time.max, now.tzinfo) if end_date else None,
     )
+    if previous:
+        schedule = replace(schedule, months=previous.months, week_start=previous.week_start)
     # The interval counts from the first occurrence, so "every other Monday" starts with the next.
     first = parse_rule(format_rule(schedule), schedule.start).find_next(now) or schedule.start
     return replace(schedule, start=first.astimezone(now.tzinfo), interval=values.interval)
@@ -96,13 +105,17 @@ def merge_values(current: ScheduleValues, changes: ScheduleValues) -> ScheduleVa
     frequency: Frequency | None = changes.frequency
     if not frequency and changes.weekdays and current.frequency not in (None, "once"):
         frequency = "weekly"
-    if frequency or changes.weekdays or changes.delay_min:
+    if has_new_days(changes):
         return changes.model_copy(update={"times": times, "frequency": frequency})
     # A daily rule needs no start date, and with a later time it may still fire today.
     is_anchored = current.interval > 1 or current.frequency in (None, "once", "yearly")
     start_date = changes.start_date or (current.start_date if is_anchored else None)
     update = {"times": times, "start_date": start_date, "problem": changes.problem}
     return current.model_copy(update=update | {"delay_min": None})
+
+
+def has_new_days(changes: ScheduleValues) -> bool:
+    return bool(changes.frequency or changes.weekdays or changes.delay_min)
 
 
 def select_nearest_half_day(guess: time, reference: time) -> time:

@@ -1,6 +1,6 @@
 """A schedule as part of a sentence: "every Monday and Friday at 7am"."""
 
-from calendar import day_name
+from calendar import day_name, month_name
 from datetime import date, time
 
 from inflection import ordinalize
@@ -25,7 +25,9 @@ def describe_schedule(schedule: Schedule, today: date) -> str:
     if schedule.frequency == "once" or schedule.end_date == schedule.start_date:
         return f"{format_full_day(schedule.start_date, today)} {describe_times(schedule.times)}"
     end = f" until {format_date(schedule.end_date, today)}" if schedule.end_date else ""
-    return f"{describe_repetition(schedule)} {describe_times(schedule.times)}{end}"
+    month_names = format_list([month_name[month] for month in schedule.months])
+    months = f", only in {month_names}" if month_names else ""
+    return f"{describe_repetition(schedule)} {describe_times(schedule.times)}{end}{months}"
 
 
 def describe_repetition(schedule: Schedule) -> str:

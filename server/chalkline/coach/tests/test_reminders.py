@@ -2,7 +2,7 @@ import pytest
 
 from chalkline.accounts.tests.builders import set_profile
 from chalkline.coach.tests.helpers import list_live_entries, send_message
-from chalkline.reminders.tests.helpers import list_reminders
+from chalkline.reminders.tests.helpers import list_reminders, post_reminder
 
 CARDIO_REQUEST = "Remind me Mon, Wed, Fri at 7am to do cardio"
 
@@ -162,3 +162,18 @@ def test_status_change_applies_only_to_the_named_reminders(api_client, text, exp
     send_message(api_client, text)
 
     assert {item["text"]: item["active"] for item in list_reminders(api_client)} == expected
+
+
+@pytest.mark.parametrize(
+    ("rule", "expected"),
+    [
+        ("FREQ=DAILY;BYMONTH=6,7", "every day at 8pm, only in June and July"),
+        ("FREQ=YEARLY;BYMONTH=3;BYMONTHDAY=15", "every year on 15 March at 8pm"),
+    ],
+)
+def test_new_time_keeps_the_months_of_a_rule(api_client, rule, expected):
+    post_reminder(api_client, rule)
+
+    turn = send_message(api_client, "Move my stretch reminder to 8pm")
+
+    assert get_schedule_text(turn) == expected

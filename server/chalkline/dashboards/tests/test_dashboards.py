@@ -127,3 +127,12 @@ def test_widgets_and_goals_follow_a_renamed_exercise(api_client, user):
 
     [series] = api_client.get(url).json()["widgets"][0]["chart"]["series"]
     assert (series["metric"]["key"], series["goal"]) == ("e1rm:leg press", 150)
+
+
+def test_widget_id_that_is_not_a_uuid_maps_to_a_stable_one(api_client):
+    url = create_dashboard(api_client, build_widget(id="first"))
+    [widget] = api_client.get(url).json()["widgets"]
+
+    dashboard = api_client.patch(url, {"widgets": [build_widget("weight", id="first")]}).json()
+
+    assert dashboard["widgets"][0]["id"] == widget["id"]

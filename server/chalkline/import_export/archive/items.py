@@ -49,7 +49,7 @@ def restore_items(
 @transaction.atomic
 def create_item(user: User, collection: Collection, item: JsonObject) -> str:
     try:
-        fields = collection.serializer().run_validation(item)
+        fields = collection.serializer(context={"user": user}).run_validation(item)
         return str(collection.create_row(user=user, **fields).pk)
     except ValidationError as error:
         raise RowError(build_validation_error(error.detail)["message"]) from error

@@ -90,7 +90,7 @@ WRITE_ONLY_FIELDS = {"measurement": {"label", "aggregation"}}
 
 
 class EntrySerializer(CamelCaseSerializer):
-    """Convert between JSON and `EntryData`. An omitted `localDate` uses the context's `zone`."""
+    """Convert between JSON and `EntryData`. Defaults use the context's `zone` and `units`."""
 
     @cached_property
     def variants(self) -> dict[str, BaseEntrySerializer]:

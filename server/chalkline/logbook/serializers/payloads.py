@@ -10,6 +10,8 @@ from chalkline.core.serializers import CamelCaseSerializer
 from chalkline.core.units import WeightUnit
 from chalkline.logbook.payloads import HabitData, MealData, MealItemData, MeasurementData, SetData
 
+SET_MEASURE_NAMES = ("reps", "duration_sec", "distance_m")
+
 
 class WorkoutSetSerializer(CamelCaseSerializer):
     exercise = serializers.CharField(allow_blank=True)
@@ -17,12 +19,16 @@ class WorkoutSetSerializer(CamelCaseSerializer):
     set_type = serializers.ChoiceField(build_choices(SetType), default="working")
     reps = serializers.IntegerField(allow_null=True, default=None)
     load = serializers.FloatField(default=0)
-    load_unit = serializers.ChoiceField(build_choices(WeightUnit))
+    load_unit = serializers.ChoiceField(build_choices(WeightUnit), default=None)
     rpe = serializers.FloatField(allow_null=True, default=None)
     duration_sec = serializers.IntegerField(allow_null=True, default=None)
     distance_m = serializers.FloatField(allow_null=True, default=None)
 
     def validate(self, attrs: dict[str, Any]) -> SetData:
+        attrs["load_unit"] = attrs["load_unit"] or self.context.get("units", "kg")
+        if any(attrs[name] for name in SET_MEASURE_NAMES):
+            # Beside another measure, a zero means that its own does not apply.
+            attrs |= {name: attrs[name] or None for name in SET_MEASURE_NAMES}
         return SetData(**attrs)
 
 

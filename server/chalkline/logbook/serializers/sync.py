@@ -1,11 +1,11 @@
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from chalkline.accounts.models import Profile
 from chalkline.core.errors import flatten_field_errors
-from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.core.serializers import CamelCaseSerializer, PageLimitField
 from chalkline.logbook.errors import InvalidEntryError
 from chalkline.logbook.payloads import EntryData
 from chalkline.logbook.serializers.entries import EntrySerializer
@@ -17,7 +17,7 @@ MAX_PUSH_COUNT = 500
 
 class PullQuerySerializer(CamelCaseSerializer):
     since = serializers.DateTimeField(required=False)
-    limit = serializers.IntegerField(min_value=1, max_value=MAX_PULL_COUNT, default=MAX_PULL_COUNT)
+    limit = PageLimitField(maximum=MAX_PULL_COUNT, default=MAX_PULL_COUNT)
 
 
 class EntryChangesSerializer(CamelCaseSerializer):
@@ -52,10 +52,10 @@ class SyncResultSerializer(CamelCaseSerializer):
 
 
 def parse_entries(
-    items: list[dict[str, Any]], zone: ZoneInfo
+    items: list[dict[str, Any]], profile: Profile
 ) -> tuple[list[EntryData], list[dict[str, str]]]:
     """Return the valid entries of `items`, and a `RejectedEntrySerializer` value for each other."""
-    serializer = EntrySerializer(context={"zone": zone})
+    serializer = EntrySerializer(context={"zone": profile.zone, "units": profile.units})
     entries, rejections = [], []
     for item in items:
         try:

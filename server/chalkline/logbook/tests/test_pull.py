@@ -99,3 +99,11 @@ def test_query_count_does_not_grow_with_the_batch(api_client, other_api_client):
 )
 def test_invalid_query_gets_a_field_error(api_client, query):
     assert api_client.get("/api/v1/entries", query).json()["fields"].keys() == query.keys()
+
+
+def test_limit_over_the_maximum_is_clamped(api_client, user):
+    create_entries(user, *(build_weight() for _ in range(1_001)))
+
+    page = pull_entries(api_client, limit=5_000)
+
+    assert (len(page["entries"]), page["hasMore"]) == (1_000, True)

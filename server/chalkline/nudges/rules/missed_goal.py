@@ -14,6 +14,7 @@ from chalkline.coach.answers.plateaus import BEDTIME_FOLLOW_UP
 from chalkline.coach.answers.wording import format_value, get_noun
 from chalkline.coach.formatting import emphasize_text
 from chalkline.coach.reply import FollowUp, Reply
+from chalkline.coach.safety_limits import MIN_DAILY_KCAL
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.nudges.rules.context import NudgeDraft, ScanContext
 
@@ -33,7 +34,7 @@ def find_missed_goal_nudge(context: ScanContext) -> NudgeDraft | None:
     goals = {
         goal.metric: goal
         for goal in context.user.goals.filter(active=True, period="day")
-        if not context.was_sent("missed_goal", goal.metric)
+        if not (is_low_intake_goal(goal) or context.was_sent("missed_goal", goal.metric))
     }
     metrics = [item for item in resolve_metrics(context.user, goals).values() if not item.is_level]
     series = load_series(context.user, metrics, context.get_recent_range(HISTORY_DAYS))
@@ -44,6 +45,11 @@ def find_missed_goal_nudge(context: ScanContext) -> NudgeDraft | None:
         if is_missed and not context.is_only_imported(metric.entry_kind, week):
             return NudgeDraft("missed_goal", build_reply(misses, week, context), [metric.key])
     return None
+
+
+def is_low_intake_goal(goal: Goal) -> bool:
+    """A user can set such a goal by hand, but a nudge toward it would be the coach proposing it."""
+    return goal.metric == "kcal" and goal.target < MIN_DAILY_KCAL
 
 
 def collect_misses(goal: Goal, metric: Metric, values: DailyValues, week: DateRange) -> GoalMisses:

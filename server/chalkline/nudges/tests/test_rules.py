@@ -205,3 +205,11 @@ def test_reasons_are_sent_in_order_of_priority(api_client, user):
     reasons = [scan_user(user, days_later) for days_later in range(6)]
 
     assert reasons == ["recovery", "new_pr", "plateau", "missed_goal", "inconsistent", None]
+
+
+@pytest.mark.parametrize(("target", "expected"), [(1_199, None), (1_200, "missed_goal")])
+def test_no_nudge_urges_an_intake_under_the_safe_minimum(api_client, user, target, expected):
+    post_goal(api_client, "kcal", target, direction="atMost")
+    create_entries(user, *(build_meal(1_500, days_ago=age) for age in (1, 2, 3)))
+
+    assert scan_user(user) == expected

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from chalkline.accounts.tests.builders import create_api_client
+from chalkline.accounts.tests.builders import create_api_client, set_profile
 from chalkline.reminders.errors import MAX_REMINDER_COUNT
 from chalkline.reminders.models import Reminder
 from chalkline.reminders.tasks import advance_due_reminders
@@ -24,6 +24,9 @@ def test_rule_takes_its_time_of_day_from_the_given_start(api_client):
     [
         ({"rrule": "FREQ=MINUTELY"}, "schedule_too_frequent"),
         ({"rrule": "whenever"}, "invalid_schedule"),
+        ({"rrule": "DTSTART:20270231T070000\nRRULE:FREQ=DAILY"}, "invalid_schedule"),
+        ({"rrule": "DTSTART;TZID=Mars:20270201\nRRULE:FREQ=DAILY"}, "invalid_schedule"),
+        ({"rrule": "DTSTART;TZID=Asia/Tokyo:20270201\nFREQ=DAILY;BYHOUR=7"}, "invalid_schedule"),
         ({"rrule": None, "nextFireAt": "2027-01-08T14:00:00Z"}, "schedule_in_past"),
         ({"rrule": None}, "invalid_input"),
         ({"text": " "}, "invalid_input"),
@@ -98,3 +101,20 @@ def test_put_of_an_edited_response_does_not_restart_the_count(api_client, user, 
     response = next_day_client.put(url, next_day_client.get(url).json() | {"text": "Mobility"})
 
     assert response.json()["schedule"]["endDate"] == "2027-01-10"
+
+
+@pytest.mark.parametrize(
+    ("rule", "expected"),
+    [
+        ("RRULE:FREQ=DAILY;BYHOUR=7;BYMINUTE=0", "2027-01-09T06:00:00Z"),
+        ("DTSTART:20270201T070000\nRRULE:FREQ=DAILY", "2027-02-01T06:00:00Z"),
+        ("RRULE:FREQ=DAILY\r\nDTSTART:20270201T070000Z", "2027-02-01T07:00:00Z"),
+        ("DTSTART;TZID=Asia/Tokyo:20270201T170000\nRRULE:FREQ=DAILY", "2027-02-01T08:00:00Z"),
+        ("DTSTART;VALUE=DATE:20100315\nRRULE:FREQ=YEARLY;BYHOUR=9", "2027-03-15T08:00:00Z"),
+        ("DTSTART:20270201T070000Z", "2027-02-01T07:00:00Z"),
+    ],
+)
+def test_rule_can_be_given_as_icalendar_lines(api_client, user, rule, expected):
+    set_profile(user, timezone="Europe/Berlin")
+
+    assert post_reminder(api_client, rule).json()["nextFireAt"] == expected

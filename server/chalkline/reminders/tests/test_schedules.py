@@ -3,6 +3,7 @@ from itertools import islice
 from zoneinfo import ZoneInfo
 
 import pytest
+from dateutil.rrule import rrulestr
 
 from chalkline.reminders.errors import InvalidRuleError, TooFrequentError
 from chalkline.reminders.recurrence_rules import format_rule, parse_rule
@@ -17,6 +18,9 @@ OCCURRENCES_BY_RULE = {
     "FREQ=HOURLY;INTERVAL=12": ["01-08 19:30", "01-09 07:30"],
     "FREQ=MONTHLY;BYMONTHDAY=31": ["01-31 07:30", "02-28 07:30"],
     "FREQ=MONTHLY;BYDAY=-1FR": ["01-29 07:30", "02-26 07:30"],
+    "FREQ=MONTHLY;BYDAY=+1MO": ["02-01 07:30", "03-01 07:30"],
+    "FREQ=DAILY;BYMONTH=6,7": ["06-01 07:30", "06-02 07:30"],
+    "FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,TU;WKST=SU": ["01-17 07:30", "01-19 07:30"],
     "FREQ=DAILY;UNTIL=20270109": ["01-09 07:30"],
     "FREQ=DAILY;COUNT=2": ["01-09 07:30"],
 }
@@ -72,8 +76,40 @@ def test_rule_that_fires_more_than_hourly_is_refused(rule):
         "FREQ=DAILY;UNTIL=20270231",
         "FREQ=DAILY;INTERVAL=7;BYDAY=MO",
         "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30",
+        "FREQ=YEARLY;BYDAY=1MO",
+        "FREQ=YEARLY;BYMONTH=3,9;BYDAY=MO;BYSETPOS=1",
+        "FREQ=MONTHLY;BYMONTH=2;BYMONTHDAY=30,31",
+        "FREQ=MONTHLY;INTERVAL=2;BYMONTH=2",
+        "FREQ=MONTHLY;BYDAY=MO,TU;BYSETPOS=1",
     ],
 )
 def test_malformed_or_empty_rule_is_refused(rule):
     with pytest.raises(InvalidRuleError):
         parse_rule(rule, FRIDAY_MORNING)
+
+
+@pytest.mark.parametrize(
+    "rule",
+    [
+        "FREQ=YEARLY",
+        "FREQ=YEARLY;BYMONTH=3",
+        "FREQ=YEARLY;BYMONTH=3,9",
+        "FREQ=YEARLY;BYMONTHDAY=15",
+        "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=29",
+        "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1",
+        "FREQ=YEARLY;BYMONTH=3;BYMONTHDAY=15;BYHOUR=6;COUNT=2",
+        "FREQ=YEARLY;INTERVAL=2;BYMONTH=1;BYMONTHDAY=2",
+        "FREQ=YEARLY;BYMONTH=11;BYDAY=4TH",
+        "FREQ=YEARLY;BYMONTH=6;BYDAY=SA,SU",
+        "FREQ=MONTHLY;BYDAY=MO",
+        "FREQ=MONTHLY;BYDAY=TU;BYSETPOS=2",
+        "FREQ=MONTHLY;INTERVAL=3;BYMONTH=4,5",
+        "FREQ=WEEKLY;INTERVAL=2;BYMONTH=5;BYDAY=MO,SU;WKST=SU",
+    ],
+)
+def test_rule_has_the_occurrences_that_rfc_5545_gives_it(rule):
+    expected = rrulestr(rule, dtstart=FRIDAY_MORNING).xafter(FRIDAY_MORNING, count=12)
+
+    occurrences = parse_rule(rule, FRIDAY_MORNING).iterate_occurrences(FRIDAY_MORNING)
+
+    assert list(islice(occurrences, 12)) == list(expected)

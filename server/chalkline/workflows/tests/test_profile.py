@@ -71,3 +71,8 @@ def test_patch_changes_the_profile(api_client):
     api_client.patch("/api/v1/profile", {"units": "lb"})
 
     assert api_client.get("/api/v1/profile").json()["units"] == "lb"
+
+
+@pytest.mark.parametrize("goal_type", ["lose fat", "loseFat", "lose-fat"])
+def test_goal_type_is_accepted_in_any_case_style(api_client, goal_type):
+    assert api_client.put(PROFILE_URL, {"goalType": goal_type}).json()["goalType"] == "lose_fat"
