@@ -62,6 +62,22 @@ test('refuses a weekly schedule with no day', async () => {
   expect(await screen.findByText('Choose at least one day.')).toBeOnTheScreen();
 });
 
+test('keeps the months and the week start of a schedule that is saved again', async () => {
+  const schedule = { ...buildReminder().schedule, months: [6, 7], weekStart: 6 };
+  reminderBackend.reminders = [buildReminder({ schedule })];
+  await renderApp({ initialRoute: 'Reminders' });
+  await pressButton(/Every week on Mon, Wed, Fri, only in Jun, Jul/);
+  fireEvent.changeText(await screen.findByDisplayValue('07:00'), '08:00');
+
+  await pressButton('Save changes');
+
+  await waitFor(() =>
+    expect(reminderBackend.reminders[0]?.rrule).toBe(
+      'FREQ=WEEKLY;BYMONTH=6,7;BYDAY=MO,WE,FR;BYHOUR=8;BYMINUTE=0;WKST=SU',
+    ),
+  );
+});
+
 test('pauses a reminder with its switch', async () => {
   const { user } = await renderList();
 

@@ -30,6 +30,11 @@ export function formatScheduleTime({ hours, minute }: ReminderSchedule, index = 
   return formatTime(new Date(2027, 0, 1, hours.at(index), minute));
 }
 
+/** January is 1, as in the API. */
+function formatMonth(month: number): string {
+  return formatDate(toLocalDate(new Date(2027, month - 1)), 'month');
+}
+
 function describeDays({
   frequency,
   monthDays,
@@ -52,7 +57,7 @@ function describeDays({
 
 /** Describes all of `schedule` but its first time of day: "Every 2 weeks on Monday". */
 export function describeSchedule(schedule: ReminderSchedule): string {
-  const { endDate, frequency, hours, interval, startDate } = schedule;
+  const { endDate, frequency, hours, interval, months = [], startDate } = schedule;
   if (frequency === 'once')
     return t('reminders.schedule.once', { date: formatPastDate(startDate) });
 
@@ -62,6 +67,8 @@ export function describeSchedule(schedule: ReminderSchedule): string {
   return [
     days ? t('reminders.schedule.onDays', { period, days }) : period,
     hours.length > 1 && t('reminders.schedule.laterTimes', laterTimes),
+    months.length > 0 &&
+      t('reminders.schedule.months', { months: months.map(formatMonth).join(', ') }),
     endDate && t('reminders.schedule.until', { date: formatDate(endDate, 'dayMonth') }),
   ]
     .filter(Boolean)
@@ -70,8 +77,8 @@ export function describeSchedule(schedule: ReminderSchedule): string {
 
 /** Returns the weekdays of `schedule`, or null if they alone do not describe it. */
 export function getPlainWeekdays(schedule: ReminderSchedule): number[] | null {
-  const { endDate, frequency, hours, interval, weekdays } = schedule;
-  if (interval > 1 || hours.length > 1 || endDate) return null;
+  const { endDate, frequency, hours, interval, months, weekdays } = schedule;
+  if (interval > 1 || hours.length > 1 || months?.length || endDate) return null;
   if (frequency === 'daily') return WEEKDAY_INDEXES;
   return frequency === 'weekly' ? weekdays : null;
 }

@@ -45,6 +45,7 @@ export const reminders = {
       last: 'the last %{weekday}',
     },
     laterTimes: { one: 'again at %{time}', other: '%{count} more times up to %{time}' },
+    months: 'only in %{months}',
     until: 'until %{date}',
   },
   editor: {

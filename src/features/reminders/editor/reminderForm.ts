@@ -66,7 +66,7 @@ export function setFrequency(
   if (frequency === schedule.frequency) return schedule;
   const date = parseLocalDate(schedule.startDate > getToday() ? schedule.startDate : getToday());
   const weekdays = frequency === 'weekly' ? [getISODay(date) - 1] : [];
-  const days = { weekdays, monthDays: [], weekOfMonth: null };
+  const days = { weekdays, monthDays: [], weekOfMonth: null, months: [] };
   return setStartDate({ ...schedule, ...days, frequency, interval: 1, endDate: null }, date);
 }
 
@@ -87,11 +87,13 @@ function formatRule(schedule: ReminderSchedule): string | null {
   const parts = {
     FREQ: frequency.toUpperCase(),
     INTERVAL: interval > 1 && interval,
+    BYMONTH: schedule.months?.join(),
     BYDAY: weekdays.map((index) => `${schedule.weekOfMonth ?? ''}${WEEKDAY_CODES[index]}`).join(),
     BYMONTHDAY: monthDays.join(),
     BYHOUR: hours.join(),
     BYMINUTE: String(minute),
     UNTIL: endDate?.replaceAll('-', ''),
+    WKST: schedule.weekStart && WEEKDAY_CODES[schedule.weekStart],
   };
   return Object.entries(parts)
     .flatMap(([name, value]) => (value ? `${name}=${value}` : []))
