@@ -34,7 +34,7 @@ function buildUnitSchema(units: WeightUnit) {
     units: z.literal(units),
     currentWeight: weightSchema,
     targetWeight: weightSchema,
-    kcal: buildOptionalNumberSchema(1200, 10_000),
+    kcal: buildOptionalNumberSchema(500, 10_000),
     proteinG: buildOptionalNumberSchema(10, 500),
     workoutsPerWeek: buildOptionalNumberSchema(1, 7, { isInteger: true }),
   });
