@@ -1076,9 +1076,9 @@ paths:
         name: limit
         schema:
           type: integer
-          maximum: 100
           minimum: 1
           default: 30
+        description: Clamped to 100.
       tags:
       - messages
       security:
@@ -2176,6 +2176,7 @@ components:
           format: uuid
         text:
           type: string
+          default: ''
           maxLength: 4000
         createdAt:
           type: string
@@ -2195,7 +2196,6 @@ components:
       required:
       - createdAt
       - id
-      - text
     ChatTurn:
       type: object
       properties:

@@ -934,6 +934,7 @@ export type ListMessagesApiResponse = /** status 200  */ MessagePage;
 export type ListMessagesApiArg = {
   /** The `sequence` to page back from. */
   before?: number;
+  /** Clamped to 100. */
   limit?: number;
 };
 export type ConfirmCardApiResponse = /** status 200  */ CardUpdate;
@@ -1544,7 +1545,7 @@ export type ChatTurn = {
 };
 export type ChatRequest = {
   id: string;
-  text: string;
+  text?: string;
   createdAt: string;
   source?: "chat" | "voice";
   attachmentIds?: string[];

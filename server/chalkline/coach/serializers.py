@@ -8,7 +8,7 @@ from rest_framework import serializers
 from chalkline.coach.cards.registry import CardField
 from chalkline.coach.models import MessageRole, MessageSource, MessageStatus
 from chalkline.core.choices import build_choices
-from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.core.serializers import CamelCaseSerializer, PageLimitField
 from chalkline.logbook.serializers.entries import EntrySerializer
 from chalkline.parsing.commands.memory import MAX_FACT_LENGTH
 from chalkline.parsing.memory.facts import FactCategory
@@ -28,7 +28,7 @@ CREATED_AT_VALIDATORS = [
 class ChatSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="message_id")
     text = serializers.CharField(
-        max_length=MAX_MESSAGE_LENGTH, allow_blank=True, error_messages=TEXT_ERRORS
+        max_length=MAX_MESSAGE_LENGTH, allow_blank=True, default="", error_messages=TEXT_ERRORS
     )
     created_at = serializers.DateTimeField(validators=CREATED_AT_VALIDATORS)
     source = serializers.ChoiceField(["chat", "voice"], required=False)  # type: ignore[assignment]
@@ -89,7 +89,7 @@ class AssistantReplySerializer(CamelCaseSerializer):
 
 class MessageQuerySerializer(CamelCaseSerializer):
     before = serializers.IntegerField(required=False, help_text="The `sequence` to page back from.")
-    limit = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, default=30)
+    limit = PageLimitField(maximum=MAX_PAGE_SIZE, default=30)
 
 
 class CardChoiceSerializer(CamelCaseSerializer):
