@@ -17,6 +17,8 @@ class CommandContext:
     written_at: datetime
     # The `source` of the entries that the message creates.
     source: str = "chat"
+    # The message as the user wrote it, before normalization.
+    message_text: str = ""
     # When set, new entries become confirmation cards with this reason and are not saved.
     confirmation_reason: str | None = None
 
@@ -32,4 +34,5 @@ def build_command_context(message: Message) -> CommandContext:
         units=cast(WeightUnit, profile.units),
         written_at=message.created_at.astimezone(profile.zone),
         source=message.source,
+        message_text=message.text,
     )

@@ -10,6 +10,7 @@ from chalkline.coach.handlers.reminder_creation import (
     handle_create_reminder,
     save_reminder,
 )
+from chalkline.coach.parse_context import list_previous_texts
 from chalkline.coach.reminders.matching import find_reminders
 from chalkline.coach.reminders.schedules import (
     build_schedules,
@@ -26,6 +27,7 @@ from chalkline.parsing.commands.reminders import (
     MoveReminder,
     ScheduleValues,
 )
+from chalkline.parsing.reminders.capitalization import restore_capitalization
 from chalkline.reminders.models import Reminder
 from chalkline.reminders.recurrence_rules import format_rule
 from chalkline.reminders.services import delete_reminder, update_reminder
@@ -64,10 +66,12 @@ def handle_move_reminder(command: MoveReminder, context: CommandContext) -> Repl
         [reminder] = select_reminders(command.subject, context, allows_many=False)
         return move_reminder(reminder, command, context)
     latest = context.user.reminders.order_by("updated_at").last()
-    if latest and latest.text == request.text:
+    if latest and latest.text.lower() == request.text.lower():
         return move_reminder(latest, command, context)
     values = merge_values(request.schedule, command.schedule)
-    return handle_create_reminder(request.model_copy(update={"schedule": values}), context)
+    text = restore_capitalization(request.text, " ".join(list_previous_texts(context)))
+    request = request.model_copy(update={"text": text, "schedule": values})
+    return handle_create_reminder(request, context)
 
 
 def move_reminder(reminder: Reminder, command: MoveReminder, context: CommandContext) -> Reply:

@@ -11,6 +11,7 @@ from chalkline.coach.reminders.schedules import build_schedules, get_default_tim
 from chalkline.coach.reminders.wording import describe_schedule, format_time
 from chalkline.coach.reply import FollowUp, Reply
 from chalkline.parsing.commands.reminders import CreateReminder, ScheduleValues
+from chalkline.parsing.reminders.capitalization import restore_capitalization
 from chalkline.reminders.errors import PastScheduleError, TooFrequentError
 from chalkline.reminders.models import Reminder
 from chalkline.reminders.recurrence_rules import format_rule
@@ -27,6 +28,8 @@ SUGGESTED_ANSWERS = {"too_frequent": ["Every hour"], "past": ["Tomorrow", "In an
 
 
 def handle_create_reminder(command: CreateReminder, context: CommandContext) -> Reply:
+    text = restore_capitalization(command.text, context.message_text)
+    command = command.model_copy(update={"text": text})
     values, remarks = command.schedule, []
     if not (values.times or values.delay_min):
         default_time = get_default_time(f"{command.text} {command.condition_metric_key}")
@@ -57,7 +60,7 @@ def save_reminder(command: CreateReminder, schedule: Schedule, context: CommandC
     rule = format_rule(schedule)
     fields = command.model_dump(include={"text", "adaptive", "condition_metric_key"})
     fields |= {"rrule": rule, "starts_at": schedule.start, "active": True}
-    duplicates = context.user.reminders.filter(text=command.text, rrule=rule)
+    duplicates = context.user.reminders.filter(text__iexact=command.text, rrule=rule)
     if duplicate := (duplicates if rule else duplicates.filter(starts_at=schedule.start)).first():
         return update_reminder(reminder=duplicate, **fields)
     return create_reminder(user=context.user, **fields)

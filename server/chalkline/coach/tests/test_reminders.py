@@ -177,3 +177,36 @@ def test_new_time_keeps_the_months_of_a_rule(api_client, rule, expected):
     turn = send_message(api_client, "Move my stretch reminder to 8pm")
 
     assert get_schedule_text(turn) == expected
+
+
+@pytest.mark.parametrize(
+    ("message", "expected"),
+    [
+        ("remind me to call Dr Patel about my MRI at 5pm", "Call Dr Patel about your MRI"),
+        ("Remind me daily at 8am to take vitamin D and B12", "Take vitamin D and B12"),
+        ("Remind me at 9pm about iPad charging", "iPad charging"),
+        ("Remind me at 9pm to pay Bill the gym bill", "Pay Bill the gym bill"),
+        ("REMIND ME AT 9PM TO DO CARDIO", "Do cardio"),
+    ],
+)
+def test_text_keeps_the_capitals_of_the_message(api_client, message, expected):
+    send_message(api_client, message)
+
+    assert list_reminders(api_client)[0]["text"] == expected
+
+
+def test_text_keeps_its_capitals_through_a_question_about_the_time(api_client):
+    send_message(api_client, "Remind me today at 9am to call Dr Patel")
+
+    send_message(api_client, "Tomorrow")
+
+    assert list_reminders(api_client)[0]["text"] == "Call Dr Patel"
+
+
+@pytest.mark.parametrize("message", ["remind me at 5pm to call dr patel", "Make it 6pm"])
+def test_capitals_cause_no_duplicate_reminder(api_client, message):
+    send_message(api_client, "Remind me at 5pm to call Dr Patel")
+
+    send_message(api_client, message)
+
+    assert len(list_reminders(api_client)) == 1
