@@ -10,7 +10,14 @@ from chalkline.parsing.exercises.names import tokenize_name
 from chalkline.parsing.exercises.vocabulary import BODY_PARTS
 from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.strength.notation import has_complete_set, has_set_notation
-from chalkline.parsing.strength.wording import has_action, is_comment, is_echo, is_sentence, list_extra_words
+from chalkline.parsing.strength.wording import (
+    announces_more,
+    has_action,
+    is_comment,
+    is_echo,
+    is_sentence,
+    list_extra_words,
+)
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
 
@@ -111,16 +118,18 @@ def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segmen
         and not (is_sentence(other.head.text) and has_action(head.text))
     )
     text = join_clauses(list_sentence_clauses(segment))
-    adds_sets = has_complete_set(text) or has_action(text)
-    return (
-        bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
-    )
+    adds_sets = announces_more(text) or (has_action(text) and has_set_notation(text))
+    return bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
 
 
 def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> bool:
     """Return whether the sets after `segment`'s head still belong to `previous`."""
     head = segment.head
-    if has_digit(head.text) or not get_exercise_topic(previous) or len(head.topics) > 1:
+    if not get_exercise_topic(previous) or len(head.topics) > 1:
+        return False
+    if not head.is_report and interrupts_set_lines(head, previous):
+        return True
+    if has_digit(head.text):
         return False
     if CAUSE.search(head.text[: topic.start]):
         return True
@@ -128,6 +137,17 @@ def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> boo
         return False
     is_title = not (has_digit(join_clauses(previous.clauses)) or is_sentence(previous.head.text))
     return previous.head.is_report and (is_title or refers_to(segment, topic, previous))
+
+
+def interrupts_set_lines(clause: Clause, segment: Segment) -> bool:
+    """Return whether `clause` directly follows a line of sets under the title of `segment`."""
+    earlier = [item for item in segment.clauses if item.sentence is not clause.sentence]
+    sentence = clause.sentence if clause.sentence.text[0].isdigit() else None
+    sentence = sentence or (earlier[-1].sentence if earlier else None)
+    if sentence is None or clause.sentence.text.endswith(":"):
+        return False
+    is_same_paragraph = sentence.paragraph_index == clause.sentence.paragraph_index
+    return is_same_paragraph and sentence is not segment.head.sentence and sentence.text[0].isdigit()
 
 
 def resolve_reference(segment: Segment, topic: Topic, previous: Segment) -> None:

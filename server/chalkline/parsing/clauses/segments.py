@@ -7,7 +7,7 @@ from itertools import groupby, takewhile, zip_longest
 
 from chalkline.parsing.clauses.exercise_remarks import is_set_remark, merge_exercise_remarks
 from chalkline.parsing.clauses.rounds import assign_rounds
-from chalkline.parsing.clauses.set_orders import label_ambiguous_products
+from chalkline.parsing.clauses.set_orders import label_ambiguous_products, label_lone_counts
 from chalkline.parsing.clauses.shared_figures import share_figures
 from chalkline.parsing.clauses.shared_schemes import share_schemes
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
@@ -43,6 +43,7 @@ def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment
             segments.append(Segment(clause, [*leading_clauses, clause]))
     segments = merge_exercise_remarks(segments)
     label_ambiguous_products(segments)
+    label_lone_counts(segments)
     share_figures(segments)
     share_schemes(segments)
     assign_rounds(segments)

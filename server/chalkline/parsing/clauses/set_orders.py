@@ -1,4 +1,4 @@
-"""Reads a note's ambiguous products in the order that its other exercises show."""
+"""Reads a note's ambiguous figures in the way that its other exercises show."""
 
 import re
 
@@ -6,19 +6,21 @@ from chalkline.parsing.clauses.exercise_remarks import get_exercise_topic
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment
 from chalkline.parsing.exercises.names import get_load_type
+from chalkline.parsing.strength.notation import HEAVY_LOAD
 from chalkline.parsing.text.numbers import has_digit
 
-START = r"(?<![\d.x])(?<!x )"
-END = r"(?![\d.]| ?x| ?sets)"
+START = r"(?<![\d.x/])(?<!x )"
+END = r"(?![\d./]| ?x| ?sets)"
 TIMES = " ?x ?"
-HEAVY_LOAD = r"(?:\d{3}|3[1-9]|[4-9]\d)(?:\.\d+)?"
 LOAD = r"(\d\d+(?:\.\d+)?(?: ?(?:kgs?|lbs?|s|#))?)"
-REPS_FIRST = re.compile(rf"{START}[12]?\d{TIMES}{HEAVY_LOAD}{END}")
+REPS_FIRST = re.compile(rf"{START}[12]?\d(?:{TIMES}|/){HEAVY_LOAD}{END}")
 LOAD_FIRST = re.compile(rf"{START}{HEAVY_LOAD}(?: ?(?:kgs?|lbs?|s|#))?{TIMES}\d")
-LIGHT_PAIR = re.compile(rf"{START}([6-9]|1\d|20){TIMES}([12]\d|30){END}(?! ?(?:reps|s\b))")
+LIGHT_PAIR = re.compile(rf"{START}([6-9]|1\d|20)(?:{TIMES}|/)([12]\d|30){END}(?! ?(?:reps|s\b))")
 SETS_BEFORE_REPS = re.compile(rf"{START}{LOAD}{TIMES}[2-5]{TIMES}[12]\d{END}")
 REPS_BEFORE_SETS = re.compile(rf"{START}{LOAD}{TIMES}(?:[6-9]|[12]\d){TIMES}[1-5]{END}")
 TRIPLE = re.compile(rf"{START}{LOAD}{TIMES}(\d){TIMES}(\d|10){END}")
+LONE_COUNT = re.compile(r"[ :-]+(\d+)")
+MAX_COUNT_RATIO = 2
 
 
 def label_ambiguous_products(segments: list[Segment]) -> None:
@@ -33,6 +35,21 @@ def label_ambiguous_products(segments: list[Segment]) -> None:
             rewrite_sets(segment, TRIPLE, r"\1 x \2 sets x \3 reps")
         elif is_sets_last and not is_sets_first:
             rewrite_sets(segment, TRIPLE, r"\1 x \2 reps x \3 sets")
+
+
+def label_lone_counts(segments: list[Segment]) -> None:
+    """Read the 20 of "push-ups 15, squats 20" as reps, like the count beside it."""
+    counts = {
+        segment.head: int(match[1])
+        for segment in segments
+        if (topic := get_exercise_topic(segment))
+        and (match := LONE_COUNT.fullmatch(join_clauses(segment.reports), topic.end))
+    }
+    unloaded_counts = [counts.get(item.head, 0) for item in segments if not is_loaded(item)]
+    max_count = MAX_COUNT_RATIO * max(unloaded_counts, default=0)
+    for segment in filter(is_loaded, segments):
+        if 0 < counts.get(segment.head, 0) <= max_count:
+            segment.reports[-1].text += " reps"
 
 
 def is_loaded(segment: Segment) -> bool:

@@ -32,7 +32,9 @@ def share_figures(segments: list[Segment]) -> None:
 
 def share_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> None:
     head, topic = last.head, get_exercise_topic(last)
-    is_joined = topic and not topic.start and head.separator.strip(", ") in LIST_SEPARATORS
+    is_superset = " w" in head.separator
+    is_listed = is_superset or head.separator.strip(", ") in LIST_SEPARATORS
+    is_joined = topic and not topic.start and is_listed
     names = [segment.head.topics[0].name for segment in listed_segments]
     if topic and is_joined and OLYMPIC_LIFT.search(names[0]):
         # A complex is one lift: "power clean + push press".
@@ -41,7 +43,13 @@ def share_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> 
             segment.head.text, segment.head.topics = "", []
     elif is_joined and (scheme := find_lone_scheme(head.text[name_end:])):
         append_scheme(listed_segments, scheme)
-    elif not (is_joined and distribute_columns([*listed_segments, last], name_end)):
+    elif is_joined and distribute_columns([*listed_segments, last], name_end):
+        return
+    elif topic and is_superset:
+        # The line is about its first exercise: "curls, superset with dips: 30x10".
+        head.topics = [replace(topic, name=names[0])]
+        listed_segments[0].head.text, listed_segments[0].head.topics = "", []
+    else:
         distribute_sets(listed_segments, last, name_end)
 
 

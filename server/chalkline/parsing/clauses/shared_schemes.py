@@ -6,7 +6,7 @@ from chalkline.parsing.clauses.exercise_remarks import get_exercise_topic
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.exercises.names import get_load_type
-from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, has_set_notation
 from chalkline.parsing.strength.wording import list_extra_words
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 from chalkline.parsing.text.phrases import remove_span
@@ -15,10 +15,7 @@ SCHEME = re.compile(
     r"(?<![\d.x])(?:(?:\d|10) ?x ?\d\d?|\d sets,? (?:each )?(?:of |x ?)?\d\d?|\d\d?(?:-\d\d?){2,}"
     r"|\d\d?(?= reps))(?: reps)?(?![\d.]| ?(?:x|kg|lb|pound|#))"
 )
-UNIVERSAL_WORD = re.compile(
-    r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b"
-)
-LOAD_WITH_UNIT = re.compile(r"\d ?(?:kg|kilo|lb|pound|#)")
+UNIVERSAL_WORD = re.compile(r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b")
 MAX_EXTRA_WORDS = 1
 MAX_HEADING_WORDS = 4
 

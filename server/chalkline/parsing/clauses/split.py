@@ -30,6 +30,7 @@ SEPARATORS = (
     rf" (?={CONJUNCTION})",
     r" (?:after|before) (?=(?:my |a |the )?\d+(?![\d:]| ?[ap]m|$))",  # a banana after my 5k
     rf" /+ (?=[a-z]|\d\d? (?!{UNIT})[a-z]{{3}})",
+    r"(?<!\ba) (?:super[ -]?set(?:ted)?|s/?s|alternat(?:ed|ing)|paired) (?:with|w/?) ?(?=[a-z\d])",
     r" \+ (?!\d+ ?(?:kg|lb|x))",  # A plus sign, unless it adds a load.
     r"(?:(?<=\d)|(?<=bar)) \+ (?=\w+ ?x)",  # 5x100 + 3x110
 )

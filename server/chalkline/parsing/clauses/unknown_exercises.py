@@ -3,7 +3,6 @@
 import re
 from itertools import dropwhile
 
-from chalkline.parsing.clauses.shared_schemes import LOAD_WITH_UNIT
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import (
@@ -14,15 +13,33 @@ from chalkline.parsing.exercises.names import (
     resolve_exercise_name,
     tokenize_name,
 )
-from chalkline.parsing.exercises.vocabulary import BODY_PARTS, GEAR, MOVEMENTS, NAME_WORDS
+from chalkline.parsing.exercises.vocabulary import (
+    BODY_PARTS,
+    GEAR,
+    IMPLEMENTS,
+    MOVEMENTS,
+    NAME_WORDS,
+)
 from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.meals import is_food_text
-from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set, has_set_notation
-from chalkline.parsing.strength.wording import JUDGMENTS, get_lead_in, list_extra_words
+from chalkline.parsing.strength.notation import (
+    LOAD_WITH_UNIT,
+    SET_WORDS,
+    has_complete_set,
+    has_set_notation,
+)
+from chalkline.parsing.strength.wording import (
+    ACTIONS,
+    FUNCTION_WORDS,
+    JUDGED_FIGURE,
+    JUDGMENTS,
+    get_lead_in,
+    list_extra_words,
+)
 from chalkline.parsing.text.english import is_english_word
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
-from chalkline.parsing.text.words import is_unknown_word
+from chalkline.parsing.text.words import is_unknown_word, list_words
 from chalkline.parsing.vocabulary import read_rows, split_cell
 
 NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
@@ -44,20 +61,13 @@ COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")
 COMBINATION = re.compile(
     r"((?:\w+ )?[a-z-]+[a-rt-z]) (?:to|into) ([a-z -]{2,20}[a-z])(?=[ :]+\d|$)"
 )
-# Beside a name, these show a sentence, in which any word can be unknown.
-FUNCTION_WORDS = JUDGMENTS | {
-    "i",
-    "i'm",
-    "we",
-    "a",
-    "an",
-    "the",
-    "to",
-    "it",
-    "that",
-    "this",
-    "from",
-}
+NAME_LINKS = frozenset(
+    {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
+)
+# A swim's or a track session's parts: "8x100 free", "strides 6x20s".
+INTERVALS = re.compile(
+    r"^\d\d? ?x ?\d*(?:00|50|25|75) [a-z]+[^s]$|\b(?:repeats|strides|intervals)\b"
+)
 MAX_NAME_WORDS = 5
 # With more words around it, an unknown word is part of a remark.
 MAX_SURROUNDING_WORDS = 5
@@ -67,6 +77,8 @@ def find_unknown_exercise(
     clause: Clause, next_clause: Clause | None, current: Segment | None, context: ParseContext
 ) -> Topic | None:
     """Return the name in `clause`. `current` is the exercise in progress, if there is one."""
+    if INTERVALS.search(clause.text) or (current and not clause.is_report):
+        return None
     if not has_digit(clause.text):
         topic = find_title(clause, next_clause, current is not None, context)
     elif has_set_notation(clause.text):
@@ -106,6 +118,8 @@ def find_label(clause: Clause) -> Topic | None:
 def find_name_beside_sets(
     text: str, current: Segment | None, context: ParseContext
 ) -> Topic | None:
+    if JUDGED_FIGURE.search(text):
+        return None
     if topic := read_name(text, 0, len(get_lead_in(text).partition("@")[0]), context):
         return topic
     # Within an exercise that is named before its sets, words after sets are often remarks.
@@ -194,17 +208,22 @@ def read_name(text: str, start: int, end: int, context: ParseContext) -> Topic |
     if not words or len(all_words) - len(words) > MAX_SURROUNDING_WORDS:
         return None
     name = text[matches[0].start() : matches[-1].end()]
-    if len(name.split()) > MAX_NAME_WORDS or sum(map(is_filler, name.split())) > 1:
+    if len(name.split()) > MAX_NAME_WORDS or set(filter(is_filler, name.split())) - NAME_LINKS:
         return None
-    surrounding_words = [match[0] for match in all_words if match not in matches]
-    if not has_name_evidence(words, not FUNCTION_WORDS.isdisjoint(surrounding_words)):
+    before, after = text[start : matches[0].start()], text[matches[-1].end() : end]
+    is_in_prose = not (FUNCTION_WORDS | JUDGMENTS).isdisjoint(list_words(f"{before} {after}"))
+    is_beside_figures = not list_extra_words(before if start else after)
+    if not (is_beside_figures or has_movement(name)) or not has_name_evidence(words, is_in_prose):
         return None
-    is_food = is_food_text(name, context) and not (has_movement(name) and has_complete_set(text))
+    is_certain = words[0] in IMPLEMENTS or (has_movement(name) and has_complete_set(text))
+    is_food = not is_certain and is_food_text(name, context)
     return None if is_food else Topic("strength", name, matches[0].start(), matches[-1].end())
 
 
 def is_filler(word: str) -> bool:
-    return not (is_unknown_word(word) or word in TOKENIZER or singularize_word(word) in NAME_WORDS)
+    is_name_word = word in TOKENIZER or singularize_word(word) in NAME_WORDS
+    is_verb = word in JUDGMENTS or word in ACTIONS or word.endswith(("n't", "'ve", "'ll", "'re"))
+    return not is_name_word and (is_verb or not is_unknown_word(word))
 
 
 def has_name_evidence(words: list[str], is_in_prose: bool) -> bool:
@@ -212,7 +231,8 @@ def has_name_evidence(words: list[str], is_in_prose: bool) -> bool:
     singulars = [singularize_word(word) for word in words]
     if singulars[-1] in GEAR or singulars[-1] in ("grip", "stance"):
         return False
-    if len(words) > 1 and (singulars[-1] in MOVEMENTS or singulars[-1] == "machine"):
+    is_compound = len(words) > 1 and (singulars[-1] in MOVEMENTS or singulars[-1] == "machine")
+    if is_compound or not IMPLEMENTS.isdisjoint(singulars):
         return True
     distinctive_words = list_extra_words(" ".join(words))
     if is_in_prose:

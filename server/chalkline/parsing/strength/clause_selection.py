@@ -1,79 +1,157 @@
-"""Tells the clauses that give an exercise's sets from remarks that merely contain numbers."""
+"""Tells the clauses that give an exercise's sets from remarks that merely contain numbers.
+
+Notation always counts. Prose counts while a load or the reps are missing, and after that only
+when it says that more sets followed.
+"""
 
 import re
+from dataclasses import dataclass, field
 
 from chalkline.parsing.clauses.types import Clause, Segment
-from chalkline.parsing.strength.commentary import blank_asides
-from chalkline.parsing.strength.notation import has_complete_set, has_set_notation
-from chalkline.parsing.strength.wording import has_action, is_echo, is_past_action, list_extra_words
+from chalkline.parsing.strength.commentary import blank_set_asides
+from chalkline.parsing.strength.notation import (
+    LOAD_LIST,
+    LONG_REP_LIST,
+    has_complete_set,
+    has_load,
+    has_set_notation,
+)
+from chalkline.parsing.strength.wording import (
+    JUDGED_FIGURE,
+    announces_more,
+    has_action,
+    is_comment,
+    is_echo,
+    is_past_action,
+    is_sentence,
+    list_extra_words,
+)
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
-from chalkline.parsing.text.words import is_unknown_word, list_words
+from chalkline.parsing.text.words import list_words
 
-FIGURE_WITH_UNIT = re.compile(r"\d ?(?:kgs?|lbs?|kilos|pounds?|plates?|s|secs?|rm|rir)\b|rpe|@")
+FIGURE_WITH_UNIT = re.compile(
+    r"\d ?(?:#|(?:kgs?|lbs?|kilos|pound(?:s|ers?)?|plates?|s|secs?|rm|rir)\b)|rpe|@"
+)
 LIFTED_FIGURE = re.compile(
-    r"\b(?:to|with|at|put|loaded|up|used) [\d.]{2,}(?:$| on the bar| for| on (?:these|it|this))"
+    r"\b(?:to|with|at|put|loaded|up|used) (?:the )?[\d.]{2,}(?:$| for| on (?:the bar|these|it))"
     r"|\b(?:it for|did|got|managed) \d\d?(?:$| in a row| straight|(?: \w+){0,2} reps)"
 )
-LEADING_FIGURE = re.compile(r"(?:x ?)?\d")
+LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
 LIST_ITEM = re.compile(r"\d+ (\w+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
-NUMBERED_SET = re.compile(r"(?:set|round) \d\d?: \d")
-ORDINAL_SET = re.compile(r"(?:first|second|third|fourth|fifth|last|final|next|\d[a-z]{2}) set\b")
-REP_LIST = re.compile(r"(?<![\d/.-])(?!5/3/1)\d\d?(?:(?:, ?|[/-])\d\d?){2,}(?![\d/.])")
-NEXT_LOAD = re.compile(r"[\d.]+ ?[a-z#]{0,3} next")
-MAX_EXTRA_WORDS = 5
+ORDINAL_SET = re.compile(
+    r"(?:first|second|third|fourth|fifth|last|final|next|\d[a-z]{2})(?: \d)? sets?\b"
+)
+MADE_REPS = re.compile(r"\b(?:only|just|was|were) \d\d?(?: reps)?\)?$")
+STATED_LOAD = re.compile(r"\bweight|\b(?:it|that|these|they|all) (?:\w+ )?(?:was|were|at|with)\b")
+NEXT_LOAD = re.compile(r"[\d.]+ ?[a-z#]{0,3} (?:next|coming|here)\D*")
 
 
-def select_set_clauses(segment: Segment) -> list[Clause]:
-    selected: list[Clause] = []
-    figures = ""
+@dataclass
+class Selection:
+    """The clauses selected so far. `figures` is the text of those that have digits."""
+
+    head: Clause
+    is_loaded: bool
+    clauses: list[Clause] = field(default_factory=list)
+    figures: str = ""
+    has_notation: bool = False
+
+    def add_clause(self, clause: Clause) -> None:
+        self.clauses.append(clause)
+        if has_digit(clause.text):
+            self.figures += f"{clause.text}\n"
+            self.has_notation |= not (is_sentence(clause.sentence.text) or has_action(clause.text))
+
+    @property
+    def lacks_load(self) -> bool:
+        return self.is_loaded and not has_load(self.figures)
+
+    @property
+    def lacks_reps(self) -> bool:
+        has_count = bool(self.figures) and not (self.is_loaded or has_load(self.figures))
+        return not (has_count or has_complete_set(self.figures) or "rep" in self.figures)
+
+
+def select_set_clauses(segment: Segment, is_loaded: bool) -> list[Clause]:
+    selection = Selection(segment.head, is_loaded)
     previous = None
     for clause in segment.reports:
-        continued = previous if selected and selected[-1] is previous else None
-        if clause is segment.head or gives_sets(clause, segment.head, figures, continued):
-            selected.append(clause)
-            figures += f"{clause.text}\n" if has_digit(clause.text) else ""
+        is_adjacent = previous in selection.clauses[-1:]
+        if clause is segment.head or gives_sets(clause, selection, is_adjacent):
+            selection.add_clause(clause)
         previous = clause
-    return selected
+    return selection.clauses
 
 
-def gives_sets(clause: Clause, head: Clause, figures: str, continued: Clause | None) -> bool:
-    """Return whether `clause` adds to `figures`, the selected text so far.
+def list_comment_fragments(segment: Segment, set_clauses: list[Clause]) -> list[Clause]:
+    """Return the short clauses that look like unread figures, but are part of a comment."""
+    return [
+        clause
+        for clause in segment.reports
+        if clause not in set_clauses and has_digit(clause.text)
+        if len(list_extra_words(clause.text)) <= 1
+        if is_comment(clause.sentence.text) or NEXT_LOAD.fullmatch(clause.text)
+    ]
 
-    `continued` is the clause just before `clause`, if that one was selected.
-    """
-    text = blank_asides(clause.text)
-    extra_words = list_extra_words(text)
-    if starts_other_exercise(clause, head) or is_afterthought(clause, figures):
+
+def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
+    """`is_adjacent` is whether the report just before `clause` was selected."""
+    text = blank_set_asides(clause.text)
+    if starts_other_exercise(clause, selection.head) or is_afterthought(clause, selection):
         return False
-    if NUMBERED_SET.match(text) or REP_LIST.search(text):
+    if not has_digit(text):
+        return is_adjacent and not list_extra_words(text) and not is_comment(text)
+    last = selection.clauses[-1] if selection.clauses else selection.head
+    is_same_sentence = clause.sentence is last.sentence
+    is_prose = is_sentence(text) or (is_comment(clause.sentence.text) and not is_same_sentence)
+    if is_same_sentence and is_comment(text) and not has_complete_set(text):
+        is_prose = True
+    if is_prose and not (": " in text and has_complete_set(text.partition(": ")[2])):
+        return is_narrated_set(clause, selection, is_same_sentence)
+    if has_complete_set(text) or LONG_REP_LIST.search(text):
         return True
-    if has_complete_set(text):
-        is_brief = len(extra_words) <= MAX_EXTRA_WORDS
-        return text[0].isdigit() or not figures or is_brief or has_action(text)
-    paragraph_index = (continued or head).sentence.paragraph_index
-    is_same_paragraph = clause.sentence.paragraph_index == paragraph_index
-    if (figures and not is_same_paragraph) or clause.date_text == "this morning":
-        return not extra_words and has_set_notation(clause.sentence.text)
-    if not extra_words:
-        return has_digit(text) or continued is not None
+    is_near = not selection.figures or clause.sentence.paragraph_index == (
+        last.sentence.paragraph_index
+    )
+    if not is_near or clause.date_text == "this morning":
+        return not list_extra_words(text) and has_set_notation(clause.sentence.text)
+    if not list_extra_words(text):
+        return True
     if LEADING_FIGURE.match(text):
-        return has_set_notation(text) or bool(FIGURE_WITH_UNIT.search(text)) or ends_list(clause)
-    if clause.line_index != head.line_index:
-        return False
-    if has_set_figure(text) and (has_action(text) or is_past_action(text)):
+        return has_set_figure(text) or text.startswith(("set", "round")) or ends_list(clause)
+    return is_narrated_set(clause, selection, is_same_sentence)
+
+
+def is_narrated_set(clause: Clause, selection: Selection, is_same_sentence: bool) -> bool:
+    text = blank_set_asides(clause.text)
+    if selection.lacks_load and LOAD_LIST.search(text):
         return True
-    adds_load = clause.sentence is head.sentence and FIGURE_WITH_UNIT.search(text) is not None
-    is_plain = not any(map(is_unknown_word, extra_words))
-    return is_plain and (adds_load or (has_set_notation(text) and not figures))
+    is_whole = has_complete_set(text) or LONG_REP_LIST.search(text) is not None
+    is_on_head_line = clause.line_index == selection.head.line_index
+    if not (is_whole or (has_set_figure(text) and (is_on_head_line or ORDINAL_SET.search(text)))):
+        return False
+    is_action = has_action(text) or is_past_action(text)
+    if selection.lacks_reps and (is_whole or is_action or has_set_notation(text)):
+        return True
+    if selection.lacks_load and has_load(text):
+        return is_action or is_same_sentence or is_whole or STATED_LOAD.search(text) is not None
+    if ORDINAL_SET.search(text):
+        return has_action(text) or is_whole or MADE_REPS.search(text) is not None
+    if announces_more(clause.separator + text):
+        return is_whole or not is_comment(text) or (is_action and not JUDGED_FIGURE.search(text))
+    if is_whole and LEADING_FIGURE.match(text):
+        return " was " in text  # "140x1 was easy"
+    is_narrative = is_same_sentence or not selection.has_notation
+    return is_narrative and (has_action(text) or (is_same_sentence and not is_comment(text)))
 
 
-def is_afterthought(clause: Clause, figures: str) -> bool:
+def is_afterthought(clause: Clause, selection: Selection) -> bool:
     """Return whether `clause` is a sentence about the sets before it, or about the next load."""
     if clause.separator != "\n" or not has_digit(clause.text) or ORDINAL_SET.search(clause.text):
         return False
-    return is_echo(clause.text, figures) or NEXT_LOAD.fullmatch(clause.text) is not None
+    return is_echo(clause.text, selection.figures) or NEXT_LOAD.fullmatch(clause.text) is not None
 
 
 def has_set_figure(text: str) -> bool:

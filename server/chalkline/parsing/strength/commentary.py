@@ -2,7 +2,7 @@
 
 import re
 
-from chalkline.parsing.strength.notation import SET_WORDS, has_complete_set
+from chalkline.parsing.strength.notation import LONG_REP_LIST, SET_WORDS, has_complete_set, has_load
 from chalkline.parsing.strength.wording import list_extra_words
 from chalkline.parsing.text.numbers import find_numbers
 from chalkline.parsing.text.words import list_words
@@ -10,13 +10,15 @@ from chalkline.parsing.text.words import list_words
 PARENTHESES = re.compile(r"(?<=.)\([^()]*\)?")
 GAP_BETWEEN_FIGURES = re.compile(r"(?<=\d)\D+")
 TYPED_FIGURE = re.compile(r"\d ?(?:kg|lb|kilo|pound|#|s\b|sets|rir)|rpe|rir|@|got \d")
+AMENDMENT = re.compile(r"\w+ set (?:[a-z]+ ){0,3}(?:only|just|got) \d\d?\b")
+OPENING_LOAD = re.compile(r"(?<=\()(?:i used |used |with )?[\d.]+ ?(?:kg|lb|kilo|pound|#)s?")
 TARGET_WORD = re.compile(r"\b(?:min|max|pr|pb)\b")
 MIN_PROSE_WORDS = 3
 
 
 def blank_commentary(text: str) -> str:
     """Return `text` with spaces in place of its prose, so that offsets into it still hold."""
-    text = PARENTHESES.sub(blank_numeric_aside, blank_asides(text))
+    text = blank_set_asides(text)
     for gap in GAP_BETWEEN_FIGURES.finditer(text):
         if is_prose(gap[0]):
             ends_sets = has_complete_set(text[: gap.end()]) and not is_set(text[gap.end() :])
@@ -31,12 +33,23 @@ def blank_asides(text: str) -> str:
     )
 
 
-def blank_numeric_aside(match: re.Match[str]) -> str:
-    """Blank "(needed 5)", where a word shows that the only number is not a set."""
-    aside = match[0]
+def blank_set_asides(text: str) -> str:
+    """Like `blank_asides`, but keep the figures that the sets need."""
+    lacks_load = not has_load(PARENTHESES.sub("", text))
+    return PARENTHESES.sub(
+        lambda match: reduce_aside(match[0], lacks_load).ljust(len(match[0])), text
+    )
+
+
+def reduce_aside(aside: str, lacks_load: bool) -> str:
+    if is_prose(aside):
+        figure = LONG_REP_LIST.search(aside) or AMENDMENT.search(aside)
+        figure = figure or (OPENING_LOAD.search(aside) if lacks_load else None)
+        return f"({figure[0]}" if figure else ""
+    # In "(needed 5)", a word shows that the only number is not a set.
     has_bare_number = len(find_numbers(aside)) == 1 and not TYPED_FIGURE.search(aside)
     is_comment = list_extra_words(aside) or TARGET_WORD.search(aside)
-    return " " * len(aside) if has_bare_number and is_comment else aside
+    return "" if has_bare_number and is_comment and not AMENDMENT.search(aside) else aside
 
 
 def is_prose(text: str) -> bool:

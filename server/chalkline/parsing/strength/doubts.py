@@ -12,7 +12,7 @@ from chalkline.parsing.exercises.names import TOKENIZER, Exercise, get_exercise
 from chalkline.parsing.strength.alignment import could_be_light_load
 from chalkline.parsing.strength.commentary import blank_asides
 from chalkline.parsing.strength.groups import SetGroup
-from chalkline.parsing.strength.notation import SET_WORDS
+from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, SET_WORDS
 from chalkline.parsing.strength.wording import JUDGMENTS, list_extra_words
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
@@ -69,6 +69,16 @@ def is_guessed_from_prose(text: str, topic: Topic, context: ParseContext) -> boo
         return False
     words = [word for word in list_words(text[: topic.start]) if word not in SET_WORDS]
     return len(words) > MAX_WORDS_AROUND_UNKNOWN_NAME
+
+
+def find_unread_load(
+    segment: Segment, set_clauses: list[Clause], sets: list[SetValues]
+) -> Doubt | None:
+    """Detect a load elsewhere in `segment`, when `sets` have none."""
+    for clause in [] if any(item.load for item in sets) else segment.reports:
+        if clause not in set_clauses and LOAD_WITH_UNIT.search(clause.text):
+            return Doubt(kind="unread_text", text=clause.text)
+    return None
 
 
 def find_skipped_heading(segment: Segment, set_clauses: list[Clause]) -> Clause | None:

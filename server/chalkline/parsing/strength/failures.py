@@ -27,6 +27,7 @@ LIST_SEPARATOR = r"(?:(?<=\d)(?:, ?|[-/]))?"
 FAILED_SET = re.compile(
     rf"{LIST_SEPARATOR}(?:{SET}(?:{FAILURE_MARK})|\b(?:miss|fail|f|x) ?@ ?{FIGURE})"
     r"|(?<=\d)(?:, ?|[-/])[xf](?=$|[,/)-])"  # 3,3,x
+    rf"|\b(?:went for|tried|attempted) (?:an? )?{SET}(?: for a single)?(?=,? but (?!.{{0,20}}\d))"
 )
 
 

@@ -4,7 +4,7 @@ import re
 
 from chalkline.parsing.exercises.names import get_exercise
 from chalkline.parsing.strength.groups import SetGroup
-from chalkline.parsing.strength.roles import MAX_USUAL_REPS
+from chalkline.parsing.strength.roles import MAX_USUAL_REPS, ExerciseTraits
 from chalkline.parsing.strength.terms import Amount
 
 NEW_RECORD = re.compile(
@@ -13,6 +13,21 @@ NEW_RECORD = re.compile(
 )
 OLYMPIC_LIFT = re.compile(r"clean|snatch|jerk")
 MIN_ATTEMPT_COUNT = 3
+USUAL_RPE_VALUES = range(6, 11)
+
+
+def imply_reps(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+    """Find the reps of "dips up to 12, 9" and "60@12, 70@10", which would otherwise have none."""
+    if any(group.has_effort for group in groups):
+        return
+    rpe_values = [value for group in groups for value in group.rpe]
+    are_reps = any(value not in USUAL_RPE_VALUES and not value % 1 for value in rpe_values)
+    for group in groups:
+        load = group.roles.get("load")
+        if load and not (traits.is_loaded or load.role or load.is_fractional) and load.is_list:
+            group.roles["reps"] = group.roles.pop("load")
+        elif group.rpe and (are_reps or rpe_values != sorted(rpe_values)):
+            group.roles["reps"], group.rpe = Amount(group.rpe), ()
 
 
 def imply_single_reps(groups: list[SetGroup], name: str, sentence: str) -> None:

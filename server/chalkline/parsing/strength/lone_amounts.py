@@ -62,6 +62,8 @@ def infer_lone_role(chain: Chain, neighbors: Neighbors, traits: ExerciseTraits) 
     amount, roles = chain.amounts[0], neighbors.roles
     if amount.role:
         return amount.role
+    if chain.preposition == "at" and precedes_heavier_load(amount, neighbors.next_chain):
+        return "reps"
     if chain.preposition == "at" or amount.is_fractional:
         return "load"
     if (
@@ -76,6 +78,13 @@ def infer_lone_role(chain: Chain, neighbors: Neighbors, traits: ExerciseTraits) 
         is_load = traits.is_load(amount) or (traits.is_loaded and has_other_reps)
         return "load" if is_load else "reps"
     return "reps" if chain.preposition or is_bare_reps(amount, neighbors, traits) else "load"
+
+
+def precedes_heavier_load(amount: Amount, next_chain: Chain | None) -> bool:
+    """Return whether `amount` is the 3 of "worked up to 3 at 100"."""
+    if next_chain is None or next_chain.preposition != "at" or not is_lone_load(next_chain):
+        return False
+    return amount.largest <= min(MAX_TYPICAL_REPS, next_chain.amounts[0].largest / 2)
 
 
 def is_bare_reps(amount: Amount, neighbors: Neighbors, traits: ExerciseTraits) -> bool:

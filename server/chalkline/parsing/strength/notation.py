@@ -17,7 +17,7 @@ COMPLETE_SET = re.compile(
             rf"\d{LOAD_UNIT} for an? (?:\w+ )?(?:single|double|triple|set of \d)",
             r"(?:\d ?(?:kgs?|lbs?)|[\d.]\d) \d\d?[,/]\d\d?\b",
             r"\d ?@ ?\d+(?![\d:]| ?[ap]m)",
-            r"\d (?:\w+ )?sets? of \d",
+            r"\d (?:\w+ )?(?:sets?|lots|series) of \d",
             r"\d (?:reps?|singles|doubles|triples) (?:at|with|of|@) ?\d",
         )
     )
@@ -26,6 +26,19 @@ COUNT = re.compile(
     r"\d(?: \w+ | ?)(?:sets?|reps?|singles|doubles|triples)\b|\b(?:sets|reps) ?[:=]|^x ?\d"
 )
 REP_LIST = re.compile(r"\d\d?(?:(?:, ?|/)\d\d?)+")
+LONG_REP_LIST = re.compile(r"(?<![\d/.-])(?!5/3/1)\d\d?(?:(?:, ?|[/-])\d\d?){2,}(?![\d/]|\.\d)")
+# Too large for a rep count.
+HEAVY_LOAD = r"(?:\d{3}|3[1-9]|[4-9]\d)(?:\.\d+)?"
+LOAD_LIST = re.compile(rf"(?<![\d.]){HEAVY_LOAD}(?:#?(?:, ?|[/-]){HEAVY_LOAD}){{2,}}")
+LOAD_WITH_UNIT = re.compile(r"\d ?(?:kg|kilo|lb|pound|#)")
+LOAD = re.compile(
+    rf"(?<![\d.]){HEAVY_LOAD}(?![\d%]| ?(?:sec|min|deg))|\d ?(?:k|lb|#|pound|plate|s\b)|\d\.\d"
+    r"|(?:@|\bat|\bwith) ?\d|\bbw\b|\bbar\b|\d\d ?x"
+)
+
+
+def has_load(text: str) -> bool:
+    return LOAD.search(text) is not None
 
 
 def has_complete_set(text: str) -> bool:

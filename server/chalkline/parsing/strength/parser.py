@@ -10,11 +10,11 @@ from chalkline.parsing.strength.alignment import (
     read_sets_as_load,
     swap_scheme,
 )
-from chalkline.parsing.strength.clause_selection import select_set_clauses
+from chalkline.parsing.strength.clause_selection import list_comment_fragments, select_set_clauses
 from chalkline.parsing.strength.commentary import blank_commentary
-from chalkline.parsing.strength.doubts import find_sets_doubt, find_wording_doubt
+from chalkline.parsing.strength.doubts import find_sets_doubt, find_unread_load, find_wording_doubt
 from chalkline.parsing.strength.groups import SetGroup, build_groups
-from chalkline.parsing.strength.implied_figures import imply_single_reps
+from chalkline.parsing.strength.implied_figures import imply_reps, imply_single_reps
 from chalkline.parsing.strength.notation import has_complete_set
 from chalkline.parsing.strength.revisions import revise_groups
 from chalkline.parsing.strength.rewrites import rewrite_sets
@@ -34,9 +34,10 @@ MIN_AMBIGUOUS_REPS = 8
 
 def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
     traits = get_traits(topic.name, segment.head.text)
-    clauses = select_set_clauses(segment)
+    clauses = select_set_clauses(segment, traits.is_loaded)
     groups = read_groups(clauses, segment, topic, traits, context)
     inherit_planned_load(groups, segment, topic, traits, context)
+    imply_reps(groups, traits)
     imply_single_reps(groups, topic.name, segment.head.sentence.text)
     sets = expand_groups(groups, traits, context.units)
     if not sets and segment.head.is_report:
@@ -52,9 +53,10 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
         alternative_sets=find_alternative_sets(groups, traits, context),
         local_date=segment.local_date,
         doubt=find_wording_doubt(segment, topic, clauses, context)
-        or find_sets_doubt(topic.name, groups, sets),
+        or find_sets_doubt(topic.name, groups, sets)
+        or (find_unread_load(segment, clauses, sets) if traits.is_loaded else None),
     )
-    return SegmentResult([command], clauses)
+    return SegmentResult([command], [*list_comment_fragments(segment, clauses), *clauses])
 
 
 def get_traits(name: str, text: str) -> ExerciseTraits:

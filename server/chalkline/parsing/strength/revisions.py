@@ -75,7 +75,8 @@ def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
     if previous.roles.keys() == {"load"} and group.roles.keys() >= {"load", "reps"}:
         loads = previous.roles["load"].values + group.roles["load"].values
         # "35s, 40s for 10, 8" and "40 60 80 x 12"
-        is_one_list = len(loads) > 2 and not previous.markers
+        is_one_list = len(loads) > 2 and previous.markers <= {"separator", "prose"}
+        is_one_list = is_one_list and next(iter(group.roles)) == "load"
         if is_one_list or len(loads) == len(group.roles["reps"].values):
             group.roles["load"] = replace(group.roles["load"], values=loads)
     is_last_set = "open_ended" in previous.markers

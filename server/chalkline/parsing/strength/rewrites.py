@@ -2,14 +2,13 @@
 
 import re
 
+from chalkline.parsing.strength.notation import HEAVY_LOAD as LOAD
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
 START = r"(?<![\d./x-])"
 END = r"(?![\d/]|\.\d| ?x)"
 UNIT = r"(?: ?(?:kgs?|lbs?|#))"
 TIMES = " ?x ?"
-# Too large for a rep count.
-LOAD = r"(?:\d{3}|3[1-9]|[4-9]\d)(?:\.\d+)?"
 REPS = r"(?:1?\d|20)"
 
 REWRITES = compile_rewrites(
@@ -43,7 +42,7 @@ REPEATED_SETS = (
     re.compile(rf"(?P<sets>\({SET_LIST}\)|\(?{LADDER}\)?){TIMES}(?P<count>[2-9])\b"),
 )
 DOTTED_LIST = re.compile(r"\b\d\d?(?:\.\d\d?){2,}\b")  # 5.5.4
-SLASH_PAIRS = re.compile(r"\D*(?:[\d.]+/\d\d?(?:[,;\n] ?| |$)){2,}\D*")
+SLASH_PAIRS = re.compile(r"\D*(?:[\d.]+/[\d.]+(?:[,;\n] ?| |$)){2,}\D*")
 
 
 def rewrite_sets(text: str, is_loaded: bool) -> str:

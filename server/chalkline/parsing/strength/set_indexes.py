@@ -8,7 +8,10 @@ from chalkline.parsing.strength.terms import Amount, Chain, Term
 
 def drop_set_indexes(terms: list[Term]) -> list[Term]:
     """Drop the 1 and 2 of "1: 60x10 2: 70x8" and of "1 60 10 2 70 8"."""
-    positions = [index for index, term in enumerate(terms) if isinstance(term, Chain)]
+    # Warm-up sets before the first index have none.
+    first_index = Chain((Amount((1,)),))
+    start = terms.index(first_index) if first_index in terms else len(terms)
+    positions = [index for index in range(start, len(terms)) if isinstance(terms[index], Chain)]
     for row_length in (2, 3):
         index_positions = positions[::row_length]
         is_sequence = all(
@@ -17,7 +20,7 @@ def drop_set_indexes(terms: list[Term]) -> list[Term]:
         )
         if is_sequence and len(positions) % row_length == 0:
             others = [term for index, term in enumerate(terms) if index not in index_positions]
-            if len(positions) > 2 and gives_load_and_reps(others, row_length - 1):
+            if len(positions) > 2 and gives_load_and_reps(others[start:], row_length - 1):
                 return others
     return terms
 

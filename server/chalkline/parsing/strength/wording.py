@@ -15,10 +15,15 @@ WORD_CLASSES = {
 }
 ACTIONS = WORD_CLASSES["actions"]
 JUDGMENTS = WORD_CLASSES["judgments"]
+FUNCTION_WORDS = WORD_CLASSES["function"]
 SEQUENCE_WORDS = WORD_CLASSES["sequence"]
+MAX_LABEL_WORDS = 2
 STYLE_WORDS = GEAR | QUALIFIERS | MODIFIERS
 # The figure is the subject: "the 100x5 was slow", but not the log line "100x5 felt slow".
-JUDGED_FIGURE = re.compile(r"\b(?:the|that|those) \d|\d\w* (?:reps )?(?:was|were|is)\b")
+JUDGED_FIGURE = re.compile(
+    r"^\D*(?:\b(?:all|that|those) \d+\b(?! ?x)|\bthe \d+ ?(?:x|for ))"
+    r"|\d\w*#? (?:(?:reps|sets|lbs|kg|pounds) )?(?:was|were|is|isn't|has)\b(?<!last 1 was)"
+)
 
 
 def list_extra_words(text: str) -> list[str]:
@@ -33,7 +38,9 @@ def list_extra_words(text: str) -> list[str]:
 def is_sentence(text: str) -> bool:
     """Return whether the words before the first figure are more than a name."""
     words = [word for word in list_words(get_lead_in(text)) if word not in TOKENIZER]
-    return len(list_extra_words(" ".join(words))) > 2 or not JUDGMENTS.isdisjoint(words)
+    max_extra_count = MAX_LABEL_WORDS if FUNCTION_WORDS.isdisjoint(words) else 0
+    is_judgment = not JUDGMENTS.isdisjoint(words)
+    return is_judgment or len(list_extra_words(" ".join(words))) > max_extra_count
 
 
 def get_lead_in(text: str) -> str:
@@ -52,12 +59,15 @@ def is_past_action(text: str) -> bool:
     return has_past_verb(lead_in) and JUDGMENTS.isdisjoint(list_words(lead_in))
 
 
+def announces_more(text: str) -> bool:
+    return not SEQUENCE_WORDS.isdisjoint(list_words(text))
+
+
 def is_comment(text: str) -> bool:
     return is_sentence(text) or JUDGED_FIGURE.search(text) is not None
 
 
 def is_echo(text: str, reported_text: str) -> bool:
     """Return whether `text` only comments on figures of `reported_text`."""
-    is_repeated = not SEQUENCE_WORDS.isdisjoint(list_words(text))
     has_new_number = not set(find_numbers(text)) <= set(find_numbers(reported_text))
-    return is_comment(text) and not (is_repeated or has_new_number)
+    return is_comment(text) and not (announces_more(text) or has_new_number)

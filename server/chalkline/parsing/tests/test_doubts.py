@@ -12,7 +12,7 @@ def list_doubt_kinds(text):
     [
         ("press 3x5 at 50 but failed the last set", "unread_text"),
         ("dips (2)\n\n12, 9, 7", "unread_text"),
-        ("bench 80x5 and go for 3 sets", "unread_text"),
+        ("rows 3x10. Not bad considering 40 kg", "unread_text"),
         ("lunch: office mystery (200g), rice", "unread_text"),
         ("a 20 minute walk does wonders", "narrative"),
         ("the idea is now to get 140x2 on squat", "narrative"),
