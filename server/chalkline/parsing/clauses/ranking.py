@@ -14,7 +14,7 @@ from chalkline.parsing.text.phrases import remove_span
 from chalkline.parsing.text.words import has_only_words
 
 CIRCUMSTANCE = re.compile(
-    r"\b(?:after|before|post|pre|during|from)[ -](?:my |the |a )?(?:\w+ing )?$"
+    r"\b(?:after|before|post|pre|during|from|followed|replaced)[ -](?:my |the |a )?(?:\w+ing )?$"
 )
 NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
 EQUIPMENT_LINK = re.compile(r" \(?(?:with |w/ ?|on |in |using )(?:[a-z]+ ){0,2}")

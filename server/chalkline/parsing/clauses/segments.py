@@ -5,11 +5,6 @@ from collections.abc import Iterator
 from dataclasses import replace
 from itertools import groupby, takewhile, zip_longest
 
-from chalkline.parsing.clauses.exercise_remarks import is_set_remark, merge_exercise_remarks
-from chalkline.parsing.clauses.rounds import assign_rounds
-from chalkline.parsing.clauses.set_orders import label_ambiguous_products, label_lone_counts
-from chalkline.parsing.clauses.shared_figures import share_figures
-from chalkline.parsing.clauses.shared_schemes import share_schemes
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.clauses.unknown_exercises import (
     extend_generic_name,
@@ -17,6 +12,14 @@ from chalkline.parsing.clauses.unknown_exercises import (
 )
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.strength.session.conventions import (
+    label_ambiguous_products,
+    label_lone_counts,
+)
+from chalkline.parsing.strength.session.remarks import is_set_remark, merge_exercise_remarks
+from chalkline.parsing.strength.session.rounds import assign_rounds
+from chalkline.parsing.strength.session.shared_figures import share_figures
+from chalkline.parsing.strength.session.shared_schemes import share_schemes
 from chalkline.parsing.text.numbers import has_digit
 
 WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
@@ -26,7 +29,7 @@ STYLE_NAMES = re.compile(
     r"(?:close|narrow)[ -]?grip|cg|conventional|sumo|hammer|overhead|incline|decline"
     r"|ssb|(?:safety|trap|hex|high|low)[ -]bar"
 )
-LOADING = re.compile(r"\b(?:loaded|grabbed|picked up|put|up to)\b\D{1,20}\d")
+LOADING = re.compile(r"\b(?:loaded|grabbed|picked up|put|up to)\b\D{1,20}\d|^[\d.]+$")
 REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 
 

@@ -6,6 +6,7 @@ from dataclasses import replace
 from functools import lru_cache
 from typing import cast
 
+from chalkline.parsing.clauses.ranking import CIRCUMSTANCE
 from chalkline.parsing.clauses.types import Clause, Topic, TopicKind
 from chalkline.parsing.context import MetricDefinition, ParseContext
 from chalkline.parsing.exercises.mentions import find_exercise_mentions
@@ -111,6 +112,9 @@ def find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
     for index, topic in enumerate(topics):
         owner = topics[owner_index]
         if is_same_activity(owner, topic, text):
+            continue
+        if owner.kind == topic.kind == "strength" and CIRCUMSTANCE.search(text[: owner.start]):
+            owner_index = index
             continue
         later_starts = (
             item.start for item in topics[index : index + 4] if item.start > topic.start

@@ -57,6 +57,9 @@ NAMES_BY_LABEL = {
 LABEL = re.compile(rf"(?:i |then |[12]h )?({'|'.join(NAMES_BY_LABEL)})(?:[ :]+(?=\d)|:?$)")
 COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")
 NAME_FIRST = re.compile(r"([a-z' -]+s):? (?:x ?)?\d[\d,/ ]*")
+LOADED_ROWING = re.compile(
+    r"\brow(?:ed|ing)\D{1,12}(?:\d.{0,12}\d ?(?:kg|lb)|\d{2,3} (?:for \d\d?(?:$|,| reps)|\d ?x))"
+)
 COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")
 COMBINATION = re.compile(
     r"((?:\w+ )?[a-z-]+[a-rt-z]) (?:to|into) ([a-z -]{2,20}[a-z])(?=[ :]+\d|$)"
@@ -174,6 +177,9 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
 
 def extend_generic_name(topic: Topic, text: str) -> Topic:
     """Keep "katana extension" and "squat to press" as written, since their last word misleads."""
+    if topic.name.endswith("rowing") and LOADED_ROWING.search(text):
+        name = text[topic.start : topic.end].replace("rowing", "row").replace("rowed", "row")
+        return Topic("strength", resolve_exercise_name(name), topic.start, topic.end)
     if topic.kind != "strength":
         return topic
     combination = COMBINATION.match(text)
@@ -184,9 +190,7 @@ def extend_generic_name(topic: Topic, text: str) -> Topic:
     ):
         return Topic("strength", combination[0], *combination.span())
     words = list(dropwhile(is_filler, text[: topic.start].split()))
-    is_name = all(
-        word.isalpha() and (is_unknown_word(word) or word in BODY_PARTS) for word in words
-    )
+    is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
     if not (
         GENERIC_NAME.fullmatch(text, topic.start, topic.end) and is_name and 0 < len(words) <= 2
     ):

@@ -25,12 +25,15 @@ from chalkline.parsing.exercises.vocabulary import (
 from chalkline.parsing.exercises.words import ExerciseWord, singularize_word
 from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.text.spans import remove_overlaps
+from chalkline.parsing.text.spelling import COMMON_WORDS
 
 NAME_GAP = re.compile(r"[ (),-]*|(?: (?:on|with|w/|using|the|a))+ ")
 CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
 DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
 # Side by side, these are a list and not one name: "squat bench deadlift".
 POWERLIFTS = frozenset({"squat", "bench", "deadlift"})
+# Alone, each has a usual meaning, which any word before it replaces: "swiss bar press".
+GENERIC_NAMES = ({"press"}, {"extension"}, {"bridge"})
 MAX_NAME_WORDS = 9
 
 
@@ -114,8 +117,13 @@ def match_words(words: list[ExerciseWord], text: str) -> ExerciseMention | None:
     if exercise and exercise.load_type != "cardio":
         leading_words = list_leading_words(words[: start + 1], exercise, text)
         tokens = [token for token in list_tokens(leading_words) if not is_redundant(token)]
+        trailing_words = list_head_noun(words[end - 1 : end + 1], text)
+        is_generic = set(list_tokens(name_words)) - MODIFIERS in GENERIC_NAMES
         exercise = match_variation([*tokens, *list_tokens(name_words)])
-        name_words = leading_words + name_words
+        name_words = leading_words + name_words + trailing_words
+        if trailing_words or (is_generic and leading_words):
+            name = " ".join(list_tokens(name_words))
+            return ExerciseMention(name, name_words[0].start, name_words[-1].end)
     span = name_words[0].start, name_words[-1].end
     return ExerciseMention(exercise.name, *span) if exercise else None
 
@@ -131,7 +139,9 @@ def rank_span(text: str, words: list[ExerciseWord], start: int, end: int) -> tup
     head_indexes = [index for index in range(start, end) if words[index].tokens[-1] in MOVEMENTS]
     is_aside = "(" in text[words[0].start : words[start].start]
     is_adjective = words[start].tokens == ("clean",) and end - start == 1
-    return not (is_aside or is_adjective), max(head_indexes, default=-1), end - start
+    is_before_bar = list_tokens(words[end : end + 1]) == ["bar"] and end + 1 < len(words)
+    is_main = not (is_aside or is_adjective or is_before_bar)
+    return is_main, max(head_indexes, default=-1), end - start
 
 
 def list_leading_words(
@@ -145,6 +155,15 @@ def list_leading_words(
         start -= 1
     # The number of "45 degree" is outside the name, and must keep its unit.
     return words[start + (words[start].tokens == ("degree",)) : -1]
+
+
+def list_head_noun(words: list[ExerciseWord], text: str) -> list[ExerciseWord]:
+    """Return the "bounds" of "lateral bounds", which makes a short name a mere adjective."""
+    match words:
+        case [last, noun] if text[last.end : noun.start] == " " and noun.tokens[0] in MOVEMENTS:
+            is_verb = text[noun.start : noun.end] in COMMON_WORDS
+            return [] if is_verb or last.tokens[-1] not in DESCRIBING_WORDS else [noun]
+    return []
 
 
 def describes_exercise(tokens: tuple[str, ...], exercise: Exercise) -> bool:

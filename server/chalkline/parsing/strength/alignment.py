@@ -106,9 +106,14 @@ def continue_notation(groups: list[SetGroup]) -> None:
 
 
 def read_added_loads(groups: list[SetGroup]) -> None:
-    """Read the pairs after the first set of "BWx8, 10x5, 20x3" as added load by reps."""
-    if groups and list(groups[0].roles) == ["load", "reps"]:
-        for group in groups[1:]:
-            first, *others = group.roles.values()
-            if group.is_bare_pair and len(others) == 1 and first.largest >= MAX_USUAL_SETS:
-                group.roles = {"load": first, "reps": others[0]}
+    """Read the pairs of "BWx8, 10x5" and of "15x5, 25x3" as added load by reps."""
+    pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
+    firsts = [next(iter(group.roles.values())).largest for group in pairs]
+    is_rising = len(pairs) > 1 and all(
+        MAX_USUAL_SETS <= low < high for low, high in pairwise(firsts)
+    )
+    if is_rising or (groups and list(groups[0].roles) == ["load", "reps"]):
+        for group in pairs:
+            first, second = group.roles.values()
+            if first.largest >= MAX_USUAL_SETS:
+                group.roles = {"load": first, "reps": second}

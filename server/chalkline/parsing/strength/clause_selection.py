@@ -5,8 +5,9 @@ when it says that more sets followed.
 """
 
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
+from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.strength.commentary import blank_set_asides
 from chalkline.parsing.strength.notation import (
@@ -38,11 +39,13 @@ LIFTED_FIGURE = re.compile(
     r"|\b(?:it for|did|got|managed) \d\d?(?:$| in a row| straight|(?: \w+){0,2} reps)"
 )
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
+BARE_ITEM = re.compile(r"[\d.]+(?: reps)?")
 LIST_ITEM = re.compile(r"\d+ (\w+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 ORDINAL_SET = re.compile(
     r"(?:first|second|third|fourth|fifth|last|final|next|\d[a-z]{2})(?: \d)? sets?\b"
 )
+STATED_SET = re.compile(r"\b(?:sets?|second|third|fourth|fifth) (?:was|were) \d")
 MADE_REPS = re.compile(r"\b(?:only|just|was|were) \d\d?(?: reps)?\)?$")
 STATED_LOAD = re.compile(r"\bweight|\b(?:it|that|these|they|all) (?:\w+ )?(?:was|were|at|with)\b")
 NEXT_LOAD = re.compile(r"[\d.]+ ?[a-z#]{0,3} (?:next|coming|here)\D*")
@@ -77,12 +80,27 @@ class Selection:
 def select_set_clauses(segment: Segment, is_loaded: bool) -> list[Clause]:
     selection = Selection(segment.head, is_loaded)
     previous = None
-    for clause in segment.reports:
+    for first, *items in group_list_items(segment.reports):
+        whole_list = replace(first, text=join_clauses([first, *items]))
         is_adjacent = previous in selection.clauses[-1:]
-        if clause is segment.head or gives_sets(clause, selection, is_adjacent):
-            selection.add_clause(clause)
-        previous = clause
+        if segment.head in (first, *items) or gives_sets(whole_list, selection, is_adjacent):
+            for clause in (first, *items):
+                selection.add_clause(clause)
+        previous = (first, *items)[-1]
     return selection.clauses
+
+
+def group_list_items(clauses: list[Clause]) -> list[list[Clause]]:
+    """Group the clauses of "I got 8, 8 and 6 reps", which only count together."""
+    groups: list[list[Clause]] = []
+    for clause in clauses:
+        previous = groups[-1][-1] if groups else None
+        follows_number = previous and previous.text[-1:].isdigit() and clause.separator != "\n"
+        if follows_number and BARE_ITEM.fullmatch(clause.text):
+            groups[-1].append(clause)
+        else:
+            groups.append([clause])
+    return groups
 
 
 def list_comment_fragments(segment: Segment, set_clauses: list[Clause]) -> list[Clause]:
@@ -139,6 +157,8 @@ def is_narrated_set(clause: Clause, selection: Selection, is_same_sentence: bool
         return is_action or is_same_sentence or is_whole or STATED_LOAD.search(text) is not None
     if ORDINAL_SET.search(text):
         return has_action(text) or is_whole or MADE_REPS.search(text) is not None
+    if is_whole and STATED_SET.search(text):
+        return True
     if announces_more(clause.separator + text):
         return is_whole or not is_comment(text) or (is_action and not JUDGED_FIGURE.search(text))
     if is_whole and LEADING_FIGURE.match(text):

@@ -4,12 +4,12 @@ import re
 
 from chalkline.parsing.strength.notation import LONG_REP_LIST, SET_WORDS, has_complete_set, has_load
 from chalkline.parsing.strength.wording import list_extra_words
-from chalkline.parsing.text.numbers import find_numbers
+from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import list_words
 
 PARENTHESES = re.compile(r"(?<=.)\([^()]*\)?")
 GAP_BETWEEN_FIGURES = re.compile(r"(?<=\d)\D+")
-TYPED_FIGURE = re.compile(r"\d ?(?:kg|lb|kilo|pound|#|s\b|sets|rir)|rpe|rir|@|got \d")
+TYPED_FIGURE = re.compile(r"\d ?(?:kg|lb|kilo|pound|#|s\b|sets|rir|[,/-] ?\d)|rpe|rir|@|got \d")
 AMENDMENT = re.compile(r"\w+ set (?:[a-z]+ ){0,3}(?:only|just|got) \d\d?\b")
 OPENING_LOAD = re.compile(r"(?<=\()(?:i used |used |with )?[\d.]+ ?(?:kg|lb|kilo|pound|#)s?")
 TARGET_WORD = re.compile(r"\b(?:min|max|pr|pb)\b")
@@ -46,8 +46,10 @@ def reduce_aside(aside: str, lacks_load: bool) -> str:
         figure = LONG_REP_LIST.search(aside) or AMENDMENT.search(aside)
         figure = figure or (OPENING_LOAD.search(aside) if lacks_load else None)
         return f"({figure[0]}" if figure else ""
-    # In "(needed 5)", a word shows that the only number is not a set.
-    has_bare_number = len(find_numbers(aside)) == 1 and not TYPED_FIGURE.search(aside)
+    # In "(needed 5)", a word shows that a bare number is not a set.
+    has_bare_number = has_digit(aside) and not (
+        TYPED_FIGURE.search(aside) or has_complete_set(aside)
+    )
     is_comment = list_extra_words(aside) or TARGET_WORD.search(aside)
     return "" if has_bare_number and is_comment and not AMENDMENT.search(aside) else aside
 

@@ -75,7 +75,7 @@ def find_unread_load(
     segment: Segment, set_clauses: list[Clause], sets: list[SetValues]
 ) -> Doubt | None:
     """Detect a load elsewhere in `segment`, when `sets` have none."""
-    for clause in [] if any(item.load for item in sets) else segment.reports:
+    for clause in [] if any(item.load for item in sets) else segment.clauses:
         if clause not in set_clauses and LOAD_WITH_UNIT.search(clause.text):
             return Doubt(kind="unread_text", text=clause.text)
     return None

@@ -43,7 +43,7 @@ def join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
 
 
 def has_only_load(group: SetGroup) -> bool:
-    return group.roles.keys() == {"load"} and not group.set_range
+    return group.roles.keys() == {"load"} and not (group.set_range or group.rpe)
 
 
 def share_closing_load(groups: list[SetGroup]) -> None:

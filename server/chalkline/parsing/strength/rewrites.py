@@ -16,6 +16,10 @@ REWRITES = compile_rewrites(
     (r"(lbs?|kgs?) ?/ ?\d+\.\d\d+", r"\1"),
     # Two sets with no load: "x5 x5"
     (r"^(\D* x\d) x(\d)$", r"\1, x\2"),
+    # Nobody does ten doubles with an empty bar.
+    (rf"\bbar{TIMES}2{TIMES}10\b", "bar x 10 x 2"),
+    # "5+ x 100"
+    (rf"{START}(\d\+){TIMES}({LOAD}{UNIT}?)", r"\2 x \1"),
     # "3s 5r"
     (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"

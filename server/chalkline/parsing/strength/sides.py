@@ -3,16 +3,19 @@
 import re
 
 PAIR = re.compile(r"(?<![\d/.+])(1?\d|20) ?[/+] ?(\d\d?)(?![\d/+]|\.\d| ?kg| ?lb)")
-SIDE = r"(?:left|right|[lr])\b(?: arm| leg| side| hand)?"
-LINK = r"(?: ?[,/+;] ?| and | )"
-REPS = r"(?: reps)? ?"
+SIDE = r"(?:left|right|[lr])\b(?: arm| leg| side| hand)?\)?"
+LINK = r"(?: ?[,/+;\n] ?| and | )"
+FIGURE = r"((?:[\d.]+ ?[a-z#]{0,3} ?x ?)?\d\d?)"
+REPS = r"(?: reps)? ?\(?"
 # "10l/10r", "10 left, 10 right" and "l 10 r 10"
 LABELED_PAIRS = (
-    re.compile(rf"(?<![\d.])(\d\d?){REPS}(?=(.)){SIDE}{LINK}\1{REPS}(?!\2){SIDE}"),
-    re.compile(rf"\b{SIDE}:? (\d\d?){LINK}{SIDE}:? \1(?!\d)"),
+    re.compile(rf"(?<![\d.]){FIGURE}{REPS}(?=(.)){SIDE}{LINK}\1{REPS}(?!\2){SIDE}"),
+    re.compile(rf"\b{SIDE}:? {FIGURE}{LINK}{SIDE}:? \1(?!\d)"),
 )
 # "20+20kg"
-EQUAL_LOADS = re.compile(r"(?<![\d.x])([\d.]+)(?: ?kg| ?lb)? ?\+ ?\1(?= ?(?:x|kg|lb))")
+EQUAL_LOADS = re.compile(
+    r"(?<![\d.x/])([\d.]+)(?: ?kg| ?lb)? ?(?:\+|(?<=[3-9]\d)/) ?\1(?= ?(?:x|kg|lb))"
+)
 ONE_SIDED_NAME = re.compile(
     r"single-|unilateral|concentration|lunge|split squat|pistol|step-up|get-up|windmill|kroc"
     r"|dumbbell row|kettlebell (?:snatch|press|clean|row|jerk)|side (?:plank|bend)| and | \+ "

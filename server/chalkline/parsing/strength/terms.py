@@ -223,7 +223,7 @@ class TermBuilder(Transformer[Token, list[Term]]):
     def set_range(self, text: Token) -> SetRange:
         position, _, remainder = text.partition(" ")
         numbers = [int(number) for number in find_numbers(remainder)]
-        if position in ("on", "sets"):
+        if position in ("on", "set", "sets"):
             return SetRange(numbers[0] - 1, numbers[-1] - numbers[0] + 1)
         count = numbers[0] if numbers else 1
         if position[0].isdigit():

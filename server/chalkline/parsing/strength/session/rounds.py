@@ -3,8 +3,9 @@
 import re
 from itertools import groupby
 
-from chalkline.parsing.clauses.exercise_remarks import get_exercise_topic
 from chalkline.parsing.clauses.types import Clause, Segment
+from chalkline.parsing.strength.notation import has_complete_set
+from chalkline.parsing.strength.session.remarks import get_exercise_topic
 from chalkline.parsing.text.numbers import has_digit
 
 COUNT = r"(?<![\d.])(?<!\dx)(?<!\d x )(\d\d?)"
@@ -83,5 +84,6 @@ def can_be_bare_count(
     if is_heading(clause, segment) or clause.text.endswith(":"):
         return not is_last_segment
     exercises = [item for item in paragraph if get_exercise_topic(item)]
-    is_list = all(len(item.clauses) == 1 for item in exercises[:-1]) and len(exercises) > 1
+    is_list = len(exercises) > 1 and not any(has_complete_set(item.head.text) for item in exercises)
+    is_list = is_list and all(len(item.clauses) == 1 for item in exercises[:-1])
     return is_list and segment is paragraph[-1] and clause.separator == "\n"

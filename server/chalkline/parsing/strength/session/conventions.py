@@ -2,11 +2,11 @@
 
 import re
 
-from chalkline.parsing.clauses.exercise_remarks import get_exercise_topic
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment
 from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.strength.notation import HEAVY_LOAD
+from chalkline.parsing.strength.session.remarks import get_exercise_topic
 from chalkline.parsing.text.numbers import has_digit
 
 START = r"(?<![\d.x/])(?<!x )"

@@ -2,20 +2,23 @@
 
 import re
 
-from chalkline.parsing.clauses.exercise_remarks import get_exercise_topic
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.exercises.names import get_load_type
-from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, has_set_notation
+from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, SET_WORDS, has_set_notation
+from chalkline.parsing.strength.session.remarks import get_exercise_topic
 from chalkline.parsing.strength.wording import list_extra_words
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 from chalkline.parsing.text.phrases import remove_span
+from chalkline.parsing.text.words import has_only_words
 
 SCHEME = re.compile(
     r"(?<![\d.x])(?:(?:\d|10) ?x ?\d\d?|\d sets,? (?:each )?(?:of |x ?)?\d\d?|\d\d?(?:-\d\d?){2,}"
     r"|\d\d?(?= reps))(?: reps)?(?![\d.]| ?(?:x|kg|lb|pound|#))"
 )
-UNIVERSAL_WORD = re.compile(r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b")
+UNIVERSAL_WORD = re.compile(
+    r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b"
+)
 MAX_EXTRA_WORDS = 1
 MAX_HEADING_WORDS = 4
 
@@ -75,9 +78,15 @@ def lacks_reps(segment: Segment, source: Clause) -> bool:
     if not topic or not head.is_report:
         return False
     remainder = remove_span(head.text, topic.start, topic.end)
-    others = [clause for clause in segment.reports if clause not in (head, source)]
+    others = [
+        clause
+        for clause in segment.reports
+        if clause not in (head, source)
+        if clause.sentence is head.sentence or has_only_words(clause.text, SET_WORDS)
+    ]
     text = f"{remainder} {join_clauses(others)}"
-    if has_set_notation(text) or len(list_extra_words(remainder)) > MAX_EXTRA_WORDS:
+    has_sets = any(has_set_notation(item.text) for item in segment.reports if item is not source)
+    if has_sets or len(list_extra_words(remainder)) > MAX_EXTRA_WORDS:
         return False
     is_bare_load = get_load_type(topic.name) == "external" and not head.text[0].isdigit()
     can_have_load = is_bare_load or LOAD_WITH_UNIT.search(text) is not None

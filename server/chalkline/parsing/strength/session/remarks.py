@@ -22,7 +22,10 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
 
 DETERMINER = re.compile(r"\b(?:the|these|those|my|of) $")
-CAUSE = re.compile(r"\b(?:from|after|before|than|like|because of) (?:(?:the|my|all|those|doing|heavy|[a-z]+'s) ){0,2}$")
+CAUSE = re.compile(
+    r"\b(?:from|after|before|than|like|because of) "
+    r"(?:(?:the|my|all|those|doing|heavy|[a-z]+'s) ){0,2}$"
+)
 MAX_COMPARED_SEGMENTS = 30
 
 
@@ -119,7 +122,9 @@ def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segmen
     )
     text = join_clauses(list_sentence_clauses(segment))
     adds_sets = announces_more(text) or (has_action(text) and has_set_notation(text))
-    return bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
+    return (
+        bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
+    )
 
 
 def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> bool:
@@ -147,7 +152,9 @@ def interrupts_set_lines(clause: Clause, segment: Segment) -> bool:
     if sentence is None or clause.sentence.text.endswith(":"):
         return False
     is_same_paragraph = sentence.paragraph_index == clause.sentence.paragraph_index
-    return is_same_paragraph and sentence is not segment.head.sentence and sentence.text[0].isdigit()
+    return (
+        is_same_paragraph and sentence is not segment.head.sentence and sentence.text[0].isdigit()
+    )
 
 
 def resolve_reference(segment: Segment, topic: Topic, previous: Segment) -> None:

@@ -1,0 +1,1 @@
+"""Rules that read the exercises of one note together."""

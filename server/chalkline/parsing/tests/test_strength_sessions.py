@@ -1,0 +1,116 @@
+import pytest
+
+from chalkline.parsing.tests.helpers import format_sets, list_log_commands
+
+
+def describe_session(text):
+    """Return each certain entry of `text` as its exercise and sets: "squat 100x5; dip 0x8"."""
+    commands = [command for command in list_log_commands(text) if not command.doubt]
+    return "; ".join(f"{command.exercise} {format_sets(command.sets)}" for command in commands)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2 sets of:\n9 dips\n14 burpees",
+        "2x\n9 dips\n14 burpees",
+        "9 dips\n14 burpees\nx2",
+        "9 dips\n14 burpees\nRepeat 2 times",
+        "2 RFT: 9 dips, 14 burpees",
+        "2 x (9 dips + 14 burpees)",
+        "2 rounds:\n\n9 dips\n\n14 burpees",
+        "Circuit (2x)\nDips x 9\nBurpees x 14",
+    ],
+)
+def test_applies_the_rounds_to_each_exercise(text):
+    assert describe_session(text) == "dip 0x9 0x9; burpee 0x14 0x14"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2x6\nSquat 110\nBench 75",
+        "All 2x6:\nSquat 110 kg\nBench 75 kg",
+        "Today's 2x6: squat 110, bench 75",
+        "Squat 110, bench 75. Two sets of 6 on everything.",
+        "Squat / Bench\n110x6 / 75x6\n110x6 / 75x6",
+        "2x6 squat (110kg), 1x6 & 1x6 bench (75kg)",
+    ],
+)
+def test_shares_figures_that_are_written_once(text):
+    assert describe_session(text) == "squat 110x6 110x6; bench press 75x6 75x6"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Bench 9x70\nHammer curls 12x18", "bench press 70x9; hammer curl 18x12"),
+        ("Bench 70x2x4\nShrugs 60x2x12", "bench press 70x4 70x4; shrug 60x12 60x12"),
+        ("Push-ups 18, lunges 24", "push-up 0x18; lunge 0x24"),
+        ("Shrugs, superset with dips: 60x12, 70x9", "shrug 60x12 70x9"),
+        ("Power clean + push press 55x3", "power clean + push press 55x3"),
+        ("Bench 70x8\nDumbbells 26x10", "bench press 70x8; dumbbell bench press 26x10"),
+        ("S: 110x4\nB: 75x4", "squat 110x4; bench press 75x4"),
+        ("15 dips\n24 ski jumps", "dip 0x15; ski jumps 0x24"),
+        ("Lats 55x11", "lats 55x11"),
+        ("rowed 65 for 7", "barbell row 65x7"),
+    ],
+)
+def test_reads_an_exercise_in_the_light_of_its_session(text, expected):
+    assert describe_session(text) == expected
+
+
+@pytest.mark.parametrize(
+    "remark",
+    [
+        "The 110x4 was a fight.",
+        "First time I have hit 110x4.",
+        "I reckon 2x5 at 120 is within reach.",
+        "2 reps were shallow.",
+        "All 4 reps were deep.",
+        "Rep PR by 1!",
+        "Knees wobbled on 1 or 2 reps.",
+        "Ties my best of 110x4.",
+        "Hips were stiff.",
+        "Still sore from deadlifts.",
+        "These squats felt smoother.",
+        "Didn't get to the 3x8 rows.",
+        "I went for 130 for 1, but it stuck.",
+        "Suit on",
+    ],
+)
+def test_skips_a_remark_between_set_lines(remark):
+    assert describe_session(f"Squat\n70x5\n110x4\n{remark}\n90x8") == "squat 70x5 110x4 90x8"
+
+
+def test_skips_a_closing_remark_that_repeats_a_set():
+    text = "Squat 110x4\nBench 75x6\n\nPleased with 110x4 on squats."
+
+    assert describe_session(text) == "squat 110x4; bench press 75x6"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        (
+            "Next was bench. I put 60 on the bar and did 9 reps. Then I went to 70 for 6.",
+            "60x9 70x6",
+        ),
+        ("Bench went well. It was just 65 kg, and I completed 6, 6 and 4 reps.", "65x6 65x6 65x4"),
+        ("I loaded up 80 and benched it 7 times.", "80x7"),
+        ("I did four reps each at 60, 70 and 80 on the bench.", "60x4 70x4 80x4"),
+        ("Bench: first two sets at 70 x 9, last set at 75 x 7", "70x9 70x9 75x7"),
+        ("Bench 3x9 at 70, but only got 7 on the second set.", "70x9 70x7 70x9"),
+        ("Bench 3 sets of 8, first at 60, second at 65, third at 70", "60x8 65x8 70x8"),
+        ("After squatting I did two sets of nine on the bench at 70 kg.", "70x9 70x9"),
+        ("Bench 70x5, then added 10 kg and did another 5", "70x5 80x5"),
+        ("Hit a new bench PR of 125!", "125x1"),
+    ],
+)
+def test_reads_sets_told_in_prose(text, expected):
+    assert describe_session(text) == f"bench press {expected}"
+
+
+@pytest.mark.parametrize("text", ["Drove the 4x4 to work.", "8x100 free", "hill repeats 6x90s"])
+def test_takes_no_ordinary_word_for_an_exercise(text):
+    assert not any(command.sets[0].reps for command in list_log_commands(text))
