@@ -24,13 +24,13 @@ MARK = r"\[(?:x|missed| )\]"
 CONJUNCTION = r"(?:and|then|but|so|plus|also|followed by|because|although|even though|though) "
 UNIT = r"rep|set|lb|kg|pound|kilo|min|sec|hour|hr|mile|k?cal|carb|fat|pro|fib|gram|for|stone"
 SEPARATORS = (
+    r"(?<!\ba),? (?:super[ -]?set(?:ted)?|s/?s|alternat(?:ed|ing)|paired) (?:with |w/ ?|w )",
     r", since (?=i (?!started|began|last))",  # A reason, as opposed to a starting time.
     r", |,(?!\d)|(?<!\d),",  # A comma, unless it is between digits.
     r"[;|•]|\.\.+| -+ | & ",
     rf" (?={CONJUNCTION})",
     r" (?:after|before) (?=(?:my |a |the )?\d+(?![\d:]| ?[ap]m|$))",  # a banana after my 5k
     rf" /+ (?=[a-z]|\d\d? (?!{UNIT})[a-z]{{3}})",
-    r"(?<!\ba) (?:super[ -]?set(?:ted)?|s/?s|alternat(?:ed|ing)|paired) (?:with|w/?) ?(?=[a-z\d])",
     r" \+ (?!\d+ ?(?:kg|lb|x))",  # A plus sign, unless it adds a load.
     r"(?:(?<=\d)|(?<=bar)) \+ (?=\w+ ?x)",  # 5x100 + 3x110
 )

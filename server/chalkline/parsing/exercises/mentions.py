@@ -27,7 +27,7 @@ from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.text.spans import remove_overlaps
 from chalkline.parsing.text.spelling import COMMON_WORDS
 
-NAME_GAP = re.compile(r"[ (),-]*|(?: (?:on|with|w/|using|the|a))+ ")
+NAME_GAP = re.compile(r"[ (),_-]*|(?: (?:on|with|w/|using|the|a))+ ")
 CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
 DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
 # Side by side, these are a list and not one name: "squat bench deadlift".
@@ -96,7 +96,7 @@ def continues_name(previous: ExerciseWord, word: ExerciseWord, gap: str) -> bool
         return gap.strip(" -(").isdigit()
     if previous.tokens == ("degree",):
         return not gap.strip(" )")
-    if gap.strip() not in ("", "-") and not MODIFIERS.issuperset(word.tokens):
+    if gap.strip() not in ("", "-", "_") and not MODIFIERS.issuperset(word.tokens):
         return gap.strip() == "("
     return NAME_GAP.fullmatch(gap) is not None
 

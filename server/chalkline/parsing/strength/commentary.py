@@ -3,9 +3,8 @@
 import re
 
 from chalkline.parsing.strength.notation import LONG_REP_LIST, SET_WORDS, has_complete_set, has_load
-from chalkline.parsing.strength.wording import list_extra_words
 from chalkline.parsing.text.numbers import has_digit
-from chalkline.parsing.text.words import list_words
+from chalkline.parsing.text.words import has_only_words, list_words
 
 PARENTHESES = re.compile(r"(?<=.)\([^()]*\)?")
 GAP_BETWEEN_FIGURES = re.compile(r"(?<=\d)\D+")
@@ -50,7 +49,7 @@ def reduce_aside(aside: str, lacks_load: bool) -> str:
     has_bare_number = has_digit(aside) and not (
         TYPED_FIGURE.search(aside) or has_complete_set(aside)
     )
-    is_comment = list_extra_words(aside) or TARGET_WORD.search(aside)
+    is_comment = not has_only_words(aside, SET_WORDS) or TARGET_WORD.search(aside)
     return "" if has_bare_number and is_comment and not AMENDMENT.search(aside) else aside
 
 

@@ -75,6 +75,11 @@ def count_sets(group: SetGroup) -> int:
     return max(longest, group.set_range.count if group.set_range else 1)
 
 
+def count_reps(group: SetGroup) -> float:
+    reps = group.roles["reps"].values if "reps" in group.roles else (0,)
+    return sum(reps) if len(reps) > 1 else reps[0] * count_sets(group)
+
+
 def build_groups(terms: list[Term], traits: ExerciseTraits) -> list[SetGroup]:
     builder = GroupBuilder(traits)
     for phrase in split_phrases(label_scheme_columns(drop_set_indexes(terms), traits), traits):
@@ -137,6 +142,8 @@ class GroupBuilder:
         if self._phrase_groups or "missed_rep" in markers:
             self.groups[-1].markers |= markers
             self.groups[-1].set_range = self.groups[-1].set_range or self._set_range
+        elif self.groups[-1].roles:
+            self.groups[-1].markers |= markers & {"line_end"}
         is_type_used = self.groups[-1].set_type == self._set_type
         if is_type_used and (LINE_END in phrase or self._set_type != "warmup"):
             self._set_type = "working"

@@ -95,7 +95,9 @@ def is_bare_reps(amount: Amount, neighbors: Neighbors, traits: ExerciseTraits) -
         return not traits.is_load(amount)
     if next_chain and needs_load(next_chain):
         has_only_sets = [item.role for item in next_chain.amounts] == ["sets"]
-        return neighbors.precedes_counted_name and (has_only_sets or not traits.is_loaded)
+        is_multiplied = next_chain.preposition == "times" and not traits.is_load(amount)
+        is_count = has_only_sets or is_multiplied or not traits.is_loaded
+        return neighbors.precedes_counted_name and is_count
     if is_lone_load(next_chain) or neighbors.precedes_counted_name:
         return neighbors.precedes_counted_name or not traits.is_load(amount)
     next_amount = next_chain.amounts[0] if next_chain and next_chain.is_bare else None

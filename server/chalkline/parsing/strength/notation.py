@@ -8,11 +8,12 @@ from chalkline.parsing.vocabulary import read_words
 SET_WORDS = read_words("set_words.txt")
 
 LOAD_UNIT = r" ?(?:kgs?|lbs?|k|s|#|kilos|pounds|plates?)?"
+OTHER_UNIT = r"(?:g|ml|oz|m|km|mi|miles?|yds?|y|(?<!\d\d)k)\b"
 COMPLETE_SET = re.compile(
     "|".join(
         (
             # 3x5, but not the 2x150g of a food or the 6x400m of a run
-            rf"(?:\d{LOAD_UNIT}|\bbw|\bbar) ?(?:x|by) ?(?:bw|\d+(?![\d.]| ?(?:g|ml|oz|m|km)\b))",
+            rf"(?:\d{LOAD_UNIT}|\bbw|\bbar) ?(?:x|by) ?(?:bw|\d+(?![\d.]| ?{OTHER_UNIT}))",
             rf"\d{LOAD_UNIT} for \d+(?![\d:]| ?(?:min|h|day|week))",
             rf"\d{LOAD_UNIT} for an? (?:\w+ )?(?:single|double|triple|set of \d)",
             r"(?:\d ?(?:kgs?|lbs?)|[\d.]\d) \d\d?[,/]\d\d?\b",

@@ -27,6 +27,8 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, list_words
 
 COUNT_BEFORE_NAME = re.compile(r"\d ?(?:[a-z-]+ ){0,2}$")
+SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
+SET_FACTOR = re.compile(r"[2-9] ?x ")
 CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
 MAX_WORDS_WITHOUT_REPS = 7
 MIN_AMBIGUOUS_REPS = 8
@@ -103,7 +105,7 @@ def read_groups(
     )
     if not has_digit(text):
         return []
-    text = rewrite_sets(merge_sides(text, topic.name), traits.is_loaded)
+    text = rewrite_sets(merge_sides(text, topic.name), traits)
     is_timed = traits.is_timed or (traits.allows_duration and not re.search(r"\ds ?x ?\d\d", text))
     terms = parse_terms(text, context.units, is_timed=is_timed and "lunge" not in topic.name)
     return revise_groups(build_groups(terms, traits), traits)
@@ -121,6 +123,9 @@ def mask_name(text: str, topic: Topic) -> str:
     if before.endswith(": ") and has_complete_set(after):
         before = " ".join(list_words(before))  # The figures of "5x5 day 3:" are a heading's.
     is_counted = is_plural and COUNT_BEFORE_NAME.search(before) is not None
+    is_counted |= SMALL_COUNT.fullmatch(before) is not None and not has_digit(after)
+    if SET_FACTOR.fullmatch(before) and has_complete_set(after):
+        before = before.replace("x", " sets")
     return f"{before} {COUNTED_NAME if is_counted else ''} {after}"
 
 

@@ -4,13 +4,13 @@ from collections.abc import Iterator
 from dataclasses import replace
 from itertools import groupby, pairwise
 
-from chalkline.parsing.strength.alignment import align_groups
-from chalkline.parsing.strength.groups import MAX_SETS, SetGroup, count_sets
+from chalkline.parsing.strength.alignment import MAX_LOAD_STEP_RATIO, align_groups
+from chalkline.parsing.strength.groups import MAX_SETS, SetGroup, count_reps, count_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
+from chalkline.parsing.strength.targets import distribute_scheme, drop_overall_set_count, is_target
 from chalkline.parsing.strength.terms import Amount, Role
 
 MIN_TONNAGE_RATIO = 2.5
-MAX_ATTEMPT_STEP_RATIO = 1.35
 
 
 def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]:
@@ -22,10 +22,11 @@ def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGro
             revised.append(group)
             subtract_missed_rep(group)
     revised = drop_total(divide_total(revised), traits)
+    distribute_scheme(revised)
     drop_overall_set_count(revised)
     if traits.is_loaded:
         share_closing_load(revised)
-        continue_singles(revised)
+        continue_reps(revised)
     return revised[1:] if is_target(revised, traits) else revised
 
 
@@ -94,9 +95,9 @@ def is_summary(previous: SetGroup, group: SetGroup) -> bool:
     if "equals" not in group.markers or "sets" in group.roles or not previous.has_effort:
         return False
     if "reps" in group.roles:
-        return next(iter(group.roles)) == "reps" and group.roles["reps"].values == (
-            count_reps(previous),
-        )
+        is_total = next(iter(group.roles)) == "reps" and previous.roles.keys() >= {"sets", "reps"}
+        # A total may count both sides.
+        return is_total and count_reps(group) in (count_reps(previous), 2 * count_reps(previous))
     load, previous_load = group.roles.get("load"), previous.roles.get("load")
     return bool(load and previous_load and load.largest > previous_load.largest * MIN_TONNAGE_RATIO)
 
@@ -121,15 +122,16 @@ def pad_values(amount: Amount, count: int) -> list[float]:
     return list(amount.values + amount.values[-1:] * count)[:count]
 
 
-def continue_singles(groups: list[SetGroup]) -> None:
-    """Read the loads after a single, as in "90x1, 95, 100", as singles too."""
+def continue_reps(groups: list[SetGroup]) -> None:
+    """Give the last loads of "90x1, 95, 100" and of "8 reps 50 55 60" the same reps."""
     for previous, group in pairwise(groups):
         load, reps = previous.roles.get("load"), previous.roles.get("reps")
-        if not load or not reps or reps.values != (1,) or group.roles.keys() != {"load"}:
+        if not load or not reps or group.roles.keys() != {"load"} or "prose" in group.markers:
             continue
+        is_implied = reps.values == (1,) or list(previous.roles) == ["reps", "load"]
         ratio = group.roles["load"].values[0] / max(load.values[-1], 1)
-        if "separator" in previous.markers and 1 <= ratio <= MAX_ATTEMPT_STEP_RATIO:
-            group.roles["reps"] = reps
+        if is_implied and "line_end" not in previous.markers and 1 <= ratio <= MAX_LOAD_STEP_RATIO:
+            group.roles["reps"] = keep_last(reps)
 
 
 def amend_values(
@@ -160,11 +162,6 @@ def keep_last(amount: Amount) -> Amount:
     return replace(amount, values=amount.values[-1:])
 
 
-def count_reps(group: SetGroup) -> float:
-    reps = group.roles["reps"].values if "reps" in group.roles else (0,)
-    return sum(reps) if len(reps) > 1 else reps[0] * count_sets(group)
-
-
 def divide_total(groups: list[SetGroup]) -> list[SetGroup]:
     """Give "100 push-ups in sets of 20" its set count."""
     if len(groups) == 2 and "in_sets" in groups[1].markers and count_sets(groups[1]) == 1:
@@ -193,31 +190,3 @@ def drop_total(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGroup]
                 others[0].roles["load"] = load
             return others
     return groups
-
-
-def drop_overall_set_count(groups: list[SetGroup]) -> None:
-    """Read "3 sets: 100x5, 105x5, 110x3" as three sets in all."""
-    if len(groups) > 1 and groups[0].opens_with_set_count:
-        later_set_count = sum(map(count_sets, groups[1:]))
-        if count_sets(groups[0]) == 1 + later_set_count:
-            groups[0].roles.pop("sets", None)
-
-
-def is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
-    """Return whether the first group is a scheme, as in "Bench 3x8", above the sets made."""
-    if len(groups) < 2:
-        return False
-    scheme, *others = groups
-    if "sets" not in scheme.roles:  # "squat triples: up to 140 for 3"
-        repeats_reps = scheme.roles.keys() == {"reps"} and count_reps(scheme) in map(
-            count_reps, others
-        )
-        return traits.is_loaded and repeats_reps and "load" in others[0].roles
-    if "load" not in scheme.roles and traits.is_loaded:
-        return "load" in others[0].roles and others[0].has_effort
-    load = scheme.roles["load"].values if "load" in scheme.roles else (0,)
-    has_same_load = all(
-        "sets" not in group.roles and group.roles.get("load", Amount(load)).values == load
-        for group in others
-    )
-    return has_same_load and 1 < count_sets(scheme) == sum(map(count_sets, others))

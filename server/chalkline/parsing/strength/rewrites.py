@@ -1,8 +1,15 @@
 """Rewrites rarer spellings of sets as those that the grammar reads."""
 
+import math
 import re
+from itertools import pairwise
 
+from chalkline.core.units import convert_to_kg
 from chalkline.parsing.strength.notation import HEAVY_LOAD as LOAD
+from chalkline.parsing.strength.notation import has_load
+from chalkline.parsing.strength.roles import ExerciseTraits
+from chalkline.parsing.text.normalize import CONVERSION_TOLERANCE
+from chalkline.parsing.text.numbers import find_numbers
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
 START = r"(?<![\d./x-])"
@@ -20,6 +27,9 @@ REWRITES = compile_rewrites(
     (rf"\bbar{TIMES}2{TIMES}10\b", "bar x 10 x 2"),
     # "5+ x 100"
     (rf"{START}(\d\+){TIMES}({LOAD}{UNIT}?)", r"\2 x \1"),
+    # The noun that a list leaves out: "a set of 8 at 60, 2 of 6 at 70", "8 reps of 60, 6 of 70"
+    (rf"(, |and )([1-5]) of (?={REPS}\b)", r"\1\2 sets of "),
+    (rf"(, |and )({REPS}) of (?={LOAD})", r"; \2 reps of "),
     # "3s 5r"
     (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"
@@ -38,6 +48,13 @@ REWRITES = compile_rewrites(
     # A rest after a complete set: "100x5x3 (90s)"
     (rf"({LOAD}{UNIT}?(?:{TIMES}{REPS})+)[ ,;(]+(?:r ?\d+s?|(?:60|90|120|180)s)\)?$", r"\1"),
 )
+HOLD_REWRITES = compile_rewrites((r'(?<=\d)"', " sec"), (r"\b(\d)(?:'|m\b)(?! ?\d)", r"\1 min"))
+CONVERTED_LOAD = re.compile(
+    rf"(?P<set>(?<![\d.])(?P<load>{LOAD}){UNIT}?(?:{TIMES}\d\d?){{0,2}})"
+    rf" ?\((?P<converted>{LOAD}){UNIT}\)"
+)
+LONG_PRODUCT = re.compile(rf"{START}(?<!x )[12]?\d(?:{TIMES}[12]?\d){{2,}}(?![\d.])(?!{UNIT})x?")
+MAX_FATIGUE_RATIO = 1.5
 SET_LIST = r"\d[^(),x]{0,9}x[^(),]{1,9},[^()]{1,60}"
 LADDER = r"\b1[,-] ?2(?:[,-] ?\d){1,8}"
 # "3 x (40x6, 45x4)" and the ladder "1,2,3 x 3"
@@ -49,13 +66,31 @@ DOTTED_LIST = re.compile(r"\b\d\d?(?:\.\d\d?){2,}\b")  # 5.5.4
 SLASH_PAIRS = re.compile(r"\D*(?:[\d.]+/[\d.]+(?:[,;\n] ?| |$)){2,}\D*")
 
 
-def rewrite_sets(text: str, is_loaded: bool) -> str:
+def rewrite_sets(text: str, traits: ExerciseTraits) -> str:
     text = DOTTED_LIST.sub(lambda match: match[0].replace(".", ","), text)
+    text = CONVERTED_LOAD.sub(drop_conversion, text)
+    if has_load(LONG_PRODUCT.sub("", text)) or not traits.is_loaded:
+        text = LONG_PRODUCT.sub(split_rep_list, text)
     for pattern in REPEATED_SETS:
         text = pattern.sub(repeat_sets, text)
-    if is_loaded and SLASH_PAIRS.fullmatch(text):  # "15/12, 20/10"
+    if traits.is_loaded and SLASH_PAIRS.fullmatch(text):  # "15/12, 20/10"
         return text.replace("/", "x")
-    return apply_rewrites(text, REWRITES)
+    return apply_rewrites(text, HOLD_REWRITES if traits.is_timed else REWRITES)
+
+
+def drop_conversion(match: re.Match[str]) -> str:
+    smaller, larger = sorted((float(match["load"]), float(match["converted"])))
+    is_same = math.isclose(convert_to_kg(larger, "lb"), smaller, rel_tol=CONVERSION_TOLERANCE)
+    return match["set"] if is_same else match[0]
+
+
+def split_rep_list(match: re.Match[str]) -> str:
+    """Return "8x7x6" as a list, if its numbers fall gently as reps do."""
+    values = find_numbers(match[0])
+    is_list = all(
+        value / MAX_FATIGUE_RATIO <= next_value <= value for value, next_value in pairwise(values)
+    )
+    return ",".join(f"{value:g}" for value in values) if is_list else match[0]
 
 
 def repeat_sets(match: re.Match[str]) -> str:

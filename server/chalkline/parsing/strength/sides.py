@@ -16,6 +16,10 @@ LABELED_PAIRS = (
 EQUAL_LOADS = re.compile(
     r"(?<![\d.x/])([\d.]+)(?: ?kg| ?lb)? ?(?:\+|(?<=[3-9]\d)/) ?\1(?= ?(?:x|kg|lb))"
 )
+# "20 (10 each leg)" and "20 (10/10)"
+HALVED_REPS = re.compile(
+    r"(?<![\d.])(\d\d?) ?\((\d\d?)(?:/\2|(?:/| (?:reps )?(?:on )?(?:each|per|a|ea)\b)[a-z ]*)\)"
+)
 ONE_SIDED_NAME = re.compile(
     r"single-|unilateral|concentration|lunge|split squat|pistol|step-up|get-up|windmill|kroc"
     r"|dumbbell row|kettlebell (?:snatch|press|clean|row|jerk)|side (?:plank|bend)| and | \+ "
@@ -25,6 +29,7 @@ ONE_SIDED_NAME = re.compile(
 def merge_sides(text: str, exercise: str) -> str:
     """Return `text` with one number for each pair such as "8/8"."""
     text = EQUAL_LOADS.sub(r"\1", text)
+    text = HALVED_REPS.sub(drop_half, text)
     for pattern in LABELED_PAIRS:
         text = pattern.sub(r"\1 reps", text)
     pairs = list(PAIR.finditer(text))
@@ -34,3 +39,7 @@ def merge_sides(text: str, exercise: str) -> str:
     is_multiplied = any(text[pair.end() :].lstrip().startswith("x") for pair in pairs[:1])
     is_one_sided = is_pair_list or is_multiplied or ONE_SIDED_NAME.search(exercise)
     return PAIR.sub(r"\1 reps", text) if is_one_sided else text
+
+
+def drop_half(match: re.Match[str]) -> str:
+    return match[1] if int(match[1]) == 2 * int(match[2]) else match[0]

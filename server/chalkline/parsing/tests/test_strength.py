@@ -101,7 +101,17 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command, parse_te
         ("2 x (40x6, 45x4)", "40x6 45x4 40x6 45x4"),
         ("90kg 6.6.4", "90x6 90x6 90x4"),
         ("2s 6r 90", "90x6 90x6"),
-        ("60@12, 70@8", "60x12 70x8"),
+        ("60@10, 70@8", "60x10 70x8"),
+        ("4x7 (60 x2, 70 x2)", "60x7 60x7 70x7 70x7"),
+        ("3x5: 60, 70, 80x4", "60x5 70x5 80x4"),
+        ("x2: 90x5, 95x3", "90x5 95x3"),
+        ("(9 reps) 50 55 60", "50x9 55x9 60x9"),
+        ("9x8x6 @ 70", "70x9 70x8 70x6"),
+        ("9 reps of 60, 7 of 70", "60x9 70x7"),
+        ("1 set of 9 at 60, 2 of 7 at 70", "60x9 70x7 70x7"),
+        ("100x3 (220 lb)", "100x3"),
+        ("90x3 all 3 paused", "90x3"),
+        ("40, 60, then 80 2x5", "80x5 80x5"),
         ("50 60 70 x8", "50x8 60x8 70x8"),
         ("100x1, 105, 110", "100x1 105x1 110x1"),
         ("1@100, miss@110, 105", "100x1 105x1"),
@@ -153,6 +163,10 @@ def test_reads_the_sets_of_a_loaded_exercise(notation, expected):
         ("40 push-ups in sets of 20", "0x20 0x20"),
         ("pull-up ladder 1,2,3 x 2", "0x1 0x2 0x3 0x1 0x2 0x3"),
         ("pull-ups (orange band) 6, 4", "0x6 0x4"),
+        ("12 lunges each leg x 2", "0x12 0x12"),
+        ("lunges 1x24 (12 each leg) 10kg", "10x24"),
+        ("2x bench 70x9", "70x9 70x9"),
+        ("15 squat", "0x15"),
         ("18 double crunches", "0x18"),
         ("snatch 50, 55, 60", "50x1 55x1 60x1"),
     ],
@@ -189,7 +203,7 @@ def test_marks_warm_up_sets():
     assert [item.set_type for item in command.sets] == ["warmup", "warmup", "working"]
 
 
-@pytest.mark.parametrize("text", ["plank 2x75s", "plank 2x75", "plank 2 x 1:15"])
+@pytest.mark.parametrize("text", ["plank 2x75s", 'plank 75" x 2', "plank 2x75", "plank 2 x 1:15"])
 def test_reads_a_hold_in_seconds(text):
     assert [item.duration_sec for item in parse_command(text).sets] == [75, 75]
 

@@ -19,11 +19,37 @@ LIGHT_PAIR = re.compile(rf"{START}([6-9]|1\d|20)(?:{TIMES}|/)([12]\d|30){END}(?!
 SETS_BEFORE_REPS = re.compile(rf"{START}{LOAD}{TIMES}[2-5]{TIMES}[12]\d{END}")
 REPS_BEFORE_SETS = re.compile(rf"{START}{LOAD}{TIMES}(?:[6-9]|[12]\d){TIMES}[1-5]{END}")
 TRIPLE = re.compile(rf"{START}{LOAD}{TIMES}(\d){TIMES}(\d|10){END}")
+REPS_BY_SETS = re.compile(rf"{START}(?:1[1-9]|[23]\d){TIMES}[2-5]{END} ?(?:@|at |with )")
+SETS_BY_REPS = re.compile(rf"{START}[1-5]{TIMES}(?:[6-9]|\d\d){END}")
+SHORT_SCHEME = re.compile(rf"{START}([6-9]|10){TIMES}([2-5]){END}")
+# "(weight x sets x reps)"
+ROLE = r"(weight|load|lbs|kg|sets|reps)"
+LEGEND = re.compile(rf"\b{ROLE} ?[x/] ?{ROLE}(?: ?[x/] ?{ROLE})?(?![a-z])")
+FACTOR = r"([\d.]+)"
 LONE_COUNT = re.compile(r"[ :-]+(\d+)")
 MAX_COUNT_RATIO = 2
 
 
 def label_ambiguous_products(segments: list[Segment]) -> None:
+    whole_text = "\n".join(join_clauses(segment.reports) for segment in segments)
+    legend = LEGEND.search(whole_text)
+    is_sets_second = REPS_BY_SETS.search(whole_text) and not SETS_BY_REPS.search(whole_text)
+    for segment in filter(get_exercise_topic, segments):
+        if legend:
+            apply_legend(segment, list(filter(None, legend.groups())))
+        elif is_sets_second:
+            rewrite_sets(segment, SHORT_SCHEME, r"\2 sets x \1 reps")
+    label_loaded_products(segments)
+
+
+def apply_legend(segment: Segment, roles: list[str]) -> None:
+    pattern = re.compile(START + " ?[x/] ?".join([FACTOR] * len(roles)) + END)
+    labels = {role: rf"\{index}" for index, role in enumerate(roles, start=1)}
+    counts = [f"{labels.pop(role)} {role}" for role in ("sets", "reps") if role in labels]
+    rewrite_sets(segment, pattern, " at ".join([" x ".join(counts), *labels.values()]) + ";")
+
+
+def label_loaded_products(segments: list[Segment]) -> None:
     loaded_segments = list(filter(is_loaded, segments))
     text = "\n".join(join_clauses(segment.reports) for segment in loaded_segments)
     is_reps_first = REPS_FIRST.search(text) and not LOAD_FIRST.search(text)

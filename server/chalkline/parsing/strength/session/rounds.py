@@ -15,6 +15,7 @@ ROUNDS = re.compile(
     rf"|{CIRCUIT}(?: [a-d1-4])?[ :(-]*(?:x ?(\d)|(\d) ?(?:x|sets|times))\b(?! ?(?:of )?\d)"
     rf"|\brepeat(?:ed)?(?: [a-z]+){{0,2}} (?:x ?)?{COUNT} ?(?:x|times)?$"
     rf"|{COUNT}[ -]?min\w* emom|emom (?:for |x ?)?{COUNT}(?: ?min\w*|(?=:|$))"
+    rf"|e\dmom x ?{COUNT}|every minute (?:on the minute )?for {COUNT} min\w*"
 )
 # A whole line, or the text before a list: "3 sets of:", "x3", "3 x (".
 BARE_ROUNDS = re.compile(

@@ -14,7 +14,7 @@ from chalkline.parsing.text.words import has_only_words
 
 SCHEME = re.compile(
     r"(?<![\d.x])(?:(?:\d|10) ?x ?\d\d?|\d sets,? (?:each )?(?:of |x ?)?\d\d?|\d\d?(?:-\d\d?){2,}"
-    r"|\d\d?(?= reps))(?: reps)?(?![\d.]| ?(?:x|kg|lb|pound|#))"
+    r"|\d\d?(?= reps| each of))(?: reps)?(?![\d.]| ?(?:x|kg|lb|pound|#))"
 )
 UNIVERSAL_WORD = re.compile(
     r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b"
