@@ -17,7 +17,9 @@ CIRCUMSTANCE = re.compile(
     r"\b(?:after|before|post|pre|during|from|followed|replaced)[ -](?:my |the |a )?(?:\w+ing )?$"
 )
 NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\b|plates?)")
-EQUIPMENT_LINK = re.compile(r" \(?(?:with |w/ ?|on |in |using )(?:[a-z]+ ){0,2}")
+EQUIPMENT_LINK = re.compile(
+    r" \(?(?:[a-z]+ )?(?:with |w/ ?|on |onto |off |to a |in |using |between )(?:[a-z]+ ){0,3}"
+)
 COUNTED_WORD = re.compile(r"\d ?[a-z]")
 FOOD_NAMES = ("dip", "crunch", "curl", "jerk")
 MAX_CANDIDATES = 5

@@ -29,7 +29,10 @@ STYLE_NAMES = re.compile(
     r"(?:close|narrow)[ -]?grip|cg|conventional|sumo|hammer|overhead|incline|decline"
     r"|ssb|(?:safety|trap|hex|high|low)[ -]bar"
 )
-LOADING = re.compile(r"\b(?:loaded|grabbed|picked up|put|up to)\b\D{1,20}\d|^[\d.]+$")
+LOADING = re.compile(
+    r"\b(?:loaded|grabbed|picked up|put|up to|using|used|holding|strapped|wearing)\b\D{1,20}\d"
+    r"|^[\d.]+$"
+)
 REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 
 

@@ -160,7 +160,9 @@ def has_movement(name: str) -> bool:
 def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
     """Read the start of a line such as "front 2x3" or "lats 3x10" as another exercise."""
     label = LINE_LABEL.match(clause.text)
-    if not label or clause.separator != "\n" or not has_complete_set(clause.text):
+    if not label or not has_complete_set(clause.text):
+        return None
+    if clause.separator != "\n" and label[1] != "front":
         return None
     words = label[1].split()
     if " ".join(tokenize_name(label[1])) in EQUIPMENT_WORDS - {"band"}:

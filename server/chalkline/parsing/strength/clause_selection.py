@@ -13,6 +13,7 @@ from chalkline.parsing.strength.commentary import blank_set_asides
 from chalkline.parsing.strength.notation import (
     LOAD_LIST,
     LONG_REP_LIST,
+    SETS_MADE,
     has_complete_set,
     has_load,
     has_set_notation,
@@ -37,6 +38,7 @@ FIGURE_WITH_UNIT = re.compile(
 LIFTED_FIGURE = re.compile(
     r"\b(?:to|with|at|put|loaded|up|used) (?:the )?[\d.]{2,}(?:$| for| on (?:the bar|these|it))"
     r"|\b(?:it for|did|got|managed) \d\d?(?:$| in a row| straight|(?: \w+){0,2} reps)"
+    r"|^\d\d? more\b(?! in| left| to| than)|\d, \d\d?,? and \d"
 )
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
 BARE_ITEM = re.compile(r"[\d.]+(?: reps)?")
@@ -144,7 +146,7 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
 
 def is_narrated_set(clause: Clause, selection: Selection, is_same_sentence: bool) -> bool:
     text = blank_set_asides(clause.text)
-    if selection.lacks_load and LOAD_LIST.search(text):
+    if re.search(SETS_MADE, text) or (selection.lacks_load and LOAD_LIST.search(text)):
         return True
     is_whole = has_complete_set(text) or LONG_REP_LIST.search(text) is not None
     is_on_head_line = clause.line_index == selection.head.line_index

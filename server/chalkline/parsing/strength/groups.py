@@ -228,6 +228,8 @@ class GroupBuilder:
         if roles.keys() & group.roles.keys() or any(item.is_repeat for item in roles.values()):
             return True
         next_chain = next_chains[0] if next_chains else None
+        if group.roles.keys() == {"sets"} and group.set_type == "warmup":
+            return "line_end" in group.markers  # "3 warm-up sets, then 100x5"
         if not group.has_effort:
             # The load of "worked up to 100, then 3x8 at 80" is not that of the sets.
             has_own_load = any(map(is_certain_load, next_chains[: 1 + ("sets" in roles)]))

@@ -26,7 +26,9 @@ from chalkline.parsing.strength.wording import is_sentence
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, list_words
 
-COUNT_BEFORE_NAME = re.compile(r"\d ?(?:[a-z-]+ ){0,2}$")
+COUNT_BEFORE_NAME = re.compile(r"\d ?(?!on |for )(?:[a-z-]+ ){0,2}$")
+# "100 push-ups challenge"
+PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|w(?:ee)?k? ?\d)")
 SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
 SET_FACTOR = re.compile(r"[2-9] ?x ")
 CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
@@ -120,7 +122,7 @@ def mask_name(text: str, topic: Topic) -> str:
     name = text[topic.start : topic.end]
     is_plural = re.search(r"(?<!s)s\b", name) is not None
     before, after = text[: topic.start], text[topic.end :]
-    if before.endswith(": ") and has_complete_set(after):
+    if PROGRAM_SUFFIX.match(after) or (before.endswith(": ") and has_complete_set(after)):
         before = " ".join(list_words(before))  # The figures of "5x5 day 3:" are a heading's.
     is_counted = is_plural and COUNT_BEFORE_NAME.search(before) is not None
     is_counted |= SMALL_COUNT.fullmatch(before) is not None and not has_digit(after)

@@ -6,7 +6,7 @@ from itertools import pairwise
 
 from chalkline.core.units import convert_to_kg
 from chalkline.parsing.strength.notation import HEAVY_LOAD as LOAD
-from chalkline.parsing.strength.notation import has_load
+from chalkline.parsing.strength.notation import SETS_MADE, has_load
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.text.normalize import CONVERSION_TOLERANCE
 from chalkline.parsing.text.numbers import find_numbers
@@ -30,6 +30,7 @@ REWRITES = compile_rewrites(
     # The noun that a list leaves out: "a set of 8 at 60, 2 of 6 at 70", "8 reps of 60, 6 of 70"
     (rf"(, |and )([1-5]) of (?={REPS}\b)", r"\1\2 sets of "),
     (rf"(, |and )({REPS}) of (?={LOAD})", r"; \2 reps of "),
+    (SETS_MADE, r"make that \1 sets"),
     # "3s 5r"
     (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"

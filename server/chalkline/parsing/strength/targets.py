@@ -20,6 +20,7 @@ def distribute_scheme(groups: list[SetGroup]) -> None:
     if len(others) > 1 and sum(count.largest for count in counts if count) == set_count:
         for group, count in zip(others, counts, strict=True):
             group.roles |= {"sets": count or Amount((1,)), "reps": reps}
+        del groups[0]
     elif made and not made.is_list and 1 < count_sets(others[0]) == set_count:
         others[0].roles["reps"] = replace(made, values=reps.values * (set_count - 1) + made.values)
 

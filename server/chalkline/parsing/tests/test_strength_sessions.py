@@ -54,6 +54,9 @@ def test_shares_figures_that_are_written_once(text):
         ("Bench 70x8\nDumbbells 26x10", "bench press 70x8; dumbbell bench press 26x10"),
         ("S: 110x4\nB: 75x4", "squat 110x4; bench press 75x4"),
         ("15 dips\n24 ski jumps", "dip 0x15; ski jumps 0x24"),
+        ("Push-ups, feet on bench, 1x14", "push-up 0x14"),
+        ("Chins (between sets of bench)\n6, 5", "chin-up 0x6 0x5"),
+        ("100 push-ups challenge: 9, 11, 8", "push-up 0x9 0x11 0x8"),
         ("Lats 55x11", "lats 55x11"),
         ("rowed 65 for 7", "barbell row 65x7"),
     ],
@@ -106,6 +109,8 @@ def test_skips_a_closing_remark_that_repeats_a_set():
         ("Bench 3 sets of 8, first at 60, second at 65, third at 70", "60x8 65x8 70x8"),
         ("After squatting I did two sets of nine on the bench at 70 kg.", "70x9 70x9"),
         ("Bench 70x5, then added 10 kg and did another 5", "70x5 80x5"),
+        ("Bench: three warm up sets, then my work set of 9 at 80.", "80x9"),
+        ("Bench 5x5 80 - stopped after 2 sets", "80x5 80x5"),
         ("Hit a new bench PR of 125!", "125x1"),
     ],
 )

@@ -26,6 +26,7 @@ CAUSE = re.compile(
     r"\b(?:from|after|before|than|like|because of) "
     r"(?:(?:the|my|all|those|doing|heavy|[a-z]+'s) ){0,2}$"
 )
+FURNITURE = re.compile(r"\b(?:on|onto|off|over|against|flat|incline|decline) (?:an? |the )?bench$")
 MAX_COMPARED_SEGMENTS = 30
 
 
@@ -83,10 +84,28 @@ def is_set_remark(topic: Topic, clause: Clause, segment: Segment) -> bool:
         is_body_part = singularize_word(topic.name) in BODY_PARTS
         is_unmeasured = not has_digit(clause.text) or has_complete_set(clause.text)
         return is_body_part and is_unmeasured and bool(other_words)
+    if is_title(segment) and describes_title(topic, clause, segment.head):
+        return True
     is_in_set_line = previous is not segment.head and clause.sentence.text[0].isdigit()
     is_after_sets = is_in_set_line and previous.sentence is clause.sentence
     is_under_title = not has_digit(segment.head.text)
     return is_after_sets and is_under_title and bool(other_words) and not has_digit(clause.text)
+
+
+def is_title(segment: Segment) -> bool:
+    """Return whether `segment` is a name that still awaits its sets."""
+    head = segment.head
+    has_figures = any(has_digit(clause.text) for clause in segment.clauses)
+    return head.is_report and not (has_figures or is_sentence(head.text) or has_action(head.text))
+
+
+def describes_title(topic: Topic, clause: Clause, head: Clause) -> bool:
+    """Detect the bench of "push-ups, feet on bench", and a verb in a remark under a title."""
+    phrase = clause.text[topic.start : topic.end]
+    if clause.sentence is head.sentence:
+        is_listed = clause.separator.strip() not in (",", "-") or "bench" in head.text
+        return not is_listed and FURNITURE.search(clause.text[: topic.end]) is not None
+    return phrase.endswith("ed") and topic.start > 2 and not has_digit(clause.sentence.text)
 
 
 def is_logged(segment: Segment) -> bool:
@@ -140,8 +159,7 @@ def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> boo
         return True
     if not is_sentence(head.text) or has_action(head.text) or head.text.endswith(":"):
         return False
-    is_title = not (has_digit(join_clauses(previous.clauses)) or is_sentence(previous.head.text))
-    return previous.head.is_report and (is_title or refers_to(segment, topic, previous))
+    return previous.head.is_report and (is_title(previous) or refers_to(segment, topic, previous))
 
 
 def interrupts_set_lines(clause: Clause, segment: Segment) -> bool:

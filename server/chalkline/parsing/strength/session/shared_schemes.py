@@ -7,7 +7,7 @@ from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, SET_WORDS, has_set_notation
 from chalkline.parsing.strength.session.remarks import get_exercise_topic
-from chalkline.parsing.strength.wording import list_extra_words
+from chalkline.parsing.strength.wording import has_action, is_sentence, list_extra_words
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 from chalkline.parsing.text.phrases import remove_span
 from chalkline.parsing.text.words import has_only_words
@@ -19,6 +19,7 @@ SCHEME = re.compile(
 UNIVERSAL_WORD = re.compile(
     r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b"
 )
+LEADING_COUNT = re.compile(r"\d+ (?!on |for )")
 MAX_EXTRA_WORDS = 1
 MAX_HEADING_WORDS = 4
 
@@ -56,11 +57,15 @@ def share_leading_scheme(segment: Segment, later_segments: list[Segment]) -> Non
     match = SCHEME.search(head.text, 0, topic.start) if topic and head.is_report else None
     if match:
         targets = list_targets(later_segments, head)
+        # After "5x5 squats at 100", a bare name is only another thing that was done.
+        needs_load = "-" not in match[0] and has_digit(head.text[match.end() :])
+        targets = [item for item in targets if has_digit(item.head.text) or not needs_load]
         append_scheme([item for item in targets if is_listed_after(item.head, head)], match[0])
 
 
 def is_listed_after(clause: Clause, first: Clause) -> bool:
-    return clause.sentence is first.sentence and clause.separator.strip(", ") in ("", "and", "&")
+    is_list_item = clause.separator.strip(", ") in ("", "and", "&") and not has_action(clause.text)
+    return clause.sentence is first.sentence and is_list_item and "some " not in clause.text
 
 
 def list_targets(segments: list[Segment], source: Clause) -> list[Segment]:
@@ -86,9 +91,11 @@ def lacks_reps(segment: Segment, source: Clause) -> bool:
     ]
     text = f"{remainder} {join_clauses(others)}"
     has_sets = any(has_set_notation(item.text) for item in segment.reports if item is not source)
-    if has_sets or len(list_extra_words(remainder)) > MAX_EXTRA_WORDS:
+    if has_sets or len(list_extra_words(head.text[topic.end :])) > MAX_EXTRA_WORDS:
         return False
-    is_bare_load = get_load_type(topic.name) == "external" and not head.text[0].isdigit()
+    if is_sentence(head.text) and not has_digit(text):
+        return False
+    is_bare_load = get_load_type(topic.name) == "external" and not LEADING_COUNT.match(head.text)
     can_have_load = is_bare_load or LOAD_WITH_UNIT.search(text) is not None
     return len(find_numbers(text)) <= can_have_load
 
