@@ -50,6 +50,7 @@ UNSPLIT_SPANS = (
     r"(?<=\d )[a-z]+(?:,| and) [a-z]+ (?=miles|km|kilomet|laps|hours|minutes)",
     r"(?:\d|[ap]m) - (?=\d)",
     r"\b(?:bw|body ?weight) (?:\+|plus) ",
+    r" after (?=\d sets$|\d sets[,.])",
     r"plates? (?:and|\+) (?=a |\d)",
     r", (?=(?:wide|close|neutral|reverse)[ -]grip ?(?:$|[,:]))",
 )

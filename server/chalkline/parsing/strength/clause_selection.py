@@ -38,10 +38,10 @@ FIGURE_WITH_UNIT = re.compile(
 LIFTED_FIGURE = re.compile(
     r"\b(?:to|with|at|put|loaded|up|used) (?:the )?[\d.]{2,}(?:$| for| on (?:the bar|these|it))"
     r"|\b(?:it for|did|got|managed) \d\d?(?:$| in a row| straight|(?: \w+){0,2} reps)"
-    r"|^\d\d? more\b(?! in| left| to| than)|\d, \d\d?,? and \d"
+    r"|^\d\d? more\b(?! in| left| to| than)"
 )
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
-BARE_ITEM = re.compile(r"[\d.]+(?: reps)?")
+BARE_ITEM = re.compile(r"[\d.]+(?: reps)?(?: respectively| each)?")
 LIST_ITEM = re.compile(r"\d+ (\w+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 ORDINAL_SET = re.compile(

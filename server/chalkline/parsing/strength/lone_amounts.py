@@ -90,6 +90,8 @@ def precedes_heavier_load(amount: Amount, next_chain: Chain | None) -> bool:
 def is_bare_reps(amount: Amount, neighbors: Neighbors, traits: ExerciseTraits) -> bool:
     roles, next_chain = neighbors.roles, neighbors.next_chain
     if roles and not EFFORT_ROLES & roles.keys():
+        if "load" in roles and neighbors.precedes_counted_name:
+            return True
         if "load" in roles and not needs_load(next_chain):
             return not traits.is_load(amount) or amount.largest < roles["load"].largest / 2
         return not traits.is_load(amount)

@@ -27,10 +27,12 @@ COUNT = re.compile(
     r"\d(?: \w+ | ?)(?:sets?|reps?|singles|doubles|triples)\b|\b(?:sets|reps) ?[:=]|^x ?\d"
 )
 REP_LIST = re.compile(r"\d\d?(?:(?:, ?|/)\d\d?)+")
-LONG_REP_LIST = re.compile(r"(?<![\d/.-])(?!5/3/1)\d\d?(?:(?:, ?|[/-])\d\d?){2,}(?![\d/]|\.\d)")
+LONG_REP_LIST = re.compile(
+    r"(?<![\d/.-])(?!5/3/1)\d\d?(?:(?:,? and |, ?|[/-])\d\d?){2,20}(?![\d/]|\.\d)"
+)
 # Too large for a rep count.
 HEAVY_LOAD = r"(?:\d{3}|3[1-9]|[4-9]\d)(?:\.\d+)?"
-LOAD_LIST = re.compile(rf"(?<![\d.]){HEAVY_LOAD}(?:#?(?:, ?|[/-]){HEAVY_LOAD}){{2,}}")
+LOAD_LIST = re.compile(rf"(?<![\d.]){HEAVY_LOAD}(?:#?(?:, ?|[/-]){HEAVY_LOAD}){{2}}")
 # "stopped after 3 sets"
 SETS_MADE = r"\b(?:only(?: [a-z]+){1,3}|(?:stopped|quit|called it) (?:after|at)) (\d) sets$"
 LOAD_WITH_UNIT = re.compile(r"\d ?(?:kg|kilo|lb|pound|#)")

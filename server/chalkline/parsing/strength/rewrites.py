@@ -54,7 +54,7 @@ CONVERTED_LOAD = re.compile(
     rf"(?P<set>(?<![\d.])(?P<load>{LOAD}){UNIT}?(?:{TIMES}\d\d?){{0,2}})"
     rf" ?\((?P<converted>{LOAD}){UNIT}\)"
 )
-LONG_PRODUCT = re.compile(rf"{START}(?<!x )[12]?\d(?:{TIMES}[12]?\d){{2,}}(?![\d.])(?!{UNIT})x?")
+LONG_PRODUCT = re.compile(rf"{START}(?<!x )[12]?\d(?:{TIMES}[12]?\d){{2,20}}(?![\d.])(?!{UNIT})x?")
 MAX_FATIGUE_RATIO = 1.5
 SET_LIST = r"\d[^(),x]{0,9}x[^(),]{1,9},[^()]{1,60}"
 LADDER = r"\b1[,-] ?2(?:[,-] ?\d){1,8}"
@@ -63,7 +63,7 @@ REPEATED_SETS = (
     re.compile(rf"{START}(?P<count>[2-9]){TIMES}\((?P<sets>{SET_LIST}|{LADDER})\)"),
     re.compile(rf"(?P<sets>\({SET_LIST}\)|\(?{LADDER}\)?){TIMES}(?P<count>[2-9])\b"),
 )
-DOTTED_LIST = re.compile(r"\b\d\d?(?:\.\d\d?){2,}\b")  # 5.5.4
+DOTTED_LIST = re.compile(r"\b\d\d?(?:\.\d\d?){2,20}\b")  # 5.5.4
 SLASH_PAIRS = re.compile(r"\D*(?:[\d.]+/[\d.]+(?:[,;\n] ?| |$)){2,}\D*")
 
 
