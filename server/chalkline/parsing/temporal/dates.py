@@ -14,9 +14,12 @@ MONTHS = (
 )
 
 WEEKDAY = "|".join((*WEEKDAYS, "tues?", "weds", "thurs?", "thu", "fri"))
-# "sat", "sun", "wed" and "mon" are also ordinary words, so they need a preposition or a label.
+# "sat" and "sun" are also ordinary words, so they need a preposition, a time of day or an entry.
+ENTRY_START = (r" ?(?::|-(?![a-z]))|$"
+    r"| (?:[ap]m|long|easy|run|ran|\d+/\d|[\d.]+ ?(?:k|km|mi|miles?)\b)")
 SHORT_WEEKDAY = (
-    r"(?:(?<=on )|(?<=last ))(?:mon|wed|sat|sun)|^(?:mon|wed|(?:sat|sun)(?= ?(?::|-(?![a-z]))|$))"
+    r"(?:(?<=on )|(?<=last )|(?<=\()(?=...\))|(?=... (?:morning|afternoon|evening|night)))"
+    rf"(?:mon|wed|sat|sun)|^(?:mon|wed|(?:sat|sun)(?={ENTRY_START})|(?:tu|th|sa|su)(?=:|$))"
 )
 MONTH = "|".join((*MONTHS, "sept", *(month[:3] for month in MONTHS)))
 DAY = r"(?P<day>[0-3]?\d)(?:st|nd|rd|th)?"
@@ -24,6 +27,7 @@ YEAR_NUMBER = r"(?P<year>(?:19|20)\d\d)"
 # The number of "3 jan 1950 kcal" is not a year.
 YEAR = rf"(?:,? {YEAR_NUMBER}(?! ?(?:k?cal|steps|(?:m|ml|g)\b)))?"
 WEEKDAY_PREFIX = rf"(?:on )?(?:(?:{WEEKDAY}|mon|wed|sat|sun),? )?(?:the )?"
+RECENT_DAY_COUNT = 14
 
 
 @dataclass(frozen=True)
@@ -65,21 +69,30 @@ def resolve_numeric_date(match: re.Match[str], today: date) -> date:
     return min(candidates, key=lambda candidate: abs(today - candidate))
 
 
+def resolve_recent_date(match: re.Match[str], today: date) -> date:
+    """Read "3/8" in either order. It could be a fraction, so only a recent day counts."""
+    numbers = sorted((int(match["first"]), int(match["second"])))
+    recent_days = (today - timedelta(days=count) for count in range(RECENT_DAY_COUNT))
+    return max(day for day in recent_days if sorted((day.month, day.day)) == numbers)
+
+
 Resolver = Callable[[re.Match[str], date], date]
 NOTATIONS: tuple[tuple[str, Resolver], ...] = (
     (r"(?:the )?(?:day before yesterday|night before last)", lambda _, day: day - timedelta(2)),
-    (r"yesterday|yesturday|yday|yest|last (?:night|nite)", lambda _, day: day - timedelta(1)),
+    (r"yesterday|yesturday|yday|yest|last (?:night|nite|evening)", lambda _, day: day - timedelta(1)),
     (r"today|tonight|this (?:morning|afternoon|evening|am)", lambda _, day: day),
     (
         r"(?P<count>\d{1,3}|(?:a )?couple(?: of)?|a) (?P<unit>day|night|week)s? (?:ago|back)",
         resolve_days_ago,
     ),
     (r"^(?P<first>\d\d?)[/.](?P<second>\d\d?)[/.](?:20)?(?P<year>\d\d)", resolve_numeric_date),
-    (rf"{YEAR_NUMBER}[-/](?P<month>\d\d)[-/](?P<day>\d\d)", resolve_calendar_date),
-    (rf"{WEEKDAY_PREFIX}{DAY} (?:of )?(?P<month>{MONTH}){YEAR}", resolve_calendar_date),
-    (rf"{WEEKDAY_PREFIX}(?P<month>{MONTH}) {DAY}{YEAR}(?! ?x|\.\d)", resolve_calendar_date),
+    (r"(?:^(?=\S+:)|on (?=\S+$))(?P<first>\d\d?)/(?P<second>\d\d?)(?=:|$)", resolve_recent_date),
+    (rf"{YEAR_NUMBER}[-/.](?P<month>\d\d)[-/.](?P<day>\d\d)", resolve_calendar_date),
+    (rf"{WEEKDAY_PREFIX}{DAY}[ -](?:of )?(?P<month>{MONTH}){YEAR}", resolve_calendar_date),
+    (rf"{WEEKDAY_PREFIX}(?P<month>{MONTH}) {DAY}{YEAR}(?! ?x|\.\d| miles)", resolve_calendar_date),
     (
-        rf"(?:on )?(?:last |this past |this )?(?P<weekday>{WEEKDAY}|{SHORT_WEEKDAY})",
+        rf"(?:on )?(?:last |this past |this )?(?P<weekday>{WEEKDAY}|{SHORT_WEEKDAY})"
+        r"(?: \d\d?/\d\d?(?=:|$| -| \d| r[au]n))?",
         resolve_weekday,
     ),
 )

@@ -1,0 +1,62 @@
+from datetime import time
+
+import pytest
+
+from chalkline.parsing.context import MetricDefinition
+from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_command, parse_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("meditated 10 min", {"meditation": True}),
+        ("took creatine and fish oil", {"creatine": True, "fish_oil": True}),
+        ("sauna done, 4 day streak", {"sauna": True}),
+        ("[x] floss [ ] yoga", {"floss": True, "yoga": False}),
+        ("stretching ✅ reading ❌", {"stretching": True, "reading": False}),
+        ("mark piano as done", {"piano": True}),
+        ("stretched 10 min after my run", {"stretching": True}),
+    ],
+)
+def test_reads_habits(text, expected):
+    assert {item.habit_key: item.done for item in parse_text(text).commands} == expected
+
+
+@pytest.mark.parametrize(("text", "key"), [("did my meditation", "meditate"), ("piano", "piano")])
+def test_reuses_the_key_of_an_existing_habit(text, key):
+    assert parse_command(text, habit_keys=frozenset({key})).habit_key == key
+
+
+@pytest.mark.parametrize(("text", "expected"), [
+('Meditation: yes\nFloss: no', {'meditation': True, 'floss': False}),
+('remembered to take my vitamins', {'vitamins': True}),
+('started the day with a short meditation', {'meditation': True}),
+('Supplements: zinc, magnesium', {'zinc': True, 'magnesium': True}),
+('read 30 pages', {'reading': True}),
+('gym ❌', {'gym': False}),
+])
+def test_reads_a_habit_from_the_words_around_it(text, expected):
+    assert {item.habit_key: item.done for item in list_log_commands(text)} == expected
+
+
+@pytest.mark.parametrize("text", [
+'the last stretch of road was hard',
+'the queue stretched for ages',
+'thanks for reading!',
+'my yoga teacher moved away',
+'I read the label',
+])
+def test_logs_no_habit(text):
+    assert list_log_commands(text) == []
+
+
+def test_logs_a_habit_once_a_day():
+    assert len(list_log_commands("Meditated at dawn. I meditated well.")) == 1
+
+
+def test_timed_yoga_is_a_session():
+    assert parse_command("40 min yoga").sets[0].duration_sec == 2400
+
+
+def test_timed_yoga_is_a_habit_for_a_user_who_tracks_it():
+    assert parse_command("40 min yoga", habit_keys=frozenset({"yoga"})).habit_key == "yoga"
