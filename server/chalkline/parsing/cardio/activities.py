@@ -67,7 +67,7 @@ def get_limits(activity: str | None) -> ActivityLimits:
 def find_mentions(clause: Clause, context: ParseContext) -> Iterator[Mention]:
     for topic in clause.topics:
         is_own_habit = topic.name in context.habit_keys and clause.has_topic("habit")
-        if is_own_habit or (topic.start == 0 and clause.text.startswith(")", topic.end)):
+        if is_own_habit:
             continue
         if topic.kind == "cardio" and (role := CUES.find_role(clause.text, topic)) != "idiom":
             is_generic = clause.text[topic.start : topic.end] in GENERIC_WORDS
@@ -82,6 +82,7 @@ def get_base_name(name: str, context: ParseContext) -> str:
     """Return "running" for "tempo running", unless the user logs that as its own exercise."""
     if name in context.exercise_names:
         return name
+    name = name.removesuffix(" cardio")
     return next((base for base in ACTIVITY_NAMES if f" {name}".endswith(f" {base}")), name)
 
 

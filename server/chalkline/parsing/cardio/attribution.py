@@ -5,6 +5,7 @@ from collections.abc import Iterator
 
 from chalkline.parsing.cardio.activities import Mention, find_nearest_mention, get_gap
 from chalkline.parsing.cardio.efforts import CUES, Effort, list_efforts
+from chalkline.parsing.cardio.inference import MIN_RUNNING_SPEED_M_PER_SEC
 from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage, has_evidence
 from chalkline.parsing.cardio.sessions import is_sum
 from chalkline.parsing.cardio.sets import get_distance
@@ -43,6 +44,10 @@ def group_efforts(passages: list[Passage], context: ParseContext) -> dict[str | 
                 effort.role = "part"
             group.append(effort)
             earlier.append(effort)
+    # "40 min cardio: 20 on the bike, 20 on the rower"
+    if earlier[:1] == groups.get("cardio") and is_sum(earlier[0], earlier[1:]):
+        earlier[0].role = "part"
+        next(group for group in groups.values() if earlier[1] in group).extend(groups.pop("cardio"))
     for group in groups.values():
         mark_narrative_parts(group)
     return groups
@@ -60,7 +65,7 @@ def attribute_efforts(
     )
     for effort in efforts:
         mention = find_nearest_mention(passage.mentions, effort)
-        activity = resolve_mention(mention, specific_names) if mention else passage.subject
+        activity = resolve_mention(mention, effort, specific_names) if mention else passage.subject
         effort.figures = resolve_figures(effort, activity, context)
         effort.is_named = bool(
             mention
@@ -72,10 +77,17 @@ def attribute_efforts(
             yield activity, effort
 
 
-def resolve_mention(mention: Mention, specific_names: set[str]) -> str:
-    """Return the activity of `mention`. A treadmill is for walking if the note names only that."""
+def resolve_mention(mention: Mention, effort: Effort, specific_names: set[str]) -> str:
+    """Return the activity of `mention`. `specific_names` are those named with no figure."""
+    if mention.name == "cardio" and len(specific_names) == 1:
+        return next(iter(specific_names))
     is_treadmill = mention.is_generic and mention.name == "running"
-    return "walking" if is_treadmill and specific_names == {"walking"} else mention.name
+    is_slow = (
+        "speed" in effort.figures and effort.figures["speed"].value < MIN_RUNNING_SPEED_M_PER_SEC
+    )
+    return (
+        "walking" if is_treadmill and (is_slow or specific_names == {"walking"}) else mention.name
+    )
 
 
 def mark_narrative_parts(efforts: list[Effort]) -> None:

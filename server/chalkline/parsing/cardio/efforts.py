@@ -12,7 +12,8 @@ from chalkline.parsing.text.numbers import has_digit
 CUES = FigureCues("cardio_cues.toml")
 PHASES = ("warm_up", "cool_down")
 LINK = re.compile(
-    r"(?:[^\w,+]|\b(?:in|on|at|of|for|was|were|an?|the|about|around|just|under|over|each)\b)*"
+    r"(?:[^\w,+]|\b(?:in|on|at|of|for|was|were|an?|the|about|around|just|under|over|each"
+    r"|easy|steady|recovery|run)\b)*"
 )
 SPLIT_LIST = re.compile(r"(?:\b\d\d?:\d\d(?:\.\d)?(?:,? and |, ?| ?[|/;] ?| - )){2,}\d\d?:\d\d")
 TIME_OF_DAY = re.compile(r"(?:0?[5-9]|1[0-2]):[0-5][05]")

@@ -45,7 +45,7 @@ NAMED_DISTANCES_M = {
 PACE_DISTANCE = re.compile(
     r"(?:/|per) ?(\d+) ?([a-z]*)$|(km?s?|kilomet\w+)$|(?:mi|miles?|[/m]m|mpm)$"
 )
-PACE_TIME = re.compile(r"(\d+)(?:[:.']([0-5]\d(?:\.\d)?)|(\.\d+))?")
+PACE_TIME = re.compile(r"(\d+)(?:(?:[:.']| ?m[a-z ]*)([0-5]\d(?:\.\d)?)|(\.\d+))?")
 
 
 @dataclass(frozen=True)
@@ -104,7 +104,7 @@ class FigureBuilder(Transformer[Token, Figure]):
 
     def minutes(self, text: Token) -> Figure:
         if re.fullmatch(r"\d+\.[0-5]\d", text):
-            return Figure("duration", parse_stopwatch_time(text.replace(".", ":")))
+            return self.stopwatch(text.update(value=text.replace(".", ":")))
         return Figure("duration", find_numbers(text)[0] * SECONDS_PER_MINUTE)
 
     def pace(self, text: Token) -> Figure:

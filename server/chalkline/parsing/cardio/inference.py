@@ -15,6 +15,15 @@ MIN_DISTANCE_M = 400
 USUAL_RUN_DISTANCES_M = (1500, 35_000)
 
 
+def is_activity_certain(session: Session, context: ParseContext) -> bool:
+    """Return whether the activity of `session` is named beside its figures, or suits them."""
+    if session.activity is None:
+        return False
+    if any(effort.clause.has_topic("cardio") for effort in session.efforts):
+        return True
+    return suits_activity(session.efforts[0].figures, session.activity, context)
+
+
 def infer_activity(session: Session, clauses: list[Clause], context: ParseContext) -> str | None:
     """Return the activity that the jargon of `clauses` and the speed of `session` imply, if any."""
     figures = max((effort.figures for effort in session.efforts), key=get_distance)

@@ -6,7 +6,7 @@ from datetime import date
 from chalkline.parsing.cardio.attribution import group_efforts
 from chalkline.parsing.cardio.doubts import find_session_doubt
 from chalkline.parsing.cardio.efforts import CUES
-from chalkline.parsing.cardio.inference import could_be_run, infer_activity
+from chalkline.parsing.cardio.inference import could_be_run, infer_activity, is_activity_certain
 from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage, list_passages
 from chalkline.parsing.cardio.sessions import Session, build_session
 from chalkline.parsing.cardio.sets import build_sets
@@ -27,8 +27,8 @@ def parse_cardio(
         passages = list(list_passages(day_clauses, read_clauses, context))
         for activity, efforts in group_efforts(passages, context).items():
             session = build_session(activity, efforts, context)
-            if session.efforts and activity is None:
-                session.activity = infer_activity(session, clauses, context)
+            if session.efforts and not is_activity_certain(session, context):
+                session.activity = infer_activity(session, clauses, context) or activity
             if command := build_command(session, day, context):
                 accessories = [item.clause for item in passages if is_accessory(item, activity)]
                 used_clauses = [*accessories, *session.clauses, session.efforts[0].clause]

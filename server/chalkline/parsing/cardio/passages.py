@@ -22,7 +22,7 @@ from chalkline.parsing.vocabulary import read_words
 CARDIO_WORDS = read_words("cardio_words.txt")
 OTHER_ACTION = re.compile(
     r"\b(?!(?:do|play|morn|even|dur|includ|amaz|relax|bor|last|train|go|tak|mov|rid|teach)ing)"
-    r"[a-z]{2,}ing\b|^ for (?:the|my) $"
+    r"[a-z]{2,}ing\b|\d ?min|^ for (?:the|my) $"
 )
 MAX_HEADING_WORDS = 3
 MAX_WORDS_TO_DURATION = 8

@@ -60,6 +60,8 @@ def get_duration(figures: Figures, activity: str | None, context: ParseContext) 
     possible_readings = (
         item for item in readings if distance_m <= item * limits.max_speed_m_per_sec
     )
+    if activity == "cycling" and not duration:
+        return next(usual_readings, 0)  # The "avg 15.30" of a ride is a speed.
     return next(usual_readings, None) or next(possible_readings, readings[0])
 
 

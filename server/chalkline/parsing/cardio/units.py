@@ -14,7 +14,9 @@ from chalkline.parsing.temporal.durations import parse_stopwatch_time
 SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
 LONG_UNIT = re.compile(r"\d[ -]?(miles?|km|k)\b")
 DAY_PART_AFTER = re.compile(r" in the (?:morning|afternoon|evening|[ap]m)")
-NUMBER_END = re.compile(r"$| ?[@(,]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total)\b")
+NUMBER_END = re.compile(
+    r"$| ?[@(,]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total|more)\b"
+)
 MAX_MINUTES_WRITTEN_AS_M = 99
 MAX_UNITLESS_DISTANCE = 27
 MIN_UNITLESS_METERS = 200

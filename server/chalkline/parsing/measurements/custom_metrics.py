@@ -66,7 +66,7 @@ def parse_metric(segment: Segment, topic: Topic, context: ParseContext) -> Segme
 
 def continues_metric(clause: Clause, head: Clause) -> bool:
     """Detect the second clause of "measured my waist, it was 84"."""
-    if has_set_notation(clause.text) or not has_digit(clause.text):
+    if has_set_notation(clause.text) or not has_digit(clause.text) or head.has_topic("cardio"):
         return False
     if not head.is_report:
         return clause.sentence is head.sentence and is_terse(clause.text)  # "..., only 8200"

@@ -110,7 +110,7 @@ def find_events(clause: Clause, label: str) -> Iterator[SleepEvent]:
             role = CUES.find_role(text, time, previous_end, label)
         if clause.modality == "negation" and role:
             # "didn't get up until 9" is a waking, and "didn't get to bed until 2" a bedtime.
-            role = "wake" if re.search(r"wake|woke|get up|out of bed", before) else "asleep"
+            role = "wake" if re.search(r"wake|woke|stir|get up|out of bed", before) else "asleep"
         if role and role != "unrelated":
             yield SleepEvent(role, time, clause, is_nap)
             previous_end, previous_role = time.end, role

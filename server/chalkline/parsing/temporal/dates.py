@@ -15,8 +15,10 @@ MONTHS = (
 
 WEEKDAY = "|".join((*WEEKDAYS, "tues?", "weds", "thurs?", "thu", "fri"))
 # "sat" and "sun" are also ordinary words, so they need a preposition, a time of day or an entry.
-ENTRY_START = (r" ?(?::|-(?![a-z]))|$"
-    r"| (?:[ap]m|long|easy|run|ran|\d+/\d|[\d.]+ ?(?:k|km|mi|miles?)\b)")
+ENTRY_START = (
+    r" ?(?::|-(?![a-z]))|$"
+    r"| (?:[ap]m|long|easy|run|ran|\d+/\d|[\d.]+ ?(?:k|km|mi|miles?)\b)"
+)
 SHORT_WEEKDAY = (
     r"(?:(?<=on )|(?<=last )|(?<=\()(?=...\))|(?=... (?:morning|afternoon|evening|night)))"
     rf"(?:mon|wed|sat|sun)|^(?:mon|wed|(?:sat|sun)(?={ENTRY_START})|(?:tu|th|sa|su)(?=:|$))"
@@ -79,7 +81,10 @@ def resolve_recent_date(match: re.Match[str], today: date) -> date:
 Resolver = Callable[[re.Match[str], date], date]
 NOTATIONS: tuple[tuple[str, Resolver], ...] = (
     (r"(?:the )?(?:day before yesterday|night before last)", lambda _, day: day - timedelta(2)),
-    (r"yesterday|yesturday|yday|yest|last (?:night|nite|evening)", lambda _, day: day - timedelta(1)),
+    (
+        r"yesterday|yesturday|yday|yest|last (?:night|nite|evening)",
+        lambda _, day: day - timedelta(1),
+    ),
     (r"today|tonight|this (?:morning|afternoon|evening|am)", lambda _, day: day),
     (
         r"(?P<count>\d{1,3}|(?:a )?couple(?: of)?|a) (?P<unit>day|night|week)s? (?:ago|back)",

@@ -18,7 +18,7 @@ BARE_PART = r"\d\d(?![\d.:]| ?(?:k|km|mi|miles?|x|%)\b|[a-z/])"
 DURATION = "|".join(
     (
         r"(?:half an?|a half|1/2(?: an)?|half)[ -]hour",
-        r"(?:a )?quarter (?:of an )?hour",
+        r"(?:(?:a )?quarter|3 quarters|[13]/4) (?:of )?(?:an )?hour",
         rf"(?:{NUMBER}{ROUGHLY}|\ban){HOURS}"
         rf"(?: and a half| and a quarter|{AND}\d\d?(?:{MINUTES}| ?m\b|m(?=\d))"
         rf"(?:{AND}\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
@@ -29,6 +29,14 @@ DURATION = "|".join(
 )
 DURATION_PATTERN = re.compile(rf"(?<![\d.:])(?:{DURATION})")
 PART = re.compile(rf"({NUMBER}|\ban\b){ROUGHLY}[ -]?([hms]?)")
+HOUR_FRACTIONS = {
+    "3 quarters": 0.75,
+    "3/4": 0.75,
+    "half": 0.5,
+    "1/2": 0.5,
+    "quarter": 0.25,
+    "1/4": 0.25,
+}
 SECONDS_PER_UNIT = {"h": SECONDS_PER_HOUR, "m": SECONDS_PER_MINUTE, "s": 1}
 
 
@@ -48,7 +56,7 @@ def find_durations(text: str) -> list[DurationMatch]:
 
 def parse_duration(text: str) -> float:
     """Return the seconds in `text`, which matches `DURATION`."""
-    fraction = 0.5 if "half" in text or "1/2" in text else 0.25 if "quarter" in text else 0
+    fraction = next((value for name, value in HOUR_FRACTIONS.items() if name in text), 0)
     seconds = fraction * SECONDS_PER_HOUR
     if fraction and " and a " not in text:
         return seconds

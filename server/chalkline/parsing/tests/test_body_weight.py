@@ -1,9 +1,6 @@
-from datetime import time
-
 import pytest
 
-from chalkline.parsing.context import MetricDefinition
-from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_command, parse_text
+from chalkline.parsing.tests.helpers import list_log_commands, parse_command
 
 
 def list_weights(text):
@@ -30,41 +27,50 @@ def test_reads_body_weight(text, expected):
     assert (command.value, command.unit) == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('Starting weight: 96\nCurrent weight: 88.2\nTotal lost: 7.8', 88.2),
-('Start weight - 96\nWeight - 88\nGoal - 80', 88),
-('Last week: 82.4\nThis week: 81.8', 81.8),
-("Yesterday's weight: 66.2\nToday's weight: 65.8", 65.8),
-('Week 1: 90kg\nWeek 2: 89kg\nWeek 3: 88.5kg', 88.5),
-('I started at 110 and now I weigh 95', 95),
-('Yesterday I was 81.2kg and this morning I was 80.4kg', 80.4),
-('I weigh 70 kg, or 154 lb', 70),
-('84.2 -> 83.5 kg', 83.5),
-('Starting weight: 96', 96),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Starting weight: 96\nCurrent weight: 88.2\nTotal lost: 7.8", 88.2),
+        ("Start weight - 96\nWeight - 88\nGoal - 80", 88),
+        ("Last week: 82.4\nThis week: 81.8", 81.8),
+        ("Yesterday's weight: 66.2\nToday's weight: 65.8", 65.8),
+        ("Week 1: 90kg\nWeek 2: 89kg\nWeek 3: 88.5kg", 88.5),
+        ("I started at 110 and now I weigh 95", 95),
+        ("Yesterday I was 81.2kg and this morning I was 80.4kg", 80.4),
+        ("I weigh 70 kg, or 154 lb", 70),
+        ("84.2 -> 83.5 kg", 83.5),
+        ("Starting weight: 96", 96),
+    ],
+)
 def test_saves_only_the_current_weight(text, expected):
     assert list_weights(text) == [expected]
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('Got on the scale. It said 72.', 72),
-('Lost 1kg this week, which puts me at 77.6', 77.6),
-("I'm now a trim 74 kg", 74),
-('Day 45 - 92 kg', 92),
-('12 stone, 4 pounds', 172),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Got on the scale. It said 72.", 72),
+        ("Lost 1kg this week, which puts me at 77.6", 77.6),
+        ("I'm now a trim 74 kg", 74),
+        ("Day 45 - 92 kg", 92),
+        ("12 stone, 4 pounds", 172),
+    ],
+)
 def test_reads_a_weight_from_the_rest_of_the_note(text, expected):
     assert list_weights(text) == [expected]
 
 
-@pytest.mark.parametrize("text", [
-'total weight lost: 42 kg',
-"I'm 35 kg overweight",
-'my highest weight was 120',
-'my weight is between 70 and 72',
-'the suitcase weighed 36 kg',
-'I was a 120 kilo teenager',
-])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "total weight lost: 42 kg",
+        "I'm 35 kg overweight",
+        "my highest weight was 120",
+        "my weight is between 70 and 72",
+        "the suitcase weighed 36 kg",
+        "I was a 120 kilo teenager",
+    ],
+)
 def test_logs_no_weight(text):
     assert list_log_commands(text) == []
 

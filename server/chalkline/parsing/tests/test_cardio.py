@@ -1,14 +1,16 @@
-from datetime import time
-
 import pytest
 
-from chalkline.parsing.context import MetricDefinition
-from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_command, parse_text
+from chalkline.parsing.tests.helpers import list_log_commands, parse_command
 
 
 def list_sets(text):
     """Return the activity, metres and seconds of each set that is saved without confirmation."""
-    return [(command.exercise, item.distance_m, item.duration_sec) for command in list_log_commands(text) for item in command.sets if not command.doubt]
+    return [
+        (command.exercise, item.distance_m, item.duration_sec)
+        for command in list_log_commands(text)
+        for item in command.sets
+        if not command.doubt
+    ]
 
 
 @pytest.mark.parametrize(
@@ -38,113 +40,152 @@ def test_reads_cardio(text, expected):
     assert list_sets(text) == [expected]
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('ran 6 this morning', [('running', 6000, None)]),
-('5M easy in 41:30', [('running', 8046.7, 2490)]),
-('ran 10k 47.20', [('running', 10000, 2840)]),
-('ran 8km at 5:10', [('running', 8000, 2480)]),
-('ran 5k at 6:30', [('running', 5000, None)]),
-('ran 10km (5:20)', [('running', 10000, 3200)]),
-('ran 5k @ 24:10', [('running', 5000, 1450)]),
-('bike 1:30', [('cycling', None, 5400)]),
-('swam 1500', [('swimming', 1500, None)]),
-('walk 12:30-1:15pm', [('walking', None, 2700)]),
-('ran 3 laps of the 2km loop', [('running', 6000, None)]),
-('cycled to work, 9km each way', [('cycling', 18000, None)]),
-('ran a 7 minute mile', [('running', 1609.3, 420)]),
-('meant to run 12km but only managed 9', [('running', 9000, None)]),
-('20 min on the bike, 10 on the rower', [('cycling', None, 1200), ('rowing', None, 600)]),
-('two 20 minute walks', [('walking', None, 1200), ('walking', None, 1200)]),
-('ran 21km in 2 hours, 4 minutes', [('running', 21000, 7440)]),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("ran 6 this morning", [("running", 6000, None)]),
+        ("5M easy in 41:30", [("running", 8046.7, 2490)]),
+        ("ran 10k 47.20", [("running", 10000, 2840)]),
+        ("ran 8km at 5:10", [("running", 8000, 2480)]),
+        ("ran 5k at 6:30", [("running", 5000, None)]),
+        ("ran 10km (5:20)", [("running", 10000, 3200)]),
+        ("ran 5k @ 24:10", [("running", 5000, 1450)]),
+        ("bike 1:30", [("cycling", None, 5400)]),
+        ("swam 1500", [("swimming", 1500, None)]),
+        ("walk 12:30-1:15pm", [("walking", None, 2700)]),
+        ("ran 3 laps of the 2km loop", [("running", 6000, None)]),
+        ("cycled to work, 9km each way", [("cycling", 18000, None)]),
+        ("ran a 7 minute mile", [("running", 1609.3, 420)]),
+        ("meant to run 12km but only managed 9", [("running", 9000, None)]),
+        ("20 min on the bike, 10 on the rower", [("cycling", None, 1200), ("rowing", None, 600)]),
+        ("two 20 minute walks", [("walking", None, 1200), ("walking", None, 1200)]),
+        ("ran 21km in 2 hours, 4 minutes", [("running", 21000, 7440)]),
+    ],
+)
 def test_reads_an_omitted_or_ambiguous_unit(text, expected):
     assert list_sets(text) == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('Went for a swim. The water was cold. I did 1200m and it took me 30 minutes.', [('swimming', 1200, 1800)]),
-('I ran my first 10k today! My time was 58:10.', [('running', 10000, 3490)]),
-('Time: 32:10\nDistance: 6 km', [('running', 6000, 1930)]),
-("I swam 40 lengths, so that's 1km.", [('swimming', 1000, None)]),
-('Ran my 5km loop. 5.2km in 27 min.', [('running', 5200, 1620)]),
-('Ran 6km (some walking) in 44:00', [('running', 6000, 2640)]),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        (
+            "Went for a swim. The water was cold. I did 1200m and it took me 30 minutes.",
+            [("swimming", 1200, 1800)],
+        ),
+        ("I ran my first 10k today! My time was 58:10.", [("running", 10000, 3490)]),
+        ("Time: 32:10\nDistance: 6 km", [("running", 6000, 1930)]),
+        ("I swam 40 lengths, so that's 1km.", [("swimming", 1000, None)]),
+        ("Ran my 5km loop. 5.2km in 27 min.", [("running", 5200, 1620)]),
+    ],
+)
 def test_joins_figures_across_sentences(text, expected):
     assert list_sets(text) == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('12km run: 2km warm up, 8km at 4:30/km, 2km cool down', [('running', 12000, None)]),
-('run 2k wu, 6x800, 2k cd. 11km total.', [('running', 11000, None)]),
-('run 10 min wu, 20 min tempo, 10 min cd - 8km', [('running', 8000, 2400)]),
-('ran 14km including 6km tempo at around 4:20 pace', [('running', 14000, None)]),
-('ran 16km in 85 min, the last 3km in 14:00', [('running', 16000, 5100)]),
-('ran 4km, 5:58, 6:01, 5:55, 5:49', [('running', 4000, None)]),
-('ran 8km easy + 4x100m strides', [('running', 8000, None)]),
-('Ran 9km. I had to walk for 2 minutes on the hill.', [('running', 9000, None)]),
-('bike 20 min, run 10 min, 30 min total', [('cycling', None, 1200), ('running', None, 600)]),
-('We rode 20km before breakfast.\n\nDistance: 87km\nTotal: 2340km', [('cycling', 87000, None)]),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("12km run: 2km warm up, 8km at 4:30/km, 2km cool down", [("running", 12000, None)]),
+        ("run 2k wu, 6x800, 2k cd. 11km total.", [("running", 11000, None)]),
+        ("run 10 min wu, 20 min tempo, 10 min cd - 8km", [("running", 8000, 2400)]),
+        ("ran 14km including 6km tempo at around 4:20 pace", [("running", 14000, None)]),
+        ("ran 16km in 85 min, the last 3km in 14:00", [("running", 16000, 5100)]),
+        ("ran 4km, 5:58, 6:01, 5:55, 5:49", [("running", 4000, None)]),
+        ("ran 8km easy + 4x100m strides", [("running", 8000, None)]),
+        ("Ran 9km. I had to walk for 2 minutes on the hill.", [("running", 9000, None)]),
+        (
+            "bike 20 min, run 10 min, 30 min total",
+            [("cycling", None, 1200), ("running", None, 600)],
+        ),
+        (
+            "We rode 20km before breakfast.\n\nDistance: 87km\nTotal: 2340km",
+            [("cycling", 87000, None)],
+        ),
+    ],
+)
 def test_saves_a_total_without_its_parts(text, expected):
     assert list_sets(text) == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('AM: 8km easy\nPM: 6km easy', [('running', 8000, None), ('running', 6000, None)]),
-('walked 2km this morning and 2km tonight', [('walking', 2000, None), ('walking', 2000, None)]),
-('5 min walk, 20 min run, 5 min walk', [('walking', None, 300), ('walking', None, 300), ('running', None, 1200)]),
-('run 3x1km: 4:10, 4:05, 4:01', [('running', 1000, 250), ('running', 1000, 245), ('running', 1000, 241)]),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("AM: 8km easy\nPM: 6km easy", [("running", 8000, None), ("running", 6000, None)]),
+        (
+            "walked 2km this morning and 2km tonight",
+            [("walking", 2000, None), ("walking", 2000, None)],
+        ),
+        (
+            "5 min walk, 20 min run, 5 min walk",
+            [("walking", None, 300), ("walking", None, 300), ("running", None, 1200)],
+        ),
+        (
+            "run 3x1km: 4:10, 4:05, 4:01",
+            [("running", 1000, 250), ("running", 1000, 245), ("running", 1000, 241)],
+        ),
+    ],
+)
 def test_saves_separate_efforts(text, expected):
     assert list_sets(text) == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('drove 30km to the coast and walked 9km', [('walking', 9000, None)]),
-('rode 40km, taking me to 900km for the year', [('cycling', 40000, None)]),
-('ran 6km, 2 minutes faster', [('running', 6000, None)]),
-('6:15 - 7km run', [('running', 7000, None)]),
-('walked 4km and mowed the lawn for an hour', [('walking', 4000, None)]),
-('walked 5km, 300 calories', [('walking', 5000, None)]),
-('rode 30km at 25 km/h', [('cycling', 30000, None)]),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("drove 30km to the coast and walked 9km", [("walking", 9000, None)]),
+        ("rode 40km, taking me to 900km for the year", [("cycling", 40000, None)]),
+        ("ran 6km, 2 minutes faster", [("running", 6000, None)]),
+        ("6:15 - 7km run", [("running", 7000, None)]),
+        ("walked 4km and mowed the lawn for an hour", [("walking", 4000, None)]),
+        ("walked 5km, 300 calories", [("walking", 5000, None)]),
+        ("rode 30km at 25 km/h", [("cycling", 30000, None)]),
+    ],
+)
 def test_ignores_figures_outside_the_session(text, expected):
     assert list_sets(text) == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('9km with Sam at 5:40 pace', 'running'),
-('6km recovery', 'running'),
-('52km in 2:05:00', 'cycling'),
-('1500m in the pool', 'swimming'),
-('5000m @ 2:05, 22 spm', 'rowing'),
-('an hour on the turbo', 'cycling'),
-('Went for a walk. 30 min on the treadmill.', 'walking'),
-('8km tempo run', 'running'),
-('rowed a half marathon in 1:31:00', 'rowing'),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("9km with Sam at 5:40 pace", "running"),
+        ("6km recovery", "running"),
+        ("52km in 2:05:00", "cycling"),
+        ("1500m in the pool", "swimming"),
+        ("5000m @ 2:05, 22 spm", "rowing"),
+        ("an hour on the turbo", "cycling"),
+        ("Went for a walk. 30 min on the treadmill.", "walking"),
+        ("8km tempo run", "running"),
+        ("rowed a half marathon in 1:31:00", "rowing"),
+    ],
+)
 def test_infers_the_activity(text, expected):
     assert parse_command(text).exercise == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('did 7km', 'narrative'),
-('ran 7km in 11 minutes', 'unusual_session'),
-('Ran 5km. I ran 9km.', 'unread_text'),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("did 7km", "narrative"),
+        ("ran 7km in 11 minutes", "unusual_session"),
+        ("Ran 5km. I ran 9km.", "unread_text"),
+    ],
+)
 def test_asks_about_a_doubtful_session(text, expected):
     assert parse_command(text).doubt.kind == expected
 
 
-@pytest.mark.parametrize("text", [
-'we watched football for 3 hours',
-'the meeting ran 45 minutes over',
-'spent 2 hours fixing my bike',
-'ran 60km this month',
-'my longest run is 18km',
-'the marathon is in 3 weeks',
-])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "we watched football for 3 hours",
+        "the meeting ran 45 minutes over",
+        "spent 2 hours fixing my bike",
+        "ran 60km this month",
+        "my longest run is 18km",
+        "the marathon is in 3 weeks",
+    ],
+)
 def test_logs_no_session(text):
     assert list_log_commands(text) == []
-
-

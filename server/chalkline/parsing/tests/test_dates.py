@@ -1,25 +1,23 @@
-from datetime import time
-
 import pytest
 
-from chalkline.parsing.context import MetricDefinition
-from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_command, parse_text
+from chalkline.parsing.tests.helpers import NOW, parse_command
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('Sat 12km run', 4),
-('Sun long run 18km', 3),
-('ran 5k sat morning', 4),
-('ran 5k (Mon)', 2),
-('Th: ran 5k', 6),
-('3/8: ran 5k', 2),
-('ran 5k on 8/3', 2),
-('8-Mar ran 5k', 2),
-('ran 5k last evening', 1),
-('sun was out so I ran 5k', 0),
-('sat in the sauna', 0),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Sat 12km run", 4),
+        ("Sun long run 18km", 3),
+        ("ran 5k sat morning", 4),
+        ("ran 5k (Mon)", 2),
+        ("Th: ran 5k", 6),
+        ("3/8: ran 5k", 2),
+        ("ran 5k on 8/3", 2),
+        ("8-Mar ran 5k", 2),
+        ("ran 5k last evening", 1),
+        ("sun was out so I ran 5k", 0),
+        ("sat in the sauna", 0),
+    ],
+)
 def test_reads_the_short_dates_of_a_log(text, expected):
     assert (NOW.date() - parse_command(text).local_date).days == expected
-
-

@@ -2,8 +2,7 @@ from datetime import time
 
 import pytest
 
-from chalkline.parsing.context import MetricDefinition
-from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_command, parse_text
+from chalkline.parsing.tests.helpers import list_log_commands, parse_command
 
 
 def list_hours(text):
@@ -39,41 +38,48 @@ def test_sleep_range_starts_in_the_evening():
     assert (command.start_time, command.end_time) == (time(23), time(7))
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('in bed by 11, asleep by 11:30, up at 7', [7.5]),
-('asleep at midnight, woke at 3, got up at 7', [7]),
-('bed at 11, woke at 6, got up at 6:30', [7]),
-('Bed at 10. Woke at 2, back to sleep at 3, up at 6.', [7]),
-("Bed at 11, woke at 4 and couldn't get back to sleep. Got up at 7.", [5]),
-('woke at 6:30 after going to bed at 1', [5.5]),
-('stayed up until 1am, alarm went off at 6', [5]),
-('wake: 08:00\nsleep: 01:30', [6.5]),
-('lay down for a nap at 3 and woke at 4:30', [1.5]),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("in bed by 11, asleep by 11:30, up at 7", [7.5]),
+        ("asleep at midnight, woke at 3, got up at 7", [7]),
+        ("bed at 11, woke at 6, got up at 6:30", [7]),
+        ("Bed at 10. Woke at 2, back to sleep at 3, up at 6.", [7]),
+        ("Bed at 11, woke at 4 and couldn't get back to sleep. Got up at 7.", [5]),
+        ("woke at 6:30 after going to bed at 1", [5.5]),
+        ("stayed up until 1am, alarm went off at 6", [5]),
+        ("wake: 08:00\nsleep: 01:30", [6.5]),
+        ("lay down for a nap at 3 and woke at 4:30", [1.5]),
+    ],
+)
 def test_pairs_bedtimes_and_wakings(text, expected):
     assert list_hours(text) == expected
 
 
-@pytest.mark.parametrize(("text", "expected"), [
-('I slept 11 hours! 11 hours!', [11]),
-('slept 4 hours, woke up, then slept another 3', [7]),
-('slept 6 hours and took a 30 minute nap', [6, 0.5]),
-('Slept 7 hours, nap 30 min. Total 7h30.', [7, 0.5]),
-('Total sleep: 7h 12m\nDeep: 1h 20m\nAwake: 35m', [7.2]),
-('Core | 23:00-03:00\nNap 1 | 08:00-08:30', [4, 0.5]),
-])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("I slept 11 hours! 11 hours!", [11]),
+        ("slept 4 hours, woke up, then slept another 3", [7]),
+        ("slept 6 hours and took a 30 minute nap", [6, 0.5]),
+        ("Slept 7 hours, nap 30 min. Total 7h30.", [7, 0.5]),
+        ("Total sleep: 7h 12m\nDeep: 1h 20m\nAwake: 35m", [7.2]),
+        ("Core | 23:00-03:00\nNap 1 | 08:00-08:30", [4, 0.5]),
+    ],
+)
 def test_counts_each_sleep_once(text, expected):
     assert list_hours(text) == expected
 
 
-@pytest.mark.parametrize("text", [
-'it took me an hour to fall asleep',
-'overslept by 2 hours',
-'slept 20 hours over the weekend',
-'Woke up at 7. Worked all day. Went to bed at 11.',
-'spent 3 hours in bed watching films',
-])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "it took me an hour to fall asleep",
+        "overslept by 2 hours",
+        "slept 20 hours over the weekend",
+        "Woke up at 7. Worked all day. Went to bed at 11.",
+        "spent 3 hours in bed watching films",
+    ],
+)
 def test_logs_no_sleep(text):
     assert list_log_commands(text) == []
-
-
