@@ -15,6 +15,7 @@ from chalkline.coach.answers.evidence import (
 )
 from chalkline.coach.answers.goal_suggestions import suggest_goal
 from chalkline.coach.answers.metrics import handle_query_metric
+from chalkline.coach.answers.next_lift import handle_suggest_lift
 from chalkline.coach.answers.wording import format_amount, format_value, get_noun
 from chalkline.coach.cards.progress import EvidenceRow, build_evidence_cards, build_goal_card
 from chalkline.coach.context import CommandContext
@@ -27,7 +28,7 @@ from chalkline.coach.formatting import (
 )
 from chalkline.coach.reply import FollowUp, Reply, merge_replies
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
-from chalkline.parsing.commands.questions import QueryGoal, QueryMetric
+from chalkline.parsing.commands.questions import QueryGoal, QueryMetric, SuggestLift
 
 FOOD_FOLLOW_UP = FollowUp("What should I eat?", "What should I eat to reach my protein?")
 
@@ -61,11 +62,15 @@ def build_no_goal_reply(metric_key: str | None, context: CommandContext) -> Repl
             "You haven’t set any goals yet. Tell me one, such as “aim for 3 workouts a week”."
         )
         return Reply([sentence], follow_ups=build_follow_ups("Aim for 3 workouts a week"))
-    noun = get_noun(resolve_metric(context.user, metric_key))
+    metric = resolve_metric(context.user, metric_key)
     replies = [
-        Reply([f"You haven’t set a goal for {noun} yet."]),
+        Reply([f"You haven’t set a goal for {get_noun(metric)} yet."]),
         suggest_goal(metric_key, context),
     ]
+    # With no goal, "bench target?" can only mean the next session's.
+    if metric.entry_kind == "workout" and metric.is_level:
+        next_lift = handle_suggest_lift(SuggestLift(exercise=metric.subject), context)
+        return merge_replies([*replies, next_lift])
     figures = handle_query_metric(QueryMetric(metric_key=metric_key), context)
     return merge_replies([*replies, figures] if figures.cards else replies)
 

@@ -44,7 +44,7 @@ REASON_SENTENCES: dict[TargetReason, str] = {
     "first": "It’s your first time, so pick a load that leaves two reps to spare.",
     "planned": "That’s what your plan asks for.",
     "estimated": "That’s worked out from a session with different reps.",
-    "progressed": "That’s a step up, because you made every set.",
+    "progressed": "That’s a step up, because you made the reps on {sets}.",
     "missed": "That’s unchanged until you make every rep.",
     "incomplete": "That’s unchanged until you do every set.",
     "deloaded": "That’s a step back to rebuild, after three sessions short of the target.",
@@ -73,7 +73,8 @@ def build_exercise_reply(exercise: str, context: CommandContext) -> Reply:
         sentences.append(f"I set targets for lifts and holds, but not for {exercise}.")
     elif targets:
         sentences.append(f"Next for {exercise}: {emphasize_text(describe_target(targets))}.")
-        sentences.append(REASON_SENTENCES[targets.target.reason])
+        set_count = format_count(targets.prescription.set_count, "set")
+        sentences.append(REASON_SENTENCES[targets.target.reason].format(sets=set_count))
     else:
         sentences.append(f"You haven’t logged {exercise} yet. Start with two reps to spare.")
     if not (last_sets := list_last_session_sets(context.user, exercise)):

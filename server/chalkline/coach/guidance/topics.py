@@ -10,6 +10,8 @@ from chalkline.parsing.conversation.phrases import simplify_text
 
 MAX_TEXT_LENGTH = 160
 TOPIC_FILE_NAMES = ("conversation.toml", "advice.toml")
+# "What did I eat after my workout?" has the words of a topic, but asks about the logbook.
+HISTORY_QUESTION = re.compile(r"(?:(?:what|when|how \w+) )?did i\b")
 
 
 @dataclass(frozen=True)
@@ -45,4 +47,6 @@ def find_guidance_topic(text: str) -> GuidanceTopic | None:
     if len(text) > MAX_TEXT_LENGTH:
         return None
     phrase = simplify_text(text)
+    if HISTORY_QUESTION.match(phrase):
+        return None
     return next((topic for topic in GUIDANCE_TOPICS.values() if topic.matches(phrase)), None)

@@ -42,6 +42,10 @@ def test_long_note_has_no_topic():
     assert find_guidance_topic("so sore " * 30) is None
 
 
+def test_question_about_the_past_has_no_topic():
+    assert find_guidance_topic("What did I eat after my workout?") is None
+
+
 def test_entry_beside_a_topic_is_logged(api_client):
     get_reply(api_client, "So sore today. Squat 3x5 at 100")
 

@@ -4,6 +4,7 @@ import re
 
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.questions.cues import STATISTIC_OPENING
+from chalkline.parsing.questions.lexicon import clean_text
 from chalkline.parsing.questions.question import MEASURE_KINDS, SUBJECT_KINDS, Question, Term
 from chalkline.parsing.questions.terms import read_terms
 
@@ -18,6 +19,8 @@ RESTRICTION = re.compile(
     r"|(?:ignor|count|includ|exclud)(?:e|ing)?)\b"
 )
 BACK_REFERENCE = re.compile(r"\b(?:then|there)$")
+# Without a digit, the first sentence holds no set to log.
+REMARK_THEN_QUESTION = re.compile(r"(?P<remark>[^\d.!?]+)[.!] (?P<question>[^\d.!?]+)\??")
 
 
 def read_independent_clauses(cleaned_text: str, context: ParseContext) -> list[list[Term]]:
@@ -57,8 +60,8 @@ def read_main_clause(cleaned_text: str, context: ParseContext) -> list[Term]:
     ):
         return []
     terms, remark_terms = read_terms(main_text, context), read_terms(remark_text, context)
-    question = Question(terms, context)
-    if is_narrowed_by(question, Question(remark_terms, context)):
+    question, remark = Question(terms, context), Question(remark_terms, context)
+    if is_narrowed_by(question, remark):
         return []
     if question.has(*SUBJECT_KINDS, "workout", "volume"):
         return terms
@@ -66,9 +69,24 @@ def read_main_clause(cleaned_text: str, context: ParseContext) -> list[Term]:
     return terms + [term for term in remark_terms if term.kind in SUBJECT_KINDS]
 
 
+def read_joined_sentences(text: str, context: ParseContext) -> list[Term]:
+    """Return the terms of "Squats today. How heavy?", whose only subject is in the remark."""
+    if not (match := REMARK_THEN_QUESTION.fullmatch(text)):
+        return []
+    remark_terms, terms = (
+        read_terms(clean_text(sentence, context), context) for sentence in match.groups()
+    )
+    subject_kinds = {term.kind for term in remark_terms}.intersection(SUBJECT_KINDS)
+    question = Question(terms, context)
+    needs_subject = question.has("why", "weight", "how_much") and not question.has(*SUBJECT_KINDS)
+    return remark_terms + terms if needs_subject and subject_kinds == {"exercise"} else []
+
+
 def is_narrowed_by(question: Question, remark: Question) -> bool:
     """Return true for "I was ill in May, how did I sleep?"."""
-    if remark.has("selected_days"):
+    # "No squats today, what should I lift?"
+    rules_out_lift = remark.has("negation", "missed") and remark.has("exercise", "muscle")
+    if remark.has("selected_days") or (rules_out_lift and question.has("lift", "workout")):
         return True
     if question.has("period", "latest", "remaining", "should"):
         return False

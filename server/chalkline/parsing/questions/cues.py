@@ -21,7 +21,10 @@ NUMERIC_KEYWORDS = (
     *("best", "fastest", "slowest", "quickest", "heaviest", "max reps", "most reps"),
     *("days", "nights", "weeks", "eta ", "last time i", "the last time i", "first time i"),
 )
-BARE_QUERIES = ("weight", "calories", "protein", "macros", "sleep", "steps", "goals", "progress")
+BARE_QUERIES = (
+    *("weight", "calories", "protein", "macros", "sleep", "steps", "goals", "progress"),
+    "today workout",
+)
 
 PREAMBLE = (
     r"(?:(?:hey|hi|yo|ok|okay|so|and|also|coach|please|quick (?:question|1)|btw|now|um|just) )*"
@@ -47,24 +50,28 @@ STATISTIC_OPENING = re.compile(
 )
 REQUEST = re.compile(
     rf"^{PREAMBLE}(?:show|tell|give|gimme|list|compare|find|search|any|anything|suggest|does"
-    r"|recommend|check|(?:can|could|would|do) you"
+    r"|recommend|(?:pick|choose) (?:\w+ ){1,2}weight|make me an?|check|(?:can|could|would|do) you"
     r"|remind me (?:what|when|how|of my last)|(?:i )?need my)\b"
     r"|^(?:the )?(?:last|first) time i \D+$"
+    r"|^(?:when|if|after|on days) \D+ (?:do i|am i|is my)\b"
+    r"|^i \w+ (?:more|less|better|worse) \D+ or \D+$"
     r"|^did my .+ (?:go|change|improve|increase|drop)\b"
     r"|\bto (?:know|see)\b|\b(?:wonder|curious|how (?:much|many|often|far|long))"
-    r"|\b(?:ideas|suggestions|what (?:gives|is going on|is wrong|is happening)|(?<!know )why)\b"
+    r"|\b(?:ideas|suggestions|advice|(?<!know )why)\b"
+    r"|\bwhat (?:gives|is going on|is wrong|is happening)\b"
     r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am|should) (?:i|my|the)\b"
     r"|\b(?:ask(?:ed|ing)|forg[eo]t|remember) (?:what|when|how)\b|\bwhat (?:do|would) you\b"
 )
 STATEMENT = re.compile(
     r"my \w+ (?:is|was|are|feels|felt) (?!what|how)"
-    r"|(?:i|just|new|had|ate|did|went|ran|hit|got|slept|felt|feeling|no|(?!estimated|predicted|projected|combined|need)\w+ed)\b"
+    r"|(?:i|just|new|had|ate|did|went|ran|hit|got|slept|felt|feeling|no"
+    r"|(?!estimated|predicted|projected|combined|need|recommended|suggested)\w+ed)\b"
 )
 GOAL_NOUN = "(?:goal|target|limit|budget)"
 GOAL = re.compile(
     r"\b(?:aim(?:ing)? (?:for|to|at)|(?:want|would like|trying) to|wanna)\b(?! know| see| check)"
     rf"|\b{GOAL_NOUN}(?: weight)? (?:(?:is|of|to|at|should be)\b|\d)"
-    rf"|^{PREAMBLE}(?:(?:new )?{GOAL_NOUN}|keep|cap)\b"
+    rf"|^{PREAMBLE}(?:(?:new )?{GOAL_NOUN}|keep|cap)\b(?! (?:weight|load) (?:for|on) \D+$)"
     r"|\b(?:set|change|update|make|add|lower|raise|pause|stop|remove|delete|cancel|resume) "
     rf".*\b{GOAL_NOUN}"
     r"|^set (?:my )?(?:daily )?(?:calories|protein|carbs|fat) (?:to|at) "
@@ -101,13 +108,13 @@ def is_statistic_request(cleaned_text: str, question: Question) -> bool:
     """Tell "longest stretching gap" from notes such as "longest run ever, 12 km"."""
     has_value = any(not item.comparator for item in question.get_values("quantity"))
     has_notation = any(map(has_digit, question.get_values("unknown")))
-    is_note = has_value or has_notation or question.has("food", "rep_count")
+    is_note = has_value or has_notation or question.has("food", "rep_count", "set_scheme")
     return bool(STATISTIC_OPENING.match(cleaned_text)) and not is_note
 
 
 def is_keyword_query(cleaned_text: str, question: Question) -> bool:
     """Tell "protein yesterday" from notes such as "meditated yesterday" and "protein 150"."""
-    if STATEMENT.match(cleaned_text) or question.has("food", "add", "intent"):
+    if STATEMENT.match(cleaned_text) or question.has("food", "add", "intent", "set_scheme"):
         return False
     if question.has("quantity", "rep_count"):
         # "squat 5rm" asks for a record, and "squat 150 kg 5rm" reports one.
@@ -125,5 +132,5 @@ def is_keyword_query(cleaned_text: str, question: Question) -> bool:
         or has_long_period
         or (has_measurement and question.has("period", "goal", "so_far"))
         or cleaned_text in BARE_QUERIES
-        or re.match("next (?!time)", cleaned_text) is not None
+        or re.match("next (?!time)|recommended |suggested ", cleaned_text) is not None
     )

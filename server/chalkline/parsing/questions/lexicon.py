@@ -33,6 +33,13 @@ REPLACEMENTS = {
     for word in split_cell(row["words"])
 }
 REPLACED_WORD = compile_phrases(REPLACEMENTS)
+# In "r thigh: 22" and "hw 280", the first word labels a value, and abbreviates no question word.
+LEADING_LABEL = re.compile(r"[a-z]{1,2}(?: (?P<noun>[a-z]+))?(?=:? \d[^?]*$)")
+UNINVERTED_AUXILIARY = re.compile(
+    r"^((?:what|which|how)(?: (?!is|are|was|do|did)\w+){0,3}(?! i did)"
+    r"|when(?= i (?:will|should|did \D+ (?:last|first) time$)))"
+    r" i (can|could|should|must|will|did)\b"
+)
 PUNCTUATION = re.compile(r"'s\b|[^\w\s./:%+&-]|(?<!\d)[./:-]|[./:-](?!\d)")
 INFLECTION = re.compile(r"(?<=\w{3})(?:ing|ions?|ed|es|e|s)$")
 PERIOD_WORDS = ("today", "yesterday", "since", "past", "year", "fortnight", "christmas", "before")
@@ -44,14 +51,23 @@ QUESTION_WORDS = FILLER_WORDS.union(
 def clean_text(text: str, context: ParseContext) -> str:
     """Return normalized `text` without punctuation, contractions, abbreviations and typos."""
     text = re.sub(r"(?<=\w)/(?=[a-z])", " /", text)
-    text = REPLACED_WORD.sub(lambda match: REPLACEMENTS[match[1]], text)
+    text = expand_abbreviations(text)
     own_names = [*context.habit_keys, *(metric.key for metric in context.custom_metrics)]
     vocabulary = QUESTION_WORDS.union(*(name.split("_") for name in own_names))
     words = PUNCTUATION.sub(" ", text).split()
-    return " ".join(
+    text = " ".join(
         word if stem_word(word) in list_name_stems() else correct_word(word, vocabulary)
         for word in words
     )
+    # The phrases are written in question order: "what can I eat", not "what I can eat".
+    return UNINVERTED_AUXILIARY.sub(r"\1 \2 i", text)
+
+
+def expand_abbreviations(text: str) -> str:
+    label = LEADING_LABEL.match(text)
+    is_label = label and REPLACEMENTS.get(label["noun"], label["noun"]) not in QUESTION_WORDS
+    start = label.end() if label and is_label else 0
+    return text[:start] + REPLACED_WORD.sub(lambda match: REPLACEMENTS[match[1]], text[start:])
 
 
 @cache

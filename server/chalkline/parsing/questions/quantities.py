@@ -35,6 +35,7 @@ ITEM_COUNT = re.compile(
     rf"\b(last|latest|first|top|previous|recent|{SUPERLATIVE}) (\d\d?)\b(?! ?(?:k|mi|rep))"
 )
 LEADING_ITEM_COUNT = re.compile(rf"\b(\d\d?) ({SUPERLATIVE})\b")
+SET_SCHEME = re.compile(r"\b\d\d?x\d\d?\b")
 SESSIONS_AGO = re.compile(r"\b(\d) (?:sessions|workouts) (?:ago|back)\b")
 
 
@@ -56,8 +57,10 @@ class Quantity:
 
 
 def extract_quantities(text: str) -> tuple[list[Term], str]:
-    """Return the `rep_count`, `item_count` and `quantity` terms, and the text that remains."""
-    terms = [Term("rep_count", int(match[1] or match[3])) for match in REP_COUNT.finditer(text)]
+    """Return a term for each number in `text`, and the text that remains."""
+    terms = [Term("set_scheme", scheme) for scheme in SET_SCHEME.findall(text)]
+    text = SET_SCHEME.sub(" | ", text)
+    terms += [Term("rep_count", int(match[1] or match[3])) for match in REP_COUNT.finditer(text)]
     text = REP_COUNT.sub(lambda match: " | max " if match[2] else " | ", text)
     text = SESSIONS_AGO.sub(r"last \1 sessions", LEADING_ITEM_COUNT.sub(r"\2 \1", text))
     terms += [Term("item_count", int(match[2])) for match in ITEM_COUNT.finditer(text)]

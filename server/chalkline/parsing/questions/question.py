@@ -12,7 +12,8 @@ OPTIONAL_KINDS = frozenset(
     {"what", "when", "how_much", "how_many", "status", "conjunction", "current", "recent"}
     | {"so_far", "log", "day", "grams", "set", "ongoing", "elapsed", "met", "history"}
     | {"limit", "absolute", "night", "which_day", "size", "trend", "benefit", "pace", "budget"}
-    | {"top_set", "add", "intent", "both", "habitual", "estimate"}
+    | {"top_set", "add", "intent", "both", "habitual", "estimate", "load", "session_type"}
+    | {"prospective", "past", "permission", "manner", "only"}
 )
 
 

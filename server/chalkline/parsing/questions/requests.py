@@ -10,7 +10,11 @@ from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.questions import cues
-from chalkline.parsing.questions.clauses import read_independent_clauses, read_main_clause
+from chalkline.parsing.questions.clauses import (
+    read_independent_clauses,
+    read_joined_sentences,
+    read_main_clause,
+)
 from chalkline.parsing.questions.continuations import (
     is_continuation,
     merge_with_previous,
@@ -71,6 +75,7 @@ QUESTION_RULES: tuple[Rule, ...] = (
     history.build_entry_search,
     metrics.build_metric_queries,
 )
+LIFT_ADVICE_RULES = (coaching.build_plateau_queries, coaching.build_lift_suggestions)
 
 DEADLINE_CUE = re.compile(r"\b(?:by|in|within|before)\b")
 TRAILING_DEADLINE = re.compile(r" (?:by|before) [a-z ]+$")
@@ -87,12 +92,17 @@ def parse_progress_request(text: str, context: ParseContext) -> Sequence[Command
 
 
 def parse_keyword_query(text: str, context: ParseContext) -> Sequence[Command]:
-    """Read a whole message such as "bench pr". Within a longer note, those words are a heading."""
+    """Read a query that has to be the whole message: "bench pr", or "Squats today. How heavy?".
+
+    Within a longer note, those words are a heading.
+    """
     if len(text) > cues.MAX_SENTENCE_LENGTH or "\n" in text or has_reminder_cue(text):
         return []
     cleaned_text = clean_text(text, context)
-    if cues.is_asked(text, cleaned_text) or cues.is_goal_request(cleaned_text):
+    if cues.is_goal_request(cleaned_text):
         return []
+    if cues.is_asked(text, cleaned_text):
+        return apply_rules(LIFT_ADVICE_RULES, read_joined_sentences(text, context), context)
     terms = resolve_pronoun(cleaned_text, read_terms(cleaned_text, context), context)
     is_query = cues.is_keyword_query(cleaned_text, Question(terms, context))
     if not is_query or is_continuation(cleaned_text, terms):

@@ -69,7 +69,7 @@ def take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
     if "weight_trend" in other_keys:
         question.take("body_weight", "weight")
         return []
-    is_lifted = question.has("exercise", "lift") or "volume" in other_keys
+    is_lifted = question.has("exercise", "lift", "load") or "volume" in other_keys
     is_load = is_lifted and not question.has("conjunction")
     is_named = question.take("body_weight") or (not is_load and question.take("weight"))
     return ["weight"] if is_named or (not other_keys and implies_body_weight(question)) else []
@@ -102,8 +102,10 @@ def take_training_keys(question: Question) -> list[str]:
         keys = [f"muscle_{measure}:{muscle}" for muscle in muscles]
     else:
         keys = take_general_training_keys(question)
-    if keys:
-        question.take("workout", "lift")
+    # In "run and lift", the second verb is a subject of its own.
+    is_second_subject = question.has("conjunction") and any(map(is_timed, exercises))
+    question.take_if(bool(keys), "workout")
+    question.take_if(bool(keys) and not is_second_subject, "lift")
     return keys
 
 

@@ -8,6 +8,7 @@ from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import build_food_key, split_words
 from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY
+from chalkline.parsing.questions.grammar import read_grammar_terms
 from chalkline.parsing.questions.lexicon import (
     COMMON_METRIC_KEYS,
     FILLER_WORDS,
@@ -44,6 +45,7 @@ EXCLUDED_DAYS = re.compile(
 
 def read_terms(text: str, context: ParseContext) -> list[Term]:
     """Return the terms of cleaned `text`. A word that no stage knows is an `unknown` term."""
+    terms = read_grammar_terms(text)
     plans, text = extract_plan_title(text, context)
     numeric_terms, text = extract_phrases(NUMERIC_PHRASE, text)
     days, text = extract_excluded_days(text)
@@ -52,10 +54,10 @@ def read_terms(text: str, context: ParseContext) -> list[Term]:
     phrases, text = extract_phrases(LONG_PHRASE, text)
     exercises, text = extract_exercises(text, context)
     words = read_words(text.split(), context)
-    terms = [*plans, *numeric_terms, *days, *periods, *quantities, *phrases, *exercises, *words]
+    terms += [*plans, *numeric_terms, *days, *periods, *quantities, *phrases, *exercises, *words]
     if is_ambiguous(terms):
         terms.append(Term("unsupported"))
-    return remove_adverbs(terms)
+    return remove_homonyms(terms)
 
 
 def is_ambiguous(terms: list[Term]) -> bool:
@@ -66,10 +68,12 @@ def is_ambiguous(terms: list[Term]) -> bool:
     return {"negation", "missed"} <= kinds or ("compare" in kinds and has_repeated_period)
 
 
-def remove_adverbs(terms: list[Term]) -> list[Term]:
-    """Beside another subject, "back" is no muscle: "what did I weigh back in May?"."""
-    has_subject = any(term.kind in ("exercise", "metric", "body_weight", "eat") for term in terms)
-    return [term for term in terms if not (has_subject and term == Term("muscle", "back"))]
+def remove_homonyms(terms: list[Term]) -> list[Term]:
+    """Drop the adverb in "what did I weigh back in May?" and the verb in "pull deadlifts"."""
+    kinds = {term.kind for term in terms}
+    if kinds & {"exercise", "metric", "body_weight", "eat"}:
+        terms = [term for term in terms if term != Term("muscle", "back")]
+    return [term for term in terms if not (term.kind == "split" and "exercise" in kinds)]
 
 
 def extract_plan_title(text: str, context: ParseContext) -> tuple[list[Term], str]:

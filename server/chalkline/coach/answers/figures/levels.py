@@ -22,9 +22,15 @@ from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
 from chalkline.logbook.models import Entry
 from chalkline.parsing.commands.questions import QueryMetric
 
+# A day that is not over cannot have fallen short yet.
+SHORTFALL_COMPARATORS = ("below", "at_most", "goal_missed")
+
 
 def find_reading(sample: Sample, query: QueryMetric) -> Finding:
     """Return the last day that meets the query's condition, or for `first` the first."""
+    is_shortfall = query.threshold and query.threshold.comparator in SHORTFALL_COMPARATORS
+    if is_shortfall and sample.has_unfinished_day:
+        sample = sample.exclude_today()
     condition = build_condition(sample, query)
     matches = condition.list_matches()
     if not matches:

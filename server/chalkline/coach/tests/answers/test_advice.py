@@ -135,6 +135,10 @@ def test_next_lifts_for_a_muscle_leave_out_other_lifts(api_client, user):
 
 
 def test_question_about_today_before_training_gives_the_next_load(api_client, history):
-    answer = get_answer(api_client, "What am I benching today?")
+    answer = get_answer(api_client, "What do I bench today?")
 
     assert "no bench press today. Next for bench press" in answer
+
+
+def test_lift_target_without_a_goal_is_the_next_load(api_client, squat_plateau):
+    assert "Next for squat" in get_answer(api_client, "What's the target for squats?")

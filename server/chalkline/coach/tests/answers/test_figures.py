@@ -181,3 +181,7 @@ def test_days_before_the_first_entry_are_no_rest_days(api_client, user):
     create_entries(user, build_workout(days_ago=10), build_workout(days_ago=8))
 
     assert "leaves 1 rest day." in get_answer(api_client, "How many rest days last year?")
+
+
+def test_unfinished_day_is_not_the_latest_missed_goal(api_client, history):
+    assert "3 January" in get_answer(api_client, "When did I last miss my protein goal?")

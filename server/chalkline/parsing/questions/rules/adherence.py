@@ -84,13 +84,16 @@ def take_goal_cue(question: Question) -> bool:
     if not question.has("metric"):
         return is_named
     if question.has("how_much", "how_many"):
-        return question.take("should") or is_named
+        is_lacking = question.take_if(question.get_values("missed") == ["missing"], "missed")
+        return question.take("should") or is_lacking or is_named
     question.take_if(question.has("goal") and not question.has("eat"), "should")
     return is_named or question.has("met")
 
 
 def build_weight_projection(question: Question) -> list[Command]:
     day_count = question.take_first({"per_week": 7, "per_month": 30})
+    if day_count is None and question.take_if(question.has("week", "month"), "next"):
+        day_count = question.take_first({"week": 7, "month": 30})
     if day_count is None and (deadline := question.take_value("period")):
         day_count = count_days_until(deadline, question.context.today)
     if not (question.take("future") and day_count) or take_metric_keys(question) != ["weight"]:
@@ -104,6 +107,8 @@ def build_consistency_queries(question: Question) -> list[Command]:
     is_about_plan |= question.take_if(question.has("met", "consistency"), "plan")
     is_habitual = not question.has("period") and question.take("frequency")
     if not (question.take("consistency") or is_about_plan or is_habitual):
+        return []
+    if question.has("manner", "only"):
         return []
     question.take("per_week", "average")
     question.take_if(question.has("habits"), "highest", "lowest")

@@ -18,15 +18,26 @@ from chalkline.parsing.questions.periods import PeriodMention
 from chalkline.parsing.questions.qualifiers import (
     take_current_period,
     take_period,
+    take_weight_unit,
 )
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
-from chalkline.parsing.questions.subjects import take_metric_keys
+from chalkline.parsing.questions.subjects import is_timed, take_metric_keys
 from chalkline.parsing.temporal.calendar import ONE_DAY
 
 FOOD_KINDS = ("eat", "meal", "meal_time", "dessert", "food_source")
 TRAINING_KINDS = ("lift", "workout", "exercises", "plan", "muscles")
-LOAD_ADVICE_KINDS = ("loss", "comparative", "same", "quality", "first", "latest", "remaining")
+LOAD_ADVICE_KINDS = (
+    *("loss", "comparative", "same", "quality", "first", "latest", "remaining", "how_to", "new"),
+    "set_scheme",
+)
+UPPER_BOUNDS = ("below", "at_most")
+NON_LOAD_KINDS = ("past", "current", "recent", "log", "muscles", "exercises")
+MUSCLES_BY_SPLIT = {
+    "push": ("chest", "shoulders", "triceps"),
+    "pull": ("back", "biceps"),
+    "upper": ("chest", "back", "shoulders"),
+}
 
 
 def build_expenditure_query(question: Question) -> list[Command]:
@@ -54,7 +65,7 @@ def build_plateau_queries(question: Question) -> list[Command]:
     # However a current stall is described, the analysis is the same.
     is_current = all(item.end >= question.context.today for item in question.get_values("period"))
     if exercises and is_current and question.has("plateau"):
-        question.take("unknown", "quantity", "period")
+        question.take("unknown", "quantity", "period", "highest", "best", "record")
     if question.take("weight", "body_weight", "loss", "gain") and not exercises:
         return [
             QueryMetric(metric_key="weight", operation="rate"),
@@ -91,13 +102,20 @@ def build_food_suggestion(question: Question) -> list[Command]:
     asks_advice |= question.take_if(
         nutrients == ["protein_g"] and question.has("remaining"), "food"
     )
-    if not (asks_advice and is_about_food):
+    if not (asks_advice and is_about_food) or restricts_suggestion(question):
         return []
     # "Should my protein goal be 180?" is about the goal itself.
     question.take_if(question.has("met", "remaining", *FOOD_KINDS), "goal")
     question.take("remaining", "next", "comparative", "change", "quantity", "quality")
     take_current_period(question)
     return [SuggestFood()] if "protein_g" in nutrients or nutrients in ([], ["kcal"]) else []
+
+
+def restricts_suggestion(question: Question) -> bool:
+    """A suggestion fills what is left of today, so it cannot observe another day or limit."""
+    has_limit = any(item.comparator in UPPER_BOUNDS for item in question.get_values("quantity"))
+    words = {*question.get_values("next"), *question.get_values("comparative")}
+    return has_limit or not words.isdisjoint({"tomorrow", "less", "fewer"})
 
 
 def build_alternative_query(question: Question) -> list[Command]:
@@ -117,11 +135,15 @@ def build_plan_query(question: Question) -> list[Command]:
 
 
 def build_lift_suggestions(question: Question) -> list[Command]:
-    exercises, muscle = question.take_values("exercise"), question.take_value("muscle")
-    is_about_training = question.take(*TRAINING_KINDS) or exercises
+    exercises, split = question.take_values("exercise"), question.take_value("split")
+    muscles = [*question.take_values("muscle"), *MUSCLES_BY_SPLIT.get(split, ())]
+    is_about_training = (
+        question.take(*TRAINING_KINDS) or exercises or question.has("load", "session_type", "split")
+    )
     is_open = question.has("what", "muscle") and question.has("period", "next")
     is_next = question.take("should", "next") or (question.has("plan") and question.has("period"))
     is_next |= question.has("muscles") and question.has("future")
+    is_next |= asks_for_load(question)
     if not (is_next and (is_about_training or is_open)):
         return []
     if question.has("when") or (question.has("how_many") and not exercises):
@@ -134,8 +156,24 @@ def build_lift_suggestions(question: Question) -> list[Command]:
         question.take("period", "day_part")
     take_current_period(question)
     # An exercise's target also answers whether to raise, keep or lower its load.
-    question.take_if(bool(exercises), "how_to", *LOAD_ADVICE_KINDS)
-    return [SuggestLift(exercise=name) for name in exercises] or [SuggestLift(muscle=muscle)]
+    question.take_if(bool(exercises), *LOAD_ADVICE_KINDS)
+    take_weight_unit(question)
+    if exercises:
+        return [SuggestLift(exercise=name) for name in exercises]
+    return [SuggestLift(muscle=muscle) for muscle in muscles or [None]]
+
+
+def asks_for_load(question: Question) -> bool:
+    """Return true for "what do I load for squats?" and "bench target today"."""
+    is_about_lift = question.has("load") or not all(map(is_timed, question.get_values("exercise")))
+    # "How much do I need to reach 100 on bench?" asks for the distance to a goal.
+    is_about_goal = question.has("remaining") and question.has("goal", "quantity")
+    if not is_about_lift or is_about_goal or question.has(*NON_LOAD_KINDS):
+        return False
+    is_session_target = "target" in question.get_values("goal") and question.has(
+        "period", "weight", "quality"
+    )
+    return is_session_target or question.has("prospective")
 
 
 def can_be_upcoming(mention: PeriodMention, today: date) -> bool:

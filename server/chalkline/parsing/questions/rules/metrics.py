@@ -20,6 +20,7 @@ from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS,
 from chalkline.parsing.temporal.calendar import ONE_DAY, get_calendar_range
 
 LEVEL_NAMES = ("weight", "e1rm", "top_load", "max_reps")
+DAY_SELECTING_OPERATIONS = ("count_days", "count_missed_days", "streak", "first", "latest")
 # The parts of a day for which a metric's daily value is the answer. Other metrics accept any.
 DAY_PARTS_BY_KEY: dict[str, set[str]] = {
     **{key: set() for key in (*NUTRIENT_KEYS, "custom:steps")},
@@ -62,6 +63,8 @@ def take_period_or_recent(question: Question, day_count: int) -> Period:
 
 
 def build_metric_queries(question: Question) -> list[QueryMetric]:
+    if question.has("permission"):
+        return []
     keys = take_metric_keys(question)
     has_two_subjects = len(keys) == 2 and not question.has("cardio", "habits")
     has_one_period = len(question.get_values("period")) < 2
@@ -76,7 +79,9 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
         for key in keys
     ]
     is_sound = all(
-        is_meaningful(question, query) and answers_question_word(question, query)
+        is_meaningful(question, query)
+        and answers_question_word(question, query)
+        and not ignores_restriction(question, query)
         for query in queries
     )
     return [item for query in queries for item in widen_extreme(query)] if is_sound else []
@@ -117,12 +122,23 @@ def answers_question_word(question: Question, query: QueryMetric) -> bool:
     """A change does not answer "when?", and a count of days does not answer "how much over?"."""
     if query.operation == "change":
         return not question.has("when")
+    # "How many days did I train twice?" is not about weeks.
+    if query.per == "week" and question.has("how_many") and question.has("days"):
+        return question.has("week", "per_week")
     asks_for_amount = question.has("how_much") or (
         question.has("how_many") and question.has("metric") and not question.has(*COUNTED_KINDS)
     )
     if query.operation == "count_days" and query.threshold and asks_for_amount:
         return any(period.is_one_day for period in query.periods)
     return True
+
+
+def ignores_restriction(question: Question, query: QueryMetric) -> bool:
+    """True for "how many days did I sleep well?" and "when did I last only run?"."""
+    if any(period.is_one_day for period in query.periods):
+        return False
+    is_exclusive = question.has("only") and not question.has("quantity", "selected_days")
+    return (is_exclusive or question.has("manner")) and query.operation in DAY_SELECTING_OPERATIONS
 
 
 def is_meaningful(question: Question, query: QueryMetric) -> bool:

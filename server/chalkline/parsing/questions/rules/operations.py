@@ -44,7 +44,8 @@ def take_quantity(question: Question, key: str) -> Threshold | None:
     value, unit = quantity.resolve_for(key)
     question.take("goal", "new", *(CHANGE_KINDS if quantity.comparator else ()))
     is_descent = key.startswith("weight") and not question.has("gain", "latest")
-    comparator = quantity.comparator or ("at_most" if is_descent else "at_least")
+    is_ceiling = is_descent or question.has("only")
+    comparator = quantity.comparator or ("at_most" if is_ceiling else "at_least")
     return Threshold(comparator=comparator, value=value, unit=unit)
 
 

@@ -25,7 +25,7 @@ def build_load_estimate(question: Question) -> list[EstimateLoad]:
     quantity = question.take_value("quantity") if question.take("percentage") else None
     if quantity and not (quantity.unit or quantity.comparator):
         return [EstimateLoad(exercise=exercise, percent=quantity.value)]
-    if question.has("percentage") or not question.has("estimate"):
+    if question.has("percentage") or not question.take("estimate", "should", "prospective", "next"):
         return []
     return [EstimateLoad(exercise=exercise, reps=question.take_value("rep_count"))]
 

@@ -2,7 +2,7 @@ from dataclasses import replace
 
 import pytest
 
-from chalkline.parsing.commands.questions import QueryMetric
+from chalkline.parsing.commands.questions import ExplainPlateau, QueryMetric
 from chalkline.parsing.message import parse_message
 from chalkline.parsing.tests.questions.helpers import (
     FRIDAY_CONTEXT,
@@ -58,3 +58,9 @@ def test_short_question_continues_the_ones_before_it():
     command = parse_command("What about calories?", context)
 
     assert command == QueryMetric(metric_key="kcal", operation="average", periods=[LAST_WEEK])
+
+
+def test_question_takes_its_exercise_from_the_previous_sentence():
+    command = parse_command("My squat isn't improving. Why might that be?")
+
+    assert command == ExplainPlateau(exercise="squat")

@@ -12,6 +12,7 @@ from chalkline.parsing.tests.questions.helpers import FRIDAY_CONTEXT, parse_comm
         "did my stretches",
         "steps today 8000",
         "bench pr 100x5",
+        "R thigh: 58 cm",
         "Sleep last night\n7 hours",
     ],
 )
@@ -37,3 +38,16 @@ def test_question_changes_no_data(text):
     commands = parse_message(text, FRIDAY_CONTEXT).commands
 
     assert not any(isinstance(command, WRITE_COMMAND_TYPES) for command in commands)
+
+
+@pytest.mark.parametrize(
+    ("text", "standard_text"),
+    [
+        ("how many calories i can still eat", "How many calories can I still eat?"),
+        ("when i will reach 78 kg", "When will I reach 78 kg?"),
+        ("when i did squats the last time", "When did I last squat?"),
+        ("i slept more in november or december", "Did I sleep more in November or December?"),
+    ],
+)
+def test_question_in_statement_order_has_the_same_command(text, standard_text):
+    assert parse_command(text) == parse_command(standard_text)

@@ -49,6 +49,18 @@ from chalkline.parsing.tests.questions.helpers import (
         "Why did my bench stall in August?",
         "How do my calories last Monday compare with this Monday?",
         "What was my average sleep when I said tired?",
+        "How many days did I sleep well?",
+        "How often do I train hard?",
+        "How many nights did I sleep exactly 7 hours?",
+        "How many days did I only run?",
+        "How many days did I run and lift?",
+        "How many days did I train twice?",
+        "What's the total distance of my last 4 runs?",
+        "What was my load last week?",
+        "What should I eat under 300 calories?",
+        "What should I eat tomorrow?",
+        "How much protein do you eat?",
+        "Can I squat every day?",
     ],
 )
 def test_question_with_an_unused_qualifier_is_declined(text):

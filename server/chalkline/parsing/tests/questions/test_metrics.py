@@ -97,3 +97,9 @@ def test_number_beside_a_superlative_is_a_rank_count(text):
     command = parse_command(text)
 
     assert (command.rank_count, command.periods) == (3, [])
+
+
+def test_only_makes_a_number_an_upper_bound():
+    command = parse_command("How many nights did I only sleep 6 hours?")
+
+    assert command.threshold.comparator == "at_most"
