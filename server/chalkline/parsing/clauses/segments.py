@@ -31,7 +31,7 @@ STYLE_NAMES = re.compile(
 )
 LOADING = re.compile(
     r"\b(?:loaded|grabbed|picked up|put|up to|using|used|holding|strapped|wearing)\b\D{1,20}\d"
-    r"|^[\d.]+$"
+    r"|^[\d.]+$|\b(?:with|managed|did|got|hit) [\d.]+ ?(?:kg|lb|kilo|pound)s?$"
 )
 REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 

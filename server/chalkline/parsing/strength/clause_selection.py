@@ -55,18 +55,26 @@ NEXT_LOAD = re.compile(r"[\d.]+ ?[a-z#]{0,3} (?:next|coming|here)\D*")
 
 @dataclass
 class Selection:
-    """The clauses selected so far. `figures` is the text of those that have digits."""
+    """The clauses selected so far.
+
+    Attributes:
+        figures: The text of the clauses that have digits.
+        has_notation: Some figures are in a log line, not a sentence.
+        ends_with_load: The last figure is like "went up to 80", whose reps may follow.
+    """
 
     head: Clause
     is_loaded: bool
     clauses: list[Clause] = field(default_factory=list)
     figures: str = ""
     has_notation: bool = False
+    ends_with_load: bool = False
 
     def add_clause(self, clause: Clause) -> None:
         self.clauses.append(clause)
         if has_digit(clause.text):
             self.figures += f"{clause.text}\n"
+            self.ends_with_load = has_action(clause.text) and not has_set_notation(clause.text)
             self.has_notation |= not (is_sentence(clause.sentence.text) or has_action(clause.text))
 
     @property
@@ -76,7 +84,8 @@ class Selection:
     @property
     def lacks_reps(self) -> bool:
         has_count = bool(self.figures) and not (self.is_loaded or has_load(self.figures))
-        return not (has_count or has_complete_set(self.figures) or "rep" in self.figures)
+        has_reps = has_count or has_complete_set(self.figures) or "rep" in self.figures
+        return not has_reps or (self.is_loaded and self.ends_with_load)
 
 
 def select_set_clauses(segment: Segment, is_loaded: bool) -> list[Clause]:
@@ -126,8 +135,10 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
     last = selection.clauses[-1] if selection.clauses else selection.head
     is_same_sentence = clause.sentence is last.sentence
     is_prose = is_sentence(text) or (is_comment(clause.sentence.text) and not is_same_sentence)
-    if is_same_sentence and is_comment(text) and not has_complete_set(text):
-        is_prose = True
+    if is_same_sentence:
+        is_prose |= is_comment(text) and not has_complete_set(text)
+    else:
+        is_prose |= text.startswith("i ") and bool(list_extra_words(text))
     if is_prose and not (": " in text and has_complete_set(text.partition(": ")[2])):
         return is_narrated_set(clause, selection, is_same_sentence)
     if has_complete_set(text) or LONG_REP_LIST.search(text):
@@ -173,7 +184,8 @@ def is_afterthought(clause: Clause, selection: Selection) -> bool:
     """Return whether `clause` is a sentence about the sets before it, or about the next load."""
     if clause.separator != "\n" or not has_digit(clause.text) or ORDINAL_SET.search(clause.text):
         return False
-    return is_echo(clause.text, selection.figures) or NEXT_LOAD.fullmatch(clause.text) is not None
+    is_repeated = not selection.lacks_reps and is_echo(clause.text, selection.figures)
+    return is_repeated or NEXT_LOAD.fullmatch(clause.text) is not None
 
 
 def has_set_figure(text: str) -> bool:

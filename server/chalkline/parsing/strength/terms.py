@@ -246,7 +246,10 @@ class TermBuilder(Transformer[Token, list[Term]]):
         gap = self._text[numbers.end_pos : unit.start_pos]
         if UNIT_BREAK.search(gap):
             return False
-        return len(list_words(gap)) <= (0 if numbers.type == "REP_COUNTS" else MAX_ADJECTIVES)
+        is_rep_count = numbers.type == "REP_COUNTS" and not self._text.startswith(
+            " of", unit.end_pos
+        )
+        return len(list_words(gap)) <= (0 if is_rep_count else MAX_ADJECTIVES)
 
 
 def parse_terms(text: str, units: WeightUnit, *, is_timed: bool = False) -> list[Term]:

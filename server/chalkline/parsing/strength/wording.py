@@ -1,6 +1,7 @@
 """Tests on the words around sets, which tell a log line from a sentence about it."""
 
 import re
+from functools import lru_cache
 
 from chalkline.parsing.exercises.names import MODIFIERS, TOKENIZER
 from chalkline.parsing.exercises.vocabulary import GEAR, QUALIFIERS
@@ -19,6 +20,7 @@ FUNCTION_WORDS = WORD_CLASSES["function"]
 SEQUENCE_WORDS = WORD_CLASSES["sequence"]
 MAX_LABEL_WORDS = 2
 STYLE_WORDS = GEAR | QUALIFIERS | MODIFIERS
+STATEMENT_START = re.compile(r"(?:i|new|pr|pb|only|just)\b(?!:)")
 # The figure is the subject: "the 100x5 was slow", but not the log line "100x5 felt slow".
 JUDGED_FIGURE = re.compile(
     r"^\D*(?:\b(?:all|that|those) \d+\b(?! ?x)|\bthe \d+ ?(?:x|for ))"
@@ -35,6 +37,8 @@ def list_extra_words(text: str) -> list[str]:
     ]
 
 
+# Each clause of a long sentence asks about the whole sentence.
+@lru_cache(maxsize=16)
 def is_sentence(text: str) -> bool:
     """Return whether the words before the first figure are more than a name."""
     words = [word for word in list_words(get_lead_in(text)) if word not in TOKENIZER]
@@ -44,7 +48,7 @@ def is_sentence(text: str) -> bool:
 
 
 def get_lead_in(text: str) -> str:
-    return re.split(r"[\d(]", text)[0]
+    return re.split(r"[\d(]", text, maxsplit=1)[0]
 
 
 def has_action(text: str) -> bool:
@@ -63,6 +67,7 @@ def announces_more(text: str) -> bool:
     return not SEQUENCE_WORDS.isdisjoint(list_words(text))
 
 
+@lru_cache(maxsize=16)
 def is_comment(text: str) -> bool:
     return is_sentence(text) or JUDGED_FIGURE.search(text) is not None
 
@@ -70,4 +75,5 @@ def is_comment(text: str) -> bool:
 def is_echo(text: str, reported_text: str) -> bool:
     """Return whether `text` only comments on figures of `reported_text`."""
     has_new_number = not set(find_numbers(text)) <= set(find_numbers(reported_text))
-    return is_comment(text) and not (announces_more(text) or has_new_number)
+    is_statement = is_comment(text) or has_action(text) or STATEMENT_START.match(text) is not None
+    return is_statement and not (announces_more(text) or has_new_number)

@@ -81,6 +81,8 @@ def test_reads_an_exercise_in_the_light_of_its_session(text, expected):
         "These squats felt smoother.",
         "Didn't get to the 3x8 rows.",
         "I went for 130 for 1, but it stuck.",
+        "New 110x4 PR.",
+        "I hit 125 for 2 before the holidays.",
         "Suit on",
     ],
 )
@@ -111,6 +113,8 @@ def test_skips_a_closing_remark_that_repeats_a_set():
         ("Bench 70x5, then added 10 kg and did another 5", "70x5 80x5"),
         ("Bench: three warm up sets, then my work set of 9 at 80.", "80x9"),
         ("Bench 5x5 80 - stopped after 2 sets", "80x5 80x5"),
+        ("Bench 60x9. Went up to 70. Got 9.", "60x9 70x9"),
+        ("A quick one: bench for two easy sets of 7 using 60 kg.", "60x7 60x7"),
         ("Hit a new bench PR of 125!", "125x1"),
     ],
 )

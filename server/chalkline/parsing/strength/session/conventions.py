@@ -25,7 +25,7 @@ SHORT_SCHEME = re.compile(rf"{START}([6-9]|10){TIMES}([2-5]){END}")
 # "(weight x sets x reps)"
 ROLE = r"(weight|load|lbs|kg|sets|reps)"
 LEGEND = re.compile(rf"\b{ROLE} ?[x/] ?{ROLE}(?: ?[x/] ?{ROLE})?(?![a-z])")
-FACTOR = r"([\d.]+)"
+FACTORS = {"sets": r"(1?\d)", "reps": r"(\d\d?)"}
 LONE_COUNT = re.compile(r"[ :-]+(\d+)")
 MAX_COUNT_RATIO = 2
 
@@ -43,7 +43,8 @@ def label_ambiguous_products(segments: list[Segment]) -> None:
 
 
 def apply_legend(segment: Segment, roles: list[str]) -> None:
-    pattern = re.compile(START + " ?[x/] ?".join([FACTOR] * len(roles)) + END)
+    factors = (FACTORS.get(role, r"([\d.]+)") for role in roles)
+    pattern = re.compile(START + " ?[x/] ?".join(factors) + END)
     labels = {role: rf"\{index}" for index, role in enumerate(roles, start=1)}
     counts = [f"{labels.pop(role)} {role}" for role in ("sets", "reps") if role in labels]
     rewrite_sets(segment, pattern, " at ".join([" x ".join(counts), *labels.values()]) + ";")
