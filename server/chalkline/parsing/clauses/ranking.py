@@ -20,6 +20,9 @@ NOT_FOOD = re.compile(r"\b(?:(?:after|before|at|during|over|while|on my) .*|bar\
 EQUIPMENT_LINK = re.compile(
     r" \(?(?:[a-z]+ )?(?:with |w/ ?|on |onto |off |to a |in |using |between )(?:[a-z]+ ){0,3}"
 )
+CARDIO_INTERVALS = re.compile(
+    r"x ?(?:[27]50|500|\d[05]00)(?![\d.]| ?(?:k|lb|#|x))|[05] (?:butter)?fly\b"
+)
 COUNTED_WORD = re.compile(r"\d ?[a-z]")
 FOOD_NAMES = ("dip", "crunch", "curl", "jerk")
 MAX_CANDIDATES = 5
@@ -62,6 +65,8 @@ def is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) 
     """Detect "bench/row 3x8 80/60", "the hike wrecked my calves" and "2 crunch bars"."""
     exercises = [topic for topic in topics if topic.kind == "strength"]
     if any(text[first.end : second.start] == "/" for first, second in pairwise(exercises)):
+        return True
+    if CARDIO_INTERVALS.search(text) and any(topic.kind == "cardio" for topic in topics):
         return True
     if not exercises or has_set_notation(text):
         return False

@@ -33,6 +33,7 @@ LOADING = re.compile(
     r"\b(?:loaded|grabbed|picked up|put|up to|using|used|holding|strapped|wearing)\b\D{1,20}\d"
     r"|^[\d.]+$|\b(?:with|managed|did|got|hit) [\d.]+ ?(?:kg|lb|kilo|pound)s?$"
 )
+STROKE = re.compile(r"\d[05] ?[my]? (?:butter)?fly\b")
 REMARK_NAMES = re.compile(r"clean|calf|calves|biceps?|triceps?|overhead|conventional|incline")
 
 
@@ -85,6 +86,8 @@ def is_stray_score(topic: Topic, clause: Clause, segment: Segment | None) -> boo
 def is_detail(topic: Topic, clause: Clause, segment: Segment) -> bool:
     is_same_paragraph = clause.sentence.paragraph_index == segment.head.sentence.paragraph_index
     if has_kind(segment, "cardio") and is_same_paragraph:
+        if segment.head.topics[0].name == "swimming" and STROKE.search(clause.text):
+            return True
         is_incline = clause.text[topic.start : topic.end] == "incline"
         if topic.name in ("heart_rate", "temperature", "recovery") or is_incline:
             return not has_set_notation(clause.text)

@@ -67,9 +67,10 @@ COMBINATION = re.compile(
 NAME_LINKS = frozenset(
     {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
 )
-# A swim's or a track session's parts: "8x100 free", "strides 6x20s".
-INTERVALS = re.compile(
-    r"^\d\d? ?x ?\d*(?:00|50|25|75) [a-z]+[^s]$|\b(?:repeats|strides|intervals)\b"
+# The parts of a swim or a run, or a dose: "8x100 free", "strides 6x20s", "aspirin 2x300".
+OTHER_PRODUCT = re.compile(
+    r"^\d\d? ?x ?\d*(?:00|50|25|75) [a-z]+[^s]$|^\w+:? \d\d? ?x ?[2-9]00$"
+    r"|\b(?:repeats|strides|intervals|hills|threshold)\b"
 )
 MAX_NAME_WORDS = 5
 # With more words around it, an unknown word is part of a remark.
@@ -80,7 +81,7 @@ def find_unknown_exercise(
     clause: Clause, next_clause: Clause | None, current: Segment | None, context: ParseContext
 ) -> Topic | None:
     """Return the name in `clause`. `current` is the exercise in progress, if there is one."""
-    if INTERVALS.search(clause.text) or (current and not clause.is_report):
+    if OTHER_PRODUCT.search(clause.text) or (current and not clause.is_report):
         return None
     if not has_digit(clause.text):
         topic = find_title(clause, next_clause, current is not None, context)
@@ -148,8 +149,9 @@ def find_name_beside_count(
     if not topic or not match or (topic.start, topic.end) != match.span(1):
         return None
     is_coined = is_within_exercise and COINED_NAME.search(topic.name) is not None
-    is_compound = is_within_exercise or " " in topic.name
-    return topic if is_coined or (has_movement(topic.name) and is_compound) else None
+    is_described = not NAME_WORDS.union(MODIFIERS).isdisjoint(topic.name.split()[:-1])
+    is_likely = is_within_exercise or is_described
+    return topic if is_coined or (has_movement(topic.name) and is_likely) else None
 
 
 def has_movement(name: str) -> bool:

@@ -58,6 +58,7 @@ class Selection:
     """The clauses selected so far.
 
     Attributes:
+        comments: Clauses whose figures need no reading.
         figures: The text of the clauses that have digits.
         has_notation: Some figures are in a log line, not a sentence.
         ends_with_load: The last figure is like "went up to 80", whose reps may follow.
@@ -66,6 +67,7 @@ class Selection:
     head: Clause
     is_loaded: bool
     clauses: list[Clause] = field(default_factory=list)
+    comments: list[Clause] = field(default_factory=list)
     figures: str = ""
     has_notation: bool = False
     ends_with_load: bool = False
@@ -88,7 +90,7 @@ class Selection:
         return not has_reps or (self.is_loaded and self.ends_with_load)
 
 
-def select_set_clauses(segment: Segment, is_loaded: bool) -> list[Clause]:
+def select_set_clauses(segment: Segment, is_loaded: bool) -> Selection:
     selection = Selection(segment.head, is_loaded)
     previous = None
     for first, *items in group_list_items(segment.reports):
@@ -97,8 +99,10 @@ def select_set_clauses(segment: Segment, is_loaded: bool) -> list[Clause]:
         if segment.head in (first, *items) or gives_sets(whole_list, selection, is_adjacent):
             for clause in (first, *items):
                 selection.add_clause(clause)
+        elif is_comment_fragment(whole_list, selection):
+            selection.comments += [first, *items]
         previous = (first, *items)[-1]
-    return selection.clauses
+    return selection
 
 
 def group_list_items(clauses: list[Clause]) -> list[list[Clause]]:
@@ -114,15 +118,10 @@ def group_list_items(clauses: list[Clause]) -> list[list[Clause]]:
     return groups
 
 
-def list_comment_fragments(segment: Segment, set_clauses: list[Clause]) -> list[Clause]:
-    """Return the short clauses that look like unread figures, but are part of a comment."""
-    return [
-        clause
-        for clause in segment.reports
-        if clause not in set_clauses and has_digit(clause.text)
-        if len(list_extra_words(clause.text)) <= 1
-        if is_comment(clause.sentence.text) or NEXT_LOAD.fullmatch(clause.text)
-    ]
+def is_comment_fragment(clause: Clause, selection: Selection) -> bool:
+    """Return whether `clause` looks like an unread figure, but is part of a comment."""
+    is_figure = has_digit(clause.text) and len(list_extra_words(clause.text)) <= 1
+    return is_figure and (is_comment(clause.sentence.text) or is_afterthought(clause, selection))
 
 
 def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:

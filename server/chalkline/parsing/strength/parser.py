@@ -10,7 +10,7 @@ from chalkline.parsing.strength.alignment import (
     read_sets_as_load,
     swap_scheme,
 )
-from chalkline.parsing.strength.clause_selection import list_comment_fragments, select_set_clauses
+from chalkline.parsing.strength.clause_selection import select_set_clauses
 from chalkline.parsing.strength.commentary import blank_commentary
 from chalkline.parsing.strength.doubts import find_sets_doubt, find_unread_load, find_wording_doubt
 from chalkline.parsing.strength.groups import SetGroup, build_groups
@@ -38,7 +38,8 @@ MIN_AMBIGUOUS_REPS = 8
 
 def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
     traits = get_traits(topic.name, segment.head.text)
-    clauses = select_set_clauses(segment, traits.is_loaded)
+    selection = select_set_clauses(segment, traits.is_loaded)
+    clauses = selection.clauses
     groups = read_groups(clauses, segment, topic, traits, context)
     inherit_planned_load(groups, segment, topic, traits, context)
     imply_reps(groups, traits)
@@ -60,7 +61,7 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
         or find_sets_doubt(topic.name, groups, sets)
         or (find_unread_load(segment, clauses, sets) if traits.is_loaded else None),
     )
-    return SegmentResult([command], [*list_comment_fragments(segment, clauses), *clauses])
+    return SegmentResult([command], [*selection.comments, *clauses])
 
 
 def get_traits(name: str, text: str) -> ExerciseTraits:

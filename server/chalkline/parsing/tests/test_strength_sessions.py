@@ -122,6 +122,17 @@ def test_reads_sets_told_in_prose(text, expected):
     assert describe_session(text) == f"bench press {expected}"
 
 
-@pytest.mark.parametrize("text", ["Drove the 4x4 to work.", "8x100 free", "hill repeats 6x90s"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Drove the 4x4 to work.",
+        "8x100 free",
+        "hill repeats 6x90s",
+        "aspirin 2x300",
+        "3 coin flips",
+        "swam 4x50 fly",
+        "row 4x500",
+    ],
+)
 def test_takes_no_ordinary_word_for_an_exercise(text):
     assert not any(command.sets[0].reps for command in list_log_commands(text))
