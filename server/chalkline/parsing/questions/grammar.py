@@ -21,10 +21,12 @@ PATTERNS_BY_KIND = {
         r"|^(?:go (?:up|heavier)|bump|pick|choose)\b|\bgoes on the bar\b|\bhow heavy$"
         rf"|\b{SUITABLE} (?:\w+ ){{0,2}}(?:weight|load)\b|\bwould be {SUITABLE}\b"
         r"|\bday what weight$|\babout to .+ what do i\b"
+        r"|\b(?:good|ok|okay|alright) to (?:go up|move up|go heavier|add|increase|bump)\b"
     ),
     "past": re.compile(r"^(?:\w+ )?(?:did|was|were)\b"),
     "next": re.compile(r"\b(?:what now|now what|what is (?:my|the) (?:workout|session))$"),
     "remaining": re.compile(r"^how (?:much|many) (?:\w+ ){0,2}(?:do i have )?to (?:lose|gain)$"),
+    "pattern": re.compile(r"^(?:do|does) (?!i |you ).+ make (?:me|my)\b"),
     # "Can I squat every day?" asks for no figure, unlike "can I see my squats?".
     "permission": re.compile(
         r"^(?:can|could|may) i (?!(?:\w+ly |just |please |also )?"

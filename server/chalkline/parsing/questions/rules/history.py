@@ -39,7 +39,7 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
     is_general = foods and nutrients and not (period or question.has("eat", "latest", "habitual"))
     if is_general or not set(nutrients) <= set(NUTRIENT_KEYS):
         return []
-    question.take("count", "frequency", "total", "days", "search", "food_source")
+    question.take("count", "frequency", "total", "days", "search", "food_source", "portion")
     if period and period.is_one_day:
         question.take("missed")
     search = {

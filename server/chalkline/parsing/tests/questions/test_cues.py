@@ -51,3 +51,7 @@ def test_question_changes_no_data(text):
 )
 def test_question_in_statement_order_has_the_same_command(text, standard_text):
     assert parse_command(text) == parse_command(standard_text)
+
+
+def test_idiom_with_the_name_of_an_exercise_is_not_about_it():
+    assert parse_command("Run me through last week") == parse_command("How was last week?")

@@ -38,6 +38,7 @@ def test_next_session(text):
         "What would you have me squat?",
         "Pick a weight for my squat",
         "Go heavier on squats?",
+        "Am I good to move up on squats?",
         "What's my squat target today?",
         "What's a sensible squat weight for me?",
         "which weight i need for squats",
