@@ -64,7 +64,8 @@ def is_equipment(topic: Topic, first: Topic, text: str) -> bool:
 def is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) -> bool:
     """Detect "bench/row 3x8 80/60", "the hike wrecked my calves" and "2 crunch bars"."""
     exercises = [topic for topic in topics if topic.kind == "strength"]
-    if any(text[first.end : second.start] == "/" for first, second in pairwise(exercises)):
+    pairs = [(first, second) for first, second in pairwise(exercises) if first.name != second.name]
+    if any(text[first.end : second.start] == "/" for first, second in pairs):
         return True
     if CARDIO_INTERVALS.search(text) and any(topic.kind == "cardio" for topic in topics):
         return True

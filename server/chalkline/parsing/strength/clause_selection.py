@@ -11,6 +11,7 @@ from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.strength.commentary import blank_set_asides
 from chalkline.parsing.strength.notation import (
+    HEAVY_LOAD,
     LOAD_LIST,
     LONG_REP_LIST,
     SETS_MADE,
@@ -41,6 +42,7 @@ LIFTED_FIGURE = re.compile(
     r"|^\d\d? more\b(?! in| left| to| than)"
 )
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
+LOAD_AND_REPS = re.compile(rf"\bset|{HEAVY_LOAD}[^\d.]{{1,8}}[12]?\d(?![\d./])")
 BARE_ITEM = re.compile(r"[\d.]+(?: reps)?(?: respectively| each)?")
 LIST_ITEM = re.compile(r"\d+ (\w+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
@@ -146,7 +148,10 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
         last.sentence.paragraph_index
     )
     if not is_near or clause.date_text == "this morning":
-        return not list_extra_words(text) and has_set_notation(clause.sentence.text)
+        is_missing = is_adjacent and selection.lacks_load and has_load(text)
+        is_next_count = is_adjacent and all(len(item) <= 2 for item in (text, last.text))
+        is_set = has_set_notation(clause.sentence.text) or LOAD_AND_REPS.search(text) is not None
+        return not list_extra_words(text) and (is_set or is_missing or is_next_count)
     if not list_extra_words(text):
         return True
     if LEADING_FIGURE.match(text):

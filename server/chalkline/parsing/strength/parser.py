@@ -31,6 +31,7 @@ COUNT_BEFORE_NAME = re.compile(r"\d ?(?!on |for )(?:[a-z-]+ ){0,2}$")
 PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|w(?:ee)?k? ?\d)")
 SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
 SET_FACTOR = re.compile(r"[2-9] ?x ")
+BARBELL_LIFT = re.compile(r"press|squat|deadlift|thrust")
 CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
 MAX_WORDS_WITHOUT_REPS = 7
 MIN_AMBIGUOUS_REPS = 8
@@ -71,8 +72,10 @@ def get_traits(name: str, text: str) -> ExerciseTraits:
         return ExerciseTraits(allows_duration=True, is_timed=name.endswith(("hold", "holds")))
     is_timed = exercise.load_type == "timed"
     is_weighted = "weighted" in text and not is_timed
+    is_band_only = exercise.equipment == "band" and not BARBELL_LIFT.search(name)
+    is_loaded = exercise.load_type in ("external", "assisted") and not is_band_only
     return ExerciseTraits(
-        is_loaded=exercise.load_type in ("external", "assisted") or is_weighted,
+        is_loaded=is_loaded or is_weighted,
         is_timed=is_timed,
         allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
         has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,

@@ -31,6 +31,14 @@ REWRITES = compile_rewrites(
     (rf"(, |and )([1-5]) of (?={REPS}\b)", r"\1\2 sets of "),
     (rf"(, |and )({REPS}) of (?={LOAD})", r"; \2 reps of "),
     (SETS_MADE, r"make that \1 sets"),
+    # A range of reps before the sets made: "8-10 x 3: 50x10"
+    (rf"{START}([3-9]-{REPS}|1[02]-1[25])(?: reps)?{TIMES}(\d)(?=[:;\n])", r"\2 sets of \1"),
+    # A load and what it is made of: "2 plates (100 kg)", "100 (bar + 4x20)"
+    (
+        rf"[\d.]+{UNIT}? (?:plates?|(?:on )?(?:each|per|a) side) \(({LOAD}{UNIT}?)(?: total)?\)",
+        r"\1",
+    ),
+    (rf"({LOAD}{UNIT}?) \([^()]{{0,12}}(?:plates?|bar \+|\+ bar)[^()]{{0,12}}\)", r"\1"),
     # "3s 5r"
     (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"
@@ -48,6 +56,11 @@ REWRITES = compile_rewrites(
     (rf"{START}(\d{TIMES}{REPS})(?: x)? 2{TIMES}(?=[\d.]+{UNIT}{END})", r"\1 @ "),
     # A rest after a complete set: "100x5x3 (90s)"
     (rf"({LOAD}{UNIT}?(?:{TIMES}{REPS})+)[ ,;(]+(?:r ?\d+s?|(?:60|90|120|180)s)\)?$", r"\1"),
+)
+# The lifter's own weight is no load: "80+10 x 8", "bw (80)", "+10 (90 total)".
+BODYWEIGHT_REWRITES = compile_rewrites(
+    (rf"{START}(?:[5-9]\d|[12]\d\d)(?:\.\d)?{UNIT}? ?(?=\+ ?[\d.]+{UNIT}?{TIMES}\d)", "bw"),
+    (rf"(?<=bw) ?\({LOAD}{UNIT}?\)|(?<=\+\d\d) \({LOAD} total\)", ""),
 )
 HOLD_REWRITES = compile_rewrites((r'(?<=\d)"', " sec"), (r"\b(\d)(?:'|m\b)(?! ?\d)", r"\1 min"))
 CONVERTED_LOAD = re.compile(
@@ -72,6 +85,8 @@ def rewrite_sets(text: str, traits: ExerciseTraits) -> str:
     text = CONVERTED_LOAD.sub(drop_conversion, text)
     if has_load(LONG_PRODUCT.sub("", text)) or not traits.is_loaded:
         text = LONG_PRODUCT.sub(split_rep_list, text)
+    if not traits.is_loaded:
+        text = apply_rewrites(text, BODYWEIGHT_REWRITES)
     for pattern in REPEATED_SETS:
         text = pattern.sub(repeat_sets, text)
     if traits.is_loaded and SLASH_PAIRS.fullmatch(text):  # "15/12, 20/10"

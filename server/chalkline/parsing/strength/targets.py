@@ -6,6 +6,8 @@ from chalkline.parsing.strength.groups import SetGroup, count_reps, count_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.terms import Amount
 
+MIN_WARMUP_COUNT = 2
+
 
 def distribute_scheme(groups: list[SetGroup]) -> None:
     """Give the reps of "4x8 (60 x2, 70 x2)" and of "3x5: 60, 70, 80x4" to the loads."""
@@ -34,19 +36,31 @@ def drop_overall_set_count(groups: list[SetGroup]) -> None:
 
 
 def is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
-    """Return whether the first group is a scheme, as in "Bench 3x8", above the sets made."""
+    """Return whether the first group is a heading, as in "Bench 3x8", above the sets made."""
     if len(groups) < 2:
         return False
     scheme, *others = groups
-    if "sets" not in scheme.roles:  # "squat triples: up to 140 for 3", or "x2: 90x5, 95x3"
-        counts = [*map(count_reps, others), sum(map(count_sets, others))]
-        is_repeated = scheme.roles.keys() == {"reps"} and count_reps(scheme) in counts
-        return traits.is_loaded and is_repeated and "load" in others[0].roles
+    set_count = sum(map(count_sets, others))
     if "load" not in scheme.roles and traits.is_loaded:
-        return "load" in others[0].roles and others[0].has_effort
-    load = scheme.roles["load"].values if "load" in scheme.roles else (0,)
-    has_same_load = all(
-        "sets" not in group.roles and group.roles.get("load", Amount(load)).values == load
-        for group in others
-    )
-    return has_same_load and 1 < count_sets(scheme) == sum(map(count_sets, others))
+        # "squat triples: up to 140 for 3", or "x2: 90x5, 95x3"
+        is_repeated = count_reps(scheme) in (*map(count_reps, others), set_count)
+        is_scheme = is_repeated or "sets" in scheme.roles or count_sets(scheme) > 1
+        return is_scheme and "load" in others[0].roles and others[0].has_effort
+    if "sets" in scheme.roles and 1 < count_sets(scheme) == set_count:
+        loads = {get_load(group) for group in groups if "load" in group.roles}
+        is_same_load = len(loads) == 1 or not get_load(others[0])
+        if is_same_load and not any("sets" in group.roles for group in others):
+            return True
+    return is_reached_later(scheme, others)
+
+
+def is_reached_later(heading: SetGroup, others: list[SetGroup]) -> bool:
+    """Return whether `others` work up to the load of `heading`."""
+    loads = list(map(get_load, others))
+    if "line_end" not in heading.markers or get_load(heading) not in loads[MIN_WARMUP_COUNT:]:
+        return False
+    return max(loads[:MIN_WARMUP_COUNT]) < get_load(heading) and loads[0] < loads[1]
+
+
+def get_load(group: SetGroup) -> float:
+    return group.roles["load"].largest if "load" in group.roles else 0

@@ -2,6 +2,7 @@
 
 import re
 
+from chalkline.parsing.strength.line_numbers import remove_line_numbers
 from chalkline.parsing.text.numbers import NUMBER
 from chalkline.parsing.vocabulary import read_rows, split_cell
 
@@ -20,7 +21,7 @@ UNLABELED_ROW = re.compile(rf"\|? ?([^\d|]+)((?:\| ?{NUMBER} ?(?:kg|lb)?s? ?){{2
 def flatten_tables(text: str) -> str:
     lines = []
     templates: list[str] = []
-    for line in text.split("\n"):
+    for line in remove_line_numbers(text.split("\n")):
         if header := read_header(line):
             templates = header
         elif templates and RULE.fullmatch(line):
