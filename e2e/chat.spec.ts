@@ -88,3 +88,18 @@ test('a photo reaches the vision model through the worker after consent', async 
 
   await expect(page.getByText('This is a sample, because no AI model is connected.')).toBeVisible();
 });
+
+test('a reply comes into view when its message was sent from earlier in the thread', async ({
+  page,
+  signIn,
+}) => {
+  await signIn({ history: 'demo' });
+  const latestMessage = page.getByText(/this morning, then/);
+  await latestMessage.hover();
+  await page.mouse.wheel(0, -900);
+  await expect(latestMessage).not.toBeInViewport();
+
+  await sendMessage(page, '9000 steps');
+
+  await expect(page.getByText(/^Logged steps: 9,000/)).toBeInViewport();
+});

@@ -47,6 +47,15 @@ test('1.5 servings of a scanned product are logged by weight', async ({ page, si
   await expectOnlyMeal(account, { grams: 60, kcal: 246 });
 });
 
+test('the scanner is one tap away on a narrow phone', async ({ page, signIn }) => {
+  await page.setViewportSize({ width: 320, height: 693 });
+  await signIn();
+
+  await pressButton(page, 'Scan a barcode');
+
+  await expect(page.getByText('Hold the barcode inside the frame')).toBeVisible();
+});
+
 test('an unknown barcode opens the meal form with it prefilled', async ({ page, signIn }) => {
   await signIn();
 

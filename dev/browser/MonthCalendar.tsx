@@ -51,11 +51,11 @@ export function MonthCalendar({ value, onChange, minimumDate, maximumDate }: Dat
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </Row>
-      <Row wrap gap="none">
+      <Row wrap gap="none" style={styles.grid}>
         {dates.slice(0, DAYS_PER_WEEK).map((date) => (
           <View key={date.getDay()} style={styles.cell}>
             <Text variant="overline" color="textSecondary">
-              {format(date, 'EEE')}
+              {format(date, 'EEEEE')}
             </Text>
           </View>
         ))}
@@ -83,6 +83,8 @@ export function MonthCalendar({ value, onChange, minimumDate, maximumDate }: Dat
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // In a narrow window, the grid extends into the page margins to keep each day a full target.
+  grid: { alignSelf: 'center', width: '100%', minWidth: DAYS_PER_WEEK * sizes.touchTarget },
   cell: {
     width: `${100 / DAYS_PER_WEEK}%`,
     height: sizes.touchTarget,

@@ -33,11 +33,12 @@ function convertStyle({ flex, flexGap, width, height, ...style }: FlexWidgetStyl
   };
 }
 
-function convertText({ text, maxLines, style = {} }: TextWidgetProps): ReactNode {
+function convertText({ text, maxLines, allowFontScaling, style = {} }: TextWidgetProps): ReactNode {
   const { color, fontSize, fontWeight = '500', letterSpacing } = style;
   return (
     <Text
       numberOfLines={maxLines}
+      allowFontScaling={allowFontScaling}
       style={{ color, fontSize, letterSpacing, fontFamily: FONT_FAMILIES[fontWeight] }}
     >
       {text}

@@ -1,4 +1,6 @@
-import { Icon, Text, Touchable } from '../../src/components';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Row, Text, Touchable } from '../../src/components';
 import { createThemedStyles, radius, sizes, spacing, SummaryThemeProvider } from '../../src/theme';
 
 interface DevMenuButtonProps {
@@ -6,50 +8,50 @@ interface DevMenuButtonProps {
   onPress: () => void;
 }
 
-/** Sits in the frame's status bar, or else in the page margin, so it covers no control. */
+/** Sits in the frame's status bar, or else above the screen's title, so it covers no control. */
 export function DevMenuButton({ isInStatusBar, onPress }: DevMenuButtonProps) {
   const styles = useStyles();
+  const topInset = useSafeAreaInsets().top;
   return (
     <Touchable
       accessibilityLabel="Developer menu"
       onPress={onPress}
-      style={[styles.button, isInStatusBar ? styles.statusBar : styles.margin]}
+      style={[styles.target, { top: isInStatusBar ? spacing.xs : topInset }]}
     >
       {isInStatusBar ? (
-        <SummaryThemeProvider>
-          <Icon name="construct" size={13} color="brandText" />
-          <Text variant="badge">Dev menu</Text>
-        </SummaryThemeProvider>
+        <Row gap="xs" justify="center" style={styles.badge}>
+          <SummaryThemeProvider>
+            <Icon name="construct" size={13} color="brandText" />
+            <Text variant="badge">Dev menu</Text>
+          </SummaryThemeProvider>
+        </Row>
       ) : (
-        <Icon name="ellipsis-vertical" size={11} color="textSecondary" />
+        <Row justify="center" style={styles.handle}>
+          <Icon name="ellipsis-horizontal" size={11} color="textSecondary" />
+        </Row>
       )}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, summaryColors }) => ({
-  button: {
+  target: {
     position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-  },
-  statusBar: {
-    top: spacing.md,
     alignSelf: 'center',
-    width: 118,
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+  },
+  badge: {
     height: 32,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.page,
     borderRadius: radius.full,
     backgroundColor: summaryColors.surface,
   },
-  margin: {
-    top: '42%',
-    right: 0,
-    width: spacing.card,
-    height: sizes.touchTarget,
-    borderTopLeftRadius: radius.small,
+  handle: {
+    height: spacing.gap,
     borderBottomLeftRadius: radius.small,
-    backgroundColor: colors.surfaceInset,
+    borderBottomRightRadius: radius.small,
+    backgroundColor: colors.outline,
   },
 }));

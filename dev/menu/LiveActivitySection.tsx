@@ -45,10 +45,10 @@ function LiveActivityPreview({
         <Row gap="md">
           <Logo size={40} />
           <Column fill>
-            <Text variant="bodyStrong" numberOfLines={1}>
+            <Text variant="bodyStrong" numberOfLines={2}>
               {exerciseName}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {detail}
             </Text>
           </Column>

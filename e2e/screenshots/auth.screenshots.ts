@@ -5,6 +5,8 @@ test('sign-in and onboarding', async ({ page, anonymousApi, captureScreen }) => 
   await page.goto('/');
   await page.getByRole('textbox', { name: 'Email address' }).waitFor();
   await captureScreen('sign-in');
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await captureScreen('sign-in-invalid');
 
   const code = await requestLoginCode(page, anonymousApi);
   const codeField = page.getByRole('textbox', { name: 'Six-digit code' });

@@ -1,3 +1,4 @@
+import { startEntry } from '../support/entries';
 import { openTab, pressButton, test } from '../support/fixtures';
 
 test('adding a meal', async ({ page, signIn, captureScreen }) => {
@@ -27,6 +28,24 @@ test('adding a meal', async ({ page, signIn, captureScreen }) => {
   await captureScreen('foods-editor');
   await pressButton(page, /^White rice, cooked, \d+ kcal/);
   await captureScreen('foods-editor-item');
+});
+
+test('search states', async ({ page, context, signIn, captureScreen }) => {
+  const searchPattern = /\/api\/v1\/foods/;
+  const searchField = page.getByRole('searchbox', { name: 'Search foods and brands' });
+  await signIn();
+  await openTab(page, 'Logbook');
+  await startEntry(page, 'Meal');
+  await captureScreen('foods-search-start');
+
+  await page.route(searchPattern, () => {});
+  await searchField.fill('rice');
+  await captureScreen('foods-search-loading');
+  await page.route(searchPattern, (route) => route.fulfill({ status: 500 }));
+  await searchField.fill('oats');
+  await captureScreen('foods-search-error');
+  await context.setOffline(true);
+  await captureScreen('foods-search-offline');
 });
 
 test('scanning', async ({ page, context, signIn, captureScreen }) => {

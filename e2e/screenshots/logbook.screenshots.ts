@@ -17,7 +17,6 @@ test('logbook with a history', async ({ captureScreen, context, page, signIn }) 
 
   await context.setOffline(true);
   await pressButton(page, 'Add an entry');
-  await captureScreen('logbook-add');
   await pressButton(page, 'Body weight');
   await page.getByRole('textbox', { name: 'Body weight' }).fill('814');
   await pressButton(page, 'Save');
@@ -76,6 +75,9 @@ test('other editors', async ({ captureScreen, page, signIn }) => {
   await startEntry(page, 'Metric');
   await pressButton(page, /^When/);
   await captureScreen('entry-when');
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Note/);
+  await captureScreen('entry-note');
 });
 
 test('logbook without entries', async ({ captureScreen, page, signIn }) => {
@@ -104,4 +106,6 @@ test('logbook without entries', async ({ captureScreen, page, signIn }) => {
   await page.getByLabel('Hours asleep').fill('7');
   await pressButton(page, 'Save');
   await captureScreen('logbook-rejected');
+  await pressButton(page, 'Fix');
+  await captureScreen('entry-rejected');
 });

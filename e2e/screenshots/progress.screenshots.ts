@@ -98,7 +98,7 @@ test('widget types', async ({ page, createAccount, openApp, captureScreen }) => 
   }
 });
 
-test('goals and records', async ({ page, signIn, captureScreen }) => {
+test('goals and records', async ({ page, context, signIn, captureScreen }) => {
   await signIn({ history: 'demo' });
   await openSection(page, 'Goals');
   await captureScreen('progress-goals');
@@ -110,6 +110,12 @@ test('goals and records', async ({ page, signIn, captureScreen }) => {
   await captureScreen('progress-records');
   await pressButton(page, /^Squat, /);
   await captureScreen('progress-exercise');
+  await pressButton(page, 'Back');
+
+  await context.setOffline(true);
+  await captureScreen('progress-records-offline');
+  await openSection(page, 'Goals');
+  await captureScreen('progress-goals-offline');
 });
 
 test('a new account', async ({ page, signIn, captureScreen }) => {
@@ -119,16 +125,26 @@ test('a new account', async ({ page, signIn, captureScreen }) => {
     await page.getByLabel('Loading').waitFor({ state: 'hidden' });
     await captureScreen(`progress-${section.toLowerCase()}-empty`);
   }
+
+  await openSection(page, 'Goals');
+  await pressButton(page, 'New goal');
+  await captureScreen('progress-goal-new');
 });
 
-test('loading and failure', async ({ page, signIn, captureScreen }) => {
-  await signIn();
+test('loading and failure', async ({ page, context, signIn, captureScreen }) => {
   // A route with no response keeps its request pending.
-  await page.route('**/api/v1/dashboards', () => undefined);
-  await page.route('**/api/v1/records/overview', (route) => route.abort());
+  await page.route(/\/api\/v1\/(dashboards|goals|records\/overview)$/, () => undefined);
+  await signIn();
+  for (const section of ['Dashboards', 'Goals', 'Records']) {
+    await page.reload();
+    await openSection(page, section);
+    await captureScreen(`progress-${section.toLowerCase()}-loading`);
+  }
 
-  await openTab(page, 'Progress');
-  await captureScreen('progress-loading');
+  await page.route('**/api/v1/records/overview', (route) => route.abort());
+  await page.reload();
   await openSection(page, 'Records');
   await captureScreen('progress-error');
+  await context.setOffline(true);
+  await captureScreen('progress-offline-uncached');
 });

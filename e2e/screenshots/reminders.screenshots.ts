@@ -69,11 +69,13 @@ test('reminder list states', async ({ page, context, signIn, captureScreen }) =>
 });
 
 test('reminder list loading and error', async ({ page, signIn, captureScreen }) => {
+  await page.route('**/reminders', () => {});
   await signIn();
-  await page.route('**/reminders', async (route) => {
-    await captureScreen('reminders-loading');
-    await route.abort();
-  });
+  await pressButton(page, 'Reminders');
+  await captureScreen('reminders-loading');
+
+  await page.route('**/reminders', (route) => route.fulfill({ status: 500 }));
+  await page.reload();
   await pressButton(page, 'Reminders');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen('reminders-error');

@@ -1,16 +1,14 @@
 import { sendMessage } from '../support/chat';
 import { pressButton, test } from '../support/fixtures';
 
-test('settings in each theme', async ({ page, createAccount, openApp, captureScreen }) => {
+test('plan and appearance', async ({ page, createAccount, openApp, captureScreen }) => {
   const account = await createAccount();
   await account.api.post('/dev/usage', { flashMessages: 12 });
   await openApp(account);
   await pressButton(page, 'Settings');
-
-  for (const name of ['System', 'Light', 'Dark', 'Ocean', 'Forest']) {
-    await page.getByRole('radio', { name }).click();
-    await captureScreen(`settings-${name.toLowerCase()}`);
-  }
+  await captureScreen('settings');
+  await pressButton(page, /^Units/);
+  await captureScreen('settings-units');
 });
 
 test('profile, legal and deletion screens', async ({ page, signIn, captureScreen }) => {

@@ -10,6 +10,14 @@ export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+const PROPER_NOUN_PATTERN =
+  /\b(arnold|bulgarian|nordic|pallof|pendlay|romanian|russian|smith|turkish|zercher)\b/g;
+
+/** Formats stored exercise names, which are lowercase, for the middle of a sentence. */
+export function capitalizeProperNouns(text: string): string {
+  return text.replace(PROPER_NOUN_PATTERN, capitalizeFirst);
+}
+
 /** Removes letter case, diacritics and word separators, so that "Pull-Up" matches "pull up". */
 export function normalizeSearchText(text: string): string {
   return (

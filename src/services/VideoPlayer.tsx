@@ -2,6 +2,8 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { THEMES } from '../theme';
+
 export interface VideoPlayerProps {
   uri: string;
   headers?: Record<string, string>;
@@ -15,4 +17,6 @@ export function VideoPlayer({ uri, headers }: VideoPlayerProps) {
   return <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />;
 }
 
-const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });
+const styles = StyleSheet.create({
+  video: { width: '100%', height: '100%', backgroundColor: THEMES.dark.colors.background },
+});

@@ -1,12 +1,12 @@
 import { startBackgroundSync } from './backgroundSync';
 import type { AppStartListening } from './hooks';
+import { startOfflinePrefetch } from './offlinePrefetch';
 import { startQueryPersistence } from './queryPersistence';
 import { startSessionListeners } from '../api';
 import { startEntryListeners, startLiveUpdates } from '../entries';
 import { startChatListeners } from '../features/chat';
 import { startFoodListeners } from '../features/foods';
 import { startExportListeners } from '../features/importExport';
-import { startLogbookListeners } from '../features/logbook';
 import { startHomeScreenListeners, startProgressListeners } from '../features/progress';
 import { startNotificationListeners } from '../features/reminders';
 import { startTrainingListeners } from '../features/training';
@@ -17,11 +17,11 @@ export function startListeners(startListening: AppStartListening): void {
   startEntryListeners(startListening);
   startLiveUpdates(startListening);
   startBackgroundSync(startListening);
+  startOfflinePrefetch(startListening);
   startChatListeners(startListening);
   startExportListeners(startListening);
   startFoodListeners(startListening);
   startHomeScreenListeners(startListening);
-  startLogbookListeners(startListening);
   startNotificationListeners(startListening);
   startProgressListeners(startListening);
   startTrainingListeners(startListening);

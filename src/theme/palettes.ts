@@ -71,7 +71,7 @@ export const OCEAN_PALETTE: Palette = {
   brandText: '#4db5ff',
   brandSubtle: '#19344c',
   successSubtle: '#1a3f43',
-  warningSubtle: '#353a35',
+  warningSubtle: '#302c22',
   dangerSubtle: '#332d42',
   series2: '#ff9f7a',
 };

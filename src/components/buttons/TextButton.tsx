@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
 });

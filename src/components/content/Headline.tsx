@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Column } from '../layout/Flex';
-import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../layout/windowSize';
 import { Text } from '../Text';
 
 interface HeadlineProps {

@@ -4,7 +4,7 @@ import type { ColorName } from '../../theme';
 import { createThemedStyles, radius } from '../../theme';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
-import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../layout/windowSize';
 
 interface IconTileProps {
   name: IconName;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../lib';
 import type { ColorName } from '../../theme';
 import { spacing } from '../../theme';
 import type { TouchableProps } from '../buttons/Touchable';
@@ -8,7 +9,8 @@ import { Touchable } from '../buttons/Touchable';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Flex';
-import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
+import { useIsNarrowWindow, useIsVeryNarrowWindow } from '../layout/windowSize';
+import { preventQuantityBreaks } from '../lineBreaks';
 import { Text } from '../Text';
 import { IconTile } from './IconTile';
 import { MetricValue } from './MetricValue';
@@ -52,35 +54,38 @@ export function ListRow({
 }: ListRowProps) {
   const isMenu = variant === 'menu';
   const LeadingIcon = isMenu ? Icon : IconTile;
-  // On a narrow window, a row with a value needs the chevron's width for its title.
+  // As the window narrows, the title takes the width of the chevron, then the icon and the detail.
   const isNarrow = useIsNarrowWindow();
-  const isChevronShown = hasChevron && !(isNarrow && icon && value);
+  const isVeryNarrow = useIsVeryNarrowWindow();
+  const isChevronShown = hasChevron && !(isNarrow && value);
+  const trailingDetail = isVeryNarrow ? undefined : detail;
+  const caption = joinDetails(isVeryNarrow && detail, subtitle);
   const contentStyle = [styles.content, isNarrow && styles.narrow];
   const quantity = [value, unit].filter(Boolean).join(' ');
   const defaultLabel = [title, quantity, detail, subtitle].filter(Boolean).join(', ');
 
   const content = (
     <>
-      {icon && <LeadingIcon name={icon} color={color} />}
+      {icon && !isVeryNarrow && <LeadingIcon name={icon} color={color} />}
       <Column fill>
         <Row gap="xs">
-          <Text variant={isMenu ? 'bodyMedium' : 'bodyStrong'} color={color} numberOfLines={2}>
+          <Text variant={isMenu ? 'bodyMedium' : 'bodyStrong'} color={color} numberOfLines={3}>
             {title}
           </Text>
           {titleAccessory}
         </Row>
-        {subtitle ? (
+        {caption ? (
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
-            {subtitle}
+            {preventQuantityBreaks(caption)}
           </Text>
         ) : null}
       </Column>
-      {value || detail ? (
+      {value || trailingDetail ? (
         <View style={styles.value}>
           {value ? <MetricValue value={value} unit={unit} /> : null}
-          {detail ? (
+          {trailingDetail ? (
             <Text color="textSecondary" align="right" numberOfLines={1}>
-              {detail}
+              {trailingDetail}
             </Text>
           ) : null}
         </View>

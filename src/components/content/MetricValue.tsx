@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../theme';
-import { Column } from '../layout/Flex';
-import { preventLineBreaks } from '../preventLineBreaks';
-import { Text } from '../Text';
+import { Column, Row } from '../layout/Flex';
+import { useFittingFontScale } from '../layout/windowSize';
+import { getMaxFontScale, Text } from '../Text';
 
 const SIZE_VARIANTS = { medium: 'metricValue', large: 'title', display: 'metricDisplay' } as const;
+const SPACE_WIDTH = 3;
 
 interface MetricValueProps {
   /** The number, already formatted for the locale. */
@@ -26,22 +27,47 @@ export function MetricValue({
   label,
   align,
 }: MetricValueProps) {
-  // A phrase such as "kg a session" wraps; a number with a short unit shrinks instead.
-  const lineCount = unit?.includes(' ') ? 2 : 1;
+  const variant = SIZE_VARIANTS[size];
+  const maxFontScale = Math.min(useFittingFontScale(), getMaxFontScale(variant));
+  // A phrase such as "kg a session" can move below the number; a short unit shrinks with it.
+  const isUnitPhrase = unit?.includes(' ');
+  const figure = (
+    <Text
+      variant={variant}
+      color={color}
+      align={align}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={maxFontScale}
+    >
+      {value}
+      {unit && !isUnitPhrase ? (
+        <Text variant="unit" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
+          {` ${unit}`}
+        </Text>
+      ) : null}
+    </Text>
+  );
+
   return (
     <Column gap="xxs" style={styles.container}>
-      <Text
-        variant={SIZE_VARIANTS[size]}
-        color={color}
-        align={align}
-        numberOfLines={lineCount}
-        adjustsFontSizeToFit
-      >
-        {value}
-        {unit ? (
-          <Text variant="unit" color="textSecondary">{` ${preventLineBreaks(unit)}`}</Text>
-        ) : null}
-      </Text>
+      {isUnitPhrase ? (
+        <Row
+          accessible
+          aria-label={`${value} ${unit}`}
+          wrap
+          gap="none"
+          align="baseline"
+          style={styles.phrase}
+        >
+          {figure}
+          <Text variant="unit" color="textSecondary">
+            {unit}
+          </Text>
+        </Row>
+      ) : (
+        figure
+      )}
       {label ? (
         <Text variant="caption" color="textSecondary" align={align}>
           {label}
@@ -53,4 +79,5 @@ export function MetricValue({
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
+  phrase: { columnGap: SPACE_WIDTH },
 });

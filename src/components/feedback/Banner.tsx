@@ -7,7 +7,7 @@ import { TONE_COLORS } from '../content/tones';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout/Flex';
-import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../layout/windowSize';
 import { Text } from '../Text';
 
 interface BannerProps {

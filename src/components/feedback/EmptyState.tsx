@@ -43,10 +43,21 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 interface ErrorStateProps {
   title: string;
   message: string;
+  /** Omits Retry, because the request is repeated on reconnect. */
+  isOffline?: boolean;
   onRetry: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, message, isOffline, onRetry }: ErrorStateProps) {
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('common.offline.title')}
+        message={t('common.offline.message')}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="cloud-offline-outline"
@@ -58,7 +69,7 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.md },
-  text: { alignSelf: 'stretch' },
+  content: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  text: { width: '100%', maxWidth: 290 },
   action: { minWidth: 130, marginTop: spacing.xs },
 });

@@ -5,6 +5,7 @@ import { TextField } from './TextField';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
+import { useIsVeryNarrowWindow } from '../layout/windowSize';
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;
@@ -12,6 +13,7 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
+  const placeholder = useIsVeryNarrowWindow() ? t('common.search') : props.label;
   const clearButton = (
     <View style={styles.clearButton}>
       <IconButton
@@ -29,6 +31,7 @@ export function SearchField(props: SearchFieldProps) {
       icon="search"
       size="small"
       isLabelHidden
+      placeholder={placeholder}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  input: { flex: 1 },
+  input: { flex: 1, minWidth: sizes.touchTarget },
   large: { minHeight: sizes.button - sizes.border * 2 },
   small: { minHeight: sizes.touchTarget },
   multiline: { minHeight: 96, paddingVertical: spacing.card, textAlignVertical: 'top' },

@@ -7,6 +7,7 @@ import { sizes, spacing } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../Text';
 import { Column, Row } from './Flex';
+import { useFittingFontScale } from './windowSize';
 
 const LEADING_ICONS = { back: 'chevron-back', close: 'close', minimize: 'chevron-down' } as const;
 
@@ -29,6 +30,7 @@ export function StackHeader({
   headerRight,
 }: StackHeaderProps) {
   const navigation = useNavigation();
+  const maxFontScale = useFittingFontScale();
   const leadingButton = (
     <IconButton
       icon={LEADING_ICONS[leading]}
@@ -50,7 +52,13 @@ export function StackHeader({
       <Row style={styles.side}>{leadingButton}</Row>
       {title !== undefined && (
         <View style={styles.title}>
-          <Text variant="subheading" role="heading" align="center" numberOfLines={1}>
+          <Text
+            variant="subheading"
+            role="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {title}
           </Text>
         </View>

@@ -81,6 +81,9 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, justifyContent: 'center', padding: spacing.xxl, pointerEvents: 'box-none' },
   dialog: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320,
     gap: spacing.page,
     padding: spacing.page,
     paddingTop: spacing.xl,

@@ -4,6 +4,7 @@ import { IconTile } from '../content/IconTile';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
 import { Column } from '../layout/Flex';
+import { useIsNarrowWindow } from '../layout/windowSize';
 import { Text } from '../Text';
 
 const SELECTED_BORDER_WIDTH = 2;
@@ -18,12 +19,14 @@ interface OptionCardProps {
 
 export function OptionCard({ title, description, icon, isSelected, onPress }: OptionCardProps) {
   const styles = useStyles();
+  const borderWidth = isSelected ? SELECTED_BORDER_WIDTH : sizes.border;
+  const padding = (useIsNarrowWindow() ? spacing.gap : spacing.lg) + sizes.border - borderWidth;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, { padding, borderWidth }, isSelected && styles.selected]}
     >
       {icon && <IconTile name={icon} />}
       <Column fill>
@@ -45,15 +48,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
     borderRadius: radius.card,
-    borderWidth: sizes.border,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  selected: {
-    padding: spacing.lg + sizes.border - SELECTED_BORDER_WIDTH,
-    borderWidth: SELECTED_BORDER_WIDTH,
-    borderColor: colors.brand,
-  },
+  selected: { borderColor: colors.brand },
 }));

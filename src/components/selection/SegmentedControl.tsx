@@ -2,11 +2,13 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
-import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
+import { useFittingFontScale, useIsNarrowWindow } from '../layout/windowSize';
 import { Text } from '../Text';
 import type { SelectionProps } from './option';
 
 const SEGMENT_INSET = 3;
+/** How far four labels can grow on a small phone before they reach their segments' edges. */
+const FONT_SCALE_HEADROOM = 1.15;
 
 interface SegmentedControlProps<Value extends string> extends SelectionProps<Value> {
   accessibilityLabel: string;
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
+  const maxFontScale = useFittingFontScale();
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -37,6 +40,7 @@ export function SegmentedControl<Value extends string>({
                 variant="captionStrong"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
                 align="center"
+                maxFontSizeMultiplier={maxFontScale * FONT_SCALE_HEADROOM}
               >
                 {option.label}
               </Text>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
-import { useIsNarrowWindow } from '../layout/useIsNarrowWindow';
+import { useIsNarrowWindow } from '../layout/windowSize';
 import { Text } from '../Text';
 import type { SelectionProps } from './option';
 

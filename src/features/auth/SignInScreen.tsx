@@ -15,16 +15,18 @@ import {
   Spacer,
   Text,
   useBottomInset,
+  useIsNarrowWindow,
 } from '../../components';
 import { t } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 
 export function SignInScreen() {
   const bottomInset = useBottomInset();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Screen>
       <ScrollContent bottomInset={bottomInset - spacing.page} keyboardOffset={sizes.button}>
-        <Column gap="summaryCard">
+        <Column gap={isNarrow ? 'gap' : 'summaryCard'}>
           <Row style={styles.wordmark}>
             <Logo size={34} />
             <Text variant="heading">{t('common.appName')}</Text>
@@ -46,5 +48,5 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  wordmark: { paddingVertical: spacing.md },
+  wordmark: { paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -43,6 +43,14 @@ function arrangeCardAction(
   );
 }
 
+test('capitalizes a proper noun in a reply’s exercise name', async () => {
+  chatBackend.messages = [buildMessage({ text: 'Your romanian deadlift is rising.' })];
+
+  await renderApp();
+
+  expect(await screen.findByText('Your Romanian deadlift is rising.')).toBeOnTheScreen();
+});
+
 describe('sending', () => {
   test('shows the reply with its card and counts the message', async () => {
     const entry = buildWorkoutEntry();

@@ -11,7 +11,7 @@ import { selectThreadItems } from './thread/threadItems';
 import { ThreadSkeleton } from './thread/ThreadSkeleton';
 import { TodaySummary } from './today/TodaySummary';
 import { useRecentReply } from './useRecentReply';
-import { getErrorMessage, useListMessagesQuery } from '../../api';
+import { getErrorMessage, useIsOnline, useListMessagesQuery } from '../../api';
 import { ErrorState, ScrollContent, TabScreen } from '../../components';
 import { selectEntriesOnDate } from '../../entries';
 import { t } from '../../i18n';
@@ -21,6 +21,7 @@ import { useTodayUsage } from '../billing';
 
 export function CoachScreen() {
   const today = useToday();
+  const isOnline = useIsOnline();
   const usage = useTodayUsage();
   const { error, refetch } = useListMessagesQuery({});
   const isLoaded = useAppSelector(selectIsThreadLoaded);
@@ -48,6 +49,7 @@ export function CoachScreen() {
       <ErrorState
         title={t('chat.thread.loadError')}
         message={getErrorMessage(error)}
+        isOffline={!isOnline}
         onRetry={refetch}
       />
     );

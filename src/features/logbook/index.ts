@@ -4,7 +4,6 @@ export { ExercisePicker } from './exercises/ExercisePicker';
 export { useCatalogExercises, useExerciseCatalog } from './exercises/useCatalogExercises';
 export { useRenameExercise } from './exercises/useRenameExercise';
 export { LogbookScreen } from './list/LogbookScreen';
-export { startLogbookListeners } from './logbookListeners';
 export { type LogbookRoutes, logbookScreens } from './routes';
 export { describeEntry } from './summary/describeEntry';
 export { describeSets } from './summary/describeSets';

@@ -9,6 +9,7 @@ import {
   FormTextField,
   Row,
   SegmentedControl,
+  useIsVeryNarrowWindow,
 } from '../../components';
 import { t } from '../../i18n';
 
@@ -19,6 +20,8 @@ const UNIT_OPTIONS = [
 
 export function ProfileStep({ control }: StepProps) {
   const { value: units, onChange: onUnitsChange } = useController({ control, name: 'units' }).field;
+  const isStacked = useIsVeryNarrowWindow();
+  const WeightFields = isStacked ? Column : Row;
   return (
     <Column gap="page">
       <FormTextField
@@ -40,7 +43,7 @@ export function ProfileStep({ control }: StepProps) {
           onChange={onUnitsChange}
         />
       </Field>
-      <Row align="flex-start">
+      <WeightFields gap="gap" align="stretch">
         {(['currentWeight', 'targetWeight'] as const).map((name) => (
           <FormNumberField
             key={name}
@@ -49,10 +52,10 @@ export function ProfileStep({ control }: StepProps) {
             label={t(`onboarding.profile.${name}`)}
             placeholder={t('onboarding.optional')}
             unit={units}
-            fill
+            fill={!isStacked}
           />
         ))}
-      </Row>
+      </WeightFields>
     </Column>
   );
 }

@@ -20,6 +20,7 @@ import {
   Switch,
   Text,
   useErrorToast,
+  useIsNarrowWindow,
 } from '../../components';
 import { t } from '../../i18n';
 import { useToday } from '../../lib';
@@ -46,6 +47,7 @@ function ReminderSwitch({ reminder: { id, active, text } }: { reminder: Reminder
 }
 
 export function ReminderCard({ reminder }: { reminder: Reminder }) {
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const navigation = useNavigation();
   const isDenied = usePermission('notifications').status === 'denied';
   const { active, adaptive, condition, nextFireAt, schedule, text } = reminder;
@@ -70,7 +72,9 @@ export function ReminderCard({ reminder }: { reminder: Reminder }) {
             {time}
           </Text>
           <Text variant="caption" color="textSecondary">
-            <Text variant="bodyStrong">{text}</Text> · {preventLineBreaks(status)}
+            <Text variant="bodyStrong">{text}</Text>
+            {separator}
+            {preventLineBreaks(status)}
           </Text>
         </Column>
         {weekdays ? (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Polygon, Rect } from 'react-native-svg';
 
-import { Row, Text, Touchable } from '../../components';
+import { Row, Text, Touchable, useFittingFontScale } from '../../components';
 import { t } from '../../i18n';
 import {
   createThemedStyles,
@@ -33,6 +33,7 @@ interface ThemePickerProps {
 
 export function ThemePicker({ value, onChange }: ThemePickerProps) {
   const styles = useStyles();
+  const maxFontScale = useFittingFontScale();
   return (
     <Row gap="xs" role="radiogroup" aria-label={t('settings.appearance.theme')}>
       {THEME_NAMES.map((themeName) => (
@@ -51,6 +52,7 @@ export function ThemePicker({ value, onChange }: ThemePickerProps) {
             color={themeName === value ? 'textPrimary' : 'textSecondary'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={maxFontScale}
           >
             {t(`settings.appearance.themes.${themeName}`)}
           </Text>

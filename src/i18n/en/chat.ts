@@ -48,7 +48,7 @@ export const chat = {
     accessOff: {
       camera: 'Camera access is off',
       microphone: 'Microphone access is off',
-      both: 'Camera and microphone are off',
+      both: 'Camera and mic are off',
     },
   },
   media: {

@@ -14,6 +14,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saveChanges: 'Save changes',
+  search: 'Search',
   undo: 'Undo',
   today: 'Today',
   yesterday: 'Yesterday',
@@ -26,6 +27,10 @@ export const common = {
   clearSearch: 'Clear search',
   decrease: 'Decrease %{label}',
   increase: 'Increase %{label}',
+  offline: {
+    title: 'You’re offline',
+    message: 'This loads as soon as you’re back online. You can keep logging until then.',
+  },
   unsavedChanges: {
     title: 'Discard your changes?',
     message: 'What you changed here hasn’t been saved.',

@@ -162,7 +162,7 @@ export const logbook = {
     highLoad: '%{load} is an unusually heavy load.',
     loadOverBest: '%{load} is more than twice your best of %{best}.',
   },
-  weight: { unit: 'Unit' },
+  weight: { recent: 'Weigh-ins · %{days} days', unit: 'Unit' },
   sleep: {
     hours: 'Hours asleep',
     times: 'Bed and wake times',
@@ -181,7 +181,7 @@ export const logbook = {
   },
   metric: {
     name: 'Metric',
-    placeholder: 'Anything you want to track',
+    placeholder: 'Anything you track',
     nameRequired: 'Give the metric a name.',
     nameReserved: 'That metric is built in. Choose another name.',
     value: 'Value',

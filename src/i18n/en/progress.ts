@@ -13,7 +13,6 @@ export const progress = {
     message: 'Your log is safe on this phone.',
   },
   stale: {
-    offline: 'You’re offline',
     failed: 'Couldn’t refresh',
     updatedToday: 'Last updated today at %{time}.',
     updatedEarlier: 'Last updated on %{date} at %{time}.',

@@ -11,6 +11,8 @@ import { Label, type LayoutProps } from './primitives';
 import { radius } from '../../theme';
 
 const PADDING = 16;
+const NARROW_PADDING = 12;
+const MIN_REGULAR_WIDTH = 150;
 const MIN_MEDIUM_WIDTH = 270;
 /** A launcher reports a size of 0 until it has measured a new widget. */
 const MIN_SIZE = 110;
@@ -20,7 +22,7 @@ function MessageLayout({ content, colors, size }: LayoutProps<MessageContent>) {
     <FlexWidget style={{ ...size, justifyContent: 'space-between' }}>
       <SvgWidget svg={buildLogoSvg(colors)} style={{ width: 30, height: 22 }} />
       <FlexWidget style={{ width: size.width, flexGap: 2 }}>
-        <Label text={content.title} color={colors.textPrimary} fontSize={15} fontWeight="700" />
+        <Label text={content.title} color={colors.textPrimary} fontSize={14} fontWeight="700" />
         <Label text={content.message} color={colors.textSecondary} fontSize={12} maxLines={4} />
       </FlexWidget>
     </FlexWidget>
@@ -42,9 +44,10 @@ export function HomeWidget({
   width,
   height,
 }: HomeWidgetProps & Size) {
+  const padding = width < MIN_REGULAR_WIDTH ? NARROW_PADDING : PADDING;
   const size = {
-    width: Math.max(width, MIN_SIZE) - 2 * PADDING,
-    height: Math.max(height, MIN_SIZE) - 2 * PADDING,
+    width: Math.max(width, MIN_SIZE) - 2 * padding,
+    height: Math.max(height, MIN_SIZE) - 2 * padding,
   };
   return (
     <FlexWidget
@@ -54,7 +57,7 @@ export function HomeWidget({
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        padding: PADDING,
+        padding,
         borderRadius: radius.summaryCard,
         backgroundColor: colors.surface as HexColor,
       }}

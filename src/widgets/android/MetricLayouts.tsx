@@ -52,7 +52,7 @@ export function MetricLayout({ content, colors, size, isSmall }: LayoutProps<Met
     <FlexWidget style={size}>
       <SplitRow
         width={size.width}
-        leading={<Overline text={content.label} colors={colors} />}
+        leading={<Overline text={content.label} colors={colors} width={size.width} />}
         trailing={!isSmall && range}
       />
       {!plot && spacer}
@@ -93,7 +93,7 @@ export function MetricListLayout({
   return (
     <FlexWidget style={{ ...size, flexDirection: 'row', justifyContent: 'space-between' }}>
       <FlexWidget style={{ ...size, width: listWidth }}>
-        <Overline text={content.range} colors={colors} />
+        <Overline text={content.range} colors={colors} width={listWidth} />
         {content.rows.map((row, index) => (
           <FlexWidget key={index} style={{ flex: 1, flexDirection: 'row', alignItems: 'center' }}>
             {plot && <Swatch color={row.color} />}

@@ -36,14 +36,24 @@ export function Label({ text, color, maxLines = 1, ...style }: LabelProps) {
   );
 }
 
-export function Overline({ text, colors }: { text: string; colors: Palette }) {
+/** Below this width, a line uses smaller type, because Android cannot shrink text to fit. */
+const MIN_REGULAR_LINE_WIDTH = 132;
+
+interface OverlineProps {
+  text: string;
+  colors: Palette;
+  width: number;
+}
+
+export function Overline({ text, colors, width }: OverlineProps) {
+  const isNarrow = width < MIN_REGULAR_LINE_WIDTH;
   return (
     <Label
       text={text.toUpperCase()}
       color={colors.textSecondary}
-      fontSize={11}
+      fontSize={isNarrow ? 10 : 11}
       fontWeight="700"
-      letterSpacing={1}
+      letterSpacing={isNarrow ? 0.2 : 1}
     />
   );
 }
@@ -54,12 +64,13 @@ interface ValueProps {
   fontSize: number;
 }
 
-const UNIT_FONT_SIZE = 12;
+const MAX_UNIT_FONT_SIZE = 12;
 /** The share of a font's size that lies below its baseline. */
 const DESCENT_RATIO = 0.25;
 
 export function Value({ quantity, colors, fontSize }: ValueProps) {
-  const marginBottom = (fontSize - UNIT_FONT_SIZE) * DESCENT_RATIO;
+  const unitFontSize = Math.min(MAX_UNIT_FONT_SIZE, fontSize - 1);
+  const marginBottom = (fontSize - unitFontSize) * DESCENT_RATIO;
   return (
     <FlexWidget style={{ flexDirection: 'row', alignItems: 'flex-end' }}>
       <Label
@@ -69,7 +80,7 @@ export function Value({ quantity, colors, fontSize }: ValueProps) {
         fontWeight="800"
       />
       <FlexWidget style={{ marginLeft: 3, marginBottom }}>
-        <Label text={quantity.unit} color={colors.textSecondary} fontSize={UNIT_FONT_SIZE} />
+        <Label text={quantity.unit} color={colors.textSecondary} fontSize={unitFontSize} />
       </FlexWidget>
     </FlexWidget>
   );
@@ -96,11 +107,12 @@ export function QuantityRow({
   colors,
   width,
 }: Omit<ValueProps, 'fontSize'> & { width: number }) {
+  const fontSize = width < MIN_REGULAR_LINE_WIDTH ? 11 : 13;
   return (
     <SplitRow
       width={width}
-      leading={<Label text={quantity.label} color={colors.textSecondary} fontSize={13} />}
-      trailing={<Value quantity={quantity} colors={colors} fontSize={13} />}
+      leading={<Label text={quantity.label} color={colors.textSecondary} fontSize={fontSize} />}
+      trailing={<Value quantity={quantity} colors={colors} fontSize={fontSize} />}
     />
   );
 }

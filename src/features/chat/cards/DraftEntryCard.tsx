@@ -9,7 +9,15 @@ import {
   useDiscardCardMutation,
   useUnits,
 } from '../../../api';
-import { Button, Card, ListRow, Row, Text, useErrorToast } from '../../../components';
+import {
+  Button,
+  Card,
+  ListRow,
+  preventQuantityBreaks,
+  Row,
+  Text,
+  useErrorToast,
+} from '../../../components';
 import { selectEntryById } from '../../../entries';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../lib';
@@ -92,7 +100,7 @@ export function DraftEntryCard({ card, location }: DraftEntryCardProps) {
           unit={unit}
         />
         {!card.reason.startsWith(title) && (
-          <Text variant="captionStrong">{joinDetails(title, detail)}</Text>
+          <Text variant="captionStrong">{preventQuantityBreaks(joinDetails(title, detail))}</Text>
         )}
         <Text variant="caption" color="textSecondary">
           {card.reason}

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CameraButtons } from './CameraButtons';
 import { AttachmentNotice, LimitNotice, PermissionNotice } from './ComposerNotices';
 import { MessageBar } from './MessageBar';
 import { RecordingBar, TranscribingBar } from './RecordingBar';
-import { Column, OptionSheet, type SheetOption } from '../../../components';
+import { Column, OptionSheet, type SheetOption, useIsNarrowWindow } from '../../../components';
 import { t } from '../../../i18n';
 import type { MediaSource } from '../../../services/mediaPicker';
+import { usePermission } from '../../../services/usePermission';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { spacing } from '../../../theme';
 import { AddEntrySheet } from '../../logbook';
@@ -37,6 +39,8 @@ export function Composer({ isAtLimit, hasMessages }: ComposerProps) {
   const { requestConsent, isAsking, answerRequest } = useLlmConsent();
   const { checkEntitlement, attachMedia } = useMediaAttachment();
   const voiceNote = useVoiceNote(requestConsent);
+  const isCameraDenied = usePermission('camera').status === 'denied';
+  const isNarrow = useIsNarrowWindow();
   const [openSheet, setOpenSheet] = useState<'entry' | DraftAttachment['kind'] | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -66,18 +70,26 @@ export function Composer({ isAtLimit, hasMessages }: ComposerProps) {
     }
     if (state.status === 'transcribing') return <TranscribingBar />;
     if (isAtLimit) return <LimitNotice onAddEntry={() => setOpenSheet('entry')} />;
+
+    // In a narrow field these buttons would leave no room to type, so they move to the row above.
+    const cameraButtons = !isCameraDenied && (
+      <CameraButtons
+        variant={isNarrow ? 'secondary' : 'plain'}
+        onAddMedia={(kind) => checkEntitlement(kind) && setOpenSheet(kind)}
+      />
+    );
     return (
       <>
         {attachment && <AttachmentNotice attachment={attachment} />}
         {!attachment && !hasText && (
           <View style={styles.suggestions}>
-            <Suggestions hasMessages={hasMessages} />
+            <Suggestions hasMessages={hasMessages} leadingButtons={isNarrow && cameraButtons} />
           </View>
         )}
         {!hasText && <PermissionNotice />}
         <MessageBar
+          fieldButtons={!isNarrow && cameraButtons}
           onAddEntry={() => setOpenSheet('entry')}
-          onAddMedia={(kind) => checkEntitlement(kind) && setOpenSheet(kind)}
           onRecord={startRecording}
           onSend={sendDraft}
         />

@@ -18,7 +18,7 @@ export function LimitNotice({ onAddEntry }: { onAddEntry: () => void }) {
       <Text variant="bodyStrong" role="alert">
         {t('chat.composer.limitReached')}
       </Text>
-      <Row>
+      <Row align="stretch">
         <Button
           fill
           size="small"

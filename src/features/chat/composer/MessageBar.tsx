@@ -1,64 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ComposerField } from './ComposerField';
-import { Banner, IconButton, Row, TextInput, useIsNarrowWindow } from '../../../components';
+import { Banner, IconButton, Row, TextInput } from '../../../components';
 import { t } from '../../../i18n';
 import { formatNumber } from '../../../lib';
 import { usePermission } from '../../../services/usePermission';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { sizes, spacing } from '../../../theme';
-import { MEDIA_ICONS } from '../media/AttachmentPreview';
-import {
-  type DraftAttachment,
-  draftEdited,
-  selectDraftAttachment,
-  selectDraftText,
-} from '../state/composerSlice';
+import { draftEdited, selectDraftAttachment, selectDraftText } from '../state/composerSlice';
 
 const MAX_MESSAGE_LENGTH = 4_000;
-const MEDIA_KINDS = ['image', 'video'] as const;
 
 interface MessageBarProps {
+  /** Shown inside the field while it is empty. */
+  fieldButtons: ReactNode;
   onAddEntry: () => void;
-  onAddMedia: (kind: DraftAttachment['kind']) => void;
   onRecord: () => void;
   onSend: () => void;
 }
 
-function CameraButtons({ onAddMedia }: Pick<MessageBarProps, 'onAddMedia'>) {
-  const navigation = useNavigation();
-  // In a narrow window, three buttons would leave no room to type. Scanning stays under "+".
-  const hasRoomForBarcode = !useIsNarrowWindow();
-
-  return (
-    <Row gap="none" style={styles.cameraButtons}>
-      {hasRoomForBarcode && (
-        <IconButton
-          icon="barcode-outline"
-          variant="plain"
-          accessibilityLabel={t('chat.composer.scanBarcode')}
-          onPress={() => navigation.navigate('BarcodeScanner')}
-        />
-      )}
-      {MEDIA_KINDS.map((kind) => (
-        <IconButton
-          key={kind}
-          icon={MEDIA_ICONS[kind]}
-          variant="plain"
-          accessibilityLabel={t(`chat.media.${kind}.add`)}
-          onPress={() => onAddMedia(kind)}
-        />
-      ))}
-    </Row>
-  );
-}
-
-export function MessageBar({ onAddEntry, onAddMedia, onRecord, onSend }: MessageBarProps) {
+export function MessageBar({ fieldButtons, onAddEntry, onRecord, onSend }: MessageBarProps) {
   const dispatch = useAppDispatch();
   const text = useAppSelector(selectDraftText);
   const hasAttachment = useAppSelector(selectDraftAttachment) !== null;
-  const isCameraDenied = usePermission('camera').status === 'denied';
   const isMicrophoneDenied = usePermission('microphone').status === 'denied';
   const hasContent = hasAttachment || text.trim() !== '';
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
@@ -88,7 +53,11 @@ export function MessageBar({ onAddEntry, onAddMedia, onRecord, onSend }: Message
             onChangeText={(newText) => dispatch(draftEdited(newText))}
             style={[styles.input, hasContent && styles.filledInput]}
           />
-          {!hasContent && !isCameraDenied && <CameraButtons onAddMedia={onAddMedia} />}
+          {!hasContent && (
+            <Row gap="none" style={styles.fieldButtons}>
+              {fieldButtons}
+            </Row>
+          )}
         </ComposerField>
         <IconButton
           icon={canRecord ? 'mic' : 'arrow-up'}
@@ -114,5 +83,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.card,
   },
   filledInput: { paddingRight: spacing.card },
-  cameraButtons: { paddingRight: spacing.xs },
+  fieldButtons: { paddingRight: spacing.xs },
 });

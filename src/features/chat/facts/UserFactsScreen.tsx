@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { UserFactRow } from './UserFactRow';
 import { UserFactSheet } from './UserFactSheet';
-import { getErrorMessage, useListUserFactsQuery, type UserFact } from '../../../api';
+import { getErrorMessage, useIsOnline, useListUserFactsQuery, type UserFact } from '../../../api';
 import {
   Button,
   EmptyState,
@@ -15,6 +15,7 @@ import {
 import { t } from '../../../i18n';
 
 export function UserFactsScreen() {
+  const isOnline = useIsOnline();
   const { data, error, refetch } = useListUserFactsQuery();
   const [sheet, setSheet] = useState<{ fact?: UserFact } | null>(null);
   const facts = data?.results;
@@ -27,6 +28,7 @@ export function UserFactsScreen() {
         <ErrorState
           title={t('chat.facts.loadError')}
           message={getErrorMessage(error)}
+          isOffline={!isOnline}
           onRetry={refetch}
         />
       );

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { copyEntry, findUsualEntries } from './usualEntries';
 import { useUnits } from '../../../api';
-import { Chip, ChipRow, useToast } from '../../../components';
+import { Chip, ChipRow, Row, useToast } from '../../../components';
 import {
   deleteEntry,
   type Entry,
@@ -63,7 +64,13 @@ function UsualEntryChip({ entry }: { entry: Entry }) {
   );
 }
 
-export function Suggestions({ hasMessages }: { hasMessages: boolean }) {
+interface SuggestionsProps {
+  hasMessages: boolean;
+  /** Precede the chips, and are shown even when there are none. */
+  leadingButtons: ReactNode;
+}
+
+export function Suggestions({ hasMessages, leadingButtons }: SuggestionsProps) {
   const dispatch = useAppDispatch();
   const entries = useAppSelector(selectEntries);
   const today = useToday();
@@ -72,16 +79,22 @@ export function Suggestions({ hasMessages }: { hasMessages: boolean }) {
   const hasHistory = entries.length >= MIN_ENTRY_COUNT_FOR_REVIEW;
   const usualEntries = findUsualEntries(entries, today, hour);
   // The empty thread has its own examples, and a reply can have its own chips.
-  if (hasFollowUps || (!hasMessages && usualEntries.length === 0)) return null;
+  const hasChips = !hasFollowUps && (hasMessages || usualEntries.length > 0);
+  if (!hasChips && !leadingButtons) return null;
   const question = t(hasHistory ? 'chat.suggestions.weeklyReview' : 'chat.suggestions.help');
 
   return (
     <ChipRow>
-      {usualEntries.map((entry) => (
-        <UsualEntryChip key={entry.id} entry={entry} />
-      ))}
-      <NextPlanChip />
-      <Chip label={question} onPress={() => void dispatch(queueMessage({ text: question }))} />
+      {leadingButtons && <Row gap="sm">{leadingButtons}</Row>}
+      {hasChips && (
+        <>
+          {usualEntries.map((entry) => (
+            <UsualEntryChip key={entry.id} entry={entry} />
+          ))}
+          <NextPlanChip />
+          <Chip label={question} onPress={() => void dispatch(queueMessage({ text: question }))} />
+        </>
+      )}
     </ChipRow>
   );
 }

@@ -7,18 +7,17 @@ import type { Message } from '../../../api';
 import {
   Banner,
   Column,
-  preventLineBreaks,
+  preventQuantityBreaks,
   RiseIn,
   Text,
   useErrorToast,
 } from '../../../components';
 import { t } from '../../../i18n';
+import { capitalizeProperNouns } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
 import { NudgePermissionOffer } from '../../reminders';
 import { ReplyCard } from '../cards/ReplyCard';
 import { resendMessage } from '../state/chatThunks';
-
-const QUANTITY_PATTERN = /\d (kg|lb|g|kcal|h|min|km|mi)\b/g;
 
 interface CoachMessageProps {
   message: Message;
@@ -31,7 +30,7 @@ function Paragraph({ text }: { text: string }) {
   if (!text) return null;
   return (
     <Text selectable>
-      {splitByEmphasis(text.replace(QUANTITY_PATTERN, preventLineBreaks)).map((part, index) =>
+      {splitByEmphasis(preventQuantityBreaks(capitalizeProperNouns(text))).map((part, index) =>
         index % 2 === 0 ? (
           part
         ) : (

@@ -58,6 +58,9 @@ export function DeliveryStatus({ message }: { message: QueuedMessage }) {
   if (status === 'sending') {
     return (
       <Row style={[styles.actions, styles.upload]}>
+        <Text aria-hidden variant="unit" color="textSecondary">
+          {t('chat.thread.uploading')}
+        </Text>
         <Column fill>
           <ProgressBar
             progress={uploadProgress ?? 0}

@@ -9,6 +9,7 @@ import {
   ListRow,
   Logo,
   SectionHeader,
+  useIsNarrowWindow,
 } from '../../../components';
 import { t } from '../../../i18n';
 import { useAppDispatch } from '../../../store/hooks';
@@ -18,6 +19,7 @@ import { draftEdited } from '../state/composerSlice';
 export function EmptyThread() {
   const dispatch = useAppDispatch();
   const units = useUnits();
+  const isNarrow = useIsNarrowWindow();
   const examples: { icon: IconName; text: string }[] = [
     { icon: 'barbell-outline', text: t(`chat.empty.workoutExample.${units}`) },
     { icon: 'restaurant-outline', text: t('chat.empty.mealExample') },
@@ -28,7 +30,7 @@ export function EmptyThread() {
   return (
     <Column gap="gap" justify="center" style={styles.container}>
       <Column gap="lg">
-        <Logo size={52} />
+        {!isNarrow && <Logo size={52} />}
         <Headline
           text={t('chat.empty.title')}
           accentText={t('chat.empty.accentTitle')}

@@ -2,6 +2,7 @@ import { type Message, useGetUsageQuery } from '../../../api';
 import { Chip, ChipRow } from '../../../components';
 import { queueMessage } from '../../../entries';
 import { t } from '../../../i18n';
+import { capitalizeProperNouns } from '../../../lib';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSpokenMessageId, speechStarted, speechStopped } from '../state/threadSlice';
 
@@ -22,7 +23,11 @@ export function ReplyActions({ reply }: { reply: Message }) {
         />
       )}
       {reply.followUps.map(({ label, text }) => (
-        <Chip key={label} label={label} onPress={() => void dispatch(queueMessage({ text }))} />
+        <Chip
+          key={label}
+          label={capitalizeProperNouns(label)}
+          onPress={() => void dispatch(queueMessage({ text }))}
+        />
       ))}
     </ChipRow>
   );

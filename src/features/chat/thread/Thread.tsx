@@ -103,7 +103,6 @@ export function Thread({ isScrolledBack, onScrolledBackChange }: ThreadProps) {
         <RiseIn style={styles.jumpButton}>
           <IconButton
             icon="arrow-down"
-            variant="primary"
             accessibilityLabel={t('chat.thread.jumpToLatest')}
             onPress={() => listRef.current?.scrollToOffset({ offset: 0 })}
           />

@@ -20,7 +20,8 @@ export function useAutoScroll(
   });
 
   useEffect(() => {
-    if (sentKey) listRef.current?.scrollToOffset({ offset: 0 });
+    // A reply that arrived during an animated scroll would be left below the viewport.
+    if (sentKey) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listRef, sentKey]);
 
   useEffect(() => {

@@ -16,8 +16,8 @@ const DEFAULT_SLEEP_HOURS = 8;
 function TrackedItemRow({ entry, isLoggedToday }: TrackedItem) {
   const { title, detail, value, unit } = describeEntry(entry, useUnits());
   return (
-    <Row gap="xs">
-      <Text fill variant="caption" color="textSecondary" numberOfLines={2}>
+    <Row wrap gap="xxs" justify="space-between">
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
         {title}
       </Text>
       {isLoggedToday ? (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SummaryLayout } from './SummaryLayout';
-import { Column, Icon, ProgressBar, Row, Text } from '../../../components';
+import { Column, Icon, ProgressBar, Row, Text, useIsVeryNarrowWindow } from '../../../components';
 import {
   MACRO_NAMES,
   type NutrientTargets,
@@ -19,6 +19,8 @@ interface MacroRowProps {
 }
 
 function MacroRow({ label, grams, targetG }: MacroRowProps) {
+  // The bar still shows the target, and the card would otherwise leave the thread no room.
+  const isTargetHidden = useIsVeryNarrowWindow();
   return (
     <Column gap="xs">
       <Row wrap gap="none" justify="space-between">
@@ -27,7 +29,7 @@ function MacroRow({ label, grams, targetG }: MacroRowProps) {
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           <Text variant="captionStrong">{formatNumber(grams, 0)}</Text>
-          {targetG
+          {targetG && !isTargetHidden
             ? t('chat.today.ofGrams', { target: formatNumber(targetG, 0) })
             : t('chat.today.grams')}
         </Text>

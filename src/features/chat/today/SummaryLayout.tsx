@@ -1,6 +1,15 @@
 import type { PropsWithChildren } from 'react';
 
-import { Column, MetricValue, ProgressRing, Row, SummaryCard, Text } from '../../../components';
+import {
+  Column,
+  MetricValue,
+  ProgressRing,
+  Row,
+  SummaryCard,
+  Text,
+  useFittingFontScale,
+  useIsNarrowWindow,
+} from '../../../components';
 import { formatNumber, MISSING_VALUE } from '../../../lib';
 
 interface SummaryLayoutProps extends PropsWithChildren {
@@ -24,16 +33,24 @@ export function SummaryLayout({
   onPress,
   children,
 }: SummaryLayoutProps) {
+  const isNarrow = useIsNarrowWindow();
+  const maxFontScale = useFittingFontScale();
   const valueText = value === undefined ? MISSING_VALUE : formatNumber(value, fractionDigits);
   return (
     <SummaryCard onPress={onPress}>
-      <Row gap="page">
+      <Row gap={isNarrow ? 'card' : 'page'}>
         <ProgressRing
           progress={value && target ? value / target : 0}
           accessibilityLabel={`${label}, ${valueText} ${caption}`}
         >
           <MetricValue value={valueText} align="center" />
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {caption}
           </Text>
         </ProgressRing>

@@ -12,7 +12,7 @@ function formatNutrient(value: number | null): string {
 
 export function NutrientRow({ nutrients }: { nutrients: Record<NutrientName, number | null> }) {
   return (
-    <Row gap="xs" justify="space-around">
+    <Row wrap gap="xs" justify="space-around">
       {NUTRIENT_NAMES.map((name) => (
         <Column key={name} accessible>
           <MetricValue

@@ -3,8 +3,9 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { BarcodeField } from './BarcodeField';
+import { BarcodeIllustration } from './BarcodeIllustration';
 import { barcodeSchema, extractDigits } from './barcodes';
-import { Banner, Button, IconButton, StackScreen } from '../../../components';
+import { Banner, Button, IconButton, StackScreen, SummaryCard } from '../../../components';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services/ServicesContext';
 
@@ -44,13 +45,17 @@ export function TypedBarcodeForm({
         <Button label={t('foods.scanner.lookUp')} isLoading={isLoading} onPress={handleSubmit} />
       }
     >
-      {isCameraDenied && (
+      {isCameraDenied ? (
         <Banner
           icon="camera-outline"
           title={t('foods.scanner.deniedTitle')}
           message={t('foods.scanner.deniedMessage')}
           action={{ label: t('common.openSystemSettings'), onPress: openSystemSettings }}
         />
+      ) : (
+        <SummaryCard>
+          <BarcodeIllustration />
+        </SummaryCard>
       )}
       <FormProvider {...form}>
         <BarcodeField autoFocus hint={t('foods.scanner.typeHint')} onSubmitEditing={handleSubmit} />

@@ -1,13 +1,14 @@
 import { ImportPreview } from './ImportPreview';
 import { ImportProgress } from './ImportProgress';
 import { ImportSummary } from './ImportSummary';
-import { getErrorMessage, useGetImportQuery } from '../../../api';
+import { getErrorMessage, useGetImportQuery, useIsOnline } from '../../../api';
 import { ErrorState, ListSkeleton, Skeleton, StackScreen, SummaryCard } from '../../../components';
 import { t } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { isJobActive, usePolling } from '../polling';
 
 export function ImportJobScreen({ route }: ScreenProps<'ImportJob'>) {
+  const isOnline = useIsOnline();
   const { currentData: job, error, refetch } = useGetImportQuery(route.params);
   usePolling(refetch, isJobActive(job));
 
@@ -21,6 +22,7 @@ export function ImportJobScreen({ route }: ScreenProps<'ImportJob'>) {
         <ErrorState
           title={t('importExport.loadFailed')}
           message={getErrorMessage(error)}
+          isOffline={!isOnline}
           onRetry={refetch}
         />
       ) : (

@@ -23,7 +23,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.card,
     borderWidth: sizes.border,
     borderColor: colors.outline,

@@ -202,7 +202,7 @@ test('a habit continues its streak', async () => {
 
   await fillField('Habit', ' Cold  Shower ');
 
-  expect(await screen.findByText('2 days in a row')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('2 days in a row')).toBeOnTheScreen();
   expect((await saveEntry()).habit).toEqual({ habitKey: 'cold_shower', done: true });
 });
 

@@ -1,6 +1,6 @@
 import { ImportOffer } from './ImportOffer';
 import { useIsOnline } from '../../../api';
-import { EmptyState, ErrorState, ListSkeleton } from '../../../components';
+import { EmptyState, ErrorState, ListSkeleton, Row, Skeleton } from '../../../components';
 import {
   selectHasSyncFailed,
   selectIsEntryCacheLoaded,
@@ -9,6 +9,22 @@ import {
 } from '../../../entries';
 import { t } from '../../../i18n';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+
+const CHIP_WIDTHS = [48, 90, 70];
+
+function LogbookSkeleton() {
+  return (
+    <>
+      <Skeleton height={46} radius="field" />
+      <Row gap="sm">
+        {CHIP_WIDTHS.map((width) => (
+          <Skeleton key={width} width={width} height={36} radius="full" />
+        ))}
+      </Row>
+      <ListSkeleton rowCount={4} />
+    </>
+  );
+}
 
 /** What the Logbook shows with no entries: it is loading, it failed to load, or it is empty. */
 export function EmptyLogbook({ onAdd }: { onAdd: () => void }) {
@@ -19,11 +35,12 @@ export function EmptyLogbook({ onAdd }: { onAdd: () => void }) {
   const hasSyncFailed = useAppSelector(selectHasSyncFailed);
 
   if (!hasSynced) {
-    if (!isCacheLoaded || (isOnline && !hasSyncFailed)) return <ListSkeleton rowCount={6} />;
+    if (!isCacheLoaded || (isOnline && !hasSyncFailed)) return <LogbookSkeleton />;
     return (
       <ErrorState
         title={t('logbook.sync.loadFailed')}
         message={t('logbook.sync.loadFailedMessage')}
+        isOffline={!isOnline}
         onRetry={() => dispatch(syncRequested())}
       />
     );

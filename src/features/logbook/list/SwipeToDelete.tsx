@@ -24,6 +24,7 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
   return (
     <SwipeRow
       disableRightSwipe
+      recalculateHiddenLayout
       rightOpenValue={-(BUTTON_WIDTH + spacing.md)}
       swipeGestureBegan={() => setIsButtonMounted(true)}
       onRowOpen={() => setIsButtonMounted(true)}

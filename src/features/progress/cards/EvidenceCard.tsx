@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { EvidenceCard as CardData, EvidenceRow } from '../../../api';
 import { ListGroup, ListRow } from '../../../components';
-import { KIND_ICONS } from '../../logbook';
+import { getMetricIcon } from '../shared/metricIcon';
 
 /** The figures behind an answer. A row opens its entry or chart when it has one. */
 export function EvidenceCard({ card }: { card: CardData }) {
@@ -20,7 +20,7 @@ export function EvidenceCard({ card }: { card: CardData }) {
         return (
           <ListRow
             key={index}
-            icon={KIND_ICONS[row.entryKind]}
+            icon={getMetricIcon(row.entryKind, row.chartConfig?.metricKeys[0])}
             title={row.title}
             subtitle={row.subtitle}
             value={row.value}

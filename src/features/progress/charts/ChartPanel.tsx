@@ -6,7 +6,14 @@ import { describeChartPanel, getHeadline } from './chartModel';
 import { ChartPlot } from './ChartPlot';
 import { SeriesGrid, SeriesTable } from './SeriesValues';
 import type { Chart } from '../../../api';
-import { Card, MetricValue, Row, SummaryCard, Text } from '../../../components';
+import {
+  Card,
+  MetricValue,
+  preventQuantityBreaks,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../../components';
 import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 
@@ -40,7 +47,12 @@ function ChartValues({ chart, variant, badge }: ChartPanelProps) {
     const label = `${t(`progress.aggregations.${series.aggregation}`)} · ${chart.rangeLabel}`;
     return (
       <Row wrap justify="space-between" gap="sm">
-        <MetricValue {...getHeadline(series)} unit={series.valueUnit} size="large" label={label} />
+        <MetricValue
+          {...getHeadline(series)}
+          unit={series.value === null ? '' : series.valueUnit}
+          size="large"
+          label={label}
+        />
         {changeBadge}
       </Row>
     );
@@ -72,7 +84,7 @@ export function ChartPanel(props: ChartPanelProps) {
     >
       <View style={styles.title}>
         <Text variant="overline" color="textSecondary" numberOfLines={4}>
-          {title ?? defaultTitle}
+          {preventQuantityBreaks(title ?? defaultTitle)}
         </Text>
       </View>
       <ChartValues {...props} />

@@ -56,7 +56,7 @@ export function SeriesTable({ chart }: { chart: Chart }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingVertical: spacing.xs },
+  grid: { columnGap: spacing.xs, paddingVertical: spacing.xs },
   halfWidth: { flexBasis: '45%', flexGrow: 1 },
   thirdWidth: { maxWidth: '100%', flexGrow: 1 },
   tableRow: { paddingVertical: spacing.xs },

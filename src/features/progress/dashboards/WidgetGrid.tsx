@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { groupWidgetRows } from './widgetLayout';
 import { WidgetMenu } from './WidgetMenu';
 import type { DashboardDetail, WidgetDetail } from '../../../api';
-import { Column, RiseIn, Row } from '../../../components';
+import { Column, RiseIn, Row, useIsNarrowWindow, useIsVeryNarrowWindow } from '../../../components';
 import { t } from '../../../i18n';
 import { getChartConfig } from '../charts/chartModel';
 import type { ChartPanelVariant } from '../charts/ChartPanel';
@@ -21,8 +21,9 @@ export function WidgetGrid({ dashboard }: { dashboard: DashboardDetail }) {
   const navigation = useNavigation();
   const [menuWidget, setMenuWidget] = useState<WidgetDetail | null>(null);
   const homeScreenFlow = useHomeScreenFlow(dashboard.id);
+  const halfRowSupport = { fitsWeekPlot: !useIsVeryNarrowWindow(), fitsStat: !useIsNarrowWindow() };
 
-  const rows = groupWidgetRows(dashboard.widgets).map((row, rowIndex) => {
+  const rows = groupWidgetRows(dashboard.widgets, halfRowSupport).map((row, rowIndex) => {
     const Container = row.length > 1 ? Row : Column;
     return (
       <RiseIn key={row[0]?.id} index={rowIndex}>

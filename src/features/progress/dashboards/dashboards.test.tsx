@@ -13,6 +13,14 @@ async function renderDashboard(entries: Entry[] = []) {
   return renderApp({ initialRoute: 'Progress', entries });
 }
 
+/** Only the first dashboard is prefetched, so this one is not requested until it is selected. */
+function arrangeSecondDashboard() {
+  const widgets = [buildWidget({ metricKeys: ['protein_g'] })];
+  const dashboard = buildDashboard({ title: 'Cutting', widgets });
+  progressBackend.dashboards = [buildDashboard(), dashboard];
+  return dashboard;
+}
+
 async function waitForWidgetTitles(expectedTitles: string[]) {
   await waitFor(() => {
     const labels = screen
@@ -37,13 +45,27 @@ describe('dashboards', () => {
   });
 
   test('loads on Retry after a failure', async () => {
-    failNextRequest('get', '/dashboards/:id');
-    await renderDashboard();
+    failNextRequest('get', `/dashboards/${arrangeSecondDashboard().id}`);
+    await renderApp({ initialRoute: 'Progress' });
+    await pressButton('Cutting');
     await screen.findByText('Couldn’t load your charts');
 
     await pressButton('Retry');
 
-    await waitForWidgetTitles(['Weight', 'Protein']);
+    await waitForWidgetTitles(['Protein']);
+  });
+
+  test('loads on reconnect when it had no stored result offline', async () => {
+    arrangeSecondDashboard();
+    const { services } = await renderApp({ initialRoute: 'Progress' });
+    await screen.findByRole('button', { name: 'Cutting' });
+    await act(async () => services.network.setOnline(false));
+    await pressButton('Cutting');
+    await screen.findByText(/^This loads as soon as you’re back online/);
+
+    await act(async () => services.network.setOnline(true));
+
+    await waitForWidgetTitles(['Protein']);
   });
 
   test('shows the last result with its age when offline', async () => {

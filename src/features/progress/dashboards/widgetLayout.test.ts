@@ -12,9 +12,18 @@ test.each([
   { names: ['month', 'week', 'month', 'week'], expectedRowSizes: [1, 1, 1, 1] },
   { names: ['month', 'stat', 'stat', 'stat'], expectedRowSizes: [1, 2, 1] },
 ] as const)('groups $names into rows of $expectedRowSizes', ({ names, expectedRowSizes }) => {
-  const rows = groupWidgetRows(names.map((name) => buildWidget(WIDGET_CONFIGS[name])));
+  const rows = groupWidgetRows(
+    names.map((name) => buildWidget(WIDGET_CONFIGS[name])),
+    { fitsWeekPlot: true, fitsStat: true },
+  );
 
   expect(rows.map((row) => row.length)).toEqual(expectedRowSizes);
+});
+
+test('gives each stat its own row when half a row is too narrow', () => {
+  const widgets = [1, 2, 3].map(() => buildWidget(WIDGET_CONFIGS.stat));
+
+  expect(groupWidgetRows(widgets, { fitsWeekPlot: true, fitsStat: false })).toHaveLength(3);
 });
 
 test.each([

@@ -1,12 +1,22 @@
 import type { Widget } from '../../../api';
 
-function canShareRow({ type, range, metricKeys }: Widget): boolean {
-  const isWeekPlot = (type === 'line' || type === 'bar') && range === '7d';
-  return metricKeys.length === 1 && (type === 'stat' || isWeekPlot);
+/** Which widgets have room in half a row. */
+interface HalfRowSupport {
+  fitsWeekPlot: boolean;
+  fitsStat: boolean;
 }
 
 /** Groups `widgets` into rows, in order. The first has its own; small neighbors share one. */
-export function groupWidgetRows<Item extends Widget>(widgets: readonly Item[]): Item[][] {
+export function groupWidgetRows<Item extends Widget>(
+  widgets: readonly Item[],
+  { fitsWeekPlot, fitsStat }: HalfRowSupport,
+): Item[][] {
+  function canShareRow({ type, range, metricKeys }: Widget): boolean {
+    if (metricKeys.length > 1) return false;
+    if (type === 'stat') return fitsStat;
+    return fitsWeekPlot && (type === 'line' || type === 'bar') && range === '7d';
+  }
+
   const rows: Item[][] = [];
   for (const widget of widgets) {
     const lastRow = rows.at(-1);

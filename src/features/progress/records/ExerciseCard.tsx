@@ -5,10 +5,11 @@ import { listBestResults } from './bestResults';
 import type { ExerciseSummary } from '../../../api';
 import { Badge, Card, Icon, MetricValue, Row, Text } from '../../../components';
 import { t } from '../../../i18n';
+import { spacing } from '../../../theme';
 
 export function BestResults({ summary }: { summary: ExerciseSummary }) {
   return (
-    <Row gap="none" align="flex-start">
+    <Row wrap gap="none" align="flex-start">
       {listBestResults(summary).map((result) => (
         <View key={result.label} style={styles.result}>
           <MetricValue {...result} />
@@ -52,5 +53,5 @@ export function ExerciseCard({ summary }: { summary: ExerciseSummary }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 24 },
-  result: { width: '33.3%' },
+  result: { minWidth: '32%', paddingRight: spacing.xs },
 });

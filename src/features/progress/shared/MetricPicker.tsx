@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { ExpandableList } from './ExpandableList';
+import { getMetricIcon } from './metricIcon';
 import { QueryContent } from './QueryContent';
 import type { Metric } from '../../../api';
 import { useListMetricsQuery } from '../../../api';
@@ -50,6 +51,7 @@ function MetricGroups({
           <ListRow
             key={metric.key}
             variant="menu"
+            icon={getMetricIcon(metric.entryKind, metric.key)}
             title={metric.label}
             detail={metric.unit}
             onPress={() => onSelect(metric)}

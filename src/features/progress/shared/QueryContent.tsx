@@ -30,7 +30,8 @@ export function QueryPlaceholder({ query, skeleton, errorTitle }: QueryPlacehold
   return (
     <ErrorState
       title={errorTitle}
-      message={t(isOnline ? 'progress.loadError.message' : 'errors.offline')}
+      message={t('progress.loadError.message')}
+      isOffline={!isOnline}
       onRetry={query.refetch}
     />
   );
@@ -55,7 +56,7 @@ export function StaleDataBanner({ query }: { query: Query<unknown> }) {
     <Banner
       tone="neutral"
       icon="cloud-offline-outline"
-      title={t(isOnline ? 'progress.stale.failed' : 'progress.stale.offline')}
+      title={t(isOnline ? 'progress.stale.failed' : 'common.offline.title')}
       message={t(date === today ? 'progress.stale.updatedToday' : 'progress.stale.updatedEarlier', {
         date: formatPastDate(date),
         time: formatTime(query.fulfilledTimeStamp),

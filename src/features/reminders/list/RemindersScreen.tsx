@@ -53,8 +53,14 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
       );
     }
     if (!error) return <RemindersSkeleton />;
-    const message = getErrorMessage(error);
-    return <ErrorState title={t('reminders.loadError')} message={message} onRetry={refetch} />;
+    return (
+      <ErrorState
+        title={t('reminders.loadError')}
+        message={getErrorMessage(error)}
+        isOffline={!isOnline}
+        onRetry={refetch}
+      />
+    );
   }
 
   return (

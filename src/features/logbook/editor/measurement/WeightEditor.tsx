@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { MeasurementCard } from './MeasurementCard';
+import { RecentWeights } from './RecentWeights';
 import {
   applyWeightValues,
   formatWeightInput,
@@ -79,6 +80,7 @@ export function WeightEditor(props: EditorProps<WeightEntry>) {
         value={unit}
         onChange={changeUnit}
       />
+      <RecentWeights history={history} unit={unit} />
     </EntryForm>
   );
 }

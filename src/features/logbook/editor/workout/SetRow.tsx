@@ -6,7 +6,7 @@ import { Row, Text, TextInput, Touchable } from '../../../../components';
 import type { WorkoutSet } from '../../../../entries';
 import { t } from '../../../../i18n';
 import { formatDuration, parseDuration } from '../../../../lib';
-import { createThemedStyles, radius, sizes, spacing } from '../../../../theme';
+import { createThemedStyles, radius, sizes } from '../../../../theme';
 
 /** The visible width of the first column. Its touch target extends into the card's padding. */
 export const SET_COLUMN_WIDTH = 30;
@@ -112,7 +112,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
     borderWidth: sizes.border,
     borderColor: colors.surfaceInset,
     borderRadius: radius.field,

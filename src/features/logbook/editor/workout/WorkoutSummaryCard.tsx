@@ -100,7 +100,7 @@ export function WorkoutSummaryCard({ form }: { form: WorkoutForm }) {
     <EntrySummaryCard
       badge={isRecord && <Badge label={t('logbook.workout.record')} tone="brand" icon="trophy" />}
     >
-      <Row wrap align="flex-start" justify="space-between">
+      <Row wrap gap="xs" align="flex-start" justify="space-between">
         {listStatistics().map((statistic) => (
           <MetricValue key={statistic.label} size={valueSize} {...statistic} />
         ))}

@@ -1,0 +1,22 @@
+import { expect, openTab, pressButton, test } from './support/fixtures';
+
+test('screens that were never opened show their data offline', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  const prefetchResponses = [/\/dashboards\/[\w-]+$/, /\/records\/overview$/, /\/reminders$/].map(
+    (urlPattern) => page.waitForResponse(urlPattern, { timeout: 0 }),
+  );
+  await signIn({ history: 'demo' });
+  await Promise.all(prefetchResponses);
+
+  await context.setOffline(true);
+
+  await openTab(page, 'Progress');
+  await expect(page.getByRole('button', { name: /^Trend weight/ })).toBeVisible();
+  await page.getByRole('tab', { name: 'Records' }).click();
+  await expect(page.getByText(/^Latest record/)).toBeVisible();
+  await pressButton(page, 'Reminders');
+  await expect(page.getByRole('switch', { name: 'Do cardio' })).toBeVisible();
+});

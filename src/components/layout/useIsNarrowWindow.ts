@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 360;
-
-/** Whether a line holds little text, because the window is narrow or the text is enlarged. */
-export function useIsNarrowWindow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / Math.max(fontScale, 1) < MIN_REGULAR_WIDTH;
-}
