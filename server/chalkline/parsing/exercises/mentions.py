@@ -34,6 +34,7 @@ DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
 POWERLIFTS = frozenset({"squat", "bench", "deadlift"})
 # Alone, each has a usual meaning, which any word before it replaces: "swiss bar press".
 GENERIC_NAMES = ({"press"}, {"extension"}, {"bridge"})
+SIDES = ("arm", "leg", "side")
 MAX_NAME_WORDS = 9
 
 
@@ -75,6 +76,8 @@ def compile_own_names(names: frozenset[str]) -> re.Pattern[str]:
 def group_adjacent_words(text: str, context: ParseContext) -> Iterator[list[ExerciseWord]]:
     group: list[ExerciseWord] = []
     for word in TOKENIZER.split_words(text, context.food_words):
+        if text.endswith(("each ", "per "), 0, word.start) and text[word.start : word.end] in SIDES:
+            continue
         if not word.tokens:
             singular = singularize_word(text[word.start : word.end])
             if singular not in NAME_WORDS:

@@ -76,6 +76,7 @@ def get_traits(name: str, text: str) -> ExerciseTraits:
     is_loaded = exercise.load_type in ("external", "assisted") and not is_band_only
     return ExerciseTraits(
         is_loaded=is_loaded or is_weighted,
+        is_bodyweight=exercise.load_type == "bodyweight",
         is_timed=is_timed,
         allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
         has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,

@@ -79,7 +79,9 @@ def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
         is_one_list = len(loads) > 2 and previous.markers <= {"separator", "prose"}
         is_one_list = is_one_list and next(iter(group.roles)) == "load"
         if is_one_list or len(loads) == len(group.roles["reps"].values):
-            group.roles["load"] = replace(group.roles["load"], values=loads)
+            previous.roles = group.roles | {"load": replace(group.roles["load"], values=loads)}
+            previous.rpe, previous.markers = group.rpe, group.markers
+            return True
     is_last_set = "open_ended" in previous.markers
     if len(group.roles) != 1 or set_count > MAX_SETS or (set_count == 1 and not is_last_set):
         return False

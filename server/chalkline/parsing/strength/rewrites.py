@@ -39,6 +39,8 @@ REWRITES = compile_rewrites(
         r"\1",
     ),
     (rf"({LOAD}{UNIT}?) \([^()]{{0,12}}(?:plates?|bar \+|\+ bar)[^()]{{0,12}}\)", r"\1"),
+    # The loads of "x5:25,30" are not a time.
+    (r"(x ?\d\d?:)(?=\d+,\d)", r"\1 "),
     # "3s 5r"
     (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"
@@ -85,7 +87,7 @@ def rewrite_sets(text: str, traits: ExerciseTraits) -> str:
     text = CONVERTED_LOAD.sub(drop_conversion, text)
     if has_load(LONG_PRODUCT.sub("", text)) or not traits.is_loaded:
         text = LONG_PRODUCT.sub(split_rep_list, text)
-    if not traits.is_loaded:
+    if traits.is_bodyweight:
         text = apply_rewrites(text, BODYWEIGHT_REWRITES)
     for pattern in REPEATED_SETS:
         text = pattern.sub(repeat_sets, text)

@@ -22,12 +22,14 @@ class ExerciseTraits:
 
     Attributes:
         is_loaded: A load is expected, so a large number is one.
+        is_bodyweight: Any load is added to the lifter's own weight.
         is_timed: A count with no unit is seconds.
         allows_duration: Sets can be measured in time or distance.
         has_light_loads: A number up to 10 is a plausible load.
     """
 
     is_loaded: bool = True
+    is_bodyweight: bool = False
     is_timed: bool = False
     allows_duration: bool = False
     has_light_loads: bool = False

@@ -57,6 +57,7 @@ def test_shares_figures_that_are_written_once(text):
         ("Push-ups, feet on bench, 1x14", "push-up 0x14"),
         ("Chins (between sets of bench)\n6, 5", "chin-up 0x6 0x5"),
         ("100 push-ups challenge: 9, 11, 8", "push-up 0x9 0x11 0x8"),
+        ("7 each arm kettlebell jerks at 16 kg", "kettlebell jerk 16x7"),
         ("Lats 55x11", "lats 55x11"),
         ("rowed 65 for 7", "barbell row 65x7"),
     ],
@@ -115,6 +116,7 @@ def test_skips_a_closing_remark_that_repeats_a_set():
         ("Bench 5x5 80 - stopped after 2 sets", "80x5 80x5"),
         ("Bench 60x9. Went up to 70. Got 9.", "60x9 70x9"),
         ("A quick one: bench for two easy sets of 7 using 60 kg.", "60x7 60x7"),
+        ("Bench was 2x6 today. I benched 80 kg throughout.", "80x6 80x6"),
         ("Hit a new bench PR of 125!", "125x1"),
     ],
 )

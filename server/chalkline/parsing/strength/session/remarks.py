@@ -9,7 +9,7 @@ from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.exercises.names import tokenize_name
 from chalkline.parsing.exercises.vocabulary import BODY_PARTS
 from chalkline.parsing.exercises.words import singularize_word
-from chalkline.parsing.strength.notation import has_complete_set, has_set_notation
+from chalkline.parsing.strength.notation import has_complete_set, has_load, has_set_notation
 from chalkline.parsing.strength.wording import (
     announces_more,
     has_action,
@@ -151,15 +151,26 @@ def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> boo
     head = segment.head
     if not get_exercise_topic(previous) or len(head.topics) > 1:
         return False
-    if not head.is_report and interrupts_set_lines(head, previous):
+    is_same = refers_to(segment, topic, previous) and previous.head.is_report
+    if not head.is_report and (is_same or interrupts_set_lines(head, previous)):
         return True
     if has_digit(head.text):
-        return False
+        return is_same and completes_sets(segment, previous)
     if CAUSE.search(head.text[: topic.start]):
         return True
     if not is_sentence(head.text) or has_action(head.text) or head.text.endswith(":"):
         return False
     return previous.head.is_report and (is_title(previous) or refers_to(segment, topic, previous))
+
+
+def completes_sets(segment: Segment, previous: Segment) -> bool:
+    """Return whether one mention of an exercise has only its load, and the other only its reps."""
+    first, second = join_clauses(previous.reports), join_clauses(segment.reports)
+    if first.endswith("="):  # "5x10 = 50 swings"
+        return True
+    shapes = {(has_load(text), has_set_notation(text)) for text in (first, second)}
+    is_same_line = segment.head.line_index == previous.head.line_index
+    return is_same_line and shapes == {(True, False), (False, True)}
 
 
 def interrupts_set_lines(clause: Clause, segment: Segment) -> bool:
