@@ -23,7 +23,7 @@ PREVIOUS_TEXT_COUNT = 5
 
 def build_parse_context(context: CommandContext) -> ParseContext:
     exercise_names, habit_keys = list_logged_names(context)
-    last_entry_kind, last_exercise = describe_last_note(context)
+    last_entry_kind, last_entry_age, last_exercise = describe_last_note(context)
     return ParseContext(
         now=context.written_at,
         units=context.units,
@@ -38,6 +38,7 @@ def build_parse_context(context: CommandContext) -> ParseContext:
         food_words=load_food_word_set(),
         workout_plan_titles=tuple(context.user.workout_plans.values_list("title", flat=True)),
         last_entry_kind=last_entry_kind,
+        last_entry_age=last_entry_age,
         last_exercise=last_exercise,
         list_previous_texts=lambda: list_previous_texts(context),
     )
@@ -68,8 +69,8 @@ def list_logged_names(context: CommandContext) -> tuple[frozenset[str], frozense
     )
 
 
-def describe_last_note(context: CommandContext) -> tuple[str | None, str | None]:
-    """Return the kind of the last note's final entry, and its last lift if that is in progress."""
+def describe_last_note(context: CommandContext) -> tuple[str | None, timedelta, str | None]:
+    """Return the kind and age of the last note's final entry, and any lift in progress."""
     entries = Entry.objects.filter(
         user=context.user, client_id__in=get_last_entry_ids(context.user)
     )
@@ -81,4 +82,5 @@ def describe_last_note(context: CommandContext) -> tuple[str | None, str | None]
         and context.written_at - updated_at < SESSION_TIMEOUT
         and get_load_type(exercise) != "cardio"
     )
-    return next((kind for kind, *_ in rows), None), next(lifts, None)
+    kind, _, changed_at = next(iter(rows), (None, None, context.written_at))
+    return kind, context.written_at - changed_at, next(lifts, None)

@@ -1,6 +1,6 @@
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 
 from chalkline.core.entry_types import DailyAggregation
 from chalkline.core.units import WeightUnit
@@ -25,6 +25,7 @@ class ParseContext:
         food_names: The lowercase names of the user's own foods.
         food_words: Every word of the food catalog's names.
         last_entry_kind: The kind of the entry that was last logged through chat.
+        last_entry_age: The time since that entry was last changed.
         last_exercise: The exercise in progress, to which sets with no name belong.
         list_previous_texts: Loads the user's last few messages, newest first. Few messages need it.
     """
@@ -39,6 +40,7 @@ class ParseContext:
     food_words: frozenset[str] = frozenset()
     workout_plan_titles: tuple[str, ...] = ()
     last_entry_kind: str | None = None
+    last_entry_age: timedelta = timedelta()
     last_exercise: str | None = None
     list_previous_texts: Callable[[], Sequence[str]] = tuple
 

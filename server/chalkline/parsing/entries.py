@@ -17,7 +17,12 @@ from chalkline.parsing.clauses.types import (
     TopicKind,
 )
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.doubts import attach_doubt, find_segment_doubt, mark_conflicting_weights
+from chalkline.parsing.doubts import (
+    attach_doubt,
+    find_mention_doubt,
+    find_segment_doubt,
+    mark_conflicting_weights,
+)
 from chalkline.parsing.meals import is_food_text, parse_meals
 from chalkline.parsing.measurements.body_weight import parse_weights
 from chalkline.parsing.measurements.custom_metrics import parse_metric
@@ -49,8 +54,11 @@ def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResu
         store_result(parsed, results)
     for segment, parsed in readings:
         store_doubt(segment, parsed, results)
+    has_other_entries = bool(results)
     for run in list(group_unread_clauses(clauses, results)):
-        results[run[0]] = parse_remainder(run, context)
+        results[run[0]] = remainder = parse_remainder(run, context)
+        if has_other_entries and remainder.commands and (doubt := find_mention_doubt(run, context)):
+            remainder.commands = [attach_doubt(command, doubt) for command in remainder.commands]
     result = ParseResult()
     for clause in clauses:
         result.extend(results.get(clause, ParseResult()))

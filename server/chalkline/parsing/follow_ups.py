@@ -1,6 +1,7 @@
 """Phrases about the last entry: "another set", "actually it was 102.5", "delete that"."""
 
 import re
+from datetime import timedelta
 from typing import Any
 
 from chalkline.core.entry_types import EntryKind
@@ -63,6 +64,7 @@ KINDS: dict[str, EntryKind] = {
     "nap": "sleep",
     "habit": "habit",
 }
+MEAL_TOTAL_TIMEOUT = timedelta(minutes=20)
 MAX_LENGTH = 120
 
 
@@ -84,7 +86,7 @@ def parse_follow_up(text: str, context: ParseContext) -> list[Command]:
 
 def states_total_of_last_meal(text: str, context: ParseContext) -> bool:
     """Return whether `text` is bare calories, sent right after foods that had no such figure."""
-    if not BARE_ENERGY.fullmatch(text):
+    if context.last_entry_age > MEAL_TOTAL_TIMEOUT or not BARE_ENERGY.fullmatch(text):
         return False
     previous_text = normalize_text(next(iter(context.list_previous_texts()), ""))
     return is_food_text(previous_text, context) and not re.search(ENERGY, previous_text)

@@ -4,10 +4,12 @@ import re
 from collections.abc import Iterator
 from dataclasses import replace
 
+from chalkline.parsing.clauses.passages import opens_passage
 from chalkline.parsing.clauses.split import PARENTHESES, split_sentences
 from chalkline.parsing.clauses.types import Sentence
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.memory import RememberFact
+from chalkline.parsing.commands.progress import SetGoal
 from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.commands.reminders import CreateReminder
 from chalkline.parsing.context import ParseContext
@@ -25,10 +27,11 @@ from chalkline.parsing.text.normalize import normalize_text
 Part = Sentence | Command
 
 MAX_MESSAGE_LENGTH = 4000
-MIN_DIARY_SENTENCES = 2
+MIN_DIARY_SENTENCES = 3
 
 EXPLICIT_REQUEST = re.compile(
-    r"\?$|\b(?:please|(?:can|could) you|(?:show|tell) me|set (?:my|a) (?:\w+ )?(?:goal|target))\b"
+    r"\?$|\b(?:please|reminders?|dashboard|(?:can|could) you|(?:show|tell) me"
+    r"|set (?:my|a) (?:\w+ )?(?:goal|target))\b"
     r"|^(?:(?:and|also|oh|oops|sorry),? )*(?:set|change|show|chart|graph|plot|add|make|pause|forget"
     r"|delete|remove|undo|scratch|cancel|actually|what's|how (?:much|many)|my goal|same|my usual"
     r"|another set)\b(?! \d\d?:)"
@@ -95,6 +98,9 @@ def resembles_request(
         return True
     if isinstance(parts[0], DeclineQuestion):
         return has_note and sentence.text.endswith((".", ":", "!"))
+    # "Target totals: swim 2k" heads the sentences after it.
+    if has_note and isinstance(parts[0], SetGoal) and opens_passage(sentence, context.today):
+        return True
     main_text = re.sub(PARENTHESES, "", sentence.text).strip()
     has_aside = has_note and main_text not in ("", sentence.text)
     return has_aside and not parse_request(main_text, context, SENTENCE_PARSERS)

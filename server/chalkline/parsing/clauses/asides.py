@@ -13,6 +13,7 @@ EARLIER_VALUE = re.compile(r"(?:^was|from) \d|^\d\S* (?:on \w+day|yesterday)$")
 START_TIME = re.compile(
     r"(\bfrom \d\S*(?: [a-z]+)??) (?:last \w+|(?:back )?in \w+|\w+ \w+ ago)(?= (?:down |up )?to \d)"
 )
+EXCEPTION = re.compile(r"\b(?:nothing|anything) (?:except(?: for)?|apart from|other than)\b")
 ENERGY_ESTIMATE = re.compile(
     r"[a-z' ]*\b(?:say|be|guess\w*|call it|is|thinking) (?:\w+ )?(\d+ ?(?:k?cals?|calories))[a-z ]*"
 )
@@ -27,7 +28,7 @@ BARE_CUE = re.compile(rf"{BARE_PLAN}|(?:{NOT_DONE})(?: it| today)?")
 
 
 def remove_asides(text: str) -> str:
-    text = ASIDE.sub("", START_TIME.sub(r"\1", text))
+    text = ASIDE.sub("", START_TIME.sub(r"\1", EXCEPTION.sub("nothing but", text)))
     return PARENTHESES.sub(replace_parentheses, text).lstrip(", ")
 
 

@@ -1,8 +1,8 @@
-"""Compiles `data/cues.toml`, whose header describes the phrase syntax."""
+"""Compiles `data/cues/`. The header of `data/cues.toml` describes the phrase syntax."""
 
 import re
 from dataclasses import dataclass
-from typing import Any, Literal
+from typing import Any, Literal, get_args
 
 from chalkline.parsing.clauses.types import Modality
 from chalkline.parsing.vocabulary import read_toml
@@ -56,13 +56,13 @@ def translate_phrases(text: str) -> str:
     return rf"(?<![\w'])(?:{'|'.join(map(translate_phrase, phrases)) or NO_MATCH})(?![\w'])"
 
 
-def compile_group(table: dict[str, Any]) -> CueGroup:
+def compile_group(modality: Modality, table: dict[str, Any]) -> CueGroup:
     at_start, anywhere, at_end, exceptions = (
         translate_phrases(table.get(key, ""))
         for key in ("at_start", "anywhere", "at_end", "exceptions")
     )
     return CueGroup(
-        modality=table["modality"],
+        modality=modality,
         coverage=table.get("coverage", "remainder"),
         spans_sentences=table.get("spans_sentences", False),
         unless=table.get("unless"),
@@ -71,4 +71,9 @@ def compile_group(table: dict[str, Any]) -> CueGroup:
     )
 
 
-CUE_GROUPS = tuple(map(compile_group, CUES["groups"]))
+CUE_GROUPS = tuple(
+    compile_group(modality, table)
+    for modality in get_args(Modality)
+    if modality != "report"
+    for table in read_toml(f"cues/{modality}.toml")["groups"]
+)

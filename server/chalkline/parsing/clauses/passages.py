@@ -21,6 +21,7 @@ REPORT_HEADING = re.compile(
 )
 # "A year ago I couldn't have done this" introduces today's result.
 COUNTERFACTUAL = re.compile(r"\b(?:would|could)(?:n'?t| not| never)? have\b")
+RETRACTION = re.compile(r"(?:but |and )?that was (?:in |back |last year|(?:\w+ ){1,3}ago$)")
 # A cue after more characters than this qualifies a remark: "rest day tomorrow".
 MAX_OPENING_CUE_OFFSET = 4
 
@@ -37,6 +38,7 @@ def read_clauses(sentences: list[Sentence], today: date) -> list[Clause]:
 
 def read_line(sentences: list[Sentence], today: date) -> list[Clause]:
     line: list[Clause] = []
+    previous_clauses: list[Clause] = []
     scope: Modality = "report"
     for sentence in sentences:
         clauses = read_sentence(sentence, today)
@@ -46,7 +48,15 @@ def read_line(sentences: list[Sentence], today: date) -> list[Clause]:
             scope = find_passage_modality(clauses)
         set_modality(clauses, scope)
         line += clauses
+        if any(item.modality == "memory" and RETRACTION.match(item.text) for item in clauses):
+            set_modality(previous_clauses if len(clauses) == 1 else clauses, "memory")
+        previous_clauses = clauses
     return line
+
+
+def opens_passage(sentence: Sentence, today: date) -> bool:
+    clauses = read_sentence(sentence, today)
+    return bool(clauses) and find_passage_modality(clauses) != "report"
 
 
 def find_passage_modality(clauses: list[Clause]) -> Modality:

@@ -15,6 +15,7 @@ def list_doubt_kinds(text):
         ("rows 3x10. Not bad considering 40 kg", "unread_text"),
         ("lunch: office mystery (200g), rice", "unread_text"),
         ("a 20 minute walk does wonders", "narrative"),
+        ("week 5 raises the long run to 8 miles", "narrative"),
         ("the idea is now to get 140x2 on squat", "narrative"),
         ("my weight was a light 70 kg on bench", "narrative"),
         ("deadlift crunch 3x8 at 40", "exercise_name"),
@@ -49,6 +50,18 @@ def test_marks_a_doubtful_reading(text, expected_kind):
 )
 def test_clear_reading_has_no_doubt(text):
     assert list_doubt_kinds(text) == [None]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_kind"),
+    [
+        ("Ran 5k. I smelled bacon and eggs.", "narrative"),
+        ("Ran 5k. I had pizza.", None),
+        ("Ran 5k. Pizza.", None),
+    ],
+)
+def test_doubts_food_that_is_only_mentioned_beside_another_entry(text, expected_kind):
+    assert list_doubt_kinds(text) == [None, expected_kind]
 
 
 def test_marks_both_weights_of_one_day():
