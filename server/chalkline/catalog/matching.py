@@ -7,6 +7,7 @@ from django.db.models.functions import Length
 
 from chalkline.accounts.models import User
 from chalkline.catalog.models import Food, Product, UserFood
+from chalkline.catalog.preparations import compute_energy_factor
 from chalkline.catalog.records import (
     FoodRecord,
     build_food_record,
@@ -16,14 +17,18 @@ from chalkline.catalog.records import (
 from chalkline.catalog.search import build_search_query
 from chalkline.catalog.vocabulary import load_food_word_set
 from chalkline.parsing.meals.brackets import NAME_KINDS
-from chalkline.parsing.meals.common_foods import CommonFood
+from chalkline.parsing.meals.common_foods import Portion
 from chalkline.parsing.meals.lexicon import has_kind, is_ordinary_word
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.tokens import tokenize_line
-from chalkline.parsing.meals.vocabulary import ENERGY_FACTORS, SOURCED_NAMES
+from chalkline.parsing.meals.vocabulary import FOOD_RULES, SOURCED_NAMES
 from chalkline.parsing.meals.words import build_food_key, split_words
 
 PRODUCT_SAMPLE_SIZE = 15
+CUTS = {
+    group: tuple(Portion(1, unit, grams) for unit, grams in cuts.items())
+    for group, cuts in FOOD_RULES["cuts"].items()
+}
 
 
 @dataclass(frozen=True)
@@ -75,15 +80,9 @@ def match_reference_food(name: FoodName, common_rows: dict[str, Food]) -> FoodMa
     if not name.food or is_look_alike(name) or name.food.id not in common_rows:
         return None
     record = build_food_record(common_rows[name.food.id])
-    energy_factor = find_energy_factor(name, name.food)
+    record = replace(record, portions=record.portions + CUTS.get(name.food.group, ()))
+    energy_factor = compute_energy_factor(name.tokens, name.food, record.kcal100)
     return FoodMatch(record, name.food.piece_g, has_unknown_word, energy_factor)
-
-
-def find_energy_factor(name: FoodName, food: CommonFood) -> float:
-    """Return the effect of a word such as "light", unless the row of `food` accounts for it."""
-    applied = {ENERGY_FACTORS.get((food.group, word)) for word in " ".join(food.keys).split()}
-    factors = (ENERGY_FACTORS.get((food.group, token.key)) for token in name.tokens)
-    return next((factor for factor in factors if factor and factor not in applied), 1)
 
 
 def is_look_alike(name: FoodName) -> bool:

@@ -45,7 +45,7 @@ def estimate_unit_weight(unit: Unit, portions: Sequence[Portion], piece_g: float
         case "fixed":
             return unit.factor
         case "piece":
-            return piece_g or find_unit_weight(portions, "slice") or portions[0].grams
+            return piece_g or find_unit_weight(portions[:1], "slice") or portions[0].grams
         case _:
             return unit.factor * portions[0].grams
 

@@ -25,6 +25,9 @@ def resolve_food(user):
         ("honey", {"quantity": 1, "unit": "tsp"}, 7),
         ("pizza", {"quantity": 3, "unit": "slice"}, 321),
         ("pizza", {"quantity": 0.5}, 250),
+        ("pear", {"quantity": 4, "unit": "wedge"}, 100),
+        ("octopus", {"quantity": 4, "unit": "piece"}, 200),
+        ("rice", {"portion_factor": 0.5}, 79),
     ],
 )
 def test_amount_is_weighed(resolve_food, name, amount, expected_grams):
@@ -46,6 +49,14 @@ def test_name_is_matched(resolve_food, name, expected_name):
     create_product(brand="Stoats")
 
     assert resolve_food(name).match.record.name == expected_name
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_factor"),
+    [("light custard", 0.7), ("light mayo", 1), ("dry bulgur", 2.8), ("dry rice", 1)],
+)
+def test_descriptor_scales_a_food_with_no_row_for_it(resolve_food, name, expected_factor):
+    assert resolve_food(name).match.energy_factor == expected_factor
 
 
 @pytest.mark.parametrize("name", ["zorblax", "apple snail", "kangaroo steak", "yakhni"])

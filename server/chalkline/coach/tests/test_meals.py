@@ -61,6 +61,12 @@ def test_meal_of_only_unknown_foods_is_not_saved(api_client):
     assert list_live_entries(api_client) == []
 
 
+def test_implausible_amount_needs_confirmation(api_client):
+    [card] = send_message(api_client, "40 bagels")["reply"]["cards"]
+
+    assert card["reason"] == "That’s a lot of “Bagels”. Did I read the amount correctly?"
+
+
 def test_same_lunch_as_yesterday_copies_that_lunch_to_today(api_client):
     send_message(api_client, "yesterday I had soup for lunch and a burger for dinner")
 

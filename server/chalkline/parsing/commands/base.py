@@ -12,6 +12,7 @@ DoubtKind = Literal[
     "unusual_sets",
     "unusual_session",
     "conflicting_weights",
+    "conflicting_calories",
     "food_choice",
     "food_amount",
 ]

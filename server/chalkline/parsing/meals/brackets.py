@@ -51,7 +51,9 @@ def inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
 def list_details(content: list[Token]) -> list[Token]:
     """Return the amount and figures of "(2 slices, 140 kcal)", and nothing of "(so good)"."""
     if not has_kind(content, "NUTRIENT"):
-        has_measure = has_kind(content, "UNIT")
+        has_measure = has_kind(content, "UNIT") and not (
+            has_kind(content[:1], *PROSE_KINDS) and is_comment(content)
+        )
         if has_kind(content, "PLAIN", "SUBJECT", "NEGATION") and not has_measure:
             return []
         content = list(takewhile(lambda token: token.kind not in ("STOP", "AND"), content))

@@ -2,8 +2,9 @@
 
 from statistics import median
 
+from chalkline.parsing.meals.brackets import NAME_KINDS
 from chalkline.parsing.meals.lexicon import Token, has_kind
-from chalkline.parsing.meals.tokens import parse_amount
+from chalkline.parsing.meals.tokens import is_prose_word, parse_amount
 from chalkline.parsing.meals.vocabulary import NUTRIENTS
 
 # From this value, a bare number after a food is a weight or an energy, not a count.
@@ -11,7 +12,7 @@ MIN_UNLABELED_FIGURE = 25
 MIN_COLUMN_LENGTH = 2
 MAX_COUNT = 12
 KCAL_LABEL = Token("NUTRIENT", "kcal", "kcal")
-NAME_END_KINDS = ("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND", "UNIT", "CLOSE", "MEAL", "TOTAL")
+NAME_END_KINDS = (*NAME_KINDS, "PLAIN", "UNIT", "CLOSE", "MEAL", "TOTAL")
 DETACHING_KINDS = ("COLON", "OPEN")
 
 
@@ -26,7 +27,8 @@ def label_number_column(lines: list[list[Token]], units: str) -> list[list[Token
     ]
     if not cells:
         return lines
-    if median(parse_amount(tokens[index].text) for tokens, index in cells) < MIN_UNLABELED_FIGURE:
+    values = [parse_amount(tokens[index].text) for tokens, indexes in rows for index in indexes]
+    if median(list(filter(None, values)) or [0]) < MIN_UNLABELED_FIGURE:
         return [remove_numbers(*row) for row in rows] if counts_points(cells) else lines
     labeled_count = sum(map(states_calories, lines))
     is_detached = all(
@@ -34,7 +36,7 @@ def label_number_column(lines: list[list[Token]], units: str) -> list[list[Token
     )
     has_total = any(has_kind(tokens, "TOTAL") for tokens in lines)
     can_be_grams = units == "kg" and not (is_detached or has_total or labeled_count)
-    if can_be_grams or len(cells) + labeled_count < MIN_COLUMN_LENGTH:
+    if can_be_grams or sum(len(indexes) for _, indexes in rows) + labeled_count < MIN_COLUMN_LENGTH:
         return lines
     return [insert_labels(*row) for row in rows]
 
@@ -57,7 +59,8 @@ def states_calories(tokens: list[Token]) -> bool:
 
 def list_item_numbers(tokens: list[Token]) -> set[int]:
     """Return the indexes of the numbers that end an item of a line about food, or head it."""
-    if not has_kind(tokens, "FOOD", "BRAND", "MEAL", "TOTAL", "UNKNOWN"):
+    is_name = not any(map(is_prose_word, tokens)) and not has_kind(tokens, "SUBJECT", "COPULA")
+    if not (is_name or has_kind(tokens, "FOOD", "MEAL", "TOTAL")):
         return set()
     kinds = [*(token.kind for token in tokens), "STOP"]
     indexes = {
@@ -66,9 +69,13 @@ def list_item_numbers(tokens: list[Token]) -> set[int]:
         if kinds[index] == "NUMBER"
         and kinds[index - 1] in (*NAME_END_KINDS, *DETACHING_KINDS)
         and kinds[index + 1] in ("CLOSE", "COMMA", "STOP", "AND")
+        and kinds[index - 2 : index] != ["NUTRIENT", "COLON"]
         and not is_count(tokens[index], tokens[index + 1 : index + 4])
     }
-    is_heading = kinds[:2] == ["NUMBER", "COLON"] and parse_amount(tokens[0].text) > MAX_COUNT
+    is_heading = (
+        kinds[:2] in (["NUMBER", "COLON"], ["NUMBER", "STOP"])
+        and parse_amount(tokens[0].text) > MAX_COUNT
+    )
     return {0} if is_heading and not indexes else indexes
 
 

@@ -37,7 +37,9 @@ MIN_RECIPE_LENGTH = 2
 
 def get_dish_type(dish: Phrase) -> DishType:
     food = dish.name.food
-    keys = (food.keys[0], dish.name.head.key) if food else ()
+    keys = [food.keys[0], dish.name.head.key] if food else []
+    if food and food.portions[0].unit in ("burger", "sandwich"):
+        keys.append(food.portions[0].unit)  # A reuben is a sandwich.
     dish_types = (DISH_TYPES.get(key.split()[-1]) for key in keys)
     return next(filter(None, dish_types), DishType())
 
@@ -170,8 +172,15 @@ def is_label(phrase: Phrase, following: Phrase) -> bool:
     has_amount = phrase.amount.count and not is_listing
     if has_amount or phrase.figures or following.separator == "AND" or not phrase.group:
         return False
+    if phrase.group == "grain" and following.separator == "WITH":
+        return "grain" in get_dish_type(following).groups  # "penne with bolognese"
     is_category = phrase.name.head.key in CATEGORY_NAMES or (
         is_listing and not {*CATEGORY_NAMES, "salad"}.isdisjoint(phrase.name.head.key.split())
     )
-    is_same_group = phrase.group == following.group and not phrase.is_measured
-    return (is_category and is_same_group) or phrase.name.food is following.name.food
+    is_same_group = phrase.group == following.group and (
+        not phrase.is_measured or phrase.name.food is following.name.food
+    )
+    is_restated = phrase.name.food is following.name.food or (
+        not phrase.amounts and following.name.head.key.endswith(f" {phrase.name.head.key}")
+    )
+    return is_same_group and (is_category or is_restated)

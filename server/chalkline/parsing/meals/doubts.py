@@ -6,6 +6,9 @@ from chalkline.parsing.meals.sections import Section
 from chalkline.parsing.meals.segments import Segment
 
 MAX_COUNTED_SERVINGS = 3
+# A writer's own sum can be a little out.
+MIN_TOTAL_RATIO = 0.7
+CALORIE_CONFLICT = Doubt(kind="conflicting_calories")
 
 
 def find_segment_doubt(segment: Segment, section: Section) -> Doubt | None:
@@ -18,8 +21,12 @@ def find_segment_doubt(segment: Segment, section: Section) -> Doubt | None:
 
 
 def find_meal_doubt(meal: Section) -> Doubt | None:
-    # Stated calories hold however the foods were read.
-    return None if meal.stated_kcal is not None else meal.doubt or find_amount_doubt(meal)
+    if meal.stated_kcal is None:
+        return meal.doubt or find_amount_doubt(meal)
+    # Stated calories hold however the foods were read, unless they contradict each other.
+    item_kcal = sum(phrase.figures.get("kcal", 0) for phrase in meal.phrases)
+    is_too_low = meal.stated_kcal < item_kcal * MIN_TOTAL_RATIO
+    return CALORIE_CONFLICT if is_too_low or meal.doubt == CALORIE_CONFLICT else None
 
 
 def find_amount_doubt(meal: Section) -> Doubt | None:

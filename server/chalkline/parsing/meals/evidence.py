@@ -1,15 +1,18 @@
 """Decides whether a line reports food."""
 
+from itertools import chain, takewhile
+
 from chalkline.parsing.meals.lexicon import PEOPLE, is_ordinary_word
 from chalkline.parsing.meals.narrative import is_heading, select_reports
 from chalkline.parsing.meals.segments import Segment
 from chalkline.parsing.meals.tokens import is_prose_word
-from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES
+from chalkline.parsing.meals.vocabulary import AMBIGUOUS_NAMES, read_names
 
 # Units that measure loads and bodies more often than food.
 BODY_UNITS = frozenset(
     {"kg", "kgs", "kilo", "lb", "lbs", "pound", "inch", "plate", "row", "round", "side"}
 )
+COUNTED_NAMES = read_names("counted")
 PURCHASE_VERBS = frozenset({"bought", "picked up"})
 
 
@@ -26,6 +29,8 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
     has_cue = any(map(is_cue, candidates))
     if not (has_cue or is_listed) and is_mostly_unknown(segments, food_words):
         return False
+    if not has_cue and starts_with_prose(segments):
+        candidates = [item for item in candidates if is_presented(item, is_listed=is_listed)]
     is_listed |= len({key for segment in candidates for key in segment.list_keys("FOOD")}) > 1
     return starts_with_heading or any(
         names_known_food(segment, has_cue=has_cue, is_listed=is_listed)
@@ -50,6 +55,18 @@ def is_shopping(segments: list[Segment]) -> bool:
 
 def is_for_others(segment: Segment) -> bool:
     return segment.separator_key == "for" and len(segment.tokens) == 1 and segment.text in PEOPLE
+
+
+def starts_with_prose(segments: list[Segment]) -> bool:
+    tokens = chain.from_iterable(segment.tokens for segment in segments)
+    lead_in = takewhile(lambda token: token.kind != "FOOD", tokens)
+    return any(is_prose_word(token) or token.kind == "COPULA" for token in lead_in)
+
+
+def is_presented(segment: Segment, *, is_listed: bool) -> bool:
+    """Return whether a sentence with no verb of eating still offers `segment` as eaten."""
+    is_introduced = segment.separator == "COLON" or segment.separator_key in ("for", "with")
+    return is_introduced or segment.has("NUMBER", "UNIT") or (is_listed and segment.has("FACTOR"))
 
 
 def is_cue(segment: Segment) -> bool:
@@ -97,9 +114,10 @@ def names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> boo
     is_purpose = segment.separator_key == "for" and segment.tokens[0].kind == "FACTOR"
     has_support = has_cue or has_food_unit(segment) or (is_purpose and not segment.has("PLAIN"))
     if AMBIGUOUS_NAMES.issuperset(food_keys):
-        is_counted = segment.tokens[0].kind == "NUMBER" and food_keys[0] == "wrap"
-        is_supported = has_support or is_listed or is_counted or segment.has("BRAND")
-        return is_supported and not segment.has("PLAIN", "UNKNOWN")
+        is_counted = segment.tokens[0].kind == "NUMBER" and food_keys[0] in COUNTED_NAMES
+        is_product = segment.has("BRAND") and segment.tokens[-1].kind == "FOOD"
+        is_supported = has_support or is_listed or is_counted
+        return is_product or (is_supported and not segment.has("PLAIN", "UNKNOWN"))
     is_bare_name = not segment.has("PLAIN") and len(segment.list_keys("UNKNOWN")) <= 2
     is_list_item = is_listed and not any(map(is_prose_word, segment.tokens))
     return has_support or is_list_item or (is_bare_name and segment.separator != "ASIDE")
@@ -108,7 +126,8 @@ def names_known_food(segment: Segment, *, has_cue: bool, is_listed: bool) -> boo
 def names_rare_food(segment: Segment, food_words: frozenset[str], *, is_listed: bool) -> bool:
     if not names_unknown_food(segment):
         return False
-    if segment.separator == "EATING" or is_listed:
+    is_ordinary = is_ordinary_word(segment.tokens[-1], food_words) and not has_food_unit(segment)
+    if segment.separator == "EATING" or (is_listed and not is_ordinary):
         return True
     is_in_catalog = food_words.issuperset(segment.list_keys("UNKNOWN"))
     if has_food_unit(segment):

@@ -4,10 +4,12 @@ from chalkline.parsing.meals.lexicon import Token
 from chalkline.parsing.meals.names import FLAVOR_WORDS, is_flavor, split_food_names
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.vocabulary import read_names
 from chalkline.parsing.meals.words import is_plural
 
 FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
 COMMON_FLAVORS = ("blueberry", "caramel", "chocolate", "raspberry", "strawberry")
+SIDE_NAMES = read_names("sides")
 SAVORY_GROUPS = (*FILLING_GROUPS, "potato", "sauce")
 # The groups that can be the first flavour of a food in each group: "apple and pear juice".
 FLAVOR_GROUPS = {
@@ -68,10 +70,12 @@ def is_filling(phrase: Phrase, dish: Phrase) -> bool:
     first_token = dish.name.tokens[0]
     [first_name, *_] = split_food_names(tokenize_line(first_token.text.split()[0]))
     first_group = first_name.food.group if first_name.food else None
-    has_first_filling = " " in dish.name.text and first_group in FLAVOR_GROUPS.get(dish.group, ())
+    has_first_filling = " " in dish.name.text and first_group in (
+        *FLAVOR_GROUPS.get(dish.group, ()),
+        "fruit",
+    )
     return (
         dish.separator == "AND"
-        and not (phrase.has_leading_amount and dish.name.head.is_definite)
         and has_first_filling
         and not dish.has_leading_amount
         and can_fill(phrase, dish)
@@ -81,6 +85,7 @@ def is_filling(phrase: Phrase, dish: Phrase) -> bool:
 def can_fill(phrase: Phrase, dish: Phrase) -> bool:
     return (
         phrase.separator != "WITH"
+        and phrase.name.head.key not in SIDE_NAMES
         and phrase.group in FLAVOR_GROUPS.get(dish.group, ())
         and not (phrase.figures or is_plural(phrase.name.text))
         and not any(amount.unit and amount.unit.is_exact for amount in phrase.amounts)

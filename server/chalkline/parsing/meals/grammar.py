@@ -36,6 +36,8 @@ class Amount:
     is_per_piece: bool = False
     # Set for "x2", which multiplies any other amount.
     is_multiplier: bool = False
+    # Set for the "slices" of "apple slices", which is an amount only after a count.
+    is_uncounted: bool = False
 
 
 @dataclass(frozen=True)
@@ -85,15 +87,14 @@ class ElementBuilder(lark.Transformer[lark.Token, list[Element]]):
             vocabulary.FACTORS.get(token.key) or parse_amount(token.text) for token in tokens
         )
 
-    def amount(self, children: list[Any]) -> Amount | None:
+    def amount(self, children: list[Any]) -> Amount:
         parts = index_children(children)
-        if set(parts) == {"UNIT"} and is_plural(children[0].value.text):
-            return None  # "apple slices" is a cut, not an amount.
         return Amount(
             count=parts.get("count"),
             unit=vocabulary.UNITS.get(parts.get("UNIT", "")),
             size=vocabulary.SIZES.get(parts.get("SIZE", "")),
             is_per_piece="EACH" in parts,
+            is_uncounted=set(parts) == {"UNIT"} and is_plural(children[0].value.text),
         )
 
     def multiplier(self, children: list[lark.Token]) -> Amount:

@@ -78,7 +78,7 @@ def is_listed_form(key: str, keys: Container[str]) -> bool:
 
 def is_ordinary_word(token: Token, food_words: Container[str]) -> bool:
     """Return whether an UNKNOWN `token` is too common to be a food that the catalog lacks."""
-    is_adjective = token.text.endswith("y") and is_english_word(token.text)
+    is_adjective = token.text.endswith("y") and is_english_word(token.text, min_count=1)
     is_frequent = is_english_word(token.text, MIN_ORDINARY_WORD_COUNT)
     return token.key not in food_words and (is_adjective or is_frequent)
 

@@ -1,20 +1,21 @@
 """Reads one line into its meal headings and food phrases."""
 
+import math
 from itertools import takewhile
 
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import evidence
-from chalkline.parsing.meals.brackets import DETAIL_KINDS
-from chalkline.parsing.meals.doubts import find_segment_doubt
+from chalkline.parsing.meals.brackets import DETAIL_KINDS, NAME_KINDS
+from chalkline.parsing.meals.doubts import CALORIE_CONFLICT, find_segment_doubt
 from chalkline.parsing.meals.items import label_trailing_number
-from chalkline.parsing.meals.lexicon import classify_word
+from chalkline.parsing.meals.lexicon import classify_word, has_kind
 from chalkline.parsing.meals.names import FoodName
 from chalkline.parsing.meals.narrative import is_narration, select_reports, tag_prose_words
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
 from chalkline.parsing.meals.sections import Section
 from chalkline.parsing.meals.segments import Segment, split_segments
-from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.tokens import is_prose_word, tokenize_line
 from chalkline.parsing.meals.totals import apply_line_figures
 from chalkline.parsing.meals.vocabulary import MEAL_TYPES
 
@@ -66,26 +67,34 @@ def add_segment(section: Section, segment: Segment, context: ParseContext) -> No
             section.totals, phrases[-1].figures = figures, {}
         labeled_phrases = (label_trailing_number(phrase, context) for phrase in phrases)
         section.phrases += filter(is_intake, labeled_phrases)
-    elif figures and names_product(segment):
+    elif figures and names_product(section, segment):
         name_tokens = [token for token in segment.tokens if token.kind not in DETAIL_KINDS]
         leading_tokens = list(takewhile(lambda token: token.kind != "NUMBER", segment.tokens))
         name = FoodName(max(name_tokens, leading_tokens, key=len))
         section.phrases.append(Phrase(name, figures=figures, separator=segment.separator))
     elif figures:
-        is_total = segment.has("TOTAL", "MEAL") or not section.phrases
-        (section.totals if is_total else section.phrases[-1].figures).update(figures)
+        add_figures(section, segment, figures)
     elif is_unread_measure(segment):
         section.doubt = section.doubt or Doubt(kind="unread_text", text=segment.text)
     elif evidence.names_unknown_food(segment) or is_unread_name(segment):
         section.unparsed.append(segment.text)
 
 
-def names_product(segment: Segment) -> bool:
-    """Return whether the words beside a figure are a name: "starbucks double shot 70 kcal"."""
-    is_named = segment.has("BRAND", "DESCRIPTOR") or (
-        segment.has_detached_figures and segment.has("PLAIN", "UNKNOWN")
-    )
-    return is_named and not segment.has("MEAL", "TOTAL")
+def add_figures(section: Section, segment: Segment, figures: dict[str, float]) -> None:
+    is_total = segment.has("TOTAL", "MEAL") or not section.phrases
+    if is_total and section.totals.get("kcal", 0) > figures.get("kcal", math.inf):
+        section.doubt = CALORIE_CONFLICT
+    section.is_daily |= "grand total" in segment.list_keys("TOTAL")
+    (section.totals if is_total else section.phrases[-1].figures).update(figures)
+
+
+def names_product(section: Section, segment: Segment) -> bool:
+    """Return whether the words before a figure are a name: "starbucks double shot 70 kcal"."""
+    words = list(takewhile(lambda token: token.kind != "NUTRIENT", segment.tokens))
+    is_label = segment.has_detached_figures or not any(map(is_prose_word, words))
+    is_named = segment.has("BRAND") or (has_kind(words, *NAME_KINDS, "PLAIN") and is_label)
+    is_circumstance = segment.separator in ("ASIDE", "WITH") and bool(section.phrases)
+    return is_named and not (is_circumstance or segment.has("MEAL", "TOTAL"))
 
 
 def is_unread_measure(segment: Segment) -> bool:

@@ -10,6 +10,7 @@ from chalkline.parsing.meals.words import build_food_key, is_plural
 ADJECTIVE_NAMES = read_names("adjectives")
 GENERIC_NAMES = read_names("generic")
 PRODUCT_LINES = read_names("product_lines")
+SEASONED_DISH_NAMES = read_names("seasoned_dishes")
 TOPPED_NAMES = read_names("topped")
 FLAVORED_NAMES = read_names("flavored")
 STAPLE_FLAVORED_NAMES = read_names("flavored_by_staples")
@@ -35,6 +36,7 @@ FOODS_BY_WORD_SET = {
 SHAPE_GROUPS = {"bar": ("sweet", "supplement"), "steak": ("fish",), "biscuit": ("sweet", "snack")}
 FLAVOR_WORDS = ("flavor", "flavour", "flavored", "flavoured")
 BAKED_GROUPS = ("bread", "cereal", "grain", "snack", "sweet")
+SIDE_GROUPS = ("alcohol", "bread", "drink", "grain")
 STAPLE_GROUPS = ("bread", "dish", "egg", "fish", "grain", "meat")
 
 
@@ -122,6 +124,7 @@ def combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
     is_flavored = name.food.group in FLAVORED_GROUPS or head_key in FLAVORED_NAMES
     is_compound = (
         modifier.food.group == "seasoning"
+        or (modifier.head.key in SEASONED_DISH_NAMES and name.food.group not in SIDE_GROUPS)
         or name.food.group == "dish"
         or head_key in STAPLE_FLAVORED_NAMES
         or (is_flavored and is_flavor(modifier, name))

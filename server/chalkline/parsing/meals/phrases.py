@@ -56,28 +56,31 @@ class Phrase:
             if isinstance(detail, Figure):
                 factor = (self.amount.count or detail.basis) / detail.basis if detail.basis else 1
                 self.figures.setdefault(detail.nutrient, detail.value * factor)
-            elif not ((self.is_measured and is_stray_count(detail)) or self.is_nutrient(detail)):
+            elif is_own_amount(detail, self):
                 self.amounts.append(detail)
 
-    def is_nutrient(self, weight: Amount) -> bool:
-        """Return whether `weight` is far too small for the food's own: "2 eggs (12 g)"."""
-        food, amount = self.name.food, self.amount
-        if not (food and amount.count and weight.unit is UNITS["g"]) or weight.is_per_piece:
-            return False
-        unit_weights = {portion.unit: portion.unit_g for portion in food.portions}
-        unit_g = unit_weights.get(amount.unit.name) if amount.unit else food.piece_g
-        return (
-            not amount.size
-            and (weight.count or 0) < amount.count * (unit_g or 0) * MIN_WEIGHT_RATIO
-        )
 
-
-def is_stray_count(amount: Amount) -> bool:
-    """Return whether `amount`, after another amount, counts something else: "1 cup rice (4)"."""
+def is_own_amount(amount: Amount, phrase: Phrase) -> bool:
+    """Return whether `amount` measures the food of `phrase`, given the amounts that it has."""
+    if amount.is_uncounted:
+        return bool(phrase.amount.count) and not phrase.amount.unit
+    if amount.unit is UNITS["g"] and not amount.is_per_piece:
+        # The grams of "2 eggs (12 g)" are those of a nutrient.
+        return (amount.count or 0) >= estimate_weight(phrase) * MIN_WEIGHT_RATIO
+    # The "(4)" of "1 cup rice (4)" counts diet points.
     is_bare = not (amount.unit or amount.size or amount.is_multiplier)
-    return (
-        is_bare and not 0 < (amount.count or 0) < 1 and (amount.count or 0) < MIN_UNLABELED_FIGURE
-    )
+    is_count = amount.count == 0 or 1 <= (amount.count or 0) < MIN_UNLABELED_FIGURE
+    return not (is_bare and is_count and phrase.is_measured)
+
+
+def estimate_weight(phrase: Phrase) -> float:
+    """Return the grams of a count or household measure of a common food, or else 0."""
+    food, amount = phrase.name.food, phrase.amount
+    if not food or amount.size:
+        return 0
+    unit_weights = {portion.unit: portion.unit_g for portion in food.portions}
+    unit_g = unit_weights.get(amount.unit.name) if amount.unit else food.piece_g
+    return (amount.count or 0) * (unit_g or 0)
 
 
 def merge_amounts(amounts: list[Amount]) -> Amount:
@@ -87,7 +90,10 @@ def merge_amounts(amounts: list[Amount]) -> Amount:
     measures = [amount for amount in amounts if amount.unit]
     if not measures:
         return Amount(multiply_counts(counts) if counts else None, size=size)
-    measure = max(measures, key=lambda amount: (is_exact(amount), amount.count is not None))
+    # Of two equally exact measures, the later one refines the earlier.
+    measure = max(
+        reversed(measures), key=lambda amount: (is_exact(amount), amount.count is not None)
+    )
     count = 1 if measure.count is None else measure.count
     if not is_exact(measure):
         return Amount(count * multiply_counts(counts), measure.unit, size)
@@ -114,6 +120,10 @@ def parse_phrases(segment: Segment) -> list[Phrase]:
         if index + 1 < len(groups) and not is_name_first and starts_next_phrase(gap, phrase):
             split_index -= 1
             add_leading_details(groups[index + 1], gap[split_index:])
+        if phrase.has_leading_figures and any(
+            isinstance(item, Figure) and item.nutrient == "kcal" for item in gap
+        ):
+            phrase.figures, phrase.has_leading_figures = {}, False  # "100 kcal packs (200 kcal)"
         phrase.add_details(gap[:split_index])
     phrases = [phrase for group in groups for phrase in group]
     for previous, phrase in pairwise(phrases):
@@ -153,8 +163,8 @@ def add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> 
     phrase.has_leading_amount = bool(details)
     group[-1].has_leading_figures = any(isinstance(detail, Figure) for detail in details)
     match details:
-        case [Amount() as amount, Figure(basis=None) as figure] if not is_exact(amount):
-            details = [amount, replace(figure, basis=1)]  # "2 90 kcal bars"
+        case [Amount() as amount, Figure(basis=None) as figure, *rest] if not is_exact(amount):
+            details = [amount, replace(figure, basis=1), *rest]  # "2 90 kcal bars"
     phrase.add_details(details)
     match phrase.amounts:
         case [Amount(unit=None) as pieces, measure, *others]:  # "2 8oz steaks"

@@ -4,15 +4,21 @@ from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
 CLAUSE_START = r"(?:^|(?<=[,;.|/] ))"
 POINTS = r"(?:(?:ww |smart ?|pro ?)?points?(?: ?plus)?|syns?|pts|sp|pp)"
+TEA_DETAIL = r"\d* ?(?:k?cal|cup|mug|sugar|milk|splash|with|w/|$)"
 SNACK_TIME = r"(?:mid[ -]?(?:morning|afternoon)|late night|bedtime|(?:pre|post)[ -]?workout)"
 
 REWRITES = compile_rewrites(
     # List markers, clock times, prices and numbered headings are not amounts.
     (r"^\W*\d+[.)] |^[^\w(]+", ""),
     (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
+    (r"^(?:0\d[0-5]\d|[01]?\d\.[0-5]\d ?[:-]|[12]\d[0-5][05](?= ?[:-]? \d))\s", ""),
     (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)|^(?:m|meal ?#?)\d\b(?![./])", r"\1"),
     (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
-    (r"\b\d+(?:st|nd|rd|th)\b(?<!/\d..)|\b(?:day|week|whole) ?\d+\b(?! ?(?:g|oz|inch|\"))", " "),
+    (r"\b\d+(?:st|nd|rd|th)\b(?<!/\d..)|\bomega[ -]?3\b", " "),
+    (
+        r"\b(?<!the )(?:day|week|whole) ?\d+\b(?! ?(?:g|oz|inch|\"))",
+        " ",
+    ),
     (r"(?<=/\d)(?:rd|th)s?\b", ""),
     # Nor are the points of slimming clubs.
     (rf"\b\d\d?(?:\.\d)? ?{POINTS}\b|\(\d\d? ?pt\)|\b{POINTS} ?[:=] ?\d+", " "),
@@ -21,7 +27,7 @@ REWRITES = compile_rewrites(
     # Headings.
     (rf"{CLAUSE_START}(?:bf?|br|bk) ?[:=-] ", "breakfast: "),
     (rf"{CLAUSE_START}l[un]? ?[:=-] ", "lunch: "),
-    (rf"{CLAUSE_START}(?:d|dn|din) ?[:=-] |^tea ?[:-] (?!\d+ ?(?:k?cal|$))", "dinner: "),
+    (rf"{CLAUSE_START}(?:d|dn|din) ?[:=-] |^tea ?[:-] (?!{TEA_DETAIL})", "dinner: "),
     (rf"{CLAUSE_START}sn?\d? ?[:=-] |^{SNACK_TIME} ?:", "snack: "),
     (r"^(?:pudding|pud|afters)(?::| was)|(?<=\bfor )(?:pudding|pud|afters)\b", "dessert:"),
     (r"(?<=\bfor )(?:my )?tea\b|^tea(?= was (?:a |\d))", "dinner"),
@@ -38,6 +44,13 @@ REWRITES = compile_rewrites(
     (r"\bv-?8(?: juice)?\b", "vegetable juice"),
     (r"\b(?:[5-9]|1[025])[ -]grain\b", "multigrain"),
     (r"\b[345][ -](?=(?:cheese|bean) (?:\w+ )?(?:sauce|pizza|chill?i|soup|ziti)|spice\b)", ""),
+    (r"(?<=\d) and (?=\d/\d)", " "),
+    (r"\b((?:cups?|oz|of|with) [12]%)(?= ?(?:$|[,.;)]))", r"\1 milk"),
+    (r"(?:and |then )?(?:went back for|had|plus) seconds\b(?! of)", " x2"),
+    (r"\b(?:saved|left|boxed up) half\b(?: for \w+)?(?! (?:of|an?|the)\b)", "ate half"),
+    (r"\b(?:juice|zest) (?:of|from) (?=\d|half|an? )", ""),
+    (r"\.{2,} ?(?=\d+\b(?! ?(?!k?cal)[a-z]))", " - "),
+    (r"^out of\b", "ran out of"),
     (r"\bchili's", "restaurant"),
     (r"\blike (?=\d|half)", "about "),
     (r"\bw/(?:m|w|meal)\b", "wholemeal"),
@@ -52,9 +65,14 @@ REWRITES = compile_rewrites(
     (r"\b(\d)\.(\d)k(?= k?cal)", r"\1\g<2>00"),
     (r"\b(\d)k(?= k?cal)", r"\g<1>000"),
     (r"(?<=\d{3}) ?/ ?\d{4}(?= ?k?cal)", ""),
-    (r"\b(?:for|of|in) (?:the|my) (?:whole |entire )?day\b|\bfor today\b", " "),
+    (r"\bfor (?:the (?:whole |entire )?day|today)\b|\b(?:daily|day'?s?) total", "grand total"),
+    (
+        r"(?<!\d)(?<!\d )\b(?:k?cals?|calories) ?[:=] ?(\d+)\b(?!\.\d| ?[-/]\d| ?(?:g\b|k?cal))",
+        r"\1 kcal",
+    ),
+    (r"(?<![\d.])(\d)-(?=\d{3}|\d\d ?k?cal)", r"\1 - "),
     # Nobody eats ten cups, so "95c" is an energy unless it stands among macros.
-    (r"(?<![\d/.])(?<![pf][ /])(?<![pf], )(\d{2,4}) ?c\b(?![ /,]*\d+ ?[pf]\b)", r"\1 kcal"),
+    (r"(?<![\d/.])(?<![pf][ /])(?<![pf], )(0|\d{2,4}) ?c\b(?![ /,]*\d+ ?[pf]\b)", r"\1 kcal"),
     (r"\b(k?cal\w*) (?:consumed|eaten|in|taken in)(?= ?[:=-]? ?\d{3})", r"\1"),
     (r"\b(?:intake|eaten|consumed) ?[:=-] ?(\d{3,4})$", r"\1 kcal"),
     (r"\bhit (?=\d+ ?k?cal)", "ate "),
@@ -63,17 +81,17 @@ REWRITES = compile_rewrites(
     (r"\b(?:9\d/(?:10|\d)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
     (r"(?:\d/\d|\d+%) less fat", " light "),
     (r"\b[78]\d/[123]\d\b", " "),
-    (r"\b9\d ?% fat free", "light"),
+    (r"\b9\d ?% (?:fat free|ff)\b", "light"),
     (r"(?<=\d) ?%(?: fat)?", "%"),
     # Normalization turns "coke zero" and "zero sugar" into digits.
-    (r"(?<=[a-z] )0(?![\d.]*\d| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar)", "zero"),
+    (r"(?<=[a-z] )0(?![\d.]*[\d)]| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar| soda)", "zero"),
     # Foods that go without saying.
     (r"\b(?:bulletproof coffee|bpc)\b(?= +with| \()", "coffee"),
     (r"\b(?:bulletproof coffee|bpc)\b", "coffee, 1 tbsp butter, 1 tbsp coconut oil"),
     (r"\b(?:ham|cheese)?burgers?\W+(?:\w+ )?(?:no|without) (?:a |the )?buns?\b\)?", "beef patty"),
     (r"\b((?:glass|bottle)\w* of (?:red|white))(?= ?(?:$|[,.;(]|and |with |at ))", r"\1 wine"),
     (r"(?<=\d )whites\b", "egg whites"),
-    (r"\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
+    (r"(?<!cheese )\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
     (r"(burger|mac|pounder|whopper|nuggets|mcchicken) (?:meal|combo)\b", r"\1, fries, cola"),
     (r"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?)(?=$|[,.]| at | with )", r"\1 beer"),
 )

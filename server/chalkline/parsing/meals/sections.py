@@ -14,6 +14,8 @@ class Section:
     unparsed: list[str] = field(default_factory=list)
     # Set by a heading or a total that follows its foods: "eggs for breakfast".
     is_closed: bool = False
+    # Set when the note says that `totals` are the whole day's.
+    is_daily: bool = False
     doubt: Doubt | None = None
 
     @property

@@ -1,6 +1,7 @@
 """Splits the tokens of a line at its separators."""
 
 from dataclasses import dataclass, field
+from itertools import islice, takewhile
 
 from chalkline.parsing.meals.brackets import AMOUNT_KINDS, DETAIL_KINDS, NAME_KINDS, remove_brackets
 from chalkline.parsing.meals.columns import states_calories
@@ -13,7 +14,7 @@ LINK_KINDS = ("AND", "WITH", "MADE_OF")
 SEPARATOR_KINDS = (*PUNCTUATION_KINDS, *VERB_KINDS, *LINK_KINDS, "ASIDE", "SUBJECT", "NEGATION")
 # Longer than any real phrase. It keeps the time to rejoin fragments linear.
 MAX_PHRASE_TOKEN_COUNT = 40
-CORRECTION_LOOKAHEAD = 6
+LOOKAHEAD = 6
 TOTAL = Token("TOTAL", "total", "total")
 
 
@@ -49,9 +50,11 @@ def split_segments(tokens: list[Token]) -> list[Segment]:
     for index, token in enumerate(tokens):
         current = segments[-1]
         if token.kind == "CORRECTION":
-            retract_food(segments, tokens[index + 1 : index + CORRECTION_LOOKAHEAD])
-        elif token.key == "or" and current.separator == "NEGATION":
-            continue  # "no milk or sugar"
+            retract_food(segments, tokens[index + 1 : index + LOOKAHEAD])
+        elif current.separator == "NEGATION" and lists_alternatives(
+            tokens[index : index + LOOKAHEAD]
+        ):
+            current.tokens.append(token)
         elif token.kind in SEPARATOR_KINDS:
             if current.tokens or not is_outranked(token, current.separator):
                 segments.append(Segment(token.kind, separator_key=token.key))
@@ -89,6 +92,12 @@ def move_verb(segment: Segment, food: Segment) -> None:
     segment.tokens = []
 
 
+def lists_alternatives(tokens: list[Token]) -> bool:
+    """Return whether `tokens` continue a list up to an "or": "no milk, cream or sugar"."""
+    others = (token for token in tokens if token.kind not in (*NAME_KINDS, "COMMA"))
+    return any(token.key == "or" for token in islice(others, 1))
+
+
 def ends_object(segment: Segment, token: Token) -> bool:
     """Return whether `token` starts the prose after a reported food: "had a bun felt awful"."""
     is_prose = is_prose_word(token) or token.kind == "COPULA" or token.key in ("felt", "feeling")
@@ -121,16 +130,31 @@ def join_fragments(segments: list[Segment]) -> list[Segment]:
     """Rejoin the parts of one phrase: "skyr, 150g, 95 kcal", "a pizza, ate half", "2 - eggs"."""
     joined = segments[:1]
     for segment in segments[1:]:
-        previous = joined[-1]
+        previous = find_detail_owner(joined) if is_fragment(segment) else joined[-1]
         if len(previous.tokens) >= MAX_PHRASE_TOKEN_COUNT or not is_continuation(previous, segment):
             joined.append(segment)
-        elif states_calories(segment.tokens) and states_calories(previous.tokens):
+        elif states_calories(segment.tokens) and ends_with_calories(previous):
             joined.append(Segment(segment.separator, [TOTAL, *segment.tokens]))
         else:
             previous.tokens += [token for token in segment.tokens if token.kind != "COPULA"]
             is_detached = segment.separator == "COLON" and states_calories(segment.tokens)
             previous.has_detached_figures |= is_detached
     return joined
+
+
+def ends_with_calories(segment: Segment) -> bool:
+    details = takewhile(lambda token: token.kind != "FOOD", reversed(segment.tokens))
+    return states_calories(list(details))
+
+
+def find_detail_owner(segments: list[Segment]) -> Segment:
+    """Return the last segment, or the food before it in "a latte from the kiosk, 12 oz"."""
+    match segments[-2:]:
+        case [food, aside] if aside.separator == "ASIDE" and not aside.has(
+            "FOOD", "MEAL", "REMARK"
+        ):
+            return food if food.has("FOOD") else aside
+    return segments[-1]
 
 
 def is_fragment(segment: Segment) -> bool:
@@ -140,6 +164,9 @@ def is_fragment(segment: Segment) -> bool:
 
 def is_continuation(previous: Segment, segment: Segment) -> bool:
     if is_fragment(segment):
+        is_open_name = previous.has(*NAME_KINDS) and not states_calories(previous.tokens)
+        if segment.tokens[0].kind in NAME_KINDS and not is_open_name:
+            return False  # "leftovers" is an item when it describes no food.
         is_detail = segment.separator in PUNCTUATION_KINDS
         return segment.has("NUTRIENT") or (is_detail and not segment.has("COPULA"))
     return (

@@ -37,6 +37,13 @@ def choose_senses(line: list[Phrase], *, is_british: bool) -> None:
             [phrase.name] = split_food_names(tokenize_line(sense))
 
 
+def choose_salad_sense(phrases: list[Phrase]) -> None:
+    """Read a bare "salad" that is the only food of its meal as a main course."""
+    foods = [phrase for phrase in phrases if phrase.group not in ("alcohol", "drink", "hot drink")]
+    if [phrase.name.text for phrase in foods] == ["salad"] and not foods[0].figures:
+        [foods[0].name] = split_food_names(tokenize_line("dressed salad"))
+
+
 def find_sense(phrase: Phrase, companions: set[str], *, is_british: bool) -> str | None:
     amount = phrase.amount
     unit = amount.unit.name if amount.unit else ""

@@ -68,8 +68,16 @@ def find_kind(previous: Token, token: Token, following: Token) -> str | None:
             return "DESCRIPTOR"  # "2 breakfast tacos"
         case "SUBJECT" | "PLAIN", "EATING" | "HAVING", _ if previous.key in OTHER_PEOPLE:
             return "REMARK"
+        case "UNKNOWN" | "PLAIN", "EATING" | "HAVING", _ if following.key in (
+            "her",
+            "his",
+            "their",
+        ):
+            return "REMARK"
         case "SUBJECT", "EATING" | "HAVING", "FOOD" | "DESCRIPTOR" if token.text in ("eat", "have"):
             return "PLAIN"  # The present tense of a habit: "I eat oats".
+        case "DEFINITE", "UNKNOWN", "COPULA":
+            return "PLAIN"
         case _, "NON_INTAKE" | "QUANTITY_NOUN", _:
             return "PLAIN"
     return None

@@ -2,7 +2,7 @@
 
 import math
 from dataclasses import replace
-from itertools import accumulate, groupby, takewhile
+from itertools import accumulate, groupby, pairwise, takewhile
 
 from chalkline.parsing.meals.lexicon import Token
 from chalkline.parsing.meals.names import FoodName
@@ -14,6 +14,7 @@ SUM_TOLERANCE = 0.02
 MIN_MEAL_KCAL = 250
 MAX_RECIPE_LENGTH = 30
 MIN_STATED_LINE_COUNT = 2
+MIN_STATED_PHRASE_COUNT = 3
 
 
 def list_stated(phrases: list[Phrase]) -> list[Phrase]:
@@ -60,26 +61,25 @@ def split_lines(phrases: list[Phrase]) -> list[list[Phrase]]:
 
 def share_figures(meals: list[Section]) -> None:
     """Let each figure cover the phrases since the previous one: "eggs and toast 350 kcal"."""
-    lines = [line for meal in meals for line in split_lines(meal.phrases) if list_stated(line)]
-    # A writer who ends every line with one figure means the whole line by it.
-    is_per_line = len(lines) >= MIN_STATED_LINE_COUNT and all(
-        list_stated(line) == line[-1:] and not line[-1].has_leading_figures for line in lines
+    lines = [line for meal in meals for line in split_lines(meal.phrases)]
+    # A writer who gives this many figures leaves no food out of them.
+    is_complete = (
+        len(list_stated([line[-1] for line in lines])) >= MIN_STATED_LINE_COUNT
+        or sum(len(list_stated(line)) for line in lines) >= MIN_STATED_PHRASE_COUNT
     )
     for meal in meals:
-        lines, meal.phrases = split_lines(meal.phrases), []
-        for line in lines:
-            if is_per_line and list_stated(line):
-                meal.phrases.append(join_phrases(line, line[-1].figures))
-            else:
-                count_shared_phrases(line)
-                meal.phrases += line
+        runs = [run for line in split_lines(meal.phrases) for run in split_after_figures(line)]
+        meal.phrases = []
+        for run in runs:
+            last = run[-1]
+            last.shared_count = 0 if last.has_leading_figures else len(run) - 1
+            is_covered = is_complete and last.shared_count and "kcal" in last.figures
+            meal.phrases += [join_phrases(run, last.figures)] if is_covered else run
 
 
-def count_shared_phrases(line: list[Phrase]) -> None:
-    unstated_count = 0
-    for phrase in line:
-        phrase.shared_count = 0 if phrase.has_leading_figures else unstated_count
-        unstated_count = 0 if phrase.figures else unstated_count + 1
+def split_after_figures(line: list[Phrase]) -> list[list[Phrase]]:
+    ends = [index for index, phrase in enumerate(line[:-1], start=1) if phrase.figures]
+    return [line[start:end] for start, end in pairwise([0, *ends, len(line)])]
 
 
 def drop_subtotals(phrases: list[Phrase]) -> list[Phrase]:
@@ -98,14 +98,24 @@ def drop_subtotals(phrases: list[Phrase]) -> list[Phrase]:
     return [phrase for index, phrase in enumerate(phrases) if not is_subtotal(index, phrase)]
 
 
-def is_day_total(meals: list[Section], totals: dict[str, float]) -> bool:
-    """Return whether `totals`, on a line of their own, cover more than the last of `meals`."""
+def sum_stated_kcal(meal: Section) -> float:
+    return meal.stated_kcal or sum(phrase.figures["kcal"] for phrase in list_stated(meal.phrases))
+
+
+def is_day_total(meals: list[Section], line: Section) -> bool:
+    """Return whether a `line` with only totals covers more than the last of `meals`."""
+    totals = line.totals
     *earlier_meals, meal = meals
     earlier_meals = [earlier for earlier in earlier_meals if not earlier.is_empty]
-    if not earlier_meals or meal.is_empty or "kcal" not in totals:
+    if not earlier_meals or line.meal_type or "kcal" not in totals:
         return False
-    if meal.stated_kcal is not None:
-        return not math.isclose(meal.stated_kcal, totals["kcal"], rel_tol=SUM_TOLERANCE)
+    if line.is_daily or meal.is_empty:
+        return line.is_daily
+    if sum_stated_kcal(meal) and totals["kcal"] == sum(map(sum_stated_kcal, meals)):
+        return True
+    is_meal_sum = math.isclose(sum_stated_kcal(meal), totals["kcal"], rel_tol=SUM_TOLERANCE)
+    if is_meal_sum or meal.stated_kcal is not None:
+        return not is_meal_sum
     # A writer who totals each meal has done so for the earlier ones.
     return not any("kcal" in earlier.totals and earlier.is_closed for earlier in earlier_meals)
 

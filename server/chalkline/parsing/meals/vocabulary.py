@@ -50,11 +50,5 @@ SIZES = invert_section(WORDS["sizes"])
 NUTRIENTS = invert_section(WORDS["nutrients"])
 MEAL_TYPES = invert_section(WORDS["meal_types"])
 ROLES = invert_section(WORDS["roles"] | MODIFIERS["roles"])
-ENERGY_FACTORS: dict[tuple[str, str], float] = {
-    (group, word): row["factor"]
-    for row in MODIFIERS["energy_factors"]
-    for group in split_keys(row["groups"])
-    for word in split_keys(row["words"])
-}
 AMBIGUOUS_NAMES = read_names("ambiguous")
 SOURCED_NAMES = read_names("sourced")

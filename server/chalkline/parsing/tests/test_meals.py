@@ -1,28 +1,15 @@
 from collections import Counter
-from datetime import UTC, date, datetime
+from datetime import date
 
 import pytest
 
 from chalkline.parsing.commands.meals import CorrectMeal, FoodPhrase, Nutrients, RepeatMeal
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.meals import parse_meal_correction, parse_meal_repeat, parse_meals
+from chalkline.parsing.meals import parse_meal_correction, parse_meal_repeat
 from chalkline.parsing.meals.common_foods import COMMON_FOODS
-from chalkline.parsing.text.normalize import normalize_text
+from chalkline.parsing.tests.meal_helpers import NOW, describe_items, read_meals
 
-NOW = datetime(2027, 1, 8, 12, tzinfo=UTC)
 CONTEXT = ParseContext(NOW)
-
-
-def read_meals(text, units="lb"):
-    return parse_meals(normalize_text(text), None, ParseContext(NOW, units)).commands
-
-
-def describe_items(text, units="lb"):
-    return [
-        " ".join(filter(None, [item.quantity and f"{item.quantity:g}", item.unit, item.name]))
-        for meal in read_meals(text, units)
-        for item in meal.items
-    ]
 
 
 @pytest.mark.parametrize(

@@ -1,0 +1,102 @@
+"""Collects the sections of a note's lines into meals."""
+
+from dataclasses import dataclass, field
+from itertools import pairwise
+
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals.brackets import AMOUNT_KINDS, STOP
+from chalkline.parsing.meals.columns import label_number_column, states_calories
+from chalkline.parsing.meals.evidence import reports_food
+from chalkline.parsing.meals.lexicon import Token, has_kind
+from chalkline.parsing.meals.lines import read_sections
+from chalkline.parsing.meals.mentions import merge_mentions
+from chalkline.parsing.meals.sections import Section
+from chalkline.parsing.meals.segments import split_segments
+from chalkline.parsing.meals.tokens import tokenize_line
+from chalkline.parsing.meals.totals import is_day_total
+
+
+@dataclass
+class Diary:
+    meals: list[Section] = field(default_factory=list)
+    day_totals: dict[str, float] = field(default_factory=dict)
+    unparsed: list[str] = field(default_factory=list)
+
+    def add_section(self, section: Section, *, is_prose: bool) -> None:
+        self.unparsed += section.unparsed
+        meal = self.find_continued_meal(section, is_prose=is_prose)
+        earlier_phrases = meal.phrases if meal else []
+        section.phrases = merge_mentions(earlier_phrases, section.phrases, is_prose=is_prose)
+        if not meal or (meal.is_closed and section.phrases):
+            self.start_meal(section)
+        elif section.phrases:
+            meal.phrases += section.phrases
+            meal.totals |= section.totals
+            meal.doubt = meal.doubt or section.doubt
+        elif section.totals:
+            self.add_totals(section, meal)
+
+    def find_continued_meal(self, section: Section, *, is_prose: bool) -> Section | None:
+        if not self.meals:
+            return None
+        meal = self.meals[-1]
+        # Prose and totals name the meal again, but a list with the same heading is another meal.
+        is_restated = is_prose or (section.totals and not (section.phrases or meal.totals))
+        is_same_meal = is_restated and section.meal_type == meal.meal_type
+        return meal if is_same_meal or not section.meal_type else None
+
+    def start_meal(self, section: Section) -> None:
+        match self.meals:
+            case [Section(meal_type=None, phrases=[], totals={"kcal": _})] if section.meal_type:
+                self.day_totals = self.meals.pop().totals
+        self.meals.append(section)
+
+    def add_totals(self, section: Section, meal: Section) -> None:
+        follows_day_total = bool(self.day_totals) and meal.is_closed
+        if follows_day_total or is_day_total(self.meals, section):
+            self.day_totals |= section.totals
+        else:
+            meal.totals = section.totals | meal.totals
+        meal.is_closed = bool(meal.phrases)
+
+
+def read_diary(lines: list[str], context: ParseContext) -> Diary:
+    diary = Diary()
+    token_lines = [tokenize_line(line, context.food_names, context.food_words) for line in lines]
+    attach_amount_lines(token_lines)
+    token_lines = label_number_column(token_lines, context.units)
+    counts_calories = any(has_kind(row, "FOOD") and states_calories(row) for row in token_lines)
+    for index, tokens in enumerate(token_lines):
+        segments = split_segments(tokens)
+        is_listed = bool(diary.meals) or (
+            counts_calories and not has_kind(tokens, "FOOD") and states_calories(tokens)
+        )
+        if reports_food(segments, context.food_words, is_listed=is_listed):
+            for section in read_sections(segments, context):
+                mark_line(section, index)
+                diary.add_section(section, is_prose=has_kind(tokens, "SUBJECT", "COPULA"))
+        elif segments and not lines[index].endswith(":"):
+            diary.unparsed.append(lines[index])
+    return diary
+
+
+def attach_amount_lines(token_lines: list[list[Token]]) -> None:
+    """Move a line such as "I had 2 slices" to the end of the line before it, if that has a food."""
+    for previous, tokens in pairwise(token_lines):
+        is_first_measure = has_kind(tokens, "UNIT") and not has_kind(previous, *AMOUNT_KINDS)
+        is_amount = has_kind(tokens, "NUMBER", "FACTOR") and (
+            is_first_measure or has_kind(tokens, "EATING", "HAVING")
+        )
+        is_bare = not has_kind(
+            tokens, "FOOD", "UNKNOWN", "PLAIN", "MEAL", "NUTRIENT", "TOTAL", "BRAND"
+        )
+        if is_amount and is_bare and has_kind(previous, "FOOD"):
+            previous += [STOP, *tokens]
+            tokens.clear()
+
+
+def mark_line(section: Section, line_index: int) -> None:
+    for phrase in section.phrases:
+        phrase.line_index = line_index
+    if section.phrases and section.phrases[0].separator not in ("WITH", "MADE_OF"):
+        section.phrases[0].separator = "STOP"

@@ -1,0 +1,189 @@
+"""Meal notes of several foods, lines or sentences."""
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from chalkline.parsing.tests.meal_helpers import describe_items, read_meals
+
+
+def list_stated_kcal(text, units="lb"):
+    """Return each meal's stated total or, if it has none, the stated calories of its items."""
+    return [
+        meal.stated.kcal
+        if meal.stated
+        else [item.stated and item.stated.kcal for item in meal.items]
+        for meal in read_meals(text, units)
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("bagel: 250\npickle: 5", [[250, 5]]),
+        ("bagel (250), 1 cup kale (7.5)", [[250, 7.5]]),
+        ("250 - bagel\n90 - pear", [[250, 90]]),
+        ("plums (2) - 60\nbagel - 250", [[60, 250]]),
+        ("toast (2 slices) - calories: 160", [[160]]),
+        ("30g muesli = 110c", [[110]]),
+        ("bagel, jam and a pear - 400 kcal", [[400]]),
+        ("bagel and jam (300)\nsoup, roll (350)", [[300, 350]]),
+        ("650 kcal of ham, peas and rice", [[650]]),
+        ("2 90 kcal packs of pretzels", [[180]]),
+        ("bagel - 250 kcal\noffice surprise - 120 kcal", [[250, 120]]),
+        ("dad's special 400\nbagel 250\nsnack pack 90", [[400, 250, 90]]),
+        ("90 kcal cereal bars (180 kcal)", [[180]]),
+        ("tea: 20 kcal\nbagel: 250 kcal", [[20, 250]]),
+        ("bagel - 250 kcal\ntreadmill - 120 kcal", [[250]]),
+        ("sandwich - 300 (bread 180, ham 120)", [[180, 120]]),
+        ("lunch: soup (200), roll (150) = 350", [350]),
+        ("bagel\njam\n300 kcal\nsoup\n200 kcal", [300, 200]),
+        ("lunch: soup\nlunch total: 200 kcal", [200]),
+        ("lunch: soup\n200 kcal\ndinner: stew\n500 kcal\ntotal: 700 kcal", [200, 500]),
+        ("lunch: soup\ndinner: stew\ntotal: 700 kcal", [700]),
+        ("lunch: soup\n200 kcal\ndinner: stew\n700 kcal for the day", [200, 500]),
+        ("700 kcal today\nlunch: soup\ndinner: stew", [700]),
+        ("lunch: soup 200 kcal\ndinner: stew\ntotal: 700 kcal", [[200], 500]),
+    ],
+)
+def test_stated_calories_count_once(text, expected):
+    assert list_stated_kcal(text) == expected
+
+
+def test_bare_numbers_are_grams_for_metric_users():
+    assert describe_items("tofu 120\nrice 150", "kg") == ["120 g tofu", "150 g rice"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("bagel - 7\npear - 0", ["bagel", "pear"]),
+        ("2 eggs (12g)", ["2 eggs"]),
+        ("5 cucumber slices", ["5 slice cucumber"]),
+        ("1-1/2 cups rice", ["1.5 cup rice"]),
+        ("a tsp each of jam and honey", ["1 tsp jam", "1 tsp honey"]),
+        ("2 eggs boiled 10 minutes", ["2 eggs boiled"]),
+        ("0715 2 eggs", ["2 eggs"]),
+        ("protein 2 scoops", ["2 scoop protein"]),
+        ("cola from the kiosk, 500 ml", ["500 ml cola"]),
+        ("made 12 scones and ate 2", ["2 scones"]),
+        ("we got a large pizza\ni had 3 slices", ["3 slice pizza"]),
+        ("stew, went back for seconds", ["2 stew"]),
+    ],
+)
+def test_number_is_an_amount_only_of_its_own_food(text, expected):
+    assert describe_items(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("crackers, walnut cheese", ["crackers", "walnut cheese"]),
+        ("1 cup banana oat milk", ["1 cup banana oat milk"]),
+        ("chilli prawns", ["chilli prawns"]),
+        ("apple and pear juice", ["apple and pear juice"]),
+        ("granny's legendary stew", ["granny's legendary stew"]),
+        ("quest bar - caramel", ["quest bar"]),
+        ("larabar cherry pie", ["larabar cherry pie"]),
+        ("2 breakfast tacos", ["2 breakfast tacos"]),
+        ("goatmilk", ["goat milk"]),
+        ("paella (rice, prawns, peas), bread", ["paella", "bread"]),
+        ("penne with bolognese", ["bolognese"]),
+        ("reuben on rye", ["reuben"]),
+        ("3 eggs (1 yolk)", ["3 eggs"]),
+        ("smoothie (mango, milk, whey)", ["smoothie", "whey"]),
+        ("sandwich with 60g ham and mustard", ["2 slice bread", "60 g ham", "mustard"]),
+        ("tofu curry\n200g tofu\n1 tbsp oil", ["200 g tofu", "1 tbsp oil"]),
+        ("plum yogurt\n150g yogurt\n2 plums", ["150 g yogurt", "2 plums"]),
+        ("moussaka\n1 cup peas\n1 cup milk", ["moussaka", "1 cup peas", "1 cup milk"]),
+    ],
+)
+def test_food_and_its_parts_count_once(text, expected):
+    assert describe_items(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("i had lentil soup\ni had bread with the soup", ["lentil soup", "bread"]),
+        ("soup, tremendous", ["soup"]),
+        ("soup\ni adore eggs, ham and toast", ["soup"]),
+        ("soup with no cream, bread or butter", ["soup"]),
+        ("they ordered pizza and i had soup", ["soup"]),
+        ("had a scone felt awful", ["1 scone"]),
+        ("found a scone in my bag and ate it", ["1 scone"]),
+        ("popped out for a scone", ["1 scone"]),
+        ("the highlight was a slice of flan", ["1 slice flan"]),
+        ("picked up sushi for lunch", ["sushi"]),
+        ("made waffles for the kids", []),
+        ("someone brought in scones", []),
+        ("there are 6 tins of soup", []),
+        ("i eat porridge in winter", []),
+        ("saw a goose and some chickens", []),
+    ],
+)
+def test_prose_gives_only_the_foods_that_were_eaten(text, expected):
+    assert describe_items(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "units", "expected"),
+    [
+        ("haddock, peas, chips", "lb", "fries"),
+        ("salsa and chips", "kg", "tortilla chips"),
+        ("yoghurt, 1 biscuit", "lb", "1 digestive biscuit"),
+        ("gravy, 1 biscuit", "kg", "1 buttermilk biscuit"),
+        ("mash and pie", "lb", "steak pie"),
+        ("cola, salad", "lb", "dressed salad"),
+        ("ham, salad", "lb", "salad"),
+        ("45g porridge", "kg", "45 g oats"),
+        ("250g porridge", "kg", "250 g porridge"),
+    ],
+)
+def test_context_selects_the_sense_of_a_name(text, units, expected):
+    assert describe_items(text, units)[-1] == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_toppings"),
+    [
+        ("tea with milk", ["milk"]),
+        ("yogurt with pecans and mango", ["pecans", "mango"]),
+        ("pecans on yogurt", ["pecans"]),
+        ("yogurt, pecans", []),
+        ("yogurt with 1 cup mango", []),
+    ],
+)
+def test_topping_without_an_amount_is_less_than_a_serving(text, expected_toppings):
+    [meal] = read_meals(text)
+
+    assert [item.name for item in meal.items if item.portion_factor < 1] == expected_toppings
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_kind"),
+    [
+        ("lunch: rice, chicken or salmon", "food_choice"),
+        ("lunch: rice, chicken or salmon, total 500 kcal", None),
+        ("soup 300 kcal\nbagel 250 kcal\ntotal 200 kcal", "conflicting_calories"),
+        ("12 spinach", "food_amount"),
+        ("12 almonds", None),
+    ],
+)
+def test_doubt_is_attached(text, expected_kind):
+    [meal] = read_meals(text)
+
+    assert (meal.doubt and meal.doubt.kind) == expected_kind
+
+
+FRAGMENTS = [
+    *("eggs", "sandwich", "tea", "milk", "salad", "chips", "zorblax", "lunch", "total", "light"),
+    *("0", "2", "1/2", "300", "a", "half", "g", "slices", "kcal", "protein", "each", "x"),
+    *("i", "ate", "had", "was", "the", "no", "or", "and", "with", "made of", "for"),
+    *",:-()\n",
+]
+
+
+@given(st.lists(st.sampled_from(FRAGMENTS), max_size=25))
+def test_any_word_order_gives_valid_meals(fragments):
+    assert all(meal.items or meal.stated for meal in read_meals(" ".join(fragments)))
