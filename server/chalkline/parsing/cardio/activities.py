@@ -8,8 +8,9 @@ from chalkline.parsing.clauses.cue_phrases import translate_phrases
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import list_exercises
-from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.measurements.figure_cues import LOOKBEHIND_LENGTH, FigureCues
 from chalkline.parsing.text.spans import Span
+from chalkline.parsing.text.words import list_words
 from chalkline.parsing.vocabulary import read_rows
 
 
@@ -72,7 +73,9 @@ def find_mentions(clause: Clause, context: ParseContext) -> Iterator[Mention]:
         if topic.kind == "cardio" and (role := CUES.find_role(clause.text, topic)) != "idiom":
             is_generic = clause.text[topic.start : topic.end] in GENERIC_WORDS
             name = get_base_name(topic.name, context)
-            is_aside = ASIDE_START.search(clause.text, 0, topic.start) is not None
+            is_aside = (
+                ASIDE_START.search(clause.text, max(0, topic.start - 30), topic.start) is not None
+            )
             yield Mention(name, role, is_generic or is_aside, topic.start, topic.end)
     for match in EQUIPMENT.finditer(clause.text):
         yield Mention(str(match.lastgroup), None, match.lastgroup == "running", *match.span())
@@ -97,6 +100,10 @@ def find_nearest_mention(mentions: list[Mention], span: Span) -> Mention | None:
 
 def get_gap(text: str, first: Span, second: Span) -> str:
     return text[min(first.end, second.end) : max(first.start, second.start)]
+
+
+def is_within_words(gap: str, max_word_count: int) -> bool:
+    return len(gap) <= LOOKBEHIND_LENGTH and len(list_words(gap)) <= max_word_count
 
 
 def list_implied_activities(text: str) -> list[str]:

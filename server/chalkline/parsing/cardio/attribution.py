@@ -3,11 +3,21 @@
 import re
 from collections.abc import Iterator
 
-from chalkline.parsing.cardio.activities import Mention, find_nearest_mention, get_gap
-from chalkline.parsing.cardio.efforts import CUES, Effort, list_efforts
+from chalkline.parsing.cardio.activities import (
+    Mention,
+    find_nearest_mention,
+    get_gap,
+    is_within_words,
+)
+from chalkline.parsing.cardio.efforts import CUES, PHASES, Effort, list_efforts
 from chalkline.parsing.cardio.inference import MIN_RUNNING_SPEED_M_PER_SEC
 from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage, has_evidence
-from chalkline.parsing.cardio.sessions import is_sum
+from chalkline.parsing.cardio.sessions import (
+    find_day_part,
+    follows_in_sequence,
+    is_sum,
+    list_amounts,
+)
 from chalkline.parsing.cardio.sets import get_distance
 from chalkline.parsing.cardio.units import resolve_figures
 from chalkline.parsing.context import ParseContext
@@ -15,7 +25,10 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, list_words
 
 FIGURE_HINT = re.compile(r"\d|hour|mile|marathon|park ?run|century")
+FINISH_TIME = re.compile(r"(?:\d:\d\d|1[3-9]|[2-9]\d):\d\d(?:\.\d+)?")
+SENTENCE_WORD = re.compile(r"\b(?:i|we|my|me|it|that|was|were)\b|^the ")
 SUMMARY_LABEL = re.compile(r"(?:[a-z']+ )?(?:distance|dist|mileage|miles|kms?)\b[^\d]{0,16}\d")
+MAX_PAUSE_SEC = 120
 MAX_SUMMED_EFFORTS = 10
 MAX_WORDS_TO_MENTION = 4
 MAX_OTHER_WORDS_IN_LOG = 2
@@ -40,7 +53,12 @@ def group_efforts(passages: list[Passage], context: ParseContext) -> dict[str | 
                 effort, earlier[-MAX_SUMMED_EFFORTS:]
             )
             is_inner = effort.follows_other_activity and effort.role == "inner"
-            if is_inner or (is_grand_total and not effort.is_named):
+            is_pause = (
+                effort.follows_other_activity
+                and not effort.is_terse
+                and 0 < list_amounts(effort.figures)[1] <= MAX_PAUSE_SEC
+            )
+            if is_inner or is_pause or (is_grand_total and not effort.is_named):
                 effort.role = "part"
             group.append(effort)
             earlier.append(effort)
@@ -58,7 +76,7 @@ def attribute_efforts(
 ) -> Iterator[tuple[str | None, Effort]]:
     text = passage.clause.text
     efforts = list_efforts(passage.clause, passage.label) if FIGURE_HINT.search(text) else []
-    other_words = [word for word in list_words(text) if word not in CARDIO_WORDS]
+    is_terse = is_log_entry(passage)
     has_distance = any(
         item.role != "unrelated" and (get_distance(item.figures) or "lengths" in item.figures)
         for item in efforts
@@ -70,11 +88,23 @@ def attribute_efforts(
         effort.is_named = bool(
             mention
             and mention.role is None
-            and len(list_words(get_gap(text, mention, effort))) <= MAX_WORDS_TO_MENTION
+            and is_within_words(get_gap(text, mention, effort), MAX_WORDS_TO_MENTION)
         )
-        effort.is_terse = len(other_words) <= MAX_OTHER_WORDS_IN_LOG
+        effort.is_terse = is_terse
         if has_evidence(effort, passage, is_beside_distance=has_distance):
             yield activity, effort
+        elif effort.role is None and FINISH_TIME.fullmatch(text, effort.start, effort.end):
+            effort.role = "possible_time"
+            yield activity, effort
+
+
+def is_log_entry(passage: Passage) -> bool:
+    text = passage.clause.text
+    names = {word for item in passage.mentions for word in list_words(text[item.start : item.end])}
+    other_words = [
+        word for word in list_words(text) if word not in CARDIO_WORDS and word not in names
+    ]
+    return len(other_words) <= (0 if SENTENCE_WORD.search(text) else MAX_OTHER_WORDS_IN_LOG)
 
 
 def resolve_mention(mention: Mention, effort: Effort, specific_names: set[str]) -> str:
@@ -98,11 +128,19 @@ def mark_narrative_parts(efforts: list[Effort]) -> None:
         has_own_distance = any(item.role != "total" for item in summaries)
         for effort in efforts:
             is_cumulative = has_own_distance and effort in distances and effort.role == "total"
-            if is_cumulative or not effort.is_terse or is_smaller_story(effort, summaries[0]):
+            if (
+                is_cumulative
+                or not (effort.is_terse or effort in summaries)
+                or is_smaller_story(effort, summaries[0])
+            ):
                 effort.role = "part"
-    elif any(map(is_stated, distances)):
-        for effort in distances:
-            effort.role = effort.role if is_stated(effort) else "part"
+        return
+    best_rank = max(map(rank_evidence, distances), default=0)
+    has_named_effort = any(effort.is_named for effort in efforts)
+    for effort in distances:
+        is_landmark = effort.role == "landmark" and has_named_effort and not effort.is_named
+        if is_landmark or rank_evidence(effort) < best_rank:
+            effort.role = "part"
 
 
 def is_summary(effort: Effort) -> bool:
@@ -115,10 +153,14 @@ def is_smaller_story(effort: Effort, summary: Effort) -> bool:
     return is_smaller and has_past_verb(effort.clause.sentence.text) and not is_summary(effort)
 
 
-def is_stated(effort: Effort) -> bool:
-    """Return whether `effort` is worded as what was done, as opposed to a landmark on the way."""
+def rank_evidence(effort: Effort) -> int:
+    """Return 2 for a distance that is worded as an entry, 1 for a likely one, 0 for a landmark."""
+    if effort.role in ("landmark", "equivalent") and not effort.is_named:
+        return 0
     is_timed = not effort.figures.keys().isdisjoint(("duration", "pace"))
-    has_verb = CUES.find_phrase("completion", effort.lead) is not None
-    opens_line = effort.start == 0 and effort.clause.separator == "\n"
-    is_marked = effort.role in ("total", "equivalent")
-    return effort.is_named or effort.is_terse or is_timed or has_verb or opens_line or is_marked
+    if effort.is_named or effort.is_terse or is_timed or effort.role in ("total", *PHASES):
+        return 2
+    if CUES.find_phrase("completion", effort.lead):
+        is_added = follows_in_sequence(effort) or find_day_part(effort) or "another" in effort.lead
+        return 2 if is_added else 1
+    return int(effort.start == 0 and effort.clause.separator == "\n")

@@ -48,9 +48,10 @@ def list_efforts(clause: Clause, label: str = "") -> list[Effort]:
     text = clause.text
     efforts: list[Effort] = []
     previous_end = 0
+    cue_text = label or ("after " if clause.separator == " after " else "")
     for figure in parse_all_figures(text):
         last = efforts[-1] if efforts else None
-        role = revise_role(CUES.find_role(text, figure, previous_end, label), figure, clause)
+        role = revise_role(CUES.find_role(text, figure, previous_end, cue_text), figure, clause)
         lead = (
             text[last.end : figure.start]
             if last
@@ -58,7 +59,9 @@ def list_efforts(clause: Clause, label: str = "") -> list[Effort]:
         )
         if last and is_linked(last, figure, lead, role):
             last.figures[figure.kind] = figure
-            last.role = last.role or (None if figure.kind == "number" else role)
+            last.role = last.role or (
+                None if figure.kind == "number" or role == "landmark" else role
+            )
             last.end = figure.end
         else:
             efforts.append(
@@ -73,7 +76,14 @@ def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
     text, sentence = clause.text[figure.start : figure.end], clause.sentence.text
     if figure.could_be_hours and text in find_split_lists(sentence):
         return "part"
-    is_timestamp = sentence.startswith(f"{text} - ") or f"it was {text}" in sentence
+    if clause.text[figure.end :] == " in" and not re.search(
+        r"\b(?:g[eo]t|getting|fit|put)\b", clause.text
+    ):
+        return "part"  # "3 miles in, it rained"
+    is_timestamp = (
+        re.match(rf"{re.escape(text)} (?:- |run|walk|swim|bike|ride)", sentence)
+        or f"it was {text}" in sentence
+    )
     if is_timestamp and TIME_OF_DAY.fullmatch(text):
         return "unrelated"
     if f"day's {text}" in sentence and not clause.date_text.endswith("day's"):

@@ -9,6 +9,7 @@ from chalkline.parsing.cardio.activities import (
     find_mentions,
     find_nearest_mention,
     get_gap,
+    is_within_words,
 )
 from chalkline.parsing.cardio.efforts import CUES, PHASES, Effort
 from chalkline.parsing.cardio.figures import parse_figures
@@ -24,6 +25,11 @@ OTHER_ACTION = re.compile(
     r"\b(?!(?:do|play|morn|even|dur|includ|amaz|relax|bor|last|train|go|tak|mov|rid|teach)ing)"
     r"[a-z]{2,}ing\b|\d ?min|^ for (?:the|my) $"
 )
+OWN_PACE = re.compile(
+    r"\b(?:av(?:g|e|erag\w+)?|overall|pace was"
+    r"|kept|maintain\w*|all|out (?:at|to)|for an?|that's|which)\b"
+)
+TIMED_SUBJECT = re.compile(r"(\D*?)\b(?:took|lasted|needed|taking)\b")
 MAX_HEADING_WORDS = 3
 MAX_WORDS_TO_DURATION = 8
 
@@ -112,6 +118,8 @@ def has_evidence(effort: Effort, passage: Passage, *, is_beside_distance: bool) 
         return (is_timed and not has_digit(clause.text[: effort.start])) or CUES.find_phrase(
             "completion", effort.lead + clause.text[effort.start :]
         ) is not None
+    if effort.figures.keys() <= {"pace", "speed"} and not (is_beside_distance or passage.mentions):
+        return effort.is_terse or OWN_PACE.search(clause.text) is not None
     if effort.figures.keys() - {"duration", "repeats"}:
         return bool(passage.mentions) or not clause.has_topic("strength")
     return is_beside_distance or is_session_time(effort, passage)
@@ -121,9 +129,13 @@ def is_session_time(effort: Effort, passage: Passage) -> bool:
     text = passage.clause.text
     if mention := find_nearest_mention(passage.mentions, effort):
         gap = get_gap(text, mention, effort)
-        is_near = len(list_words(gap)) <= MAX_WORDS_TO_DURATION and not OTHER_ACTION.search(gap)
+        is_near = is_within_words(gap, MAX_WORDS_TO_DURATION) and not OTHER_ACTION.search(gap)
         return is_near or effort.role == "elapsed"
     is_terse = has_only_words(re.split(r" (?:incl|count|with|\()", text)[0], CARDIO_WORDS)
+    if effort.role == "landmark" or ("took" in effort.lead and effort.role == "warm_up"):
+        return False
+    if (subject := TIMED_SUBJECT.match(text)) and not has_only_words(subject[1], CARDIO_WORDS):
+        return False  # "dinner took an hour"
     if not passage.is_continued:
         return is_terse and effort.role == "elapsed"
     is_finish_time = effort.lead.endswith(" in ") and ":" in text[effort.start : effort.end]

@@ -64,7 +64,10 @@ def time_intervals(effort: Effort, split_times: list[Effort]) -> list[Effort]:
 def add_effort(session: Session, effort: Effort, context: ParseContext) -> None:
     """Add `effort` as a set, a detail of the last set, a part of it or the total of all."""
     last = session.efforts[-1] if session.efforts else None
-    if (
+    if effort.role == "possible_time":
+        if last and get_distance(last.figures) and is_detail(effort, last, session, context):
+            last.figures = merge_figures(last.figures, effort.figures)
+    elif (
         effort.role == "part"
         or continues_part(effort, session)
         or (last and is_inside(effort, last))
@@ -207,7 +210,8 @@ def is_detail(effort: Effort, last: Effort, session: Session, context: ParseCont
         return False  # The same line twice is two sets.
     activity = session.activity or ("running" if session.last_part else None)
     speed = get_speed(effort.figures | last.figures, activity, context)
-    is_stated = effort.role == "elapsed" or not any(list_amounts(effort.figures))
+    has_amounts = any(list_amounts(effort.figures)) and any(list_amounts(last.figures))
+    is_stated = effort.role == "elapsed" or not has_amounts
     return is_stated or speed is None or get_limits(activity).is_usual_speed(speed)
 
 
@@ -233,7 +237,7 @@ def apply_total(session: Session, total: Effort) -> None:
     ):
         last.figures |= total.figures
     elif is_whole and not exceeds(total.figures, last.figures):
-        is_continuation = total.clause.sentence is last.clause.sentence
+        is_continuation = total.lead.endswith((" with ", " with a "))
         session.efforts += [total] if is_continuation else []  # "ran 5k and finished with 1k easy"
     elif not is_whole or not exceeds(total.figures, last.figures, MIN_PERIOD_TOTAL_RATIO):
         total.figures = ({} if is_whole else sum_amounts(session.efforts)) | total.figures

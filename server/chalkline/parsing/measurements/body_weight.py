@@ -68,7 +68,9 @@ def choose_current(weigh_ins: list[WeighIn]) -> list[WeighIn]:
         is_current = CUES.find_phrase("current", clause.text) is not None
         is_dated = bool(clause.date_text) and not clause.date_text.startswith("last")
         count = mention_counts[weigh_in.value]
-        return weigh_in.is_possible, is_current, count, is_dated, weigh_in.is_named
+        is_present = re.search(r"\b(?:i'm|am|is|weigh)\b", clause.text) is not None
+        wording = weigh_in.is_named, weigh_in.is_stated, is_present
+        return weigh_in.is_possible, is_current, count, is_dated, *wording
 
     best_rank = max(map(get_rank, weigh_ins))
     first, *others = [item for item in weigh_ins if get_rank(item) == best_rank]

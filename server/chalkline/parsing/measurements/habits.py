@@ -10,6 +10,8 @@ from chalkline.parsing.clauses.types import Clause, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogHabit
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.words import build_food_key
 from chalkline.parsing.measurements.figure_cues import FigureCues
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, is_unknown_word, list_words
@@ -103,6 +105,8 @@ def is_done(clause: Clause, text: str, topic: Topic, context: ParseContext) -> b
     next_word = re.match(r" ([a-z]+)", text[topic.end :])
     if not clause.is_report or (next_word and is_food_text(next_word[1], context)):
         return False  # "probiotic yogurt"
+    if build_food_key(text) in COMMON_FOODS_BY_KEY and topic.end - topic.start < len(text):
+        return False  # "candy floss"
     if DONE.search(text):
         return True
     if text.endswith(":") or OTHER_SUBJECT.fullmatch(text[: topic.end]):

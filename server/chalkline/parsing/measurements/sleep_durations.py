@@ -22,6 +22,7 @@ ESTIMATE = re.compile(
 REWRITES = compile_rewrites(
     (r"\b(\d\d?):(\d\d) ?(?:hours|hrs?|h\b|(?=of sleep|a?sleep$))", r"\1h\2 "),
     (r"(?<![\dh] )\b(\d\d)m\b", r"\1min"),
+    (r" more or less\b", ""),
     # "8 whole hours", "6 or so hours"
     (r"(?<=\d)(?: (?!less|fewer|more|extra|[ap]m|for|times|and)[a-z]+){1,2}(?= hours)", ""),
     (rf"({NUMBER}) more (?=hours)", r"another \1 "),
@@ -115,6 +116,10 @@ def resolve_role(amount: SleepAmount, head: Clause, *, is_direct: bool) -> str |
         return "total" if is_direct or is_terse or is_usual_night(amount) else None
     if amount.role is not None:
         return None if amount.role == "unrelated" else amount.role
+    if amount.clause.local_date < head.local_date and not amount.clause.date_text.startswith(
+        "last ni"
+    ):
+        return None
     if is_about_nap(head) and (is_direct or is_terse):
         return "nap"
     is_obtained = is_terse or CUES.find_phrase("rest", text) or OBTAINED_HOURS.search(text)

@@ -33,6 +33,7 @@ UNIT_LABEL = re.compile(r"\((?:kg|(lb))s?\)")
 RANGE = re.compile(r"\d\d-\d\d")
 ATTRIBUTE = re.compile(r"a [\d.]+[ -](?:pound|kilo) [a-z]")  # "a 200 pound man"
 MIN_UNITLESS_VALUE = 15
+MIN_CONVERSION_RATIO = 2
 USUAL_RANGE_KG = (35, 200)
 POSSIBLE_RANGE_KG = (30, 320)
 
@@ -54,12 +55,18 @@ class NoteSubject:
 
 @dataclass(frozen=True)
 class WeighIn:
-    """A possible body weight. `is_named` means that its clause has a word such as "scale"."""
+    """A possible body weight.
+
+    Attributes:
+        is_named: Its clause has a word such as "scale".
+        is_stated: It follows words such as "I'm at" or "it said".
+    """
 
     value: float
     unit: WeightUnit
     clause: Clause
     is_named: bool
+    is_stated: bool
 
     @property
     def value_kg(self) -> float:
@@ -101,6 +108,14 @@ def describes_lifting(clause: Clause, values: list[WeightValue] | None) -> bool:
 
 
 def find_only_unit(values: dict[Clause, list[WeightValue]]) -> WeightUnit | None:
+    numbers = [
+        value.value
+        for items in values.values()
+        for value in items
+        if value.value >= POSSIBLE_RANGE_KG[0]
+    ]
+    if numbers and max(numbers) > min(numbers) * MIN_CONVERSION_RATIO:
+        return None  # "182, or 83 kg"
     units = {value.unit for items in values.values() for value in items if value.unit}
     for clause in values:
         if label := UNIT_LABEL.search(clause.text):
@@ -128,7 +143,9 @@ def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator
             role = "reading"
         if role not in ("reading", "level", None) or is_other_quantity(value, text):
             continue
-        weigh_in = WeighIn(value.value, value.unit or subject.unit, clause, is_named)
+        weigh_in = WeighIn(
+            value.value, value.unit or subject.unit, clause, is_named, role == "reading"
+        )
         if has_evidence(weigh_in, value, role, subject):
             yield weigh_in
             if weigh_in.is_possible:

@@ -57,5 +57,9 @@ def test_logs_a_habit_once_a_day():
     assert len(list_log_commands("Meditated at dawn. I meditated well.")) == 1
 
 
+def test_timed_yoga_is_a_session():
+    assert parse_command("yoga - 40 min").sets[0].duration_sec == 2400
+
+
 def test_timed_yoga_is_a_habit_for_a_user_who_tracks_it():
     assert parse_command("40 min yoga", habit_keys=frozenset({"yoga"})).habit_key == "yoga"
