@@ -7,7 +7,6 @@ from itertools import groupby, takewhile, zip_longest
 
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.clauses.unknown_exercises import (
-    extend_generic_name,
     find_unknown_exercise,
 )
 from chalkline.parsing.context import ParseContext
@@ -20,6 +19,7 @@ from chalkline.parsing.strength.session.remarks import is_set_remark, merge_exer
 from chalkline.parsing.strength.session.rounds import assign_rounds
 from chalkline.parsing.strength.session.shared_figures import share_figures
 from chalkline.parsing.strength.session.shared_schemes import share_schemes
+from chalkline.parsing.strength.written_names import revise_exercise_name
 from chalkline.parsing.text.numbers import has_digit
 
 WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
@@ -66,7 +66,7 @@ def revise_topics(
 ) -> None:
     """Remove the topics that only describe the `current` segment, and add an unknown exercise."""
     clause.topics = [
-        extend_generic_name(topic, clause.text)
+        revise_exercise_name(topic, clause.text)
         for topic in clause.topics
         if not is_stray_score(topic, clause, current)
         and not (current and is_detail(topic, clause, current))

@@ -1,7 +1,6 @@
 """Recognizes an exercise that is in no vocabulary by the sets written next to it."""
 
 import re
-from itertools import dropwhile
 
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.context import ParseContext
@@ -14,40 +13,27 @@ from chalkline.parsing.exercises.names import (
     tokenize_name,
 )
 from chalkline.parsing.exercises.vocabulary import (
-    BODY_PARTS,
-    GEAR,
-    IMPLEMENTS,
-    MOVEMENTS,
     NAME_WORDS,
 )
-from chalkline.parsing.exercises.words import singularize_word
-from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.strength.notation import (
     LOAD_WITH_UNIT,
+    LONG_REP_LIST,
     SET_WORDS,
     has_complete_set,
     has_set_notation,
 )
 from chalkline.parsing.strength.wording import (
-    ACTIONS,
-    FUNCTION_WORDS,
     JUDGED_FIGURE,
-    JUDGMENTS,
     get_lead_in,
-    list_extra_words,
 )
-from chalkline.parsing.text.english import is_english_word
+from chalkline.parsing.strength.written_names import has_movement, read_name
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
-from chalkline.parsing.text.words import is_unknown_word, list_words
 from chalkline.parsing.vocabulary import read_rows, split_cell
 
-NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
 TRAILING_TEXT = re.compile(
     r"\d(?:\w*| (?:kgs?|lbs?|reps?)) (?:o[fn] )?([a-z' -]{3,}?)(?= at | with |$| ?[@(\d])"
 )
-GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
-EQUIPMENT_PLURAL = re.compile(r"(?:dumbbell|db|kettlebell|kb|band|cable|ring|pin|block)s")
 LINE_LABEL = re.compile(r"(?!belt)([a-z]+(?: [a-z]+)?):? \d")
 NAMES_BY_LABEL = {
     label: row["name"]
@@ -57,24 +43,12 @@ NAMES_BY_LABEL = {
 LABEL = re.compile(rf"(?:i |then |[12]h )?({'|'.join(NAMES_BY_LABEL)})(?:[ :]+(?=\d)|:?$)")
 COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")
 NAME_FIRST = re.compile(r"([a-z' -]+s):? (?:x ?)?\d[\d,/ ]*")
-LOADED_ROWING = re.compile(
-    r"\brow(?:ed|ing)\D{1,12}(?:\d.{0,12}\d ?(?:kg|lb)|\d{2,3} (?:for \d\d?(?:$|,| reps)|\d ?x))"
-)
 COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")
-COMBINATION = re.compile(
-    r"((?:\w+ )?[a-z-]+[a-rt-z]) (?:to|into) ([a-z -]{2,20}[a-z])(?=[ :]+\d|$)"
-)
-NAME_LINKS = frozenset(
-    {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
-)
 # The parts of a swim or a run, or a dose: "8x100 free", "strides 6x20s", "aspirin 2x300".
 OTHER_PRODUCT = re.compile(
     r"^\d\d? ?x ?\d*(?:00|50|25|75) [a-z]+[^s]$|^\w+:? \d\d? ?x ?[2-9]00$"
     r"|\b(?:repeats|strides|intervals|hills|threshold)\b"
 )
-MAX_NAME_WORDS = 5
-# With more words around it, an unknown word is part of a remark.
-MAX_SURROUNDING_WORDS = 5
 
 
 def find_unknown_exercise(
@@ -105,12 +79,14 @@ def find_title(
     clause: Clause, next_clause: Clause | None, is_within_exercise: bool, context: ParseContext
 ) -> Topic | None:
     text = clause.text
-    if not next_clause or next_clause.topics or not starts_with_sets(next_clause.text):
+    if not next_clause or next_clause.topics or not starts_with_sets(next_clause):
         return None
     topic = find_label(clause) or read_name(text, 0, len(get_lead_in(text)), context)
     if not topic or not is_within_exercise or has_movement(topic.name):
         return topic
-    return topic if clause.separator == "\n" and topic.name == text.strip(" :-") else None
+    return (
+        topic if clause.separator == "\n" and topic.name == get_lead_in(text).strip(" :-") else None
+    )
 
 
 def find_label(clause: Clause) -> Topic | None:
@@ -154,11 +130,6 @@ def find_name_beside_count(
     return topic if is_coined or (has_movement(topic.name) and is_likely) else None
 
 
-def has_movement(name: str) -> bool:
-    """Return whether `name` ends with a noun such as "press" or "jumps"."""
-    return any(singularize_word(token) in MOVEMENTS for token in tokenize_name(name)[-1:])
-
-
 def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
     """Read the start of a line such as "front 2x3" or "lats 3x10" as another exercise."""
     label = LINE_LABEL.match(clause.text)
@@ -179,80 +150,8 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
     return Topic("strength", name, *label.span(1))
 
 
-def extend_generic_name(topic: Topic, text: str) -> Topic:
-    """Keep "katana extension" and "squat to press" as written, since their last word misleads."""
-    if topic.name.endswith("rowing") and LOADED_ROWING.search(text):
-        name = text[topic.start : topic.end].replace("rowing", "row").replace("rowed", "row")
-        return Topic("strength", resolve_exercise_name(name), topic.start, topic.end)
-    if topic.kind != "strength":
-        return topic
-    combination = COMBINATION.match(text)
-    if (
-        combination
-        and topic.end <= combination.end()
-        and all(map(has_movement, combination.groups()))
-    ):
-        return Topic("strength", combination[0], *combination.span())
-    words = list(dropwhile(is_filler, text[: topic.start].split()))
-    is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
-    if not (
-        GENERIC_NAME.fullmatch(text, topic.start, topic.end) and is_name and 0 < len(words) <= 2
-    ):
-        return topic
-    start = text.rindex(words[0], 0, topic.start)
-    return Topic("strength", text[start : topic.end], start, topic.end)
-
-
-def starts_with_sets(text: str) -> bool:
+def starts_with_sets(clause: Clause) -> bool:
+    text = clause.text
+    if clause.separator == "\n" and LONG_REP_LIST.fullmatch(clause.sentence.text):
+        return "," in clause.sentence.text  # "3/10/12" may be a date.
     return has_set_notation(text) and re.match(r"x? ?\d|set\b|bw|bar\b", text) is not None
-
-
-def read_name(text: str, start: int, end: int, context: ParseContext) -> Topic | None:
-    all_words = list(NAME_WORD.finditer(text, start, end))
-    matches = list(dropwhile(lambda match: is_filler(match[0]), all_words))
-    while matches and is_filler(matches[-1][0]):
-        matches.pop()
-    words = [match[0] for match in matches]
-    if not words or len(all_words) - len(words) > MAX_SURROUNDING_WORDS:
-        return None
-    name = text[matches[0].start() : matches[-1].end()]
-    if len(name.split()) > MAX_NAME_WORDS or set(filter(is_filler, name.split())) - NAME_LINKS:
-        return None
-    before, after = text[start : matches[0].start()], text[matches[-1].end() : end]
-    is_in_prose = not (FUNCTION_WORDS | JUDGMENTS).isdisjoint(list_words(f"{before} {after}"))
-    is_beside_figures = not list_extra_words(before if start else after)
-    if not (is_beside_figures or has_movement(name)) or not has_name_evidence(words, is_in_prose):
-        return None
-    is_certain = words[0] in IMPLEMENTS or (has_movement(name) and has_complete_set(text))
-    is_food = not is_certain and is_food_text(name, context)
-    return None if is_food else Topic("strength", name, matches[0].start(), matches[-1].end())
-
-
-def is_filler(word: str) -> bool:
-    is_name_word = word in TOKENIZER or singularize_word(word) in NAME_WORDS
-    is_verb = word in JUDGMENTS or word in ACTIONS or word.endswith(("n't", "'ve", "'ll", "'re"))
-    return not is_name_word and (is_verb or not is_unknown_word(word))
-
-
-def has_name_evidence(words: list[str], is_in_prose: bool) -> bool:
-    """Return whether `words` say more than how a set was done, as "hook grip" does."""
-    singulars = [singularize_word(word) for word in words]
-    if singulars[-1] in GEAR or singulars[-1] in ("grip", "stance"):
-        return False
-    is_compound = len(words) > 1 and (singulars[-1] in MOVEMENTS or singulars[-1] == "machine")
-    if is_compound or not IMPLEMENTS.isdisjoint(singulars):
-        return True
-    distinctive_words = list_extra_words(" ".join(words))
-    if is_in_prose:
-        is_phrase = not any(map(is_filler, words))
-        return is_phrase and any(
-            is_plural_noun(word) or not is_english_word(word) for word in distinctive_words[-1:]
-        )
-    return any(
-        is_unknown_word(word) or is_plural_noun(word) or singularize_word(word) in BODY_PARTS
-        for word in distinctive_words
-    )
-
-
-def is_plural_noun(word: str) -> bool:
-    return word.endswith("s") and word not in COMMON_WORDS and not EQUIPMENT_PLURAL.fullmatch(word)

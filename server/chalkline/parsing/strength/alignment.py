@@ -13,6 +13,7 @@ from chalkline.parsing.strength.roles import (
 )
 
 MAX_LOAD_STEP_RATIO = 1.5
+MAX_COMMON_REPS = 15
 
 
 def align_groups(groups: list[SetGroup], traits: ExerciseTraits) -> None:
@@ -53,29 +54,34 @@ def swap_scheme(group: SetGroup) -> SetGroup:
 def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
     """Read all of "12x20, 8x40" as reps by load, and all of "8x15, 12x10" as load by reps."""
     pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
-    if any(list(group.roles) == ["reps", "load"] for group in pairs) or has_loads_last(
-        pairs, traits
-    ):
+    if has_loads_last(groups, pairs, traits):
         for group in pairs:
             first, second = group.roles.values()
             if not traits.is_load(first) and second.largest >= MAX_USUAL_SETS:
                 group.roles = {"reps": first, "load": second}
         return
     loads = [group.roles["load"].largest for group in groups if "load" in group.roles]
-    is_light = min(loads) <= 20 if loads else traits.has_light_loads
+    is_light = min(loads) <= 20 if loads else traits.has_light_loads or traits.is_handheld
     if len(pairs) > 1 and is_light:
         for group in filter(could_be_light_load, pairs):
             group.roles = read_sets_as_load(group).roles
 
 
-def has_loads_last(pairs: list[SetGroup], traits: ExerciseTraits) -> bool:
-    """Return whether the second numbers of "10x18, 8x22" are likelier loads than reps."""
+def has_loads_last(groups: list[SetGroup], pairs: list[SetGroup], traits: ExerciseTraits) -> bool:
+    """Return whether the second numbers of `pairs`, as in "10x18, 8x22", are likelier loads."""
+    if not pairs or any(map(is_reps_then_load, pairs)):
+        return bool(pairs)
     values = [[amount.largest for amount in group.roles.values()] for group in pairs]
     firsts, seconds = [pair[0] for pair in values], [pair[1] for pair in values]
-    if len(pairs) < 2 or not MAX_TRAILING_SETS < max(firsts) <= MAX_TYPICAL_REPS:
+    if not MAX_TRAILING_SETS <= max(firsts) <= MAX_TYPICAL_REPS or max(seconds) <= MAX_COMMON_REPS:
         return False
     is_always_larger = min(seconds) > max(firsts) and not traits.has_light_loads
-    return is_always_larger or max(seconds) > MAX_TYPICAL_REPS
+    is_likely = len(pairs) > 1 and (is_always_larger or max(seconds) > MAX_TYPICAL_REPS)
+    return is_likely or is_reps_then_load(groups[0])
+
+
+def is_reps_then_load(group: SetGroup) -> bool:
+    return list(group.roles) == ["reps", "load"]
 
 
 def align_products(groups: list[SetGroup]) -> None:

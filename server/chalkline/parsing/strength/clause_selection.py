@@ -43,6 +43,7 @@ LIFTED_FIGURE = re.compile(
 )
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
 LOAD_AND_REPS = re.compile(rf"\bset|{HEAVY_LOAD}[^\d.]{{1,8}}[12]?\d(?![\d./])")
+COUNT = re.compile(r"\d\d?")
 BARE_ITEM = re.compile(r"[\d.]+(?: reps)?(?: respectively| each)?")
 LIST_ITEM = re.compile(r"\d+ (\w+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
@@ -80,6 +81,13 @@ class Selection:
             self.figures += f"{clause.text}\n"
             self.ends_with_load = has_action(clause.text) and not has_set_notation(clause.text)
             self.has_notation |= not (is_sentence(clause.sentence.text) or has_action(clause.text))
+
+    def is_in_last_sentence(self, clause: Clause) -> bool:
+        return clause.sentence is self.last.sentence
+
+    @property
+    def last(self) -> Clause:
+        return self.clauses[-1] if self.clauses else self.head
 
     @property
     def lacks_load(self) -> bool:
@@ -133,55 +141,72 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
         return False
     if not has_digit(text):
         return is_adjacent and not list_extra_words(text) and not is_comment(text)
-    last = selection.clauses[-1] if selection.clauses else selection.head
-    is_same_sentence = clause.sentence is last.sentence
-    is_prose = is_sentence(text) or (is_comment(clause.sentence.text) and not is_same_sentence)
-    if is_same_sentence:
-        is_prose |= is_comment(text) and not has_complete_set(text)
-    else:
-        is_prose |= text.startswith("i ") and bool(list_extra_words(text))
-    if is_prose and not (": " in text and has_complete_set(text.partition(": ")[2])):
-        return is_narrated_set(clause, selection, is_same_sentence)
-    if has_complete_set(text) or LONG_REP_LIST.search(text):
+    if is_prose(clause, text, selection):
+        return is_narrated_set(clause, text, selection)
+    if has_whole_sets(text):
         return True
-    is_near = not selection.figures or clause.sentence.paragraph_index == (
-        last.sentence.paragraph_index
-    )
-    if not is_near or clause.date_text == "this morning":
-        is_missing = is_adjacent and selection.lacks_load and has_load(text)
-        is_next_count = is_adjacent and all(len(item) <= 2 for item in (text, last.text))
-        is_set = has_set_notation(clause.sentence.text) or LOAD_AND_REPS.search(text) is not None
-        return not list_extra_words(text) and (is_set or is_missing or is_next_count)
+    is_near = clause.sentence.paragraph_index == selection.last.sentence.paragraph_index
+    if (selection.figures and not is_near) or clause.date_text == "this morning":
+        return not list_extra_words(text) and is_distant_set(clause, selection, is_adjacent)
     if not list_extra_words(text):
         return True
     if LEADING_FIGURE.match(text):
         return has_set_figure(text) or text.startswith(("set", "round")) or ends_list(clause)
-    return is_narrated_set(clause, selection, is_same_sentence)
+    return is_narrated_set(clause, text, selection)
 
 
-def is_narrated_set(clause: Clause, selection: Selection, is_same_sentence: bool) -> bool:
-    text = blank_set_asides(clause.text)
+def is_prose(clause: Clause, text: str, selection: Selection) -> bool:
+    """Return whether `clause`, whose `text` has no asides, is a sentence and not a log line."""
+    if has_complete_set(text.partition(": ")[2]):
+        return False
+    if selection.is_in_last_sentence(clause):
+        return is_sentence(text) or (is_comment(text) and not has_complete_set(text))
+    is_first_person = text.startswith("i ") and bool(list_extra_words(text))
+    return is_first_person or is_sentence(text) or is_comment(clause.sentence.text)
+
+
+def is_distant_set(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
+    """Return whether figures after a blank line are sets, and not a date or a body weight."""
+    if has_set_notation(clause.sentence.text) or LOAD_AND_REPS.search(clause.text):
+        return True
+    is_next_count = all(COUNT.fullmatch(item.text) for item in (clause, selection.last))
+    return is_adjacent and (is_next_count or (selection.lacks_load and has_load(clause.text)))
+
+
+def is_narrated_set(clause: Clause, text: str, selection: Selection) -> bool:
     if re.search(SETS_MADE, text) or (selection.lacks_load and LOAD_LIST.search(text)):
         return True
-    is_whole = has_complete_set(text) or LONG_REP_LIST.search(text) is not None
-    is_on_head_line = clause.line_index == selection.head.line_index
-    if not (is_whole or (has_set_figure(text) and (is_on_head_line or ORDINAL_SET.search(text)))):
+    is_whole = has_whole_sets(text)
+    is_near = clause.line_index == selection.head.line_index or ORDINAL_SET.search(text)
+    if not is_whole and not (is_near and has_set_figure(text)):
         return False
-    is_action = has_action(text) or is_past_action(text)
-    if selection.lacks_reps and (is_whole or is_action or has_set_notation(text)):
+    is_stated = is_whole or has_action(text) or is_past_action(text)
+    if selection.lacks_reps and (is_stated or has_set_notation(text)):
         return True
     if selection.lacks_load and has_load(text):
-        return is_action or is_same_sentence or is_whole or STATED_LOAD.search(text) is not None
+        return is_stated or selection.is_in_last_sentence(clause) or bool(STATED_LOAD.search(text))
+    return narrates_more_sets(clause, text, selection)
+
+
+def narrates_more_sets(clause: Clause, text: str, selection: Selection) -> bool:
+    """Return whether `clause` amends or continues sets that are already complete."""
+    is_whole = has_whole_sets(text)
     if ORDINAL_SET.search(text):
         return has_action(text) or is_whole or MADE_REPS.search(text) is not None
     if is_whole and STATED_SET.search(text):
         return True
     if announces_more(clause.separator + text):
+        is_action = has_action(text) or is_past_action(text)
         return is_whole or not is_comment(text) or (is_action and not JUDGED_FIGURE.search(text))
     if is_whole and LEADING_FIGURE.match(text):
         return " was " in text  # "140x1 was easy"
-    is_narrative = is_same_sentence or not selection.has_notation
-    return is_narrative and (has_action(text) or (is_same_sentence and not is_comment(text)))
+    if selection.is_in_last_sentence(clause):
+        return has_action(text) or not is_comment(text)
+    return has_action(text) and not selection.has_notation
+
+
+def has_whole_sets(text: str) -> bool:
+    return has_complete_set(text) or LONG_REP_LIST.search(text) is not None
 
 
 def is_afterthought(clause: Clause, selection: Selection) -> bool:

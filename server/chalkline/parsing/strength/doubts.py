@@ -23,6 +23,8 @@ NAME_END = re.compile(r"[\d(]|\b(?:with|w/|on|in|using|at|for|from|off|after|bef
 APPARATUS = re.compile(r"\b(?:rack|bar|belt|machine|station|grip|style|day):?$")
 FAILURE = re.compile(r"(?:fail|miss|bail|n't (?:finish|complete|get|make)).{0,25}\b(?:set|rep)s?\b")
 SCHEME = re.compile(r"(?<![\d.])[2-9] ?(?:x|sets of) ?\d\d?\b")
+# The loads between the two are unknown.
+LOAD_RANGE = re.compile(r"\bfrom [\d.]+ ?[a-z#]{0,6} (?:up )?to [\d.]+ ?[a-z#]{0,6}$")
 SET_LABEL_WORDS = frozenset({"set", "sets", "warm"})
 ADJACENT_WORD_COUNT = 2
 MAX_WORDS_AROUND_UNKNOWN_NAME = 2
@@ -32,6 +34,7 @@ MAX_UNLOADED_SETS = 6
 SIMILAR_LOAD_RATIO = 1.5
 MAX_LOAD_RATIO = 10
 MIN_BARBELL_LOAD_KG = 7
+MIN_DUMBBELL_LOAD_KG = 2.25
 MAX_DUMBBELL_LOAD_KG = 100
 
 
@@ -41,6 +44,8 @@ def find_wording_doubt(
     text = blank_asides(segment.head.text)
     if has_second_name(text, topic) or is_guessed_from_prose(text, topic, context):
         return Doubt(kind="exercise_name", text=segment.head.text)
+    if any(LOAD_RANGE.search(clause.text) for clause in set_clauses):
+        return Doubt(kind="unused_number")
     clause = find_skipped_heading(segment, set_clauses) or find_unread_failure(segment, set_clauses)
     return Doubt(kind="unread_text", text=clause.text) if clause else None
 
@@ -165,6 +170,9 @@ def has_unusual_load(exercise: Exercise, groups: list[SetGroup], sets: list[SetV
         # "8x15" may be reps by load, unlike "10x10".
         return groups[0].is_bare_pair and MAX_UNLOADED_SETS < len(sets) < (sets[0].reps or 0)
     if exercise.equipment == "barbell" and exercise.is_compound:
-        return min(loads_kg) < MIN_BARBELL_LOAD_KG or "load" not in groups[0].roles
+        # With a written unit, a light load is a beginner's dumbbell and not a swapped role.
+        has_units = all(group.roles["load"].unit for group in groups if "load" in group.roles)
+        min_load_kg = MIN_DUMBBELL_LOAD_KG if has_units else MIN_BARBELL_LOAD_KG
+        return min(loads_kg) < min_load_kg or "load" not in groups[0].roles
     is_too_heavy = exercise.equipment == "dumbbell" and max(loads_kg) > MAX_DUMBBELL_LOAD_KG
     return is_too_heavy or max(loads_kg) > MAX_LOAD_RATIO * min(loads_kg)

@@ -184,7 +184,10 @@ class GroupBuilder:
         self._phrase_groups.append(group)
 
     def is_rpe(self, chain: Chain, next_chains: list[Chain]) -> bool:
-        precedes_load = self.groups[-1].has_effort and any(map(is_certain_load, next_chains[:1]))
+        precedes_load = self.groups[-1].has_effort and any(
+            is_certain_load(item) or (item.is_bare and self._traits.is_load(item.amounts[0]))
+            for item in next_chains[:1]
+        )
         return could_be_rpe(chain) and ("load" in self.groups[-1].roles or precedes_load)
 
     def read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:

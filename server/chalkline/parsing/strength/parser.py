@@ -79,6 +79,7 @@ def get_traits(name: str, text: str) -> ExerciseTraits:
         is_bodyweight=exercise.load_type == "bodyweight",
         is_timed=is_timed,
         allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
+        is_handheld=exercise.equipment in ("dumbbell", "kettlebell"),
         has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,
     )
 

@@ -64,6 +64,10 @@ BODYWEIGHT_REWRITES = compile_rewrites(
     (rf"{START}(?:[5-9]\d|[12]\d\d)(?:\.\d)?{UNIT}? ?(?=\+ ?[\d.]+{UNIT}?{TIMES}\d)", "bw"),
     (rf"(?<=bw) ?\({LOAD}{UNIT}?\)|(?<=\+\d\d) \({LOAD} total\)", ""),
 )
+# The 2 of "2x20kg x 8" and "2x20kg 8,8,6"
+PAIR_FACTOR = re.compile(
+    rf"{START}2{TIMES}(?=[\d.]+{UNIT}(?:{TIMES}{REPS}\b| {REPS}(?![\d.]| ?x)))"
+)
 HOLD_REWRITES = compile_rewrites((r'(?<=\d)"', " sec"), (r"\b(\d)(?:'|m\b)(?! ?\d)", r"\1 min"))
 CONVERTED_LOAD = re.compile(
     rf"(?P<set>(?<![\d.])(?P<load>{LOAD}){UNIT}?(?:{TIMES}\d\d?){{0,2}})"
@@ -87,6 +91,8 @@ def rewrite_sets(text: str, traits: ExerciseTraits) -> str:
     text = CONVERTED_LOAD.sub(drop_conversion, text)
     if has_load(LONG_PRODUCT.sub("", text)) or not traits.is_loaded:
         text = LONG_PRODUCT.sub(split_rep_list, text)
+    if traits.is_handheld:
+        text = PAIR_FACTOR.sub("", text)
     if traits.is_bodyweight:
         text = apply_rewrites(text, BODYWEIGHT_REWRITES)
     for pattern in REPEATED_SETS:

@@ -25,6 +25,7 @@ class ExerciseTraits:
         is_bodyweight: Any load is added to the lifter's own weight.
         is_timed: A count with no unit is seconds.
         allows_duration: Sets can be measured in time or distance.
+        is_handheld: The load is a dumbbell or kettlebell, or a pair of them.
         has_light_loads: A number up to 10 is a plausible load.
     """
 
@@ -32,6 +33,7 @@ class ExerciseTraits:
     is_bodyweight: bool = False
     is_timed: bool = False
     allows_duration: bool = False
+    is_handheld: bool = False
     has_light_loads: bool = False
 
     def is_load(self, amount: Amount) -> bool:

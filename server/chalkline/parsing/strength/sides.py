@@ -36,7 +36,7 @@ def merge_sides(text: str, exercise: str) -> str:
     if any(pair[1] != pair[2] for pair in pairs):
         return text
     is_pair_list = len(pairs) > 1 and not text[pairs[0].end() : pairs[1].start()].strip(", ")
-    is_multiplied = any(text[pair.end() :].lstrip().startswith("x") for pair in pairs[:1])
+    is_multiplied = any(text.startswith(("x", " x"), pair.end()) for pair in pairs)
     is_one_sided = is_pair_list or is_multiplied or ONE_SIDED_NAME.search(exercise)
     return PAIR.sub(r"\1 reps", text) if is_one_sided else text
 

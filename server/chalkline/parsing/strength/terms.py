@@ -120,6 +120,8 @@ class SetRange:
     count: int
 
 
+OTHER_SETS = SetRange(start=0, count=0)
+
 Term = Chain | Rpe | Marker | RepMax | SetRange
 Amounts = tuple[Amount, ...]
 
@@ -225,6 +227,8 @@ class TermBuilder(Transformer[Token, list[Term]]):
         numbers = [int(number) for number in find_numbers(remainder)]
         if position in ("on", "set", "sets"):
             return SetRange(numbers[0] - 1, numbers[-1] - numbers[0] + 1)
+        if remainder == "rest":
+            return OTHER_SETS
         count = numbers[0] if numbers else 1
         if position[0].isdigit():
             return SetRange(int(position[0]) - 1, count)

@@ -117,6 +117,9 @@ def test_skips_a_closing_remark_that_repeats_a_set():
         ("Bench 60x9. Went up to 70. Got 9.", "60x9 70x9"),
         ("A quick one: bench for two easy sets of 7 using 60 kg.", "60x7 60x7"),
         ("Bench was 2x6 today. I benched 80 kg throughout.", "80x6 80x6"),
+        ("Bench 3 sets of 6, first at 60kg and the rest at 65kg.", "60x6 65x6 65x6"),
+        ("Bench 70kg 2x5 and a last set of 9", "70x5 70x5 70x9"),
+        ("Bench with 4 kg in each hand, 1x12", "4x12"),
         ("Hit a new bench PR of 125!", "125x1"),
     ],
 )

@@ -11,15 +11,18 @@ from chalkline.parsing.exercises.vocabulary import BODY_PARTS
 from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.strength.notation import has_complete_set, has_load, has_set_notation
 from chalkline.parsing.strength.wording import (
+    JUDGMENTS,
     announces_more,
     has_action,
     is_comment,
     is_echo,
+    is_past_action,
     is_sentence,
     list_extra_words,
 )
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
+from chalkline.parsing.text.words import list_words
 
 DETERMINER = re.compile(r"\b(?:the|these|those|my|of) $")
 CAUSE = re.compile(
@@ -130,7 +133,9 @@ def refers_to(segment: Segment, topic: Topic, other: Segment) -> bool:
 
 def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segment]) -> bool:
     head = segment.head
-    if not is_comment(head.text) or len(head.topics) > 1:
+    # "Squats with a pause: 80x5" is a log line, however long its name.
+    is_log_line = not topic.start and JUDGMENTS.isdisjoint(list_words(head.text))
+    if is_log_line or not is_comment(head.text) or len(head.topics) > 1:
         return False
     reported_text = "\n".join(
         join_clauses(other.reports)
@@ -140,7 +145,8 @@ def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segmen
         and not (is_sentence(other.head.text) and has_action(head.text))
     )
     text = join_clauses(list_sentence_clauses(segment))
-    adds_sets = announces_more(text) or (has_action(text) and has_set_notation(text))
+    is_reported = has_action(text) or is_past_action(text) or ": " in text
+    adds_sets = announces_more(text) or (is_reported and has_complete_set(text))
     return (
         bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
     )

@@ -1,0 +1,135 @@
+"""Exercise names that are in no vocabulary, and are kept as written."""
+
+import re
+from itertools import dropwhile
+
+from chalkline.parsing.clauses.types import Topic
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.exercises.names import (
+    TOKENIZER,
+    resolve_exercise_name,
+    tokenize_name,
+)
+from chalkline.parsing.exercises.vocabulary import (
+    BODY_PARTS,
+    GEAR,
+    IMPLEMENTS,
+    MOVEMENTS,
+    NAME_WORDS,
+)
+from chalkline.parsing.exercises.words import singularize_word
+from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.strength.notation import (
+    has_complete_set,
+)
+from chalkline.parsing.strength.wording import (
+    ACTIONS,
+    FUNCTION_WORDS,
+    JUDGMENTS,
+    list_extra_words,
+)
+from chalkline.parsing.text.english import is_english_word
+from chalkline.parsing.text.spelling import COMMON_WORDS
+from chalkline.parsing.text.words import is_unknown_word, list_words
+
+NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
+GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
+EQUIPMENT_PLURAL = re.compile(r"(?:dumbbell|db|kettlebell|kb|band|cable|ring|pin|block)s")
+LOADED_ROWING = re.compile(
+    r"\brow(?:ed|ing)\D{1,12}(?:\d.{0,12}\d ?(?:kg|lb)|\d{2,3} (?:for \d\d?(?:$|,| reps)|\d ?x))"
+)
+COMBINATION = re.compile(
+    r"((?:\w+ )?[a-z-]+[a-rt-z]) (?:to|into) ([a-z -]{2,20}[a-z])(?=[ :]+\d|$)"
+)
+NAME_LINKS = frozenset(
+    {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
+)
+MAX_NAME_WORDS = 5
+# With more words around it, an unknown word is part of a remark.
+MAX_SURROUNDING_WORDS = 5
+MAX_PREFIX_WORDS = 2
+
+
+def revise_exercise_name(topic: Topic, text: str) -> Topic:
+    """Return `topic`, or the exercise that the words around it show it to be."""
+    if topic.name.endswith("rowing") and LOADED_ROWING.search(text):
+        name = re.sub(r"row(?:ing|ed)", "row", text[topic.start : topic.end])
+        return Topic("strength", resolve_exercise_name(name), topic.start, topic.end)
+    if topic.kind != "strength":
+        return topic
+    return find_combination(topic, text) or extend_generic_name(topic, text)
+
+
+def find_combination(topic: Topic, text: str) -> Topic | None:
+    """Return the "squat to press" that `topic` is half of."""
+    match = COMBINATION.match(text)
+    if match and topic.end <= match.end() and all(map(has_movement, match.groups())):
+        return Topic("strength", match[0], *match.span())
+    return None
+
+
+def extend_generic_name(topic: Topic, text: str) -> Topic:
+    """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
+    is_generic = GENERIC_NAME.fullmatch(text, topic.start, topic.end)
+    words = list(dropwhile(is_filler, text[: topic.start].split()))
+    is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
+    if not (is_generic and is_name and 0 < len(words) <= MAX_PREFIX_WORDS):
+        return topic
+    start = text.rindex(words[0], 0, topic.start)
+    return Topic("strength", text[start : topic.end], start, topic.end)
+
+
+def has_movement(name: str) -> bool:
+    """Return whether `name` ends with a noun such as "press" or "jumps"."""
+    return any(singularize_word(token) in MOVEMENTS for token in tokenize_name(name)[-1:])
+
+
+def read_name(text: str, start: int, end: int, context: ParseContext) -> Topic | None:
+    all_words = list(NAME_WORD.finditer(text, start, end))
+    matches = list(dropwhile(lambda match: is_filler(match[0]), all_words))
+    while matches and is_filler(matches[-1][0]):
+        matches.pop()
+    words = [match[0] for match in matches]
+    if not words or len(all_words) - len(words) > MAX_SURROUNDING_WORDS:
+        return None
+    name = text[matches[0].start() : matches[-1].end()]
+    if len(name.split()) > MAX_NAME_WORDS or set(filter(is_filler, name.split())) - NAME_LINKS:
+        return None
+    before, after = text[start : matches[0].start()], text[matches[-1].end() : end]
+    is_in_prose = not (FUNCTION_WORDS | JUDGMENTS).isdisjoint(list_words(f"{before} {after}"))
+    is_beside_figures = not list_extra_words(before if start else after)
+    if not (is_beside_figures or has_movement(name)) or not has_name_evidence(words, is_in_prose):
+        return None
+    is_certain = words[0] in IMPLEMENTS or (has_movement(name) and has_complete_set(text))
+    is_food = not is_certain and is_food_text(name, context)
+    return None if is_food else Topic("strength", name, matches[0].start(), matches[-1].end())
+
+
+def is_filler(word: str) -> bool:
+    is_name_word = word in TOKENIZER or singularize_word(word) in NAME_WORDS
+    is_verb = word in JUDGMENTS or word in ACTIONS or word.endswith(("n't", "'ve", "'ll", "'re"))
+    return not is_name_word and (is_verb or not is_unknown_word(word))
+
+
+def has_name_evidence(words: list[str], is_in_prose: bool) -> bool:
+    """Return whether `words` say more than how a set was done, as "hook grip" does."""
+    singulars = [singularize_word(word) for word in words]
+    if singulars[-1] in GEAR or singulars[-1] in ("grip", "stance"):
+        return False
+    is_compound = len(words) > 1 and (singulars[-1] in MOVEMENTS or singulars[-1] == "machine")
+    if is_compound or not IMPLEMENTS.isdisjoint(singulars):
+        return True
+    distinctive_words = list_extra_words(" ".join(words))
+    if is_in_prose:
+        is_phrase = not any(map(is_filler, words))
+        return is_phrase and any(
+            is_plural_noun(word) or not is_english_word(word) for word in distinctive_words[-1:]
+        )
+    return any(
+        is_unknown_word(word) or is_plural_noun(word) or singularize_word(word) in BODY_PARTS
+        for word in distinctive_words
+    )
+
+
+def is_plural_noun(word: str) -> bool:
+    return word.endswith("s") and word not in COMMON_WORDS and not EQUIPMENT_PLURAL.fullmatch(word)
