@@ -13,11 +13,13 @@ from chalkline.parsing.exercises.names import (
     tokenize_name,
 )
 from chalkline.parsing.exercises.vocabulary import (
+    BODY_PARTS,
     NAME_WORDS,
 )
+from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.strength.notation import (
     LOAD_WITH_UNIT,
-    LONG_REP_LIST,
+    REP_LIST,
     SET_WORDS,
     has_complete_set,
     has_set_notation,
@@ -41,6 +43,11 @@ NAMES_BY_LABEL = {
     for label in split_cell(row["labels"])
 }
 LABEL = re.compile(rf"(?:i |then |[12]h )?({'|'.join(NAMES_BY_LABEL)})(?:[ :]+(?=\d)|:?$)")
+BODY_PART_QUALIFIERS = frozenset(
+    {"upper", "lower", "low", "mid", "inner", "outer", "work", "stuff"}
+)
+# Bands are added to a lift, and do not make it another.
+VARIATION_EQUIPMENT = {(word,) for word in EQUIPMENT_WORDS - {"band"}}
 COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")
 NAME_FIRST = re.compile(r"([a-z' -]+s):? (?:x ?)?\d[\d,/ ]*")
 COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")
@@ -61,6 +68,7 @@ def find_unknown_exercise(
         topic = find_title(clause, next_clause, current is not None, context)
     elif has_set_notation(clause.text):
         topic = find_label(clause) or find_name_beside_sets(clause.text, current, context)
+        topic = topic or find_body_part_label(clause)
     else:
         topic = find_name_beside_count(clause, current is not None, context)
     if current is None:
@@ -70,8 +78,10 @@ def find_unknown_exercise(
         # The title above still awaits its sets, so only an unmistakable name replaces it.
         is_other_line = clause.line_index != head.line_index
         return topic if topic and is_other_line and has_movement(topic.name) else None
+    previous_exercise = head.topics[-1].name
+    topic = topic or find_equipment_variation(clause, next_clause, previous_exercise)
     if not topic and has_digit(head.text):
-        return find_shortened_name(clause, head.topics[-1].name)
+        return find_shortened_name(clause, previous_exercise)
     return topic
 
 
@@ -81,6 +91,8 @@ def find_title(
     text = clause.text
     if not next_clause or next_clause.topics or not starts_with_sets(next_clause):
         return None
+    if topic := find_body_part_label(clause):
+        return topic
     topic = find_label(clause) or read_name(text, 0, len(get_lead_in(text)), context)
     if not topic or not is_within_exercise or has_movement(topic.name):
         return topic
@@ -93,6 +105,27 @@ def find_label(clause: Clause) -> Topic | None:
     """Read an abbreviation, such as "pc", that is a name only directly before sets."""
     match = LABEL.match(clause.text)
     return Topic("strength", NAMES_BY_LABEL[match[1]], *match.span(1)) if match else None
+
+
+def find_body_part_label(clause: Clause) -> Topic | None:
+    """Read the start of a line such as "upper back" or "ab work" as a name."""
+    label = get_lead_in(clause.text).strip(" :-")
+    words = {singularize_word(word) for word in label.split()}
+    is_name = words & BODY_PARTS and words <= BODY_PARTS | BODY_PART_QUALIFIERS
+    return Topic("strength", label, 0, len(label)) if is_name and clause.separator == "\n" else None
+
+
+def find_equipment_variation(
+    clause: Clause, next_clause: Clause | None, previous_exercise: str
+) -> Topic | None:
+    """Read "dumbbells", before sets, as `previous_exercise` with that equipment."""
+    label = get_lead_in(clause.text).strip(" :-")
+    has_sets = has_complete_set(clause.text) or (next_clause and starts_with_sets(next_clause))
+    if clause.separator != "\n" or not has_sets or not label.isalpha():
+        return None
+    is_equipment = tokenize_name(label)[:1] in VARIATION_EQUIPMENT
+    variation = match_variation(tokenize_name(f"{label} {previous_exercise}"))
+    return Topic("strength", variation.name, 0, len(label)) if is_equipment and variation else None
 
 
 def find_name_beside_sets(
@@ -138,9 +171,6 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
     if clause.separator != "\n" and label[1] != "front":
         return None
     words = label[1].split()
-    if " ".join(tokenize_name(label[1])) in EQUIPMENT_WORDS - {"band"}:
-        variation = match_variation(tokenize_name(f"{label[1]} {previous_exercise}"))
-        return Topic("strength", variation.name if variation else label[1], *label.span(1))
     if not SET_WORDS.isdisjoint(words) or any(
         word in COMMON_WORDS and word not in TOKENIZER for word in words
     ):
@@ -152,6 +182,6 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
 
 def starts_with_sets(clause: Clause) -> bool:
     text = clause.text
-    if clause.separator == "\n" and LONG_REP_LIST.fullmatch(clause.sentence.text):
+    if clause.separator == "\n" and REP_LIST.fullmatch(clause.sentence.text):
         return "," in clause.sentence.text  # "3/10/12" may be a date.
     return has_set_notation(text) and re.match(r"x? ?\d|set\b|bw|bar\b", text) is not None

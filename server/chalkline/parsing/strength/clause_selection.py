@@ -39,7 +39,7 @@ FIGURE_WITH_UNIT = re.compile(
 LIFTED_FIGURE = re.compile(
     r"\b(?:to|with|at|put|loaded|up|used) (?:the )?[\d.]{2,}(?:$| for| on (?:the bar|these|it))"
     r"|\b(?:it for|did|got|managed) \d\d?(?:$| in a row| straight|(?: \w+){0,2} reps)"
-    r"|^\d\d? more\b(?! in| left| to| than)"
+    r"|^\d\d? more (?:from|with|on|at|after)\b"
 )
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
 LOAD_AND_REPS = re.compile(rf"\bset|{HEAVY_LOAD}[^\d.]{{1,8}}[12]?\d(?![\d./])")
@@ -193,7 +193,7 @@ def narrates_more_sets(clause: Clause, text: str, selection: Selection) -> bool:
     is_whole = has_whole_sets(text)
     if ORDINAL_SET.search(text):
         return has_action(text) or is_whole or MADE_REPS.search(text) is not None
-    if is_whole and STATED_SET.search(text):
+    if text.startswith(("the rest at", "the rest with")) or (is_whole and STATED_SET.search(text)):
         return True
     if announces_more(clause.separator + text):
         is_action = has_action(text) or is_past_action(text)

@@ -26,7 +26,7 @@ from chalkline.parsing.text.words import list_words
 
 DETERMINER = re.compile(r"\b(?:the|these|those|my|of) $")
 CAUSE = re.compile(
-    r"\b(?:from|after|before|than|like|because of) "
+    r"\b(?:from|after|before|than|like|no|because of) "
     r"(?:(?:the|my|all|those|doing|heavy|[a-z]+'s) ){0,2}$"
 )
 FURNITURE = re.compile(r"\b(?:on|onto|off|over|against|flat|incline|decline) (?:an? |the )?bench$")
