@@ -39,7 +39,7 @@ EXPLICIT_REQUEST = re.compile(
 
 NARRATIVE_OPENING = re.compile(
     r"(?:what|how) (?:i|we)\b[^:]{1,40}: |when (?:we|s?he|they|it|the|my) |which (?:is how|meant) "
-    r"|not sure (?:if|whether) (?:this|it|that) counts"
+    r"|not sure (?:if|whether) (?:this|it|that) counts|(?:i )?(?:wanted to|thought i'd) see "
 )
 REQUEST_START = re.compile(
     r"(?:[,;:]| -)? (?:(?:and|so|also|then|now|but) ){0,3}"

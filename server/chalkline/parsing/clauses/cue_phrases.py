@@ -13,6 +13,7 @@ Condition = Literal["past", "dated", "continued"]
 CUES = read_toml("cues.toml")
 PLACEHOLDERS = {
     "<number>": r"\d[\w.]*?",
+    "<number>:": r"\d[\w.]*:",
     "<year>": r"(?:19|20)\d\d",
     "<clock>": r"\d\d?:\d\ds?",
     "<ratio>": r"\d+/\d+",

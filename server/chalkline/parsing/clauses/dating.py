@@ -25,7 +25,10 @@ SOURCE_BEFORE = re.compile(
 )
 REFERENCE_AFTER = re.compile(r" left ?over")
 # These are names, whatever the day.
-DATE_IN_NAME = re.compile(r"sunday roast|(?<=taco )tuesday|(?<=ruby )tuesday|(?<=tgi )friday")
+DATE_IN_NAME = re.compile(
+    r"sunday roast|(?<=a )sunday (?:lunch|dinner)"
+    r"|(?<=taco )tuesday|(?<=ruby )tuesday|(?<=tgi )friday"
+)
 NIGHT = re.compile(r"\b(?:sle[ep]+t?|asleep|bed|woke|kip)\b|^(?:\w+ ){0,3}[\d.]+ ?h\w*$")
 AFTERTHOUGHT = re.compile(r"(?:(?:all |oh )?(?:that|this|it|these|those) (?:was|were)(?: all)?)?")
 INACTIVITY = re.compile(

@@ -73,6 +73,8 @@ RELATIVE_PRONOUN = re.compile(
     r"(?:^| )(?:which|who|that|as(?= i| it| we| there)|cos|where"
     r"|(?:i|we) (?:have|eat|do|made|baked|cooked|bought|froze|picked up))\b"
 )
+# "a banana before heading out"
+ADJUNCT_START = re.compile(r" (?:before|after|while|without) $")
 DETERMINER = re.compile(r"\b(?:my|the|a|an|is|are)\b")
 # A clause that makes a report of the plan or purchase before it: "... and nailed it".
 FULFILLMENT = re.compile(
@@ -136,6 +138,8 @@ def find_scope_start(text: str, cue: Cue, *, is_listed: bool) -> int:
     antecedent = before[: pronoun.start()] if pronoun else ""
     if pronoun and (is_listed or is_past_tense(antecedent) or has_complete_set(antecedent)):
         return pronoun.start()
+    if cue.coverage == "remainder" and (boundary := ADJUNCT_START.search(before)):
+        return boundary.start()
     if cue.coverage == "subject":
         is_report = has_past_action(before) or has_complete_set(before)
     elif cue.coverage == "clause":

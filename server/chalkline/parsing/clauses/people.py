@@ -21,7 +21,7 @@ POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|time|do
 SHARED_ACTION = (
     r" (?:and (?:i|me)|(?:had )?(?:made|cooked|baked|brought|sent|prepared|packed|grilled|fixed)"
     r"|[a-z]+'s(?! (?:bench|squat|deadlift|weight|p[rb]|max|best|time))"
-    r"|makers?|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
+    r"|makers?|test|session|meal|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
 )
 ADVERB = r"(?:just |only |finally |also )?"
 AGENTIVE_VERB = r"(?:benched|squatted|deadlifted|ran|swam|ate|slept|weighed)\b"
@@ -55,7 +55,8 @@ def find_unnamed_person(text: str) -> re.Match[str] | None:
     match = OTHER_PERSON.search(text)
     if not match:
         return None
-    names = (match[0].split()[-2:], text[match.end() :].split()[:1])
+    subject, following = match[0].split(), text[match.end() :].split()
+    names = (subject[-2:], following[:1], *(subject[-1:] + following[:size] for size in (1, 2)))
     is_food = any(build_food_key(" ".join(words)) in COMMON_FOODS_BY_KEY for words in names)
     return None if is_food else match
 

@@ -35,6 +35,8 @@ LEADING_FIGURES = re.compile(
 PREPOSITION = re.compile(r"\b(?:on|the|my|in|to|for|at|with|a|after|before|post|pre|from|of) $")
 LEADING_WEIGHT = re.compile(r"[\d.]+ ?(?:kg|lb)s? ")
 OPENING_FIGURE = re.compile(r"(?:(?:i|did|done|an?) ){0,3}\d")
+HOUR_UNIT = re.compile(r"(?<=\d)hr")
+COUNTED_NOUNS = ("steps", "floors")
 MAX_GAP_LENGTH = 60
 
 
@@ -45,6 +47,7 @@ def find_topics(text: str, context: ParseContext) -> list[Topic]:
         Topic(cast(TopicKind, phrases[match[1]][0]), phrases[match[1]][1], *match.span())
         for pattern, phrases in ((own_pattern, own_phrases), (BUILT_IN_PATTERN, BUILT_IN_PHRASES))
         for match in pattern.finditer(text)
+        if not HOUR_UNIT.match(text, match.start())
     ]
     candidates += find_exercise_topics(text, context)
     topics: list[Topic] = []
@@ -111,7 +114,7 @@ def find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
         yield weight.end()
     for index, topic in enumerate(topics):
         owner = topics[owner_index]
-        if is_same_activity(owner, topic, text):
+        if is_same_activity(owner, topic, text) or is_aside(topic, text):
             continue
         if owner.kind == topic.kind == "strength" and CIRCUMSTANCE.search(text[: owner.start]):
             owner_index = index
@@ -129,6 +132,12 @@ def find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
             owner_index = index
 
 
+def is_aside(topic: Topic, text: str) -> bool:
+    """Return whether `topic` is in parentheses that have no figure: "(some walking)"."""
+    start, end = text.rfind("(", 0, topic.start), text.find(")", topic.end)
+    return 0 <= start < end and not re.search(r"[\d)]", text[start:end])
+
+
 def is_same_activity(owner: Topic, topic: Topic, text: str) -> bool:
     is_alternative = topic.kind == "cardio" and text[owner.end : topic.start] == "/"  # "jog/walk"
     is_repeated = topic.name == owner.name and topic.kind != "strength"
@@ -143,8 +152,12 @@ def find_cut_offset(before: str, after: str, owner: Topic, topic: Topic) -> int 
 
     figures = LEADING_FIGURES.search(before)
     can_take_figures = figures and is_complete(before[: figures.start()]) and topic.kind != "meal"
-    if figures and can_take_figures and (OPENING_FIGURE.match(before) or not has_digit(after)):
+    is_counted = topic.name in COUNTED_NOUNS and not re.match(r"(?:\W|was|were|is|are)*\d", after)
+    follows_figures = is_counted or OPENING_FIGURE.match(before) or not has_digit(after)
+    if figures and can_take_figures and follows_figures:
         return len(figures[0])
+    if figures and is_counted:
+        return None
     is_object = (
         PREPOSITION.search(before) is not None and not owner.kind == topic.kind == "strength"
     )

@@ -33,6 +33,7 @@ def test_keeps_an_english_word(word):
         ("day 4/30: dips #30daychallenge", "day 4: dips"),
         ("Incl. D.B. press", "incl db press"),
         ("did'nt go, tryin tommorow", "didn't go, trying tomorrow"),
+        ("🚴 30km", "bike 30km"),
         ("two thirds of a cup", "2/3 of a cup"),
         ('waist 33 1/2"', 'waist 33.5"'),
         ("squat 5,5 70kg", "squat 5,5 70kg"),

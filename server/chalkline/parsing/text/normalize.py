@@ -29,11 +29,18 @@ SYMBOLS = str.maketrans(
     | dict.fromkeys("💤😴🛌", " sleep ")
     | {"⚖": " weight ", "💧": " water ", "👣": " steps "}
 )
+BEFORE_FIGURES = r"(?=[\d.]+ ?(?:k|km|m|mi|miles?|mins?)\b(?! (?!in )[a-z]))"
+ACTIVITY_EMOJI = {"🏃": "run", "🚴": "bike", "🚶": "walk", "🏊": "swim"}
 
 # These need the letter case or the characters that folding removes.
 RAW_TEXT_REWRITES = compile_rewrites(
     # With no figure beside it, this is a cross mark and not a multiplication sign.
     (r"(?<!\d)(?<!\d )[✕✖](?!\ufe0f? ?\d)", "✗"),
+    # An emoji before a figure names the activity. It can carry a skin tone and a gender sign.
+    *(
+        (rf"^{emoji}[^\w\n]{{0,6}}{BEFORE_FIGURES}", f"{name} ")
+        for emoji, name in ACTIVITY_EMOJI.items()
+    ),
     # A sentence that follows another with no space.
     (r"(?<=[a-z]{2}[.!?])(?=[A-Z][a-z]|I[ '’])", " "),
     # "1 T" is a tablespoon, and "1 t" is a teaspoon.
