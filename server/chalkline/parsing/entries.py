@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterator
 from itertools import groupby, pairwise
 
-from chalkline.parsing.cardio.parser import parse_cardio
+from chalkline.parsing.cardio.parser import parse_cardio, repeat_circuit_item
 from chalkline.parsing.clauses.classify import classify_sentences
 from chalkline.parsing.clauses.ranking import rank_topics
 from chalkline.parsing.clauses.segments import build_segments
@@ -99,7 +99,8 @@ def parse_note(
         for parsed in parse_clauses(list(segments_by_clause), read_clauses, context):
             read_clauses = read_clauses.union(parsed.used_clauses)
             segment = segments_by_clause[parsed.used_clauses[-1]]
-            yield segment, attach_remarks(parsed, segment, context)
+            repeated = repeat_circuit_item(parsed, segment.round_count)
+            yield segment, attach_remarks(repeated, segment, context)
 
 
 def has_metric_and_entry(clause: Clause) -> bool:

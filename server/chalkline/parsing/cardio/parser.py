@@ -17,6 +17,8 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_only_words
 
 MAX_SET_COUNT = 50
+MAX_CIRCUIT_DISTANCE_M = 1000
+MAX_CIRCUIT_DURATION_SEC = 240
 
 
 def parse_cardio(
@@ -71,3 +73,16 @@ def is_accessory(passage: Passage, activity: str | None) -> bool:
         topic.kind == "cardio" or topic.name.replace("_", " ") == activity
         for topic in clause.topics
     )
+
+
+def repeat_circuit_item(parsed: SegmentResult, round_count: int) -> SegmentResult:
+    """Give the run of "3 rounds: 400m run, 10 dips" one set for each round."""
+    match parsed.commands:
+        case [LogWorkout(sets=[values]) as command] if round_count > 1:
+            is_short = (values.distance_m or 0) <= MAX_CIRCUIT_DISTANCE_M and (
+                values.duration_sec or 0
+            ) <= MAX_CIRCUIT_DURATION_SEC
+            if is_short:
+                repeated_command = command.model_copy(update={"sets": [values] * round_count})
+                return SegmentResult([repeated_command], parsed.used_clauses)
+    return parsed

@@ -109,7 +109,7 @@ def add_conflicting_effort(session: Session, effort: Effort, last: Effort) -> No
         session.last_part = effort
     elif is_complete(effort.figures) and not is_complete(last.figures):
         session.efforts[-1] = effort
-    else:
+    elif effort.is_named or get_distance(effort.figures):
         session.unexplained = effort
 
 
@@ -206,7 +206,10 @@ def is_detail(effort: Effort, last: Effort, session: Session, context: ParseCont
     )
     if is_other_phase or not agrees_with(effort.figures, last.figures):
         return False
-    if effort.lead.strip(" ") == "\n" and effort.clause.text == last.clause.text:
+    if (
+        effort.clause.line_index != last.clause.line_index
+        and effort.clause.text == last.clause.text
+    ):
         return False  # The same line twice is two sets.
     activity = session.activity or ("running" if session.last_part else None)
     speed = get_speed(effort.figures | last.figures, activity, context)

@@ -10,6 +10,7 @@ from chalkline.parsing.cardio.figures import Figure, Figures, get_unit_length
 from chalkline.parsing.cardio.sets import get_default_unit, get_distance
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.temporal.durations import parse_stopwatch_time
+from chalkline.parsing.text.words import list_words
 
 SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
 LONG_UNIT = re.compile(r"\d[ -]?(miles?|km|k)\b")
@@ -17,6 +18,8 @@ DAY_PART_AFTER = re.compile(r" in the (?:morning|afternoon|evening|[ap]m)")
 NUMBER_END = re.compile(
     r"$| ?[@(,]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total|more)\b"
 )
+TIMED_ACTIVITIES = ("walking", "elliptical", "cardio", "yoga")
+USUAL_MINUTES = range(20, 125, 5)
 MAX_MINUTES_WRITTEN_AS_M = 99
 MAX_UNITLESS_DISTANCE = 27
 MIN_UNITLESS_METERS = 200
@@ -41,7 +44,7 @@ def read_figure(
 ) -> Iterator[Figure]:
     text = effort.clause.text[figure.start : figure.end]
     if figure.kind == "number":
-        if seconds := read_unitless_time(figure, effort):
+        if seconds := read_unitless_time(figure, effort, activity):
             yield Figure("duration", seconds)
         elif unit_m := find_omitted_unit(figure, effort, activity, context):
             yield Figure("distance", figure.value * unit_m, unit_m)
@@ -56,12 +59,17 @@ def read_figure(
         yield figure
 
 
-def read_unitless_time(figure: Figure, effort: Effort) -> float | None:
+def read_unitless_time(figure: Figure, effort: Effort, activity: str | None) -> float | None:
     """Return the seconds of "10k 48.32", or of the 15 in "30 min on the bike, 15 on the rower"."""
     text, after = effort.clause.text[figure.start : figure.end], effort.clause.text[figure.end :]
     follows_distance = get_distance(effort.figures) or (effort.lead.startswith(" - ") and not after)
     if (effort.role == "elapsed" or follows_distance) and re.fullmatch(r"\d\d\.[0-5]\d", text):
         return parse_stopwatch_time(text.replace(".", ":"))
+    is_only_figure = (
+        not after and len(list_words(effort.clause.text)) == 1 and effort.clause.has_topic("cardio")
+    )
+    if is_only_figure and activity in TIMED_ACTIVITIES and figure.value in USUAL_MINUTES:
+        return figure.value * SECONDS_PER_MINUTE  # "elliptical 30"
     is_listed = after.startswith(" on the ") or (effort.lead.endswith(" for ") and not after)
     return (
         figure.value * SECONDS_PER_MINUTE

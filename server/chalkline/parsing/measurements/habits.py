@@ -18,9 +18,10 @@ from chalkline.parsing.text.words import has_past_verb, is_unknown_word, list_wo
 
 CUES = FigureCues("habit_cues.toml")
 MARK = r"\[(?:x|missed| )\]"
-DONE = re.compile(r"\[x\]|^(?:log|mark|check|tick)\b|[:=(-] ?(?:yes|yep|y)\b")
+DONE = re.compile(r"\[x\]|^(?:log|mark|check|tick)\b|[:=(-] ?(?:yes|yep|y|true)\b")
 MISSED = re.compile(
-    r"\[(?:missed| )\]|\bnot done\b|[:=(-] ?(?:no|nope|n|missed)\W*$|\bas (?:skipped|missed)\b"
+    r"\[(?:missed| )\]|\bnot done\b|[:=(-] ?(?:no|nope|n|missed|false)\W*$"
+    r"|\bas (?:skipped|missed)\b"
 )
 VERDICT = re.compile(rf"{MARK}|missed|(?:not )?done|no|nope|yes|yep|check")
 DETAIL = re.compile(
@@ -46,6 +47,7 @@ NEW_HABIT_PATTERNS = [
         rf"(?:did )?{NAME} (?:practice|lesson) done",
     )
 ]
+EMPTY_VALUE = re.compile(r":(?: -| 0(?: ?[a-z]+)?)?$")
 OTHER_SUBJECT = re.compile(r"(?:the|my|a) (?:\w+ ){1,2}(?<! i )(?<! we )(?:\w+ed|read)")
 READING_MATTER = re.compile(r"\b(?:pages?|chapters?|book|novel|bible|kindle|min\w*|hours?|bed)\b")
 MAX_WORDS_IN_BARE_MENTION = 4
@@ -63,6 +65,8 @@ def parse_habits(
         next_text = (
             next_clause.text if next_clause and next_clause.line_index == clause.line_index else ""
         )
+        if clause.text == "journal" and next_clause and not (next_text or next_clause.topics):
+            continue  # The heading of a diary entry
         has_verdict = VERDICT.fullmatch(next_text) is not None
         text = f"{clause.text}: {next_text}" if has_verdict else clause.text
         if key := find_habit_key(clause, text, context):
@@ -94,7 +98,9 @@ def find_new_habit_key(text: str, context: ParseContext) -> str | None:
         if match := pattern.fullmatch(text):
             words = list_words(match["name"])
             is_name = any(map(is_unknown_word, words)) or (
-                pattern in MARKED_NAME_PATTERNS and CUES.find_phrase("activity", match["name"])
+                pattern in MARKED_NAME_PATTERNS
+                and not has_digit(text)
+                and CUES.find_phrase("activity", match["name"])
             )
             is_food = "no " not in text and is_food_text(text, context)
             return normalize_key(match["name"]) if is_name and not is_food else None
@@ -109,7 +115,7 @@ def is_done(clause: Clause, text: str, topic: Topic, context: ParseContext) -> b
         return False  # "candy floss"
     if DONE.search(text):
         return True
-    if text.endswith(":") or OTHER_SUBJECT.fullmatch(text[: topic.end]):
+    if EMPTY_VALUE.search(text) or OTHER_SUBJECT.fullmatch(text[: topic.end]):
         return False
     role = CUES.find_role(text, topic)
     phrase = text[topic.start : topic.end]

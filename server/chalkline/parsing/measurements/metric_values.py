@@ -19,7 +19,9 @@ UNITS = {
 DEFAULT_UNITS = {"percent": "%", "rate": "bpm", "interval": "ms", "hours": "h", "pressure": "mmHg"}
 SPELLINGS = "|".join(sorted({re.escape(spelling) for _, spelling in UNITS}, key=len, reverse=True))
 VALUE = (
-    r"(?<![\w/$£€])(?<!\d[.:])(?P<value>\d+(?:[.,]\d+)?)"
+    r"(?<![\w/$£€])(?<!\d[.:])"
+    r"(?P<value>(?<!day )\d\d? \d{3}(?= steps)"
+    r"|(?:(?<=steps )|(?<=steps: ))\d\d? \d{3}|\d+(?:[.,]\d+)?)"
     r"(?P<thousands> ?k\b| thousand)?(?:-?ish|\+)?"
     r"(?: ?(?:/|out of) ?(?P<scale>5|7|10|100)\b"
     rf"|[ -]?(?P<unit>{SPELLINGS})(?<! in(?= (?:the|my|a|total|all)\b)))?(?![\w/]|[.:,]\d)"
@@ -74,7 +76,7 @@ def find_metric_values(text: str) -> list[MetricValue]:
     return [
         MetricValue(
             match["value"],
-            parse_number(match["value"]) * (1000 if match["thousands"] else 1),
+            parse_number(match["value"].replace(" ", "")) * (1000 if match["thousands"] else 1),
             match["unit"] or "",
             bool(match["scale"]),
             *match.span(),

@@ -44,6 +44,7 @@ OBTAINED_HOURS = re.compile(
     r"(?:$| ?\d| in\b| straight| or\b| at\b| before)"
 )
 USUAL_NIGHT_HOURS = (3, 13)
+MAX_CLOCK_FORMAT_HOURS = 16
 MIN_NAP_MINUTES = 5
 
 
@@ -148,4 +149,6 @@ def find_bare_amounts(clause: Clause, *, is_nap: bool) -> Iterator[SleepAmount]:
     if match := BARE_HOURS.search(clause.text):
         value = parse_number(match["hours"]) + int(match["minutes"] or 0) / MINUTES_PER_HOUR
         hours = value / MINUTES_PER_HOUR if is_nap and value >= MIN_NAP_MINUTES else value
-        yield SleepAmount(hours, "nap" if is_nap else "asleep", clause)
+        is_bedtime = match["minutes"] and hours > MAX_CLOCK_FORMAT_HOURS  # "sleep: 23:30"
+        if not is_bedtime:
+            yield SleepAmount(hours, "nap" if is_nap else "asleep", clause)

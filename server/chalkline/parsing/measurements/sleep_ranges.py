@@ -141,6 +141,7 @@ def put_start_first(events: list[SleepEvent]) -> list[SleepEvent]:
     clause = starts[0].clause
     is_earlier = (
         clause.date_text.startswith(("last", "yest"))
+        or ": " in clause.text
         or not (has_past_verb(clause.text) or is_past_tense(clause.text))
         or CUES.find_phrase("earlier_event", clause.separator + clause.text)
     )

@@ -16,8 +16,14 @@ from chalkline.parsing.measurements.custom_metrics import (
     is_terse,
     read_clause,
 )
-from chalkline.parsing.measurements.metric_values import UNITS, VALUE, Metric, get_metric
-from chalkline.parsing.text.numbers import has_digit, parse_number
+from chalkline.parsing.measurements.metric_values import (
+    UNITS,
+    VALUE,
+    Metric,
+    find_metric_values,
+    get_metric,
+)
+from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import is_unknown_word, list_words
 
 PRESSURE_WORD = re.compile("mmhg|reading|pulse|pressure|cuff")
@@ -80,5 +86,7 @@ def read_new_metric(clause: Clause, context: ParseContext) -> list[Command]:
         normalize_key(label), label.capitalize(), "own", "avg" if match["scale"] else "last", ""
     )
     return [
-        build_command(metric, parse_number(match["value"]), unit or match["unit"] or "", clause)
+        build_command(
+            metric, find_metric_values(clause.text)[-1].value, unit or match["unit"] or "", clause
+        )
     ]

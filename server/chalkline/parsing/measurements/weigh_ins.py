@@ -29,7 +29,7 @@ WEIGHED_OBJECT = re.compile(
     r" weigh(?:ed|s|ing)\b(?! me| myself)"
 )
 WEIGHT_LABEL = re.compile(r"(?:\w+ ){0,2}(?:weight|wt)\W*(?:\d|$)")
-UNIT_LABEL = re.compile(r"\((?:kg|(lb))s?\)")
+UNIT_LABEL = re.compile(r"(?:\(|weight[_ ])(?:kg|(lb))s?[):]")
 RANGE = re.compile(r"\d\d-\d\d")
 ATTRIBUTE = re.compile(r"a [\d.]+[ -](?:pound|kilo) [a-z]")  # "a 200 pound man"
 MIN_UNITLESS_VALUE = 15
@@ -43,11 +43,13 @@ class NoteSubject:
     """What the whole note says about the meaning of its numbers.
 
     Attributes:
+        line_indexes: The lines with a word such as "scale".
         has_history: It tells of progress, so a starting weight is not today's.
         unit: The unit of a number that has none.
     """
 
     is_weigh_in: bool
+    line_indexes: frozenset[int]
     is_lifting: bool
     has_history: bool
     unit: WeightUnit
@@ -82,11 +84,13 @@ def read_subject(
 ) -> NoteSubject:
     values = {clause: find_weight_values(clause.text) for clause in unread_clauses}
     is_lifting = any(describes_lifting(clause, values.get(clause)) for clause in clauses)
-    is_weigh_in = any(
-        names_body_weight(clause, is_lifting)
-        or (not is_lifting and CUES.find_phrase("dieting", clause.text))
-        for clause in unread_clauses
+    line_indexes = frozenset(
+        clause.line_index for clause in unread_clauses if names_body_weight(clause, is_lifting)
     )
+    is_dieting = not is_lifting and any(
+        CUES.find_phrase("dieting", clause.text) for clause in unread_clauses
+    )
+    is_weigh_in = is_dieting or bool(line_indexes)
     weight_count = sum(
         clause.is_report and any(item.value >= POSSIBLE_RANGE_KG[0] for item in items)
         for clause, items in values.items()
@@ -95,7 +99,7 @@ def read_subject(
         CUES.find_phrase("history", clause.text) for clause in clauses
     )
     unit = None if is_lifting else find_only_unit(values)
-    return NoteSubject(is_weigh_in, is_lifting, has_history, unit or context.units)
+    return NoteSubject(is_weigh_in, line_indexes, is_lifting, has_history, unit or context.units)
 
 
 def describes_lifting(clause: Clause, values: list[WeightValue] | None) -> bool:
@@ -141,6 +145,8 @@ def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator
     for value, role in zip(values, CUES.list_roles(text, values, label), strict=True):
         if role == "start" and not subject.has_history:
             role = "reading"
+        if not is_named and role is None and is_column_figure(value, clause, label, subject):
+            continue
         if role not in ("reading", "level", None) or is_other_quantity(value, text):
             continue
         weigh_in = WeighIn(
@@ -150,6 +156,17 @@ def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator
             yield weigh_in
             if weigh_in.is_possible:
                 return
+
+
+def is_column_figure(value: WeightValue, clause: Clause, label: str, subject: NoteSubject) -> bool:
+    """Detect a whole number that belongs to a list, such as the calories of "toast - 260"."""
+    if value.unit or value.has_fraction or clause.date_text:
+        return False
+    is_own_line = clause.sentence.text == clause.text[value.start : value.end]
+    is_far = is_own_line and subject.line_indexes.isdisjoint(
+        range(clause.line_index - 2, clause.line_index + 3)
+    )
+    return is_far or not has_only_words(label, WEIGHT_WORDS)
 
 
 def is_other_quantity(value: WeightValue, text: str) -> bool:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from chalkline.core.units import SECONDS_PER_HOUR, SECONDS_PER_MINUTE
 from chalkline.parsing.text.numbers import NUMBER
 
-END = r"(?![a-wyz])"
+END = r"(?![a-wyz]|x[a-z])"
 HOURS = rf"[ -]?(?:hours?|hrs?|h){END}"
 MINUTES = rf"[ -]?(?:minutes?|mins?|mn){END}"
 SECONDS = rf"[ -]?(?:seconds?|secs?|s){END}"

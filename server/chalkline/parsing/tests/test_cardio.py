@@ -1,5 +1,6 @@
 import pytest
 
+from chalkline.parsing.cardio.figures import parse_figures
 from chalkline.parsing.tests.helpers import list_log_commands, parse_command
 
 
@@ -51,6 +52,7 @@ def test_reads_cardio(text, expected):
         ("ran 10km (5:20)", [("running", 10000, 3200)]),
         ("ran 5k @ 24:10", [("running", 5000, 1450)]),
         ("bike 1:30", [("cycling", None, 5400)]),
+        ("elliptical 30", [("elliptical", None, 1800)]),
         ("swam 1500", [("swimming", 1500, None)]),
         ("walk 12:30-1:15pm", [("walking", None, 2700)]),
         ("ran 3 laps of the 2km loop", [("running", 6000, None)]),
@@ -116,6 +118,11 @@ def test_saves_a_total_without_its_parts(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("Run 400m\nRun 400m", [("running", 400, None)] * 2),
+        (
+            "3 rounds: 400m run, 250m row",
+            [("running", 400, None)] * 3 + [("rowing", 250, None)] * 3,
+        ),
         ("AM: 8km easy\nPM: 6km easy", [("running", 8000, None), ("running", 6000, None)]),
         (
             "walked 2km this morning and 2km tonight",
@@ -198,3 +205,8 @@ def test_asks_about_a_doubtful_session(text, expected):
 )
 def test_logs_no_session(text):
     assert list_log_commands(text) == []
+
+
+@pytest.mark.parametrize("text", ["3 mixed berries", "2 m&ms"])
+def test_start_of_a_word_is_no_unit(text):
+    assert parse_figures(text) == []

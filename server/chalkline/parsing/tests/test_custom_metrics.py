@@ -13,6 +13,7 @@ def list_values(text):
     [
         ("neck 38", {"neck": 38}),
         ("walked 11,250 steps", {"steps": 11250}),
+        ("steps 10 432", {"steps": 10432}),
         ("steps: 8.5k", {"steps": 8500}),
         ("mood 6/10, HRV 48", {"mood": 6, "hrv": 48}),
         ("BP 121/77", {"blood_pressure_systolic": 121, "blood_pressure_diastolic": 77}),

@@ -31,6 +31,7 @@ def test_reuses_the_key_of_an_existing_habit(text, key):
         ("remembered to take my vitamins", {"vitamins": True}),
         ("started the day with a short meditation", {"meditation": True}),
         ("Supplements: zinc, magnesium", {"zinc": True, "magnesium": True}),
+        ("floss: false", {"floss": False}),
         ("read 30 pages", {"reading": True}),
         ("gym ❌", {"gym": False}),
     ],
@@ -44,6 +45,8 @@ def test_reads_a_habit_from_the_words_around_it(text, expected):
     [
         "the last stretch of road was hard",
         "the queue stretched for ages",
+        "meditation: 0 min",
+        "Journal\nIt was a quiet day.",
         "thanks for reading!",
         "my yoga teacher moved away",
         "I read the label",

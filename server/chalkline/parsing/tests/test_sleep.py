@@ -75,6 +75,7 @@ def test_counts_each_sleep_once(text, expected):
     "text",
     [
         "it took me an hour to fall asleep",
+        "sleep: 23:30",
         "overslept by 2 hours",
         "slept 20 hours over the weekend",
         "Woke up at 7. Worked all day. Went to bed at 11.",
