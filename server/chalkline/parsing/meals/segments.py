@@ -51,9 +51,7 @@ def split_segments(tokens: list[Token]) -> list[Segment]:
         current = segments[-1]
         if token.kind == "CORRECTION":
             retract_food(segments, tokens[index + 1 : index + LOOKAHEAD])
-        elif current.separator == "NEGATION" and lists_alternatives(
-            tokens[index : index + LOOKAHEAD]
-        ):
+        elif continues_negation(segments, tokens[index : index + LOOKAHEAD]):
             current.tokens.append(token)
         elif token.kind in SEPARATOR_KINDS:
             if current.tokens or not is_outranked(token, current.separator):
@@ -92,8 +90,13 @@ def move_verb(segment: Segment, food: Segment) -> None:
     segment.tokens = []
 
 
-def lists_alternatives(tokens: list[Token]) -> bool:
-    """Return whether `tokens` continue a list up to an "or": "no milk, cream or sugar"."""
+def continues_negation(segments: list[Segment], tokens: list[Token]) -> bool:
+    """Return whether `tokens` extend a negated list: "no milk, cream or sugar"."""
+    if segments[-1].separator != "NEGATION":
+        return False
+    if tokens[0].key == "and" and has_kind(tokens[1:2], "FOOD"):
+        # After a food, "and" resumes its list: "tea with no sugar and toast".
+        return not any(segment.has("FOOD") for segment in segments[-LOOKAHEAD:-1])
     others = (token for token in tokens if token.kind not in (*NAME_KINDS, "COMMA"))
     return any(token.key == "or" for token in islice(others, 1))
 
@@ -118,8 +121,8 @@ def is_outranked(separator: Token, previous_separator: str) -> bool:
     match previous_separator, separator.kind:
         case ("NEGATION", "EATING" | "HAVING") | ("EATING" | "HAVING" | "MADE_OF", "COLON"):
             return True
-        case "EATING", "WITH":
-            return separator.key in ("on", "in")
+        case "EATING", "WITH" | "ASIDE":
+            return separator.key in ("on", "in", "that")
         case "STOP", "COMMA" | "AND":
             return True
         case _:

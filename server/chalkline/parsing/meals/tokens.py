@@ -16,13 +16,14 @@ from chalkline.parsing.meals.lexicon import (
     match_phrases,
 )
 from chalkline.parsing.meals.rewrites import expand_shorthand
+from chalkline.parsing.meals.verbs import find_verb_kind
 from chalkline.parsing.meals.words import build_food_key, normalize_words
 from chalkline.parsing.text.numbers import NUMBER
 
 TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|•+.;!?()\[\]@]")
 NON_FOOD_HEADS = vocabulary.read_names("non_food_heads")
 MODIFIER_KINDS = ("DESCRIPTOR", "BRAND", "UNKNOWN", "SIZE", "UNIT")
-OTHER_PEOPLE = frozenset({"he", "she", "they", "other", "everyone", "everybody", "else", "who"})
+LINK_KEYS = ("g", "gram", "mg", "count")
 BOUNDARY = Token("STOP", "", "")
 
 
@@ -66,21 +67,13 @@ def find_kind(previous: Token, token: Token, following: Token) -> str | None:
             return "FILLER"  # "jam swirled in"
         case "NUMBER" | "FACTOR" | "BRAND" | "DESCRIPTOR" | "WITH", "MEAL", "FOOD" | "UNIT":
             return "DESCRIPTOR"  # "2 breakfast tacos"
-        case "SUBJECT" | "PLAIN", "EATING" | "HAVING", _ if previous.key in OTHER_PEOPLE:
-            return "REMARK"
-        case "UNKNOWN" | "PLAIN", "EATING" | "HAVING", _ if following.key in (
-            "her",
-            "his",
-            "their",
-        ):
-            return "REMARK"
-        case "SUBJECT", "EATING" | "HAVING", "FOOD" | "DESCRIPTOR" if token.text in ("eat", "have"):
-            return "PLAIN"  # The present tense of a habit: "I eat oats".
+        case _, "FILLER", "FOOD" if token.key == "about":
+            return "REMARK"  # "a joke about pizza"
         case "DEFINITE", "UNKNOWN", "COPULA":
-            return "PLAIN"
+            return "PLAIN"  # "the highlight was"
         case _, "NON_INTAKE" | "QUANTITY_NOUN", _:
             return "PLAIN"
-    return None
+    return find_verb_kind(previous, token, following)
 
 
 def is_prose_word(token: Token) -> bool:
@@ -134,12 +127,7 @@ def tag_nutrients(tokens: list[Token]) -> list[Token]:
 
 def is_beside_number(tokens: list[Token], index: int) -> bool:
     def is_link(token: Token) -> bool:
-        return token.kind in ("COLON", "COPULA", "TOTAL") or token.key in (
-            "g",
-            "gram",
-            "mg",
-            "count",
-        )
+        return token.kind in ("COLON", "COPULA", "TOTAL") or token.key in LINK_KEYS
 
     before = [token for token in tokens[max(0, index - 2) : index] if not is_link(token)]
     after = [token for token in tokens[index + 1 : index + 4] if not is_link(token)]
