@@ -121,5 +121,5 @@ def read_added_loads(groups: list[SetGroup]) -> None:
     if is_rising or (groups and list(groups[0].roles) == ["load", "reps"]):
         for group in pairs:
             first, second = group.roles.values()
-            if first.largest >= MAX_USUAL_SETS:
+            if first.largest >= MAX_USUAL_SETS and not first.is_list:
                 group.roles = {"load": first, "reps": second}

@@ -28,7 +28,7 @@ from chalkline.parsing.text.words import has_past_verb, list_words
 
 COUNT_BEFORE_NAME = re.compile(r"\d ?(?!on |for )(?:[a-z-]+ ){0,2}$")
 # "100 push-ups challenge"
-PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|w(?:ee)?k? ?\d)")
+PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|w\d|(?:week|wk) ?\d)")
 SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
 SET_FACTOR = re.compile(r"[2-9] ?x ")
 BARBELL_LIFT = re.compile(r"press|squat|deadlift|thrust")

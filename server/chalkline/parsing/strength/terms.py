@@ -31,8 +31,8 @@ MAX_ADJECTIVES = 2
 MIN_PLURAL_LOAD = 10
 # "100 push-ups in sets of 20" and "70 for all sets"
 UNIT_BREAK = re.compile(r"[§(:]|\b(?:in|for|on|the|all|each|per|with|my|this|that|a|no)\b")
-REPS_BY_WORD = {
-    **{"single": 1, "double": 2, "triple": 3},
+NUMBERS_BY_WORD = {
+    **{"once": 1, "single": 1, "double": 2, "triple": 3},
     **{"three": 3, "four": 4, "five": 5, "six": 6, "eight": 8, "ten": 10},
 }
 SET_INDEXES = {"opening": 0, "first": 0, "second": 1, "third": 2, "fourth": 3, "fifth": 4}
@@ -176,6 +176,9 @@ class TermBuilder(Transformer[Token, list[Term]]):
     def bodyweight(self, _: Token) -> Amounts:
         return (Amount((0,), "load"),)
 
+    def dumbbell_word(self, word: Token) -> Amounts:
+        return (Amount((NUMBERS_BY_WORD[word.removesuffix("s")],), "load"),)
+
     def added_load(self, text: Token, unit: Token | None = None) -> Amounts:
         weight_unit = WEIGHT_UNITS[unit.type] if unit else self._units
         return (Amount(find_numbers(text), "load", weight_unit),)
@@ -207,7 +210,7 @@ class TermBuilder(Transformer[Token, list[Term]]):
         return Chain((Amount(find_numbers(text), "sets" if text.startswith("sets") else "reps"),))
 
     def rep_word(self, word: Token) -> Chain:
-        reps = next(reps for stem, reps in REPS_BY_WORD.items() if word.startswith(stem))
+        reps = next(reps for stem, reps in NUMBERS_BY_WORD.items() if word.startswith(stem))
         return Chain((Amount((reps,), "reps"),))
 
     def rep_max(self, text: Token) -> RepMax:

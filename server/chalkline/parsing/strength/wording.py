@@ -23,7 +23,7 @@ STYLE_WORDS = GEAR | QUALIFIERS | MODIFIERS
 STATEMENT_START = re.compile(r"(?:i|new|pr|pb|only|just)\b(?!:)")
 # The figure is the subject: "the 100x5 was slow", but not the log line "100x5 felt slow".
 JUDGED_FIGURE = re.compile(
-    r"^\D*(?:(?<!after )\b(?:all|that|those) \d+\b(?! ?x)|\bthe \d+ ?(?:x|for ))"
+    r"^\D*(?:(?<!after )\b(?:all|that|those) \d+\b(?! ?x| times)|\bthe \d+ ?(?:x|for ))"
     r"|\d\w*#? (?:(?:reps|sets|lbs|kg|pounds) )?(?:was|were|is|isn't|has)\b(?<!last 1 was)"
 )
 
