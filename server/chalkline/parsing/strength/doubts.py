@@ -10,7 +10,7 @@ from chalkline.parsing.commands.entries import SetValues
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import TOKENIZER, Exercise, get_exercise
 from chalkline.parsing.strength.alignment import could_be_light_load
-from chalkline.parsing.strength.commentary import blank_asides
+from chalkline.parsing.strength.commentary import PARENTHESES, blank_asides
 from chalkline.parsing.strength.groups import SetGroup
 from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, SET_WORDS
 from chalkline.parsing.strength.wording import JUDGMENTS, list_extra_words
@@ -46,18 +46,25 @@ def find_wording_doubt(
         return Doubt(kind="exercise_name", text=segment.head.text)
     if any(LOAD_RANGE.search(clause.text) for clause in set_clauses):
         return Doubt(kind="unused_number")
-    clause = find_skipped_heading(segment, set_clauses) or find_unread_failure(segment, set_clauses)
-    return Doubt(kind="unread_text", text=clause.text) if clause else None
+    unread = find_skipped_heading(segment, set_clauses) or find_unread_failure(segment, set_clauses)
+    return Doubt(kind="unread_text", text=unread) if unread else None
 
 
-def find_unread_failure(segment: Segment, set_clauses: list[Clause]) -> Clause | None:
+def find_unread_failure(segment: Segment, set_clauses: list[Clause]) -> str | None:
     """Return the "failed the last set" after a scheme, if no reps that were made follow it."""
     figure_clauses = [clause for clause in set_clauses if has_digit(clause.text)]
     if not figure_clauses or not SCHEME.search(figure_clauses[-1].text):
         return None
     later_clauses = segment.clauses[segment.clauses.index(figure_clauses[-1]) :]
-    negations = [clause for clause in later_clauses if clause.modality == "negation"]
-    return next((clause for clause in negations if FAILURE.search(clause.text)), None)
+    negations = [clause.text for clause in later_clauses if clause.modality == "negation"]
+    # A negation in parentheses is in no clause.
+    last = figure_clauses[-1]
+    asides = [
+        aside
+        for aside in PARENTHESES.findall(last.sentence.text)
+        if last.sentence.text.endswith(f"{last.text} {aside}")
+    ]
+    return next(filter(FAILURE.search, [*negations, *asides]), None)
 
 
 def has_second_name(text: str, topic: Topic) -> bool:
@@ -86,7 +93,7 @@ def find_unread_load(
     return None
 
 
-def find_skipped_heading(segment: Segment, set_clauses: list[Clause]) -> Clause | None:
+def find_skipped_heading(segment: Segment, set_clauses: list[Clause]) -> str | None:
     """Return an unread line between two lines of sets that may name another exercise."""
     line_indexes = [clause.line_index for clause in set_clauses if has_digit(clause.text)]
     for clause in segment.reports if line_indexes else []:
@@ -94,7 +101,7 @@ def find_skipped_heading(segment: Segment, set_clauses: list[Clause]) -> Clause 
         is_heading = clause.sentence.text == clause.text and len(words) <= MAX_HEADING_WORDS
         is_between = line_indexes[0] < clause.line_index < line_indexes[-1]
         if is_between and is_heading and not has_digit(clause.text) and can_name_exercise(words):
-            return clause
+            return clause.text
     return None
 
 

@@ -110,6 +110,8 @@ def join_around_load(first: Term, second: Term) -> Chain | None:
     match first, second:
         case Chain((Amount((_,), None) as count,), None), Chain((load, factor), "at"):
             is_load = load.role == "load" or load.largest > max(count.largest, MAX_RPE)
+            if count.largest > MAX_TRAILING_SETS >= factor.largest:
+                count = replace(count, role="reps")
             return Chain((count, replace(load, role="load"), factor)) if is_load else None
     return None
 
@@ -220,12 +222,8 @@ class GroupBuilder:
     def continues_reps(self, roles: Roles, next_chains: list[Chain], markers: set[str]) -> bool:
         """Return whether `roles` is the next item of a list with no commas: "80 8 8 6"."""
         group = self.groups[-1]
-        if "reps" not in roles or "reps" not in group.roles:
+        if "reps" not in roles or "reps" not in group.roles or "sets" in group.roles:
             return False
-        if "sets" in group.roles:
-            # "dips 3 sets 12 10 8". On a loaded exercise, the second number is the load.
-            item_count = len(group.roles["reps"].values) + 1 + len(next_chains)
-            return not self._traits.is_loaded and item_count == count_sets(group) > 2
         is_set_apart = (markers | group.markers) & LIST_BREAKS
         has_own_load = bool(next_chains) and is_lone_load(next_chains[0])
         return not (is_set_apart or has_own_load or group.rpe or roles["reps"].is_list)

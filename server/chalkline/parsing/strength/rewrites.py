@@ -41,6 +41,10 @@ REWRITES = compile_rewrites(
     (rf"({LOAD}{UNIT}?) \([^()]{{0,12}}(?:plates?|bar \+|\+ bar)[^()]{{0,12}}\)", r"\1"),
     # The loads of "x5:25,30" are not a time.
     (r"(x ?\d\d?:)(?=\d+,\d)", r"\1 "),
+    # "2 sets/60/8"
+    (r"(?<=\d sets)/(?=bar|[\d.]+ ?(?:kg|lb))", " @ "),
+    # "3/10" and "20 kg 3-10"
+    (rf"\A(\D*(?:[\d.]+{UNIT} )?)([2-5])[-/](8|1[025]|20){END}(?![,-]\d)", r"\1\2x\3"),
     # "3s 5r"
     (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"
@@ -59,10 +63,12 @@ REWRITES = compile_rewrites(
     # A rest after a complete set: "100x5x3 (90s)"
     (rf"({LOAD}{UNIT}?(?:{TIMES}{REPS})+)[ ,;(]+(?:r ?\d+s?|(?:60|90|120|180)s)\)?$", r"\1"),
 )
-# The lifter's own weight is no load: "80+10 x 8", "bw (80)", "+10 (90 total)".
 BODYWEIGHT_REWRITES = compile_rewrites(
+    # The lifter's own weight is no load: "80+10 x 8", "bw (80)", "+10 (90 total)".
     (rf"{START}(?:[5-9]\d|[12]\d\d)(?:\.\d)?{UNIT}? ?(?=\+ ?[\d.]+{UNIT}?{TIMES}\d)", "bw"),
     (rf"(?<=bw) ?\({LOAD}{UNIT}?\)|(?<=\+\d\d) \({LOAD} total\)", ""),
+    # With no load among them, spaced numbers are a list: "3 x max, got 11 9 7".
+    (r"(?<=[a-wyz] )(\d\d?) (\d\d?) (\d\d?)$", r"\1,\2,\3"),
 )
 # The 2 of "2x20kg x 8" and "2x20kg 8,8,6"
 PAIR_FACTOR = re.compile(
@@ -83,7 +89,9 @@ REPEATED_SETS = (
     re.compile(rf"(?P<sets>\({SET_LIST}\)|\(?{LADDER}\)?){TIMES}(?P<count>[2-9])\b"),
 )
 DOTTED_LIST = re.compile(r"\b\d\d?(?:\.\d\d?){2,20}\b")  # 5.5.4
-SLASH_PAIRS = re.compile(r"\D*(?:[\d.]+/[\d.]+(?:[,;\n] ?| |$)){2,}\D*")
+# "15/12, 20/10", "15-12, 20-10" and "15(12) 20(10)"
+PAIR_LIST = re.compile(r"\D*(?:[\d.]+[-/(][\d.]+\)?(?:[,;\n] ?| |$)){2,}\D*")
+PAIR = re.compile(r"(?<=\d)[-/(]([\d.]+)\)?")
 
 
 def rewrite_sets(text: str, traits: ExerciseTraits) -> str:
@@ -97,8 +105,8 @@ def rewrite_sets(text: str, traits: ExerciseTraits) -> str:
         text = apply_rewrites(text, BODYWEIGHT_REWRITES)
     for pattern in REPEATED_SETS:
         text = pattern.sub(repeat_sets, text)
-    if traits.is_loaded and SLASH_PAIRS.fullmatch(text):  # "15/12, 20/10"
-        return text.replace("/", "x")
+    if traits.is_loaded and PAIR_LIST.fullmatch(text):
+        return PAIR.sub(r"x\1", text)
     return apply_rewrites(text, HOLD_REWRITES if traits.is_timed else REWRITES)
 
 

@@ -31,7 +31,7 @@ def drop_overall_set_count(groups: list[SetGroup]) -> None:
     """Read "3 sets: 100x5, 105x5, 110x3" as three sets in all."""
     if len(groups) > 1 and groups[0].opens_with_set_count:
         later_set_count = sum(map(count_sets, groups[1:]))
-        if count_sets(groups[0]) == 1 + later_set_count:
+        if count_sets(groups[0]) == 1 + later_set_count and not groups[1].opens_with_set_count:
             groups[0].roles.pop("sets", None)
 
 

@@ -4,10 +4,10 @@ import re
 
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment
-from chalkline.parsing.exercises.names import get_load_type
+from chalkline.parsing.exercises.names import Exercise, get_exercise, get_load_type
 from chalkline.parsing.strength.notation import HEAVY_LOAD
 from chalkline.parsing.strength.session.remarks import get_exercise_topic
-from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.numbers import find_numbers, has_digit
 
 START = r"(?<![\d.x/])(?<!x )"
 END = r"(?![\d./]| ?x| ?sets)"
@@ -26,6 +26,9 @@ SHORT_SCHEME = re.compile(rf"{START}([6-9]|10){TIMES}([2-5]){END}")
 ROLE = r"(weight|load|lbs|kg|sets|reps)"
 LEGEND = re.compile(rf"\b{ROLE} ?[x/] ?{ROLE}(?: ?[x/] ?{ROLE})?(?![a-z])")
 FACTORS = {"sets": r"(1?\d)", "reps": r"(\d\d?)"}
+MANY_SETS_TRIPLE = re.compile(rf"{START}{LOAD}{TIMES}([2-5]){TIMES}([6-9]){END}")
+ADDED_LOAD_PAIR = re.compile(rf"{START}(?<!\+)(?<!\+ )(25|35|[4-9]\d){TIMES}([1-5]){END}")
+SPEED_WORK = re.compile(r"\b(?:speed|dynamic|de)\b")
 LONE_COUNT = re.compile(r"[ :-]+(\d+)")
 MAX_COUNT_RATIO = 2
 
@@ -40,6 +43,25 @@ def label_ambiguous_products(segments: list[Segment]) -> None:
         elif is_sets_second:
             rewrite_sets(segment, SHORT_SCHEME, r"\2 sets x \1 reps")
     label_loaded_products(segments)
+    is_load_first = LOAD_FIRST.search(whole_text) is not None
+    for segment in segments:
+        topic = get_exercise_topic(segment)
+        if topic and (exercise := get_exercise(topic.name)):
+            label_by_exercise(segment, exercise, is_load_first)
+
+
+def label_by_exercise(segment: Segment, exercise: Exercise, is_load_first: bool) -> None:
+    """Choose the reading that suits `exercise`, where the default one would be unusual for it."""
+    text = join_clauses(segment.reports)
+    is_lone_pair = is_load_first and len(find_numbers(text)) == 2
+    if exercise.equipment == "bar" and exercise.is_compound and is_load_first:
+        rewrite_sets(segment, ADDED_LOAD_PAIR, r"+\1 x \2")
+    elif SPEED_WORK.search(segment.head.text):
+        rewrite_sets(segment, MANY_SETS_TRIPLE, r"\1 x \2 reps x \3 sets")
+    elif exercise.load_type == "external" and not exercise.is_compound:
+        rewrite_sets(segment, MANY_SETS_TRIPLE, r"\1 x \2 sets x \3 reps")
+        if is_lone_pair:
+            rewrite_sets(segment, LIGHT_PAIR, r"\2 reps at \1")
 
 
 def apply_legend(segment: Segment, roles: list[str]) -> None:
