@@ -1,5 +1,6 @@
 """Decides whether a draft needs the user's confirmation, and what its likely fix is."""
 
+import math
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from typing import NamedTuple
@@ -11,7 +12,8 @@ from chalkline.coach.formatting import format_list, format_quantity, format_weig
 from chalkline.coach.notes.descriptions import describe_measurement, describe_sets
 from chalkline.coach.notes.records import RecordValues
 from chalkline.core import bounds
-from chalkline.core.units import convert_from_kg
+from chalkline.core.units import convert_from_kg, convert_to_kg
+from chalkline.logbook.models import Measurement
 from chalkline.logbook.payloads import EntryData, MeasurementData, SetData
 from chalkline.logbook.records import get_load_kg
 from chalkline.logbook.selectors import filter_working_sets
@@ -19,6 +21,7 @@ from chalkline.logbook.validation import find_entry_error
 
 SUSPICIOUS_LOAD_RATIO = 2
 MIN_SESSIONS_FOR_LOAD_CHECK = 3
+WEIGHT_TOLERANCE = 0.25
 LIKELY_RANGES = {"kg": (35, 200), "lb": (80, 450), "h": (3, 14)}
 
 
@@ -72,6 +75,8 @@ def find_anomaly(
     if error := find_entry_error(draft):
         fixes = suggest_values(draft, draft.measurement) if draft.measurement else ()
         return Anomaly(error, list(fixes)[:1])
+    if anomaly := check_weight_unit(draft, context):
+        return anomaly
     if draft.local_date > context.today:
         return Anomaly("That date is in the future.")
     return Anomaly(context.confirmation_reason) if context.confirmation_reason else None
@@ -117,6 +122,24 @@ def check_load(draft: EntryData, records: RecordValues, context: CommandContext)
     fixed_set = fix_load(top_set, limit)
     label = f"Use {format_quantity(fixed_set.load, fixed_set.load_unit, 2)}"
     return Anomaly(reason, [ConfirmationOption(label, replace(draft, sets=sets))])
+
+
+def check_weight_unit(draft: EntryData, context: CommandContext) -> Anomaly | None:
+    """Detect a body weight that matches the user's last one only in the other unit."""
+    weight = draft.measurement
+    if draft.kind != "weight" or weight is None:
+        return None
+    weights = Measurement.objects.filter_live(context.user).filter(metric_key=weight.metric_key)
+    last = weights.exclude(entry__client_id=draft.id).order_by("-local_date").first()
+    if last is None:
+        return None
+    last_kg = convert_to_kg(last.value, last.unit)
+    other = replace(weight, unit="lb" if weight.unit == "kg" else "kg")
+    if not math.isclose(convert_to_kg(other.value, other.unit), last_kg, rel_tol=WEIGHT_TOLERANCE):
+        return None
+    reason = f"That’s a long way from your last weight of {format_weight(last_kg, context.units)}."
+    label = f"Use {describe_measurement(other, other.value)}"
+    return Anomaly(reason, [ConfirmationOption(label, replace(draft, measurement=other))])
 
 
 def has_enough_sessions(exercise: str, context: CommandContext) -> bool:

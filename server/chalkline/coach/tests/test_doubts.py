@@ -31,6 +31,15 @@ def test_confirmation_saves_the_doubtful_reading(api_client):
 
 
 def test_reason_quotes_the_doubtful_text(api_client):
-    [card] = send_message(api_client, "bench 80x5 and go for 3 sets")["reply"]["cards"]
+    [card] = send_message(api_client, "a 20 minute walk does wonders")["reply"]["cards"]
 
-    assert card["reason"] == "I didn’t understand “go for 3 sets”, so this may be wrong."
+    assert card["reason"] == "I took this from “a 20 minute walk does wonders”. Should I log it?"
+
+
+def test_weight_that_fits_only_the_other_unit_offers_that_unit(api_client):
+    send_message(api_client, "weight 82 kg yesterday")
+    turn = send_message(api_client, "weight 181")
+
+    post_card_action(api_client, turn, "confirm", optionIndex=0)
+
+    assert list_live_entries(api_client)[-1]["measurement"]["unit"] == "lb"

@@ -15,7 +15,10 @@ PERSON = (
     rf"(?:[ -]in[ -]law)?|my coach)"
 )
 FIRST_NAMES = read_words("first_names.txt")
-PRONOUN = r"they(?! (?:were|are|felt|feel|went|came|tasted|moved|all)\b)|someone|somebody|his|her"
+PRONOUN = (
+    r"they(?! (?:were|are|felt|feel|went|came|tasted|moved|all|read|said|showed)\b)"
+    r"|someone|somebody|his|her"
+)
 POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|time|doing|been))"
 # In "my wife and I ran" and "mum made lasagne", the result is still the user's.
 SHARED_ACTION = (
