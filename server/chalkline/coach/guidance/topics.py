@@ -10,8 +10,14 @@ from chalkline.parsing.conversation.phrases import simplify_text
 
 MAX_TEXT_LENGTH = 160
 TOPIC_FILE_NAMES = ("conversation.toml", "advice.toml")
-# "What did I eat after my workout?" has the words of a topic, but asks about the logbook.
-HISTORY_QUESTION = re.compile(r"(?:(?:what|when|how \w+) )?did i\b")
+# "What did I eat after my workout?" and "how do I log sleep?" have the words of a topic, but ask
+# about the logbook.
+LOGBOOK_QUESTION = re.compile(
+    r"^(?:did i|(?:whats|what is) my)\b"
+    r"|\b(?:what|when|which|how)(?: \w+){0,5} (?:(?:did|have|was) i|(?:was|were) my)\b"
+    r"(?!.* (?:how|should|why) )"
+    r"|\bhow (?:(?:do|can|should) i|to) (?:log|record|enter|edit|chart|see|view)\b"
+)
 
 
 @dataclass(frozen=True)
@@ -47,6 +53,6 @@ def find_guidance_topic(text: str) -> GuidanceTopic | None:
     if len(text) > MAX_TEXT_LENGTH:
         return None
     phrase = simplify_text(text)
-    if HISTORY_QUESTION.match(phrase):
+    if LOGBOOK_QUESTION.search(phrase):
         return None
     return next((topic for topic in GUIDANCE_TOPICS.values() if topic.matches(phrase)), None)

@@ -42,8 +42,17 @@ def test_long_note_has_no_topic():
     assert find_guidance_topic("so sore " * 30) is None
 
 
-def test_question_about_the_past_has_no_topic():
-    assert find_guidance_topic("What did I eat after my workout?") is None
+@pytest.mark.parametrize(
+    "text",
+    [
+        "What did I eat after my workout?",
+        "How many warm up sets did I do?",
+        "What's my average rest between sets?",
+        "How do I log sleep?",
+    ],
+)
+def test_question_about_the_logbook_has_no_topic(text):
+    assert find_guidance_topic(text) is None
 
 
 def test_entry_beside_a_topic_is_logged(api_client):

@@ -2,6 +2,7 @@
 
 import re
 
+from chalkline.parsing.questions.grammar import MEAL_IDEA
 from chalkline.parsing.questions.quantities import SUPERLATIVE
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.text.numbers import has_digit
@@ -31,7 +32,8 @@ PREAMBLE = (
 )
 INTERROGATIVE = re.compile(
     rf"{PREAMBLE}(?:(?:on|in|at|by|for) )?(?:what(?! an? | i (?:did|ate|had) \d)"
-    r"|how|when(?! i )|why|which|where|who|is|are|(?:has|does|was|were) (?:my|there|it|the)"
+    r"|how|when(?! i )|why|which|where|who|is|are|does(?! not| \d)"
+    r"|(?:has|was|were) (?:my|there|it|the)"
     r"|(?:should|will) my|would (?:a|it|my|that|i|\d+)"
     r"|(?:did|do|have|am|was|should|will|can|could) i|(?:did|have) you)\b"
 )
@@ -57,7 +59,7 @@ REQUEST = re.compile(
     r"|^i \w+ (?:more|less|better|worse) \D+ or \D+$"
     r"|^did my .+ (?:go|change|improve|increase|drop)\b"
     r"|\bto (?:know|see)\b|\b(?:wonder|curious|how (?:much|many|often|far|long))"
-    r"|\b(?:ideas|suggestions|advice|(?<!know )why)\b"
+    rf"|\b(?:ideas|suggestions|advice|(?<!know )why)\b|{MEAL_IDEA}"
     r"|\bwhat (?:gives|is going on|is wrong|is happening)\b"
     r"|\b(?:what|when|how|which) (?:is|was|are|were|did|do|will|have|has|am|should) (?:i|my|the)\b"
     r"|\b(?:ask(?:ed|ing)|forg[eo]t|remember) (?:what|when|how)\b|\bwhat (?:do|would) you\b"

@@ -13,7 +13,8 @@ from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.text.spelling import correct_word
 from chalkline.parsing.vocabulary import read_rows, read_words, split_cell
 
-FILLER_WORDS = read_words("question_fillers.txt")
+GENERIC_WORDS = read_words("question_generic_words.txt")
+FILLER_WORDS = read_words("question_fillers.txt") | GENERIC_WORDS
 # A term is written `kind=value`, or `kind` to take the phrase as its value.
 TERMS_BY_PHRASE = {
     phrase: [Term(*f"{term}={phrase}".split("=")[:2]) for term in split_cell(row["terms"])]
@@ -34,12 +35,13 @@ REPLACEMENTS = {
 }
 REPLACED_WORD = compile_phrases(REPLACEMENTS)
 # In "r thigh: 22" and "hw 280", the first word labels a value, and abbreviates no question word.
-LEADING_LABEL = re.compile(r"[a-z]{1,2}(?: (?P<noun>[a-z]+))?(?=:? \d[^?]*$)")
+LEADING_LABEL = re.compile(r"(?!im )[a-z]{1,2}(?: (?P<noun>[a-z]+))?(?=:? \d[^?]*$)")
 UNINVERTED_AUXILIARY = re.compile(
     r"^((?:what|which|how)(?: (?!is|are|was|do|did)\w+){0,3}(?! i did)"
-    r"|when(?= i (?:will|should|did \D+ (?:last|first) time$)))"
+    r"|when(?= i (?:will|should)))"
     r" i (can|could|should|must|will|did)\b"
 )
+OMITTED_AUXILIARY = re.compile(r"^when i (?=(?:(?!i )[a-z]+ )+(?:last|first) time$)")
 PUNCTUATION = re.compile(r"'s\b|[^\w\s./:%+&-]|(?<!\d)[./:-]|[./:-](?!\d)")
 INFLECTION = re.compile(r"(?<=\w{3})(?:ing|ions?|ed|es|e|s)$")
 PERIOD_WORDS = ("today", "yesterday", "since", "past", "year", "fortnight", "christmas", "before")
@@ -60,7 +62,7 @@ def clean_text(text: str, context: ParseContext) -> str:
         for word in words
     )
     # The phrases are written in question order: "what can I eat", not "what I can eat".
-    return UNINVERTED_AUXILIARY.sub(r"\1 \2 i", text)
+    return UNINVERTED_AUXILIARY.sub(r"\1 \2 i", OMITTED_AUXILIARY.sub("when did i ", text))
 
 
 def expand_abbreviations(text: str) -> str:

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterator
 from contextlib import suppress
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from datetime import date
 
 from chalkline.core.date_range import DAYS_PER_WEEK, DateRange
@@ -51,12 +51,14 @@ class PeriodMention:
     """`unit` is set for "2 weeks ago", which can mean that day or the whole of that week.
 
     `endpoints` is set for "from May to July", which can mean that range or its two ends.
+    `origin_end` is set for "since May", to the last day of May.
     """
 
     start: date | None
     end: date
     unit: str = ""
     endpoints: tuple["PeriodMention", ...] = ()
+    origin_end: date | None = field(default=None, compare=False)
 
 
 @dataclass(frozen=True)
@@ -147,7 +149,7 @@ def apply_preposition(text: str, match: PeriodMatch, today: date) -> PeriodMatch
     mentions = {
         "week of": PeriodMention(week.start, week.end),
         "week starting": PeriodMention(end, DateRange.from_start(end, DAYS_PER_WEEK).end),
-        "since": PeriodMention(start, today),
+        "since": PeriodMention(start, today, origin_end=end),
         "after": PeriodMention(end + ONE_DAY, today),
         "before": PeriodMention(None, (start or end) - ONE_DAY),
         "until": PeriodMention(None, end),

@@ -1,4 +1,4 @@
-"""Takes the periods and units of a question."""
+"""Takes the periods, units and expected counts of a question."""
 
 from datetime import date
 
@@ -36,6 +36,13 @@ def take_current_period(question: Question, unit: str = "day") -> None:
     ranges = [get_calendar_range(item, question.context.today) for item in ("day", unit)]
     mentions = {PeriodMention(item.start, item.end) for item in ranges}
     question.take_if(mentions.issuperset(question.get_values("period")), "period", "day_part")
+
+
+def take_expected_count(question: Question) -> bool:
+    """Take the number in "did I weigh in 5 times?", which the actual count confirms or denies."""
+    counts = [item.is_count for item in question.get_values("quantity")]
+    is_filter = question.has("how_many", "when", "what", "frequency", "streak", "per_week")
+    return question.take_if(counts == [True] and not is_filter, "quantity")
 
 
 def take_weight_unit(question: Question, stated_unit: str = "") -> WeightUnit | None:

@@ -8,6 +8,8 @@ from chalkline.parsing.questions.lexicon import TERMS_BY_PHRASE
 from chalkline.parsing.questions.question import Term
 from chalkline.parsing.text.numbers import NUMBER
 
+MAX_COUNT = 366
+
 PREFIXES: dict[Comparator, str] = {
     "at_least": "at least|no less than|(?:a )?minimum(?: of)?",
     "at_most": "at most|no more than|not more than|up to|(?:a )?maximum of|a max of",
@@ -27,6 +29,7 @@ QUANTITY = re.compile(
     rf"(?: ?(?P<unit>{'|'.join(UNITS)}))?"
     rf"(?:(?P<noun> [a-z]+)?? ?(?P<suffix>{SUFFIX}))?(?![\w.:/])"
 )
+COUNTED_NOUN = re.compile(rf"(?: ?(?:{SUFFIX}))? (?:time|day|night|session|workout|meal)s\b")
 REP_COUNT = re.compile(
     r"\b(\d+) ?(?:reps?|(rm))\b|\b(?:sets? of|for|best|heaviest) (\d\d?)(?= *(?:$|\||on\b|in\b))"
 )
@@ -41,11 +44,15 @@ SESSIONS_AGO = re.compile(r"\b(\d) (?:sessions|workouts) (?:ago|back)\b")
 
 @dataclass(frozen=True)
 class Quantity:
-    """The unit `k` is ambiguous: kilometres in "5k run", a thousand in "10k steps"."""
+    """The unit `k` is ambiguous: kilometres in "5k run", a thousand in "10k steps".
+
+    `is_count` is set for a number of occasions, which is no value of a metric: "3 times", "4 days".
+    """
 
     value: float
     unit: str
     comparator: Comparator | None
+    is_count: bool = False
 
     def resolve_for(self, metric_key: str) -> tuple[float, str]:
         """Return the value and unit that this means for `metric_key`."""
@@ -73,7 +80,11 @@ def read_quantity(match: re.Match[str]) -> Quantity:
     comparator = find_comparator(PREFIXES, match["prefix"]) or find_comparator(
         SUFFIXES, match["plus"] or match["suffix"]
     )
-    return Quantity(float(match["value"]), UNITS.get(match["unit"], ""), comparator)
+    unit = UNITS.get(match["unit"], "")
+    value = float(match["value"])
+    # In "how many 3,000 days?", the number describes the days.
+    is_count = value <= MAX_COUNT and bool(COUNTED_NOUN.match(match.string, match.end("value")))
+    return Quantity(value, unit, comparator, is_count)
 
 
 def find_comparator(patterns: dict[Comparator, str], text: str | None) -> Comparator | None:

@@ -10,11 +10,27 @@ MEASURE_KINDS = ("weight", "workout", "lift", "volume", "sets", "eat", "distance
 # These terms help to choose a rule, but ignoring one cannot change the figure that is asked for.
 OPTIONAL_KINDS = frozenset(
     {"what", "when", "how_much", "how_many", "status", "conjunction", "current", "recent"}
-    | {"so_far", "log", "day", "grams", "set", "ongoing", "elapsed", "met", "history"}
-    | {"limit", "absolute", "night", "which_day", "size", "trend", "benefit", "pace", "budget"}
-    | {"top_set", "add", "intent", "both", "habitual", "estimate", "load", "session_type"}
-    | {"prospective", "past", "permission", "manner", "only"}
+    | {"so_far", "log", "day", "grams", "ongoing", "elapsed", "met", "history", "past"}
+    | {"limit", "absolute", "night", "which_day", "size", "trend", "pace", "budget", "top_set"}
+    | {"intent", "both", "habitual", "estimate", "load", "session_type", "prospective", "only"}
 )
+ADVICE_KINDS = ("should", "next", "prospective", "remaining", "budget", "alternative", "plateau")
+DISPLAY_KINDS = ("chart", "dashboard")
+# A term of one of these kinds changes the question, and has to be taken, unless one of the listed
+# kinds accounts for it: "only" is emphasis in "only 5 hours", but not in "did I only bench?".
+ABSORBING_KINDS_BY_KIND = {
+    "generic_word": (
+        *(*SUBJECT_KINDS, *MEASURE_KINDS, *ADVICE_KINDS, *DISPLAY_KINDS),
+        *("muscles", "exercises", "strength", "cardio", "meal", "meal_time", "habits", "rpe"),
+        *("record", "records", "goal", "expenditure", "deficit", "streak", "consistency", "pace"),
+    ),
+    "permission": (*ADVICE_KINDS, *DISPLAY_KINDS, "quantity", "rep_count", "goal"),
+    "add": (*ADVICE_KINDS, "quantity", "metric", "log", "how_many"),
+    "set": (*ADVICE_KINDS, *DISPLAY_KINDS, "exercise", "record", "records", "lift", "latest"),
+    "exclusivity": (*ADVICE_KINDS, "quantity", "selected_days"),
+    "manner": (*ADVICE_KINDS, "quantity", "rep_count", "condition", "pattern"),
+    "benefit": (*ADVICE_KINDS, "pattern"),
+}
 
 
 class Term(NamedTuple):
@@ -34,7 +50,8 @@ class Question:
 
     @property
     def is_consumed(self) -> bool:
-        return self._kinds <= self._taken_kinds | OPTIONAL_KINDS
+        unused_kinds = self._kinds - self._taken_kinds - OPTIONAL_KINDS
+        return all(self.has(*ABSORBING_KINDS_BY_KIND.get(kind, ())) for kind in unused_kinds)
 
     def has(self, *kinds: str) -> bool:
         return not self._kinds.isdisjoint(kinds)

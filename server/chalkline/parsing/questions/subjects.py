@@ -121,7 +121,8 @@ def take_general_training_keys(question: Question) -> list[str]:
     if implies_volume(question):
         question.take("weight")
         return ["volume"]
-    if question.has("lift", "strength"):
+    excludes_cardio = question.take_if(question.has("workout", "lift"), "no_cardio")
+    if excludes_cardio or question.has("lift", "strength"):
         return ["lifting_days"]
     is_verb = question.has("count", "days", "frequency") and question.take("exercises")
     return ["training_days"] if is_verb or question.has("workout") else []
@@ -164,8 +165,7 @@ def take_lift_measure(question: Question, *, is_loaded: bool) -> str | None:
     if question.has("total") and question.has("weight", "unit", "how_much"):
         question.take("weight")
         return None if question.has("change", "gain") else "volume"
-    is_weekly_count = question.has("per_week") and question.has("count", "days")
-    has_number = question.has("quantity") and not is_weekly_count
+    has_number = any(not item.is_count for item in question.get_values("quantity"))
     if question.take("weight") or question.has("heaviest", "lightest", "unit"):
         return "top_load"
     if has_number or (question.has("lowest") and not question.has("weekday", "week", "month")):

@@ -7,22 +7,28 @@ from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.words import build_food_key, split_words
+from chalkline.parsing.questions.exclusions import extract_complements, extract_included_periods
 from chalkline.parsing.questions.food_categories import GROUPS_BY_CATEGORY
-from chalkline.parsing.questions.grammar import read_grammar_terms
+from chalkline.parsing.questions.grammar import (
+    asks_for_clock_time,
+    is_general_knowledge,
+    read_grammar_terms,
+)
 from chalkline.parsing.questions.lexicon import (
     COMMON_METRIC_KEYS,
     FILLER_WORDS,
+    GENERIC_WORDS,
     TERMS_BY_PHRASE,
     build_stem_key,
     index_own_metrics,
 )
-from chalkline.parsing.questions.periods import extract_periods
 from chalkline.parsing.questions.quantities import extract_quantities
-from chalkline.parsing.questions.question import Term
+from chalkline.parsing.questions.question import Question, Term
 from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.training.titles import find_matching_titles
 
 MAX_NAME_WORD_COUNT = 4
+REPORT_KINDS = {"review", "summary", "chart", "history", "average", "record", "records", "exercise"}
 
 NUMERIC_PHRASE = compile_phrases(item for item in TERMS_BY_PHRASE if re.search(r"\d", item))
 NUMERIC_PHRASE = re.compile(rf"(?<!\d){NUMERIC_PHRASE.pattern}(?!\d)")
@@ -30,33 +36,24 @@ PLAN_CONTENTS = re.compile(
     r"(?:what|which) (?:is|exercises (?:are|do i do)) (?:in|on) (?:my |the )?(.+?)(?: plan)?"
 )
 LONG_PHRASE = compile_phrases(phrase for phrase in TERMS_BY_PHRASE if " " in phrase)
-COMPLEMENTS_BY_DAY_KIND = {
-    "weekend": "weekdays",
-    "weekday": "weekends",
-    "rest day": "training_days",
-    "training day": "rest_days",
-}
-EXCLUDED_DAYS = re.compile(
-    r"\b(?:exclud(?:e|ing)|except(?: for| on)?|not (?:count|includ)ing|ignoring|without|minus"
-    r"|apart from|other than|leaving out) (?:the |my )?"
-    rf"({'|'.join(COMPLEMENTS_BY_DAY_KIND)})s?\b"
-)
 
 
-def read_terms(text: str, context: ParseContext) -> list[Term]:
-    """Return the terms of cleaned `text`. A word that no stage knows is an `unknown` term."""
-    terms = read_grammar_terms(text)
-    plans, text = extract_plan_title(text, context)
+def read_terms(sentence: str, context: ParseContext) -> list[Term]:
+    """Return the terms of cleaned `sentence`. A word that no stage knows is an `unknown` term."""
+    terms = read_grammar_terms(sentence)
+    plans, text = extract_plan_title(sentence, context)
     numeric_terms, text = extract_phrases(NUMERIC_PHRASE, text)
-    days, text = extract_excluded_days(text)
-    periods, text = extract_periods(text, context.today)
+    complements, text = extract_complements(text)
+    periods, text = extract_included_periods(text, context.today)
     quantities, text = extract_quantities(text)
     phrases, text = extract_phrases(LONG_PHRASE, text)
     exercises, text = extract_exercises(text, context)
-    words = read_words(text.split(), context)
-    terms += [*plans, *numeric_terms, *days, *periods, *quantities, *phrases, *exercises, *words]
-    if is_ambiguous(terms):
+    terms += [*plans, *numeric_terms, *complements, *periods, *quantities, *phrases, *exercises]
+    terms += read_words(text.split(), context)
+    if is_ambiguous(terms) or is_general_knowledge(sentence, terms):
         terms.append(Term("unsupported"))
+    if asks_for_clock_time(Question(terms, context)):
+        terms.append(Term("clock_time"))
     return remove_homonyms(terms)
 
 
@@ -71,6 +68,9 @@ def is_ambiguous(terms: list[Term]) -> bool:
 def remove_homonyms(terms: list[Term]) -> list[Term]:
     """Drop the adverb in "what did I weigh back in May?" and the verb in "pull deadlifts"."""
     kinds = {term.kind for term in terms}
+    # "Can I have my weekly review?" is not about what is left to eat.
+    if kinds & REPORT_KINDS:
+        terms = [term for term in terms if term.value not in ("can i have", "may i")]
     if kinds & {"exercise", "metric", "body_weight", "eat"}:
         terms = [term for term in terms if term != Term("muscle", "back")]
     return [term for term in terms if not (term.kind == "split" and "exercise" in kinds)]
@@ -94,15 +94,6 @@ def extract_phrases(pattern: re.Pattern[str], text: str) -> tuple[list[Term], st
         terms += TERMS_BY_PHRASE[match[1]]
         text = f"{text[: match.start()]} | {text[match.end() :]}"
     return terms, text
-
-
-def extract_excluded_days(text: str) -> tuple[list[Term], str]:
-    """Read "except weekends" as weekdays."""
-    terms = [
-        Term("selected_days", COMPLEMENTS_BY_DAY_KIND[match[1]])
-        for match in EXCLUDED_DAYS.finditer(text)
-    ]
-    return terms, EXCLUDED_DAYS.sub(" | ", text)
 
 
 def extract_exercises(text: str, context: ParseContext) -> tuple[list[Term], str]:
@@ -151,7 +142,7 @@ def look_up_phrase(
     if phrase in TERMS_BY_PHRASE:
         return TERMS_BY_PHRASE[phrase]
     if phrase in FILLER_WORDS:
-        return []
+        return [Term("generic_word")] if phrase in GENERIC_WORDS else []
     if metric_key := COMMON_METRIC_KEYS.get(phrase):
         return [
             Term("metric", own_metrics.get(build_stem_key(metric_key.split(":")[1]), metric_key))

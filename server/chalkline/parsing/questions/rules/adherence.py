@@ -69,7 +69,7 @@ def build_goal_queries(question: Question) -> list[Command]:
     is_daily = any(key in (*NUTRIENT_KEYS, "sleep_hours") or "custom:" in key for key in keys)
     take_current_period(question, "day" if is_daily else "week")
     question.take("per_day", "per_week", "loss", "gain", "change")
-    question.take("comparator", "review", "percentage")
+    question.take("comparator", "review", "percentage", "set")
     question.take_if(question.has("goal"), "compare")
     question.take_if(question.get_values("unit") == [question.context.units], "unit")
     is_today_only = any(item.start == item.end for item in question.get_values("period")) or (

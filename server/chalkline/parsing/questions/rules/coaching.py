@@ -22,6 +22,7 @@ from chalkline.parsing.questions.qualifiers import (
 )
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.comparisons import add_baseline
+from chalkline.parsing.questions.rules.operations import CHANGE_KINDS
 from chalkline.parsing.questions.subjects import is_timed, take_metric_keys
 from chalkline.parsing.temporal.calendar import ONE_DAY
 
@@ -56,8 +57,12 @@ def build_deficit_query(question: Question) -> list[Command]:
 
 
 def build_plateau_queries(question: Question) -> list[Command]:
-    is_not_changing = question.take("negation") and question.has("change", "loss", "gain")
-    if not (question.take("plateau") or is_not_changing or question.has("why")):
+    is_not_changing = question.take("negation") and question.has(*CHANGE_KINDS)
+    # "Why do I squat?" reports no problem.
+    is_problem = question.has("why") and (
+        question.has(*CHANGE_KINDS) or not question.has("habitual")
+    )
+    if not (question.take("plateau") or is_not_changing or is_problem):
         return []
     question.take("why", "change", "lift", "exercises", "strength", "duration", "e1rm", "workout")
     question.take("should", "new", "week", "month", "how_to", "add", "comparative")
@@ -80,7 +85,7 @@ def build_plateau_queries(question: Question) -> list[Command]:
 
 def build_pattern_query(question: Question) -> list[Command]:
     is_conditional = question.has("condition") and question.has("comparative")
-    is_about_benefit = question.has("benefit") and question.has("metric")
+    is_about_benefit = question.take("benefit") and question.has("metric")
     if not (question.take("pattern") or is_conditional or is_about_benefit):
         return []
     question.take("condition", "comparative", "change", "loss", "next", "days", "all_time")
@@ -102,6 +107,7 @@ def build_food_suggestion(question: Question) -> list[Command]:
     asks_advice |= question.take_if(
         nutrients == ["protein_g"] and question.has("remaining"), "food"
     )
+    asks_advice |= is_undecided_meal(question)
     if not (asks_advice and is_about_food) or restricts_suggestion(question):
         return []
     # "Should my protein goal be 180?" is about the goal itself.
@@ -109,6 +115,20 @@ def build_food_suggestion(question: Question) -> list[Command]:
     question.take("remaining", "next", "comparative", "change", "quantity", "quality")
     take_current_period(question)
     return [SuggestFood()] if "protein_g" in nutrients or nutrients in ([], ["kcal"]) else []
+
+
+def is_undecided_meal(question: Question) -> bool:
+    """Return true for "what do I eat tonight?", whose present tense cannot describe a habit."""
+    if not (question.has("what") and question.has("habitual")) or question.has("budget"):
+        return False
+    has_purpose = question.has("remaining", "met") and "protein_g" in question.get_values("metric")
+    is_next_meal = is_about_today(question) and not question.has("remaining", "log")
+    return question.has(*FOOD_KINDS) and (has_purpose or is_next_meal)
+
+
+def is_about_today(question: Question) -> bool:
+    today = question.context.today
+    return PeriodMention(today, today) in question.get_values("period")
 
 
 def restricts_suggestion(question: Question) -> bool:
@@ -143,13 +163,14 @@ def build_lift_suggestions(question: Question) -> list[Command]:
     is_open = question.has("what", "muscle") and question.has("period", "next")
     is_next = question.take("should", "next") or (question.has("plan") and question.has("period"))
     is_next |= question.has("muscles") and question.has("future")
+    is_next |= question.has("permission") and is_about_today(question)
     is_next |= asks_for_load(question)
     if not (is_next and (is_about_training or is_open)):
         return []
     if question.has("when") or (question.has("how_many") and not exercises):
         return []
     question.take("weight", "reps", "sets", "intent", "goal", "change", "add", "gain", "future")
-    question.take("week", "quantity")
+    question.take("week", "quantity", "permission")
     # The next session is the same on whichever day it falls: "on Monday", "this weekend".
     today = question.context.today
     if all(can_be_upcoming(mention, today) for mention in question.get_values("period")):

@@ -69,11 +69,15 @@ def add_baseline(question: Question, periods: list[Period]) -> list[Period]:
         return [Period(start=item.start, end=item.end) for item in reversed(endpoints)]
     if periods and (end := get_past_end(question, periods[0])):
         return [get_present(question, end), periods[0]]
+    # "Has it changed since November?" compares the present with November.
+    for mention in question.get_values("period"):
+        if (end := mention.origin_end) and mention.start < end < today and question.has("change"):
+            return [get_present(question, end), Period(start=mention.start, end=end)]
     named_range = DateRange.from_end(today, PRESENT_DAY_COUNT)
     if periods and periods[0].start:
         named_range = DateRange(periods[0].start, periods[0].end or today)
     ranges = [named_range, get_previous_range(named_range, today)]
-    # "Has it changed since November?" compares the two ends of its period.
+    # "Has it changed in the last 90 days?" compares the two ends of its period.
     if periods and periods[0].end == today and question.has("change") and named_range.day_count > 1:
         day_count = min(PRESENT_DAY_COUNT, named_range.day_count // 2)
         ranges = [

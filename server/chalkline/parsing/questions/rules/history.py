@@ -5,7 +5,7 @@ from itertools import product
 from chalkline.parsing.commands.questions import Period, QuerySleepTimes, SearchEntries, SearchMeals
 from chalkline.parsing.meals.words import stem_word
 from chalkline.parsing.questions.lexicon import list_food_stems
-from chalkline.parsing.questions.qualifiers import take_period
+from chalkline.parsing.questions.qualifiers import take_expected_count, take_period
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.rules.operations import ORDER_OPERATIONS
 from chalkline.parsing.questions.subjects import NUTRIENT_KEYS
@@ -27,7 +27,8 @@ def build_meal_searches(question: Question) -> list[SearchMeals]:
     meal_times = take_meal_times(question)
     is_about_meals = question.take("meal") or foods or question.has("meal_time", "food_source")
     is_about_food = question.take("eat") or nutrients
-    is_listing = (
+    is_listing = take_expected_count(question) and not nutrients
+    is_listing |= (
         question.has("what", "when", "history")
         and not nutrients
         and not question.has("day", "week", "month", "weekday")
@@ -79,6 +80,8 @@ def take_foods(question: Question) -> list[str]:
 
 def take_selection(question: Question, *, has_nutrients: bool) -> str:
     is_usual = question.take("average") or question.has("habitual")
+    if question.take("frequent"):
+        return "frequent"
     if question.take_if(question.has("food_source"), "highest"):
         question.take("item_count")
         return "frequent"
@@ -114,11 +117,14 @@ def build_entry_search(question: Question) -> list[SearchEntries]:
 
 
 def build_sleep_times_query(question: Question) -> list[QuerySleepTimes]:
-    if not question.take("bedtime") or question.has("how_many", "how_much"):
+    is_sleep_time = question.has("clock_time") and question.get_values("metric") == ["sleep_hours"]
+    question.take_if(is_sleep_time, "metric")
+    if not (question.take("bedtime") or is_sleep_time) or question.has("how_many", "how_much"):
         return []
     question.take("clock_time", "time")
     period = take_period(question)
-    if question.take("average") or (period and not period.is_one_day):
+    is_usual = question.take("average") or (question.has("habitual") and not period)
+    if is_usual or (period and not period.is_one_day):
         return [QuerySleepTimes(period=period)]
     day = (period and period.start) or question.context.today
     if question.take_value("day_part") == "night":

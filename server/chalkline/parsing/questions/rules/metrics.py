@@ -66,6 +66,8 @@ def build_metric_queries(question: Question) -> list[QueryMetric]:
     if question.has("permission"):
         return []
     keys = take_metric_keys(question)
+    # `ignores_restriction` rejects the operations that it would change.
+    question.take_if(not question.has("reps", "sets"), "manner")
     has_two_subjects = len(keys) == 2 and not question.has("cardio", "habits")
     has_one_period = len(question.get_values("period")) < 2
     if has_two_subjects and has_one_period and question.take("compare", "comparative"):
@@ -125,6 +127,9 @@ def answers_question_word(question: Question, query: QueryMetric) -> bool:
     # "How many days did I train twice?" is not about weeks.
     if query.per == "week" and question.has("how_many") and question.has("days"):
         return question.has("week", "per_week")
+    # "What did I eat too much of?" asks for a food.
+    if query.threshold and question.has("what") and question.has("eat"):
+        return question.has(*COUNTED_KINDS, "day", "percentage", "streak", "latest", "first")
     asks_for_amount = question.has("how_much") or (
         question.has("how_many") and question.has("metric") and not question.has(*COUNTED_KINDS)
     )

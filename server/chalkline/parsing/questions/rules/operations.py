@@ -1,6 +1,7 @@
 """What a question wants computed from a metric, and against which threshold."""
 
 from chalkline.parsing.commands.questions import Comparator, Grouping, Operation, Threshold
+from chalkline.parsing.questions.qualifiers import take_expected_count
 from chalkline.parsing.questions.question import Question
 from chalkline.parsing.questions.subjects import DAY_COUNT_NAMES, NUTRIENT_KEYS
 
@@ -38,6 +39,9 @@ def take_threshold(question: Question, key: str) -> Threshold | None:
 
 
 def take_quantity(question: Question, key: str) -> Threshold | None:
+    has_count = any(item.is_count for item in question.get_values("quantity"))
+    if has_count and not key.startswith(DAY_COUNT_NAMES):
+        return None
     quantity = question.take_value("quantity") if can_be_threshold(question) else None
     if quantity is None:
         return None
@@ -84,6 +88,7 @@ def take_operation(
         question.take_if(not question.has("when"), "new")
         return "streak"
     if threshold:
+        take_expected_count(question)
         question.take("count", "frequency", "percentage", "consistency", "total", "average")
         return question.take_first(ORDER_OPERATIONS) or get_threshold_operation(question, key)
     if take_absence(question):
@@ -135,6 +140,7 @@ def take_statistic(question: Question, key: str, per: Grouping) -> Operation:
     is_count = question.take("count", "frequency") or (
         question.has("how_many", "percentage", "what") and question.has("days")
     )
+    is_count |= take_expected_count(question)
     if per == "weekday" or (per != "day" and operation in ("highest", "lowest")):
         question.take("average", "total", "frequent")
         return "lowest" if operation == "lowest" else "highest"

@@ -128,7 +128,7 @@ def build_workout_searches(question: Question) -> list[SearchWorkouts]:
 
 def take_session_details(question: Question, exercises: list[str]) -> None:
     """Take the measures that the description of a single session includes."""
-    question.take("sets", "reps", "distance", "rpe")
+    question.take("sets", "reps", "distance", "rpe", "set", "manner")
     question.take_if(not question.has("item_count"), "volume", "total")
     question.take_if(question.has("reps", "sets"), "quantity")
     question.take_if(any(map(is_timed, exercises)), "duration", "time")

@@ -46,6 +46,7 @@ def test_question_changes_no_data(text):
         ("how many calories i can still eat", "How many calories can I still eat?"),
         ("when i will reach 78 kg", "When will I reach 78 kg?"),
         ("when i did squats the last time", "When did I last squat?"),
+        ("when i was in gym last time", "When did I last go to the gym?"),
         ("i slept more in november or december", "Did I sleep more in November or December?"),
     ],
 )

@@ -65,3 +65,46 @@ from chalkline.parsing.tests.questions.helpers import (
 )
 def test_question_with_an_unused_qualifier_is_declined(text):
     assert isinstance(parse_command(text), DeclineQuestion)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Can I add bench press?",
+        "Did I only bench on Tuesday?",
+        "When did I set my protein goal?",
+        "Did I complete all my reps on bench?",
+        "Does protein help me?",
+        "How many hours did I work last week?",
+        "How was my period last month?",
+    ],
+)
+def test_question_with_a_word_that_no_other_term_absorbs_is_declined(text):
+    assert isinstance(parse_command(text), DeclineQuestion)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "What were my average calories every day but Sunday?",
+        "How many days between bench sessions?",
+        "Where was my last run?",
+        "What do I eat with salmon?",
+        "What did I weigh at the end of each month?",
+        "Am I fat?",
+    ],
+)
+def test_question_with_a_word_whose_position_changes_its_meaning_is_declined(text):
+    assert isinstance(parse_command(text), DeclineQuestion)
+
+
+@pytest.mark.parametrize(
+    "text", ["When did I eat lunch today?", "What did I eat too much of?", "Why do I squat?"]
+)
+def test_question_word_that_no_reply_answers_is_declined(text):
+    assert isinstance(parse_command(text), DeclineQuestion)
+
+
+@pytest.mark.parametrize("text", ["What are macros?", "Is squatting hard?", "How does sleep work?"])
+def test_general_knowledge_question_is_declined(text):
+    assert isinstance(parse_command(text), DeclineQuestion)
