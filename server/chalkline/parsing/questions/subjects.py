@@ -19,7 +19,8 @@ def take_metric_keys(question: Question) -> list[str]:
     keys: list[str] = question.take_values("metric")
     if is_about_steps(question):
         question.take("exercise")
-        return list(dict.fromkeys([*keys, "custom:steps"]))
+        keys = list(dict.fromkeys([*keys, "custom:steps"]))
+        return keys + take_weight_keys(question, keys)
     if "sleep_hours" in keys:
         question.take("duration")
     if any(key.startswith("habit:") for key in keys) and not question.has("conjunction"):
@@ -69,7 +70,8 @@ def take_weight_keys(question: Question, other_keys: list[str]) -> list[str]:
     if "weight_trend" in other_keys:
         question.take("body_weight", "weight")
         return []
-    is_lifted = question.has("exercise", "lift", "load") or "volume" in other_keys
+    has_exercise = question.has("exercise") and not is_about_steps(question)
+    is_lifted = has_exercise or question.has("lift", "load") or "volume" in other_keys
     is_load = is_lifted and not question.has("conjunction")
     is_named = question.take("body_weight") or (not is_load and question.take("weight"))
     return ["weight"] if is_named or (not other_keys and implies_body_weight(question)) else []

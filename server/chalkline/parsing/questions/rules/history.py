@@ -66,10 +66,11 @@ def take_foods(question: Question) -> list[str]:
     """Return one food for "eggs on toast", and two for "salmon or tuna"."""
     words = question.take_values("food")
     is_food_word = [stem_word(word) in list_food_stems() for word in question.get_values("unknown")]
-    if question.has("eat", "food") and all(is_food_word):
+    is_about_occasions = question.has("count", "days", "frequency", "when", "latest")
+    # Part of a food's name is a food in "when did I eat Thai?", but not in "did I eat healthy?".
+    if all(is_food_word) and (words or (is_about_occasions and question.has("eat"))):
         words += question.take_values("unknown")
     # "How often do I have fish and chips?" counts the meals that hold both.
-    is_about_occasions = question.has("count", "days", "frequency", "when", "latest")
     if len(words) > 1 and is_about_occasions and question.get_values("conjunction") == ["and"]:
         return [" and ".join(words)]
     if len(words) > 1 and question.has("conjunction", "compare"):

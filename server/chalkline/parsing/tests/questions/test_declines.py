@@ -61,6 +61,8 @@ from chalkline.parsing.tests.questions.helpers import (
         "What should I eat tomorrow?",
         "How much protein do you eat?",
         "Can I squat every day?",
+        "Did I eat healthy yesterday?",
+        "What did I eat on my birthday?",
     ],
 )
 def test_question_with_an_unused_qualifier_is_declined(text):
