@@ -42,12 +42,17 @@ NAMES_BY_LABEL = {
     for row in read_rows("exercise_labels.csv")
     for label in split_cell(row["labels"])
 }
-LABEL = re.compile(rf"(?:i |then |[12]h )?({'|'.join(NAMES_BY_LABEL)})(?:[ :]+(?=\d)|:?$)")
+LABEL = re.compile(
+    rf"(?:i |then |[12]h )?({'|'.join(NAMES_BY_LABEL)})"
+    r"(?:[ :]+(?=\d|a (?:single|double|triple) (?:at|with))|:?$)"
+)
 BODY_PART_QUALIFIERS = frozenset(
     {"upper", "lower", "low", "mid", "inner", "outer", "work", "stuff"}
 )
 # Bands are added to a lift, and do not make it another.
 VARIATION_EQUIPMENT = {(word,) for word in EQUIPMENT_WORDS - {"band"}}
+# Sets that follow this, with no exercise named, are squats.
+SQUAT_RACK = "squat rack"
 COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")
 NAME_FIRST = re.compile(r"([a-z' -]+s):? (?:x ?)?\d[\d,/ ]*")
 COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")
@@ -89,6 +94,8 @@ def find_title(
     clause: Clause, next_clause: Clause | None, is_within_exercise: bool, context: ParseContext
 ) -> Topic | None:
     text = clause.text
+    if not is_within_exercise and (start := text.find(SQUAT_RACK)) >= 0:
+        return Topic("strength", "squat", start, start + len(SQUAT_RACK))
     if not next_clause or next_clause.topics or not starts_with_sets(next_clause):
         return None
     if topic := find_body_part_label(clause):

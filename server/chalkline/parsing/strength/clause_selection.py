@@ -9,6 +9,8 @@ from dataclasses import dataclass, field, replace
 
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.strength.commentary import blank_set_asides
 from chalkline.parsing.strength.notation import (
     HEAVY_LOAD,
@@ -31,7 +33,6 @@ from chalkline.parsing.strength.wording import (
 )
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
-from chalkline.parsing.text.words import list_words
 
 FIGURE_WITH_UNIT = re.compile(
     r"\d ?(?:#|(?:kgs?|lbs?|kilos|pound(?:s|ers?)?|plates?|s|secs?|rm|rir)\b)|rpe|@"
@@ -45,7 +46,7 @@ LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
 LOAD_AND_REPS = re.compile(rf"\bset|{HEAVY_LOAD}[^\d.]{{1,8}}[12]?\d(?![\d./])")
 COUNT = re.compile(r"\d\d?")
 BARE_ITEM = re.compile(r"[\d.]+(?: reps)?(?: respectively| each)?")
-LIST_ITEM = re.compile(r"\d+ (\w+)")
+LIST_ITEM = re.compile(r"\d+ ?\(|\d+ (?!min|hour|mile|km)(?P<word>[a-z]+)")
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 ORDINAL_SET = re.compile(
     r"(?:first|second|third|fourth|fifth|last|final|next|\d[a-z]{2})(?: \d)? sets?\b"
@@ -69,6 +70,7 @@ class Selection:
 
     head: Clause
     is_loaded: bool
+    context: ParseContext
     clauses: list[Clause] = field(default_factory=list)
     comments: list[Clause] = field(default_factory=list)
     figures: str = ""
@@ -100,8 +102,8 @@ class Selection:
         return not has_reps or (self.is_loaded and self.ends_with_load)
 
 
-def select_set_clauses(segment: Segment, is_loaded: bool) -> Selection:
-    selection = Selection(segment.head, is_loaded)
+def select_set_clauses(segment: Segment, is_loaded: bool, context: ParseContext) -> Selection:
+    selection = Selection(segment.head, is_loaded, context)
     previous = None
     for first, *items in group_list_items(segment.reports):
         whole_list = replace(first, text=join_clauses([first, *items]))
@@ -141,6 +143,8 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
         return False
     if not has_digit(text):
         return is_adjacent and not list_extra_words(text) and not is_comment(text)
+    if re.search(SETS_MADE, text) or (selection.lacks_load and LOAD_LIST.search(text)):
+        return True
     if is_prose(clause, text, selection):
         return is_narrated_set(clause, text, selection)
     if has_whole_sets(text):
@@ -151,7 +155,11 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
     if not list_extra_words(text):
         return True
     if LEADING_FIGURE.match(text):
-        return has_set_figure(text) or text.startswith(("set", "round")) or ends_list(clause)
+        return (
+            has_set_figure(text)
+            or text.startswith(("set", "round"))
+            or ends_list(clause, selection)
+        )
     return is_narrated_set(clause, text, selection)
 
 
@@ -174,8 +182,6 @@ def is_distant_set(clause: Clause, selection: Selection, is_adjacent: bool) -> b
 
 
 def is_narrated_set(clause: Clause, text: str, selection: Selection) -> bool:
-    if re.search(SETS_MADE, text) or (selection.lacks_load and LOAD_LIST.search(text)):
-        return True
     is_whole = has_whole_sets(text)
     is_near = clause.line_index == selection.head.line_index or ORDINAL_SET.search(text)
     if not is_whole and not (is_near and has_set_figure(text)):
@@ -191,6 +197,8 @@ def is_narrated_set(clause: Clause, text: str, selection: Selection) -> bool:
 def narrates_more_sets(clause: Clause, text: str, selection: Selection) -> bool:
     """Return whether `clause` amends or continues sets that are already complete."""
     is_whole = has_whole_sets(text)
+    if text.startswith("when "):
+        return False
     if ORDINAL_SET.search(text):
         return has_action(text) or is_whole or MADE_REPS.search(text) is not None
     if text.startswith(("the rest at", "the rest with")) or (is_whole and STATED_SET.search(text)):
@@ -231,8 +239,10 @@ def starts_other_exercise(clause: Clause, head: Clause) -> bool:
     return clause.separator == "\n" and is_name and not has_action(first_word[0])
 
 
-def ends_list(clause: Clause) -> bool:
+def ends_list(clause: Clause, selection: Selection) -> bool:
     """Return whether `clause` is the last item of "8, 8, 7 elbow a bit sore"."""
     item = LIST_ITEM.match(clause.text)
-    is_remark = item is not None and item[1] in COMMON_WORDS and not item[1].endswith("s")
-    return is_remark and clause.separator == ", " and len(list_words(clause.text)) > 1
+    if not item or clause.separator != ", " or not selection.last.text[-1:].isdigit():
+        return False
+    word = item["word"]
+    return not word or not (word.endswith("s") or is_food_text(word, selection.context))

@@ -39,7 +39,7 @@ MIN_AMBIGUOUS_REPS = 8
 
 def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
     traits = get_traits(topic.name, segment.head.text)
-    selection = select_set_clauses(segment, traits.is_loaded)
+    selection = select_set_clauses(segment, traits.is_loaded, context)
     clauses = selection.clauses
     groups = read_groups(clauses, segment, topic, traits, context)
     inherit_planned_load(groups, segment, topic, traits, context)

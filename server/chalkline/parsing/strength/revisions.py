@@ -146,8 +146,8 @@ def amend_values(
     set_count, values = count_sets(previous), previous.roles[role].values
     if "sets" in previous.roles and len(amount.values) == set_count:
         return amount.values  # "5x5 (5,5,5,4,3)"
-    if is_last_set and len(values) == 1:
-        return values * (set_count - 1) + amount.values[:1]  # "3x5+ (8)"
+    if is_last_set:  # "3x5+ (8)"
+        return (*pad_values(previous.roles[role], set_count - 1), amount.values[0])
     is_similar_load = role == "load" and min(amount.values) >= values[-1] / 2
     if is_similar_load and len(values) + len(amount.values) == set_count:
         return values + amount.values  # "3x10 20kg, 25kg, 30kg"

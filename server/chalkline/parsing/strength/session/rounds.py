@@ -31,6 +31,8 @@ def assign_rounds(segments: list[Segment]) -> None:
         paragraph = list(group)
         round_count, last_source = carried_count, None
         for segment in paragraph:
+            if last_source and ends_inline_circuit(last_source, segment.head):
+                round_count, last_source = 1, None
             for clause in segment.clauses:
                 if count := extract_round_count(clause, segment, paragraph, segments[-1]):
                     round_count, last_source = count, clause
@@ -42,9 +44,16 @@ def assign_rounds(segments: list[Segment]) -> None:
         elif last_source or len(paragraph) > 1:
             carried_count = 1
             is_closing = all(segment.round_count == 1 for segment in paragraph[:-1])
-            if is_closing and not (last_source is last.head and opens_with_rounds(last.head)):
+            is_opening = last_source is last.head and opens_with_rounds(last.head)
+            if last_source and is_closing and not is_opening:
                 for segment in paragraph:
                     segment.round_count = round_count
+
+
+def ends_inline_circuit(source: Clause, head: Clause) -> bool:
+    """Return whether `head` is a lift of its own below a line such as "3 rounds of 10 dips"."""
+    is_later_line = head.line_index > source.line_index
+    return bool(source.topics) and is_later_line and has_complete_set(head.text)
 
 
 def is_heading(clause: Clause, segment: Segment) -> bool:
