@@ -13,6 +13,7 @@ from chalkline.parsing.cardio.efforts import CUES, PHASES, Effort, list_efforts
 from chalkline.parsing.cardio.inference import MIN_RUNNING_SPEED_M_PER_SEC
 from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage, has_evidence
 from chalkline.parsing.cardio.sessions import (
+    agrees_with,
     find_day_part,
     follows_in_sequence,
     is_sum,
@@ -48,17 +49,7 @@ def group_efforts(passages: list[Passage], context: ParseContext) -> dict[str | 
         for activity, effort in attribute_efforts(passage, names, context):
             group = groups.setdefault(activity, [])
             effort.follows_other_activity = bool(earlier) and earlier[-1:] != group[-1:]
-            # "bike 20 min, run 10 min, 30 min in all"
-            is_grand_total = len(group) < len(earlier) > 1 and is_sum(
-                effort, earlier[-MAX_SUMMED_EFFORTS:]
-            )
-            is_inner = effort.follows_other_activity and effort.role == "inner"
-            is_pause = (
-                effort.follows_other_activity
-                and not effort.is_terse
-                and 0 < list_amounts(effort.figures)[1] <= MAX_PAUSE_SEC
-            )
-            if is_inner or is_pause or (is_grand_total and not effort.is_named):
+            if repeats_other_activity(effort, earlier, len(group)):
                 effort.role = "part"
             group.append(effort)
             earlier.append(effort)
@@ -69,6 +60,18 @@ def group_efforts(passages: list[Passage], context: ParseContext) -> dict[str | 
     for group in groups.values():
         mark_narrative_parts(group)
     return groups
+
+
+def repeats_other_activity(effort: Effort, earlier: list[Effort], own_count: int) -> bool:
+    """Detect a walk within a run, or the total of "bike 20 min, run 10 min, 30 min in all".
+
+    `own_count` of the `earlier` efforts have the activity of `effort`.
+    """
+    is_pause = not effort.is_terse and 0 < list_amounts(effort.figures)[1] <= MAX_PAUSE_SEC
+    if effort.follows_other_activity and (is_pause or effort.role == "inner"):
+        return True
+    is_mixed = len(earlier) > max(own_count, 1)
+    return is_mixed and not effort.is_named and is_sum(effort, earlier[-MAX_SUMMED_EFFORTS:])
 
 
 def attribute_efforts(
@@ -124,16 +127,7 @@ def mark_narrative_parts(efforts: list[Effort]) -> None:
     """Make a part of each distance that has less evidence than another of `efforts`."""
     distances = [item for item in efforts if get_distance(item.figures) and item.role != "part"]
     if summaries := list(filter(is_summary, distances)):
-        # After the day's own distance, a total is that of the trip.
-        has_own_distance = any(item.role != "total" for item in summaries)
-        for effort in efforts:
-            is_cumulative = has_own_distance and effort in distances and effort.role == "total"
-            if (
-                is_cumulative
-                or not (effort.is_terse or effort in summaries)
-                or is_smaller_story(effort, summaries[0])
-            ):
-                effort.role = "part"
+        keep_summaries(efforts, summaries)
         return
     best_rank = max(map(rank_evidence, distances), default=0)
     has_named_effort = any(effort.is_named for effort in efforts)
@@ -148,9 +142,20 @@ def is_summary(effort: Effort) -> bool:
     return effort.clause.separator == "\n" and SUMMARY_LABEL.match(effort.clause.text) is not None
 
 
-def is_smaller_story(effort: Effort, summary: Effort) -> bool:
-    is_smaller = 0 < get_distance(effort.figures) < get_distance(summary.figures)
-    return is_smaller and has_past_verb(effort.clause.sentence.text) and not is_summary(effort)
+def keep_summaries(efforts: list[Effort], summaries: list[Effort]) -> None:
+    # After the day's own distance, a total is that of the trip.
+    has_own_distance = any(item.role != "total" for item in summaries)
+    for effort in efforts:
+        is_cumulative = has_own_distance and effort.role == "total" and get_distance(effort.figures)
+        if is_cumulative or not (is_summary(effort) or supports_summary(effort, summaries[0])):
+            effort.role = "part"
+
+
+def supports_summary(effort: Effort, summary: Effort) -> bool:
+    if not get_distance(effort.figures):
+        return effort.is_terse
+    is_story = not effort.is_terse or has_past_verb(effort.clause.sentence.text)
+    return not is_story or agrees_with(effort.figures, summary.figures)
 
 
 def rank_evidence(effort: Effort) -> int:

@@ -7,7 +7,6 @@ from functools import lru_cache
 from chalkline.parsing.cardio.figures import Figure, Figures, parse_all_figures
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.measurements.figure_cues import FigureCues
-from chalkline.parsing.text.numbers import has_digit
 
 CUES = FigureCues("cardio_cues.toml")
 PHASES = ("warm_up", "cool_down")
@@ -94,7 +93,7 @@ def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
         and RATIO_PART.match(clause.text)
     ):
         return "part"
-    if role in PHASES and clause.text[: figure.start].endswith("(") and has_digit(clause.text[:1]):
+    if role in PHASES and clause.text[: figure.start].endswith(("down (", "cd (")):
         return None  # The total of "1k cool-down (8k)"
     return None if role == "inner" and figure.kind in ("pace", "speed") else role
 
@@ -105,7 +104,9 @@ def find_split_lists(sentence: str) -> str:
 
 
 def is_linked(effort: Effort, figure: Figure, gap: str, role: str | None) -> bool:
-    if effort.role == "unrelated" and gap == " - ":
+    if (effort.role == "unrelated" and gap == " - ") or (
+        role in PHASES and gap.endswith(("(", ": "))
+    ):
         return False
     if role in ("unrelated", "part") and effort.figures.keys() != {"repeats"}:
         return False

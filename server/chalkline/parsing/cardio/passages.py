@@ -137,6 +137,6 @@ def is_session_time(effort: Effort, passage: Passage) -> bool:
     if (subject := TIMED_SUBJECT.match(text)) and not has_only_words(subject[1], CARDIO_WORDS):
         return False  # "dinner took an hour"
     if not passage.is_continued:
-        return is_terse and effort.role == "elapsed"
+        return is_terse and effort.role in ("elapsed", "total") and "time" in text
     is_finish_time = effort.lead.endswith(" in ") and ":" in text[effort.start : effort.end]
     return is_terse or is_finish_time or effort.role in (*PHASES, "elapsed")

@@ -127,7 +127,10 @@ def merge_figures(first: Figures, second: Figures) -> Figures:
 def continues_part(effort: Effort, session: Session) -> bool:
     """Detect the pace of "10 miles including 4 hard at around 7:00 pace"."""
     is_same_clause = session.last_part is not None and session.last_part.clause is effort.clause
-    return is_same_clause and effort.role != "total" and effort.figures.keys() != {"duration"}
+    is_closing_time = effort.figures.keys() == {"duration"} and (
+        effort.lead.endswith(" in ") or ")" in effort.lead
+    )
+    return is_same_clause and effort.role != "total" and not is_closing_time
 
 
 def list_amounts(figures: Figures) -> tuple[float, float]:
@@ -221,7 +224,7 @@ def is_detail(effort: Effort, last: Effort, session: Session, context: ParseCont
 def is_list_item(effort: Effort, last: Effort) -> bool:
     if effort.role in PHASES or last.role in PHASES:
         return True
-    if effort.clause is last.clause:
+    if effort.clause is last.clause or effort.role == "elapsed":
         return False
     if effort.clause.sentence is last.clause.sentence:
         is_longer = exceeds(effort.figures, last.figures) and not list_words(effort.lead)

@@ -77,6 +77,7 @@ def test_reads_an_omitted_or_ambiguous_unit(text, expected):
         ),
         ("I ran my first 10k today! My time was 58:10.", [("running", 10000, 3490)]),
         ("Ran 10km. The board showed a tidy 51:20.", [("running", 10000, 3080)]),
+        ("Ran 6km (some walking) in 44:00", [("running", 6000, 2640)]),
         ("Time: 32:10\nDistance: 6 km", [("running", 6000, 1930)]),
         ("I swam 40 lengths, so that's 1km.", [("swimming", 1000, None)]),
         ("Ran my 5km loop. 5.2km in 27 min.", [("running", 5200, 1620)]),
@@ -99,6 +100,7 @@ def test_joins_figures_across_sentences(text, expected):
             "40 min cardio: 25 min bike, 15 min rower",
             [("cycling", None, 1500), ("rowing", None, 900)],
         ),
+        ("ran 10km (10 min warm up, 30 min tempo, 10 min cool down)", [("running", 10000, None)]),
         ("ran 8km easy + 4x100m strides", [("running", 8000, None)]),
         ("Ran 9km. I had to walk for 2 minutes on the hill.", [("running", 9000, None)]),
         (
