@@ -46,7 +46,9 @@ LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
 LOAD_AND_REPS = re.compile(rf"\bset|{HEAVY_LOAD}[^\d.]{{1,8}}[12]?\d(?![\d./])")
 COUNT = re.compile(r"\d\d?")
 BARE_ITEM = re.compile(r"[\d.]+(?: reps)?(?: respectively| each)?")
-LIST_ITEM = re.compile(r"\d+ ?\(|\d+ (?!min|hour|mile|km)(?P<word>[a-z]+)")
+FIGURES_AND_REMARK = re.compile(
+    r"(?P<figures>\d[\d.,:/x -]{0,30}?)(?: ?\((?!\d)| (?!min|hour|mile|km|x)(?P<word>[a-z]+))"
+)
 FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 ORDINAL_SET = re.compile(
     r"(?:first|second|third|fourth|fifth|last|final|next|\d[a-z]{2})(?: \d)? sets?\b"
@@ -158,7 +160,7 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
         return (
             has_set_figure(text)
             or text.startswith(("set", "round"))
-            or ends_list(clause, selection)
+            or is_set_with_remark(clause, selection)
         )
     return is_narrated_set(clause, text, selection)
 
@@ -239,10 +241,14 @@ def starts_other_exercise(clause: Clause, head: Clause) -> bool:
     return clause.separator == "\n" and is_name and not has_action(first_word[0])
 
 
-def ends_list(clause: Clause, selection: Selection) -> bool:
-    """Return whether `clause` is the last item of "8, 8, 7 elbow a bit sore"."""
-    item = LIST_ITEM.match(clause.text)
-    if not item or clause.separator != ", " or not selection.last.text[-1:].isdigit():
+def is_set_with_remark(clause: Clause, selection: Selection) -> bool:
+    """Return whether `clause` is like the end of "8, 8, 7 elbow a bit sore"."""
+    match = FIGURES_AND_REMARK.match(clause.text)
+    if not match:
         return False
-    word = item["word"]
-    return not word or not (word.endswith("s") or is_food_text(word, selection.context))
+    word = match["word"]
+    if word and (word.endswith("s") or is_food_text(word, selection.context)):
+        return False
+    if clause.separator == "\n":
+        return not word or LOAD_AND_REPS.search(match["figures"]) is not None
+    return not selection.figures or selection.last.text[-1:].isdigit()

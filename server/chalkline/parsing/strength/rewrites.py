@@ -55,7 +55,7 @@ REWRITES = compile_rewrites(
     (rf"{START}(?<!x )({REPS})-({LOAD}){END}(?!-| ?s)", r"\1 @ \2"),
     # "100x5(3)" and "100x5, 3x"
     (rf"({LOAD}{UNIT}?{TIMES}{REPS})\(([2-5])\)", r"\1 x \2 sets"),
-    (r"(?<![\d.x])([2-9])x(?=$|\))", r"\1 times"),
+    (r"(?<![\d.x])([2-9])x(?=$|\)| \(?[a-z]+\)?$)", r"\1 times"),
     # A part of a rep counts for nothing: "100x4.5"
     (rf"({LOAD}{UNIT}?{TIMES}1?\d)\.(?:5|25|75){END}(?!{UNIT})", r"\1"),
     # A pair of dumbbells after the scheme: "3x10 2x20kg"

@@ -88,6 +88,7 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command
         ("90x5 (needed 3)", "90x5"),
         ("90x5 + 2 forced reps", "90x5"),
         ("70 x 6, 6, 4 (oof)", "70x6 70x6 70x4"),
+        ("9/60, 7/70 whew", "60x9 70x7"),
         ("90x4.5", "90x4"),
         ("90x5, 80 x", "90x5"),
         ("bar x lots, 60x8", "60x8"),
