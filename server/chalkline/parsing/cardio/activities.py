@@ -17,7 +17,7 @@ from chalkline.parsing.vocabulary import read_rows
 @dataclass(frozen=True)
 class ActivityLimits:
     min_speed_m_per_sec: float = 0.2
-    usual_max_speed_m_per_sec: float = 11
+    usual_max_speed_m_per_sec: float = 15
     max_speed_m_per_sec: float = 30
     max_distance_m: float = 250_000
     pace_unit_m: float | None = None

@@ -165,7 +165,7 @@ def rank_evidence(effort: Effort) -> int:
     is_timed = not effort.figures.keys().isdisjoint(("duration", "pace"))
     if effort.is_named or effort.is_terse or is_timed or effort.role in ("total", *PHASES):
         return 2
-    if CUES.find_phrase("completion", effort.lead):
+    if CUES.has_phrase("completion", effort.lead):
         is_added = follows_in_sequence(effort) or find_day_part(effort) or "another" in effort.lead
         return 2 if is_added else 1
     return int(effort.start == 0 and effort.clause.separator == "\n")

@@ -67,7 +67,7 @@ def is_accessory(passage: Passage, activity: str | None) -> bool:
     if has_digit(clause.text):
         is_own = passage.is_continued and passage.subject == activity
         is_terse = has_only_words(clause.text.partition(" on the ")[0], CARDIO_WORDS)
-        return is_own and is_terse and CUES.find_phrase("accessory", clause.text) is not None
+        return is_own and is_terse and CUES.has_phrase("accessory", clause.text)
     names = {item.name for item in passage.mentions if item.role != "circumstance"}
     return activity in names and all(
         topic.kind == "cardio" or topic.name.replace("_", " ") == activity

@@ -30,6 +30,7 @@ OWN_PACE = re.compile(
     r"|kept|maintain\w*|all|out (?:at|to)|for an?|that's|which)\b"
 )
 TIMED_SUBJECT = re.compile(r"(\D*?)\b(?:took|lasted|needed|taking)\b")
+DETAIL_WORD = re.compile("sprint|stair|climb")
 MAX_HEADING_WORDS = 3
 MAX_WORDS_TO_DURATION = 8
 
@@ -54,12 +55,11 @@ def list_passages(
     clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
 ) -> Iterator[Passage]:
     """Yield the unread reports among `clauses`, which share a date."""
-    mentions = {
-        clause: [] if clause in read_clauses else list(find_mentions(clause, context))
-        for clause in clauses
-    }
+    mentions = collect_mentions(clauses, read_clauses, context)
     subjects = find_subjects(mentions)
     first_clause, subject = next(iter(subjects.items()), (None, None))
+    if first_clause and "+" in first_clause.separator:
+        subject = None  # "8km at 5:30 pace + 1500m swim"
     labels = find_labels(clauses)
     is_continued = subject is None
     for previous, clause in zip([None, *clauses], clauses, strict=False):
@@ -73,10 +73,30 @@ def list_passages(
             is_continued = any(item.role != "circumstance" for item in mentions[clause])
         elif first_clause and clause.sentence is first_clause.sentence:
             is_continued = is_continued or clause.separator == "\n"
-        if CUES.find_phrase("period", clause.text):
+        if CUES.has_phrase("period", clause.text):
             is_continued = False
         if clause.is_report and clause not in read_clauses:
             yield Passage(clause, labels[clause], mentions[clause], subject, is_continued)
+
+
+def collect_mentions(
+    clauses: list[Clause], read_clauses: Container[Clause], context: ParseContext
+) -> dict[Clause, list[Mention]]:
+    """Return the mentions of each clause. After a figure, "sprints" or "stairs" is a detail."""
+    mentions = {}
+    line_with_figure = None
+    for clause in clauses:
+        found = [] if clause in read_clauses else list(find_mentions(clause, context))
+        if clause.line_index == line_with_figure:
+            found = [item for item in found if not is_detail(item, clause)]
+        mentions[clause] = found
+        line_with_figure = clause.line_index if has_digit(clause.text) else line_with_figure
+    return mentions
+
+
+def is_detail(mention: Mention, clause: Clause) -> bool:
+    is_included = re.search(r"\b(?:with|including|some|few)\b", clause.text[: mention.start])
+    return bool(is_included) and DETAIL_WORD.search(clause.text, mention.start, mention.end) is not None
 
 
 def find_subjects(mentions: dict[Clause, list[Mention]]) -> dict[Clause, str]:
@@ -99,7 +119,7 @@ def changes_subject(clause: Clause) -> bool:
         clause.separator in ("\n", " - ") and len(list_words(clause.text)) <= MAX_HEADING_WORDS
     )
     return is_heading or any(
-        CUES.find_phrase(name, text) for name in ("sequence", "day_part", "outing")
+        CUES.has_phrase(name, text) for name in ("sequence", "day_part", "outing")
     )
 
 
@@ -115,9 +135,9 @@ def has_evidence(effort: Effort, passage: Passage, *, is_beside_distance: bool) 
         return False
     if effort.figures.keys() == {"named_distance"}:
         is_timed = re.search(r"\d[:.]\d\d|\d ?(?:min|h)", clause.sentence.text) is not None
-        return (is_timed and not has_digit(clause.text[: effort.start])) or CUES.find_phrase(
+        return (is_timed and not has_digit(clause.text[: effort.start])) or CUES.has_phrase(
             "completion", effort.lead + clause.text[effort.start :]
-        ) is not None
+        )
     if effort.figures.keys() <= {"pace", "speed"} and not (is_beside_distance or passage.mentions):
         return effort.is_terse or OWN_PACE.search(clause.text) is not None
     if effort.figures.keys() - {"duration", "repeats"}:

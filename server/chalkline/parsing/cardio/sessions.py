@@ -103,7 +103,9 @@ def is_total(effort: Effort, session: Session) -> bool:
 
 
 def add_conflicting_effort(session: Session, effort: Effort, last: Effort) -> None:
-    if not session.last_part and is_list_item(effort, last):
+    if completes_hours(effort, last):
+        last.figures = sum_amounts([last, effort])
+    elif not session.last_part and is_list_item(effort, last):
         session.efforts.append(effort)
     elif not exceeds(effort.figures, last.figures):
         session.last_part = effort
@@ -111,6 +113,11 @@ def add_conflicting_effort(session: Session, effort: Effort, last: Effort) -> No
         session.efforts[-1] = effort
     elif effort.is_named or get_distance(effort.figures):
         session.unexplained = effort
+
+
+def completes_hours(effort: Effort, last: Effort) -> bool:
+    """Detect the second clause of "rode 1 hour and 25 minutes on the trainer"."""
+    return effort.lead == " and " and last.clause.text.endswith(("hour", "hours"))
 
 
 def is_complete(figures: Figures) -> bool:
@@ -156,7 +163,7 @@ def exceeds(first: Figures, second: Figures, ratio: float = 1) -> bool:
 
 
 def follows_in_sequence(effort: Effort) -> bool:
-    return "+" in effort.lead or CUES.find_phrase("sequence", effort.lead) is not None
+    return "+" in effort.lead or CUES.has_phrase("sequence", effort.lead)
 
 
 def is_inside(effort: Effort, last: Effort) -> bool:
@@ -194,7 +201,7 @@ def is_separate(effort: Effort, last: Effort, session: Session) -> bool:
         return bool(last_day_part) or not agrees_with(effort.figures, last.figures)
     is_entry = effort.is_named or effort.clause.sentence is last.clause.sentence
     text = effort.clause.separator + effort.clause.text
-    return is_entry and not session.last_part and CUES.find_phrase("repetition", text) is not None
+    return is_entry and not session.last_part and CUES.has_phrase("repetition", text)
 
 
 def find_day_part(effort: Effort) -> str | None:

@@ -16,7 +16,7 @@ SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
 LONG_UNIT = re.compile(r"\d[ -]?(miles?|km|k)\b")
 DAY_PART_AFTER = re.compile(r" in the (?:morning|afternoon|evening|[ap]m)")
 NUMBER_END = re.compile(
-    r"$| ?[@(,]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total|more)\b"
+    r"$| ?[@(,:]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total|more)\b"
 )
 TIMED_ACTIVITIES = ("walking", "elliptical", "cardio", "yoga")
 USUAL_MINUTES = range(20, 125, 5)
@@ -93,7 +93,7 @@ def find_omitted_unit(
     if figure.start != effort.start:
         return None
     sentence = effort.clause.sentence.text
-    is_compared = CUES.find_phrase(
+    is_compared = CUES.has_phrase(
         "shortfall", " ".join(effort.lead.split()[-2:])
     ) or DAY_PART_AFTER.match(effort.clause.text, figure.end)
     if is_compared and " min" not in sentence and (unit := LONG_UNIT.search(sentence)):
@@ -122,7 +122,7 @@ def is_pace(figure: Figure, effort: Effort) -> bool:
         return False
     is_round = figure.value % QUARTER_HOUR_MINUTES == 0
     is_in_miles = distance.unit_m == METERS_PER_MILE
-    return not is_round or (is_in_miles and not CUES.find_phrase("day_part", text))
+    return not is_round or (is_in_miles and not CUES.has_phrase("day_part", text))
 
 
 def read_letter_m(figure: Figure, effort: Effort, activity: str | None) -> Figure:

@@ -65,7 +65,7 @@ def choose_current(weigh_ins: list[WeighIn]) -> list[WeighIn]:
 
     def get_rank(weigh_in: WeighIn) -> tuple[int, ...]:
         clause = weigh_in.clause
-        is_current = CUES.find_phrase("current", clause.text) is not None
+        is_current = CUES.has_phrase("current", clause.text)
         is_dated = bool(clause.date_text) and not clause.date_text.startswith("last")
         count = mention_counts[weigh_in.value]
         is_present = re.search(r"\b(?:i'm|am|is|weigh)\b", clause.text) is not None
@@ -85,8 +85,8 @@ def is_same_weight(first: WeighIn, second: WeighIn) -> bool:
 
 def is_own_entry(clause: Clause) -> bool:
     """Tell the entry "Monday: 81" from the comparison in "I was 81 on Monday and I'm 80 today"."""
-    is_possessive = clause.date_text.endswith(("'s", "days"))
-    return not is_possessive and not re.search(r"\bwas\b", clause.text)
+    is_comparison = clause.date_text.endswith(("'s", "days", "ago"))
+    return not is_comparison and not re.search(r"\bwas\b", clause.text)
 
 
 def build_command(weigh_in: WeighIn) -> LogWeight:

@@ -73,37 +73,35 @@ def continues_metric(clause: Clause, head: Clause) -> bool:
     if is_terse(clause.text):
         is_near = clause.sentence.paragraph_index <= head.sentence.paragraph_index + 1
         return is_near and len(list_words(head.text)) <= MAX_WORDS_TO_VALUE
-    return bool(
-        CUES.find_phrase("measuring", head.text) and CUES.find_phrase("result", clause.text)
-    )
+    return (CUES.has_phrase("measuring", head.text) and CUES.has_phrase("result", clause.text))
 
 
 def is_terse(text: str) -> bool:
     return has_only_words(re.sub(f"{VALUE}|mmhg", "", ASIDE.sub("", text)), METRIC_WORDS)
 
 
-def read_clause(
-    clause: Clause, name: Topic, metric: Metric, context: ParseContext
-) -> list[Command]:
+def read_clause(clause: Clause, name: Topic, metric: Metric, context: ParseContext) -> list[Command]:
     if metric.key == "blood_pressure":
         return read_blood_pressure(clause, context)
-    if metric.aggregation == "sum" and CUES.find_phrase("other_period", clause.text):
-        return []
     reading = next(find_readings(blank_earlier_values(clause.text), name, metric), None)
-    if reading is None:
+    if reading is None or measures_something_else(clause, name, metric, reading[0]):
         return []
-    command = build_command(metric, *reading, clause)
+    # "135/88 with a pulse of 72"
+    pressures = read_blood_pressure(clause, context)[:2] if metric.key == "heart_rate" else []
+    return [*pressures, build_command(metric, *reading, clause)]
+
+
+def measures_something_else(clause: Clause, name: Topic, metric: Metric, value: float) -> bool:
+    """Detect a week's total, the temperature of the air and a heart rate during exercise."""
+    if metric.aggregation == "sum":
+        return CUES.has_phrase("other_period", clause.text)
     if metric.key == "temperature":
-        is_own = CUES.find_phrase("own_temperature", clause.text) or not reading[0].is_integer()
-        return (
-            [command] if is_own or (name.start == 0 and clause.text == clause.sentence.text) else []
-        )
-    if metric.key != "heart_rate":
-        return [command]
-    is_exercising = clause.has_topic("cardio") or (
-        reading[0] > MAX_RESTING_BPM and not is_terse(clause.text[name.end :])
-    )
-    return [] if is_exercising else [*read_blood_pressure(clause, context)[:2], command]
+        is_own = name.start == 0 or CUES.has_phrase("own_temperature", clause.text)
+        return not is_own or CUES.has_phrase("weather", clause.sentence.text)
+    if metric.key == "heart_rate":
+        is_raised = value > MAX_RESTING_BPM and not is_terse(clause.text[name.end :])
+        return is_raised or clause.has_topic("cardio")
+    return False
 
 
 def find_readings(text: str, name: Topic, metric: Metric) -> Iterator[tuple[float, str]]:

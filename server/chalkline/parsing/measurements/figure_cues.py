@@ -74,6 +74,9 @@ class FigureCues:
             previous_end = span.end
         return roles
 
+    def has_phrase(self, name: str, text: str) -> bool:
+        return self.find_phrase(name, text) is not None
+
     def find_phrase(self, name: str, text: str) -> str | None:
         """Return the first phrase of the list called `name` that is in `text`."""
         match = self._phrases[name].search(text)

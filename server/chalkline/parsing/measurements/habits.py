@@ -49,8 +49,8 @@ NEW_HABIT_PATTERNS = [
 ]
 EMPTY_VALUE = re.compile(r":(?: -| 0(?: ?[a-z]+)?)?$")
 OTHER_SUBJECT = re.compile(r"(?:the|my|a) (?:\w+ ){1,2}(?<! i )(?<! we )(?:\w+ed|read)")
-READING_MATTER = re.compile(r"\b(?:pages?|chapters?|book|novel|bible|kindle|min\w*|hours?|bed)\b")
 MAX_WORDS_IN_BARE_MENTION = 4
+MAX_WORDS_IN_MISSED_MENTION = 6
 MAX_WORDS_IN_TERSE_SENTENCE = 12
 
 
@@ -80,7 +80,7 @@ def parse_habits(
 
 
 def is_missed(text: str) -> bool:
-    is_terse = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION
+    is_terse = len(list_words(text)) <= MAX_WORDS_IN_MISSED_MENTION
     return bool(MISSED.search(text)) or (is_terse and "missed" in text)
 
 
@@ -100,7 +100,7 @@ def find_new_habit_key(text: str, context: ParseContext) -> str | None:
             is_name = any(map(is_unknown_word, words)) or (
                 pattern in MARKED_NAME_PATTERNS
                 and not has_digit(text)
-                and CUES.find_phrase("activity", match["name"])
+                and CUES.has_phrase("activity", match["name"])
             )
             is_food = "no " not in text and is_food_text(text, context)
             return normalize_key(match["name"]) if is_name and not is_food else None
@@ -108,31 +108,27 @@ def find_new_habit_key(text: str, context: ParseContext) -> str | None:
 
 
 def is_done(clause: Clause, text: str, topic: Topic, context: ParseContext) -> bool:
-    next_word = re.match(r" ([a-z]+)", text[topic.end :])
-    if not clause.is_report or (next_word and is_food_text(next_word[1], context)):
-        return False  # "probiotic yogurt"
-    if build_food_key(text) in COMMON_FOODS_BY_KEY and topic.end - topic.start < len(text):
-        return False  # "candy floss"
+    if not clause.is_report or is_food_name(text, topic, context):
+        return False
     if DONE.search(text):
         return True
     if EMPTY_VALUE.search(text) or OTHER_SUBJECT.fullmatch(text[: topic.end]):
         return False
-    role = CUES.find_role(text, topic)
-    phrase = text[topic.start : topic.end]
-    is_bare = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION
-    if phrase == "read" and len(list_words(text)) > 1 and not READING_MATTER.search(text):
-        return False
-    if (
-        phrase == "read"
-        and not has_digit(text)
-        and len(list_words(clause.sentence.text)) > MAX_WORDS_IN_TERSE_SENTENCE
-    ):
-        return False
-    if role:
+    if role := CUES.find_role(text, topic):
         return role == "done"
-    if has_past_verb(phrase) or phrase == "read":
+    phrase, sentence = text[topic.start : topic.end], clause.sentence.text
+    is_bare = len(list_words(text)) <= MAX_WORDS_IN_BARE_MENTION
+    is_entry = has_digit(text) or sentence.count(" ") < MAX_WORDS_IN_TERSE_SENTENCE
+    if phrase == "read":
+        return is_entry and (is_bare or CUES.has_phrase("reading_matter", text))
+    if has_past_verb(phrase):
         return True
-    sentence = clause.sentence.text
-    is_terse = len(list_words(sentence)) <= MAX_WORDS_IN_TERSE_SENTENCE
-    is_event = is_terse or has_digit(text) or has_past_verb(sentence)
-    return is_event and (is_bare or topic.start == 0)
+    return (is_entry or has_past_verb(sentence)) and (is_bare or topic.start == 0)
+
+
+def is_food_name(text: str, topic: Topic, context: ParseContext) -> bool:
+    """Detect "probiotic yogurt" and "candy floss"."""
+    next_word = re.match(r" ([a-z]+)", text[topic.end :])
+    if next_word and is_food_text(next_word[1], context):
+        return True
+    return topic.end - topic.start < len(text) and build_food_key(text) in COMMON_FOODS_BY_KEY

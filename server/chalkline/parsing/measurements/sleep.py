@@ -110,7 +110,7 @@ def is_same_amount(hours: float, other_hours: float) -> bool:
 
 
 def is_addition(clause: Clause) -> bool:
-    return CUES.find_phrase("addition", clause.separator + clause.text) is not None
+    return CUES.has_phrase("addition", clause.separator + clause.text)
 
 
 def build_command(amounts: list[SleepAmount]) -> LogSleep:

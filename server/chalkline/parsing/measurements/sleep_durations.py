@@ -65,7 +65,7 @@ def find_unnamed_nights(clauses: list[Clause], clause_count: int) -> Iterator[Sl
         )
         is_obtained = clause.date_text.startswith("last ni") and OBTAINED_HOURS.search(clause.text)
         is_terse = is_alone and has_only_words(clause.text, SLEEP_WORDS)
-        if clause.is_report and (is_terse or is_obtained or CUES.find_phrase("rest", clause.text)):
+        if clause.is_report and (is_terse or is_obtained or CUES.has_phrase("rest", clause.text)):
             yield from filter(is_usual_night, find_amounts(clause))
 
 
@@ -123,7 +123,7 @@ def resolve_role(amount: SleepAmount, head: Clause, *, is_direct: bool) -> str |
         return None
     if is_about_nap(head) and (is_direct or is_terse):
         return "nap"
-    is_obtained = is_terse or CUES.find_phrase("rest", text) or OBTAINED_HOURS.search(text)
+    is_obtained = is_terse or CUES.has_phrase("rest", text) or OBTAINED_HOURS.search(text)
     is_short_night = is_direct and is_terse and amount.hours >= 1
     return "asleep" if is_short_night or (is_usual_night(amount) and is_obtained) else None
 
@@ -132,7 +132,7 @@ def find_amounts(clause: Clause, label: str = "") -> Iterator[SleepAmount]:
     """Yield the durations with a unit in `clause`, whatever they measure."""
     text = apply_rewrites(CONTINENTAL_RANGE.sub("", clause.text), REWRITES)
     text = ESTIMATE.sub(replace_estimate, text)
-    durations = [] if CUES.find_phrase("several_nights", text) else find_durations(text)
+    durations = [] if CUES.has_phrase("several_nights", text) else find_durations(text)
     for duration, role in zip(durations, CUES.list_roles(text, durations, label), strict=True):
         count = COUNT_BEFORE.search(text[: duration.start])
         is_repeated = count and not re.search(r"(?:nap|day|night) $", text[: count.start()])

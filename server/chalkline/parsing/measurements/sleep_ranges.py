@@ -51,12 +51,12 @@ class SleepRange:
     end: SleepEvent
 
     def resolve_minutes(self) -> tuple[int, int]:
-        """Return the start and the length of the shortest range that the two times allow."""
+        """Return the start and length that best combine a short range with a usual start."""
         usual_start = (14 if self.start.is_nap else 24) * MINUTES_PER_HOUR
 
-        def rank_range(candidate: tuple[int, int]) -> tuple[int, int]:
+        def rank_range(candidate: tuple[int, int]) -> int:
             offset = (candidate[0] - usual_start) % MINUTES_PER_DAY
-            return candidate[1], min(offset, MINUTES_PER_DAY - offset)
+            return candidate[1] + 2 * min(offset, MINUTES_PER_DAY - offset)
 
         candidates = [
             (start_minutes, (end_minutes - start_minutes - 1) % MINUTES_PER_DAY + 1)
@@ -118,7 +118,7 @@ def find_events(clause: Clause, label: str) -> Iterator[SleepEvent]:
 
 def pair_events(events: list[SleepEvent], clauses: list[Clause]) -> list[SleepRange]:
     """Return a range from each last start to the waking that ended that sleep."""
-    is_sleepless = any(CUES.find_phrase("sleepless", clause.text) for clause in clauses)
+    is_sleepless = any(CUES.has_phrase("sleepless", clause.text) for clause in clauses)
     ranges: list[SleepRange] = []
     start = None
     for event in put_start_first(events):
@@ -143,7 +143,7 @@ def put_start_first(events: list[SleepEvent]) -> list[SleepEvent]:
         clause.date_text.startswith(("last", "yest"))
         or ": " in clause.text
         or not (has_past_verb(clause.text) or is_past_tense(clause.text))
-        or CUES.find_phrase("earlier_event", clause.separator + clause.text)
+        or CUES.has_phrase("earlier_event", clause.separator + clause.text)
     )
     return starts + events[: -len(starts)] if is_earlier else events
 

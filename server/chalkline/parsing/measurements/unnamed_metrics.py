@@ -65,7 +65,7 @@ def find_implied_key(clause: Clause, named_keys: set[str]) -> str | None:
     glucose_key = next((key for key in GLUCOSE_KEYS if key in named_keys), None)
     if GLUCOSE_NOTATION.search(text):
         return glucose_key or "blood_glucose"
-    return glucose_key if CUES.find_phrase("timing", text) else None
+    return glucose_key if CUES.has_phrase("timing", text) else None
 
 
 def read_new_metric(clause: Clause, context: ParseContext) -> list[Command]:

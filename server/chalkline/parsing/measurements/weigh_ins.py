@@ -30,6 +30,7 @@ WEIGHED_OBJECT = re.compile(
 )
 WEIGHT_LABEL = re.compile(r"(?:\w+ ){0,2}(?:weight|wt)\W*(?:\d|$)")
 UNIT_LABEL = re.compile(r"(?:\(|weight[_ ])(?:kg|(lb))s?[):]")
+TRAILING_CHANGE = re.compile(r"(?:(?<=\d)|(?<=kg)|(?<=lb)|(?<=lbs)) (?:change|loss|lost|gain|down|up):? [+-]?\d.*")
 RANGE = re.compile(r"\d\d-\d\d")
 ATTRIBUTE = re.compile(r"a [\d.]+[ -](?:pound|kilo) [a-z]")  # "a 200 pound man"
 MIN_UNITLESS_VALUE = 15
@@ -88,7 +89,7 @@ def read_subject(
         clause.line_index for clause in unread_clauses if names_body_weight(clause, is_lifting)
     )
     is_dieting = not is_lifting and any(
-        CUES.find_phrase("dieting", clause.text) for clause in unread_clauses
+        CUES.has_phrase("dieting", clause.text) for clause in unread_clauses
     )
     is_weigh_in = is_dieting or bool(line_indexes)
     weight_count = sum(
@@ -96,7 +97,7 @@ def read_subject(
         for clause, items in values.items()
     )
     has_history = weight_count > 1 or any(
-        CUES.find_phrase("history", clause.text) for clause in clauses
+        CUES.has_phrase("history", clause.text) for clause in clauses
     )
     unit = None if is_lifting else find_only_unit(values)
     return NoteSubject(is_weigh_in, line_indexes, is_lifting, has_history, unit or context.units)
@@ -108,7 +109,7 @@ def describes_lifting(clause: Clause, values: list[WeightValue] | None) -> bool:
         values is None or any(value.unit for value in values) or has_set_notation(clause.text)
     )
     is_exercise = clause.has_topic("strength") and has_load
-    return is_exercise or CUES.find_phrase("lifting", clause.text) is not None
+    return is_exercise or CUES.has_phrase("lifting", clause.text)
 
 
 def find_only_unit(values: dict[Clause, list[WeightValue]]) -> WeightUnit | None:
@@ -131,13 +132,13 @@ def names_body_weight(clause: Clause, is_lifting: bool) -> bool:
     if not clause.has_topic("weight") or WEIGHED_OBJECT.search(clause.text):
         return False
     return not is_lifting or bool(
-        CUES.find_phrase("body", clause.text) or WEIGHT_LABEL.match(clause.text)
+        CUES.has_phrase("body", clause.text) or WEIGHT_LABEL.match(clause.text)
     )
 
 
 def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator[WeighIn]:
     """Yield the values of `clause` up to the first possible one. Any later one restates it."""
-    text = blank_earlier_values(clause.text)
+    text = TRAILING_CHANGE.sub("", blank_earlier_values(clause.text))
     values = find_weight_values(text)
     if not values or WEIGHED_OBJECT.search(text) or has_set_notation(text):
         return
@@ -191,9 +192,9 @@ def has_evidence(
     if not weigh_in.is_possible:
         return weigh_in.is_named and is_alone  # The coach offers a fix for "weight 814".
     if weigh_in.is_named:
-        return is_alone or is_precise or role is not None
-    has_cue = CUES.find_phrase("weigh_in", f"{clause.text} {clause.date_text}") is not None
-    is_expected = has_cue or subject.is_weigh_in
+        return is_alone or is_precise or role is not None or "scale" in clause.text
+    has_cue = CUES.has_phrase("weigh_in", f"{clause.text} {clause.date_text}")
+    is_expected = has_cue or subject.is_weigh_in or (value.is_scale_reading and clause.line_index == 0 and clause.text == clause.sentence.text)
     if subject.is_lifting:
         return is_expected and (is_alone or role == "reading") and not clause.has_topic("strength")
     if clause.separator == " and " and value.start == 0 and not value.unit:

@@ -22,7 +22,7 @@ DURATION = "|".join(
         rf"(?:{NUMBER}{ROUGHLY}|\ban){HOURS}"
         rf"(?: and a half| and a quarter|{AND}\d\d?(?:{MINUTES}| ?m\b|m(?=\d))"
         rf"(?:{AND}\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
-        rf"\d+m ?\d\d?(?:\.\d+)?{SECONDS}",
+        rf"(?!(?:25|50)m )\d\d?m ?\d\d?(?:\.\d+)?{SECONDS}",
         rf"{NUMBER}{ROUGHLY}{MINUTES}(?:{AND}\d\d?(?:\.\d+)?{SECONDS}|{BARE_PART}| \d\d$)?",
         rf"{NUMBER}{SECONDS}",
     )
