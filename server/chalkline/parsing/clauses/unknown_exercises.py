@@ -14,6 +14,7 @@ from chalkline.parsing.exercises.names import (
 )
 from chalkline.parsing.exercises.vocabulary import (
     BODY_PARTS,
+    IMPLEMENTS,
     NAME_WORDS,
 )
 from chalkline.parsing.exercises.words import singularize_word
@@ -51,8 +52,6 @@ BODY_PART_QUALIFIERS = frozenset(
 )
 # Bands are added to a lift, and do not make it another.
 VARIATION_EQUIPMENT = {(word,) for word in EQUIPMENT_WORDS - {"band"}}
-# Sets that follow this, with no exercise named, are squats.
-SQUAT_RACK = "squat rack"
 COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")
 NAME_FIRST = re.compile(r"([a-z' -]+s):? (?:x ?)?\d[\d,/ ]*")
 COINED_NAME = re.compile(r"[ -](?:up|down|out|in|over|through)s$")
@@ -71,7 +70,7 @@ def find_unknown_exercise(
         return None
     if not has_digit(clause.text):
         topic = find_title(clause, next_clause, current is not None, context)
-    elif has_set_notation(clause.text):
+    elif has_set_notation(clause.text) or precedes_scheme(clause, next_clause):
         topic = find_label(clause) or find_name_beside_sets(clause.text, current, context)
         topic = topic or find_body_part_label(clause)
     else:
@@ -90,12 +89,17 @@ def find_unknown_exercise(
     return topic
 
 
+def precedes_scheme(clause: Clause, next_clause: Clause | None) -> bool:
+    """Return whether `clause` has the name and load of "tib raise 10 kg - 3 sets of 20"."""
+    if next_clause is None or next_clause.topics or next_clause.sentence is not clause.sentence:
+        return False
+    return starts_with_sets(next_clause) and LOAD_WITH_UNIT.search(clause.text) is not None
+
+
 def find_title(
     clause: Clause, next_clause: Clause | None, is_within_exercise: bool, context: ParseContext
 ) -> Topic | None:
     text = clause.text
-    if not is_within_exercise and (start := text.find(SQUAT_RACK)) >= 0:
-        return Topic("strength", "squat", start, start + len(SQUAT_RACK))
     if not next_clause or next_clause.topics or not starts_with_sets(next_clause):
         return None
     if topic := find_body_part_label(clause):
@@ -165,6 +169,7 @@ def find_name_beside_count(
     if not topic or not match or (topic.start, topic.end) != match.span(1):
         return None
     is_coined = is_within_exercise and COINED_NAME.search(topic.name) is not None
+    is_coined |= topic.name.split()[0] in IMPLEMENTS and " " in topic.name
     is_described = not NAME_WORDS.union(MODIFIERS).isdisjoint(topic.name.split()[:-1])
     is_likely = is_within_exercise or is_described
     return topic if is_coined or (has_movement(topic.name) and is_likely) else None

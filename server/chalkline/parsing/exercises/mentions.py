@@ -8,6 +8,7 @@ from itertools import combinations
 
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import (
+    EQUIPMENT_WORDS,
     MODIFIERS,
     TOKENIZER,
     Exercise,
@@ -28,6 +29,7 @@ from chalkline.parsing.text.spans import remove_overlaps
 from chalkline.parsing.text.spelling import COMMON_WORDS
 
 NAME_GAP = re.compile(r"[ (),_-]*|(?: (?:on|with|w/|using|the|a))+ ")
+INNER_LOAD = re.compile(r" [\d.]+ ?(?:kg|lb)s? ")  # "incline 30kg db press"
 CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
 DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
 # Side by side, these are a list and not one name: "squat bench deadlift".
@@ -95,6 +97,8 @@ def group_adjacent_words(text: str, context: ParseContext) -> Iterator[list[Exer
 def continues_name(previous: ExerciseWord, word: ExerciseWord, gap: str) -> bool:
     if CONJUNCTION.fullmatch(gap):
         return previous.tokens == ("clean",) and word.tokens in (("jerk",), ("press",))
+    if INNER_LOAD.fullmatch(gap):
+        return MODIFIERS.issuperset(previous.tokens) and previous.tokens[0] not in EQUIPMENT_WORDS
     if word.tokens == ("degree",):
         return gap.strip(" -(").isdigit()
     if previous.tokens == ("degree",):

@@ -20,9 +20,9 @@ def align_groups(groups: list[SetGroup], traits: ExerciseTraits) -> None:
     if traits.is_loaded:
         align_pairs(groups, traits)
         align_products(groups)
-        continue_notation(groups)
     else:
         read_added_loads(groups)
+    continue_notation(groups)
 
 
 def could_be_light_load(group: SetGroup) -> bool:
@@ -63,7 +63,9 @@ def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
     loads = [group.roles["load"].largest for group in groups if "load" in group.roles]
     is_light = min(loads) <= 20 if loads else traits.has_light_loads or traits.is_handheld
     if len(pairs) > 1 and is_light:
-        for group in filter(could_be_light_load, pairs):
+        schemes = [group for group in pairs if group.roles.keys() == {"sets", "reps"}]
+        light_loads = list(filter(could_be_light_load, schemes))
+        for group in schemes if light_loads and len(pairs) > 2 else light_loads:
             group.roles = read_sets_as_load(group).roles
 
 
@@ -101,7 +103,7 @@ def continue_notation(groups: list[SetGroup]) -> None:
         first, second = group.roles.values()
         order = list(previous.roles)
         if order == ["load", "reps"] and "sets" in group.roles:
-            if first.largest * MAX_LOAD_STEP_RATIO >= previous.roles["load"].largest:
+            if 0 < previous.roles["load"].largest <= first.largest * MAX_LOAD_STEP_RATIO:
                 group.roles = {"load": first, "reps": second}
         elif (
             order[-2:] == ["reps", "sets"]

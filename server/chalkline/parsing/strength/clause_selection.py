@@ -64,7 +64,7 @@ class Selection:
     """The clauses selected so far.
 
     Attributes:
-        comments: Clauses whose figures need no reading.
+        comments: Clauses whose figures are not sets. They become the entry's note.
         figures: The text of the clauses that have digits.
         has_notation: Some figures are in a log line, not a sentence.
         ends_with_load: The last figure is like "went up to 80", whose reps may follow.
@@ -113,7 +113,7 @@ def select_set_clauses(segment: Segment, is_loaded: bool, context: ParseContext)
         if segment.head in (first, *items) or gives_sets(whole_list, selection, is_adjacent):
             for clause in (first, *items):
                 selection.add_clause(clause)
-        elif is_comment_fragment(whole_list, selection):
+        elif is_afterthought(whole_list, selection) or is_comment_fragment(whole_list):
             selection.comments += [first, *items]
         previous = (first, *items)[-1]
     return selection
@@ -132,10 +132,10 @@ def group_list_items(clauses: list[Clause]) -> list[list[Clause]]:
     return groups
 
 
-def is_comment_fragment(clause: Clause, selection: Selection) -> bool:
+def is_comment_fragment(clause: Clause) -> bool:
     """Return whether `clause` looks like an unread figure, but is part of a comment."""
     is_figure = has_digit(clause.text) and len(list_extra_words(clause.text)) <= 1
-    return is_figure and (is_comment(clause.sentence.text) or is_afterthought(clause, selection))
+    return is_figure and is_comment(clause.sentence.text) and not has_whole_sets(clause.text)
 
 
 def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
@@ -203,7 +203,7 @@ def narrates_more_sets(clause: Clause, text: str, selection: Selection) -> bool:
         return False
     if ORDINAL_SET.search(text):
         return has_action(text) or is_whole or MADE_REPS.search(text) is not None
-    if text.startswith(("the rest at", "the rest with")) or (is_whole and STATED_SET.search(text)):
+    if is_whole and STATED_SET.search(text):
         return True
     if announces_more(clause.separator + text):
         is_action = has_action(text) or is_past_action(text)
@@ -251,4 +251,5 @@ def is_set_with_remark(clause: Clause, selection: Selection) -> bool:
         return False
     if clause.separator == "\n":
         return not word or LOAD_AND_REPS.search(match["figures"]) is not None
-    return not selection.figures or selection.last.text[-1:].isdigit()
+    follows_title = not (selection.figures or is_sentence(selection.head.text))
+    return follows_title or selection.last.text[-1:].isdigit()

@@ -62,7 +62,10 @@ def infer_lone_role(chain: Chain, neighbors: Neighbors, traits: ExerciseTraits) 
     amount, roles = chain.amounts[0], neighbors.roles
     if amount.role:
         return amount.role
-    if chain.preposition == "at" and precedes_heavier_load(amount, neighbors.next_chain):
+    is_counted = neighbors.precedes_counted_name and not traits.is_loaded  # "with 45 sit-ups"
+    if chain.preposition == "at" and (
+        is_counted or precedes_heavier_load(amount, neighbors.next_chain)
+    ):
         return "reps"
     if chain.preposition == "at" or amount.is_fractional:
         return "load"

@@ -3,7 +3,7 @@ import re
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogWorkout, SetValues
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises.names import can_stand_for, get_exercise
+from chalkline.parsing.exercises.names import can_stand_for
 from chalkline.parsing.strength.alignment import (
     could_be_light_load,
     could_swap_scheme,
@@ -11,28 +11,20 @@ from chalkline.parsing.strength.alignment import (
     swap_scheme,
 )
 from chalkline.parsing.strength.clause_selection import select_set_clauses
-from chalkline.parsing.strength.commentary import blank_commentary
 from chalkline.parsing.strength.doubts import find_sets_doubt, find_unread_load, find_wording_doubt
 from chalkline.parsing.strength.groups import SetGroup, build_groups
 from chalkline.parsing.strength.implied_figures import imply_reps, imply_single_reps
-from chalkline.parsing.strength.notation import has_complete_set
 from chalkline.parsing.strength.revisions import revise_groups
 from chalkline.parsing.strength.rewrites import rewrite_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
+from chalkline.parsing.strength.set_text import build_set_text
 from chalkline.parsing.strength.sets import expand_groups
 from chalkline.parsing.strength.sides import merge_sides
-from chalkline.parsing.strength.terms import COUNTED_NAME, PROSE, parse_terms
-from chalkline.parsing.strength.wording import is_sentence
+from chalkline.parsing.strength.terms import parse_terms
+from chalkline.parsing.strength.traits import get_traits
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, list_words
 
-COUNT_BEFORE_NAME = re.compile(r"\d ?(?!on |for )(?:[a-z-]+ ){0,2}$")
-# "100 push-ups challenge"
-PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|w\d|(?:week|wk) ?\d)")
-SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
-SET_FACTOR = re.compile(r"[2-9] ?x ")
-BARBELL_LIFT = re.compile(r"press|squat|deadlift|thrust")
-CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
 MAX_WORDS_WITHOUT_REPS = 7
 MIN_AMBIGUOUS_REPS = 8
 
@@ -58,30 +50,12 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
         sets=sets * max(1, segment.round_count) if is_circuit_item else sets,
         alternative_sets=find_alternative_sets(groups, traits, context),
         local_date=segment.local_date,
+        note=" ".join(dict.fromkeys(clause.sentence.text for clause in selection.comments)),
         doubt=find_wording_doubt(segment, topic, clauses, context)
         or find_sets_doubt(topic.name, groups, sets)
         or (find_unread_load(segment, clauses, sets) if traits.is_loaded else None),
     )
     return SegmentResult([command], [*selection.comments, *clauses])
-
-
-def get_traits(name: str, text: str) -> ExerciseTraits:
-    exercise = get_exercise(name)
-    is_carry = CARRY.search(name) is not None
-    if exercise is None:
-        return ExerciseTraits(allows_duration=True, is_timed=name.endswith(("hold", "holds")))
-    is_timed = exercise.load_type == "timed"
-    is_weighted = "weighted" in text and not is_timed
-    is_band_only = exercise.equipment == "band" and not BARBELL_LIFT.search(name)
-    is_loaded = exercise.load_type in ("external", "assisted") and not is_band_only
-    return ExerciseTraits(
-        is_loaded=is_loaded or is_weighted,
-        is_bodyweight=exercise.load_type == "bodyweight",
-        is_timed=is_timed,
-        allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
-        is_handheld=exercise.equipment in ("dumbbell", "kettlebell"),
-        has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,
-    )
 
 
 def build_doubtful_sets(
@@ -105,36 +79,13 @@ def read_groups(
     traits: ExerciseTraits,
     context: ParseContext,
 ) -> list[SetGroup]:
-    text = "".join(
-        get_separator(clause)
-        + (PROSE if is_sentence(clause.text) else "")
-        + blank_commentary(mask_name(clause.text, topic) if clause is segment.head else clause.text)
-        for clause in clauses
-    )
+    text = build_set_text(clauses, segment.head, topic)
     if not has_digit(text):
         return []
     text = rewrite_sets(merge_sides(text, topic.name), traits)
     is_timed = traits.is_timed or (traits.allows_duration and not re.search(r"\ds ?x ?\d\d", text))
     terms = parse_terms(text, context.units, is_timed=is_timed and "lunge" not in topic.name)
     return revise_groups(build_groups(terms, traits), traits)
-
-
-def get_separator(clause: Clause) -> str:
-    # A dash or plus sign between clauses would otherwise join their numbers into a list.
-    return clause.separator if re.search(r"[,\na-z]", clause.separator) else "; "
-
-
-def mask_name(text: str, topic: Topic) -> str:
-    name = text[topic.start : topic.end]
-    is_plural = re.search(r"(?<!s)s\b", name) is not None
-    before, after = text[: topic.start], text[topic.end :]
-    if PROGRAM_SUFFIX.match(after) or (before.endswith(": ") and has_complete_set(after)):
-        before = " ".join(list_words(before))  # The figures of "5x5 day 3:" are a heading's.
-    is_counted = is_plural and COUNT_BEFORE_NAME.search(before) is not None
-    is_counted |= SMALL_COUNT.fullmatch(before) is not None and not has_digit(after)
-    if SET_FACTOR.fullmatch(before) and has_complete_set(after):
-        before = before.replace("x", " sets")
-    return f"{before} {COUNTED_NAME if is_counted else ''} {after}"
 
 
 def inherit_planned_load(

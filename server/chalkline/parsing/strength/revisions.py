@@ -8,7 +8,7 @@ from chalkline.parsing.strength.alignment import MAX_LOAD_STEP_RATIO, align_grou
 from chalkline.parsing.strength.groups import MAX_SETS, SetGroup, count_reps, count_sets
 from chalkline.parsing.strength.roles import ExerciseTraits
 from chalkline.parsing.strength.targets import distribute_scheme, drop_overall_set_count, is_target
-from chalkline.parsing.strength.terms import OTHER_SETS, Amount, Role
+from chalkline.parsing.strength.terms import Amount, Role
 
 MIN_TONNAGE_RATIO = 2.5
 
@@ -110,8 +110,6 @@ def amend_range(previous: SetGroup, group: SetGroup) -> bool:
     if not set_range or "sets" not in previous.roles or not 1 < set_count <= MAX_SETS:
         return False
     indexes = range(set_count)[set_range.start :][: set_range.count]
-    if set_range == OTHER_SETS and previous.set_range:
-        indexes = range(previous.set_range.count, set_count)
     is_extra_set = set_range.start < 0 and len(group.roles) > 1 and not previous.set_range
     if is_extra_set or not indexes or not group.roles.keys() <= previous.roles.keys() - {"sets"}:
         return False

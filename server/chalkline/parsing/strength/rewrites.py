@@ -19,14 +19,6 @@ TIMES = " ?x ?"
 REPS = r"(?:1?\d|20)"
 
 REWRITES = compile_rewrites(
-    # A conversion with no unit: "100lb/45.36"
-    (r"(lbs?|kgs?) ?/ ?\d+\.\d\d+", r"\1"),
-    # Two sets with no load: "x5 x5"
-    (r"^(\D* x\d) x(\d)$", r"\1, x\2"),
-    # Nobody does ten doubles with an empty bar.
-    (rf"\bbar{TIMES}2{TIMES}10\b", "bar x 10 x 2"),
-    # "5+ x 100"
-    (rf"{START}(\d\+){TIMES}({LOAD}{UNIT}?)", r"\2 x \1"),
     # The noun that a list leaves out: "a set of 8 at 60, 2 of 6 at 70", "8 reps of 60, 6 of 70"
     (rf"(, |and )([1-5]) of (?={REPS}\b)", r"\1\2 sets of "),
     (rf"(, |and )({REPS}) of (?={LOAD})", r"; \2 reps of "),
@@ -39,14 +31,8 @@ REWRITES = compile_rewrites(
         r"\1",
     ),
     (rf"({LOAD}{UNIT}?) \([^()]{{0,12}}(?:plates?|bar \+|\+ bar)[^()]{{0,12}}\)", r"\1"),
-    # The loads of "x5:25,30" are not a time.
-    (r"(x ?\d\d?:)(?=\d+,\d)", r"\1 "),
-    # "2 sets/60/8"
-    (r"(?<=\d sets)/(?=bar|[\d.]+ ?(?:kg|lb))", " @ "),
     # "3/10" and "20 kg 3-10"
     (rf"\A(\D*(?:[\d.]+{UNIT} )?)([2-5])[-/](8|1[025]|20){END}(?![,-]\d)", r"\1\2x\3"),
-    # "3s 5r"
-    (r"\b(\d)s(?= ?x? ?\d+r\b)", r"\1 sets "),
     # "100/5 x3" and "100/8x3"
     (rf"({LOAD}{UNIT}?|\d{UNIT})/({REPS}(?= x)|[6-9]|1\d){TIMES}(\d){END}", r"\1 x \2 reps x \3"),
     # "3/10/60", "3x10-60" and "10-60"
@@ -61,7 +47,7 @@ REWRITES = compile_rewrites(
     # A pair of dumbbells after the scheme: "3x10 2x20kg"
     (rf"{START}(\d{TIMES}{REPS})(?: x)? 2{TIMES}(?=[\d.]+{UNIT}{END})", r"\1 @ "),
     # A rest after a complete set: "100x5x3 (90s)"
-    (rf"({LOAD}{UNIT}?(?:{TIMES}{REPS})+)[ ,;(]+(?:r ?\d+s?|(?:60|90|120|180)s)\)?$", r"\1"),
+    (rf"((?:{LOAD}|\d{UNIT})(?:{TIMES}\d\d?)+)[ ,;(]+(?:30|45|60|90|120|180)s\)?$", r"\1"),
 )
 BODYWEIGHT_REWRITES = compile_rewrites(
     # The lifter's own weight is no load: "80+10 x 8", "bw (80)", "+10 (90 total)".

@@ -46,7 +46,9 @@ def is_target(groups: list[SetGroup], traits: ExerciseTraits) -> bool:
         is_repeated = count_reps(scheme) in (*map(count_reps, others), set_count)
         is_scheme = is_repeated or "sets" in scheme.roles or count_sets(scheme) > 1
         return is_scheme and "load" in others[0].roles and others[0].has_effort
-    if "sets" in scheme.roles and 1 < count_sets(scheme) == set_count:
+    # A product with its load, such as "2x8x60", is a report.
+    is_scheme = "sets" in scheme.roles and (scheme.is_bare_pair or bool(scheme.roles["sets"].role))
+    if is_scheme and 1 < count_sets(scheme) == set_count:
         loads = {get_load(group) for group in groups if "load" in group.roles}
         is_same_load = len(loads) == 1 or not get_load(others[0])
         if is_same_load and not any("sets" in group.roles for group in others):

@@ -28,7 +28,8 @@ QUARTER_PLATE_LOADS = {"kg": 10, "lb": 25}
 MAX_PLATES_A_SIDE = 9
 MAX_REP_WORD_SETS = 15
 MAX_ADJECTIVES = 2
-MIN_PLURAL_LOAD = 10
+# Up to these, the number is reps despite its unit: "5x5s", "4x8 dumbbell rollouts".
+MAX_SCHEME_REPS = {"PLURAL": 9, "DUMBBELLS": 15}
 # "100 push-ups in sets of 20" and "70 for all sets"
 UNIT_BREAK = re.compile(r"[§(:]|\b(?:in|for|on|the|all|each|per|with|my|this|that|a|no)\b")
 NUMBERS_BY_WORD = {
@@ -120,8 +121,6 @@ class SetRange:
     count: int
 
 
-OTHER_SETS = SetRange(start=0, count=0)
-
 Term = Chain | Rpe | Marker | RepMax | SetRange
 Amounts = tuple[Amount, ...]
 
@@ -157,8 +156,11 @@ class TermBuilder(Transformer[Token, list[Term]]):
             return (Amount(values),)
         if unit.type == "MAX_REPS":
             return (read_sets_or_load(values),)
-        is_scheme_plural = numbers.type == "REP_COUNTS" and max(values) < MIN_PLURAL_LOAD  # "5x5s"
-        if unit.type == "PLURAL" and is_scheme_plural and not self._is_timed:
+        if (
+            numbers.type == "REP_COUNTS"
+            and not self._is_timed
+            and max(values) <= MAX_SCHEME_REPS.get(unit.type, 0)
+        ):
             return (Amount(values),)
         # "45s" is a pair of dumbbells, unless the exercise is held for time.
         unit_type = "SECONDS" if unit.type == "PLURAL" and self._is_timed else unit.type
@@ -230,8 +232,6 @@ class TermBuilder(Transformer[Token, list[Term]]):
         numbers = [int(number) for number in find_numbers(remainder)]
         if position in ("on", "set", "sets"):
             return SetRange(numbers[0] - 1, numbers[-1] - numbers[0] + 1)
-        if remainder == "rest":
-            return OTHER_SETS
         count = numbers[0] if numbers else 1
         if position[0].isdigit():
             return SetRange(int(position[0]) - 1, count)

@@ -1,7 +1,6 @@
 """Sentences that name an exercise and start no entry: "happy with 140x3 on squats"."""
 
 import re
-from dataclasses import replace
 from itertools import dropwhile
 
 from chalkline.parsing.clauses.split import join_clauses
@@ -24,7 +23,6 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
 from chalkline.parsing.text.words import list_words
 
-DETERMINER = re.compile(r"\b(?:the|these|those|my|of) $")
 CAUSE = re.compile(
     r"\b(?:from|after|before|than|like|no|because of) "
     r"(?:(?:the|my|all|those|doing|heavy|[a-z]+'s) ){0,2}$"
@@ -44,18 +42,13 @@ def merge_exercise_remarks(segments: list[Segment]) -> list[Segment]:
     merged: list[Segment] = []
     for segment in segments:
         topic = get_exercise_topic(segment)
-        previous = merged[-1] if merged else None
-        if topic and comments_on_log(segment, topic, logged_segments):
-            for clause in list_sentence_clauses(segment):
-                clause.modality, clause.topics = "comparison", []
-        elif topic and previous and is_passing_mention(segment, topic, previous):
+        if topic and merged and is_passing_mention(segment, topic, merged[-1]):
             segment.head.topics = []
-        elif topic and previous:
-            resolve_reference(segment, topic, previous)
-        if previous and not segment.head.topics:
-            previous.clauses += segment.clauses
-        else:
-            merged.append(segment)
+            merged[-1].clauses += segment.clauses
+            continue
+        if topic and comments_on_log(segment, topic, logged_segments):
+            segment.head.topics = []
+        merged.append(segment)
     resume_exercises(merged)
     return merged
 
@@ -68,7 +61,7 @@ def resume_exercises(segments: list[Segment]) -> None:
         is_cardio = any(topic.kind == "cardio" for topic in head.topics)
         if get_exercise_topic(segment):
             exercise = segment if head.is_report else None
-        elif not is_sentence(head.sentence.text) or (is_cardio and has_digit(head.sentence.text)):
+        elif not is_comment(head.sentence.text) or (is_cardio and has_digit(head.sentence.text)):
             exercise = None
         elif exercise:
             later_clauses = segment.clauses[segment.clauses.index(head) + 1 :]
@@ -85,8 +78,8 @@ def is_set_remark(topic: Topic, clause: Clause, segment: Segment) -> bool:
     other_words = list_extra_words(remove_span(clause.text, topic.start, topic.end))
     if topic.kind == "metric":
         is_body_part = singularize_word(topic.name) in BODY_PARTS
-        is_unmeasured = not has_digit(clause.text) or has_complete_set(clause.text)
-        return is_body_part and is_unmeasured and bool(other_words)
+        is_remark = bool(other_words) and not has_digit(clause.text)
+        return is_body_part and (is_remark or has_set_notation(clause.text))
     if is_title(segment) and describes_title(topic, clause, segment.head):
         return True
     is_in_set_line = previous is not segment.head and clause.sentence.text[0].isdigit()
@@ -164,7 +157,8 @@ def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> boo
         return is_same and completes_sets(segment, previous)
     if CAUSE.search(head.text[: topic.start]):
         return True
-    if not is_sentence(head.text) or has_action(head.text) or head.text.endswith(":"):
+    introduces_sets = head.text.endswith(":") or has_set_notation(head.sentence.text)
+    if introduces_sets or has_action(head.text) or not is_sentence(head.text):
         return False
     return previous.head.is_report and (is_title(previous) or refers_to(segment, topic, previous))
 
@@ -172,8 +166,6 @@ def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> boo
 def completes_sets(segment: Segment, previous: Segment) -> bool:
     """Return whether one mention of an exercise has only its load, and the other only its reps."""
     first, second = join_clauses(previous.reports), join_clauses(segment.reports)
-    if first.endswith("="):  # "5x10 = 50 swings"
-        return True
     shapes = {(has_load(text), has_set_notation(text)) for text in (first, second)}
     is_same_line = segment.head.line_index == previous.head.line_index
     return is_same_line and shapes == {(True, False), (False, True)}
@@ -190,13 +182,3 @@ def interrupts_set_lines(clause: Clause, segment: Segment) -> bool:
     return (
         is_same_paragraph and sentence is not segment.head.sentence and sentence.text[0].isdigit()
     )
-
-
-def resolve_reference(segment: Segment, topic: Topic, previous: Segment) -> None:
-    """Give "the presses" the full name of the exercise that was just introduced."""
-    previous_topic = get_exercise_topic(previous)
-    is_reference = DETERMINER.search(segment.head.text[: topic.start]) is not None
-    is_introduction = not has_digit(join_clauses(previous.clauses))
-    if previous_topic and is_reference and is_introduction and refers_to(segment, topic, previous):
-        topics = segment.head.topics
-        topics[topics.index(topic)] = replace(topic, name=previous_topic.name)

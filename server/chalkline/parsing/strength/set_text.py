@@ -1,0 +1,56 @@
+"""Builds the text that the grammar reads from the clauses of one exercise."""
+
+import re
+
+from chalkline.parsing.clauses.types import Clause, Topic
+from chalkline.parsing.exercises.mentions import INNER_LOAD
+from chalkline.parsing.strength.commentary import blank_commentary
+from chalkline.parsing.strength.notation import has_complete_set
+from chalkline.parsing.strength.terms import COUNTED_NAME, PROSE
+from chalkline.parsing.strength.wording import is_sentence
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.words import list_words
+
+PLURAL = re.compile(r"(?<!s)s\b")
+COUNT_BEFORE_NAME = re.compile(r"\d ?(?!on |for )(?:[a-z-]+ ){0,2}$")
+SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
+SET_FACTOR = re.compile(r"[2-9] ?x ")
+PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|w\d|(?:week|wk) ?\d)")
+
+
+def build_set_text(clauses: list[Clause], head: Clause, topic: Topic) -> str:
+    """Return `clauses` as one text, without commentary or the name `topic` in `head`."""
+    parts = []
+    for clause in clauses:
+        text = mask_name(clause.text, topic) if clause is head else clause.text
+        prose_marker = PROSE if is_sentence(clause.text) else ""
+        parts.append(get_separator(clause) + prose_marker + blank_commentary(text))
+    return "".join(parts)
+
+
+def get_separator(clause: Clause) -> str:
+    # A dash or plus sign between clauses would otherwise join their numbers into a list.
+    return clause.separator if re.search(r"[,\na-z]", clause.separator) else "; "
+
+
+def mask_name(text: str, topic: Topic) -> str:
+    before, name, after = text[: topic.start], text[topic.start : topic.end], text[topic.end :]
+    if has_heading_figures(before, after):
+        before = " ".join(list_words(before))
+    elif SET_FACTOR.fullmatch(before) and has_complete_set(after):  # "3x bench 60x8"
+        before = before.replace("x", " sets")
+    marker = COUNTED_NAME if is_counted(before, name, after) else ""
+    return f"{before}{''.join(INNER_LOAD.findall(name))} {marker} {after}"
+
+
+def has_heading_figures(before: str, after: str) -> bool:
+    """Return whether `before` is like the start of "5x5 day 3: squat" or "100 dips challenge"."""
+    is_label = before.endswith(": ") and has_complete_set(after)
+    return is_label or PROGRAM_SUFFIX.match(after) is not None
+
+
+def is_counted(before: str, name: str, after: str) -> bool:
+    """Return whether the number in `before` counts reps of `name`: "30 push-ups", "15 squat"."""
+    if PLURAL.search(name):
+        return COUNT_BEFORE_NAME.search(before) is not None
+    return SMALL_COUNT.fullmatch(before) is not None and not has_digit(after)

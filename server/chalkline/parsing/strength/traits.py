@@ -1,0 +1,28 @@
+"""Derives what an exercise implies about its numbers."""
+
+import re
+
+from chalkline.parsing.exercises.names import get_exercise
+from chalkline.parsing.strength.roles import ExerciseTraits
+
+BARBELL_LIFT = re.compile(r"press|squat|deadlift|thrust")
+CARRY = re.compile(r"carry|sled|walk|crawl|hold|hang\b(?! )|drag|march")
+
+
+def get_traits(name: str, text: str) -> ExerciseTraits:
+    exercise = get_exercise(name)
+    is_carry = CARRY.search(name) is not None
+    if exercise is None:
+        return ExerciseTraits(allows_duration=True, is_timed=name.endswith(("hold", "holds")))
+    is_timed = exercise.load_type == "timed"
+    is_weighted = "weighted" in text and not is_timed
+    is_band_only = exercise.equipment == "band" and not BARBELL_LIFT.search(name)
+    is_loaded = exercise.load_type in ("external", "assisted") and not is_band_only
+    return ExerciseTraits(
+        is_loaded=is_loaded or is_weighted,
+        is_bodyweight=exercise.load_type == "bodyweight",
+        is_timed=is_timed,
+        allows_duration=exercise.load_type in ("timed", "bodyweight") or is_carry,
+        is_handheld=exercise.equipment in ("dumbbell", "kettlebell"),
+        has_light_loads=exercise.equipment in ("dumbbell", "cable") and not exercise.is_compound,
+    )
