@@ -9,16 +9,12 @@ from chalkline.parsing.cardio.activities import (
     get_gap,
     is_within_words,
 )
-from chalkline.parsing.cardio.efforts import CUES, PHASES, Effort, list_efforts
+from chalkline.parsing.cardio.amounts import agrees_with, get_amounts, is_sum, is_timed_distance
+from chalkline.parsing.cardio.efforts import CUES, Effort, list_efforts
+from chalkline.parsing.cardio.evidence import has_evidence
 from chalkline.parsing.cardio.inference import MIN_RUNNING_SPEED_M_PER_SEC
-from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage, has_evidence
-from chalkline.parsing.cardio.sessions import (
-    agrees_with,
-    find_day_part,
-    follows_in_sequence,
-    is_sum,
-    list_amounts,
-)
+from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage
+from chalkline.parsing.cardio.relations import find_day_part, follows_in_sequence
 from chalkline.parsing.cardio.sets import get_distance
 from chalkline.parsing.cardio.units import resolve_figures
 from chalkline.parsing.context import ParseContext
@@ -53,13 +49,20 @@ def group_efforts(passages: list[Passage], context: ParseContext) -> dict[str | 
                 effort.role = "part"
             group.append(effort)
             earlier.append(effort)
-    # "40 min cardio: 20 on the bike, 20 on the rower"
-    if earlier[:1] == groups.get("cardio") and is_sum(earlier[0], earlier[1:]):
-        earlier[0].role = "part"
-        next(group for group in groups.values() if earlier[1] in group).extend(groups.pop("cardio"))
+    if earlier[:1] == groups.get("cardio"):
+        drop_generic_total(groups, earlier[1:])
     for group in groups.values():
         mark_narrative_parts(group)
     return groups
+
+
+def drop_generic_total(groups: dict[str | None, list[Effort]], parts: list[Effort]) -> None:
+    """Make no session of the first figure in "40 min cardio: 25 min bike, 15 min rower"."""
+    [total] = groups["cardio"]
+    if is_sum(total.figures, [part.figures for part in parts]):
+        del groups["cardio"]
+        total.role = "part"
+        next(iter(groups.values())).append(total)
 
 
 def repeats_other_activity(effort: Effort, earlier: list[Effort], own_count: int) -> bool:
@@ -67,11 +70,14 @@ def repeats_other_activity(effort: Effort, earlier: list[Effort], own_count: int
 
     `own_count` of the `earlier` efforts have the activity of `effort`.
     """
-    is_pause = not effort.is_terse and 0 < list_amounts(effort.figures)[1] <= MAX_PAUSE_SEC
+    is_pause = (
+        not effort.is_terse and 0 < get_amounts(effort.figures).get("duration", 0) <= MAX_PAUSE_SEC
+    )
     if effort.follows_other_activity and (is_pause or effort.role == "inner"):
         return True
     is_mixed = len(earlier) > max(own_count, 1)
-    return is_mixed and not effort.is_named and is_sum(effort, earlier[-MAX_SUMMED_EFFORTS:])
+    parts = [item.figures for item in earlier[-MAX_SUMMED_EFFORTS:]]
+    return is_mixed and not effort.is_named and is_sum(effort.figures, parts)
 
 
 def attribute_efforts(
@@ -162,8 +168,8 @@ def rank_evidence(effort: Effort) -> int:
     """Return 2 for a distance that is worded as an entry, 1 for a likely one, 0 for a landmark."""
     if effort.role in ("landmark", "equivalent") and not effort.is_named:
         return 0
-    is_timed = not effort.figures.keys().isdisjoint(("duration", "pace"))
-    if effort.is_named or effort.is_terse or is_timed or effort.role in ("total", *PHASES):
+    is_timed = is_timed_distance(effort.figures)
+    if effort.is_named or effort.is_terse or is_timed or effort.is_phase or effort.role == "total":
         return 2
     if CUES.has_phrase("completion", effort.lead):
         is_added = follows_in_sequence(effort) or find_day_part(effort) or "another" in effort.lead

@@ -7,17 +7,14 @@ from functools import lru_cache
 from chalkline.parsing.cardio.figures import Figure, Figures, parse_all_figures
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.measurements.figure_cues import FigureCues
+from chalkline.parsing.text.words import has_only_words
+from chalkline.parsing.vocabulary import read_words
 
 CUES = FigureCues("cardio_cues.toml")
 PHASES = ("warm_up", "cool_down")
-LINK = re.compile(
-    r"(?:[^\w,+]|\b(?:in|on|at|of|for|was|were|an?|the|about|around|just|under|over|each"
-    r"|easy|steady|recovery|run)\b)*"
-)
+LINK_WORDS = read_words("cardio_link_words.txt")
 SPLIT_LIST = re.compile(r"(?:\b\d\d?:\d\d(?:\.\d)?(?:,? and |, ?| ?[|/;] ?| - )){2,}\d\d?:\d\d")
-TIME_OF_DAY = re.compile(r"(?:0?[5-9]|1[0-2]):[0-5][05]")
-RATIO_PART = re.compile(r"(?:running|jogging|walking) (?:for )?\d\d? (?:min|sec)\w*")
-RUN_WALK_RATIO = re.compile(rf"{RATIO_PART.pattern},? (?:and |then )*{RATIO_PART.pattern}")
+TIMESTAMP = re.compile(r"(?:0?[5-9]|1[0-2]):[0-5][05] (?:- |run|walk|swim|bike|ride)")
 
 
 @dataclass(eq=False)
@@ -41,33 +38,64 @@ class Effort:
     is_terse: bool = False
     follows_other_activity: bool = False
 
+    @property
+    def is_phase(self) -> bool:
+        return self.role in PHASES
+
+    @property
+    def is_repeated(self) -> bool:
+        return "repeats" in self.figures
+
+    @property
+    def is_only_time(self) -> bool:
+        return self.figures.keys() == {"duration"}
+
 
 def list_efforts(clause: Clause, label: str = "") -> list[Effort]:
-    """Return the efforts of `clause`. A figure takes the role of the one that it is linked to."""
+    """Return the efforts of `clause`. Each takes the first role that one of its figures has."""
     text = clause.text
     efforts: list[Effort] = []
     previous_end = 0
     cue_text = label or ("after " if clause.separator == " after " else "")
     for figure in parse_all_figures(text):
-        last = efforts[-1] if efforts else None
         role = revise_role(CUES.find_role(text, figure, previous_end, cue_text), figure, clause)
-        lead = (
-            text[last.end : figure.start]
-            if last
-            else clause.separator + label + text[: figure.start]
-        )
-        if last and is_linked(last, figure, lead, role):
-            last.figures[figure.kind] = figure
-            last.role = last.role or (
-                None if figure.kind == "number" or role == "landmark" else role
-            )
-            last.end = figure.end
-        else:
+        if not efforts:
             efforts.append(
-                Effort(clause, {figure.kind: figure}, role, lead, figure.start, figure.end)
+                start_effort(clause, figure, role, clause.separator + label + text[: figure.start])
             )
-        previous_end = previous_end if figure.kind == "number" else figure.end
+        elif is_linked(efforts[-1], figure, role):
+            extend_effort(efforts[-1], figure, role)
+        else:
+            efforts.append(start_effort(clause, figure, role, text[efforts[-1].end : figure.start]))
+        if figure.kind != "number":
+            previous_end = figure.end
     return efforts
+
+
+def start_effort(clause: Clause, figure: Figure, role: str | None, lead: str) -> Effort:
+    return Effort(clause, {figure.kind: figure}, role, lead, figure.start, figure.end)
+
+
+def extend_effort(effort: Effort, figure: Figure, role: str | None) -> None:
+    effort.figures[figure.kind] = figure
+    effort.end = figure.end
+    # The "at" that links two figures marks no landmark.
+    if effort.role is None and figure.kind != "number" and role != "landmark":
+        effort.role = role
+
+
+def is_linked(effort: Effort, figure: Figure, role: str | None) -> bool:
+    gap = effort.clause.text[effort.end : figure.start]
+    if (
+        figure.kind in effort.figures
+        or re.search("[,+]", gap)
+        or not has_only_words(gap, LINK_WORDS)
+    ):
+        return False
+    follows_timestamp = effort.role == "unrelated" and gap == " - "
+    starts_breakdown = role in PHASES and gap.endswith(("(", ": "))
+    is_excluded = role in ("unrelated", "part") and effort.figures.keys() != {"repeats"}
+    return not (follows_timestamp or starts_breakdown or is_excluded)
 
 
 def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
@@ -75,39 +103,15 @@ def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
     text, sentence = clause.text[figure.start : figure.end], clause.sentence.text
     if figure.could_be_hours and text in find_split_lists(sentence):
         return "part"
-    if clause.text[figure.end :] == " in" and not re.search(
-        r"\b(?:g[eo]t|getting|fit|put)\b", clause.text
-    ):
+    if clause.text == f"{text} in":
         return "part"  # "3 miles in, it rained"
-    is_timestamp = (
-        re.match(rf"{re.escape(text)} (?:- |run|walk|swim|bike|ride)", sentence)
-        or f"it was {text}" in sentence
-    )
-    if is_timestamp and TIME_OF_DAY.fullmatch(text):
+    if TIMESTAMP.match(sentence) and sentence.startswith(text):
         return "unrelated"
     if f"day's {text}" in sentence and not clause.date_text.endswith("day's"):
         return "unrelated"  # "stiff after sunday's 20k"
-    if (
-        clause.separator != "\n"
-        and RUN_WALK_RATIO.search(sentence)
-        and RATIO_PART.match(clause.text)
-    ):
-        return "part"
-    if role in PHASES and clause.text[: figure.start].endswith(("down (", "cd (")):
-        return None  # The total of "1k cool-down (8k)"
     return None if role == "inner" and figure.kind in ("pace", "speed") else role
 
 
 @lru_cache(maxsize=1)
 def find_split_lists(sentence: str) -> str:
     return " ".join(SPLIT_LIST.findall(sentence))
-
-
-def is_linked(effort: Effort, figure: Figure, gap: str, role: str | None) -> bool:
-    if (effort.role == "unrelated" and gap == " - ") or (
-        role in PHASES and gap.endswith(("(", ": "))
-    ):
-        return False
-    if role in ("unrelated", "part") and effort.figures.keys() != {"repeats"}:
-        return False
-    return figure.kind not in effort.figures and LINK.fullmatch(gap) is not None

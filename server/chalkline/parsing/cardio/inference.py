@@ -29,7 +29,9 @@ def infer_activity(session: Session, clauses: list[Clause], context: ParseContex
     figures = max((effort.figures for effort in session.efforts), key=get_distance)
     if get_distance(figures) < MIN_DISTANCE_M and figures.keys().isdisjoint(("pace", "lengths")):
         return None
-    headings = [clause for clause in clauses if not has_digit(clause.text)]
+    day = session.efforts[0].clause.local_date
+    # The mentions on the session's own date have already been judged.
+    headings = [item for item in clauses if item.local_date != day and not has_digit(item.text)]
     candidates = [
         *list_implied_activities(" ".join(clause.text for clause in session.clauses)),
         *(mention.name for clause in headings for mention in find_mentions(clause, context)),

@@ -1,6 +1,11 @@
 """The distance and duration that the figures of one effort give."""
 
-from chalkline.core.units import METERS_PER_KM, METERS_PER_MILE, SECONDS_PER_MINUTE
+from chalkline.core.units import (
+    METERS_PER_KM,
+    METERS_PER_MILE,
+    SECONDS_PER_HOUR,
+    SECONDS_PER_MINUTE,
+)
 from chalkline.parsing.cardio.activities import get_limits
 from chalkline.parsing.cardio.figures import Figures
 from chalkline.parsing.commands.entries import SetValues
@@ -34,35 +39,38 @@ def get_distance(figures: Figures) -> float:
 
 
 def get_duration(figures: Figures, activity: str | None, context: ParseContext) -> float:
+    """Return the first possible duration that gives a usual speed, or else the likeliest."""
     distance_m = get_distance(figures)
-    unit_count = distance_m / get_pace_unit(figures, activity, context)
-    if duration := figures.get("duration"):
-        readings = [duration.value]
-        if duration.could_be_hours and distance_m:
-            has_tenths = not duration.value.is_integer()
-            readings += [] if has_tenths else [duration.value * SECONDS_PER_MINUTE]
-            readings.append(duration.value * unit_count)
-        elif duration.could_be_hours and "repeats" not in figures:
-            is_hours = duration.value < MAX_HOURS_WITHOUT_DISTANCE * SECONDS_PER_MINUTE
-            return duration.value * (SECONDS_PER_MINUTE if is_hours else 1)
-    elif pace := figures.get("pace"):
-        # The "@ 24:10" of "5k @ 24:10" is the whole time.
-        readings = [
-            pace.value * unit_count,
-            *([] if pace.unit_m or not distance_m else [pace.value]),
-        ]
-    else:
-        return 0
+    durations = list_possible_durations(figures, activity, context)
     limits = get_limits(activity or "running")
-    usual_readings = (
-        item for item in readings if item and limits.is_usual_speed(distance_m / item)
-    )
-    possible_readings = (
-        item for item in readings if distance_m <= item * limits.max_speed_m_per_sec
-    )
-    if activity == "cycling" and not duration:
-        return next(usual_readings, 0)  # The "avg 15.30" of a ride is a speed.
-    return next(usual_readings, None) or next(possible_readings, readings[0])
+    for duration_sec in filter(None, durations):
+        if limits.is_usual_speed(distance_m / duration_sec):
+            return duration_sec
+    if not durations or (activity == "cycling" and "duration" not in figures):
+        return 0  # The "avg 15.30" of a ride is a speed.
+    min_duration_sec = distance_m / limits.max_speed_m_per_sec
+    return next((item for item in durations if item >= min_duration_sec), durations[0])
+
+
+def list_possible_durations(
+    figures: Figures, activity: str | None, context: ParseContext
+) -> list[float]:
+    """Read "1:45" as minutes, hours or a pace, and "@ 24:10" as a pace or the whole time."""
+    unit_count = get_distance(figures) / get_pace_unit(figures, activity, context)
+    duration, pace = figures.get("duration"), figures.get("pace")
+    if duration is None:
+        if pace is None or not unit_count:
+            return []
+        return [pace.value * unit_count] if pace.unit_m else [pace.value * unit_count, pace.value]
+    if not duration.could_be_hours:
+        return [duration.value]
+    as_hours, as_pace = duration.value * SECONDS_PER_MINUTE, duration.value * unit_count
+    if not duration.value.is_integer():
+        return [duration.value, as_pace]
+    if unit_count:
+        return [duration.value, as_hours, as_pace]
+    is_hours = as_hours < MAX_HOURS_WITHOUT_DISTANCE * SECONDS_PER_HOUR and "repeats" not in figures
+    return [as_hours if is_hours else duration.value]
 
 
 def get_speed(figures: Figures, activity: str | None, context: ParseContext) -> float | None:

@@ -14,10 +14,7 @@ from chalkline.parsing.text.words import list_words
 
 SHORT_DISTANCES = re.compile(r"swim|sprint|shuttle|stride|dash")
 LONG_UNIT = re.compile(r"\d[ -]?(miles?|km|k)\b")
-DAY_PART_AFTER = re.compile(r" in the (?:morning|afternoon|evening|[ap]m)")
-NUMBER_END = re.compile(
-    r"$| ?[@(,:]| (?:in|at|on|with|w/|easy|before|after|and|for|around|total|more)\b"
-)
+NUMBER_END = re.compile(r"$| ?[@(,:]| (?:in|at|on|with|w/|easy|before|after|and|for|around|more)\b")
 TIMED_ACTIVITIES = ("walking", "elliptical", "cardio", "yoga")
 USUAL_MINUTES = range(20, 125, 5)
 MAX_MINUTES_WRITTEN_AS_M = 99
@@ -53,63 +50,42 @@ def read_figure(
             yield replace(figure, kind="pace")
     elif figure.kind == "distance" and text.endswith("m"):
         yield read_letter_m(figure, effort, activity)
-    elif effort.figures.keys() == {"pace"} and effort.role == "distance" and text.endswith(" mile"):
-        yield from (figure, Figure("distance", METERS_PER_MILE))  # "ran a 7 minute mile"
     else:
         yield figure
 
 
 def read_unitless_time(figure: Figure, effort: Effort, activity: str | None) -> float | None:
-    """Return the seconds of "10k 48.32", or of the 15 in "30 min on the bike, 15 on the rower"."""
-    text, after = effort.clause.text[figure.start : figure.end], effort.clause.text[figure.end :]
-    follows_distance = get_distance(effort.figures) or (effort.lead.startswith(" - ") and not after)
-    if (effort.role == "elapsed" or follows_distance) and re.fullmatch(r"\d\d\.[0-5]\d", text):
+    """Return the seconds of "10k 48.32", "elliptical 30" or "20 min bike, 15 on the rower"."""
+    clause = effort.clause
+    text, after = clause.text[figure.start : figure.end], clause.text[figure.end :]
+    is_result = effort.role == "elapsed" or get_distance(effort.figures) or effort.lead == " - "
+    if is_result and re.fullmatch(r"\d\d\.[0-5]\d", text):
         return parse_stopwatch_time(text.replace(".", ":"))
-    is_only_figure = (
-        not after and len(list_words(effort.clause.text)) == 1 and effort.clause.has_topic("cardio")
-    )
-    if is_only_figure and activity in TIMED_ACTIVITIES and figure.value in USUAL_MINUTES:
-        return figure.value * SECONDS_PER_MINUTE  # "elliptical 30"
+    is_only_figure = clause.has_topic("cardio") and len(list_words(clause.text)) == 1 and not after
+    is_usual = is_only_figure and activity in TIMED_ACTIVITIES and figure.value in USUAL_MINUTES
     is_listed = after.startswith(" on the ") or (effort.lead.endswith(" for ") and not after)
-    return (
-        figure.value * SECONDS_PER_MINUTE
-        if is_listed and " min" in effort.clause.sentence.text
-        else None
-    )
+    if is_usual or (is_listed and " min" in clause.sentence.text):
+        return figure.value * SECONDS_PER_MINUTE
+    return None
 
 
 def find_omitted_unit(
     figure: Figure, effort: Effort, activity: str | None, context: ParseContext
 ) -> float | None:
-    """Return the unit of "ran 5", "6x800" or "swam 1500", in metres."""
+    """Return the unit of "6x800", "swam 1500", "planned 8km, did 6" or "ran 5", in metres."""
     is_round = figure.value % 25 == 0
-    if "repeats" in effort.figures:
+    if effort.is_repeated:
         return 1 if is_round and figure.start >= effort.figures["repeats"].end else None
-    if not NUMBER_END.match(effort.clause.text, figure.end):
+    if figure.start != effort.start or not NUMBER_END.match(effort.clause.text, figure.end):
         return None
     if activity in ("swimming", "rowing"):
-        follows_name = re.search(r"(?:sw[iau]m|row|erg|total)\w*\W*$", effort.lead) is not None
-        return 1 if follows_name and is_round and figure.value >= MIN_UNITLESS_METERS else None
-    if figure.start != effort.start:
-        return None
+        is_entry = effort.clause.has_topic("cardio") or effort.role == "total"
+        return 1 if is_entry and is_round and figure.value >= MIN_UNITLESS_METERS else None
     sentence = effort.clause.sentence.text
-    is_compared = CUES.has_phrase(
-        "shortfall", " ".join(effort.lead.split()[-2:])
-    ) or DAY_PART_AFTER.match(effort.clause.text, figure.end)
+    is_compared = CUES.has_phrase("shortfall", " ".join(effort.lead.split()[-2:]))
     if is_compared and " min" not in sentence and (unit := LONG_UNIT.search(sentence)):
         return get_unit_length(unit[1])
-    follows_verb = re.search(r"\b(?:walked|hiked|biked|rode|running) $", effort.lead) is not None
-    # A multiple of 5 could as well be minutes.
-    is_distance = (
-        effort.role == "distance"
-        or (
-            effort.role == "total"
-            and activity in ("running", None)
-            and figure.end < len(effort.clause.text)
-        )
-        or "pace" in effort.figures
-        or (follows_verb and figure.value % 5 > 0)
-    )
+    is_distance = effort.role == "distance" or "pace" in effort.figures
     is_usual = figure.value <= MAX_UNITLESS_DISTANCE or "dist" in effort.lead
     return get_default_unit(context) if is_distance and is_usual else None
 

@@ -73,14 +73,16 @@ def continues_metric(clause: Clause, head: Clause) -> bool:
     if is_terse(clause.text):
         is_near = clause.sentence.paragraph_index <= head.sentence.paragraph_index + 1
         return is_near and len(list_words(head.text)) <= MAX_WORDS_TO_VALUE
-    return (CUES.has_phrase("measuring", head.text) and CUES.has_phrase("result", clause.text))
+    return CUES.has_phrase("measuring", head.text) and CUES.has_phrase("result", clause.text)
 
 
 def is_terse(text: str) -> bool:
     return has_only_words(re.sub(f"{VALUE}|mmhg", "", ASIDE.sub("", text)), METRIC_WORDS)
 
 
-def read_clause(clause: Clause, name: Topic, metric: Metric, context: ParseContext) -> list[Command]:
+def read_clause(
+    clause: Clause, name: Topic, metric: Metric, context: ParseContext
+) -> list[Command]:
     if metric.key == "blood_pressure":
         return read_blood_pressure(clause, context)
     reading = next(find_readings(blank_earlier_values(clause.text), name, metric), None)

@@ -1,7 +1,7 @@
 """Reads a note's nights and naps, counting each once however often it is described."""
 
 import math
-from collections.abc import Container, Iterator
+from collections.abc import Container, Hashable, Iterator
 from datetime import time
 
 from chalkline.core.units import MINUTES_PER_DAY, MINUTES_PER_HOUR
@@ -33,9 +33,10 @@ def parse_sleep(
 ) -> list[SegmentResult]:
     unread_clauses = [clause for clause in clauses if clause not in read_clauses]
     if not any(clause.has_topic("sleep") for clause in unread_clauses):
+        has_other_entries = len(unread_clauses) < len(clauses)
         return [
             SegmentResult([build_command([amount])], [amount.clause])
-            for amount in find_unnamed_nights(unread_clauses, len(clauses))
+            for amount in find_unnamed_nights(unread_clauses, has_other_entries=has_other_entries)
         ]
     events = list_events(unread_clauses)
     ranges = pair_events(events, unread_clauses)
@@ -65,14 +66,12 @@ def read_naps(amounts: list[SleepAmount], ranges: list[SleepRange]) -> list[Read
         for item in ranges
         if item.start.clause.sentence not in timed_sentences
     ]
-    distinct_readings = {
-        (command.hours, command.local_date, clause.line_index, is_addition(clause)): (
-            command,
-            clause,
-        )
-        for command, clause in readings
-    }
-    return list(distinct_readings.values())
+    return list({build_nap_key(*reading): reading for reading in readings}.values())
+
+
+def build_nap_key(command: LogSleep, clause: Clause) -> Hashable:
+    """Return a key that two descriptions of the same nap share."""
+    return command.hours, command.local_date, clause.line_index, is_addition(clause)
 
 
 def read_nights(

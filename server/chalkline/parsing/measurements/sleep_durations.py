@@ -10,6 +10,7 @@ from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.measurements.figure_cues import HEDGES, FigureCues
 from chalkline.parsing.measurements.labels import find_labels
 from chalkline.parsing.measurements.sleep_ranges import CONTINENTAL_RANGE, RANGE_GAP, SLEEP_WORDS
+from chalkline.parsing.temporal.dates import is_last_night
 from chalkline.parsing.temporal.durations import find_durations
 from chalkline.parsing.text.numbers import NUMBER, has_digit, parse_number
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
@@ -27,21 +28,19 @@ REWRITES = compile_rewrites(
     (r"(?<=\d)(?: (?!less|fewer|more|extra|[ap]m|for|times|and)[a-z]+){1,2}(?= hours)", ""),
     (rf"({NUMBER}) more (?=hours)", r"another \1 "),
 )
-BARE_HOURS = re.compile(
-    rf"(?:(?:slept|sleep|nap|napped|total|duration|hours|hrs)[ :=~)-]*|^)"
-    rf"(?:(?:{'|'.join(HEDGES)}|for|got|another) )*"
-    r"(?P<hours>\d\d?(?:[.,]\d\d?)?)(?::(?P<minutes>\d\d))?(?:ish)?"
-    rf"(?![\w/%]|[.:,]\d| ?(?:[ap]\.?m|out of|x|o'clock|[a-z]{{3,}}s)\b"
-    rf"|{RANGE_GAP.pattern}(?:\d|noon|mid))"
-)
+AMOUNT_LABEL = r"(?:(?:slept|sleep|nap|napped|total|duration|hours|hrs)[ :=~)-]*|^)"
+FILLERS = rf"(?:(?:{'|'.join(HEDGES)}|for|got|another) )*"
+HOURS = r"(?P<hours>\d\d?(?:[.,]\d\d?)?)(?::(?P<minutes>\d\d))?(?:ish)?(?![\w/%]|[.:,]\d)"
+OTHER_UNIT = r" ?(?:[ap]\.?m|out of|x|o'clock|[a-z]{3,}s)\b"
+RANGE_END = rf"{RANGE_GAP.pattern}(?:\d|noon|mid)"
+BARE_HOURS = re.compile(f"{AMOUNT_LABEL}{FILLERS}{HOURS}(?!{OTHER_UNIT}|{RANGE_END})")
 COUNT_BEFORE = re.compile(
-    r"(?<![\d.:])([2-6]) ?(?:x ?|(?:naps|sessions|blocks|lots|chunks) of | )$"
+    r"(?<![\d.:])(?<!nap )(?<!day )(?<!night )"
+    r"([2-6]) ?(?:x ?|(?:naps|sessions|blocks|lots|chunks) of | )$"
 )
 AMOUNT_NAME = re.compile("sle|nap")
 OBTAINED_HOURS = re.compile(
-    r"\b(?:got|had|managed|bagged|clocked|logged|grabbed|snatched|caught|on|better|worse)\b"
-    r"\D{1,20}[\d.]+ ?h[a-z]*"
-    r"(?:$| ?\d| in\b| straight| or\b| at\b| before)"
+    r"\b(?:got|had|managed|on) \D{0,20}[\d.]+ ?h[a-z]*(?:$| ?\d| in\b| straight)"
 )
 USUAL_NIGHT_HOURS = (3, 13)
 MAX_CLOCK_FORMAT_HOURS = 16
@@ -57,16 +56,19 @@ class SleepAmount:
     clause: Clause
 
 
-def find_unnamed_nights(clauses: list[Clause], clause_count: int) -> Iterator[SleepAmount]:
+def find_unnamed_nights(clauses: list[Clause], *, has_other_entries: bool) -> Iterator[SleepAmount]:
     """Yield each night's worth of hours that stands alone, such as "8h10" or "got 7 hours"."""
     for clause in clauses:
-        is_alone = clause.date_text.startswith("last ni") or (
-            clause.separator == "\n" and (clause.line_index == 0 or len(clauses) < clause_count)
-        )
-        is_obtained = clause.date_text.startswith("last ni") and OBTAINED_HOURS.search(clause.text)
-        is_terse = is_alone and has_only_words(clause.text, SLEEP_WORDS)
-        if clause.is_report and (is_terse or is_obtained or CUES.has_phrase("rest", clause.text)):
+        is_own_entry = clause.separator == "\n" and (clause.line_index == 0 or has_other_entries)
+        is_alone = is_own_entry and has_only_words(clause.text, SLEEP_WORDS)
+        is_dated = is_last_night(clause.date_text) and states_hours(clause.text)
+        if clause.is_report and (is_alone or is_dated or CUES.has_phrase("rest", clause.text)):
             yield from filter(is_usual_night, find_amounts(clause))
+
+
+def states_hours(text: str) -> bool:
+    """Return whether the hours in `text` are of no named activity, as in "I only got 5 hours"."""
+    return has_only_words(text, SLEEP_WORDS) or OBTAINED_HOURS.search(text) is not None
 
 
 def is_usual_night(amount: SleepAmount) -> bool:
@@ -90,14 +92,12 @@ def collect_amounts(
         for amount in amounts:
             if role := resolve_role(amount, head, is_direct=is_direct):
                 yield replace(amount, role=role)
-        # The number of "nap 2 | 14:00-14:20" is an index.
-        is_taken = (
-            amounts
-            or (clause is not head and has_digit(head.text))
-            or clause in range_clauses
-            or labels[next_clause]
+        is_label = bool(labels[next_clause])  # "nap 2 | 14:00-14:20"
+        is_taken = bool(amounts) or clause in range_clauses or is_label
+        awaits_amount = AMOUNT_NAME.search(head.text) and (
+            clause is head or not has_digit(head.text)
         )
-        if clause.is_report and is_direct and not is_taken and AMOUNT_NAME.search(head.text):
+        if clause.is_report and is_direct and awaits_amount and not is_taken:
             yield from find_bare_amounts(clause, is_nap=is_about_nap(head))
         previous = clause
 
@@ -117,13 +117,11 @@ def resolve_role(amount: SleepAmount, head: Clause, *, is_direct: bool) -> str |
         return "total" if is_direct or is_terse or is_usual_night(amount) else None
     if amount.role is not None:
         return None if amount.role == "unrelated" else amount.role
-    if amount.clause.local_date < head.local_date and not amount.clause.date_text.startswith(
-        "last ni"
-    ):
+    if amount.clause.local_date < head.local_date and not is_last_night(amount.clause.date_text):
         return None
     if is_about_nap(head) and (is_direct or is_terse):
         return "nap"
-    is_obtained = is_terse or CUES.has_phrase("rest", text) or OBTAINED_HOURS.search(text)
+    is_obtained = states_hours(text) or CUES.has_phrase("rest", text)
     is_short_night = is_direct and is_terse and amount.hours >= 1
     return "asleep" if is_short_night or (is_usual_night(amount) and is_obtained) else None
 
@@ -134,9 +132,8 @@ def find_amounts(clause: Clause, label: str = "") -> Iterator[SleepAmount]:
     text = ESTIMATE.sub(replace_estimate, text)
     durations = [] if CUES.has_phrase("several_nights", text) else find_durations(text)
     for duration, role in zip(durations, CUES.list_roles(text, durations, label), strict=True):
-        count = COUNT_BEFORE.search(text[: duration.start])
-        is_repeated = count and not re.search(r"(?:nap|day|night) $", text[: count.start()])
-        repeat_count = int(count[1]) if count and is_repeated else 1
+        count = COUNT_BEFORE.search(text, max(0, duration.start - 20), duration.start)
+        repeat_count = int(count[1]) if count else 1
         yield SleepAmount(duration.seconds / SECONDS_PER_HOUR * repeat_count, role, clause)
 
 

@@ -30,7 +30,9 @@ WEIGHED_OBJECT = re.compile(
 )
 WEIGHT_LABEL = re.compile(r"(?:\w+ ){0,2}(?:weight|wt)\W*(?:\d|$)")
 UNIT_LABEL = re.compile(r"(?:\(|weight[_ ])(?:kg|(lb))s?[):]")
-TRAILING_CHANGE = re.compile(r"(?:(?<=\d)|(?<=kg)|(?<=lb)|(?<=lbs)) (?:change|loss|lost|gain|down|up):? [+-]?\d.*")
+TRAILING_CHANGE = re.compile(
+    r"(?:(?<=\d)|(?<=kg)|(?<=lb)|(?<=lbs)) (?:change|loss|lost|gain|down|up):? [+-]?\d.*"
+)
 RANGE = re.compile(r"\d\d-\d\d")
 ATTRIBUTE = re.compile(r"a [\d.]+[ -](?:pound|kilo) [a-z]")  # "a 200 pound man"
 MIN_UNITLESS_VALUE = 15
@@ -172,11 +174,8 @@ def is_column_figure(value: WeightValue, clause: Clause, label: str, subject: No
 
 def is_other_quantity(value: WeightValue, text: str) -> bool:
     is_range = RANGE.search(text, max(0, value.start - 4), value.end + 4)
-    if (
-        is_range
-        or is_signed_or_index(text, value)
-        or ATTRIBUTE.match(text, max(0, value.start - 2))
-    ):
+    is_attribute = ATTRIBUTE.match(text, max(0, value.start - 2))
+    if is_range or is_attribute or is_signed_or_index(text, value):
         return True
     is_count = value.value < MIN_UNITLESS_VALUE or COUNTED_NOUN.match(text, value.end)
     return not value.unit and bool(is_count)
@@ -189,23 +188,22 @@ def has_evidence(
     clause = weigh_in.clause
     is_alone = has_only_words(CIRCUMSTANCE.sub("", clause.text), WEIGHT_WORDS)
     is_precise = bool(value.unit) or value.has_fraction
+    is_introduced = role is not None
+    has_cue = CUES.has_phrase("weigh_in", f"{clause.text} {clause.date_text}")
     if not weigh_in.is_possible:
         return weigh_in.is_named and is_alone  # The coach offers a fix for "weight 814".
     if weigh_in.is_named:
-        return is_alone or is_precise or role is not None or "scale" in clause.text
-    has_cue = CUES.has_phrase("weigh_in", f"{clause.text} {clause.date_text}")
-    is_expected = has_cue or subject.is_weigh_in or (value.is_scale_reading and clause.line_index == 0 and clause.text == clause.sentence.text)
+        return is_alone or is_precise or is_introduced
     if subject.is_lifting:
-        return is_expected and (is_alone or role == "reading") and not clause.has_topic("strength")
+        is_first_line = clause.line_index == 0 and clause.text == clause.sentence.text
+        is_expected = has_cue or subject.is_weigh_in or (is_first_line and value.is_scale_reading)
+        return is_expected and (is_alone or weigh_in.is_stated) and not clause.has_topic("strength")
     if clause.separator == " and " and value.start == 0 and not value.unit:
         return False  # The end of "between 80 and 82"
     is_labeled = value.has_fraction and clause.text[: value.start].endswith((": ", " - "))
     if subject.is_weigh_in:
-        is_daily = is_labeled and (has_cue or "day" in clause.text)
-        return is_alone or is_daily or role is not None or value.is_scale_reading
-    if role == "reading" or value.is_scale_reading:
-        is_introduced = role is not None or value.is_in_stones
-        if value.unit and is_introduced:
-            return True
+        return is_alone or is_introduced or is_labeled or value.is_scale_reading
+    if (weigh_in.is_stated and value.unit) or (is_introduced and value.is_scale_reading):
+        return True
     is_usual = USUAL_RANGE_KG[0] <= weigh_in.value_kg <= USUAL_RANGE_KG[1]
-    return is_usual and ((is_alone and (is_precise or has_cue)) or (is_labeled and has_cue))
+    return is_usual and ((is_alone and is_precise) or (has_cue and (is_alone or is_labeled)))

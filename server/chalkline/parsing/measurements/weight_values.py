@@ -26,7 +26,6 @@ class WeightValue:
     has_fraction: bool
     start: int
     end: int
-    is_in_stones: bool = False
 
     @property
     def is_scale_reading(self) -> bool:
@@ -41,9 +40,7 @@ def find_weight_values(text: str) -> list[WeightValue]:
 def build_weight_value(match: re.Match[str]) -> WeightValue:
     if match["stones"]:
         pounds = float(match["stones"]) * LB_PER_STONE + float(match["pounds"] or 0)
-        return WeightValue(
-            round(pounds, 2), "lb", True, *match.span(), is_in_stones=bool(match["pounds"])
-        )
+        return WeightValue(round(pounds, 2), "lb", True, *match.span())
     unit: WeightUnit | None = "kg" if match["kg"] else "lb" if match["lb"] else None
     has_fraction = not match["value"].isdigit()
     return WeightValue(parse_number(match["value"]), unit, has_fraction, *match.span())

@@ -116,6 +116,10 @@ def find_date(text: str, today: date) -> DateMatch | None:
     return next(iter(find_dates(text, today)), None)
 
 
+def is_last_night(date_text: str) -> bool:
+    return date_text.startswith(("last night", "last nite"))
+
+
 def match_notations(text: str, today: date) -> Iterator[DateMatch]:
     for pattern, resolve_date in PATTERNS:
         for match in pattern.finditer(text):

@@ -39,6 +39,7 @@ def test_reads_body_weight(text, expected):
         ("I started at 110 and now I weigh 95", 95),
         ("Yesterday I was 81.2kg and this morning I was 80.4kg", 80.4),
         ("I weigh 70 kg, or 154 lb", 70),
+        ("90.4kg change +0.8kg", 90.4),
         ("84.2 -> 83.5 kg", 83.5),
         ("Starting weight: 96", 96),
     ],

@@ -43,6 +43,7 @@ def test_sleep_range_starts_in_the_evening():
     [
         ("in bed by 11, asleep by 11:30, up at 7", [7.5]),
         ("asleep at midnight, woke at 3, got up at 7", [7]),
+        ("bed at 10:30, slept till noon", [13.5]),
         ("bed at 11, woke at 6, got up at 6:30", [7]),
         ("Bed at 10. Woke at 2, back to sleep at 3, up at 6.", [7]),
         ("Bed at 11, woke at 4 and couldn't get back to sleep. Got up at 7.", [5]),

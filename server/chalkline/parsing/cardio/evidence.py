@@ -1,0 +1,62 @@
+"""Decides whether an effort describes cardio. A time needs more evidence than a distance."""
+
+import re
+
+from chalkline.parsing.cardio.activities import (
+    Mention,
+    find_nearest_mention,
+    get_gap,
+    is_within_words,
+)
+from chalkline.parsing.cardio.efforts import CUES, Effort
+from chalkline.parsing.cardio.passages import CARDIO_WORDS, Passage
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.words import has_only_words, list_words
+
+TIME = re.compile(r"\d[:.]\d\d|\d ?(?:min|h)")
+TIMED_SUBJECT = re.compile(r"(\D*?)\b(?:took|lasted|needed|taking)\b")
+QUALIFICATION = re.compile(r" (?:incl|count|with|\().*")
+MAX_WORDS_TO_DURATION = 8
+
+
+def has_evidence(effort: Effort, passage: Passage, *, is_beside_distance: bool) -> bool:
+    kinds = effort.figures.keys()
+    if not kinds or effort.role == "unrelated":
+        return False
+    if kinds == {"named_distance"}:
+        return is_completed(effort)
+    if kinds <= {"duration", "repeats"}:
+        return is_beside_distance or is_session_time(effort, passage)
+    if kinds <= {"pace", "speed"} and not (is_beside_distance or passage.mentions):
+        return effort.is_terse or CUES.has_phrase("overall_pace", effort.clause.text)
+    return bool(passage.mentions) or not effort.clause.has_topic("strength")
+
+
+def is_completed(effort: Effort) -> bool:
+    """Tell "ran a marathon" and "parkrun, 24:10" from a mere mention of the race."""
+    clause = effort.clause
+    if TIME.search(clause.sentence.text) and not has_digit(clause.text[: effort.start]):
+        return True
+    return CUES.has_phrase("completion", effort.lead + clause.text[effort.start :])
+
+
+def is_session_time(effort: Effort, passage: Passage) -> bool:
+    text = effort.clause.text
+    if mention := find_nearest_mention(passage.mentions, effort):
+        return effort.role == "elapsed" or is_time_of_mention(effort, mention)
+    subject = TIMED_SUBJECT.match(text)
+    if effort.role == "landmark" or (subject and not has_only_words(subject[1], CARDIO_WORDS)):
+        return False  # "dinner took an hour"
+    is_alone = has_only_words(QUALIFICATION.sub("", text), CARDIO_WORDS)
+    if not passage.is_continued:
+        return is_alone and (effort.role == "elapsed" or "total time" in text)
+    is_finish_time = effort.lead.endswith(" in ") and ":" in text[effort.start : effort.end]
+    return is_alone or is_finish_time or effort.is_phase or effort.role == "elapsed"
+
+
+def is_time_of_mention(effort: Effort, mention: Mention) -> bool:
+    """Tell "2 hours on my bike" from "2 hours fixing my bike"."""
+    gap = get_gap(effort.clause.text, mention, effort)
+    if not is_within_words(gap, MAX_WORDS_TO_DURATION) or TIME.search(gap) or gap == " for the ":
+        return False
+    return not any(word.endswith("ing") and word not in CARDIO_WORDS for word in list_words(gap))

@@ -1,0 +1,98 @@
+"""How the wording relates an effort to `last`, the one before it in its session."""
+
+from chalkline.parsing.cardio.amounts import (
+    agrees_with,
+    get_amounts,
+    is_larger,
+    is_timed_distance,
+    pair_amounts,
+)
+from chalkline.parsing.cardio.efforts import CUES, Effort
+from chalkline.parsing.cardio.sets import get_distance
+from chalkline.parsing.text.words import list_words
+
+MAX_WORDS_BEFORE_LIST_ITEM = 3
+
+
+def follows_in_sequence(effort: Effort) -> bool:
+    return "+" in effort.lead or CUES.has_phrase("sequence", effort.lead)
+
+
+def find_day_part(effort: Effort) -> str | None:
+    clause = effort.clause
+    return CUES.find_phrase("day_part", f"{effort.lead} {clause.text} {clause.date_text}")
+
+
+def is_same_sentence(effort: Effort, last: Effort) -> bool:
+    return effort.clause.sentence is last.clause.sentence
+
+
+def starts_breakdown(effort: Effort, last: Effort) -> bool:
+    """Detect the second figure of "8 miles with 3 miles at tempo" and "10k: 2k warm-up, 6x1k"."""
+    if last.is_phase or follows_in_sequence(effort) or is_larger(effort.figures, last.figures):
+        return False
+    if effort.is_repeated and not last.is_repeated:
+        return bool(get_amounts(last.figures))
+    if effort.lead.endswith("(") and not agrees_with(effort.figures, last.figures):
+        return True
+    is_comparable = is_same_sentence(effort, last) or pair_amounts(effort.figures, last.figures)
+    return effort.role in ("inner", "warm_up") and bool(is_comparable and get_amounts(last.figures))
+
+
+def continues_breakdown(effort: Effort, last_part: Effort) -> bool:
+    """Detect the pace of "10 miles including 4 hard at around 7:00 pace"."""
+    is_closing_time = effort.is_only_time and (effort.lead.endswith(" in ") or ")" in effort.lead)
+    return effort.clause is last_part.clause and not is_closing_time
+
+
+def is_separate_session(effort: Effort, last: Effort) -> bool:
+    """Detect another entry of a list, or another time of day."""
+    if effort.clause is last.clause:
+        return False
+    is_entry = effort.is_named and effort.is_terse
+    is_new_line = effort.clause.line_index != last.clause.line_index
+    is_parallel = is_timed_distance(last.figures) and list_words(effort.clause.text) == list_words(
+        last.clause.text
+    )
+    is_own_line = is_new_line and (is_parallel or effort.clause.text == last.clause.text)
+    if is_entry and (effort.follows_other_activity or is_own_line):
+        return True
+    day_part, last_day_part = find_day_part(effort), find_day_part(last)
+    if day_part and last_day_part:
+        is_comparable = effort.is_named or bool(pair_amounts(effort.figures, last.figures))
+        return is_comparable and day_part != last_day_part
+    return bool(day_part) and not agrees_with(effort.figures, last.figures)
+
+
+def is_addition(effort: Effort, last: Effort) -> bool:
+    """Detect "then 2k" and "ran another 2k"."""
+    if follows_in_sequence(effort):
+        return True
+    is_listed = is_same_sentence(effort, last) and pair_amounts(effort.figures, last.figures)
+    if effort.clause is last.clause or not (effort.is_named or is_listed):
+        return False
+    return CUES.has_phrase("repetition", effort.clause.separator + effort.clause.text)
+
+
+def is_other_phase(effort: Effort, last: Effort) -> bool:
+    follows_phase = last.is_phase and effort.clause is not last.clause and effort.role != "elapsed"
+    return effort.is_phase or follows_phase
+
+
+def completes_hours(effort: Effort, last: Effort) -> bool:
+    """Detect the second clause of "rode 1 hour and 25 minutes on the trainer"."""
+    return effort.lead == " and " and last.clause.text.endswith(("hour", "hours"))
+
+
+def is_list_item(effort: Effort, last: Effort) -> bool:
+    if effort.is_phase or last.is_phase:
+        return True
+    if effort.clause is last.clause or effort.role == "elapsed":
+        return False
+    lead_words = list_words(effort.lead)
+    if is_same_sentence(effort, last):
+        is_longer = not lead_words and is_larger(effort.figures, last.figures)
+        return effort.is_named or effort.is_repeated or is_longer or lead_words == ["and"]
+    is_new_line = effort.clause.line_index != last.clause.line_index
+    is_entry = effort.is_named or bool(get_distance(effort.figures))
+    return is_new_line and is_entry and len(lead_words) <= MAX_WORDS_BEFORE_LIST_ITEM
