@@ -139,6 +139,7 @@ def drop_commentary(run: list[Clause], context: ParseContext) -> list[Clause]:
         sentence
         for previous, sentence in pairwise(sentences)
         if sentence.line_index == previous.line_index
-        and not (has_digit(sentence.text) or is_food_text(sentence.text, context))
+        and not (has_digit(sentence.text) or " half" in sentence.text)
+        and not is_food_text(sentence.text, context)
     }
     return [clause for clause in run if clause.sentence not in commentary]

@@ -41,6 +41,7 @@ def test_amount_is_weighed(resolve_food, name, amount, expected_grams):
         ("milk skimmed", "Skimmed milk"),
         ("cheddar cheese", "Cheddar"),
         ("mango sorbet", "Sorbet"),
+        ("stir fried prawns", "Prawns (shrimp)"),
         ("quince", "Quinces, raw"),
         ("stoats oat bar", "Oat bar"),
     ],

@@ -61,6 +61,10 @@ def test_meal_of_only_unknown_foods_is_not_saved(api_client):
     assert list_live_entries(api_client) == []
 
 
+def test_later_sentence_halves_the_food(api_client):
+    assert log_meal(api_client, "I ordered a bagel. I only finished half.")["kcal"] == 132
+
+
 def test_implausible_amount_needs_confirmation(api_client):
     [card] = send_message(api_client, "40 bagels")["reply"]["cards"]
 

@@ -1,4 +1,10 @@
-"""Meal notes. A line goes through `tokens`, `segments`, `phrases`, `lines` and `parser`."""
+"""Meal notes.
+
+Each line goes through `rewrites`, `tokens`, `columns`, `segments` and `phrases`. `evidence` and
+`narrative` select what was eaten, and `lines` and `diary` group it into meals. `parser` then reads
+each meal's foods together (`senses`, `fillings`, `recipes`, `toppings`, `labels`, `dishes`) and
+applies the stated calories (`totals`).
+"""
 
 from chalkline.parsing.meals.follow_ups import parse_meal_correction, parse_meal_repeat
 from chalkline.parsing.meals.parser import is_food_text, parse_meals

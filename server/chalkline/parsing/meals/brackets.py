@@ -35,7 +35,9 @@ def inline_brackets(previous: list[Token], content: list[Token]) -> list[Token]:
     """Return the token before a bracket, if any, followed by the bracket's `content`."""
     leading_details = list(takewhile(lambda token: token.kind in DETAIL_KINDS, content))
     if not has_kind(content, "FOOD"):
-        return [*previous, *list_details(content), COMMA]
+        # After a measure, the food may still follow: "2 slices (60g) bread".
+        is_within_item = has_kind(previous, "UNIT") and not has_kind(content, "NUTRIENT")
+        return [*previous, *list_details(content), *([] if is_within_item else [COMMA])]
     if has_kind(leading_details, "NUTRIENT"):
         return [*previous, *leading_details, COMMA]  # "(250 kcal with milk)"
     if is_comment(content):

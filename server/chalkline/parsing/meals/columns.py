@@ -1,6 +1,7 @@
 """Labels the bare numbers that end the items of a diary: "toast - 120", "toast (120)"."""
 
 from statistics import median
+from typing import NamedTuple
 
 from chalkline.parsing.meals.brackets import NAME_KINDS
 from chalkline.parsing.meals.lexicon import Token, has_kind
@@ -11,84 +12,92 @@ from chalkline.parsing.meals.vocabulary import NUTRIENTS
 MIN_UNLABELED_FIGURE = 25
 MIN_COLUMN_LENGTH = 2
 MAX_COUNT = 12
+# How many tokens before or after a number can belong to its item.
+ITEM_REACH = 3
 KCAL_LABEL = Token("NUTRIENT", "kcal", "kcal")
 NAME_END_KINDS = (*NAME_KINDS, "PLAIN", "UNIT", "CLOSE", "MEAL", "TOTAL")
 DETACHING_KINDS = ("COLON", "OPEN")
+LIST_KINDS = ("COMMA", "STOP", "AND")
+
+
+class Cell(NamedTuple):
+    """The bare number at `position` in the `tokens` of a line."""
+
+    tokens: list[Token]
+    position: int
+
+    @property
+    def value(self) -> float:
+        return parse_amount(self.tokens[self.position].text)
+
+    @property
+    def is_detached(self) -> bool:
+        return self.position == 0 or self.tokens[self.position - 1].kind in DETACHING_KINDS
+
+    @property
+    def follows_measure(self) -> bool:
+        end = max(0, self.position - 1)
+        return has_kind(self.tokens[max(0, end - ITEM_REACH) : end], "UNIT")
 
 
 def label_number_column(lines: list[list[Token]], units: str) -> list[list[Token]]:
     """Return `lines` with their bare numbers labeled as calories, or removed as diet points."""
-    rows = [(tokens, list_item_numbers(tokens)) for tokens in lines]
-    cells = [
-        (tokens, index)
-        for tokens, indexes in rows
-        if has_kind(tokens, "FOOD", "MEAL", "TOTAL")
-        for index in indexes
-    ]
-    if not cells:
-        return lines
-    values = [parse_amount(tokens[index].text) for tokens, indexes in rows for index in indexes]
-    if median(list(filter(None, values)) or [0]) < MIN_UNLABELED_FIGURE:
-        return [remove_numbers(*row) for row in rows] if counts_points(cells) else lines
+    rows = [(tokens, find_item_numbers(tokens)) for tokens in lines]
+    cells = [Cell(tokens, index) for tokens, indexes in rows for index in indexes]
     labeled_count = sum(map(states_calories, lines))
-    is_detached = all(
-        not index or tokens[index - 1].kind in DETACHING_KINDS for tokens, index in cells
-    )
+    if not (labeled_count or any(has_kind(cell.tokens, "FOOD", "MEAL") for cell in cells)):
+        return lines
+    if median([cell.value for cell in cells if cell.value] or [0]) < MIN_UNLABELED_FIGURE:
+        return [remove_numbers(*row) for row in rows] if counts_points(cells) else lines
     has_total = any(has_kind(tokens, "TOTAL") for tokens in lines)
-    can_be_grams = units == "kg" and not (is_detached or has_total or labeled_count)
-    if can_be_grams or sum(len(indexes) for _, indexes in rows) + labeled_count < MIN_COLUMN_LENGTH:
+    is_energy = has_total or labeled_count or all(cell.is_detached for cell in cells)
+    can_be_grams = units == "kg" and not is_energy
+    if can_be_grams or len(cells) + labeled_count < MIN_COLUMN_LENGTH:
         return lines
     return [insert_labels(*row) for row in rows]
 
 
-def counts_points(cells: list[tuple[list[Token], int]]) -> bool:
-    """Return whether small numbers are no counts, since one is zero or follows an amount."""
-    return len(cells) >= MIN_COLUMN_LENGTH and any(
-        tokens[index].text == "0" or has_kind(tokens[max(0, index - 4) : index - 1], "UNIT")
-        for tokens, index in cells
-    )
-
-
-def remove_numbers(tokens: list[Token], indexes: set[int]) -> list[Token]:
-    return [token for index, token in enumerate(tokens) if index not in indexes]
+def counts_points(cells: list[Cell]) -> bool:
+    """Return whether small numbers are no counts, since one is zero or follows a measure."""
+    is_column = len(cells) >= MIN_COLUMN_LENGTH
+    return is_column and any(cell.value == 0 or cell.follows_measure for cell in cells)
 
 
 def states_calories(tokens: list[Token]) -> bool:
     return any(token.kind == "NUTRIENT" and NUTRIENTS[token.key] == "kcal" for token in tokens)
 
 
-def list_item_numbers(tokens: list[Token]) -> set[int]:
-    """Return the indexes of the numbers that end an item of a line about food, or head it."""
-    is_name = not any(map(is_prose_word, tokens)) and not has_kind(tokens, "SUBJECT", "COPULA")
-    if not (is_name or has_kind(tokens, "FOOD", "MEAL", "TOTAL")):
+def find_item_numbers(tokens: list[Token]) -> set[int]:
+    """Return the indexes of the numbers that end an item of a line, or head the line."""
+    is_sentence = any(map(is_prose_word, tokens)) or has_kind(tokens, "SUBJECT", "COPULA")
+    if is_sentence and not has_kind(tokens, "FOOD", "MEAL", "TOTAL"):
         return set()
-    kinds = [*(token.kind for token in tokens), "STOP"]
-    indexes = {
-        index
-        for index in range(1, len(tokens))
-        if kinds[index] == "NUMBER"
-        and kinds[index - 1] in (*NAME_END_KINDS, *DETACHING_KINDS)
-        and kinds[index + 1] in ("CLOSE", "COMMA", "STOP", "AND")
-        and kinds[index - 2 : index] != ["NUTRIENT", "COLON"]
-        and not is_count(tokens[index], tokens[index + 1 : index + 4])
-    }
-    is_heading = (
-        kinds[:2] in (["NUMBER", "COLON"], ["NUMBER", "STOP"])
-        and parse_amount(tokens[0].text) > MAX_COUNT
-    )
-    return {0} if is_heading and not indexes else indexes
+    if indexes := {index for index in range(1, len(tokens)) if ends_item(tokens, index)}:
+        return indexes
+    is_heading = [token.kind for token in tokens[:2]] in (["NUMBER"], ["NUMBER", "COLON"])
+    return {0} if is_heading and parse_amount(tokens[0].text) > MAX_COUNT else set()
 
 
-def is_count(number: Token, following: list[Token]) -> bool:
-    """Return whether `number` is a fraction, or the count of "eggs (2) - 140"."""
-    has_later_number = has_kind(following[:1], "CLOSE") and has_kind(following, "NUMBER")
-    is_same_item = has_later_number and not has_kind(following, "COMMA", "STOP", "AND")
-    return "/" in number.text or (is_same_item and parse_amount(number.text) <= MAX_COUNT)
+def ends_item(tokens: list[Token], index: int) -> bool:
+    number = tokens[index]
+    if number.kind != "NUMBER" or "/" in number.text:
+        return False
+    before = [token.kind for token in tokens[max(0, index - 2) : index]]
+    after = tokens[index + 1 : index + 1 + ITEM_REACH]
+    if before[-1] not in (*NAME_END_KINDS, *DETACHING_KINDS) or before == ["NUTRIENT", "COLON"]:
+        return False
+    if has_kind(after[:1], "CLOSE"):
+        has_own_figure = has_kind(after, "NUMBER") and not has_kind(after, *LIST_KINDS)
+        return not (has_own_figure and parse_amount(number.text) <= MAX_COUNT)  # "eggs (2) - 140"
+    return not after or after[0].kind in LIST_KINDS
+
+
+def remove_numbers(tokens: list[Token], indexes: set[int]) -> list[Token]:
+    return [token for index, token in enumerate(tokens) if index not in indexes]
 
 
 def insert_labels(tokens: list[Token], indexes: set[int]) -> list[Token]:
-    return [
-        item
-        for index, token in enumerate(tokens)
-        for item in ([token, KCAL_LABEL] if index in indexes else [token])
-    ]
+    labeled = []
+    for index, token in enumerate(tokens):
+        labeled += [token, KCAL_LABEL] if index in indexes else [token]
+    return labeled

@@ -11,15 +11,19 @@ from chalkline.parsing.meals.lexicon import Token, has_kind
 from chalkline.parsing.meals.lines import read_sections
 from chalkline.parsing.meals.mentions import merge_mentions
 from chalkline.parsing.meals.sections import Section
-from chalkline.parsing.meals.segments import split_segments
+from chalkline.parsing.meals.segments import VERB_KINDS, split_segments
 from chalkline.parsing.meals.tokens import tokenize_line
 from chalkline.parsing.meals.totals import is_day_total
+
+NOUN_KINDS = ("FOOD", "BRAND", "UNKNOWN", "PLAIN", "MEAL", "NUTRIENT", "TOTAL")
 
 
 @dataclass
 class Diary:
     meals: list[Section] = field(default_factory=list)
     day_totals: dict[str, float] = field(default_factory=dict)
+    # How many of `meals` the day's totals cover. None means all, for totals that come first.
+    totaled_meal_count: int | None = None
     unparsed: list[str] = field(default_factory=list)
 
     def add_section(self, section: Section, *, is_prose: bool) -> None:
@@ -55,6 +59,7 @@ class Diary:
         follows_day_total = bool(self.day_totals) and meal.is_closed
         if follows_day_total or is_day_total(self.meals, section):
             self.day_totals |= section.totals
+            self.totaled_meal_count = len(self.meals)
         else:
             meal.totals = section.totals | meal.totals
         meal.is_closed = bool(meal.phrases)
@@ -68,9 +73,8 @@ def read_diary(lines: list[str], context: ParseContext) -> Diary:
     counts_calories = any(has_kind(row, "FOOD") and states_calories(row) for row in token_lines)
     for index, tokens in enumerate(token_lines):
         segments = split_segments(tokens)
-        is_listed = bool(diary.meals) or (
-            counts_calories and not has_kind(tokens, "FOOD") and states_calories(tokens)
-        )
+        is_unnamed_item = states_calories(tokens) and not has_kind(tokens, "FOOD")
+        is_listed = bool(diary.meals) or (counts_calories and is_unnamed_item)
         if reports_food(segments, context.food_words, is_listed=is_listed):
             for section in read_sections(segments, context):
                 mark_line(section, index)
@@ -83,14 +87,11 @@ def read_diary(lines: list[str], context: ParseContext) -> Diary:
 def attach_amount_lines(token_lines: list[list[Token]]) -> None:
     """Move a line such as "I had 2 slices" to the end of the line before it, if that has a food."""
     for previous, tokens in pairwise(token_lines):
+        is_amount = has_kind(tokens, "NUMBER", "FACTOR") and not has_kind(tokens, *NOUN_KINDS)
+        if not (is_amount and has_kind(previous, "FOOD")):
+            continue
         is_first_measure = has_kind(tokens, "UNIT") and not has_kind(previous, *AMOUNT_KINDS)
-        is_amount = has_kind(tokens, "NUMBER", "FACTOR") and (
-            is_first_measure or has_kind(tokens, "EATING", "HAVING")
-        )
-        is_bare = not has_kind(
-            tokens, "FOOD", "UNKNOWN", "PLAIN", "MEAL", "NUTRIENT", "TOTAL", "BRAND"
-        )
-        if is_amount and is_bare and has_kind(previous, "FOOD"):
+        if is_first_measure or has_kind(tokens, *VERB_KINDS):
             previous += [STOP, *tokens]
             tokens.clear()
 

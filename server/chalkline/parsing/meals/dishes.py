@@ -1,7 +1,7 @@
 """Reads the foods of a meal together, so that a dish and its ingredients count once."""
 
 from dataclasses import dataclass
-from itertools import pairwise, takewhile, zip_longest
+from itertools import takewhile, zip_longest
 
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
 from chalkline.parsing.meals.segments import Segment
@@ -25,13 +25,14 @@ def build_dish_type(base: str | None = None, groups: str = "", shell: str = "") 
 DISH_TYPES = {
     build_food_key(word): build_dish_type(**row) for word, row in FOOD_RULES["dishes"].items()
 }
-CATEGORY_NAMES = read_names("categories")
+SIDE_NAMES = read_names("sides")
 PREPARED_NAMES = read_names("prepared")
 LISTING_SEPARATORS = ("COLON", "MADE_OF")
 # Served beside a dish even when they are listed like its ingredients.
 SIDE_GROUPS = ("alcohol", "dish", "drink", "hot drink")
 # Their rows are for the plain food, so the milk of porridge and the whey of a smoothie are extra.
 PLAIN_BASE_GROUPS = ("cereal", "drink", "supplement")
+MAIN_FILLING_GROUPS = ("egg", "fish", "legume", "meat", "nut")
 MIN_RECIPE_LENGTH = 2
 
 
@@ -83,10 +84,30 @@ def combine_course(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
         return additions
     if not main.figures and is_itemized(main, ingredients, additions):
         return [*build_shell(main, ingredients), *additions]
-    is_complete = main.group not in PLAIN_BASE_GROUPS or bool(main.figures)
-    groups = get_dish_type(main).groups or (main.group, "fruit", "vegetable")
-    included = {item for item in ingredients if is_complete or item.group in groups}
+    included = set(list_included(main, ingredients, additions))
     return [main, *(item for item in additions if item.figures or item not in included)]
+
+
+def list_included(main: Phrase, ingredients: list[Phrase], additions: list[Phrase]) -> list[Phrase]:
+    """Return the `ingredients` that the calories of `main` already cover."""
+    if main.figures:
+        return ingredients
+    dish_type = get_dish_type(main)
+    if main.group in PLAIN_BASE_GROUPS:
+        groups = dish_type.groups or (main.group, "fruit", "vegetable")
+        ingredients = [item for item in ingredients if item.group in groups]
+    if is_listing(additions):
+        return ingredients
+    # After "with", another measured food is extra: "ham sandwich with 2 boiled eggs".
+    return [
+        item
+        for item in ingredients
+        if not item.is_measured or item.group == dish_type.base or is_named_in(item, main)
+    ]
+
+
+def is_listing(additions: list[Phrase]) -> bool:
+    return bool(additions) and additions[0].separator in LISTING_SEPARATORS
 
 
 def list_ingredients(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
@@ -101,7 +122,7 @@ def list_ingredients(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
         phrase
         for phrase in additions
         if phrase in listed
-        or (phrase.group in groups and not is_side(phrase))
+        or (phrase.group in groups and not is_side(phrase, main))
         or is_named_in(phrase, main)
     ]
 
@@ -118,10 +139,11 @@ def list_spelled_out(main: Phrase, additions: list[Phrase]) -> list[Phrase]:
     ]
 
 
-def is_side(phrase: Phrase) -> bool:
-    """Return whether `phrase` is the apple of "a smoothie with kale and an apple"."""
-    is_one_piece = phrase.has_leading_amount and not phrase.is_measured
-    return phrase.separator == "AND" and is_one_piece and phrase.group != "bread"
+def is_side(phrase: Phrase, main: Phrase) -> bool:
+    """Detect the last food of "pizza with salad" and of "smoothie with kale and an apple"."""
+    is_one_piece = phrase.has_leading_amount and not phrase.is_measured and phrase.group != "bread"
+    is_on_the_side = phrase.name.head.key in SIDE_NAMES and not get_dish_type(main).shell
+    return is_on_the_side or (phrase.separator == "AND" and is_one_piece)
 
 
 def is_named_in(phrase: Phrase, dish: Phrase) -> bool:
@@ -139,16 +161,22 @@ def is_itemized(main: Phrase, ingredients: list[Phrase], additions: list[Phrase]
     dish_type = get_dish_type(main)
     measured = [phrase for phrase in ingredients if phrase.is_measured]
     if dish_type.base == "bread":
-        has_filling = any(phrase.group in ("meat", "fish", "egg") for phrase in measured)
-        is_unnamed = " " not in main.name.text and len(additions) > 1
-        has_shell = bool(dish_type.shell) or any(phrase.group == "bread" for phrase in ingredients)
-        is_spelled_out = any(is_named_in(phrase, main) for phrase in measured)
-        return has_shell and (has_filling or is_spelled_out or (is_unnamed and bool(measured)))
+        return is_filling_measured(main, ingredients)
     has_base = any(phrase.group == dish_type.base for phrase in measured)
-    is_recipe = additions[0].separator in LISTING_SEPARATORS if additions else False
     counted = [phrase for phrase in ingredients if phrase.amounts]
     is_mostly_counted = len(counted) >= max(MIN_RECIPE_LENGTH, len(ingredients) / 2)
-    return has_base or (is_recipe and is_mostly_counted and bool(measured))
+    return has_base or (is_listing(additions) and is_mostly_counted and bool(measured))
+
+
+def is_filling_measured(main: Phrase, ingredients: list[Phrase]) -> bool:
+    """Return whether `ingredients` have the main filling of a sandwich, wrap or taco."""
+    measured = [phrase for phrase in ingredients if phrase.is_measured]
+    groups = {phrase.group for phrase in ingredients}
+    if not measured or not (get_dish_type(main).shell or "bread" in groups):
+        return False
+    if " " in " ".join(token.key for token in main.name.tokens if token.kind == "FOOD"):
+        return any(is_named_in(phrase, main) for phrase in measured)
+    return not groups.isdisjoint(MAIN_FILLING_GROUPS)
 
 
 def build_shell(main: Phrase, ingredients: list[Phrase]) -> list[Phrase]:
@@ -159,28 +187,3 @@ def build_shell(main: Phrase, ingredients: list[Phrase]) -> list[Phrase]:
     [shell] = parse_phrases(Segment(main.separator, tokenize_line(dish_type.shell)))
     shell.line_index = main.line_index
     return [shell]
-
-
-def drop_labels(phrases: list[Phrase]) -> list[Phrase]:
-    """Drop a name that only introduces the next: "cheese, cheddar", "eggs - 2 large eggs"."""
-    kept = [phrase for phrase, following in pairwise(phrases) if not is_label(phrase, following)]
-    return kept + phrases[-1:]
-
-
-def is_label(phrase: Phrase, following: Phrase) -> bool:
-    is_listing = following.separator in LISTING_SEPARATORS
-    has_amount = phrase.amount.count and not is_listing
-    if has_amount or phrase.figures or following.separator == "AND" or not phrase.group:
-        return False
-    if phrase.group == "grain" and following.separator == "WITH":
-        return "grain" in get_dish_type(following).groups  # "penne with bolognese"
-    is_category = phrase.name.head.key in CATEGORY_NAMES or (
-        is_listing and not {*CATEGORY_NAMES, "salad"}.isdisjoint(phrase.name.head.key.split())
-    )
-    is_same_group = phrase.group == following.group and (
-        not phrase.is_measured or phrase.name.food is following.name.food
-    )
-    is_restated = phrase.name.food is following.name.food or (
-        not phrase.amounts and following.name.head.key.endswith(f" {phrase.name.head.key}")
-    )
-    return is_same_group and (is_category or is_restated)

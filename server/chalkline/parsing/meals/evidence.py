@@ -19,7 +19,8 @@ PURCHASE_VERBS = frozenset({"bought", "picked up"})
 def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_listed: bool) -> bool:
     """Return whether a line is about a meal. `is_listed` says that it continues a list of foods."""
     is_eaten = any(segment.separator == "EATING" for segment in segments)
-    if not segments or (not is_eaten and is_shopping(segments)):
+    is_uneaten = is_shopping(segments) or any(map(is_for_others, segments))
+    if not segments or (is_uneaten and not is_eaten):
         return False
     candidates = select_reports(segments)
     if any(states_intake(segment, is_listed=is_listed) for segment in candidates):
@@ -41,16 +42,15 @@ def reports_food(segments: list[Segment], food_words: frozenset[str], *, is_list
 
 
 def is_shopping(segments: list[Segment]) -> bool:
-    """Return whether the food is for later or for others, unlike "bought sushi for lunch"."""
+    """Return whether the food is for later, unlike "bought sushi for lunch"."""
     keys = {key for segment in segments for key in segment.list_keys("SHOPPING")}
-    is_portion = any(
-        segment.has("MEAL") or (segment.has("SHOPPING") and segment.list_keys("FACTOR") == ["a"])
-        for segment in segments
-    )
     is_in_bulk = any(segment.has("UNIT") for segment in segments)
-    if any(map(is_for_others, segments)):
-        return True
-    return bool(keys) and not (keys <= PURCHASE_VERBS and is_portion and not is_in_bulk)
+    is_takeaway = keys <= PURCHASE_VERBS and not is_in_bulk and any(map(is_one_meal, segments))
+    return bool(keys) and not is_takeaway
+
+
+def is_one_meal(segment: Segment) -> bool:
+    return segment.has("MEAL") or (segment.has("SHOPPING") and segment.list_keys("FACTOR") == ["a"])
 
 
 def is_for_others(segment: Segment) -> bool:

@@ -1,5 +1,7 @@
 """Joins the fillings that are listed before a dish to its name."""
 
+from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.dishes import SIDE_NAMES
 from chalkline.parsing.meals.lexicon import Token
 from chalkline.parsing.meals.names import FLAVOR_WORDS, is_flavor, split_food_names
 from chalkline.parsing.meals.phrases import Phrase
@@ -8,14 +10,8 @@ from chalkline.parsing.meals.vocabulary import read_names
 from chalkline.parsing.meals.words import is_plural
 
 FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
-COMMON_FLAVORS = ("blueberry", "caramel", "chocolate", "raspberry", "strawberry")
-SIDE_NAMES = read_names("sides")
-SAVORY_GROUPS = (*FILLING_GROUPS, "potato", "sauce")
-# The groups that can be the first flavour of a food in each group: "apple and pear juice".
-FLAVOR_GROUPS = {
-    "dish": SAVORY_GROUPS,
-    **dict.fromkeys(("drink", "sweet", "snack", "yogurt"), ("fruit", "nut", "sauce", "seasoning")),
-}
+VARIETY_NAMES = read_names("varieties")
+NAMING_GROUPS = (*FILLING_GROUPS, "potato", "sauce")
 
 
 def read_shells(phrases: list[Phrase]) -> None:
@@ -32,7 +28,8 @@ def join_fillings(phrases: list[Phrase]) -> list[Phrase]:
     joined: list[Phrase] = []
     for phrase in phrases:
         if joined and is_variety(phrase, joined[-1]):
-            joined[-1].figures = joined[-1].figures or phrase.figures
+            joined[-1].name.tokens[:0] = phrase.name.tokens
+            joined[-1].figures = phrase.figures
             continue
         if joined and is_filling(joined[-1], phrase):
             prepend_filling(joined.pop(), phrase)
@@ -46,10 +43,14 @@ def is_variety(phrase: Phrase, product: Phrase) -> bool:
     """Return whether `phrase` is the flavour of the food before it: "protein bar - caramel"."""
     if phrase.amounts or phrase.separator not in ("COLON", "COMMA") or product.figures:
         return False
-    is_named_flavor = phrase.name.tokens[-1].key in FLAVOR_WORDS
-    is_packaged = product.group in ("supplement", "yogurt") or product.name.text.endswith("bar")
-    is_attached = phrase.separator == "COLON" or phrase.name.text in COMMON_FLAVORS
-    return is_named_flavor or (is_packaged and is_attached and is_flavor(phrase.name, product.name))
+    is_bar = product.name.text.endswith("bar")
+    is_usual_flavor = phrase.name.text in VARIETY_NAMES
+    is_marked = (
+        phrase.name.tokens[-1].key in FLAVOR_WORDS
+        or (is_bar and phrase.separator == "COLON")
+        or (is_usual_flavor and (is_bar or product.group in ("supplement", "yogurt")))
+    )
+    return is_marked and is_flavor(phrase.name, product.name)
 
 
 def prepend_filling(filling: Phrase, dish: Phrase) -> None:
@@ -62,31 +63,28 @@ def is_listed_topping(phrase: Phrase, dish: Phrase) -> bool:
     """Return whether `phrase`, which precedes a comma, has no amount that only it can have."""
     dish_units = {portion.unit for portion in dish.name.food.portions} if dish.name.food else set()
     has_own_amount = any(item.unit and item.unit.name not in dish_units for item in phrase.amounts)
-    is_listed = dish.group == "dish" and dish.separator == "COMMA" and not dish.amounts
-    return is_listed and can_fill(phrase, dish) and not has_own_amount
+    is_listed = dish.separator == "COMMA" and not dish.amounts
+    return is_listed and can_fill_dish(phrase) and not has_own_amount
 
 
 def is_filling(phrase: Phrase, dish: Phrase) -> bool:
-    first_token = dish.name.tokens[0]
-    [first_name, *_] = split_food_names(tokenize_line(first_token.text.split()[0]))
-    first_group = first_name.food.group if first_name.food else None
-    has_first_filling = " " in dish.name.text and first_group in (
-        *FLAVOR_GROUPS.get(dish.group, ()),
-        "fruit",
-    )
-    return (
-        dish.separator == "AND"
-        and has_first_filling
-        and not dish.has_leading_amount
-        and can_fill(phrase, dish)
-    )
+    is_linked = dish.group == "dish" and dish.separator == "AND" and not dish.has_leading_amount
+    return is_linked and can_fill_dish(phrase) and starts_with_filling(dish)
 
 
-def can_fill(phrase: Phrase, dish: Phrase) -> bool:
+def starts_with_filling(dish: Phrase) -> bool:
+    """Return whether `dish` is named like "tomato soup", unlike "soup" or "club sandwich"."""
+    first_token, *others = dish.name.tokens
+    first_word, *other_words = first_token.key.split()
+    filling = COMMON_FOODS_BY_KEY.get(first_token.key if others else first_word)
+    return filling is not None and bool(others or other_words)
+
+
+def can_fill_dish(phrase: Phrase) -> bool:
     return (
         phrase.separator != "WITH"
         and phrase.name.head.key not in SIDE_NAMES
-        and phrase.group in FLAVOR_GROUPS.get(dish.group, ())
+        and phrase.group in NAMING_GROUPS
         and not (phrase.figures or is_plural(phrase.name.text))
         and not any(amount.unit and amount.unit.is_exact for amount in phrase.amounts)
     )

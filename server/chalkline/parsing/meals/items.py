@@ -5,6 +5,7 @@ from dataclasses import replace
 from chalkline.parsing.commands.meals import MAX_FOOD_NAME_LENGTH, FoodPhrase
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals.columns import MIN_UNLABELED_FIGURE
+from chalkline.parsing.meals.common_foods import CommonFood
 from chalkline.parsing.meals.grammar import Amount
 from chalkline.parsing.meals.names import FLAVORED_GROUPS
 from chalkline.parsing.meals.phrases import Phrase
@@ -14,6 +15,8 @@ from chalkline.parsing.meals.words import is_plural
 PLURAL_COUNT = 2
 # The plural of a heavier piece, as in "we had burgers", says nothing about the count.
 MAX_PLURAL_PIECE_G = 110
+# Nor does the singular of a lighter piece, as in "pasta with prawn".
+MIN_SINGULAR_PIECE_G = 50
 
 
 def build_food_phrase(phrase: Phrase) -> FoodPhrase:
@@ -49,14 +52,27 @@ def infer_amount(phrase: Phrase) -> Amount:
     amount, food = phrase.amount, phrase.name.food
     if amount.unit or not food:
         return amount
+    if amount.count is None:
+        return replace(amount, count=infer_count(phrase, food))
     first_word = phrase.name.tokens[0].key.split()[0]
-    if amount.count and any(portion.unit == first_word for portion in food.portions[1:]):
+    if any(portion.unit == first_word for portion in food.portions[1:]):
         return replace(amount, unit=Unit(first_word, "piece", 1))  # "a 3 egg omelette"
-    if not is_plural(phrase.name.head.text) or "'" in phrase.name.head.text:
-        return amount
-    if amount.count is not None:
-        # "a large fries" and "half the noodles" count servings.
-        return replace(amount, unit=UNITS["serving"]) if amount.count <= 1 else amount
-    is_served_singly = food.portions[0].grams == food.piece_g and not is_plural(food.names[0])
-    is_small = food.portions[0].grams <= MAX_PLURAL_PIECE_G and phrase.portion_factor == 1
-    return replace(amount, count=PLURAL_COUNT) if is_served_singly and is_small else amount
+    if amount.count <= 1 and has_plural_head(phrase):
+        return replace(amount, unit=UNITS["serving"])  # "a large fries", "half the noodles"
+    return amount
+
+
+def infer_count(phrase: Phrase, food: CommonFood) -> int | None:
+    """Return the count that the name alone implies, or None for the usual portion."""
+    if not food.piece_g or phrase.portion_factor < 1:
+        return None
+    is_served_in_pieces = is_plural(food.names[0])
+    if has_plural_head(phrase):
+        is_served_singly = food.portions[0].grams == food.piece_g and not is_served_in_pieces
+        return PLURAL_COUNT if is_served_singly and food.piece_g <= MAX_PLURAL_PIECE_G else None
+    is_one_piece = is_served_in_pieces or phrase.name.tokens[0].key == "whole"
+    return 1 if is_one_piece and food.piece_g >= MIN_SINGULAR_PIECE_G else None
+
+
+def has_plural_head(phrase: Phrase) -> bool:
+    return is_plural(phrase.name.head.text) and "'" not in phrase.name.head.text

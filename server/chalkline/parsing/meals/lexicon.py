@@ -115,13 +115,17 @@ def match_phrases(words: list[Word], food_names: frozenset[str]) -> list[Token]:
         for start in range(max(0, end - MAX_PHRASE_WORD_COUNT), end):
             key = " ".join(keys[start:end])
             kind = "FOOD" if key in food_names else KINDS_BY_KEY.get(key)
-            # "olive garden salad" has no garden salad.
-            if kind and KINDS_BY_KEY.get(" ".join(keys[start - 1 : start + 1])) != "BRAND":
+            if kind and not ends_modifier(keys[start - 1 : start + 1]):
                 break
         text = " ".join(word.text for word in words[start:end])
         tokens.append(Token(kind or classify_word(text, key), text, key))
         end = start
     return tokens[::-1]
+
+
+def ends_modifier(keys: list[str]) -> bool:
+    """Return whether the last of `keys` starts no name: the "garden" of "olive garden salad"."""
+    return KINDS_BY_KEY.get(" ".join(keys)) in ("BRAND", "DESCRIPTOR")
 
 
 def classify_word(text: str, key: str) -> str:

@@ -68,9 +68,7 @@ def add_segment(section: Section, segment: Segment, context: ParseContext) -> No
         labeled_phrases = (label_trailing_number(phrase, context) for phrase in phrases)
         section.phrases += filter(is_intake, labeled_phrases)
     elif figures and names_product(section, segment):
-        name_tokens = [token for token in segment.tokens if token.kind not in DETAIL_KINDS]
-        leading_tokens = list(takewhile(lambda token: token.kind != "NUMBER", segment.tokens))
-        name = FoodName(max(name_tokens, leading_tokens, key=len))
+        name = build_product_name(segment)
         section.phrases.append(Phrase(name, figures=figures, separator=segment.separator))
     elif figures:
         add_figures(section, segment, figures)
@@ -78,6 +76,12 @@ def add_segment(section: Section, segment: Segment, context: ParseContext) -> No
         section.doubt = section.doubt or Doubt(kind="unread_text", text=segment.text)
     elif evidence.names_unknown_food(segment) or is_unread_name(segment):
         section.unparsed.append(segment.text)
+
+
+def build_product_name(segment: Segment) -> FoodName:
+    leading_tokens = list(takewhile(lambda token: token.kind != "NUMBER", segment.tokens))
+    word_tokens = [token for token in segment.tokens if token.kind not in DETAIL_KINDS]
+    return FoodName(max(word_tokens, leading_tokens, key=len))
 
 
 def add_figures(section: Section, segment: Segment, figures: dict[str, float]) -> None:
@@ -104,6 +108,7 @@ def is_unread_measure(segment: Segment) -> bool:
 
 
 def is_unread_name(segment: Segment) -> bool:
+    """Return whether `segment` may name a food in words that are not known as one."""
     is_counted = segment.tokens[0].kind == "NUMBER" and segment.has("PLAIN")
     last = segment.tokens[-1]
     is_described = last.kind in ("BRAND", "DESCRIPTOR")

@@ -11,23 +11,14 @@ ADJECTIVE_NAMES = read_names("adjectives")
 GENERIC_NAMES = read_names("generic")
 PRODUCT_LINES = read_names("product_lines")
 SEASONED_DISH_NAMES = read_names("seasoned_dishes")
+SPREAD_NAMES = read_names("spreads")
 TOPPED_NAMES = read_names("topped")
 FLAVORED_NAMES = read_names("flavored")
 STAPLE_FLAVORED_NAMES = read_names("flavored_by_staples")
 FLAVOR_GROUPS = {
     build_food_key(group): split_keys(groups) for group, groups in FOOD_RULES["flavors"].items()
 }
-# Made-up foods, whose names mostly start with a flavour.
-FLAVORED_GROUPS = (
-    "dish",
-    "sweet",
-    "snack",
-    "drink",
-    "hot drink",
-    "alcohol",
-    "supplement",
-    "yogurt",
-)
+FLAVORED_GROUPS = split_keys(FOOD_RULES["groups"]["flavored"])
 # Reversed, so that the earlier food keeps a set of words that two foods share.
 FOODS_BY_WORD_SET = {
     frozenset(key.split()): food for key, food in reversed(COMMON_FOODS_BY_KEY.items())
@@ -50,6 +41,10 @@ class FoodName:
     @property
     def text(self) -> str:
         return " ".join(token.text for token in self.tokens)
+
+    @property
+    def group(self) -> str:
+        return self.food.group if self.food else ""
 
     @property
     def head(self) -> Token:
@@ -113,33 +108,31 @@ def combine_foods(modifier: FoodName, name: FoodName) -> CommonFood | None:
     if modifier.food.group in SHAPE_GROUPS.get(head_key, ()):
         return modifier.food
     is_grain_type = modifier.head.key in ADJECTIVE_NAMES and name.food.group in BAKED_GROUPS
-    if (
-        is_grain_type
-        or modifier.text == "green"
-        or (is_same_group and modifier.head.key in GENERIC_NAMES)
-    ):
+    is_adjective = is_grain_type or modifier.text == "green"
+    if is_adjective or (is_same_group and modifier.head.key in GENERIC_NAMES):
         return name.food
     if modifier.food is name.food or (is_same_group and head_key in GENERIC_NAMES):
         return modifier.food
-    is_flavored = name.food.group in FLAVORED_GROUPS or head_key in FLAVORED_NAMES
-    is_compound = (
-        modifier.food.group == "seasoning"
-        or (modifier.head.key in SEASONED_DISH_NAMES and name.food.group not in SIDE_GROUPS)
-        or name.food.group == "dish"
-        or head_key in STAPLE_FLAVORED_NAMES
-        or (is_flavored and is_flavor(modifier, name))
-    )
-    return name.food if is_compound else None
+    return name.food if is_compound(modifier, name) else None
+
+
+def is_compound(modifier: FoodName, name: FoodName) -> bool:
+    """Return whether `modifier` is part of `name` even in a list with no punctuation."""
+    if modifier.group == "seasoning" or name.group == "dish":
+        return True
+    if modifier.head.key in SEASONED_DISH_NAMES:
+        return name.group not in SIDE_GROUPS
+    is_flavored = name.group in FLAVORED_GROUPS or name.head.key in FLAVORED_NAMES
+    return name.head.key in STAPLE_FLAVORED_NAMES or (is_flavored and is_flavor(modifier, name))
 
 
 def is_flavor(modifier: FoodName, name: FoodName) -> bool:
     """Return whether `modifier` can name the flavour or kind of `name`: "honey ham"."""
-    if not modifier.food or not name.food:
+    if not modifier.food or (name.group == "bread" and modifier.head.key in SPREAD_NAMES):
         return False
-    group, head_key = modifier.food.group, name.head.key
-    if head_key in FLAVORED_NAMES:
-        return group not in STAPLE_GROUPS
-    if head_key in TOPPED_NAMES:
-        return group in ("grain", "sweet") and head_key != "salad"
-    is_listed_item = is_plural(modifier.text) and name.food.group not in FLAVORED_GROUPS
-    return group in FLAVOR_GROUPS.get(name.food.group, ()) and not is_listed_item
+    if name.head.key in FLAVORED_NAMES:
+        return modifier.group not in STAPLE_GROUPS
+    if name.head.key in TOPPED_NAMES:
+        return modifier.group in ("grain", "sweet")
+    is_listed_item = is_plural(modifier.text) and name.group not in FLAVORED_GROUPS
+    return modifier.group in FLAVOR_GROUPS.get(name.group, ()) and not is_listed_item

@@ -13,30 +13,15 @@ from chalkline.parsing.text.english import is_english_word
 
 def is_remark(segment: Segment) -> bool:
     """Return whether `segment` only mentions food: "craving pizza", "my glutes are toast"."""
-    is_description = segment.has("COPULA") and not (
-        segment.has("MEAL", "NUTRIENT") or presents_food(segment)
-    )
+    is_description = segment.has("COPULA") and not segment.has("MEAL", "NUTRIENT")
     is_subject = segment.separator == "SUBJECT" and segment.tokens[0].kind == "FOOD"
     return is_description or is_subject or segment.has("REMARK", "IDIOM") or is_expenditure(segment)
 
 
-def presents_food(segment: Segment) -> bool:
-    """Detect "the highlight was a slice of tart"."""
-    subject = list(takewhile(lambda token: token.key not in ("was", "were"), segment.tokens))
-    complement = segment.tokens[len(subject) + 1 :]
-    is_portion = has_kind(complement[:1], *AMOUNT_KINDS) and has_kind(complement[-1:], "FOOD")
-    return is_portion and not (has_kind(subject, "FOOD") or has_non_intake_word(segment))
-
-
-def has_non_intake_word(segment: Segment) -> bool:
-    return any(ROLES.get(key) == "non_intake" for key in segment.list_keys("PLAIN"))
-
-
 def is_expenditure(segment: Segment) -> bool:
     """Detect "treadmill - 300 kcal"."""
-    return (
-        has_non_intake_word(segment) and segment.has("NUTRIENT") and not segment.has("FOOD", "MEAL")
-    )
+    is_labeled = any(ROLES.get(key) == "non_intake" for key in segment.list_keys("PLAIN"))
+    return is_labeled and segment.has("NUTRIENT") and not segment.has("FOOD", "MEAL")
 
 
 def is_heading(segment: Segment) -> bool:

@@ -6,11 +6,12 @@ from chalkline.parsing.commands.meals import LogMeal
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import totals
 from chalkline.parsing.meals.diary import read_diary
-from chalkline.parsing.meals.dishes import combine_course, drop_labels, split_courses
+from chalkline.parsing.meals.dishes import combine_course, split_courses
 from chalkline.parsing.meals.doubts import find_meal_doubt
 from chalkline.parsing.meals.evidence import reports_food
 from chalkline.parsing.meals.fillings import join_fillings, read_shells
 from chalkline.parsing.meals.items import build_food_phrase
+from chalkline.parsing.meals.labels import drop_labels
 from chalkline.parsing.meals.lines import read_segments
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.recipes import link_recipes
@@ -31,7 +32,7 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
     """Return a `LogMeal` for each meal in normalized `text`, and the lines that report no food."""
     lines = text.split("\n")
     diary = read_diary(lines, context)
-    meals = [meal for meal in diary.meals if not meal.is_empty]
+    meals = diary.meals
     title_line_indexes = {index for index, line in enumerate(lines) if line.endswith(":")}
     has_british_senses = bool(meals) and is_british(text, context.units)
     for meal in meals:
@@ -41,7 +42,8 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
         choose_salad_sense(meal.phrases)
     totals.share_figures(meals)
     if "kcal" in diary.day_totals:
-        meals = totals.apply_day_total(meals, diary.day_totals)
+        totaled = slice(diary.totaled_meal_count)
+        meals[totaled] = totals.apply_day_total(meals[totaled], diary.day_totals)
     result = ParseResult(unparsed=diary.unparsed)
     for meal in meals:
         if meal.phrases or "kcal" in meal.totals or len(meal.totals) == MACRO_COUNT:

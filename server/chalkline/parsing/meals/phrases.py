@@ -41,7 +41,7 @@ class Phrase:
 
     @property
     def group(self) -> str:
-        return self.name.food.group if self.name.food else ""
+        return self.name.group
 
     @property
     def amount(self) -> Amount:

@@ -40,15 +40,19 @@ def is_measured_in(phrase: Phrase, ingredients: list[Phrase]) -> bool:
 
 def is_recipe(title: list[Phrase], phrases: list[Phrase]) -> bool:
     """Return whether `phrases` measure the ingredients of what the line `title` names."""
-    counted = [phrase for phrase in phrases if phrase.amounts]
+    counted = [
+        phrase for phrase in phrases if phrase.amounts and not phrase.name.head.key.endswith("bar")
+    ]
     if any(phrase.is_measured for phrase in title) or len(counted) < MIN_RECIPE_LENGTH:
         return False
     dish = title[-1]
     dish_type = get_dish_type(dish)
     starts_with_base = any(phrase.group == dish_type.base for phrase in counted[:2])
     is_varied = sum(phrase.group in dish_type.groups for phrase in counted) > 1
+    # In a short list, a later food that the title names is more likely a coincidence.
+    named_candidates = counted if len(counted) > MIN_RECIPE_LENGTH else counted[:1]
     return (
         (starts_with_base and (is_varied or dish_type.base != "fruit"))
-        or (is_composite(dish) and any(is_named_in(phrase, dish) for phrase in counted))
+        or (is_composite(dish) and any(is_named_in(phrase, dish) for phrase in named_candidates))
         or any(not phrase.amounts and is_measured_in(phrase, counted[:2]) for phrase in title)
     )

@@ -3,6 +3,7 @@
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
 CLAUSE_START = r"(?:^|(?<=[,;.|/] ))"
+ITEM_END = r"(?= *(?:$|[,.;()]|and |with |at ))"
 POINTS = r"(?:(?:ww |smart ?|pro ?)?points?(?: ?plus)?|syns?|pts|sp|pp)"
 TEA_DETAIL = r"\d* ?(?:k?cal|cup|mug|sugar|milk|splash|with|w/|$)"
 SNACK_TIME = r"(?:mid[ -]?(?:morning|afternoon)|late night|bedtime|(?:pre|post)[ -]?workout)"
@@ -38,10 +39,9 @@ ABBREVIATIONS = (
     (r"\bs/s\b", "semi skimmed"),
     (r"\bw/o(?:ut)?\b", " without "),
     (r"\bw/", " with "),
-    (r"&", " and "),
+    (r"&|'n'", " and "),
     (r'(?<=\d)"', " inch "),
     (r"(?<=\w)-(?=[^\W\d])", " "),
-    (r"^out of\b", "ran out of"),
 )
 AMOUNTS = (
     (r"\b(?:an?|1) (\w+) and a half\b", r"1.5 \1"),
@@ -50,7 +50,6 @@ AMOUNTS = (
     (r"\blike (?=\d|half)", "about "),
     (r"\b(whole ?(?:wheat|grain|meal)) (mini|small|large)\b", r"\2 \1"),
     (r"(?:and |then )?(?:went back for|had|plus) seconds\b(?! of)", " x2"),
-    (r"\b(?:saved|left|boxed up) half\b(?: for \w+)?(?! (?:of|an?|the)\b)", "ate half"),
     # An alternative was not eaten: "milk (or oat milk)".
     (r" \(or [^()]{1,60}\)", ""),
 )
@@ -95,10 +94,9 @@ IMPLIED_FOODS = (
     (r"(^|, |and +|with +)wedges\b(?! of)", r"\1potato wedges"),
     (r"(?<=\d )whites\b", "egg whites"),
     (r"(?<!cheese )\bon toast\b(?! ?[x(]? ?\d)", "on 2 toast"),
-    (r"\b((?:cups?|oz|of|with) +[12]%)(?= ?(?:$|[,.;)]))", r"\1 milk"),
-    (r"\b(?:juice|zest) (?:of|from) (?=\d|half|an? )", ""),
-    (r"\b((?:glass|bottle)\w* of (?:red|white))(?= ?(?:$|[,.;(]|and |with |at ))", r"\1 wine"),
-    (r"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?)(?=$|[,.]| at | with )", r"\1 beer"),
+    (rf"\b((?:cups?|oz|of|with) +[12]%){ITEM_END}", r"\1 milk"),
+    (rf"\b((?:glass|bottle)\w* (?:of )?(?:dry )?(?:red|white)){ITEM_END}", r"\1 wine"),
+    (rf"((?:^|had |and )(?:\d+|a|a few|a couple of) pints?){ITEM_END}", r"\1 beer"),
     # Without its apostrophe, this chain's name is a dish.
     (r"\bchili's", "restaurant"),
 )

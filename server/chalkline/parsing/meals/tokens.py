@@ -67,10 +67,6 @@ def find_kind(previous: Token, token: Token, following: Token) -> str | None:
             return "FILLER"  # "jam swirled in"
         case "NUMBER" | "FACTOR" | "BRAND" | "DESCRIPTOR" | "WITH", "MEAL", "FOOD" | "UNIT":
             return "DESCRIPTOR"  # "2 breakfast tacos"
-        case _, "FILLER", "FOOD" if token.key == "about":
-            return "REMARK"  # "a joke about pizza"
-        case "DEFINITE", "UNKNOWN", "COPULA":
-            return "PLAIN"  # "the highlight was"
         case _, "NON_INTAKE" | "QUANTITY_NOUN", _:
             return "PLAIN"
     return find_verb_kind(previous, token, following)

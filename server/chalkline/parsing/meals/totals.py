@@ -123,9 +123,9 @@ def is_day_total(meals: list[Section], line: Section) -> bool:
 def apply_day_total(meals: list[Section], totals: dict[str, float]) -> list[Section]:
     """Replace the meals that have no stated calories with one that has the rest of `totals`."""
     stated_meals = [meal for meal in meals if meal.stated_kcal is not None]
-    other_meals = [meal for meal in meals if meal.stated_kcal is None]
+    other_meals = [meal for meal in meals if meal.stated_kcal is None and meal.phrases]
     remaining_kcal = totals["kcal"] - sum(meal.stated_kcal or 0 for meal in stated_meals)
-    if not other_meals or remaining_kcal < 0:
+    if not other_meals or remaining_kcal <= 0:
         return meals
     remainder = Section(
         meal_type=other_meals[0].meal_type if len(other_meals) == 1 else None,

@@ -29,7 +29,5 @@ def is_other_persons(subject: Token, verb: Token, following: Token) -> bool:
 
 
 def is_habitual(verb: Token, following: Token) -> bool:
-    """Detect the present tense of a habit or of possession: "I eat oats", "I have a pie"."""
-    is_unmeasured = following.kind in ("FOOD", "DESCRIPTOR")
-    is_possession = verb.text == "have" and following.kind == "FACTOR"
-    return is_possession or (verb.text in ("eat", "have") and is_unmeasured)
+    """Detect "I eat oats"."""
+    return verb.text == "eat" and following.kind in ("FOOD", "DESCRIPTOR")

@@ -27,6 +27,7 @@ SYNONYMS = {
 }
 
 
+@lru_cache(maxsize=4096)
 def fold_text(text: str) -> str:
     """Return `text` in lowercase, without accents and apostrophes, and with "%" as letters."""
     decomposed_text = unicodedata.normalize("NFD", text.lower())
@@ -67,6 +68,7 @@ def split_words(text: str) -> list[str]:
     return [word.key for word in normalize_words(WORD_PATTERN.findall(fold_text(text)))]
 
 
+@lru_cache(maxsize=20_000)
 def build_food_key(text: str) -> str:
     """Return the form in which two spellings of a food's name are compared."""
     return " ".join(split_words(text))
