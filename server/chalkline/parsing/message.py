@@ -4,12 +4,10 @@ import re
 from collections.abc import Iterator
 from dataclasses import replace
 
-from chalkline.parsing.clauses.passages import opens_passage
 from chalkline.parsing.clauses.split import PARENTHESES, split_sentences
 from chalkline.parsing.clauses.types import Sentence
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.memory import RememberFact
-from chalkline.parsing.commands.progress import SetGoal
 from chalkline.parsing.commands.questions import DeclineQuestion
 from chalkline.parsing.commands.reminders import CreateReminder
 from chalkline.parsing.context import ParseContext
@@ -39,7 +37,7 @@ EXPLICIT_REQUEST = re.compile(
 
 NARRATIVE_OPENING = re.compile(
     r"(?:what|how) (?:i|we)\b[^:]{1,40}: |when (?:we|s?he|they|it|the|my) |which (?:is how|meant) "
-    r"|not sure (?:if|whether) (?:this|it|that) counts|(?:i )?(?:wanted to|thought i'd) see "
+    r"|not sure (?:if|whether) (?:this|it|that) counts|(?:i )?wanted to see "
 )
 REQUEST_START = re.compile(
     r"(?:[,;:]| -)? (?:(?:and|so|also|then|now|but) ){0,3}"
@@ -98,9 +96,6 @@ def resembles_request(
         return True
     if isinstance(parts[0], DeclineQuestion):
         return has_note and sentence.text.endswith((".", ":", "!"))
-    # "Target totals: swim 2k" heads the sentences after it.
-    if has_note and isinstance(parts[0], SetGoal) and opens_passage(sentence, context.today):
-        return True
     main_text = re.sub(PARENTHESES, "", sentence.text).strip()
     has_aside = has_note and main_text not in ("", sentence.text)
     return has_aside and not parse_request(main_text, context, SENTENCE_PARSERS)

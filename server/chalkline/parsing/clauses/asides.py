@@ -3,7 +3,7 @@
 import re
 from itertools import takewhile
 
-from chalkline.parsing.clauses.cue_phrases import CUES, translate_phrases
+from chalkline.parsing.clauses.cue_phrases import CUES, SCOPE_PHRASES, translate_phrases
 from chalkline.parsing.clauses.cues import find_cue
 
 ASIDE = re.compile(rf" ?{translate_phrases(CUES['asides'])}")
@@ -18,14 +18,6 @@ ENERGY_ESTIMATE = re.compile(
     r"[a-z' ]*\b(?:say|be|guess\w*|call it|is|thinking) (?:\w+ )?(\d+ ?(?:k?cals?|calories))[a-z ]*"
 )
 
-# A clause that only gives the modality of the one before it: "bench 100x5, skipped".
-BARE_PLAN = (
-    r"(?:that's|thats|that is|is) (?:the|my) (?:plan|goal|target|aim|dream)(?: anyway)?"
-    r"|planned|tomorrow|next (?:week|time)"
-)
-NOT_DONE = r"skipped|cancell?ed|failed|missed|not done|didn'?t (?:do|happen|get|go)"
-BARE_CUE = re.compile(rf"{BARE_PLAN}|(?:{NOT_DONE})(?: it| today)?")
-
 
 def remove_asides(text: str) -> str:
     text = ASIDE.sub("", START_TIME.sub(r"\1", EXCEPTION.sub("nothing but", text)))
@@ -33,7 +25,7 @@ def remove_asides(text: str) -> str:
 
 
 def replace_parentheses(match: re.Match[str]) -> str:
-    if BARE_CUE.fullmatch(match[1]):
+    if SCOPE_PHRASES["verdict"].search(match[1]):
         return f", {match[1]},"
     if estimate := ENERGY_ESTIMATE.fullmatch(match[1]):
         return f"({estimate[1]})"

@@ -1,4 +1,4 @@
-"""Compiles `data/cues/`. The header of `data/cues.toml` describes the phrase syntax."""
+"""Compiles the phrase files. The header of `data/cues.toml` describes the phrase syntax."""
 
 import re
 from dataclasses import dataclass
@@ -23,23 +23,32 @@ PLACEHOLDERS = {
 WORD_GAP = r"(?: |(?<=\d)-?)"
 ELLIPSIS = r" (?:\S+ ){0,4}?"
 NO_MATCH = "(?!)"
+POSITION_TEMPLATES = {"at_start": "^{}", "anywhere": "{}", "at_end": "{}$", "alone": "^{}$"}
+
+
+@dataclass(frozen=True)
+class PhraseSet:
+    phrases: re.Pattern[str]
+    exceptions: re.Pattern[str]
+
+    def search(self, text: str, start: int = 0) -> re.Match[str] | None:
+        """Return the first phrase in `text`, from index `start`, that overlaps no exception."""
+        if not self.phrases.search(text, start):
+            return None
+        return self.phrases.search(mask_phrases(self.exceptions, text), start)
 
 
 @dataclass(frozen=True)
 class CueGroup:
     modality: Modality
+    phrase_set: PhraseSet
     coverage: Coverage
     spans_sentences: bool
     unless: Condition | None
-    phrases: re.Pattern[str]
-    exceptions: re.Pattern[str]
 
-    def find_phrase(self, text: str) -> re.Match[str] | None:
-        """Return the first phrase in `text` that overlaps no exception."""
-        if not self.phrases.search(text):
-            return None
-        masked_text = self.exceptions.sub(lambda match: "_" * len(match[0]), text)
-        return self.phrases.search(masked_text)
+
+def mask_phrases(phrases: re.Pattern[str], text: str) -> str:
+    return phrases.sub(lambda match: "_" * len(match[0]), text)
 
 
 def translate_choice(choice: str) -> str:
@@ -57,21 +66,31 @@ def translate_phrases(text: str) -> str:
     return rf"(?<![\w'])(?:{'|'.join(map(translate_phrase, phrases)) or NO_MATCH})(?![\w'])"
 
 
+def compile_phrase_set(table: dict[str, Any]) -> PhraseSet:
+    patterns = [
+        template.format(translate_phrases(table[position]))
+        for position, template in POSITION_TEMPLATES.items()
+        if position in table
+    ]
+    exceptions = translate_phrases(table.get("exceptions", ""))
+    return PhraseSet(re.compile("|".join(patterns)), re.compile(exceptions))
+
+
+def read_phrase_sets(file_name: str) -> dict[str, PhraseSet]:
+    return {name: compile_phrase_set(table) for name, table in read_toml(file_name).items()}
+
+
 def compile_group(modality: Modality, table: dict[str, Any]) -> CueGroup:
-    at_start, anywhere, at_end, exceptions = (
-        translate_phrases(table.get(key, ""))
-        for key in ("at_start", "anywhere", "at_end", "exceptions")
-    )
     return CueGroup(
         modality=modality,
+        phrase_set=compile_phrase_set(table),
         coverage=table.get("coverage", "remainder"),
         spans_sentences=table.get("spans_sentences", False),
         unless=table.get("unless"),
-        phrases=re.compile(f"^{at_start}|{anywhere}|{at_end}$"),
-        exceptions=re.compile(exceptions),
     )
 
 
+SCOPE_PHRASES = read_phrase_sets("scope_phrases.toml")
 CUE_GROUPS = tuple(
     compile_group(modality, table)
     for modality in get_args(Modality)

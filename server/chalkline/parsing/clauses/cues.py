@@ -22,7 +22,7 @@ def find_cues(text: str, conditions: Set[Condition] = frozenset()) -> list[Cue]:
     cues = [
         Cue(group.modality, *match.span(), group.coverage, group.spans_sentences)
         for group in CUE_GROUPS
-        if group.unless not in conditions and (match := group.find_phrase(text))
+        if group.unless not in conditions and (match := group.phrase_set.search(text))
     ]
     if match := find_other_subject(text):
         cues.append(Cue("hearsay", *match.span()))

@@ -5,7 +5,7 @@ from datetime import date
 from itertools import groupby
 
 from chalkline.parsing.clauses.cues import find_cues
-from chalkline.parsing.clauses.modality import SCOPE_ENDS, read_sentence
+from chalkline.parsing.clauses.modality import read_sentence
 from chalkline.parsing.clauses.tense import is_past_tense, mentions_present
 from chalkline.parsing.clauses.types import Clause, Modality, Sentence
 from chalkline.parsing.temporal.dates import find_date
@@ -19,9 +19,7 @@ OPEN_ENDING = re.compile(r"(?::|\b(?:is|are|be|as follows|like this|the followin
 REPORT_HEADING = re.compile(
     r"today|yesterday|actual|done|did|what i did|result|completed|this week|current|me\b"
 )
-# "A year ago I couldn't have done this" introduces today's result.
-COUNTERFACTUAL = re.compile(r"\b(?:would|could)(?:n'?t| not| never)? have\b")
-RETRACTION = re.compile(r"(?:but |and )?that was (?:in |back |last year|(?:\w+ ){1,3}ago$)")
+LOCAL_MODALITIES = ("report", "negation", "comparison")
 # A cue after more characters than this qualifies a remark: "rest day tomorrow".
 MAX_OPENING_CUE_OFFSET = 4
 
@@ -38,7 +36,6 @@ def read_clauses(sentences: list[Sentence], today: date) -> list[Clause]:
 
 def read_line(sentences: list[Sentence], today: date) -> list[Clause]:
     line: list[Clause] = []
-    previous_clauses: list[Clause] = []
     scope: Modality = "report"
     for sentence in sentences:
         clauses = read_sentence(sentence, today)
@@ -48,23 +45,13 @@ def read_line(sentences: list[Sentence], today: date) -> list[Clause]:
             scope = find_passage_modality(clauses)
         set_modality(clauses, scope)
         line += clauses
-        if any(item.modality == "memory" and RETRACTION.match(item.text) for item in clauses):
-            set_modality(previous_clauses if len(clauses) == 1 else clauses, "memory")
-        previous_clauses = clauses
     return line
-
-
-def opens_passage(sentence: Sentence, today: date) -> bool:
-    clauses = read_sentence(sentence, today)
-    return bool(clauses) and find_passage_modality(clauses) != "report"
 
 
 def find_passage_modality(clauses: list[Clause]) -> Modality:
     """Return the modality that a sentence such as "Tomorrow is leg day." gives to the next."""
     first = clauses[0]
     if any(clause.is_report for clause in clauses) or mentions_present(first.sentence.text):
-        return "report"
-    if COUNTERFACTUAL.search(first.sentence.text):
         return "report"
     for cue in find_cues(first.text):
         is_opening = cue.start <= MAX_OPENING_CUE_OFFSET
@@ -91,7 +78,7 @@ def apply_headings(lines: list[list[Clause]]) -> None:
             scope = "report"
         is_title = starts_paragraph and TITLE.fullmatch(sentence.text)
         is_heading = bool(is_title or OPEN_ENDING.search(sentence.text))
-        is_after_heading = is_heading and line[-1].modality in SCOPE_ENDS
+        is_after_heading = is_heading and line[-1].modality not in LOCAL_MODALITIES
         set_modality(line, scope)
         if is_after_heading:
             scope = line[-1].modality

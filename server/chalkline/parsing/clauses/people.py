@@ -19,11 +19,12 @@ PRONOUN = (
     r"they(?! (?:were|are|felt|feel|went|came|tasted|moved|all|read|said|showed)\b)"
     r"|someone|somebody|his|her"
 )
-POSSESSED_RESULT = r"'s(?= (?:bench|squat|deadlift|weight|pr|pb|max|best|time|doing|been))"
+RESULT = r" (?:bench|squat|deadlift|weight|pr|pb|max|best|time|doing|been)"
+POSSESSED_RESULT = rf"'s(?={RESULT})"
 # In "my wife and I ran" and "mum made lasagne", the result is still the user's.
 SHARED_ACTION = (
     r" (?:and (?:i|me)|(?:had )?(?:made|cooked|baked|brought|sent|prepared|packed|grilled|fixed)"
-    r"|[a-z]+'s(?! (?:bench|squat|deadlift|weight|p[rb]|max|best|time))"
+    rf"|[a-z]+'s(?!{RESULT})|i'm"
     r"|makers?|test|session|meal|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
 )
 ADVERB = r"(?:just |only |finally |also )?"
@@ -31,20 +32,27 @@ AGENTIVE_VERB = r"(?:benched|squatted|deadlifted|ran|swam|ate|slept|weighed)\b"
 ATHLETIC_VERB = rf"(?:{AGENTIVE_VERB}|pulled|pressed|lifted|hit|did|broke|set a|managed|can)\b"
 NON_AGENT = r"body|scale|morning|afternoon|evening|night|day|time|gym|later|just|then|i |we "
 EVERYDAY_VERB = r"(?:had|has|got|is|was|does|lost|drank|went|rode|took|runs|says|[a-z]+ed)\b"
-OTHER_PERSON = re.compile(
+OTHER_SUBJECTS = (
+    # my wife had, they ran
     rf"(?:{SUBJECT_POSITION})(?:{PERSON}|{PRONOUN})"
-    rf"(?:{POSSESSED_RESULT}|(?= [a-z]))(?!{SHARED_ACTION})"
-    rf"|\b(?:he|she)(?:'s|'d)?(?= [a-z\d])(?!{SHARED_ACTION})"
-    rf"|(?<!with )(?<!and )(?<!for )\b(?=my |our ){PERSON}(?= {ADVERB}{ATHLETIC_VERB})"
-    r"|\b(?:on|for|of) (?:his|her|their)(?= \d| first| p[rb])"
-    rf"|^(?:my|the|our|an?|some) (?:[a-z]+ )?(?!{NON_AGENT})[a-z]+(?= {AGENTIVE_VERB})"
-    rf"|\bwho(?= {ADVERB}{AGENTIVE_VERB})"
-    rf"|while {PERSON}$"  # The first clause of "while my wife and son had pizza"
+    rf"(?:{POSSESSED_RESULT}|(?= [a-z]))(?!{SHARED_ACTION})",
+    # at the meet she squatted
+    rf"\b(?:he|she)(?:'s|'d)?(?= [a-z\d])(?!{SHARED_ACTION})",
+    # at the meet my son squatted
+    rf"(?<!with )(?<!and )(?<!for )\b(?=my |our ){PERSON}(?= {ADVERB}{ATHLETIC_VERB})",
+    # my suitcase weighed
+    rf"^(?:my|the|our|an?|some) (?:[a-z]+ )?(?!{NON_AGENT})[a-z]+(?= {AGENTIVE_VERB})",
+    # a man who ran
+    rf"\bwho(?= {ADVERB}{AGENTIVE_VERB})",
+    # The first clause of "while my wife and son had pizza"
+    rf"while {PERSON}$",
 )
+OTHER_PERSON = re.compile("|".join(OTHER_SUBJECTS))
+BEFORE_SET = r"(?= \d+ ?(?:kg|lb)?s? ?x)"
+PREDICATE = rf" {ADVERB}(?:(?P<athletic>{ATHLETIC_VERB})|{EVERYDAY_VERB})"
 NAMED_PERSON = re.compile(
     rf"(?:today |yesterday |while )?(?P<name>[a-z]+)(?!{SHARED_ACTION})"
-    rf"(?:{POSSESSED_RESULT}|:|(?= \d+ ?(?:kg|lb)?s? ?x)"
-    rf"| {ADVERB}(?:(?P<athletic>{ATHLETIC_VERB})|{EVERYDAY_VERB}))"
+    rf"(?:{POSSESSED_RESULT}|:|{BEFORE_SET}|{PREDICATE})"
 )
 MIN_TYPO_LENGTH = 6
 

@@ -41,7 +41,7 @@ UNSPLIT_SPANS = (
     r" and a (?:half|quarter)",
     # 1 hour and 20 minutes, but not "1 hour and 20 minutes of rowing"
     r"(?:hours?|hrs?|minutes?|mins?|stone) and "
-    r"(?=\d\d? (?:min|sec|pound|lb)\w*\b(?! o[fn] | \w+ing))",
+    r"(?=\d\d? (?:min|sec|pound|lb)\w*\b(?! of (?!sleep)| \w+ing))",
     r"min(?:ute)?s?(?:,|,? and) (?=\d\d? sec\w*\b(?! rest| o[fn]f?\b(?! the)))",
     r"(?:hours?|hrs?|stone), (?=\d\d? (?:min|pound|lb)\w*(?:$|[,.!]| and| of sleep| last| this))",
     r" so far\b|\bor so\b|\bbetween \S{1,10} and ",

@@ -14,24 +14,28 @@ OTHER_VERB = r"(?:meant|put|gave|found|left|bought|brought|saw|sat|lost|(?!need)
 OWN_ACTION = rf"\b(?:i|we)(?:'ve)? {ADVERBS}(?:{LISTED_VERB}|{OTHER_VERB})"
 OPENERS = (
     r"(?:(?:and|then|so|even|though|although|because|since|anyway|plus|in the end|afterwards"
-    r"|(?:here's|here is|this is) what) ){0,4}"
+    r"|today|(?:here's|here is|this is) what) ){0,4}"
 )
-PAST_ACTION = rf"^\W*{OPENERS}{ADVERBS}(?:{OWN_ACTION}|(?!was|were){LISTED_VERB})"
-PAST_ACTION_PATTERN = re.compile(rf"(?:{PAST_ACTION}|{OWN_ACTION})(?<!was)(?<!were) \w")
+OPENING_ACTION = re.compile(rf"^\W*{OPENERS}{ADVERBS}(?:{OWN_ACTION}|(?!was|were){LISTED_VERB})")
+PAST_ACTION = rf"(?:{OPENING_ACTION.pattern}|{OWN_ACTION})"
+ACTION_WITH_OBJECT = re.compile(rf"{PAST_ACTION}(?<!was)(?<!were) \w")
+IMPERSONAL_ACTION = rf"\b(?:it|which) (?:{LISTED_VERB}|{OTHER_VERB})"
 PAST_TENSE = re.compile(
-    rf"{PAST_ACTION}|{OWN_ACTION}|\b(?:was|were|came|went|ate|had|did|ran)\b"
-    rf"|\b(?:it|which) (?:{LISTED_VERB}|{OTHER_VERB})"
+    rf"{PAST_ACTION}|{IMPERSONAL_ACTION}|\b(?:was|were|came|went|ate|had|did|ran)\b"
 )
-PRESENT = (
+PRESENT = re.compile(
     r"\b(?:today|now|this (?:morning|afternoon|evening|am|week|time)|tonight|yesterday|last night"
     r"|current(?:ly)?)\b"
 )
-PRESENT_PATTERN = re.compile(PRESENT)
+
+
+def starts_with_past_action(text: str) -> bool:
+    return OPENING_ACTION.match(text) is not None
 
 
 def has_past_action(text: str) -> bool:
     """Return whether `text` has a past verb whose subject is the user, and its object."""
-    return PAST_ACTION_PATTERN.search(text) is not None
+    return ACTION_WITH_OBJECT.search(text) is not None
 
 
 def is_past_tense(text: str) -> bool:
@@ -40,4 +44,4 @@ def is_past_tense(text: str) -> bool:
 
 def mentions_present(text: str) -> bool:
     """Return whether `text` refers to the time of writing or to the day before it."""
-    return PRESENT_PATTERN.search(text) is not None
+    return PRESENT.search(text) is not None

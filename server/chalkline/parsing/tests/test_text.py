@@ -34,6 +34,7 @@ def test_keeps_an_english_word(word):
         ("Incl. D.B. press", "incl db press"),
         ("did'nt go, tryin tommorow", "didn't go, trying tomorrow"),
         ("🚴 30km", "bike 30km"),
+        ("I weighted 80", "i weighed 80"),
         ("two thirds of a cup", "2/3 of a cup"),
         ('waist 33 1/2"', 'waist 33.5"'),
         ("squat 5,5 70kg", "squat 5,5 70kg"),

@@ -11,7 +11,6 @@ DICTIONARY_PATH = files("symspellpy") / "frequency_dictionary_en_82_765.txt"
 LIKELY_TYPOS = read_words("likely_typos.txt")
 # Occurrences in the dictionary's corpus. A rarer word is more often a typo than intended.
 MIN_WORD_COUNT = 100_000
-MIN_PAST_FORM_RATIO = 0.25
 
 
 @cache
@@ -21,14 +20,6 @@ def load_word_counts() -> dict[str, int]:
     dictionary.load_dictionary(str(DICTIONARY_PATH), term_index=0, count_index=1)
     word_counts: dict[str, int] = dictionary.words
     return word_counts
-
-
-def is_third_person_verb(word: str) -> bool:
-    """Return whether `word` is like "starts", whose past form is frequent, and unlike "miles"."""
-    if not word.endswith("s") or not is_english_word(word):
-        return False
-    word_counts, stem = load_word_counts(), word[:-1].removesuffix("e")
-    return word_counts.get(f"{stem}ed", 0) >= MIN_PAST_FORM_RATIO * word_counts[word]
 
 
 def is_english_word(word: str, min_count: int = MIN_WORD_COUNT) -> bool:

@@ -64,6 +64,7 @@ SPELLING_REWRITES = compile_rewrites(
     (r"\b(?:tom+or+ow?|2mor+ow?|tmw|tmrrw)\b", "tomorrow"),
     (r"\b(?:gona|gunna|finna|imma)\b", "gonna"),
     (r"\b(go|try|hop|plann|think|aim)in\b'?", r"\1ing"),
+    (r"(?<=\bi )weighted(?= \d| in\b)", "weighed"),
     (r"\by'day\b", "yesterday"),
     (r"\b((?:day|week) \d+) ?(?:/|of) ?\d+(?=:| - |$)", r"\1"),
     (r"\b(tomorrow|tonight)s\b", r"\1's"),

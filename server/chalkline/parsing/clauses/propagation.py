@@ -1,0 +1,90 @@
+"""Carries a modality from one clause to the others of its sentence."""
+
+from itertools import pairwise
+
+from chalkline.parsing.clauses.cue_phrases import SCOPE_PHRASES
+from chalkline.parsing.clauses.cues import find_cue
+from chalkline.parsing.clauses.tense import (
+    is_past_tense,
+    mentions_present,
+    starts_with_past_action,
+)
+from chalkline.parsing.clauses.types import Clause, Modality
+from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.text.phrases import remove_span
+from chalkline.parsing.text.words import has_past_verb
+
+
+def has_phrase(text: str, *names: str) -> bool:
+    return any(SCOPE_PHRASES[name].search(text) for name in names)
+
+
+def extend_backward(clause: Clause, earlier_clauses: list[Clause]) -> None:
+    """Give the modality of a list's last item to the others: "rice, fish and peas tomorrow"."""
+    if "and" not in clause.separator or has_phrase(clause.text, "subject"):
+        return
+    for earlier in reversed(earlier_clauses):
+        is_past = is_past_tense(earlier.text)
+        is_separate = mentions_present(earlier.text) or (is_past and clause.modality != "memory")
+        if is_separate or not earlier.is_report:
+            return
+        earlier.modality = clause.modality
+        if is_past:
+            return
+
+
+def extend_forward(clauses: list[Clause]) -> None:
+    scope: Modality = "report"
+    for previous, clause in pairwise(clauses):
+        # A comparison or negation inside a plan does not end the plan.
+        is_nested = scope == "plan" and previous.modality in ("comparison", "negation")
+        if not is_nested or "but" in previous.separator:
+            scope = previous.modality
+        if clause.is_report and scope != "report" and not ends_scope(scope, clause):
+            clause.modality = scope
+
+
+def ends_scope(scope: Modality, clause: Clause) -> bool:
+    """Return whether `clause`, which has no cue of its own, is outside `scope`."""
+    text = (clause.separator + clause.text).lstrip(" ,;.-")
+    match scope:
+        case "question":
+            return has_phrase(clause.text, "first_person") and starts_with_past_action(clause.text)
+        case "request" | "hypothesis":
+            is_own_action = has_phrase(clause.text, "subject") and starts_with_past_action(text)
+            return has_phrase(text, "contrast") or (is_own_action and "and" not in clause.separator)
+        case "plan":
+            names = ("contrast", "consequence", "current_state", "outcome", "past_label")
+            return has_phrase(text, *names) or starts_with_past_action(text)
+        case "memory":
+            return has_phrase(text, "contrast", "consequence") or mentions_present(text)
+        case "generalization":
+            is_event = mentions_present(text) or starts_with_past_action(text)
+            return is_event or has_phrase(text, "contrast", "past_label")
+        case "hearsay":
+            return has_phrase(text, "first_person", "consequence")
+        case "comparison":
+            return clause.separator != " and " or not clause.text.isalpha()
+        case _:
+            return clause.separator != " and " or has_digit(text) or has_past_verb(text)
+
+
+def apply_outcomes(clauses: list[Clause]) -> None:
+    """Apply each clause that says what became of the ones before it: "skipped", "nailed it"."""
+    for index, (previous, clause) in enumerate(pairwise(clauses), start=1):
+        if previous.is_report and has_phrase(clause.text, "verdict"):
+            previous.modality = clause.modality
+        elif has_phrase(previous.text, "attempt") and has_phrase(clause.text, "failure"):
+            previous.modality = "negation"
+        elif clause.is_report and has_phrase(clause.text, "fulfillment"):
+            mark_as_fulfilled(clauses[:index])
+
+
+def mark_as_fulfilled(clauses: list[Clause]) -> None:
+    """Turn the plans and purchases at the end of `clauses` into reports."""
+    for clause in reversed(clauses):
+        if clause.modality != "plan" and not has_phrase(clause.text, "purchase"):
+            return
+        clause.modality = "report"
+        if cue := find_cue(clause.text):
+            clause.text = remove_span(clause.text, cue.start, cue.end)
