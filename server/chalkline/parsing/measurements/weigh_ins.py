@@ -189,14 +189,17 @@ def has_evidence(
     is_alone = has_only_words(CIRCUMSTANCE.sub("", clause.text), WEIGHT_WORDS)
     is_precise = bool(value.unit) or value.has_fraction
     is_introduced = role is not None
-    has_cue = CUES.has_phrase("weigh_in", f"{clause.text} {clause.date_text}")
+    is_on_waking = CUES.has_phrase("waking", f"{clause.text} {clause.date_text}")
+    has_cue = is_on_waking or CUES.has_phrase("weigh_in", clause.text)
     if not weigh_in.is_possible:
         return weigh_in.is_named and is_alone  # The coach offers a fix for "weight 814".
     if weigh_in.is_named:
         return is_alone or is_precise or is_introduced
     if subject.is_lifting:
         is_first_line = clause.line_index == 0 and clause.text == clause.sentence.text
-        is_expected = has_cue or subject.is_weigh_in or (is_first_line and value.is_scale_reading)
+        is_expected = (
+            is_on_waking or subject.is_weigh_in or (is_first_line and value.is_scale_reading)
+        )
         return is_expected and (is_alone or weigh_in.is_stated) and not clause.has_topic("strength")
     if clause.separator == " and " and value.start == 0 and not value.unit:
         return False  # The end of "between 80 and 82"

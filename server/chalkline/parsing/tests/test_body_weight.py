@@ -68,6 +68,7 @@ def test_reads_a_weight_from_the_rest_of_the_note(text, expected):
         "total weight lost: 42 kg",
         "I'm 35 kg overweight",
         "Diet log\ntoast...160\n= 160",
+        "squat 3x5 at 120. Rough day, so down to 100 for volume",
         "my highest weight was 120",
         "my weight is between 70 and 72",
         "the suitcase weighed 36 kg",
