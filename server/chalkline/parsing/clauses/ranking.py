@@ -9,6 +9,7 @@ from chalkline.parsing.clauses.types import Clause, Topic, TopicKind
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import is_food_text
 from chalkline.parsing.strength.notation import SET_WORDS, has_set_notation
+from chalkline.parsing.strength.written_names import has_movement
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
 from chalkline.parsing.text.words import has_only_words
@@ -58,7 +59,9 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
 def is_equipment(topic: Topic, first: Topic, text: str) -> bool:
     """Return whether `topic` only qualifies `first`: "shrugs on the calf machine"."""
     is_qualifier = EQUIPMENT_LINK.fullmatch(text[first.end : topic.start]) is not None
-    return is_qualifier and first.kind == topic.kind == "strength"
+    # "Kickbacks (arm swing)", but not "triceps (skull crushers)".
+    is_gloss = "(" in text[first.end : topic.start] and has_movement(text[first.start : first.end])
+    return (is_qualifier or is_gloss) and first.kind == topic.kind == "strength"
 
 
 def is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) -> bool:

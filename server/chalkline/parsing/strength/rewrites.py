@@ -58,7 +58,7 @@ BODYWEIGHT_REWRITES = compile_rewrites(
 )
 # The 2 of "2x20kg x 8" and "2x20kg 8,8,6"
 PAIR_FACTOR = re.compile(
-    rf"{START}2{TIMES}(?=[\d.]+{UNIT}(?:{TIMES}{REPS}\b| {REPS}(?![\d.]| ?x)))"
+    rf"{START}2{TIMES}(?=[\d.]+{UNIT}(?:{TIMES}{REPS}\b| {REPS}(?![\d.]| ?x)|[^x@]*\d reps\D*$))"
 )
 HOLD_REWRITES = compile_rewrites((r'(?<=\d)"', " sec"), (r"\b(\d)(?:'|m\b)(?! ?\d)", r"\1 min"))
 CONVERTED_LOAD = re.compile(

@@ -6,7 +6,7 @@ from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment
 from chalkline.parsing.exercises.names import Exercise, get_exercise, get_load_type
 from chalkline.parsing.strength.notation import HEAVY_LOAD
-from chalkline.parsing.strength.session.remarks import get_exercise_topic
+from chalkline.parsing.strength.session.topics import get_exercise_topic
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 
 START = r"(?<![\d.x/])(?<!x )"

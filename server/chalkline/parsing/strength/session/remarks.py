@@ -9,6 +9,7 @@ from chalkline.parsing.exercises.names import tokenize_name
 from chalkline.parsing.exercises.vocabulary import BODY_PARTS
 from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.strength.notation import has_complete_set, has_load, has_set_notation
+from chalkline.parsing.strength.session.topics import get_exercise_topic
 from chalkline.parsing.strength.wording import (
     JUDGMENTS,
     announces_more,
@@ -29,11 +30,6 @@ CAUSE = re.compile(
 )
 FURNITURE = re.compile(r"\b(?:on|onto|off|over|against|flat|incline|decline) (?:an? |the )?bench$")
 MAX_COMPARED_SEGMENTS = 30
-
-
-def get_exercise_topic(segment: Segment) -> Topic | None:
-    topics = [topic for topic in segment.head.topics if topic.kind == "strength"]
-    return topics[-1] if topics else None
 
 
 def merge_exercise_remarks(segments: list[Segment]) -> list[Segment]:

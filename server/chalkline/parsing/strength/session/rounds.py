@@ -1,59 +1,100 @@
 """The number of rounds of a circuit or superset, which is written once for its exercises."""
 
 import re
+from dataclasses import dataclass
 from itertools import groupby
 
 from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.strength.notation import has_complete_set
-from chalkline.parsing.strength.session.remarks import get_exercise_topic
-from chalkline.parsing.text.numbers import has_digit
+from chalkline.parsing.strength.session.topics import get_exercise_topic
 
 COUNT = r"(?<![\d.])(?<!\dx)(?<!\d x )(\d\d?)"
 CIRCUIT = r"(?:circuit|super[ -]?set|giant set|tri-?set|complex)"
-ROUNDS = re.compile(
-    rf"{COUNT} ?(?:rounds|rds|rnds|rft|times through|(?:x |sets of (?:a |this )?)?{CIRCUIT}s?)\b"
-    rf"|{CIRCUIT}(?: [a-d1-4])?[ :(-]*(?:x ?(\d)|(\d) ?(?:x|sets|times))\b(?! ?(?:of )?\d)"
-    rf"|\brepeat(?:ed)?(?: [a-z]+){{0,2}} (?:x ?)?{COUNT} ?(?:x|times)?$"
-    rf"|{COUNT}[ -]?min\w* emom|emom (?:for |x ?)?{COUNT}(?: ?min\w*|(?=:|$))"
-    rf"|e\dmom x ?{COUNT}|every minute (?:on the minute )?for {COUNT} min\w*"
+ROUND_NOTATIONS = (
+    rf"{COUNT} ?(?:rounds|rds|rnds|rft|times through)\b",
+    rf"{COUNT} ?(?:x )?{CIRCUIT}s?\b",  # 3 supersets
+    rf"{CIRCUIT}[ :(-]*(?:x ?(\d)|(\d) ?(?:x|sets|times))\b(?! ?(?:of )?\d)",  # circuit x3
+    rf"\brepeat(?:ed)?(?: [a-z]+){{0,2}} (?:x ?)?{COUNT} ?(?:x|times)?$",  # repeat 3 times
+    rf"{COUNT}[ -]?min\w* emom",
+    rf"(?:e\d?mom|every minute) (?:for |x ?)?{COUNT}(?: ?min\w*|(?=:|$))",
 )
-# A whole line, or the text before a list: "3 sets of:", "x3", "3 x (".
+ROUNDS = re.compile("|".join(ROUND_NOTATIONS))
+# "3 sets of:", "x3" or the "3 x" of "3 x (10 dips + 5 chins)". Only its position shows a circuit.
 BARE_ROUNDS = re.compile(
     rf"(?:(?:then|did|all|i) )*\(?(?:x ?{COUNT}|{COUNT} ?(?:x|times|sets))\)?"
     r"(?: (?:of|each|the|following|these|this|all))* ?(?::|$|(?=\(\d+ [a-z]))"
 )
 
 
+@dataclass(frozen=True)
+class Rounds:
+    """A round count, and the clause in which it is written."""
+
+    count: int
+    clause: Clause
+    starts_clause: bool
+
+
 def assign_rounds(segments: list[Segment]) -> None:
     """Apply "3 rounds" to the rest of its paragraph, or to the start if it closes the paragraph."""
-    carried_count = 1
+    if not any(map(get_exercise_topic, segments)):
+        return
+    heading_count = 1
     for _, group in groupby(segments, key=lambda segment: segment.head.sentence.paragraph_index):
         paragraph = list(group)
-        round_count, last_source = carried_count, None
-        for segment in paragraph:
-            if last_source and ends_inline_circuit(last_source, segment.head):
-                round_count, last_source = 1, None
-            for clause in segment.clauses:
-                if count := extract_round_count(clause, segment, paragraph, segments[-1]):
-                    round_count, last_source = count, clause
-                if clause is segment.head:
-                    segment.round_count = round_count
-        last = paragraph[-1]
-        if last_source and is_heading(last_source, last):
-            carried_count = round_count
-        elif last_source or len(paragraph) > 1:
-            carried_count = 1
-            is_closing = all(segment.round_count == 1 for segment in paragraph[:-1])
-            is_opening = last_source is last.head and opens_with_rounds(last.head)
-            if last_source and is_closing and not is_opening:
+        rounds = apply_rounds_forward(paragraph, heading_count, segments[-1])
+        if rounds and is_heading(rounds.clause, paragraph[-1]):
+            # In a double-spaced note, each exercise below the heading is a paragraph.
+            heading_count = rounds.count
+        elif rounds or len(paragraph) > 1:
+            heading_count = 1
+            if rounds and closes_paragraph(rounds, paragraph):
                 for segment in paragraph:
-                    segment.round_count = round_count
+                    segment.round_count = rounds.count
 
 
-def ends_inline_circuit(source: Clause, head: Clause) -> bool:
-    """Return whether `head` is a lift of its own below a line such as "3 rounds of 10 dips"."""
-    is_later_line = head.line_index > source.line_index
-    return bool(source.topics) and is_later_line and has_complete_set(head.text)
+def apply_rounds_forward(paragraph: list[Segment], default_count: int, last_segment: Segment) -> Rounds | None:
+    """Give each segment the count written before it, and return the rounds that still hold."""
+    rounds = None
+    for segment in paragraph:
+        if rounds and ends_inline_circuit(rounds, segment.head):
+            rounds = None
+        for clause in segment.clauses:
+            match = ROUNDS.search(clause.text)
+            if not match and (opens_list(clause, segment, last_segment) or closes_list(clause, paragraph)):
+                match = BARE_ROUNDS.match(clause.text)
+            if match:
+                rounds = extract_rounds(match, clause, segment)
+            if clause is segment.head:
+                segment.round_count = rounds.count if rounds else default_count
+    return rounds
+
+
+def extract_rounds(match: re.Match[str], clause: Clause, segment: Segment) -> Rounds:
+    """Return the rounds of `match`, and blank it where its number would be read as reps."""
+    is_other_topic = bool(segment.head.topics) and not get_exercise_topic(segment)
+    if "rounds" not in match[0] and not is_other_topic:
+        clause.text = clause.text.replace(match[0], " " * len(match[0]), 1).rstrip(" :")
+    count = int(next(filter(None, match.groups())))
+    return Rounds(count, clause, starts_clause=match.start() == 0)
+
+
+def opens_list(clause: Clause, segment: Segment, last_segment: Segment) -> bool:
+    """Return whether `clause` stands before further exercises. `last_segment` ends the note."""
+    if segment is last_segment:
+        return False
+    ends_with_colon = clause is segment.clauses[-1] and clause.text.endswith(":")
+    return bool(clause.topics) or ends_with_colon or is_heading(clause, segment)
+
+
+def closes_list(clause: Clause, paragraph: list[Segment]) -> bool:
+    """Return whether `clause` is the line below a list such as "10 dips", "5 chins"."""
+    if clause is not paragraph[-1].clauses[-1] or clause.separator != "\n" or clause.topics:
+        return False
+    exercises = list(filter(get_exercise_topic, paragraph))
+    has_own_sets = any(has_complete_set(segment.head.text) for segment in exercises)
+    has_set_lines = any(len(segment.clauses) > 1 for segment in exercises[:-1])
+    return len(exercises) > 1 and not (has_own_sets or has_set_lines)
 
 
 def is_heading(clause: Clause, segment: Segment) -> bool:
@@ -62,38 +103,13 @@ def is_heading(clause: Clause, segment: Segment) -> bool:
     return clause is segment.clauses[-1] and (is_apart or not get_exercise_topic(segment))
 
 
-def opens_with_rounds(clause: Clause) -> bool:
-    return ROUNDS.match(clause.text) is not None or clause.text.startswith(" ")
+def closes_paragraph(rounds: Rounds, paragraph: list[Segment]) -> bool:
+    *earlier_segments, last = paragraph
+    opens_last_exercise = rounds.clause is last.head and rounds.starts_clause
+    return not opens_last_exercise and all(item.round_count == 1 for item in earlier_segments)
 
 
-def extract_round_count(
-    clause: Clause, segment: Segment, paragraph: list[Segment], last_segment: Segment
-) -> int | None:
-    """Return the round count in `clause`, and blank it unless the set grammar reads it too."""
-    is_exercise = get_exercise_topic(segment) is not None
-    if segment is last_segment and not is_exercise:
-        return None
-    match = ROUNDS.search(clause.text)
-    if not match and can_be_bare_count(clause, segment, paragraph, segment is last_segment):
-        match = BARE_ROUNDS.match(clause.text)
-    if not match:
-        return None
-    if "rounds" not in match[0] and (is_exercise or not segment.head.topics):
-        clause.text = clause.text.replace(match[0], " " * len(match[0]), 1).rstrip(" :")
-    return int(next(filter(None, match.groups())))
-
-
-def can_be_bare_count(
-    clause: Clause, segment: Segment, paragraph: list[Segment], is_last_segment: bool
-) -> bool:
-    """Return whether "3 sets" at the start of `clause` counts more than its own exercise."""
-    if clause is segment.head and clause.topics:
-        return segment is not paragraph[-1] and has_digit(clause.text[2:])
-    if clause is not segment.clauses[-1] or not BARE_ROUNDS.fullmatch(clause.text):
-        return False
-    if is_heading(clause, segment) or clause.text.endswith(":"):
-        return not is_last_segment
-    exercises = [item for item in paragraph if get_exercise_topic(item)]
-    is_list = len(exercises) > 1 and not any(has_complete_set(item.head.text) for item in exercises)
-    is_list = is_list and all(len(item.clauses) == 1 for item in exercises[:-1])
-    return is_list and segment is paragraph[-1] and clause.separator == "\n"
+def ends_inline_circuit(rounds: Rounds, head: Clause) -> bool:
+    """Return whether `head` is a lift of its own below a line such as "3 rounds of 10 dips"."""
+    is_later_line = head.line_index > rounds.clause.line_index
+    return bool(rounds.clause.topics) and is_later_line and has_complete_set(head.text)

@@ -6,7 +6,7 @@ from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
 from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, SET_WORDS, has_set_notation
-from chalkline.parsing.strength.session.remarks import get_exercise_topic
+from chalkline.parsing.strength.session.topics import get_exercise_topic
 from chalkline.parsing.strength.wording import has_action, is_sentence, list_extra_words
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 from chalkline.parsing.text.phrases import remove_span
