@@ -11,14 +11,8 @@ from chalkline.parsing.clauses.unknown_exercises import (
 )
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.strength.notation import has_set_notation
-from chalkline.parsing.strength.session.conventions import (
-    label_ambiguous_products,
-    label_lone_counts,
-)
-from chalkline.parsing.strength.session.remarks import is_set_remark, merge_exercise_remarks
-from chalkline.parsing.strength.session.rounds import assign_rounds
-from chalkline.parsing.strength.session.shared_figures import share_figures
-from chalkline.parsing.strength.session.shared_schemes import share_schemes
+from chalkline.parsing.strength.session.remarks import is_set_remark
+from chalkline.parsing.strength.session.rules import apply_session_rules
 from chalkline.parsing.strength.written_names import revise_exercise_name
 from chalkline.parsing.text.numbers import has_digit
 
@@ -48,12 +42,7 @@ def build_segments(clauses: list[Clause], context: ParseContext) -> list[Segment
         else:
             leading_clauses = take_leading_clauses(current, clause, next_clause) if current else []
             segments.append(Segment(clause, [*leading_clauses, clause]))
-    segments = merge_exercise_remarks(segments)
-    label_ambiguous_products(segments)
-    label_lone_counts(segments)
-    share_figures(segments)
-    share_schemes(segments)
-    assign_rounds(segments)
+    segments = apply_session_rules(segments)
     return [part for segment in segments for part in split_by_date(segment)]
 
 

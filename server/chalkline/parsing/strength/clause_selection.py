@@ -37,12 +37,14 @@ from chalkline.parsing.text.spelling import COMMON_WORDS
 FIGURE_WITH_UNIT = re.compile(
     r"\d ?(?:#|(?:kgs?|lbs?|kilos|pound(?:s|ers?)?|plates?|s|secs?|rm|rir)\b)|rpe|@"
 )
+# A number that its verb shows to be a load or reps: "went up to 80", "managed 7".
 LIFTED_FIGURE = re.compile(
     r"\b(?:to|with|at|put|loaded|up|used) (?:the )?[\d.]{2,}(?:$| for| on (?:the bar|these|it))"
     r"|\b(?:it for|did|got|managed) \d\d?(?:$| in a row| straight|(?: \w+){0,2} reps)"
     r"|^\d\d? more (?:from|with|on|at|after)\b"
 )
 LEADING_FIGURE = re.compile(r"(?:x ?)?\d|(?:set|round) \d\d?: \d")
+# "60 - 8", "set 2: 60 (8)"
 LOAD_AND_REPS = re.compile(rf"\bset|{HEAVY_LOAD}[^\d.]{{1,8}}[12]?\d(?![\d./])")
 COUNT = re.compile(r"\d\d?")
 BARE_ITEM = re.compile(r"[\d.]+(?: reps)?(?: respectively| each)?")
@@ -53,6 +55,7 @@ FIRST_WORD = re.compile(r"[a-z]{3,}(?= )")
 ORDINAL_SET = re.compile(
     r"(?:first|second|third|fourth|fifth|last|final|next|\d[a-z]{2})(?: \d)? sets?\b"
 )
+# "my top set was 100x3", "the last set was only 4", "the weight was 60 kg", "105 next"
 STATED_SET = re.compile(r"\b(?:sets?|second|third|fourth|fifth) (?:was|were) \d")
 MADE_REPS = re.compile(r"\b(?:only|just|was|were) \d\d?(?: reps)?\)?$")
 STATED_LOAD = re.compile(r"\bweight|\b(?:it|that|these|they|all) (?:\w+ )?(?:was|were|at|with)\b")

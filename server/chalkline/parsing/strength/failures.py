@@ -19,16 +19,20 @@ FAILURE_VERB = (
     rf"|(?:failed|missed|bailed|dumped|stapled|\[missed\])(?: it| attempt| twice)?){PHRASE_END}"
 )
 SEPARATOR = r"[ ,:=(/x-]{1,4}(?:but |and )?"
+# "x f", "(f)", "kg f" and "xx"
 FAILURE_LETTER = rf" ?x ?f\b| ?\([fxm]\)|(?<=[gbs]) f{PHRASE_END}| ?x ?x+\b"
 FAILURE_MARK = rf"{FAILURE_LETTER}|{SEPARATOR}(?:{FAILURE_VERB}|{FAILURE_NOUN}(?! ?@))\)?"
 
 # In a list, the item's separator goes with it, so that the list continues.
 LIST_SEPARATOR = r"(?:(?<=\d)(?:, ?|[-/]))?"
-FAILED_SET = re.compile(
-    rf"{LIST_SEPARATOR}(?:{SET}(?:{FAILURE_MARK})|\b(?:miss|fail|f|x) ?@ ?{FIGURE})"
-    r"|(?<=\d)(?:, ?|[-/])[xf](?=$|[,/)-])"  # 3,3,x
-    rf"|\b(?:went for|tried|attempted) (?:an? )?{SET}(?: for a single)?(?=,? but (?!.{{0,20}}\d))"
+FAILED_SET_NOTATIONS = (
+    rf"{LIST_SEPARATOR}{SET}(?:{FAILURE_MARK})",
+    rf"{LIST_SEPARATOR}\b(?:miss|fail|f|x) ?@ ?{FIGURE}",  # miss@140
+    r"(?<=\d)(?:, ?|[-/])[xf](?=$|[,/)-])",  # 3,3,x
+    # "tried 140x1, but it stuck", and not "tried 140x3, but got 2"
+    rf"\b(?:went for|tried|attempted) (?:an? )?{SET}(?: for a single)?(?=,? but (?!.{{0,20}}\d))",
 )
+FAILED_SET = re.compile("|".join(FAILED_SET_NOTATIONS))
 
 
 def remove_failed_sets(text: str) -> str:

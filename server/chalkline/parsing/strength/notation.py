@@ -44,6 +44,7 @@ LOAD = re.compile(
 
 
 def has_load(text: str) -> bool:
+    """Return whether a number of `text` is a load, by its size, unit or preposition."""
     return LOAD.search(text) is not None
 
 

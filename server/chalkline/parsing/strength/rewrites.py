@@ -22,6 +22,7 @@ REWRITES = compile_rewrites(
     # The noun that a list leaves out: "a set of 8 at 60, 2 of 6 at 70", "8 reps of 60, 6 of 70"
     (rf"(, |and )([1-5]) of (?={REPS}\b)", r"\1\2 sets of "),
     (rf"(, |and )({REPS}) of (?={LOAD})", r"; \2 reps of "),
+    # "stopped after 3 sets" corrects the scheme.
     (SETS_MADE, r"make that \1 sets"),
     # A range of reps before the sets made: "8-10 x 3: 50x10"
     (rf"{START}([3-9]-{REPS}|1[02]-1[25])(?: reps)?{TIMES}(\d)(?=[:;\n])", r"\2 sets of \1"),
@@ -56,15 +57,17 @@ BODYWEIGHT_REWRITES = compile_rewrites(
     # With no load among them, spaced numbers are a list: "3 x max, got 11 9 7".
     (r"(?<=[a-wyz] )(\d\d?) (\d\d?) (\d\d?)$", r"\1,\2,\3"),
 )
-# The 2 of "2x20kg x 8" and "2x20kg 8,8,6"
-PAIR_FACTOR = re.compile(
-    rf"{START}2{TIMES}(?=[\d.]+{UNIT}(?:{TIMES}{REPS}\b| {REPS}(?![\d.]| ?x)|[^x@]*\d reps\D*$))"
-)
+# The 2 of "2x20kg x 8", "2x20kg 8,8,6" and "2x20kg, 8 reps"
+FOLLOWING_REPS = rf"{TIMES}{REPS}\b| {REPS}(?![\d.]| ?x)|[^x@]{{0,30}}\d reps\D*$"
+PAIR_FACTOR = re.compile(rf"{START}2{TIMES}(?=[\d.]+{UNIT}(?:{FOLLOWING_REPS}))")
+# A quotation mark is seconds, and an apostrophe or "m" is minutes.
 HOLD_REWRITES = compile_rewrites((r'(?<=\d)"', " sec"), (r"\b(\d)(?:'|m\b)(?! ?\d)", r"\1 min"))
+# "100x5 (220 lb)"
 CONVERTED_LOAD = re.compile(
     rf"(?P<set>(?<![\d.])(?P<load>{LOAD}){UNIT}?(?:{TIMES}\d\d?){{0,2}})"
     rf" ?\((?P<converted>{LOAD}){UNIT}\)"
 )
+# "8x7x6"
 LONG_PRODUCT = re.compile(rf"{START}(?<!x )[12]?\d(?:{TIMES}[12]?\d){{2,20}}(?![\d.])(?!{UNIT})x?")
 MAX_FATIGUE_RATIO = 1.5
 SET_LIST = r"\d[^(),x]{0,9}x[^(),]{1,9},[^()]{1,60}"

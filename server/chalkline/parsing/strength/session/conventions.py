@@ -1,104 +1,138 @@
-"""Reads a note's ambiguous figures in the way that its other exercises show."""
+"""Labels a note's ambiguous figures in the way that its other exercises show.
+
+A writer keeps to one order, so after "bench 10x60" the "12x20" of a curl is 12 reps at 20.
+"""
 
 import re
+from dataclasses import dataclass
 
 from chalkline.parsing.clauses.split import join_clauses
-from chalkline.parsing.clauses.types import Segment
-from chalkline.parsing.exercises.names import Exercise, get_exercise, get_load_type
-from chalkline.parsing.strength.notation import HEAVY_LOAD
+from chalkline.parsing.clauses.types import Segment, Topic
+from chalkline.parsing.exercises.names import get_exercise, get_load_type
+from chalkline.parsing.strength.notation import HEAVY_LOAD, LOAD_UNIT
 from chalkline.parsing.strength.session.topics import get_exercise_topic
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 
-START = r"(?<![\d.x/])(?<!x )"
-END = r"(?![\d./]| ?x| ?sets)"
-TIMES = " ?x ?"
-LOAD = r"(\d\d+(?:\.\d+)?(?: ?(?:kgs?|lbs?|s|#))?)"
-REPS_FIRST = re.compile(rf"{START}[12]?\d(?:{TIMES}|/){HEAVY_LOAD}{END}")
-LOAD_FIRST = re.compile(rf"{START}{HEAVY_LOAD}(?: ?(?:kgs?|lbs?|s|#))?{TIMES}\d")
-LIGHT_PAIR = re.compile(rf"{START}([6-9]|1\d|20)(?:{TIMES}|/)([12]\d|30){END}(?! ?(?:reps|s\b))")
-SETS_BEFORE_REPS = re.compile(rf"{START}{LOAD}{TIMES}[2-5]{TIMES}[12]\d{END}")
-REPS_BEFORE_SETS = re.compile(rf"{START}{LOAD}{TIMES}(?:[6-9]|[12]\d){TIMES}[1-5]{END}")
-TRIPLE = re.compile(rf"{START}{LOAD}{TIMES}(\d){TIMES}(\d|10){END}")
-REPS_BY_SETS = re.compile(rf"{START}(?:1[1-9]|[23]\d){TIMES}[2-5]{END} ?(?:@|at |with )")
-SETS_BY_REPS = re.compile(rf"{START}[1-5]{TIMES}(?:[6-9]|\d\d){END}")
-SHORT_SCHEME = re.compile(rf"{START}([6-9]|10){TIMES}([2-5]){END}")
-# "(weight x sets x reps)"
+ANY_LOAD = rf"\d\d+(?:\.\d+)?{LOAD_UNIT}"
+FEW = "[2-5]"
+SEVERAL = "[6-9]"
+MANY = r"[12]\d|30"
+
+
+def compile_product(*factors: str, separator: str = "x") -> re.Pattern[str]:
+    """Return the pattern of a whole product, with one group for each of `factors`."""
+    product = f" ?{separator} ?".join(f"({factor})" for factor in factors)
+    return re.compile(rf"(?<![\d.x/+])(?<![x+] ){product}(?![\d./]| ?(?:x|sets|reps|s\b))")
+
+
+LOAD_BY_REPS = re.compile(rf"(?<![\d.x/])(?<!x ){HEAVY_LOAD}{LOAD_UNIT} ?x ?\d")  # 60x8
+REPS_BY_LOAD = compile_product(r"[12]?\d", HEAVY_LOAD, separator="[x/]")  # 8x60
+LOAD_BY_SETS_BY_REPS = compile_product(ANY_LOAD, FEW, MANY)  # 60x3x12
+LOAD_BY_REPS_BY_SETS = compile_product(ANY_LOAD, f"{SEVERAL}|{MANY}", "[1-5]")  # 60x12x3
+
+LIGHT_PAIR = compile_product(rf"{SEVERAL}|1\d|20", MANY, separator="[x/]")  # 12x20
+ADDED_LOAD_PAIR = compile_product(r"25|35|[4-9]\d", "[1-5]")  # 25x5
+ANY_TRIPLE = compile_product(ANY_LOAD, r"\d", r"\d|10")  # 60x3x5
+MANY_SETS_TRIPLE = compile_product(ANY_LOAD, FEW, SEVERAL)  # 60x3x8
+SETS_THEN_REPS = r"\1 x \2 sets x \3 reps"
+REPS_THEN_SETS = r"\1 x \2 reps x \3 sets"
+
 ROLE = r"(weight|load|lbs|kg|sets|reps)"
-LEGEND = re.compile(rf"\b{ROLE} ?[x/] ?{ROLE}(?: ?[x/] ?{ROLE})?(?![a-z])")
-FACTORS = {"sets": r"(1?\d)", "reps": r"(\d\d?)"}
-MANY_SETS_TRIPLE = re.compile(rf"{START}{LOAD}{TIMES}([2-5]){TIMES}([6-9]){END}")
-ADDED_LOAD_PAIR = re.compile(rf"{START}(?<!\+)(?<!\+ )(25|35|[4-9]\d){TIMES}([1-5]){END}")
+LEGEND = re.compile(rf"\b{ROLE} ?[x/] ?{ROLE}(?: ?[x/] ?{ROLE})?(?![a-z])")  # weight x sets x reps
+COUNTS_BY_ROLE = {"sets": r"1?\d", "reps": r"\d\d?"}
 SPEED_WORK = re.compile(r"\b(?:speed|dynamic|de)\b")
 LONE_COUNT = re.compile(r"[ :-]+(\d+)")
 MAX_COUNT_RATIO = 2
 
 
+@dataclass(frozen=True)
+class Conventions:
+    """The orders that a note's unambiguous products show."""
+
+    is_load_first: bool
+    is_load_last: bool
+    is_sets_first: bool
+    is_sets_last: bool
+
+
 def label_ambiguous_products(segments: list[Segment]) -> None:
-    whole_text = "\n".join(join_clauses(segment.reports) for segment in segments)
-    legend = LEGEND.search(whole_text)
-    is_sets_second = REPS_BY_SETS.search(whole_text) and not SETS_BY_REPS.search(whole_text)
-    for segment in filter(get_exercise_topic, segments):
-        if legend:
-            apply_legend(segment, list(filter(None, legend.groups())))
-        elif is_sets_second:
-            rewrite_sets(segment, SHORT_SCHEME, r"\2 sets x \1 reps")
-    label_loaded_products(segments)
-    is_load_first = LOAD_FIRST.search(whole_text) is not None
+    text = "\n".join(join_clauses(segment.reports) for segment in segments)
+    legend = LEGEND.search(text)
+    conventions = read_conventions(segments)
     for segment in segments:
         topic = get_exercise_topic(segment)
-        if topic and (exercise := get_exercise(topic.name)):
-            label_by_exercise(segment, exercise, is_load_first)
+        if topic and legend:
+            apply_legend(segment, list(filter(None, legend.groups())))
+        if topic:
+            label_pairs(segment, topic, conventions)
+            label_triples(segment, topic, conventions)
 
 
-def label_by_exercise(segment: Segment, exercise: Exercise, is_load_first: bool) -> None:
-    """Choose the reading that suits `exercise`, where the default one would be unusual for it."""
-    text = join_clauses(segment.reports)
-    is_lone_pair = is_load_first and len(find_numbers(text)) == 2
-    if exercise.equipment == "bar" and exercise.is_compound and is_load_first:
-        rewrite_sets(segment, ADDED_LOAD_PAIR, r"+\1 x \2")
-    elif SPEED_WORK.search(segment.head.text):
-        rewrite_sets(segment, MANY_SETS_TRIPLE, r"\1 x \2 reps x \3 sets")
-    elif exercise.load_type == "external" and not exercise.is_compound:
-        rewrite_sets(segment, MANY_SETS_TRIPLE, r"\1 x \2 sets x \3 reps")
-        if is_lone_pair:
-            rewrite_sets(segment, LIGHT_PAIR, r"\2 reps at \1")
+def read_conventions(segments: list[Segment]) -> Conventions:
+    text = "\n".join(join_clauses(segment.reports) for segment in filter(is_loaded, segments))
+    is_load_first = bool(LOAD_BY_REPS.search(text))
+    is_sets_first = bool(LOAD_BY_SETS_BY_REPS.search(text))
+    is_sets_last = bool(LOAD_BY_REPS_BY_SETS.search(text))
+    return Conventions(
+        is_load_first=is_load_first,
+        is_load_last=bool(REPS_BY_LOAD.search(text)) and not is_load_first,
+        is_sets_first=is_sets_first and not is_sets_last,
+        is_sets_last=is_sets_last and not is_sets_first,
+    )
 
 
 def apply_legend(segment: Segment, roles: list[str]) -> None:
-    factors = (FACTORS.get(role, r"([\d.]+)") for role in roles)
-    pattern = re.compile(START + " ?[x/] ?".join(factors) + END)
-    labels = {role: rf"\{index}" for index, role in enumerate(roles, start=1)}
-    counts = [f"{labels.pop(role)} {role}" for role in ("sets", "reps") if role in labels]
-    rewrite_sets(segment, pattern, " at ".join([" x ".join(counts), *labels.values()]) + ";")
+    """Label each product that has one factor for each of `roles`."""
+    factors = [COUNTS_BY_ROLE.get(role, r"[\d.]+") for role in roles]
+    groups = {role: rf"\{number}" for number, role in enumerate(roles, start=1)}
+    counts = " x ".join(f"{groups[role]} {role}" for role in COUNTS_BY_ROLE if role in groups)
+    load = "".join(f" at {group}" for role, group in groups.items() if role not in COUNTS_BY_ROLE)
+    rewrite_sets(segment, compile_product(*factors, separator="[x/]"), f"{counts}{load};")
 
 
-def label_loaded_products(segments: list[Segment]) -> None:
-    loaded_segments = list(filter(is_loaded, segments))
-    text = "\n".join(join_clauses(segment.reports) for segment in loaded_segments)
-    is_reps_first = REPS_FIRST.search(text) and not LOAD_FIRST.search(text)
-    is_sets_first, is_sets_last = SETS_BEFORE_REPS.search(text), REPS_BEFORE_SETS.search(text)
-    for segment in loaded_segments:
-        if is_reps_first and not has_digit(LIGHT_PAIR.sub("", join_clauses(segment.reports))):
-            rewrite_sets(segment, LIGHT_PAIR, r"\1 reps at \2")
-        elif is_sets_first and not is_sets_last:
-            rewrite_sets(segment, TRIPLE, r"\1 x \2 sets x \3 reps")
-        elif is_sets_last and not is_sets_first:
-            rewrite_sets(segment, TRIPLE, r"\1 x \2 reps x \3 sets")
+def label_pairs(segment: Segment, topic: Topic, conventions: Conventions) -> None:
+    exercise = get_exercise(topic.name)
+    text = join_clauses(segment.reports)
+    has_only_light_pairs = is_loaded(segment) and not has_digit(LIGHT_PAIR.sub("", text))
+    if conventions.is_load_last and has_only_light_pairs:
+        rewrite_sets(segment, LIGHT_PAIR, r"\1 reps at \2")
+    elif not (conventions.is_load_first and exercise):
+        return
+    elif exercise.equipment == "bar" and exercise.is_compound:
+        rewrite_sets(segment, ADDED_LOAD_PAIR, r"+\1 x \2")
+    elif has_only_light_pairs and not exercise.is_compound and len(find_numbers(text)) == 2:
+        rewrite_sets(segment, LIGHT_PAIR, r"\2 reps at \1")
+
+
+def label_triples(segment: Segment, topic: Topic, conventions: Conventions) -> None:
+    """With no convention, many sets of few reps suit speed work and no isolation exercise."""
+    exercise = get_exercise(topic.name)
+    if not is_loaded(segment):
+        return
+    if conventions.is_sets_first:
+        rewrite_sets(segment, ANY_TRIPLE, SETS_THEN_REPS)
+    elif conventions.is_sets_last:
+        rewrite_sets(segment, ANY_TRIPLE, REPS_THEN_SETS)
+    elif SPEED_WORK.search(segment.head.text):
+        rewrite_sets(segment, MANY_SETS_TRIPLE, REPS_THEN_SETS)
+    elif exercise and not exercise.is_compound:
+        rewrite_sets(segment, MANY_SETS_TRIPLE, SETS_THEN_REPS)
 
 
 def label_lone_counts(segments: list[Segment]) -> None:
     """Read the 20 of "push-ups 15, squats 20" as reps, like the count beside it."""
-    counts = {
-        segment.head: int(match[1])
-        for segment in segments
-        if (topic := get_exercise_topic(segment))
-        and (match := LONE_COUNT.fullmatch(join_clauses(segment.reports), topic.end))
-    }
-    unloaded_counts = [counts.get(item.head, 0) for item in segments if not is_loaded(item)]
+    unloaded_counts = [read_lone_count(item) for item in segments if not is_loaded(item)]
     max_count = MAX_COUNT_RATIO * max(unloaded_counts, default=0)
     for segment in filter(is_loaded, segments):
-        if 0 < counts.get(segment.head, 0) <= max_count:
+        if 0 < read_lone_count(segment) <= max_count:
             segment.reports[-1].text += " reps"
+
+
+def read_lone_count(segment: Segment) -> int:
+    """Return the number after an exercise's name, or 0 unless it is the only figure."""
+    topic = get_exercise_topic(segment)
+    match = LONE_COUNT.fullmatch(join_clauses(segment.reports), topic.end) if topic else None
+    return int(match[1]) if match else 0
 
 
 def is_loaded(segment: Segment) -> bool:

@@ -37,8 +37,6 @@ class Rounds:
 
 def assign_rounds(segments: list[Segment]) -> None:
     """Apply "3 rounds" to the rest of its paragraph, or to the start if it closes the paragraph."""
-    if not any(map(get_exercise_topic, segments)):
-        return
     heading_count = 1
     for _, group in groupby(segments, key=lambda segment: segment.head.sentence.paragraph_index):
         paragraph = list(group)
@@ -53,7 +51,9 @@ def assign_rounds(segments: list[Segment]) -> None:
                     segment.round_count = rounds.count
 
 
-def apply_rounds_forward(paragraph: list[Segment], default_count: int, last_segment: Segment) -> Rounds | None:
+def apply_rounds_forward(
+    paragraph: list[Segment], default_count: int, last_segment: Segment
+) -> Rounds | None:
     """Give each segment the count written before it, and return the rounds that still hold."""
     rounds = None
     for segment in paragraph:
@@ -61,7 +61,9 @@ def apply_rounds_forward(paragraph: list[Segment], default_count: int, last_segm
             rounds = None
         for clause in segment.clauses:
             match = ROUNDS.search(clause.text)
-            if not match and (opens_list(clause, segment, last_segment) or closes_list(clause, paragraph)):
+            if not match and (
+                opens_list(clause, segment, last_segment) or closes_list(clause, paragraph)
+            ):
                 match = BARE_ROUNDS.match(clause.text)
             if match:
                 rounds = extract_rounds(match, clause, segment)

@@ -1,6 +1,7 @@
 """A scheme that is written once, as in "5x5: squat 100, bench 80", for exercises with no reps."""
 
 import re
+from itertools import takewhile
 
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
@@ -12,10 +13,14 @@ from chalkline.parsing.text.numbers import find_numbers, has_digit
 from chalkline.parsing.text.phrases import remove_span
 from chalkline.parsing.text.words import has_only_words
 
-SCHEME = re.compile(
-    r"(?<![\d.x])(?:(?:\d|10) ?x ?\d\d?|\d sets,? (?:each )?(?:of |x ?)?\d\d?|\d\d?(?:-\d\d?){2,}"
-    r"|\d\d?(?= reps| each of))(?: reps)?(?![\d.]| ?(?:x|kg|lb|pound|#))"
+SCHEME_NOTATIONS = (
+    r"(?:\d|10) ?x ?\d\d?",  # 3x10
+    r"\d sets,? (?:each )?(?:of |x ?)?\d\d?",  # 3 sets of 10
+    r"\d\d?(?:-\d\d?){2,}",  # 21-15-9
+    r"\d\d?(?= reps| each of)",  # 10 reps
 )
+NOT_A_LOAD = r"(?![\d.]| ?(?:x|kg|lb|pound|#))"
+SCHEME = re.compile(rf"(?<![\d.x])(?:{'|'.join(SCHEME_NOTATIONS)})(?: reps)?{NOT_A_LOAD}")
 UNIVERSAL_WORD = re.compile(
     r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b"
 )
@@ -26,21 +31,24 @@ MAX_HEADING_WORDS = 4
 
 def share_schemes(segments: list[Segment]) -> None:
     for index, segment in enumerate(segments):
-        later_segments = segments[index + 1 :]
-        share_leading_scheme(segment, later_segments)
+        share_leading_scheme(segment, segments[index + 1 :])
         for clause in segment.reports:
-            if clause.topics or not (scheme := find_lone_scheme(clause.text)):
-                continue
-            is_universal = UNIVERSAL_WORD.search(clause.text) is not None
-            is_heading = is_universal or clause.text.endswith(":") or not segment.head.topics
-            targets = list_targets(segments[index::-1], clause) if is_universal else []
-            if len(targets) < 2:
-                targets = list_targets(later_segments, clause) if is_heading else []
-            # Above bare names, "5x5" may only be the name of a programme.
-            is_explicit = is_universal or "x" not in scheme
-            if targets and (is_explicit or any(has_digit(item.head.text) for item in targets)):
-                clause.text = ""
-                append_scheme(targets, scheme)
+            if not clause.topics and (scheme := find_lone_scheme(clause.text)):
+                share_lone_scheme(scheme, clause, segments, index)
+
+
+def share_lone_scheme(scheme: str, clause: Clause, segments: list[Segment], index: int) -> None:
+    """Move `scheme` from `clause`, in `segments[index]`, to the exercises before or after it."""
+    is_universal = UNIVERSAL_WORD.search(clause.text) is not None
+    is_heading = is_universal or clause.text.endswith(":") or not segments[index].head.topics
+    targets = list_targets(segments[index::-1], clause) if is_universal else []
+    if len(targets) < 2:
+        targets = list_targets(segments[index + 1 :], clause) if is_heading else []
+    # Above bare names, "5x5" may only be the name of a programme.
+    is_explicit = is_universal or "x" not in scheme
+    if targets and (is_explicit or any(has_digit(item.head.text) for item in targets)):
+        clause.text = ""
+        append_scheme(targets, scheme)
 
 
 def find_lone_scheme(text: str) -> str | None:
@@ -70,34 +78,27 @@ def is_listed_after(clause: Clause, first: Clause) -> bool:
 
 def list_targets(segments: list[Segment], source: Clause) -> list[Segment]:
     """Return the first of `segments`, up to one that needs no scheme from `source`."""
-    targets = []
-    for segment in segments:
-        if not lacks_reps(segment, source):
-            break
-        targets.append(segment)
-    return targets
+    return list(takewhile(lambda segment: lacks_reps(segment, source), segments))
 
 
 def lacks_reps(segment: Segment, source: Clause) -> bool:
+    """Return whether `segment`, apart from `source`, is only an exercise and at most its load."""
     head, topic = segment.head, get_exercise_topic(segment)
-    if not topic or not head.is_report:
+    clauses = [clause for clause in segment.reports if clause is not source]
+    if not topic or not head.is_report or any(has_set_notation(item.text) for item in clauses):
         return False
-    remainder = remove_span(head.text, topic.start, topic.end)
-    others = [
-        clause
-        for clause in segment.reports
-        if clause not in (head, source)
-        if clause.sentence is head.sentence or has_only_words(clause.text, SET_WORDS)
-    ]
-    text = f"{remainder} {join_clauses(others)}"
-    has_sets = any(has_set_notation(item.text) for item in segment.reports if item is not source)
-    if has_sets or len(list_extra_words(head.text[topic.end :])) > MAX_EXTRA_WORDS:
+    if len(list_extra_words(head.text[topic.end :])) > MAX_EXTRA_WORDS:
         return False
-    if is_sentence(head.text) and not has_digit(text):
-        return False
+    details = [clause for clause in clauses if clause is not head and is_detail(clause, head)]
+    text = f"{remove_span(head.text, topic.start, topic.end)} {join_clauses(details)}"
+    if not has_digit(text):
+        return not is_sentence(head.text)
     is_bare_load = get_load_type(topic.name) == "external" and not LEADING_COUNT.match(head.text)
-    can_have_load = is_bare_load or LOAD_WITH_UNIT.search(text) is not None
-    return len(find_numbers(text)) <= can_have_load
+    return len(find_numbers(text)) == 1 and (is_bare_load or bool(LOAD_WITH_UNIT.search(text)))
+
+
+def is_detail(clause: Clause, head: Clause) -> bool:
+    return clause.sentence is head.sentence or has_only_words(clause.text, SET_WORDS)
 
 
 def append_scheme(segments: list[Segment], scheme: str) -> None:

@@ -1,0 +1,23 @@
+from chalkline.parsing.clauses.types import Segment
+from chalkline.parsing.strength.session.conventions import (
+    label_ambiguous_products,
+    label_lone_counts,
+)
+from chalkline.parsing.strength.session.remarks import merge_exercise_remarks
+from chalkline.parsing.strength.session.rounds import assign_rounds
+from chalkline.parsing.strength.session.shared_figures import share_figures
+from chalkline.parsing.strength.session.shared_schemes import share_schemes
+from chalkline.parsing.strength.session.topics import get_exercise_topic
+
+
+def apply_session_rules(segments: list[Segment]) -> list[Segment]:
+    """Return `segments`, each exercise with the figures that the rest of the note gives it."""
+    if not any(map(get_exercise_topic, segments)):
+        return segments
+    segments = merge_exercise_remarks(segments)
+    label_ambiguous_products(segments)
+    label_lone_counts(segments)
+    share_figures(segments)
+    share_schemes(segments)
+    assign_rounds(segments)
+    return segments
