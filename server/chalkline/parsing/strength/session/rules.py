@@ -12,12 +12,14 @@ from chalkline.parsing.strength.session.topics import get_exercise_topic
 
 def apply_session_rules(segments: list[Segment]) -> list[Segment]:
     """Return `segments`, each exercise with the figures that the rest of the note gives it."""
-    if not any(map(get_exercise_topic, segments)):
-        return segments
-    segments = merge_exercise_remarks(segments)
-    label_ambiguous_products(segments)
-    label_lone_counts(segments)
-    share_figures(segments)
-    share_schemes(segments)
-    assign_rounds(segments)
+    has_exercise = any(map(get_exercise_topic, segments))
+    if has_exercise:
+        segments = merge_exercise_remarks(segments)
+        label_ambiguous_products(segments)
+        label_lone_counts(segments)
+        share_figures(segments)
+        share_schemes(segments)
+    # A circuit can also be all cardio.
+    if has_exercise or len(segments) > 1:
+        assign_rounds(segments)
     return segments
