@@ -6,11 +6,9 @@ from chalkline.parsing.meals.lexicon import Token
 from chalkline.parsing.meals.names import FLAVOR_WORDS, is_flavor, split_food_names
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.tokens import tokenize_line
-from chalkline.parsing.meals.vocabulary import read_names
 from chalkline.parsing.meals.words import is_plural
 
 FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
-VARIETY_NAMES = read_names("varieties")
 NAMING_GROUPS = (*FILLING_GROUPS, "potato", "sauce")
 
 
@@ -43,13 +41,8 @@ def is_variety(phrase: Phrase, product: Phrase) -> bool:
     """Return whether `phrase` is the flavour of the food before it: "protein bar - caramel"."""
     if phrase.amounts or phrase.separator not in ("COLON", "COMMA") or product.figures:
         return False
-    is_bar = product.name.text.endswith("bar")
-    is_usual_flavor = phrase.name.text in VARIETY_NAMES
-    is_marked = (
-        phrase.name.tokens[-1].key in FLAVOR_WORDS
-        or (is_bar and phrase.separator == "COLON")
-        or (is_usual_flavor and (is_bar or product.group in ("supplement", "yogurt")))
-    )
+    is_bar_flavor = product.name.text.endswith("bar") and phrase.separator == "COLON"
+    is_marked = is_bar_flavor or phrase.name.tokens[-1].key in FLAVOR_WORDS
     return is_marked and is_flavor(phrase.name, product.name)
 
 

@@ -25,7 +25,10 @@ def is_label(phrase: Phrase, following: Phrase) -> bool:
         return "grain" in get_dish_type(following).groups  # "penne with bolognese"
     if phrase.group != following.group or phrase.is_measured:
         return False
-    return phrase.name.head.key in CATEGORY_NAMES or (is_listing and heads_list(phrase, following))
+    if is_listing:
+        return heads_list(phrase, following)
+    is_type = following.separator == "COMMA" and not following.has_leading_amount
+    return is_type and phrase.group != "dish" and phrase.name.head.key in CATEGORY_NAMES
 
 
 def heads_list(phrase: Phrase, first_item: Phrase) -> bool:

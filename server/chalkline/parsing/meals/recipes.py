@@ -13,6 +13,9 @@ from chalkline.parsing.meals.mentions import is_same_food
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.totals import MAX_RECIPE_LENGTH, split_lines
 
+# Bases that are as often eaten beside a dish, so that one of them does not make a recipe.
+COMMON_SIDE_GROUPS = ("bread", "fruit", "grain", "meat", "milk")
+
 
 def link_recipes(phrases: list[Phrase], title_line_indexes: Container[int]) -> list[Phrase]:
     """Join each recipe's lines into one list. `title_line_indexes` end with a colon."""
@@ -52,7 +55,7 @@ def is_recipe(title: list[Phrase], phrases: list[Phrase]) -> bool:
     # In a short list, a later food that the title names is more likely a coincidence.
     named_candidates = counted if len(counted) > MIN_RECIPE_LENGTH else counted[:1]
     return (
-        (starts_with_base and (is_varied or dish_type.base != "fruit"))
+        (starts_with_base and (is_varied or dish_type.base not in COMMON_SIDE_GROUPS))
         or (is_composite(dish) and any(is_named_in(phrase, dish) for phrase in named_candidates))
         or any(not phrase.amounts and is_measured_in(phrase, counted[:2]) for phrase in title)
     )

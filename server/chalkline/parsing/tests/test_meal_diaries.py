@@ -100,6 +100,8 @@ def test_number_is_an_amount_only_of_its_own_food(text, expected):
         ("burrito with 2 tbsp salsa, 1 cup lettuce", ["burrito", "2 tbsp salsa", "1 cup lettuce"]),
         ("protein shake\n2 eggs\n1 protein bar", ["protein shake", "2 eggs", "1 protein bar"]),
         ("avocado sourdough", ["avocado", "sourdough"]),
+        ("berries, a pear", ["berries", "1 pear"]),
+        ("latte, 1 cup milk", ["latte", "1 cup milk"]),
         ("reuben on rye", ["reuben"]),
         ("3 eggs (1 yolk)", ["3 eggs"]),
         ("smoothie (mango, milk, whey)", ["smoothie", "whey"]),
