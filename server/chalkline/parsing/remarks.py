@@ -5,6 +5,7 @@ import re
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.tense import has_past_action
 from chalkline.parsing.clauses.types import Segment, SegmentResult
+from chalkline.parsing.commands.base import LogCommand
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.mentions import find_exercise_mentions
 from chalkline.parsing.meals import is_food_text
@@ -57,5 +58,7 @@ def attach_remarks(parsed: SegmentResult, segment: Segment, context: ParseContex
     if not remarks:
         return parsed
     first_command, *others = parsed.commands
-    annotated_command = first_command.model_copy(update={"note": join_clauses(remarks)})
+    own_note = first_command.note if isinstance(first_command, LogCommand) else ""
+    addition = join_clauses(clause for clause in remarks if clause.text not in own_note)
+    annotated_command = first_command.model_copy(update={"note": f"{own_note}\n{addition}".strip()})
     return SegmentResult([annotated_command, *others], [*remarks, *parsed.used_clauses])

@@ -7,25 +7,33 @@ from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
 ENTITY = re.compile(r"&(?:[a-z\d]{2,8}|#\d{2,5});")
 MARKUP_REWRITES = compile_rewrites(
+    # HTML tags and comments, and ~~deleted text~~
     (r"\r\n?|<br ?/?>|</(?:p|li|div|tr|h\d)>", "\n"),
     (r"</?(?:a|b|i|u|p|em|strong|span|div|[uo]l|li|img|h\d)(?: [^<>]{0,300})?>", ""),
     (r"<!--[^<>]{0,300}-->|~~[^~\n]{1,200}~~", ""),
+    # ![image](path), [link](path), [[wiki link]] and bare addresses
     (r"!\[[^\[\]]{0,200}\]\([^()]{0,300}\)", ""),
     (r"\[([^\[\]]{2,200})\]\([^()\s]{0,150}[/#][^()\s]{0,150}\)", r"\1"),
     (r"\[\[(?:[^\[\]|]{1,100}\|)?([^\[\]|]{1,100})\]\]", r"\1"),
     (r"<?\b(?:https?://|www\.)[^\s)]+", ""),
+    # :emoji: and emoticons
     (r"\[?(?<![\w:]):[a-z][a-z_+-]{1,30}(?:(?: [a-z]+){0,2} emoji)?:(?!\w)\]?", ""),
     (r"(?<!\S)[:;=]-?[()DPp]+(?!\S)", ""),
+    # **bold**, `code`, escapes and _italics_
     (r"\*{2,3}|_{2,3}|(?<![a-z])`+|`+(?![a-z])|\\(?=[-*_#.+~\[\]])", ""),
     (r"(?<![\w*])([*_])(?=\w)([^*_\n]{1,100})(?<! )\1(?!\w)", r"\2"),
+    # Of "[8/1/2027, 07:42] Sam:" in a chat export, only the date is kept.
     (r"^\[([\d/.-]{8,10}),? [\d:]{4,8}(?: [AP]M)?\](?: [A-Za-z]{1,20}:(?= [A-Za-z]))?", r"\1"),
+    # "#30daychallenge" has no figure.
     (r"(?<!\S)#\d+[A-Za-z]{5,}\w*", ""),
+    # "weight:: 80" is a field in Obsidian.
     (r"(?<=[a-z])::(?= )", ":"),
 )
 
 # Editors wrap at 70 to 100 columns, so a wrapped line is at most one word shorter.
 WRAPPED_LENGTHS = range(55, 121)
 MIN_OPEN_LINE_WORDS = 2
+MIN_PROSE_WORD_RATIO = 0.66
 # No line of a list ends with one of these.
 OPEN_ENDING = re.compile(
     r"(?:^| )(?:a|an|the|my|some|of|and|but|or|with|to|for|from|into|than|because|which|was|were"
@@ -57,6 +65,6 @@ def is_wrapped(line: str, next_line: str) -> bool:
     words = line.split()
     if len(words) >= MIN_OPEN_LINE_WORDS and OPEN_ENDING.search(line):
         return words[-1] != "a" or len(line) in WRAPPED_LENGTHS  # "workout a" is a heading.
-    is_prose = 4 * sum(word.isalpha() for word in words) > 3 * len(words) - 4
+    is_prose = sum(word.isalpha() for word in words) > MIN_PROSE_WORD_RATIO * len(words)
     is_open = len(line) in WRAPPED_LENGTHS and line[-1] not in ".!?:"
     return is_prose and is_open and SENTENCE_END.search(next_line) is not None

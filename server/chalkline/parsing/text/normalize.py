@@ -8,9 +8,11 @@ from chalkline.core.units import convert_to_kg
 from chalkline.parsing.text.markup import remove_markup
 from chalkline.parsing.text.number_words import replace_number_words
 from chalkline.parsing.text.numbers import NUMBER
+from chalkline.parsing.text.phrases import compile_phrases
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 from chalkline.parsing.text.self_corrections import apply_self_corrections
 from chalkline.parsing.text.tables import flatten_tables
+from chalkline.parsing.vocabulary import read_rows, split_cell
 
 CHECKED = "[x]"
 CROSSED = "[missed]"
@@ -47,6 +49,7 @@ RAW_TEXT_REWRITES = compile_rewrites(
     (r"(?<=[\d½¼¾]) ?T\b(?![- ]?[Bb]ar)", " tbsp"),
     # The point of "1 c. rice" and "25 lb. plate" ends no sentence.
     (r"([\d½¼¾] ?(?:c|lbs?|mins?|hrs?|secs?|mi|yds?))\.(?=,| [a-z(–-])", r"\1"),
+    # "D.B. press" and "incl. bench"
     (r"(?i)\b([bcdeko])\.([bgzh])\.(?= [a-z])", r"\1\2"),
     (r"(?i)\b(incl?|decl|alt|rev|mil|lat|wtd|conc|(?:dec|tri)(?=\. [bdepk]))\.(?= [a-z])", r"\1"),
     (r"(?<=\d) ?½", ".5"),
@@ -54,20 +57,22 @@ RAW_TEXT_REWRITES = compile_rewrites(
     (r"(?<=\d) ?¾", ".75"),
 )
 
+WORDS_BY_VARIANT = {
+    variant: row["word"]
+    for row in read_rows("word_spellings.csv")
+    for variant in split_cell(row["variants"])
+}
+WORD_VARIANT = compile_phrases(WORDS_BY_VARIANT, suffix="(?:(?<=in)')?")
+
 SPELLING_REWRITES = compile_rewrites(
     (r"\[ ?(?:\[x\]|x) ?\]", CHECKED),
     # These mark an uncertain figure, and not a question.
     (r" ?\(\?+\)|(?<=[/,:] )\?+(?= |$)|(?<= )\?{2,}(?= [a-z/])|\?+(?=\))", ""),
+    # Dictated hesitations.
     (r",? ?(?<![\w'-])(?:u+m+|u+h+|erm+)(?![\w'-]),?", ""),
-    (r"\b(did|could|would|should|do|does|was|had|have)(?:'nt|n t|n;t|nt)\b", r"\1n't"),
-    (r"\bhav(?:n'?t|'nt)\b", "haven't"),
-    (r"\b(?:tom+or+ow?|2mor+ow?|tmw|tmrrw)\b", "tomorrow"),
-    (r"\b(?:gona|gunna|finna|imma)\b", "gonna"),
-    (r"\b(go|try|hop|plann|think|aim)in\b'?", r"\1ing"),
     (r"(?<=\bi )weighted(?= \d| in\b)", "weighed"),
-    (r"\by'day\b", "yesterday"),
+    # "day 4/30"
     (r"\b((?:day|week) \d+) ?(?:/|of) ?\d+(?=:| - |$)", r"\1"),
-    (r"\b(tomorrow|tonight)s\b", r"\1's"),
     (r"(?<=[\w)])--+(?=\w)| --+ ", " - "),
     (r"(?<=[\d ])([ap])\.m\.(?= - )", r"\1m"),
     (r"\b(?:no,? wait|wait,? no)\b,?", "no wait"),
@@ -135,6 +140,7 @@ CONVERSION_TOLERANCE = 0.03
 def normalize_text(text: str) -> str:
     """Return `text` in lowercase, with digits for number words and points for decimal commas."""
     text = fold_characters(apply_rewrites(remove_markup(text), RAW_TEXT_REWRITES))
+    text = WORD_VARIANT.sub(lambda match: WORDS_BY_VARIANT[match[1]], text)
     text = apply_rewrites(replace_number_words(text), SPELLING_REWRITES)
     text = apply_rewrites(flatten_tables(text), COMMA_REWRITES)
     text = WEIGHT_IN_TWO_UNITS.sub(drop_conversion, text)
