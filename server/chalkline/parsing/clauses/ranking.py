@@ -59,7 +59,7 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
 def is_equipment(topic: Topic, first: Topic, text: str) -> bool:
     """Return whether `topic` only qualifies `first`: "shrugs on the calf machine"."""
     is_qualifier = EQUIPMENT_LINK.fullmatch(text[first.end : topic.start]) is not None
-    # "Kickbacks (arm swing)", but not "triceps (skull crushers)".
+    # "Lunges (squat stance)", but not "triceps (skull crushers)".
     is_gloss = "(" in text[first.end : topic.start] and has_movement(text[first.start : first.end])
     return (is_qualifier or is_gloss) and first.kind == topic.kind == "strength"
 

@@ -90,7 +90,7 @@ def find_unknown_exercise(
 
 
 def precedes_scheme(clause: Clause, next_clause: Clause | None) -> bool:
-    """Return whether `clause` has the name and load of "tib raise 10 kg - 3 sets of 20"."""
+    """Return whether `clause` has the name and load of "shin lift 8 kg - 2 sets of 22"."""
     if next_clause is None or next_clause.topics or next_clause.sentence is not clause.sentence:
         return False
     return starts_with_sets(next_clause) and LOAD_WITH_UNIT.search(clause.text) is not None

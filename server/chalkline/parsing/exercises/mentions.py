@@ -29,7 +29,7 @@ from chalkline.parsing.text.spans import remove_overlaps
 from chalkline.parsing.text.spelling import COMMON_WORDS
 
 NAME_GAP = re.compile(r"[ (),_-]*|(?: (?:on|with|w/|using|the|a))+ ")
-INNER_LOAD = re.compile(r" [\d.]+ ?(?:kg|lb)s? ")  # "incline 30kg db press"
+INNER_LOAD = re.compile(r" [\d.]+ ?(?:kg|lb)s? ")  # "seated 14kg db curl"
 CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
 DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
 # Side by side, these are a list and not one name: "squat bench deadlift".

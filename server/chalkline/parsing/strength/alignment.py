@@ -70,7 +70,7 @@ def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
 
 
 def has_loads_last(groups: list[SetGroup], pairs: list[SetGroup], traits: ExerciseTraits) -> bool:
-    """Return whether the second numbers of `pairs`, as in "10x18, 8x22", are likelier loads."""
+    """Return whether the second numbers of `pairs`, as in "9x18, 7x24", are likelier loads."""
     if not pairs or any(map(is_reps_then_load, pairs)):
         return bool(pairs)
     values = [[amount.largest for amount in group.roles.values()] for group in pairs]
@@ -96,7 +96,7 @@ def align_products(groups: list[SetGroup]) -> None:
 
 
 def continue_notation(groups: list[SetGroup]) -> None:
-    """Read the last pair of "10 kg x 15, 10 x 12" and of "25 (12x2, 15x1)" like the first."""
+    """Read the last pair of "10 kg x 15, 10 x 12" and of "35 (12x2, 14x1)" like the first."""
     for previous, group in pairwise(groups):
         if not group.is_bare_pair or len(group.roles) != 2:
             continue

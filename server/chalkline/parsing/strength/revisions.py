@@ -75,7 +75,7 @@ def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
     set_count = count_sets(previous)
     if previous.roles.keys() == {"load"} and group.roles.keys() >= {"load", "reps"}:
         loads = previous.roles["load"].values + group.roles["load"].values
-        # "35s, 40s for 10, 8" and "40 60 80 x 12"
+        # "35s, 40s for 10, 8" and "50 60 70 x 8"
         is_one_list = len(loads) > 2 and previous.markers <= {"separator", "prose"}
         is_one_list = is_one_list and next(iter(group.roles)) == "load"
         if is_one_list or len(loads) == len(group.roles["reps"].values):
@@ -93,7 +93,7 @@ def amend_previous(previous: SetGroup, group: SetGroup) -> bool:
 
 
 def is_summary(previous: SetGroup, group: SetGroup) -> bool:
-    """Return whether `group` is the rep total or tonnage of "3x5 at 20 = 15 reps, 300 kg"."""
+    """Return whether `group` is the rep total or tonnage of "2x6 at 50 = 12 reps, 600 kg"."""
     if "equals" not in group.markers or "sets" in group.roles or not previous.has_effort:
         return False
     if "reps" in group.roles:

@@ -20,6 +20,7 @@ def list_doubt_kinds(text):
         ("deadlift crunch 3x8 at 40", "exercise_name"),
         ("shrugs 4 sets of 10-12 at 60", "unused_number"),
         ("curls 1 set at 16kg and 2 sets at 14kg for 10", "unused_number"),
+        ("squats 4 sets of 6, building from 60kg to 80kg", "unused_number"),
         ("dips 20\n3x8", "unusual_sets"),
         ("bench 100x3, 100x3, 100x25", "unusual_sets"),
         ("bench 2kg x 5", "unusual_sets"),

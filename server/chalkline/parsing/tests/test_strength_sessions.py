@@ -96,6 +96,7 @@ def test_reads_an_exercise_in_the_light_of_its_session(text, expected):
         "I went for 130 for 1, but it stuck.",
         "New 110x4 PR.",
         "I hit 125 for 2 before the holidays.",
+        "My sleep was poor.",
         "Suit on",
     ],
 )
