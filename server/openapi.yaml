@@ -2689,6 +2689,16 @@ components:
           - cardio
           type: string
           x-spec-enum-id: 939083e84654f288
+        loadKind:
+          enum:
+          - barbell
+          - dumbbell
+          - kettlebell
+          - other
+          - bodyweight
+          - assisted
+          type: string
+          x-spec-enum-id: 3819c38a8e65ca84
         equipment:
           enum:
           - barbell
@@ -2716,6 +2726,7 @@ components:
       - aliases
       - equipment
       - isCommon
+      - loadKind
       - loadType
       - muscles
       - name
@@ -2854,6 +2865,10 @@ components:
           items:
             $ref: '#/components/schemas/Target'
           description: Each follows a session that made the target before it.
+        previousSets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetValues'
         lastSession:
           allOf:
           - $ref: '#/components/schemas/PastSession'
@@ -2865,6 +2880,7 @@ components:
       - lastSession
       - loadKind
       - measure
+      - previousSets
       - setCount
       - target
       - unit
@@ -2918,6 +2934,10 @@ components:
           items:
             $ref: '#/components/schemas/TargetRequest'
           description: Each follows a session that made the target before it.
+        previousSets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetValuesRequest'
         lastSession:
           allOf:
           - $ref: '#/components/schemas/PastSessionRequest'
@@ -2929,6 +2949,7 @@ components:
       - lastSession
       - loadKind
       - measure
+      - previousSets
       - setCount
       - target
       - unit

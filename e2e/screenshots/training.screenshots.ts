@@ -35,6 +35,14 @@ test('plans', async ({ page, signIn, captureScreen }) => {
   await captureScreen('train-editor-step');
 });
 
+test('empty workout with recent lifts', async ({ page, signIn, captureScreen }) => {
+  await signIn({ history: 'demo' });
+  await openTab(page, 'Train');
+  await page.waitForLoadState('networkidle');
+  await pressButtons(page, /^Empty workout/);
+  await captureScreen('workout-recent-lifts');
+});
+
 test('guided workout', async ({ page, signIn, captureScreen }) => {
   await signIn({ history: 'demo' });
   await openTab(page, 'Train');
@@ -52,7 +60,11 @@ test('guided workout', async ({ page, signIn, captureScreen }) => {
   for (let setIndex = 0; setIndex < 7; setIndex++) await pressButtons(page, 'Next', 'Skip rest');
   await pressButtons(page, 'Exercise options');
   await captureScreen('workout-menu');
-  await pressButtons(page, 'Skip', 'Exercise options', 'Skip', 'Exercise options', 'Skip');
+  await pressButtons(page, 'Skip');
+  for (let stepIndex = 0; stepIndex < 2; stepIndex++) {
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await pressButtons(page, 'Exercise options', 'Skip');
+  }
   await captureScreen('workout-all-done');
   await pressButtons(page, 'Finish workout');
   await expect(page.getByRole('heading', { name: /new record/ })).toBeVisible();

@@ -1846,6 +1846,7 @@ export type ExerciseTargets = {
   target: Target;
   /** Each follows a session that made the target before it. */
   followingTargets: Target[];
+  previousSets: SetValues[];
   /** The latest session that `target` accounts for. */
   lastSession: PastSession | null;
 };
@@ -1857,6 +1858,8 @@ export type Exercise = {
   /** The canonical lowercase name that a set stores. */
   name: string;
   loadType: "external" | "bodyweight" | "assisted" | "timed" | "cardio";
+  loadKind:
+    "barbell" | "dumbbell" | "kettlebell" | "other" | "bodyweight" | "assisted";
   equipment:
     | "barbell"
     | "dumbbell"

@@ -2,7 +2,6 @@ export * from './bounds';
 export {
   entriesReceived,
   entriesPulled,
-  entryCacheLoaded,
   entryCacheSlice,
   selectIsEntryCacheLoaded,
   selectNextSince,

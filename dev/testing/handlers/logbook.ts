@@ -18,6 +18,7 @@ function buildExercise(name: string, overrides?: Partial<Exercise>): Exercise {
   return {
     name,
     loadType: 'external',
+    loadKind: overrides?.equipment === 'bodyweight' ? 'bodyweight' : 'barbell',
     equipment: 'barbell',
     muscles: [],
     aliases: [],

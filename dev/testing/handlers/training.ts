@@ -37,6 +37,7 @@ export function buildExerciseTargets(overrides?: Partial<ExerciseTargets>): Exer
     unit: 'kg',
     target: buildRaisedTarget(102.5),
     followingTargets: [],
+    previousSets: [{ load: 100, amount: 5 }],
     lastSession: { localDate: toLocalDate(Date.now()), setCount: 3 },
     ...overrides,
   };

@@ -5,6 +5,7 @@ from functools import cache
 from typing import get_args
 
 from chalkline.catalog.models import Exercise
+from chalkline.parsing.exercises.load_kinds import LoadKind, classify_load
 from chalkline.parsing.exercises.names import (
     Equipment,
     LoadType,
@@ -45,6 +46,10 @@ class CatalogExercise:
     muscles: tuple[str, ...]
     aliases: tuple[str, ...] = ()
     is_common: bool = False
+
+    @property
+    def load_kind(self) -> LoadKind:
+        return classify_load(self.load_type, self.equipment)
 
 
 def build_catalog_exercise(row: Exercise) -> CatalogExercise:

@@ -3,6 +3,7 @@ from rest_framework import serializers
 from chalkline.catalog.models import FoodSource
 from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer
+from chalkline.parsing.exercises.load_kinds import LoadKind
 from chalkline.parsing.exercises.names import Equipment, LoadType
 
 
@@ -36,6 +37,7 @@ class FoodSerializer(CamelCaseSerializer):
 class ExerciseSerializer(CamelCaseSerializer):
     name = serializers.CharField(help_text="The canonical lowercase name that a set stores.")
     load_type = serializers.ChoiceField(build_choices(LoadType))
+    load_kind = serializers.ChoiceField(build_choices(LoadKind))
     equipment = serializers.ChoiceField(build_choices(Equipment))
     muscles = serializers.ListField(child=serializers.CharField())
     aliases = serializers.ListField(child=serializers.CharField())

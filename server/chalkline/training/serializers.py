@@ -7,10 +7,10 @@ from chalkline.core.choices import build_choices
 from chalkline.core.serializers import CamelCaseSerializer, ChangesSerializer
 from chalkline.core.units import WeightUnit
 from chalkline.parsing.commands.training import DEFAULT_REST_SEC, PlanStepValues
+from chalkline.parsing.exercises.load_kinds import LoadKind
 from chalkline.parsing.exercises.names import LoadType
 from chalkline.training.duration import estimate_duration_min, round_duration_min
 from chalkline.training.models import MAX_TITLE_LENGTH, SessionState, WorkoutPlan
-from chalkline.training.progression.loads import LoadKind
 from chalkline.training.progression.types import Measure, TargetReason
 from chalkline.training.validation import MAX_STEP_COUNT
 
@@ -56,6 +56,7 @@ class ExerciseTargetsSerializer(CamelCaseSerializer):
     following_targets = TargetSerializer(
         many=True, help_text="Each follows a session that made the target before it."
     )
+    previous_sets = SetValuesSerializer(many=True)
     last_session = PastSessionSerializer(
         allow_null=True, help_text="The latest session that `target` accounts for."
     )

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { describeNextSet } from './format';
-import { useListWorkoutPlansQuery } from '../../api';
+import { useListExerciseTargetsQuery, useListWorkoutPlansQuery } from '../../api';
 import { Column, Icon, Text, Touchable } from '../../components';
 import { t } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
@@ -13,8 +13,9 @@ import type { Workout } from './types';
 /** The minimized workout, above the tabs. */
 export function ActiveWorkoutBar() {
   const workout = useAppSelector(selectWorkoutInProgress);
-  // The bar is always mounted, so the plans are stored for offline use before Train is opened.
+  // The bar is always mounted, so plans and targets stay current for offline use.
   useListWorkoutPlansQuery();
+  useListExerciseTargetsQuery();
   return (
     workout && (
       <SummaryThemeProvider>
@@ -40,7 +41,7 @@ function WorkoutBar({ workout }: { workout: Workout }) {
         <Text variant="bodyStrong" numberOfLines={1}>
           {exerciseName}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {detail}
         </Text>
       </Column>

@@ -1,6 +1,11 @@
 import type { Measure, PlannedStep, SetValues, Workout } from './types';
 import { t } from '../../i18n';
-import { capitalizeFirst, formatNumber, formatSignedNumber } from '../../lib';
+import {
+  capitalizeFirst,
+  capitalizeProperNouns,
+  formatNumber,
+  formatSignedNumber,
+} from '../../lib';
 import { getCurrentStep, getNextSetValues } from './workout/workoutStatus';
 
 type Units = Pick<PlannedStep, 'measure' | 'unit'>;
@@ -37,14 +42,6 @@ export function formatLoadOrAmount({ amount, load }: SetValues, { measure, unit 
 /** "+2.5", "−1" */
 export function formatChangeNumber({ amount, load }: SetValues): string {
   return formatSignedNumber(load || amount, 2);
-}
-
-const PROPER_NOUN_PATTERN =
-  /\b(arnold|bulgarian|nordic|pallof|pendlay|romanian|russian|smith|turkish|zercher)\b/g;
-
-/** Formats stored exercise names, which are lowercase, for the middle of a sentence. */
-export function capitalizeProperNouns(text: string): string {
-  return text.replace(PROPER_NOUN_PATTERN, capitalizeFirst);
 }
 
 export function formatExerciseList(exercises: string[]): string {

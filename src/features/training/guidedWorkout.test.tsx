@@ -28,7 +28,7 @@ test('shows the raised target with its reason, last time’s set and the plates'
   await startWorkout();
 
   expect(
-    await screen.findByText('You made every set last time, so this is up 2.5 kg.'),
+    await screen.findByText('You hit your target last time, so this is up 2.5 kg.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Last time 100 kg × 5')).toBeOnTheScreen();
   expect(screen.getByText('20 + 20 + 1.25')).toBeOnTheScreen();

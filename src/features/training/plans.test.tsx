@@ -84,3 +84,11 @@ test('repeats the last load of an exercise that has no target', async () => {
 
   expect(await screen.findByLabelText('Load, kg')).toHaveDisplayValue('100');
 });
+
+test('an empty workout offers a recent lift', async () => {
+  await renderApp({ initialRoute: 'Train', entries: [buildWorkoutEntry([{}], { daysAgo: 2 })] });
+
+  await pressButtons(/^Empty workout/, /^Bench press/);
+
+  expect(await screen.findByRole('heading', { name: 'Bench press' })).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 export const training = {
-  offline: 'Offline. Workouts still run, and sync later.',
+  offline: 'Workouts still run, and sync later.',
   empty: {
     overline: 'Guided workouts',
     title: 'Start with a plan',
@@ -35,6 +35,7 @@ export const training = {
     deleted: 'This plan was deleted',
   },
   editor: {
+    sets: 'Sets',
     editTitle: 'Edit plan',
     name: 'Name',
     namePlaceholder: 'For example, Upper A',
@@ -75,11 +76,11 @@ export const training = {
     repeated: 'The same as last time.',
     planned: 'Straight from your plan.',
     estimated: 'Worked out from your last session, which had different reps.',
-    progressed: 'You made every set last time, so this is up %{change}.',
+    progressed: 'You hit your target last time, so this is up %{change}.',
     missed: 'You fell short last time, so this stays the same.',
     incomplete: 'You did fewer sets last time, so this stays the same.',
     deloaded: 'You fell short three times, so this is down %{change} to rebuild.',
-    lessHelp: 'You made every set last time, so there’s %{change} less help.',
+    lessHelp: 'You hit your target last time, so there’s %{change} less help.',
     moreHelp: 'You fell short three times, so there’s %{change} more help.',
   },
   workout: {
@@ -125,6 +126,7 @@ export const training = {
     },
   },
   exercise: {
+    recent: 'Recent lifts',
     position: 'Exercise %{number} of %{total}',
     superset: 'Superset',
     options: 'Exercise options',
@@ -172,7 +174,7 @@ export const training = {
     recordType: { '1rm_est': 'Estimated 1RM', max_load: 'Heaviest load', max_reps: 'Most reps' },
     time: 'Time',
     volume: 'Volume',
-    sets: 'Sets',
+    sets: { one: 'Set', other: 'Sets' },
     comparison: 'Against last time',
     same: 'Same',
     firstTime: 'First time',

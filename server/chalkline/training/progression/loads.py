@@ -1,12 +1,8 @@
 """The loads that ordinary gym equipment can make."""
 
-from typing import Literal
-
 from chalkline.core.units import WeightUnit, convert_from_kg, convert_to_kg
+from chalkline.parsing.exercises.load_kinds import LoadKind, classify_load
 from chalkline.parsing.exercises.names import get_exercise
-
-# The load of a `bodyweight` exercise is added load; that of an `assisted` one is assistance.
-LoadKind = Literal["barbell", "dumbbell", "kettlebell", "other", "bodyweight", "assisted"]
 
 BAR_LOADS = {"kg": 20, "lb": 45}
 PLATE_INCREMENTS = {"kg": 2.5, "lb": 5}
@@ -15,13 +11,8 @@ DUMBBELL_INCREMENT_KG = 2
 
 
 def get_load_kind(exercise_name: str) -> LoadKind:
-    if (exercise := get_exercise(exercise_name)) is None:
-        return "other"
-    if exercise.equipment in ("barbell", "dumbbell", "kettlebell"):
-        return exercise.equipment
-    if exercise.load_type == "external":
-        return "other"
-    return "assisted" if exercise.load_type == "assisted" else "bodyweight"
+    exercise = get_exercise(exercise_name)
+    return classify_load(exercise.load_type, exercise.equipment) if exercise else "other"
 
 
 def get_load_increment(load_kind: LoadKind, unit: WeightUnit, load: float) -> float:

@@ -13,12 +13,17 @@ from chalkline.training.progression.history import (
     load_recent_sets,
 )
 from chalkline.training.progression.loads import convert_load, get_load_kind
-from chalkline.training.progression.rule import compute_following_target, compute_target
+from chalkline.training.progression.rule import (
+    compute_following_target,
+    compute_target,
+    has_similar_amount,
+)
 from chalkline.training.progression.types import (
     ExerciseTargets,
     Measure,
     PastSession,
     Prescription,
+    SetValues,
 )
 from chalkline.training.selectors import choose_next_plan, list_workout_plans
 
@@ -103,5 +108,18 @@ def build_targets(
     if targets[0].reason != "first":
         for _ in range(FOLLOWING_TARGET_COUNT):
             targets.append(compute_following_target(prescription, targets[-1]))
-    last_session = history[-1] if history else None
-    return ExerciseTargets(exercise, prescription, targets[0], targets[1:], last_session)
+    return ExerciseTargets(
+        exercise,
+        prescription,
+        target=targets[0],
+        following_targets=targets[1:],
+        last_session=history[-1] if history else None,
+        previous_sets=list_previous_sets(history, targets[0].amount),
+    )
+
+
+def list_previous_sets(history: Sequence[PastSession], amount: int) -> list[SetValues]:
+    for session in reversed(history):
+        if any(has_similar_amount(item, amount) for item in session.sets):
+            return session.sets
+    return history[-1].sets if history else []

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from typing import Literal
 
 from chalkline.core.units import WeightUnit
-from chalkline.training.progression.loads import LoadKind
+from chalkline.parsing.exercises.load_kinds import LoadKind
 
 # What the `amount` of a set counts.
 Measure = Literal["reps", "seconds"]
@@ -59,3 +59,5 @@ class ExerciseTargets:
     # Each follows a session that made the one before. The app advances through them offline.
     following_targets: list[Target]
     last_session: PastSession | None
+    # The latest session in the rep range of `target`, or else the latest of all.
+    previous_sets: list[SetValues]

@@ -42,3 +42,15 @@ def test_session_that_was_cut_short_keeps_its_load(api_client, user):
     create_entries(user, *(build_workout("squat", load=120, days_ago=age) for age in (5, 5, 5, 2)))
 
     assert list_exercise_targets(api_client)[0]["target"]["load"] == 120
+
+
+def test_previous_sets_are_from_the_rep_range_of_the_step(api_client, user):
+    create_entries(
+        user,
+        build_workout("squat", load=120, reps=5, days_ago=4),
+        build_workout("squat", load=80, reps=12, days_ago=2),
+    )
+
+    [step] = create_plan(api_client)["steps"]
+
+    assert step["targets"]["previousSets"] == [{"load": 120, "amount": 5}]

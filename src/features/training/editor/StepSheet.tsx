@@ -9,8 +9,7 @@ import {
   Text,
 } from '../../../components';
 import { t } from '../../../i18n';
-import { capitalizeFirst } from '../../../lib';
-import { capitalizeProperNouns } from '../format';
+import { capitalizeFirst, capitalizeProperNouns } from '../../../lib';
 import { MAX_AMOUNTS, MAX_LOAD, MAX_REST_SEC, MAX_SET_COUNT } from '../limits';
 import { DEFAULT_AMOUNTS } from '../progression/buildSteps';
 import { AMOUNT_INCREMENTS, getLoadIncrement } from '../progression/loads';
@@ -60,7 +59,7 @@ export function StepSheet({ step, nextExercise, onChange, onRemove, onClose }: S
         <StepperCard
           isWide
           isInteger
-          label={t('training.summary.sets')}
+          label={t('training.editor.sets')}
           value={step.sets}
           min={1}
           max={MAX_SET_COUNT}

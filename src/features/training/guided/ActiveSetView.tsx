@@ -6,7 +6,15 @@ import { SetSteppers } from './SetSteppers';
 import { TargetCard } from './TargetCard';
 import type { StepViewProps } from './viewProps';
 import { WorkoutLayout } from './WorkoutLayout';
-import { Button, Column, IconButton, Row, Text, useConfirm } from '../../../components';
+import {
+  Button,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  useConfirm,
+  useIsNarrowWindow,
+} from '../../../components';
 import { t } from '../../../i18n';
 import { capitalizeFirst } from '../../../lib';
 import { useAppDispatch } from '../../../store/hooks';
@@ -78,6 +86,7 @@ export function ActiveSetView({ workout, step, onEditSet, onOpenMenu }: StepView
 function ExerciseHeading({ workout, step, onOpenMenu }: Omit<StepViewProps, 'onEditSet'>) {
   const { steps, stepIndex } = workout;
   const isInSuperset = step.isSupersetWithNext || steps[stepIndex - 1]?.isSupersetWithNext;
+  const isCompact = useIsNarrowWindow() || step.exercise.length > MAX_DISPLAY_NAME_LENGTH;
 
   return (
     <Row align="flex-end" style={styles.heading}>
@@ -86,11 +95,7 @@ function ExerciseHeading({ workout, step, onOpenMenu }: Omit<StepViewProps, 'onE
           {t('training.exercise.position', { number: stepIndex + 1, total: steps.length })}
           {isInSuperset && ` · ${t('training.exercise.superset')}`}
         </Text>
-        <Text
-          role="heading"
-          variant={step.exercise.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-          numberOfLines={3}
-        >
+        <Text role="heading" variant={isCompact ? 'title' : 'display'} numberOfLines={3}>
           {capitalizeFirst(step.exercise)}
         </Text>
       </Column>

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RecentExerciseList } from './RecentExerciseList';
 import { SetList } from './SetList';
 import { useFinishWorkout } from './useFinishWorkout';
 import type { StepViewProps } from './viewProps';
@@ -51,6 +52,7 @@ export function NoSetsLeftView({ workout, onEditSet, onAddExercise }: NoSetsLeft
           description={t(`training.workout.${state}.message`)}
         />
       </View>
+      {state === 'empty' && <RecentExerciseList />}
       {steps.map((step) => (
         <Fragment key={step.id}>
           <SectionHeader

@@ -1,6 +1,13 @@
 import type { PropsWithChildren } from 'react';
 
-import { MetricValue, Row, SummaryCard, Text, useIsNarrowWindow } from '../../../components';
+import {
+  MetricValue,
+  Row,
+  SummaryCard,
+  Text,
+  useFittingFontScale,
+  useIsNarrowWindow,
+} from '../../../components';
 import { t } from '../../../i18n';
 import { formatLoadNumber, formatSet } from '../format';
 import type { WorkoutStep } from '../types';
@@ -16,6 +23,7 @@ export function TargetCard({ step, load, children }: TargetCardProps) {
   const { completedSets, previousSets, setCount, measure, unit } = step;
   const previousSet = previousSets[completedSets.length] ?? previousSets.at(-1);
   const size = useIsNarrowWindow() ? 'large' : 'display';
+  const maxFontScale = useFittingFontScale();
 
   return (
     <SummaryCard gap="sm">
@@ -33,7 +41,7 @@ export function TargetCard({ step, load, children }: TargetCardProps) {
         {load > 0 && (
           <>
             <MetricValue size={size} value={formatLoadNumber(load)} unit={unit} />
-            <Text variant="title" color="textSecondary">
+            <Text variant="title" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
               ×
             </Text>
           </>

@@ -1,9 +1,9 @@
 import type { Exercise, ExerciseTargets, WorkoutPlanStep } from '../../../api';
 import type { WorkoutEntry } from '../../../entries';
 import type { WeightUnit } from '../../../lib';
-import type { LoadKind, Measure, PlannedStep } from '../types';
-import { buildUnchangedTarget, chooseTarget } from './chooseTarget';
-import { getTopSet, listPastSessions, listSimilarSets } from './history';
+import type { Measure, PlannedStep } from '../types';
+import { buildUnchangedTarget, chooseTarget, listUnsyncedSets } from './chooseTarget';
+import { getTopSet, listPastSessions } from './history';
 import { BAR_LOAD } from './loads';
 
 /** What a step is built from. All of it is stored on the phone. */
@@ -14,40 +14,29 @@ export interface TrainingContext {
   unit: WeightUnit;
 }
 
-type ExerciseTraits = Pick<WorkoutPlanStep, 'loadType' | 'equipment'>;
-
 const DEFAULT_SET_COUNT = 3;
 export const DEFAULT_AMOUNTS: Record<Measure, number> = { reps: 10, seconds: 30 };
 const DEFAULT_PACING = { restSec: 90, isSupersetWithNext: false };
-const UNKNOWN_TRAITS: ExerciseTraits = { loadType: 'external', equipment: 'other' };
-
-function getLoadKind({ loadType, equipment }: ExerciseTraits): LoadKind {
-  if (equipment === 'barbell' || equipment === 'dumbbell' || equipment === 'kettlebell')
-    return equipment;
-  if (loadType === 'external') return 'other';
-  return loadType === 'assisted' ? 'assisted' : 'bodyweight';
-}
+const UNKNOWN_EXERCISE = { loadType: 'external', loadKind: 'other' } as const;
 
 function buildStep(targets: ExerciseTargets, context: TrainingContext): PlannedStep {
   const { exercise, measure, loadKind, unit, setCount } = targets;
   const history = listPastSessions(context.entriesByExercise.get(exercise) ?? [], measure, unit);
-  const target = chooseTarget(targets, history);
-  const previousSession =
-    history.findLast((session) => listSimilarSets(session, target.amount).length > 0) ??
-    history.at(-1);
-  const previousSets = previousSession?.sets ?? [];
+  const unsyncedSets = listUnsyncedSets(targets, history);
+  const target = chooseTarget(targets, unsyncedSets);
+  const previousSets = unsyncedSets.length > 0 ? unsyncedSets : targets.previousSets;
   return { exercise, measure, loadKind, unit, setCount, target, previousSets, ...DEFAULT_PACING };
 }
 
 /** Builds a step for which the server has sent no target. It repeats the last session, if any. */
 function buildStepWithoutTargets(exercise: string, context: TrainingContext): PlannedStep {
   const { unit } = context;
-  const traits = context.catalog.find(({ name }) => name === exercise) ?? UNKNOWN_TRAITS;
+  const { loadType, loadKind } =
+    context.catalog.find(({ name }) => name === exercise) ?? UNKNOWN_EXERCISE;
   const entries = context.entriesByExercise.get(exercise) ?? [];
   const lastSet = entries[0]?.sets.at(-1);
-  const isTimed = lastSet ? lastSet.reps === null : ['timed', 'cardio'].includes(traits.loadType);
+  const isTimed = lastSet ? lastSet.reps === null : ['timed', 'cardio'].includes(loadType);
   const measure = isTimed ? 'seconds' : 'reps';
-  const loadKind = getLoadKind(traits);
   const previousSets = listPastSessions(entries, measure, unit).at(-1)?.sets ?? [];
   const topSet = getTopSet(previousSets);
   const firstLoad = loadKind === 'barbell' ? BAR_LOAD[unit] : 0;

@@ -1,4 +1,4 @@
-import { chooseTarget } from './chooseTarget';
+import { chooseTarget, listUnsyncedSets } from './chooseTarget';
 import { buildExerciseTargets, buildRaisedTarget } from '../../../../dev/testing/handlers/training';
 
 const TARGETS = buildExerciseTargets({
@@ -20,5 +20,5 @@ test.each([
   ['repeats a session with a missed rep', buildSession('2027-01-06', 100, [5, 5, 4]), 100],
   ['repeats a load that was no target', buildSession('2027-01-06', 120, [5, 5, 5]), 120],
 ])('%s', (_title, session, expectedLoad) => {
-  expect(chooseTarget(TARGETS, [session]).load).toBe(expectedLoad);
+  expect(chooseTarget(TARGETS, listUnsyncedSets(TARGETS, [session])).load).toBe(expectedLoad);
 });

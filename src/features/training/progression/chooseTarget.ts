@@ -11,18 +11,20 @@ function isUnknownToServer({ localDate, sets }: PastSession, { lastSession }: Ex
   return localDate === lastSession.localDate && sets.length > lastSession.setCount;
 }
 
-/**
- * Returns the server's target, unless `history` has a session that it does not account for. That
- * session earns the target after the one that it made, and is otherwise repeated.
- */
-export function chooseTarget(targets: ExerciseTargets, history: PastSession[]): Target {
-  const { target, followingTargets, setCount } = targets;
+/** Returns the sets of the latest comparable session that `targets` do not account for. */
+export function listUnsyncedSets(targets: ExerciseTargets, history: PastSession[]): SetValues[] {
   const sets = history
     .filter((session) => isUnknownToServer(session, targets))
-    .map((session) => listSimilarSets(session, target.amount))
+    .map((session) => listSimilarSets(session, targets.target.amount))
     .findLast((similarSets) => similarSets.length > 0);
-  const topSet = getTopSet(sets ?? []);
-  if (!sets || !topSet) return target;
+  return sets ?? [];
+}
+
+/** Unsynced `sets` earn the target after the one that they made, and are otherwise repeated. */
+export function chooseTarget(targets: ExerciseTargets, sets: SetValues[]): Target {
+  const { target, followingTargets, setCount } = targets;
+  const topSet = getTopSet(sets);
+  if (!topSet) return target;
 
   const madeIndex = [target, ...followingTargets].findLastIndex(
     ({ load, amount }) =>

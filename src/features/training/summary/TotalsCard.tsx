@@ -10,6 +10,7 @@ import {
   Row,
   SummaryCard,
   Text,
+  useIsVeryNarrowWindow,
 } from '../../../components';
 import { calculateVolume } from '../../../entries';
 import { t } from '../../../i18n';
@@ -27,6 +28,7 @@ export function TotalsCard({ workout, records }: { workout: Workout; records: Pe
     .filter((step) => step.loadKind !== 'assisted')
     .flatMap(toWorkoutSets);
   const volume = calculateVolume(liftedSets, unit);
+  const { completedCount } = countSets(workout);
   const hasRecord = records.length > 0;
 
   useEffect(() => {
@@ -52,8 +54,8 @@ export function TotalsCard({ workout, records }: { workout: Workout; records: Pe
         )}
         <MetricValue
           size="large"
-          value={formatNumber(countSets(workout).completedCount)}
-          label={t('training.summary.sets')}
+          value={formatNumber(completedCount)}
+          label={t('training.summary.sets', { count: completedCount })}
         />
       </Row>
       {hasRecord && <Divider />}
@@ -68,10 +70,11 @@ export function TotalsCard({ workout, records }: { workout: Workout; records: Pe
 
 function RecordRow({ record: { exercise, type, value } }: { record: PersonalRecord }) {
   const unit = useUnits();
+  const isVeryNarrow = useIsVeryNarrowWindow();
   const isReps = type === 'max_reps';
   return (
     <Row gap="md">
-      <IconTile name="trophy" />
+      {!isVeryNarrow && <IconTile name="trophy" />}
       <Column fill>
         <Text variant="bodyStrong">{capitalizeFirst(exercise)}</Text>
         <Text variant="caption" color="textSecondary">

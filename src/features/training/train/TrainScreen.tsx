@@ -39,6 +39,7 @@ export function TrainScreen() {
       <ErrorState
         title={t('training.plans.loadFailed')}
         message={getErrorMessage(error)}
+        isOffline={!isOnline}
         onRetry={refetch}
       />
     );
@@ -48,7 +49,12 @@ export function TrainScreen() {
     <TabScreen title={t('navigation.tabs.Train')} subtitle={subtitle}>
       <ScrollContent onRefresh={refetch}>
         {!isOnline && (
-          <Banner tone="neutral" icon="cloud-offline-outline" title={t('training.offline')} />
+          <Banner
+            tone="neutral"
+            icon="cloud-offline-outline"
+            title={t('common.offline.title')}
+            message={t('training.offline')}
+          />
         )}
         <AbandonedNotice />
         {renderSummaryCard()}

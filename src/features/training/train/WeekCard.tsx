@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { selectTrainingDates } from './selectors';
-import { Card, Column, Icon, Row, Text } from '../../../components';
+import { Card, Column, Icon, Row, Text, useIsNarrowWindow } from '../../../components';
 import { t } from '../../../i18n';
 import {
   addLocalDays,
@@ -31,6 +31,7 @@ export function useTrainingWeek(): TrainingDay[] {
 
 export function WeekCard({ days }: { days: TrainingDay[] }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card>
       <Row gap="none" justify="space-between">
@@ -47,7 +48,14 @@ export function WeekCard({ days }: { days: TrainingDay[] }) {
             <Text variant="caption" color="textSecondary">
               {formatDate(localDate, 'weekdayNarrow')}
             </Text>
-            <View style={[styles.day, hasWorkout && styles.trained, isToday && styles.today]}>
+            <View
+              style={[
+                styles.day,
+                isNarrow && styles.smallDay,
+                hasWorkout && styles.trained,
+                isToday && styles.today,
+              ]}
+            >
               {hasWorkout ? (
                 <Icon name="checkmark" size={16} color="onPrimary" />
               ) : (
@@ -72,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.surfaceInset,
   },
+  smallDay: { width: 30, height: 30 },
   trained: { backgroundColor: colors.primary },
   today: { borderWidth: 2, borderColor: colors.brand },
 }));
