@@ -15,10 +15,10 @@ async function typeBarcode(page: Page, barcode: string) {
   await pressButton(page, 'Look up');
 }
 
-async function fillProductForm(page: Page) {
+async function fillProductForm(page: Page, grams = '30') {
   await page.getByRole('textbox', { name: 'Name' }).fill('Seed bar');
   await page.getByRole('textbox', { name: 'Calories' }).fill('150');
-  await page.getByRole('textbox', { name: 'Amount' }).fill('30');
+  await page.getByRole('textbox', { name: 'Amount' }).fill(grams);
   await pressButton(page, 'Save');
 }
 
@@ -62,6 +62,25 @@ test('an unknown barcode opens the meal form with it prefilled', async ({ page, 
   await scanProduct(page, 'Unknown product');
 
   await expect(page.getByRole('textbox', { name: 'Barcode' })).toHaveValue('2000000000008');
+});
+
+test('a product saved with no amount comes back as an unweighed serving', async ({
+  page,
+  signIn,
+}) => {
+  const account = await signIn();
+  await scanProduct(page, 'Unknown product');
+  await fillProductForm(page, '');
+  await expectOnlyMeal(account, { name: 'Seed bar' });
+
+  await scanProduct(page, 'Unknown product');
+  await expect(page.getByText('Per 1 serving')).toBeVisible();
+  await pressButton(page, '2 servings');
+  await pressButton(page, 'Log 300 kcal');
+
+  await expect
+    .poll(() => listEntries(account.api))
+    .toMatchObject([{ meal: { kcal: 150, grams: null } }, { meal: { kcal: 300, grams: null } }]);
 });
 
 test('a product saved by hand while offline is known at the next scan', async ({

@@ -70,4 +70,14 @@ test('scanning', async ({ page, context, signIn, captureScreen }) => {
   await captureScreen('foods-queued');
   await pressButton(page, /Product not found/);
   await captureScreen('foods-unknown-product');
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Seed bar');
+  await page.getByRole('textbox', { name: 'Calories' }).fill('150');
+  const syncResponse = page.waitForResponse('**/entries/sync');
+  await pressButton(page, 'Save');
+  await syncResponse;
+  await startEntry(page, 'Type a barcode');
+  await page.getByRole('textbox', { name: 'Barcode' }).fill('2000000000009');
+  await pressButton(page, 'Look up');
+  await captureScreen('foods-own-product');
 });

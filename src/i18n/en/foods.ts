@@ -9,6 +9,7 @@ export const foods = {
   amount: {
     title: 'Amount eaten',
     per100: 'Per 100 g',
+    perPortion: 'Per %{portion}',
     add: 'Add %{value} kcal',
     log: 'Log %{value} kcal',
   },
@@ -90,7 +91,7 @@ export const foods = {
     type: 'Type a barcode',
     typeHint: 'The digits printed under the bars.',
     lookUp: 'Look up',
-    deniedTitle: 'The camera is off for Chalkline',
+    deniedTitle: 'The camera is off',
     deniedMessage: 'Allow it to scan, or type the digits below.',
     offline: 'Offline — saved as note, will process when online',
     offlineDetail: 'One serving will be logged. You can change the amount afterwards.',

@@ -8,8 +8,9 @@ import { Button, Card, Row, Sheet } from '../../../components';
 import type { MealItem } from '../../../entries';
 import { t } from '../../../i18n';
 import { formatNumber, joinDetails } from '../../../lib';
+import { formatPortion } from '../meals/formatting';
 import { buildFoodItem } from '../meals/mealItems';
-import { type Portion, REFERENCE_PORTION } from '../meals/portions';
+import { getReferencePortion, listPortions, type Portion } from '../meals/portions';
 
 interface FoodSheetProps {
   food: Food;
@@ -20,7 +21,7 @@ interface FoodSheetProps {
   onClose: () => void;
 }
 
-/** Shows a food per 100 g and asks how much of it was eaten. */
+/** Shows a food's nutrients and asks how much of it was eaten. */
 export function FoodSheet({
   food,
   initialPortion,
@@ -31,6 +32,7 @@ export function FoodSheet({
 }: FoodSheetProps) {
   const [portion, setPortion] = useState(initialPortion);
   const item = buildFoodItem(food, portion);
+  const referencePortion = getReferencePortion(food);
   const referenceSource = food.barcode ? 'product' : 'food';
 
   return (
@@ -38,7 +40,10 @@ export function FoodSheet({
       isVisible
       onClose={onClose}
       title={food.name}
-      subtitle={joinDetails(food.brand, t('foods.amount.per100'))}
+      subtitle={joinDetails(
+        food.brand,
+        t('foods.amount.perPortion', { portion: formatPortion(referencePortion) }),
+      )}
       footer={
         <Row>
           {onEdit && (
@@ -53,9 +58,9 @@ export function FoodSheet({
       }
     >
       <Card>
-        <NutrientRow nutrients={buildFoodItem(food, REFERENCE_PORTION)} />
+        <NutrientRow nutrients={buildFoodItem(food, referencePortion)} />
       </Card>
-      <AmountPicker value={portion} onChange={setPortion} portions={food.portions} />
+      <AmountPicker value={portion} onChange={setPortion} portions={listPortions(food)} />
       <SourceCredit source={food.dataSource === 'user' ? 'user' : referenceSource} />
     </Sheet>
   );

@@ -19,7 +19,7 @@ import { t } from '../../../i18n';
 import { AmountPicker } from '../amount/AmountPicker';
 import { resizeItem } from '../meals/mealItems';
 import { MAX_NAME_LENGTH } from '../meals/meals';
-import { getItemPortion, type Portion } from '../meals/portions';
+import { getItemPortion, listPortions, type Portion } from '../meals/portions';
 import { MAX_QUERY_LENGTH } from '../search/useFoodSearch';
 
 const itemSchema = figuresSchema.extend({ name: nameSchema });
@@ -43,7 +43,7 @@ function useItemPortions(item: MealItem): Portion[] {
     { skip: !item.foodId || !item.grams },
   );
   const food = data?.results.find(({ id }) => id === item.foodId);
-  return [getItemPortion(item), ...(food?.portions ?? [])];
+  return [getItemPortion(item), ...(food ? listPortions(food) : [])];
 }
 
 export function MealItemSheet({

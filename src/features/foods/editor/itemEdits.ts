@@ -3,7 +3,12 @@ import type { Food } from '../../../api';
 import type { MealItem } from '../../../entries';
 import { normalizeSearchText } from '../../../lib';
 import { buildFoodItem, type Figures, NUTRIENT_NAMES } from '../meals/mealItems';
-import { getItemPortion, REFERENCE_PORTION, resizePortion } from '../meals/portions';
+import {
+  getItemPortion,
+  getReferencePortion,
+  listPortions,
+  resizePortion,
+} from '../meals/portions';
 
 export type ItemValues = Figures<string> & { name: string };
 
@@ -18,7 +23,8 @@ export function applyItemValues(item: MealItem, values: ItemValues): MealItem {
 /** Returns `food` in the place of `item`, in the same amount where `food` has that unit. */
 export function replaceItemFood(item: MealItem, food: Food): MealItem {
   const { quantity, unit } = getItemPortion(item);
-  const portion = [...food.portions, REFERENCE_PORTION].find((other) => other.unit === unit);
+  const portions = [...listPortions(food), getReferencePortion(food)];
+  const portion = portions.find((other) => other.unit === unit);
   const replacement = buildFoodItem(food, portion && resizePortion(portion, quantity));
 
   // "Milk" can come to mean oat milk, but a meal of tofu must not change what "chicken" means.

@@ -1,4 +1,4 @@
-import { getItemPortion, getUsualPortion, type Portion, REFERENCE_PORTION } from './portions';
+import { getItemPortion, getReferencePortion, getUsualPortion, type Portion } from './portions';
 import type { Food } from '../../../api';
 import { MACRO_NAMES, type MealItem, type NutrientName } from '../../../entries';
 
@@ -43,7 +43,7 @@ export function resizeItem(item: MealItem, portion: Portion): MealItem {
 export function buildFoodItem(food: Food, portion: Portion = getUsualPortion(food)): MealItem {
   const referenceItem: MealItem = {
     ...BLANK_ITEM,
-    ...REFERENCE_PORTION,
+    ...getReferencePortion(food),
     name: food.name,
     foodId: food.id,
     barcode: food.barcode,

@@ -11,7 +11,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { usePermission } from '../../../services/usePermission';
 import { FoodSheet } from '../amount/FoodSheet';
 import { buildMeal, buildMealEntry } from '../meals/meals';
-import { buildGramPortion, getUsualPortion } from '../meals/portions';
+import { convertToGrams, getUsualPortion } from '../meals/portions';
 import { useLogMeal } from '../meals/useLogMeal';
 
 export function BarcodeScannerScreen({ navigation, route }: ScreenProps<'BarcodeScanner'>) {
@@ -62,7 +62,7 @@ export function BarcodeScannerScreen({ navigation, route }: ScreenProps<'Barcode
       {state.status === 'found' && (
         <FoodSheet
           food={state.product}
-          initialPortion={buildGramPortion(getUsualPortion(state.product).grams)}
+          initialPortion={convertToGrams(getUsualPortion(state.product))}
           action="log"
           onSubmit={logItem}
           onEdit={editItem}
