@@ -155,4 +155,6 @@ test('denied permissions', async ({ captureScreen, page, signIn }) => {
 
   await pressButton(page, 'Log by hand');
   await captureScreen('coach-add');
+  await pressButton(page, 'Type a barcode');
+  await captureScreen('foods-scanner-denied');
 });

@@ -113,9 +113,10 @@ test('goals and records', async ({ page, context, signIn, captureScreen }) => {
   await pressButton(page, 'Back');
 
   await context.setOffline(true);
-  await captureScreen('progress-records-offline');
   await openSection(page, 'Goals');
   await captureScreen('progress-goals-offline');
+  await openSection(page, 'Records');
+  await captureScreen('progress-records-offline');
 });
 
 test('a new account', async ({ page, signIn, captureScreen }) => {

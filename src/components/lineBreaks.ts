@@ -1,4 +1,4 @@
-const QUANTITY_PATTERN = /\d ((kg|lb|g|kcal|h|min|km|mi|days?|reps?)\b|sets? of \d)/g;
+const QUANTITY_PATTERN = /\d ((kg|lb|g protein|g|kcal|h|min|km|mi|days?|reps?)\b|sets? of \d)/g;
 
 /** Makes the spaces in `phrase` non-breaking, so that it moves to a new line whole. */
 export function preventLineBreaks(phrase: string): string {

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '../../theme';
 import type { IconName } from '../Icon';
 import { Icon } from '../Icon';
+import { useIsVeryNarrowWindow } from '../layout/windowSize';
 import { Text } from '../Text';
 import { Touchable } from './Touchable';
 
@@ -38,6 +39,7 @@ export function Button({
   const { colors } = useTheme();
   const color = LABEL_COLORS[variant];
 
+  const hasRoomForIcon = !useIsVeryNarrowWindow() || !fill;
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel ?? label}
@@ -47,7 +49,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], fill && styles.fill]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
+      {icon && hasRoomForIcon && !isLoading && <Icon name={icon} size={18} color={color} />}
       <Text variant={size === 'large' ? 'subheading' : 'label'} color={color} align="center">
         {label}
       </Text>

@@ -54,7 +54,7 @@ export function ListRow({
 }: ListRowProps) {
   const isMenu = variant === 'menu';
   const LeadingIcon = isMenu ? Icon : IconTile;
-  // As the window narrows, the title takes the width of the chevron, then the icon and the detail.
+  // As the window narrows, the title takes the width of the chevron, then the tile and the detail.
   const isNarrow = useIsNarrowWindow();
   const isVeryNarrow = useIsVeryNarrowWindow();
   const isChevronShown = hasChevron && !(isNarrow && value);
@@ -66,7 +66,7 @@ export function ListRow({
 
   const content = (
     <>
-      {icon && !isVeryNarrow && <LeadingIcon name={icon} color={color} />}
+      {icon && (isMenu || !isVeryNarrow) && <LeadingIcon name={icon} color={color} />}
       <Column fill>
         <Row gap="xs">
           <Text variant={isMenu ? 'bodyMedium' : 'bodyStrong'} color={color} numberOfLines={3}>

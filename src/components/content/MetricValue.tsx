@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../theme';
-import { Column, Row } from '../layout/Flex';
+import { Column } from '../layout/Flex';
 import { useFittingFontScale } from '../layout/windowSize';
 import { getMaxFontScale, Text } from '../Text';
 
@@ -52,19 +52,12 @@ export function MetricValue({
   return (
     <Column gap="xxs" style={styles.container}>
       {isUnitPhrase ? (
-        <Row
-          accessible
-          aria-label={`${value} ${unit}`}
-          wrap
-          gap="none"
-          align="baseline"
-          style={styles.phrase}
-        >
+        <View accessible aria-label={`${value} ${unit}`} style={styles.phrase}>
           {figure}
           <Text variant="unit" color="textSecondary">
             {unit}
           </Text>
-        </Row>
+        </View>
       ) : (
         figure
       )}
@@ -79,5 +72,10 @@ export function MetricValue({
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
-  phrase: { columnGap: SPACE_WIDTH },
+  phrase: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE_WIDTH,
+  },
 });

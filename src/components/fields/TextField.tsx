@@ -41,7 +41,7 @@ export function TextField({
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} fill={fill}>
       <Row
-        gap={icon ? 'gap' : 'xs'}
+        gap={icon ? 'gap' : 'xxs'}
         style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}
       >
         {icon && <Icon name={icon} size={19} color={isFocused ? 'textPrimary' : 'textSecondary'} />}
@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  input: { flex: 1, minWidth: sizes.touchTarget },
+  input: { flex: 1 },
   large: { minHeight: sizes.button - sizes.border * 2 },
   small: { minHeight: sizes.touchTarget },
   multiline: { minHeight: 96, paddingVertical: spacing.card, textAlignVertical: 'top' },

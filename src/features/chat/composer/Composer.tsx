@@ -124,6 +124,6 @@ export function Composer({ isAtLimit, hasMessages }: ComposerProps) {
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingHorizontal: spacing.card, paddingTop: spacing.xs, paddingBottom: spacing.gap },
+  composer: { paddingHorizontal: spacing.card, paddingTop: spacing.sm, paddingBottom: spacing.gap },
   suggestions: { paddingHorizontal: spacing.page - spacing.card },
 });

@@ -12,7 +12,7 @@ import { spacing } from '../../../theme';
 export function SeriesGrid({ chart }: { chart: Chart }) {
   const hasPlot = chart.type !== 'stat';
   return (
-    <Row wrap align="flex-start" style={styles.grid}>
+    <Row wrap gap="xs" align="flex-start" style={styles.grid}>
       {chart.series.map((series, index) => (
         <Column
           key={series.metric.key}
@@ -56,7 +56,7 @@ export function SeriesTable({ chart }: { chart: Chart }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: spacing.xs, paddingVertical: spacing.xs },
+  grid: { paddingVertical: spacing.xs },
   halfWidth: { flexBasis: '45%', flexGrow: 1 },
   thirdWidth: { maxWidth: '100%', flexGrow: 1 },
   tableRow: { paddingVertical: spacing.xs },

@@ -53,5 +53,5 @@ export function ExerciseCard({ summary }: { summary: ExerciseSummary }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 24 },
-  result: { minWidth: '32%', paddingRight: spacing.xs },
+  result: { minWidth: '33.3%', paddingRight: spacing.xxs },
 });
