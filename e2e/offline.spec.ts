@@ -9,7 +9,7 @@ test('screens that were never opened show their data offline', async ({
     (urlPattern) => page.waitForResponse(urlPattern, { timeout: 0 }),
   );
   await signIn({ history: 'demo' });
-  await Promise.all(prefetchResponses);
+  for (const response of await Promise.all(prefetchResponses)) await response.finished();
 
   await context.setOffline(true);
 
