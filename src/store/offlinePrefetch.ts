@@ -2,21 +2,28 @@ import type { AppStartListening, AppThunk } from './hooks';
 import { api, sessionStarted } from '../api';
 import { syncCompleted } from '../entries';
 
-const ENDPOINT_NAMES = [
-  'listCustomMetrics',
-  'listExercises',
-  'listGoals',
-  'listReminders',
-  'getRecordsOverview',
-] as const;
+/**
+ * Waits for `request`, then ends its subscription. Without one, a pending invalidation would remove
+ * the response as it arrives, before it is stored.
+ */
+function completeRequest<Result>(request: Promise<Result> & { unsubscribe: () => void }) {
+  return request.finally(() => request.unsubscribe());
+}
 
-function prefetchDashboards(): AppThunk<Promise<void>> {
+function prefetchResponses(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const { getDashboard, listDashboards } = api.endpoints;
-    const { data } = await dispatch(listDashboards.initiate(undefined, { subscribe: false }));
+    const { endpoints } = api;
+    const [dashboards] = await Promise.all([
+      completeRequest(dispatch(endpoints.listDashboards.initiate())),
+      completeRequest(dispatch(endpoints.listCustomMetrics.initiate())),
+      completeRequest(dispatch(endpoints.listExercises.initiate())),
+      completeRequest(dispatch(endpoints.listGoals.initiate())),
+      completeRequest(dispatch(endpoints.listReminders.initiate())),
+      completeRequest(dispatch(endpoints.getRecordsOverview.initiate())),
+    ]);
     // Each dashboard makes the server compute its charts, so only the one shown first is fetched.
-    const id = data?.results[0]?.id;
-    if (id) await dispatch(getDashboard.initiate({ id }, { subscribe: false }));
+    const id = dashboards.data?.results[0]?.id;
+    if (id) await completeRequest(dispatch(endpoints.getDashboard.initiate({ id })));
   };
 }
 
@@ -27,8 +34,7 @@ export function startOfflinePrefetch(startListening: AppStartListening): void {
     async effect(_action, { cancelActiveListeners, condition, dispatch }) {
       cancelActiveListeners();
       await condition(syncCompleted.match);
-      for (const name of ENDPOINT_NAMES) dispatch(api.util.prefetch(name, undefined));
-      await dispatch(prefetchDashboards());
+      await dispatch(prefetchResponses());
     },
   });
 }
