@@ -1,25 +1,17 @@
 """Confidence rules for every kind of entry. Strength and meals have more of their own."""
 
-import re
 from collections import Counter
 from collections.abc import Container
 
 from chalkline.parsing.clauses.prose import find_prose_doubt
-from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult
 from chalkline.parsing.commands.base import Command, Doubt, LogCommand
 from chalkline.parsing.commands.entries import LogWeight, LogWorkout
-from chalkline.parsing.context import ParseContext
 from chalkline.parsing.exercises.names import get_load_type
-from chalkline.parsing.meals import is_food_text
-from chalkline.parsing.meals.vocabulary import MEAL_TYPES, ROLES
-from chalkline.parsing.meals.words import split_words
 from chalkline.parsing.strength.notation import SET_WORDS, has_set_notation
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_only_words, list_words
 
-SENTENCE_WORD = re.compile(r"\b(?:i|we|there|it|is|are|was|were|saw)\b")
-CONSUMPTION = re.compile(r"\d|ed (?:myself |up )?(?:with|on) ")  # "I refuelled with a banana"
 MAX_WORDS_BESIDE_SETS = 3
 
 
@@ -54,16 +46,6 @@ def find_unreported_entry(segment: Segment, parsed: SegmentResult) -> Doubt | No
     figure_clauses = {clause for clause in parsed.used_clauses if has_digit(clause.text)}
     clause = next((item for item in segment.clauses if item in figure_clauses), segment.head)
     return find_prose_doubt(clause)
-
-
-def find_mention_doubt(clauses: list[Clause], context: ParseContext) -> Doubt | None:
-    """Detect food that occurs only in the prose around other entries, with no word for eating."""
-    keys = split_words(join_clauses(clauses))
-    if any(key in MEAL_TYPES or ROLES.get(key) in ("eating", "having") for key in keys):
-        return None
-    text = next((item.sentence.text for item in clauses if is_food_text(item.text, context)), "")
-    is_mention = SENTENCE_WORD.search(text) and not CONSUMPTION.search(text)
-    return Doubt(kind="narrative", text=text) if is_mention else None
 
 
 def mark_conflicting_weights(commands: list[Command]) -> list[Command]:

@@ -19,10 +19,10 @@ from chalkline.parsing.clauses.types import (
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.doubts import (
     attach_doubt,
-    find_mention_doubt,
     find_segment_doubt,
     mark_conflicting_weights,
 )
+from chalkline.parsing.food_mentions import find_mention_doubt, is_figurative, list_food_mentions
 from chalkline.parsing.meals import is_food_text, parse_meals
 from chalkline.parsing.measurements.body_weight import parse_weights
 from chalkline.parsing.measurements.custom_metrics import parse_metric
@@ -54,11 +54,9 @@ def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResu
         store_result(parsed, results)
     for segment, parsed in readings:
         store_doubt(segment, parsed, results)
-    has_other_entries = bool(results)
+    parse_run = parse_beside_entries if results else parse_remainder
     for run in list(group_unread_clauses(clauses, results)):
-        results[run[0]] = remainder = parse_remainder(run, context)
-        if has_other_entries and remainder.commands and (doubt := find_mention_doubt(run, context)):
-            remainder.commands = [attach_doubt(command, doubt) for command in remainder.commands]
+        results[run[0]] = parse_run(run, context)
     result = ParseResult()
     for clause in clauses:
         result.extend(results.get(clause, ParseResult()))
@@ -119,6 +117,17 @@ def group_unread_clauses(
         yield list(run)
     for _, run in groupby(questions, key=lambda clause: clause.sentence):
         yield list(run)
+
+
+def parse_beside_entries(run: list[Clause], context: ParseContext) -> ParseResult:
+    """Like `parse_remainder`, in a note with other entries, whose remarks can have food words."""
+    mentions = list_food_mentions(run, context)
+    remarks = set(filter(is_figurative, mentions))
+    clauses = [clause for clause in run if clause not in remarks]
+    result = parse_remainder(clauses, context) if clauses else ParseResult()
+    if len(mentions) == 1 and (doubt := find_mention_doubt(mentions[0])):
+        result.commands = [attach_doubt(command, doubt) for command in result.commands]
+    return result
 
 
 def parse_remainder(run: list[Clause], context: ParseContext) -> ParseResult:

@@ -14,12 +14,14 @@ START_TIME = re.compile(
     r"(\bfrom \d\S*(?: [a-z]+)??) (?:last \w+|(?:back )?in \w+|\w+ \w+ ago)(?= (?:down |up )?to \d)"
 )
 EXCEPTION = re.compile(r"\b(?:nothing|anything) (?:except(?: for)?|apart from|other than)\b")
+SESSION_NAME = re.compile(r"^plan ([a-d1-4])(?=$|[:,.]| [-(])")
 ENERGY_ESTIMATE = re.compile(
     r"[a-z' ]*\b(?:say|be|guess\w*|call it|is|thinking) (?:\w+ )?(\d+ ?(?:k?cals?|calories))[a-z ]*"
 )
 
 
 def remove_asides(text: str) -> str:
+    text = SESSION_NAME.sub(r"workout \1", text)
     text = ASIDE.sub("", START_TIME.sub(r"\1", EXCEPTION.sub("nothing but", text)))
     return PARENTHESES.sub(replace_parentheses, text).lstrip(", ")
 

@@ -14,7 +14,7 @@ CUES = read_toml("cues.toml")
 PLACEHOLDERS = {
     "<number>": r"\d[\w.]*?",
     "<number>:": r"\d[\w.]*:",
-    "<year>": r"(?:19|20)\d\d",
+    "<year>": r"(?:19|20|')\d\d",
     "<clock>": r"\d\d?:\d\ds?",
     "<ratio>": r"\d+/\d+",
     **{f"<{name}>": "|".join(words.split()) for name, words in CUES["word_sets"].items()},

@@ -17,7 +17,7 @@ PERSON = (
 FIRST_NAMES = read_words("first_names.txt")
 PRONOUN = (
     r"they(?! (?:were|are|felt|feel|went|came|tasted|moved|all|read|said|showed)\b)"
-    r"|someone|somebody|his|her"
+    r"|himself|herself|someone|somebody|his|her"
 )
 RESULT = r" (?:bench|squat|deadlift|weight|pr|pb|max|best|time|doing|been)"
 POSSESSED_RESULT = rf"'s(?={RESULT})"
@@ -25,7 +25,7 @@ POSSESSED_RESULT = rf"'s(?={RESULT})"
 SHARED_ACTION = (
     r" (?:and (?:i|me)|(?:had )?(?:made|cooked|baked|brought|sent|prepared|packed|grilled|fixed)"
     rf"|[a-z]+'s(?!{RESULT})|i'm"
-    r"|makers?|test|session|meal|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
+    r"|makers?|test|session|meal|dinner|served|woke|kept|walk|\w+ (?:with )?(?:me|us))\b"
 )
 ADVERB = r"(?:just |only |finally |also )?"
 AGENTIVE_VERB = r"(?:benched|squatted|deadlifted|ran|swam|ate|slept|weighed)\b"

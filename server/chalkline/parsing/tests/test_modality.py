@@ -22,6 +22,7 @@ from chalkline.parsing.tests.helpers import NOW, list_log_commands, parse_text
         "went for 160x1 on squat but it stalled",
         "my 30 minute walk never happened",
         "I have done 50 pushups before",
+        "back in '98 I benched 140 for 3",
         "I eat oatmeal for breakfast",
         "I drink 3 coffees a day",
         "I've been squatting 3x5 at 100",

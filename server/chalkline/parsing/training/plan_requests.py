@@ -53,8 +53,8 @@ EQUIPMENT_PATTERNS: dict[EquipmentName, str] = {
 
 REQUEST = re.compile(
     r"(?:^|[,.] )(?:give|make|build|create|generate|design|write|suggest|recommend|put together"
-    r"|plan (?:me|an?)|(?:i )?(?:need|want)(?: to do)? an?|i(?:'d| would) like an?|start an?"
-    r"|can i (?:get|have) an?|what(?:'s| is) a good|what (?:\w+ )?workout can i do)\b"
+    r"|plan (?:me|an?(?= \w))|(?:i )?(?:need|want)(?: to do)? an?|i(?:'d| would) like an?"
+    r"|start an?|can i (?:get|have) an?|what(?:'s| is) a good|what (?:\w+ )?workout can i do)\b"
 )
 # With no verb, only a noun phrase counts: "a push workout", but not "a push workout felt great".
 NOUN_PHRASE = re.compile(
@@ -68,7 +68,7 @@ GENERAL_NOUN = re.compile(rf"\b(?:{WORKOUT_NOUN}|day|split)\b")
 OTHER_SUBJECT = re.compile(
     r"\b(?:remind\w*|dashboard|chart|graph|heat ?map|widget|goal|summary|review|history|streak"
     r"|meal|snack|note|log\w*|did|done|had|was|felt|yesterday|last|(?:pre|post)[ -]?workout)\b"
-    r"|\d ?x ?\d"
+    r"|\d ?x ?\d|\d/\d+/\d\d"
 )
 SPLIT = re.compile(r"\b(?:split|program(?:me)?|\d[ -]days?)\b")
 COMPLAINT = re.compile(r"\b(?:bad|sore|injured|easy on|spares?|avoid\w*)(?: my| the| lower)* \w+")
