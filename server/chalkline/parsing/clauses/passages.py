@@ -12,8 +12,8 @@ from chalkline.parsing.temporal.dates import find_date
 from chalkline.parsing.text.normalize import CHECKED
 
 TITLE = re.compile(
-    r"(?:\S+ ){0,2}(?:plan|tomorrow|goal|target|next|to[ -]?do|resolution|typical|shopping|grocery"
-    r"|last (?:week|time|year)|totals)[^\d.!:]{0,25}(?:20\d\d)?"
+    r"(?!more|back|see)(?:\S+ ){0,2}(?:plan|tomorrow|goal|target|next|to[ -]?do|resolution|typical"
+    r"|shopping|grocery|last (?:week|time|year)|totals)[^\d.!:]{0,25}(?:20\d\d)?"
 )
 OPEN_ENDING = re.compile(r"(?::|\b(?:is|are|be|as follows|like this|the following)\W*)$")
 REPORT_HEADING = re.compile(

@@ -26,6 +26,8 @@ MARKUP_REWRITES = compile_rewrites(
     (r"^\[([\d/.-]{8,10}),? [\d:]{4,8}(?: [AP]M)?\](?: [A-Za-z]{1,20}:(?= [A-Za-z]))?", r"\1"),
     # "#30daychallenge" has no figure.
     (r"(?<!\S)#\d+[A-Za-z]{5,}\w*", ""),
+    # A closing line of hashtags
+    (r"\n(?:#[A-Za-z]\w* ?){1,20}\Z", ""),
     # "weight:: 80" is a field in Obsidian.
     (r"(?<=[a-z])::(?= )", ":"),
 )

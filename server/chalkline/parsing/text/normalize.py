@@ -31,6 +31,7 @@ SYMBOLS = str.maketrans(
     | dict.fromkeys("💤😴🛌", " sleep ")
     | {"⚖": " weight ", "💧": " water ", "👣": " steps "}
 )
+AFTER_UNIT = r"(?:of|on|in|at|and|run|walk|jog|ride|bike|swim|hike|nap|rest|easy|\w+ing|\d+ min)\b"
 BEFORE_FIGURES = r"(?=[\d.]+ ?(?:k|km|m|mi|miles?|mins?)\b(?! (?!in )[a-z]))"
 ACTIVITY_EMOJI = {"🏃": "run", "🚴": "bike", "🚶": "walk", "🏊": "swim"}
 
@@ -48,7 +49,8 @@ RAW_TEXT_REWRITES = compile_rewrites(
     # "1 T" is a tablespoon, and "1 t" is a teaspoon.
     (r"(?<=[\d½¼¾]) ?T\b(?![- ]?[Bb]ar)", " tbsp"),
     # The point of "1 c. rice" and "25 lb. plate" ends no sentence.
-    (r"([\d½¼¾] ?(?:c|lbs?|mins?|hrs?|secs?|mi|yds?))\.(?=,| [a-z(–-])", r"\1"),
+    (r"([\d½¼¾] ?(?:c|lbs?))\.(?=,| [a-z(–-])", r"\1"),
+    (rf"(\d ?(?:mins?|hrs?|secs?|mi|yds?))\.(?=,| {AFTER_UNIT})", r"\1"),
     # "D.B. press" and "incl. bench"
     (r"(?i)\b([bcdeko])\.([bgzh])\.(?= [a-z])", r"\1\2"),
     (r"(?i)\b(incl?|decl|alt|rev|mil|lat|wtd|conc|(?:dec|tri)(?=\. [bdepk]))\.(?= [a-z])", r"\1"),
