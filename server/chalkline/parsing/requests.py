@@ -6,6 +6,7 @@ are tried in order and before any entry is read, so sets or food inside a reques
 
 from collections.abc import Callable, Sequence
 
+from chalkline.parsing.clauses.cues import find_cue
 from chalkline.parsing.commands import follow_ups, meals, memory, progress, reminders, training
 from chalkline.parsing.commands.base import Command, LogCommand
 from chalkline.parsing.context import ParseContext
@@ -19,15 +20,23 @@ from chalkline.parsing.questions.requests import (
     parse_question,
 )
 from chalkline.parsing.reminders.requests import parse_reminder_follow_up, parse_reminder_request
+from chalkline.parsing.strength.notation import has_complete_set
 from chalkline.parsing.training import parse_training_request
 
 RequestParser = Callable[[str, ParseContext], Sequence[Command]]
+
+
+def parse_query_without_sets(text: str, context: ParseContext) -> Sequence[Command]:
+    """Read "squat deload" as a query, and leave "squat 100x5 deload" to be logged."""
+    is_note = has_complete_set(text) and find_cue(text) is None
+    return [] if is_note else parse_keyword_query(text, context)
+
 
 # Requests that can span sentences and lines.
 MESSAGE_PARSERS: tuple[RequestParser, ...] = (
     parse_training_request,
     parse_meal_repeat,
-    parse_keyword_query,
+    parse_query_without_sets,
 )
 
 # Requests of one sentence, which can share a message with entries.

@@ -1,7 +1,6 @@
 """Decides which of a clause's topics its figures belong to."""
 
 import re
-from itertools import pairwise
 from typing import get_args
 
 from chalkline.parsing.cardio.figures import parse_figures
@@ -65,11 +64,8 @@ def is_equipment(topic: Topic, first: Topic, text: str) -> bool:
 
 
 def is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) -> bool:
-    """Detect "bench/row 3x8 80/60", "the hike wrecked my calves" and "2 crunch bars"."""
+    """Detect "the hike wrecked my calves" and "2 crunch bars"."""
     exercises = [topic for topic in topics if topic.kind == "strength"]
-    pairs = [(first, second) for first, second in pairwise(exercises) if first.name != second.name]
-    if any(text[first.end : second.start] == "/" for first, second in pairs):
-        return True
     if CARDIO_INTERVALS.search(text) and any(topic.kind == "cardio" for topic in topics):
         return True
     if not exercises or has_set_notation(text):
@@ -77,6 +73,7 @@ def is_exercise_doubtful(text: str, topics: list[Topic], context: ParseContext) 
     start, end = exercises[0].start, exercises[0].end
     if any(topic.kind == "cardio" for topic in topics):
         return bool(parse_figures(text))
-    if not (COUNTED_WORD.search(text) or text[start:end].removesuffix("s") in FOOD_NAMES):
+    remainder = remove_span(text, start, end)
+    if not (COUNTED_WORD.search(remainder) or text[start:end].removesuffix("s") in FOOD_NAMES):
         return False
-    return is_food_text(NOT_FOOD.sub("", remove_span(text, start, end)), context)
+    return is_food_text(NOT_FOOD.sub("", remainder), context)

@@ -71,13 +71,20 @@ def split_at_topics(clause: Clause, context: ParseContext) -> Iterator[Clause]:
         yield replace(
             clause,
             text=clause.text[start:end].rstrip(" (/+"),
-            separator=" " if start else clause.separator,
+            separator=get_separator(clause, start),
             topics=[
                 replace(topic, start=topic.start - start, end=topic.end - start)
                 for topic in topics
                 if start <= topic.start < end and topic.kind != "meal"
             ],
         )
+
+
+def get_separator(clause: Clause, start: int) -> str:
+    """Return the separator before the part of `clause` that begins at index `start`."""
+    if start == 0:
+        return clause.separator
+    return "/" if clause.text[start - 1] == "/" else " "
 
 
 @lru_cache(maxsize=256)
@@ -118,6 +125,11 @@ def find_cuts(text: str, topics: list[Topic]) -> Iterator[int]:
             continue
         if owner.kind == topic.kind == "strength" and CIRCUMSTANCE.search(text[: owner.start]):
             owner_index = index
+            continue
+        is_other_lift = owner.kind == topic.kind == "strength" and owner.name != topic.name
+        if is_other_lift and text[owner.end : topic.start] == "/":
+            start, owner_index = topic.start, index
+            yield start
             continue
         later_starts = (
             item.start for item in topics[index : index + 4] if item.start > topic.start

@@ -18,7 +18,9 @@ MARKUP_REWRITES = compile_rewrites(
     (r"<?\b(?:https?://|www\.)[^\s)]+", ""),
     # :emoji: and emoticons
     (r"\[?(?<![\w:]):[a-z][a-z_+-]{1,30}(?:(?: [a-z]+){0,2} emoji)?:(?!\w)\]?", ""),
-    (r"(?<!\S)[:;=]-?[()DPp]+(?!\S)", ""),
+    (r"(?<!\S)(?:[:;=]-?[()DPp]+(?!\S)|<3+$)", ""),
+    # A closing quotation mark would be read as inches.
+    (r'^["“]([^"“”\n]+)["”]$', r"\1"),
     # **bold**, `code`, escapes and _italics_
     (r"\*{2,3}|_{2,3}|(?<![a-z])`+|`+(?![a-z])|\\(?=[-*_#.+~\[\]])", ""),
     (r"(?<![\w*])([*_])(?=\w)([^*_\n]{1,100})(?<! )\1(?!\w)", r"\2"),
