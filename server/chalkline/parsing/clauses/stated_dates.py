@@ -1,7 +1,7 @@
 """Finds the date that one clause states, as opposed to a date that it only refers to."""
 
 import re
-from datetime import date
+from datetime import date, timedelta
 
 from chalkline.parsing.clauses.cue_phrases import mask_phrases, read_phrase_sets
 from chalkline.parsing.clauses.tense import OWN_ACTION, is_past_tense
@@ -33,6 +33,7 @@ def extract_date(clause: Clause, today: date, diary_date: date) -> date | None:
     own_matches = [match for match in matches if not is_reference(clause.text, match)]
     if own_matches:
         clause.date_text = clause.text[own_matches[-1].start : own_matches[-1].end]
+    is_night = bool(own_matches) and clause.text[own_matches[-1].end :].startswith(" night")
     for match in reversed(matches):
         clause.text = remove_span(clause.text, match.start, match.end).lstrip(": ")
     if not own_matches:
@@ -40,6 +41,8 @@ def extract_date(clause: Clause, today: date, diary_date: date) -> date | None:
     stated_date, starts_clause = own_matches[-1].value, own_matches[0].start == 0
     if not (clause.is_report or starts_clause or "missed" in clause.text):
         return None
+    if is_night and DATE_PHRASES["sleep"].search(clause.text):
+        return min(stated_date + timedelta(days=1), today)
     # Below a date heading, "felt heavy today" is about that date.
     is_diary_day = stated_date == today and not starts_clause
     return diary_date if is_diary_day or reports_last_sleep(clause) else stated_date

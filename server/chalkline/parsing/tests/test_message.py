@@ -101,6 +101,9 @@ FRAGMENTS = [
         ("swam 1km at the Y", [LogWorkout]),
         ('"squat 100x5"', [LogWorkout]),
         ("Lunchtime: 30 pushups", [LogWorkout]),
+        ("run 10km 52min 😴", [LogWorkout]),
+        ("7h 😴\n⚖️ 80.2", [LogSleep, LogWeight]),
+        ("Check-in: slept 7h", [LogSleep]),
         ("flapjack, 300 cals", [LogMeal]),
         ("soup for lunch, while my wife and son had pizza", [LogMeal]),
         ("a hot dog and some baby carrots", [LogMeal]),
@@ -127,6 +130,7 @@ def test_reads_each_kind_in_the_order_written(text, expected):
         ("ran 5k, still sore from yesterday", [0]),
         ("slept 6 hours last night", [0]),
         ("2 sausages (left from dinner last night)", [0]),
+        ("slept 6h Sunday night", [2]),
         ("had 2 beers last night", [1]),
     ],
 )

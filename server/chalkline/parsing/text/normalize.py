@@ -28,12 +28,12 @@ SYMBOLS = str.maketrans(
     | dict.fromkeys("·●▪◦‣", "•")
     | dict.fromkeys("→➡⇒", " -> ")
     | {"—": " - ", "⁄": "/", "°": " degrees ", "\t": " ", "{": "(", "}": ")"}
-    | dict.fromkeys("💤😴🛌", " sleep ")
-    | {"⚖": " weight ", "💧": " water ", "👣": " steps "}
 )
 AFTER_UNIT = r"(?:of|on|in|at|and|run|walk|jog|ride|bike|swim|hike|nap|rest|easy|\w+ing|\d+ min)\b"
 BEFORE_FIGURES = r"(?=[\d.]+ ?(?:k|km|m|mi|miles?|mins?)\b(?! (?!in )[a-z]))"
 ACTIVITY_EMOJI = {"🏃": "run", "🚴": "bike", "🚶": "walk", "🏊": "swim"}
+MEASUREMENT_EMOJI = {"[💤😴🛌]": "sleep", "⚖": "weight", "💧": "water", "👣": "steps"}
+LEADING_FIGURE = r"(?:^|(?<=[,;|] ))\d[\d.,:]*(?: ?[A-Za-z]{1,5})? ?"
 
 # These need the letter case or the characters that folding removes.
 RAW_TEXT_REWRITES = compile_rewrites(
@@ -44,6 +44,9 @@ RAW_TEXT_REWRITES = compile_rewrites(
         (rf"^{emoji}[^\w\n]{{0,6}}{BEFORE_FIGURES}", f"{name} ")
         for emoji, name in ACTIVITY_EMOJI.items()
     ),
+    # Beside a figure with no other name, an emoji names the measurement: "😴 7h", "7h 😴".
+    *((rf"{emoji}[\ufe0f: ]*(?=\d)", f" {name} ") for emoji, name in MEASUREMENT_EMOJI.items()),
+    *((f"({LEADING_FIGURE}){emoji}", rf"\1 {name} ") for emoji, name in MEASUREMENT_EMOJI.items()),
     # A sentence that follows another with no space.
     (r"(?<=[a-z]{2}[.!?])(?=[A-Z][a-z]|I[ '’])", " "),
     # "1 T" is a tablespoon, and "1 t" is a teaspoon.
@@ -73,6 +76,9 @@ SPELLING_REWRITES = compile_rewrites(
     # Dictated hesitations.
     (r",? ?(?<![\w'-])(?:u+m+|u+h+|erm+)(?![\w'-]),?", ""),
     (r"(?<=\bi )weighted(?= \d| in\b)", "weighed"),
+    # As headings, these are not the requests "check ..." and "update ...".
+    (r"^check[ -]in\b(?! on| with)", "checkin"),
+    (r"^quick update\b[:,]? (?!on )", ""),
     # "day 4/30"
     (r"\b((?:day|week) \d+) ?(?:/|of) ?\d+(?=:| - |$)", r"\1"),
     (r"(?<=[\w)])--+(?=\w)| --+ ", " - "),
