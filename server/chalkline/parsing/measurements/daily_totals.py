@@ -1,0 +1,57 @@
+"""Keeps a summed metric, such as steps, from being counted twice in one note."""
+
+import math
+from collections import defaultdict
+from collections.abc import Mapping
+from dataclasses import dataclass
+
+from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.commands.entries import LogMetric
+from chalkline.parsing.measurements.custom_metrics import CUES
+from chalkline.parsing.result import ParseResult
+
+# A tracker reports these as the day's total, whereas each glass of water is another serving.
+TRACKED_KEYS = ("steps", "floors", "active_minutes", "stand_hours", "screen_time")
+RESTATEMENT_TOLERANCE = 0.1
+ROUNDING_UNIT = 500
+
+
+@dataclass(frozen=True)
+class Reading:
+    command: LogMetric
+    clause: Clause
+
+
+def drop_restated_metrics(results: Mapping[Clause, ParseResult]) -> None:
+    """Remove from `results` each value that a total of the same metric and date includes."""
+    groups = defaultdict(list)
+    for clause, result in results.items():
+        for command in result.commands:
+            if isinstance(command, LogMetric) and command.aggregation == "sum":
+                groups[command.metric_key, command.local_date].append(Reading(command, clause))
+    for readings in groups.values():
+        if len(readings) > 1 and (total := find_total(readings)):
+            readings.remove(total)
+            for reading in readings:
+                results[reading.clause].commands.remove(reading.command)
+
+
+def find_total(readings: list[Reading]) -> Reading | None:
+    """Return the one of `readings` that covers the others, or None if they add up."""
+    if totals := [item for item in readings if CUES.has_phrase("total", item.clause.text)]:
+        return totals[-1]
+    largest, *others = sorted(readings, key=lambda item: -item.command.value)
+    clause, value = largest.clause, largest.command.value
+    is_part = CUES.has_phrase("part", f"{clause.separator}{clause.text} {clause.date_text}")
+    if is_part or largest.command.metric_key not in TRACKED_KEYS:
+        return None
+    if all(is_close(value, item.command.value) for item in others):
+        exact_readings = (item for item in readings if item.command.value % ROUNDING_UNIT)
+        return next(exact_readings, largest)
+    is_labeled = clause.text.startswith(largest.command.label.lower())  # "steps: 9000"
+    is_sum = is_close(value, sum(item.command.value for item in others))
+    return largest if is_labeled or is_sum or clause.date_text else None
+
+
+def is_close(value: float, other_value: float) -> bool:
+    return math.isclose(value, other_value, rel_tol=RESTATEMENT_TOLERANCE)
