@@ -26,6 +26,7 @@ from chalkline.parsing.food_mentions import find_mention_doubt, is_figurative, l
 from chalkline.parsing.meals import is_food_text, parse_meals
 from chalkline.parsing.measurements.body_weight import parse_weights
 from chalkline.parsing.measurements.custom_metrics import parse_metric
+from chalkline.parsing.measurements.daily_totals import drop_restated_metrics
 from chalkline.parsing.measurements.habits import parse_habits
 from chalkline.parsing.measurements.sleep import parse_sleep
 from chalkline.parsing.measurements.unnamed_metrics import parse_unnamed_metrics
@@ -54,6 +55,7 @@ def parse_entries(sentences: list[Sentence], context: ParseContext) -> ParseResu
         store_result(parsed, results)
     for segment, parsed in readings:
         store_doubt(segment, parsed, results)
+    drop_restated_metrics(results)
     parse_run = parse_beside_entries if results else parse_remainder
     for run in list(group_unread_clauses(clauses, results)):
         results[run[0]] = parse_run(run, context)

@@ -104,6 +104,8 @@ FRAGMENTS = [
         ("run 10km 52min 😴", [LogWorkout]),
         ("7h 😴\n⚖️ 80.2", [LogSleep, LogWeight]),
         ("Check-in: slept 7h", [LogSleep]),
+        ("eats: 2 eggs and toast", [LogMeal]),
+        ("girl dinner: olives and brie", [LogMeal]),
         ("flapjack, 300 cals", [LogMeal]),
         ("soup for lunch, while my wife and son had pizza", [LogMeal]),
         ("a hot dog and some baby carrots", [LogMeal]),

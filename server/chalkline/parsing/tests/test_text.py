@@ -38,6 +38,8 @@ def test_keeps_an_english_word(word):
         ("30 min. walk", "30 min walk"),
         ("walk 30 min. gym tomorrow", "walk 30 min. gym tomorrow"),
         ("2 eggs\n#fitfam #gains", "2 eggs"),
+        ("1 c. Cheerios, 1 t. sugar", "1 c cheerios, 1 t sugar"),
+        ("toast b4 work 2day", "toast before work today"),
         ("two thirds of a cup", "2/3 of a cup"),
         ('waist 33 1/2"', 'waist 33.5"'),
         ("squat 5,5 70kg", "squat 5,5 70kg"),

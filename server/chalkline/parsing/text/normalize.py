@@ -52,6 +52,7 @@ RAW_TEXT_REWRITES = compile_rewrites(
     # "1 T" is a tablespoon, and "1 t" is a teaspoon.
     (r"(?<=[\d½¼¾]) ?T\b(?![- ]?[Bb]ar)", " tbsp"),
     # The point of "1 c. rice" and "25 lb. plate" ends no sentence.
+    (r"([\d½¼¾] [ct])\.(?=,| \S)", r"\1"),
     (r"([\d½¼¾] ?(?:c|lbs?))\.(?=,| [a-z(–-])", r"\1"),
     (rf"(\d ?(?:mins?|hrs?|secs?|mi|yds?))\.(?=,| {AFTER_UNIT})", r"\1"),
     # "D.B. press" and "incl. bench"
@@ -79,6 +80,8 @@ SPELLING_REWRITES = compile_rewrites(
     # As headings, these are not the requests "check ..." and "update ...".
     (r"^check[ -]in\b(?! on| with)", "checkin"),
     (r"^quick update\b[:,]? (?!on )", ""),
+    (r"\b2day\b(?! (?:streak|split|fast|plan))", "today"),
+    (r"(?<=\w )b4(?= [a-z])", "before"),  # At the start of a line, "b4" labels an exercise.
     # "day 4/30"
     (r"\b((?:day|week) \d+) ?(?:/|of) ?\d+(?=:| - |$)", r"\1"),
     (r"(?<=[\w)])--+(?=\w)| --+ ", " - "),
