@@ -12,11 +12,7 @@ from chalkline.parsing.exercises.names import (
     resolve_exercise_name,
     tokenize_name,
 )
-from chalkline.parsing.exercises.vocabulary import (
-    BODY_PARTS,
-    IMPLEMENTS,
-    NAME_WORDS,
-)
+from chalkline.parsing.exercises.vocabulary import BODY_PARTS, IMPLEMENTS, NAME_WORDS
 from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.strength.notation import (
     LOAD_WITH_UNIT,
@@ -25,10 +21,7 @@ from chalkline.parsing.strength.notation import (
     has_complete_set,
     has_set_notation,
 )
-from chalkline.parsing.strength.wording import (
-    JUDGED_FIGURE,
-    get_lead_in,
-)
+from chalkline.parsing.strength.wording import JUDGED_FIGURE, get_lead_in
 from chalkline.parsing.strength.written_names import has_movement, read_name
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
@@ -107,9 +100,12 @@ def find_title(
     topic = find_label(clause) or read_name(text, 0, len(get_lead_in(text)), context)
     if not topic or not is_within_exercise or has_movement(topic.name):
         return topic
-    return (
-        topic if clause.separator == "\n" and topic.name == get_lead_in(text).strip(" :-") else None
-    )
+    return topic if topic.name == get_line_label(clause) else None
+
+
+def get_line_label(clause: Clause) -> str:
+    """Return the text before the figures of `clause`, or "" unless it starts a sentence."""
+    return get_lead_in(clause.text).strip(" :-") if clause.separator == "\n" else ""
 
 
 def find_label(clause: Clause) -> Topic | None:
@@ -120,19 +116,19 @@ def find_label(clause: Clause) -> Topic | None:
 
 def find_body_part_label(clause: Clause) -> Topic | None:
     """Read the start of a line such as "upper back" or "ab work" as a name."""
-    label = get_lead_in(clause.text).strip(" :-")
+    label = get_line_label(clause)
     words = {singularize_word(word) for word in label.split()}
     is_name = words & BODY_PARTS and words <= BODY_PARTS | BODY_PART_QUALIFIERS
-    return Topic("strength", label, 0, len(label)) if is_name and clause.separator == "\n" else None
+    return Topic("strength", label, 0, len(label)) if is_name else None
 
 
 def find_equipment_variation(
     clause: Clause, next_clause: Clause | None, previous_exercise: str
 ) -> Topic | None:
     """Read "dumbbells", before sets, as `previous_exercise` with that equipment."""
-    label = get_lead_in(clause.text).strip(" :-")
+    label = get_line_label(clause)
     has_sets = has_complete_set(clause.text) or (next_clause and starts_with_sets(next_clause))
-    if clause.separator != "\n" or not has_sets or not label.isalpha():
+    if not has_sets or not label.isalpha():
         return None
     is_equipment = tokenize_name(label)[:1] in VARIATION_EQUIPMENT
     variation = match_variation(tokenize_name(f"{label} {previous_exercise}"))

@@ -30,6 +30,7 @@ from chalkline.parsing.text.spelling import COMMON_WORDS
 
 NAME_GAP = re.compile(r"[ (),_-]*|(?: (?:on|with|w/|using|the|a))+ ")
 INNER_LOAD = re.compile(r" [\d.]+ ?(?:kg|lb)s? ")  # "seated 14kg db curl"
+SHORT_DEADLIFT = re.compile(r"dead:? [\d.]+ ?(?:x|kg|lb)")  # Elsewhere, "dead" is an adjective.
 CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
 DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
 # Side by side, these are a list and not one name: "squat bench deadlift".
@@ -113,6 +114,8 @@ def match_words(words: list[ExerciseWord], text: str) -> ExerciseMention | None:
     # After a name, "bw" is a load: "dips bw x 8".
     if len(words) > 1 and words[-1].tokens == ("bodyweight",):
         words = words[:-1]
+    if SHORT_DEADLIFT.match(text, words[0].start):
+        words = [replace(words[0], tokens=("deadlift",))]
     if exercise := match_exercise(list_tokens(words)):
         return ExerciseMention(exercise.name, words[0].start, words[-1].end)
     spans = [span for span in combinations(range(len(words) + 1), 2) if is_name(words, *span)]

@@ -19,8 +19,8 @@ from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import is_unknown_word, list_words
 
 # What follows these describes the sets or the equipment: "shrugs on the calf machine".
-NAME_END = re.compile(r"[\d(]|\b(?:with|w/|on|in|using|at|for|from|off|after|before)\b")
-APPARATUS = re.compile(r"\b(?:rack|bar|belt|machine|station|grip|style|day):?$")
+NAME_END = re.compile(r"[\d(:]|\b(?:with|w/|on|in|using|at|for|from|off|after|before)\b")
+APPARATUS = re.compile(r"\b(?:rack|bar|belt|machine|station|grip|style|day)$")
 FAILURE = re.compile(r"(?:fail|miss|bail|n't (?:finish|complete|get|make)).{0,25}\b(?:set|rep)s?\b")
 SCHEME = re.compile(r"(?<![\d.])[2-9] ?(?:x|sets of) ?\d\d?\b")
 # The loads between the two are unknown.
@@ -134,7 +134,7 @@ def has_unused_load(groups: list[SetGroup], sets: list[SetValues]) -> bool:
     return any(
         minimum <= value <= maximum and value not in used_loads
         for group in candidates
-        if "load" in group.roles and not group.has_effort
+        if "load" in group.roles and not group.has_effort and group.set_type != "warmup"
         if "sets" in group.roles or "prose" not in group.markers
         for value in group.roles["load"].values
     )

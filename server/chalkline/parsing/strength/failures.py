@@ -14,9 +14,10 @@ PHRASE_END = r"(?= ?(?:$|[,.;()!]|- ))"
 STICKING_POINT = (
     r" (?:just )?(?:at|off|in|below|above) (?:the |my )?(?:knee|lockout|floor|chest|top|hole)s?"
 )
+FAILURE_OBJECT = r"(?: it| attempt| twice| \d times)"
 FAILURE_VERB = (
     rf"(?:(?:fail|miss)(?:ed)?{STICKING_POINT}"
-    rf"|(?:failed|missed|bailed|dumped|stapled|\[missed\])(?: it| attempt| twice)?){PHRASE_END}"
+    rf"|(?:failed|missed|bailed|dumped|stapled|\[missed\]){FAILURE_OBJECT}?){PHRASE_END}"
 )
 SEPARATOR = r"[ ,:=(/x-]{1,4}(?:but |and )?"
 # "x f", "(f)", "kg f" and "xx"

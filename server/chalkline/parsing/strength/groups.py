@@ -95,7 +95,7 @@ def split_phrases(terms: list[Term], traits: ExerciseTraits) -> Iterator[list[Te
     """Yield the runs of `terms` up to and including each separator."""
     phrase: list[Term] = []
     for term in terms:
-        if phrase and (product := join_around_load(phrase[-1], term)):
+        if phrase and (product := join_around_load(phrase, term)):
             phrase[-1] = product
             continue
         phrase += split_mixed_list(term) if isinstance(term, Chain) and traits.is_loaded else [term]
@@ -105,15 +105,19 @@ def split_phrases(terms: list[Term], traits: ExerciseTraits) -> Iterator[list[Te
     yield phrase
 
 
-def join_around_load(first: Term, second: Term) -> Chain | None:
-    """Return "8 @ 40 x 3" as the product "8 x 40 x 3"."""
-    match first, second:
-        case Chain((Amount((_,), None) as count,), None), Chain((load, factor), "at"):
+def join_around_load(phrase: list[Term], term: Term) -> Chain | None:
+    """Return "8 @ 40 x 3" or "8 reps 40 kg x 3", which `term` ends, as the product "8 x 40 x 3"."""
+    match phrase, term:
+        case [*_, Chain((Amount((_,), None) as count,), None)], Chain((load, factor), "at"):
             is_load = load.role == "load" or load.largest > max(count.largest, MAX_RPE)
-            if count.largest > MAX_TRAILING_SETS >= factor.largest:
-                count = replace(count, role="reps")
-            return Chain((count, replace(load, role="load"), factor)) if is_load else None
-    return None
+        case [Chain((Amount((_,), "reps") as count,), None)], Chain((load, factor)):
+            is_load = load.role == "load" and factor.largest <= MAX_TRAILING_SETS
+        case _:
+            return None
+    if count.largest > MAX_TRAILING_SETS >= factor.largest:
+        count = replace(count, role="reps")
+    is_product = is_load and not count.role == factor.role == "reps"
+    return Chain((count, replace(load, role="load"), factor)) if is_product else None
 
 
 class GroupBuilder:

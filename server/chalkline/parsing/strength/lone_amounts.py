@@ -69,11 +69,10 @@ def infer_lone_role(chain: Chain, neighbors: Neighbors, traits: ExerciseTraits) 
         return "reps"
     if chain.preposition == "at" or amount.is_fractional:
         return "load"
-    if (
-        chain.preposition in ("times", "repeated")
-        and "sets" not in roles
-        and EFFORT_ROLES & roles.keys()
-    ):
+    if chain.preposition == "times" and roles.keys() == {"reps"} and traits.is_load(amount):
+        return "load"  # "doubles x 100, 110"
+    lacks_set_count = "sets" not in roles and EFFORT_ROLES & roles.keys()
+    if chain.preposition in ("times", "repeated") and lacks_set_count:
         return "sets" if amount.largest <= MAX_USUAL_SETS and not amount.is_list else "reps"
     if chain.preposition == "for" and "load" not in roles:
         # "5 reps of 100" and "3 sets of 100 for 5".

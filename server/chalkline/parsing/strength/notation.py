@@ -1,6 +1,7 @@
 """Quick tests for set notation, used to classify a clause before the grammar reads it."""
 
 import re
+from functools import lru_cache
 
 from chalkline.parsing.text.words import has_only_words
 from chalkline.parsing.vocabulary import read_words
@@ -53,6 +54,8 @@ def has_complete_set(text: str) -> bool:
     return COMPLETE_SET.search(text) is not None
 
 
+# Each clause of a long sentence asks about the whole sentence.
+@lru_cache(maxsize=16)
 def has_set_notation(text: str) -> bool:
     """Return whether `text` has figures that can only be about sets, such as "8 reps"."""
     return has_complete_set(text) or COUNT.search(text) is not None

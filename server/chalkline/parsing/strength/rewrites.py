@@ -26,6 +26,12 @@ REWRITES = compile_rewrites(
     (SETS_MADE, r"make that \1 sets"),
     # A range of reps before the sets made: "8-10 x 3: 50x10"
     (rf"{START}([3-9]-{REPS}|1[02]-1[25])(?: reps)?{TIMES}(\d)(?=[:;\n])", r"\2 sets of \1"),
+    # A range of reps before the load: "3x8-10 100"
+    (rf"{START}(\d{TIMES}{REPS}-{REPS}) (?={LOAD}|[\d.]+{UNIT})", r"\1 @ "),
+    # A plus sign between sets adds no load: "8x60kg + 15x40kg"
+    (rf"(x ?[\d.]+{UNIT}) ?\+ ?(?={REPS}{TIMES}[\d.]+{UNIT})", r"\1; "),
+    # An attempt at a meet is a single.
+    (rf"\w+ attempt[ :;]+({LOAD}{UNIT}?)(?= *$|[,;]| \(\D)", r"\1 x 1"),
     # A load and what it is made of: "2 plates (100 kg)", "100 (bar + 4x20)"
     (
         rf"[\d.]+{UNIT}? (?:plates?|(?:on )?(?:each|per|a) side) \(({LOAD}{UNIT}?)(?: total)?\)",
@@ -57,9 +63,9 @@ BODYWEIGHT_REWRITES = compile_rewrites(
     # With no load among them, spaced numbers are a list: "3 x max, got 11 9 7".
     (r"(?<=[a-wyz] )(\d\d?) (\d\d?) (\d\d?)$", r"\1,\2,\3"),
 )
-# The 2 of "2x20kg x 8", "2x20kg 8,8,6" and "2x20kg, 8 reps"
+# The 2 of "2x20kg x 8", "2x20kg 8,8,6", "2x20kg, 8 reps" and "2x24 5x5"
 FOLLOWING_REPS = rf"{TIMES}{REPS}\b| {REPS}(?![\d.]| ?x)|[^x@]{{0,30}}\d reps\D*$"
-PAIR_FACTOR = re.compile(rf"{START}2{TIMES}(?=[\d.]+{UNIT}(?:{FOLLOWING_REPS}))")
+PAIR_FACTOR = re.compile(rf"{START}2{TIMES}(?=[\d.]+(?:{UNIT}(?:{FOLLOWING_REPS})| \dx{REPS}$))")
 # A quotation mark is seconds, and an apostrophe or "m" is minutes.
 HOLD_REWRITES = compile_rewrites((r'(?<=\d)"', " sec"), (r"\b(\d)(?:'|m\b)(?! ?\d)", r"\1 min"))
 # "100x5 (220 lb)"

@@ -15,7 +15,9 @@ PLURAL = re.compile(r"(?<!s)s\b")
 COUNT_BEFORE_NAME = re.compile(r"\d ?(?!on |for )(?:[a-z-]+ ){0,2}$")
 SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
 SET_FACTOR = re.compile(r"[2-9] ?x ")
-PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|w\d|(?:week|wk) ?\d)")
+PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|(?:w|week|wk) ?\d(?!\w*$))")
+# The parts of a name that the grammar needs: the units of "2s paused bench", and a load.
+KEPT_NAME_PART = re.compile(rf"^(?:tempo|paused?)\b|{INNER_LOAD.pattern}")
 
 
 def build_set_text(clauses: list[Clause], head: Clause, topic: Topic) -> str:
@@ -40,7 +42,7 @@ def mask_name(text: str, topic: Topic) -> str:
     elif SET_FACTOR.fullmatch(before) and has_complete_set(after):  # "3x bench 60x8"
         before = before.replace("x", " sets")
     marker = COUNTED_NAME if is_counted(before, name, after) else ""
-    return f"{before}{''.join(INNER_LOAD.findall(name))} {marker} {after}"
+    return f"{before}{''.join(KEPT_NAME_PART.findall(name))} {marker} {after}"
 
 
 def has_heading_figures(before: str, after: str) -> bool:

@@ -1,15 +1,12 @@
 """Exercise names that are in no vocabulary, and are kept as written."""
 
 import re
+from dataclasses import replace
 from itertools import dropwhile
 
 from chalkline.parsing.clauses.types import Topic
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.exercises.names import (
-    TOKENIZER,
-    resolve_exercise_name,
-    tokenize_name,
-)
+from chalkline.parsing.exercises.names import TOKENIZER, resolve_exercise_name, tokenize_name
 from chalkline.parsing.exercises.vocabulary import (
     BODY_PARTS,
     GEAR,
@@ -19,15 +16,8 @@ from chalkline.parsing.exercises.vocabulary import (
 )
 from chalkline.parsing.exercises.words import singularize_word
 from chalkline.parsing.meals import is_food_text
-from chalkline.parsing.strength.notation import (
-    has_complete_set,
-)
-from chalkline.parsing.strength.wording import (
-    ACTIONS,
-    FUNCTION_WORDS,
-    JUDGMENTS,
-    list_extra_words,
-)
+from chalkline.parsing.strength.notation import has_complete_set
+from chalkline.parsing.strength.wording import ACTIONS, FUNCTION_WORDS, JUDGMENTS, list_extra_words
 from chalkline.parsing.text.english import is_english_word
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.text.words import is_unknown_word, list_words
@@ -41,6 +31,10 @@ LOADED_ROWING = re.compile(
 COMBINATION = re.compile(
     r"((?:\w+ )?[a-z-]+[a-rt-z]) (?:to|into) ([a-z -]{2,20}[a-z])(?=[ :]+\d|$)"
 )
+ASSISTED_EXERCISES = ("pull-up", "chin-up", "dip")
+ASSISTANCE = re.compile(r"(?<!no )(?<!without )\bassist(?:ance)?\b|[ (]-[\d.]+ ?(?:kg|lb)")
+# A heading or a time before a name: "push day:", "6pm".
+HEADING = re.compile(r"^.*(?:[:(]|\d\S*)")
 NAME_LINKS = frozenset(
     {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
 )
@@ -57,6 +51,8 @@ def revise_exercise_name(topic: Topic, text: str) -> Topic:
         return Topic("strength", resolve_exercise_name(name), topic.start, topic.end)
     if topic.kind != "strength":
         return topic
+    if topic.name in ASSISTED_EXERCISES and ASSISTANCE.search(text):
+        return replace(topic, name=f"assisted {topic.name}")
     return find_combination(topic, text) or extend_generic_name(topic, text)
 
 
@@ -71,7 +67,7 @@ def find_combination(topic: Topic, text: str) -> Topic | None:
 def extend_generic_name(topic: Topic, text: str) -> Topic:
     """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
     is_generic = GENERIC_NAME.fullmatch(text, topic.start, topic.end)
-    words = list(dropwhile(is_filler, text[: topic.start].split()))
+    words = list(dropwhile(is_filler, HEADING.sub("", text[: topic.start]).split()))
     is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
     if not (is_generic and is_name and 0 < len(words) <= MAX_PREFIX_WORDS):
         return topic
@@ -96,6 +92,8 @@ def read_name(text: str, start: int, end: int, context: ParseContext) -> Topic |
     if len(name.split()) > MAX_NAME_WORDS or set(filter(is_filler, name.split())) - NAME_LINKS:
         return None
     before, after = text[start : matches[0].start()], text[matches[-1].end() : end]
+    if words[-1] in BODY_PARTS and GEAR.intersection(map(singularize_word, after.split()[:1])):
+        return None  # "wrist wraps"
     is_in_prose = not (FUNCTION_WORDS | JUDGMENTS).isdisjoint(list_words(f"{before} {after}"))
     is_beside_figures = not list_extra_words(before if start else after)
     if not (is_beside_figures or has_movement(name)) or not has_name_evidence(words, is_in_prose):

@@ -70,14 +70,14 @@ def resume_exercises(segments: list[Segment]) -> None:
 
 def is_set_remark(topic: Topic, clause: Clause, segment: Segment) -> bool:
     """Detect the topics of "100x5, hips were tight" and "100x5 - more of a good morning"."""
+    if describes_title(topic, clause, segment.head) and is_title(segment):
+        return True
     previous = segment.clauses[-1]
     other_words = list_extra_words(remove_span(clause.text, topic.start, topic.end))
     if topic.kind == "metric":
         is_body_part = singularize_word(topic.name) in BODY_PARTS
         is_remark = bool(other_words) and not has_digit(clause.text)
         return is_body_part and (is_remark or has_set_notation(clause.text))
-    if is_title(segment) and describes_title(topic, clause, segment.head):
-        return True
     is_in_set_line = previous is not segment.head and clause.sentence.text[0].isdigit()
     is_after_sets = is_in_set_line and previous.sentence is clause.sentence
     is_under_title = not has_digit(segment.head.text)
@@ -92,12 +92,14 @@ def is_title(segment: Segment) -> bool:
 
 
 def describes_title(topic: Topic, clause: Clause, head: Clause) -> bool:
-    """Detect the bench of "push-ups, feet on bench", and a verb in a remark under a title."""
+    """Detect "push-ups, feet on bench", "dips - triceps", and a verb in a remark under a title."""
     phrase = clause.text[topic.start : topic.end]
     if clause.sentence is head.sentence:
         is_listed = clause.separator.strip() not in (",", "-") or "bench" in head.text
-        return not is_listed and FURNITURE.search(clause.text[: topic.end]) is not None
-    return phrase.endswith("ed") and topic.start > 2 and not has_digit(clause.sentence.text)
+        is_muscle = "-" in clause.separator and BODY_PARTS.issuperset(tokenize_name(phrase))
+        return is_muscle or (not is_listed and bool(FURNITURE.search(clause.text, 0, topic.end)))
+    is_verb = topic.kind != "metric" and phrase.endswith("ed")
+    return is_verb and topic.start > 2 and not has_digit(clause.sentence.text)
 
 
 def is_logged(segment: Segment) -> bool:

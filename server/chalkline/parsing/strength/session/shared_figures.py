@@ -7,12 +7,16 @@ from itertools import groupby
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment
 from chalkline.parsing.strength.implied_figures import OLYMPIC_LIFT
-from chalkline.parsing.strength.notation import has_complete_set
+from chalkline.parsing.strength.notation import has_complete_set, has_load
 from chalkline.parsing.strength.session.shared_schemes import append_scheme, find_lone_scheme
 from chalkline.parsing.strength.session.topics import get_exercise_topic
 from chalkline.parsing.text.numbers import has_digit
 
 SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)(?: (?:at|with|@) ?[\w. ]+)?")
+VALUE = r"(?<![\d.])[\d.]+(?: ?(?:kg|lb)s?)?"
+SLASHED_VALUES = re.compile(
+    rf"(?P<before>[^/]*?)(?P<values>{VALUE}(?: ?/ ?{VALUE})+)(?P<after>[^/]*)"
+)
 LIST_SEPARATORS = ("and", "&", "+", "/")
 
 
@@ -34,37 +38,53 @@ def share_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> 
     head, topic = last.head, get_exercise_topic(last)
     is_superset = " w" in head.separator
     is_listed = is_superset or head.separator.strip(", ") in LIST_SEPARATORS
-    is_joined = topic and not topic.start and is_listed
     names = [segment.head.topics[0].name for segment in listed_segments]
-    if topic and is_joined and OLYMPIC_LIFT.search(names[0]):
+    if not topic or not is_listed or (topic.start and not is_superset):
+        distribute_sets(listed_segments, last, name_end)
+    elif distribute_columns([*listed_segments, last], name_end):
+        return
+    elif OLYMPIC_LIFT.search(names[0]) and not topic.start:
         # A complex is one lift: "power clean + push press".
         head.topics = [replace(topic, name=" + ".join([*names, topic.name]))]
         for segment in listed_segments:
             segment.head.text, segment.head.topics = "", []
-    elif is_joined and (scheme := find_lone_scheme(head.text[name_end:])):
+    elif scheme := find_lone_scheme(join_clauses(last.reports)[name_end:]):
         append_scheme(listed_segments, scheme)
-    elif is_joined and distribute_columns([*listed_segments, last], name_end):
-        return
-    elif topic and is_superset:
+    elif is_superset:
         # The line is about its first exercise: "curls, superset with dips: 30x10".
         head.topics = [replace(topic, name=names[0])]
         listed_segments[0].head.text, listed_segments[0].head.topics = "", []
-    else:
-        distribute_sets(listed_segments, last, name_end)
+    elif "/" in head.separator:
+        head.topics = []  # The load of "bench/row 3x8 80" may belong to either.
 
 
 def distribute_columns(segments: list[Segment], name_end: int) -> bool:
-    """Pair "bench / row" with rows such as "80x8 / 60x8", and return whether all rows fit."""
+    """Give each of `segments` its column of the last one's rows, and return whether all fit."""
     head = segments[-1].head
     clauses = [clause for clause in segments[-1].reports if has_digit(clause.text)]
-    rows = [clause.text[name_end if clause is head else 0 :].split("/") for clause in clauses]
-    if not all(len(row) == len(segments) and all(map(has_complete_set, row)) for row in rows):
+    rows = [
+        split_columns(clause.text[name_end if clause is head else 0 :], head.separator)
+        for clause in clauses
+    ]
+    if {len(row) for row in rows} != {len(segments)}:
         return False
     for clause in clauses:
         clause.text = clause.text[:name_end] if clause is head else ""
-    for segment, cells in zip(segments, zip(*rows, strict=True), strict=False):
+    for segment, cells in zip(segments, zip(*rows, strict=True), strict=True):
         segment.head.text += f" {';'.join(cells)}"
     return True
+
+
+def split_columns(row: str, name_separator: str) -> list[str]:
+    """Return the cells of "80x8 / 60x8", or of "3x8 80/60" under names with slashes."""
+    cells = row.split("/")
+    if all(map(has_complete_set, cells)):
+        return cells
+    match = SLASHED_VALUES.fullmatch(row) if "/" in name_separator else None
+    # "10/15 x 3" would be sets by reps for one exercise, and reps by sets for the other.
+    if not match or ("x" in match["after"] and not has_load(match["values"])):
+        return []
+    return [match["before"] + value + match["after"] for value in match["values"].split("/")]
 
 
 def is_exercise_without_figures(segment: Segment) -> bool:

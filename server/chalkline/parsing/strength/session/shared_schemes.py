@@ -21,6 +21,8 @@ SCHEME_NOTATIONS = (
 )
 NOT_A_LOAD = r"(?![\d.]| ?(?:x|kg|lb|pound|#))"
 SCHEME = re.compile(rf"(?<![\d.x])(?:{'|'.join(SCHEME_NOTATIONS)})(?: reps)?{NOT_A_LOAD}")
+# The end of "squat 100 bench 70 all 5x5" and of "squat 100, bench 70 (5x5 each)"
+CLOSING_SCHEME = re.compile(rf"\b(?:all|both) ({SCHEME.pattern})\)?$|\(({SCHEME.pattern}) each\)$")
 UNIVERSAL_WORD = re.compile(
     r"\b(?:all|both|every|everything|following|each(?! (?:leg|arm|side|hand)))\b"
 )
@@ -32,6 +34,8 @@ MAX_HEADING_WORDS = 4
 def share_schemes(segments: list[Segment]) -> None:
     for index, segment in enumerate(segments):
         share_leading_scheme(segment, segments[index + 1 :])
+        if match := CLOSING_SCHEME.search(segment.head.text):
+            append_scheme(list_targets(segments[:index][::-1], segment.head), match[1] or match[2])
         for clause in segment.reports:
             if not clause.topics and (scheme := find_lone_scheme(clause.text)):
                 share_lone_scheme(scheme, clause, segments, index)
