@@ -40,6 +40,7 @@ def test_keeps_an_english_word(word):
         ("2 eggs\n#fitfam #gains", "2 eggs"),
         ("1 c. Cheerios, 1 t. sugar", "1 c cheerios, 1 t sugar"),
         ("toast b4 work 2day", "toast before work today"),
+        ("200 g. tofu, rice 90 g. tea", "200 g tofu, rice 90 g. tea"),
         ("two thirds of a cup", "2/3 of a cup"),
         ('waist 33 1/2"', 'waist 33.5"'),
         ("squat 5,5 70kg", "squat 5,5 70kg"),

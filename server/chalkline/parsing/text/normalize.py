@@ -55,6 +55,8 @@ RAW_TEXT_REWRITES = compile_rewrites(
     (r"([\d½¼¾] [ct])\.(?=,| \S)", r"\1"),
     (r"([\d½¼¾] ?(?:c|lbs?))\.(?=,| [a-z(–-])", r"\1"),
     (rf"(\d ?(?:mins?|hrs?|secs?|mi|yds?))\.(?=,| {AFTER_UNIT})", r"\1"),
+    # "200 g. chicken", but not "chicken 200 g. rice 150 g"
+    (r"((?:^|[,:+-] |\band |\bwith )\d+ ?(?:gr?|ml))\.(?= [a-z])", r"\1"),
     # "D.B. press" and "incl. bench"
     (r"(?i)\b([bcdeko])\.([bgzh])\.(?= [a-z])", r"\1\2"),
     (r"(?i)\b(incl?|decl|alt|rev|mil|lat|wtd|conc|(?:dec|tri)(?=\. [bdepk]))\.(?= [a-z])", r"\1"),
