@@ -27,6 +27,7 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.spelling import COMMON_WORDS
 from chalkline.parsing.vocabulary import read_rows, split_cell
 
+# The name in "3x10 of ski jumps at 20"
 TRAILING_TEXT = re.compile(
     r"\d(?:\w*| (?:kgs?|lbs?|reps?)) (?:o[fn] )?([a-z' -]{3,}?)(?= at | with |$| ?[@(\d])"
 )
@@ -143,9 +144,8 @@ def find_name_beside_sets(
     if topic := read_name(text, 0, len(get_lead_in(text).partition("@")[0]), context):
         return topic
     # Within an exercise that is named before its sets, words after sets are often remarks.
-    is_name_expected = current is None or has_digit(
-        current.head.text[: current.head.topics[0].start]
-    )
+    head = current.head if current else None
+    is_name_expected = head is None or has_digit(head.text[: head.topics[0].start])
     for trailing_text in TRAILING_TEXT.finditer(text):
         topic = read_name(text, *trailing_text.span(1), context)
         is_plural = topic and topic.start == trailing_text.start(1) and topic.name.endswith("s")
@@ -179,9 +179,8 @@ def find_shortened_name(clause: Clause, previous_exercise: str) -> Topic | None:
     if clause.separator != "\n" and label[1] != "front":
         return None
     words = label[1].split()
-    if not SET_WORDS.isdisjoint(words) or any(
-        word in COMMON_WORDS and word not in TOKENIZER for word in words
-    ):
+    has_common_word = any(word in COMMON_WORDS and word not in TOKENIZER for word in words)
+    if has_common_word or not SET_WORDS.isdisjoint(words):
         return None
     is_variation = all(word in MODIFIERS or word in ("front", "wide", "close") for word in words)
     name = resolve_exercise_name(f"{label[1]} {previous_exercise}") if is_variation else label[1]

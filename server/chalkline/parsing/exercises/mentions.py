@@ -66,9 +66,8 @@ def find_exercise_mentions(text: str, context: ParseContext) -> list[ExerciseMen
 def apply_alias(mention: ExerciseMention, text: str, aliases: Mapping[str, str]) -> ExerciseMention:
     phrase = text[mention.start : mention.end]
     keys = (phrase, phrase.removesuffix("s"), f"{phrase}s", mention.name)
-    return replace(
-        mention, name=next((aliases[key] for key in keys if key in aliases), mention.name)
-    )
+    name = next((aliases[key] for key in keys if key in aliases), mention.name)
+    return replace(mention, name=name)
 
 
 @lru_cache(maxsize=256)
@@ -164,7 +163,7 @@ def list_leading_words(
             break
         start -= 1
     # The number of "45 degree" is outside the name, and must keep its unit.
-    return words[start + (words[start].tokens == ("degree",)) : -1]
+    return words[start + 1 : -1] if words[start].tokens == ("degree",) else words[start:-1]
 
 
 def list_head_noun(words: list[ExerciseWord], text: str) -> list[ExerciseWord]:

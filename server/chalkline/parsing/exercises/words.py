@@ -70,9 +70,8 @@ class ExerciseTokenizer:
 
     def read_misspelling(self, word: str) -> tuple[str, ...]:
         word = correct_word(word, self._spellings)
-        return look_up_singular(word, self._tokens) or look_up_singular(
-            word, self._unspaced_phrases
-        )
+        tokens = look_up_singular(word, self._tokens)
+        return tokens or look_up_singular(word, self._unspaced_phrases)
 
 
 def remove_separators(text: str) -> str:

@@ -17,11 +17,12 @@ MAX_COMMON_REPS = 15
 
 
 def align_groups(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+    pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
     if traits.is_loaded:
-        align_pairs(groups, traits)
+        align_pairs(groups, pairs, traits)
         align_products(groups)
     else:
-        read_added_loads(groups)
+        read_added_loads(groups, pairs)
     continue_notation(groups)
 
 
@@ -41,9 +42,8 @@ def could_swap_scheme(group: SetGroup) -> bool:
         return False
     reps, sets = group.roles["reps"], group.roles["sets"]
     is_unlabeled = not (reps.role or sets.role or reps.is_list)
-    return (
-        is_unlabeled and sets.largest > MAX_TRAILING_SETS and reps.largest not in (1, sets.largest)
-    )
+    has_many_sets = sets.largest > MAX_TRAILING_SETS
+    return is_unlabeled and has_many_sets and reps.largest not in (1, sets.largest)
 
 
 def swap_scheme(group: SetGroup) -> SetGroup:
@@ -51,9 +51,8 @@ def swap_scheme(group: SetGroup) -> SetGroup:
     return replace(group, roles=roles | {"reps": roles["sets"], "sets": roles["reps"]})
 
 
-def align_pairs(groups: list[SetGroup], traits: ExerciseTraits) -> None:
+def align_pairs(groups: list[SetGroup], pairs: list[SetGroup], traits: ExerciseTraits) -> None:
     """Read all of "12x20, 8x40" as reps by load, and all of "8x15, 12x10" as load by reps."""
-    pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
     if has_loads_last(groups, pairs, traits):
         for group in pairs:
             first, second = group.roles.values()
@@ -102,20 +101,16 @@ def continue_notation(groups: list[SetGroup]) -> None:
             continue
         first, second = group.roles.values()
         order = list(previous.roles)
+        follows_reps_by_sets = previous.is_bare_pair and order[-2:] == ["reps", "sets"]
         if order == ["load", "reps"] and "sets" in group.roles:
             if 0 < previous.roles["load"].largest <= first.largest * MAX_LOAD_STEP_RATIO:
                 group.roles = {"load": first, "reps": second}
-        elif (
-            order[-2:] == ["reps", "sets"]
-            and previous.is_bare_pair
-            and ends_with_sets(first, second)
-        ):
+        elif follows_reps_by_sets and ends_with_sets(first, second):
             group.roles = {"reps": first, "sets": second}
 
 
-def read_added_loads(groups: list[SetGroup]) -> None:
+def read_added_loads(groups: list[SetGroup], pairs: list[SetGroup]) -> None:
     """Read the pairs of "BWx8, 10x5" and of "15x5, 25x3" as added load by reps."""
-    pairs = [group for group in groups if group.is_bare_pair and len(group.roles) == 2]
     firsts = [next(iter(group.roles.values())).largest for group in pairs]
     is_rising = len(pairs) > 1 and all(
         MAX_USUAL_SETS <= low < high for low, high in pairwise(firsts)

@@ -60,6 +60,7 @@ STATED_SET = re.compile(r"\b(?:sets?|second|third|fourth|fifth) (?:was|were) \d"
 MADE_REPS = re.compile(r"\b(?:only|just|was|were) \d\d?(?: reps)?\)?$")
 STATED_LOAD = re.compile(r"\bweight|\b(?:it|that|these|they|all) (?:\w+ )?(?:was|were|at|with)\b")
 NEXT_LOAD = re.compile(r"[\d.]+ ?[a-z#]{0,3} (?:next|coming|here)\D*")
+COMPARATIVE = re.compile(r"[\d.]+ (?:reps? )?(?:more|less|fewer)(?: reps?)?")
 
 
 @dataclass
@@ -110,15 +111,15 @@ class Selection:
 def select_set_clauses(segment: Segment, is_loaded: bool, context: ParseContext) -> Selection:
     selection = Selection(segment.head, is_loaded, context)
     previous = None
-    for first, *items in group_list_items(segment.reports):
-        whole_list = replace(first, text=join_clauses([first, *items]))
+    for items in group_list_items(segment.reports):
+        whole_list = replace(items[0], text=join_clauses(items))
         is_adjacent = previous in selection.clauses[-1:]
-        if segment.head in (first, *items) or gives_sets(whole_list, selection, is_adjacent):
-            for clause in (first, *items):
+        if segment.head in items or gives_sets(whole_list, selection, is_adjacent):
+            for clause in items:
                 selection.add_clause(clause)
         elif is_afterthought(whole_list, selection) or is_comment_fragment(whole_list):
-            selection.comments += [first, *items]
-        previous = (first, *items)[-1]
+            selection.comments += items
+        previous = items[-1]
     return selection
 
 
@@ -160,11 +161,8 @@ def gives_sets(clause: Clause, selection: Selection, is_adjacent: bool) -> bool:
     if not list_extra_words(text):
         return True
     if LEADING_FIGURE.match(text):
-        return (
-            has_set_figure(text)
-            or text.startswith(("set", "round"))
-            or is_set_with_remark(clause, selection)
-        )
+        is_labeled = has_set_figure(text) or text.startswith(("set", "round"))
+        return is_labeled or is_set_with_remark(clause, selection)
     return is_narrated_set(clause, text, selection)
 
 
@@ -223,7 +221,9 @@ def has_whole_sets(text: str) -> bool:
 
 
 def is_afterthought(clause: Clause, selection: Selection) -> bool:
-    """Return whether `clause` is a sentence about the sets before it, or about the next load."""
+    """Return whether `clause` compares or repeats the sets before it, or plans the next load."""
+    if COMPARATIVE.fullmatch(clause.text) and f"{clause.text} than " in clause.sentence.text:
+        return True
     if clause.separator != "\n" or not has_digit(clause.text) or ORDINAL_SET.search(clause.text):
         return False
     is_repeated = not selection.lacks_reps and is_echo(clause.text, selection.figures)

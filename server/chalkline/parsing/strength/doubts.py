@@ -4,6 +4,7 @@ import re
 from statistics import median
 
 from chalkline.core.units import convert_to_kg
+from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment, Topic
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.commands.entries import SetValues
@@ -23,8 +24,13 @@ NAME_END = re.compile(r"[\d(:]|\b(?:with|w/|on|in|using|at|for|from|off|after|be
 APPARATUS = re.compile(r"\b(?:rack|bar|belt|machine|station|grip|style|day)$")
 FAILURE = re.compile(r"(?:fail|miss|bail|n't (?:finish|complete|get|make)).{0,25}\b(?:set|rep)s?\b")
 SCHEME = re.compile(r"(?<![\d.])[2-9] ?(?:x|sets of) ?\d\d?\b")
-# The loads between the two are unknown.
-LOAD_RANGE = re.compile(r"\bfrom [\d.]+ ?[a-z#]{0,6} (?:up )?to [\d.]+ ?[a-z#]{0,6}$")
+UNSTATED_LOADS = (
+    r"\bfrom [\d.]+ ?[a-z#]{0,6} (?:up )?to [\d.]+ ?[a-z#]{0,6}(?:$|, )",  # from 60 to 100
+    r" -\d\d?%,? (?:for )?\d ?x",  # -10% 2x5
+    r" bar (?:\+|plus) [\d.]+ ?[a-z]{0,3} (?:a|each|per) side",  # bar + 10 each side
+    r"(?<!\()\d ?x ?[\d.]+ ?[a-z]{0,3} plates \d",  # 2x20kg plates 3x8
+)
+UNSTATED_LOAD = re.compile("|".join(UNSTATED_LOADS), re.MULTILINE)
 SET_LABEL_WORDS = frozenset({"set", "sets", "warm"})
 ADJACENT_WORD_COUNT = 2
 MAX_WORDS_AROUND_UNKNOWN_NAME = 2
@@ -44,7 +50,7 @@ def find_wording_doubt(
     text = blank_asides(segment.head.text)
     if has_second_name(text, topic) or is_guessed_from_prose(text, topic, context):
         return Doubt(kind="exercise_name", text=segment.head.text)
-    if any(LOAD_RANGE.search(clause.text) for clause in set_clauses):
+    if UNSTATED_LOAD.search(join_clauses(set_clauses)):
         return Doubt(kind="unused_number")
     unread = find_skipped_heading(segment, set_clauses) or find_unread_failure(segment, set_clauses)
     return Doubt(kind="unread_text", text=unread) if unread else None
@@ -55,15 +61,12 @@ def find_unread_failure(segment: Segment, set_clauses: list[Clause]) -> str | No
     figure_clauses = [clause for clause in set_clauses if has_digit(clause.text)]
     if not figure_clauses or not SCHEME.search(figure_clauses[-1].text):
         return None
-    later_clauses = segment.clauses[segment.clauses.index(figure_clauses[-1]) :]
+    last = figure_clauses[-1]
+    later_clauses = segment.clauses[segment.clauses.index(last) :]
     negations = [clause.text for clause in later_clauses if clause.modality == "negation"]
     # A negation in parentheses is in no clause.
-    last = figure_clauses[-1]
-    asides = [
-        aside
-        for aside in PARENTHESES.findall(last.sentence.text)
-        if last.sentence.text.endswith(f"{last.text} {aside}")
-    ]
+    remainder = last.sentence.text.rpartition(f"{last.text} ")[2]
+    asides = [remainder] if PARENTHESES.fullmatch(remainder) else []
     return next(filter(FAILURE.search, [*negations, *asides]), None)
 
 
@@ -83,11 +86,9 @@ def is_guessed_from_prose(text: str, topic: Topic, context: ParseContext) -> boo
     return len(words) > MAX_WORDS_AROUND_UNKNOWN_NAME
 
 
-def find_unread_load(
-    segment: Segment, set_clauses: list[Clause], sets: list[SetValues]
-) -> Doubt | None:
-    """Detect a load elsewhere in `segment`, when `sets` have none."""
-    for clause in [] if any(item.load for item in sets) else segment.clauses:
+def find_unread_load(segment: Segment, set_clauses: list[Clause]) -> Doubt | None:
+    """Detect a load in `segment` that is outside `set_clauses`."""
+    for clause in segment.clauses:
         if clause not in set_clauses and LOAD_WITH_UNIT.search(clause.text):
             return Doubt(kind="unread_text", text=clause.text)
     return None

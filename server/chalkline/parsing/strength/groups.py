@@ -199,11 +199,8 @@ class GroupBuilder:
     def read_roles(self, chain: Chain, next_chains: list[Chain], precedes_name: bool) -> Roles:
         group = self.groups[-1]
         next_chain, chain_after_next = [*next_chains, None, None][:2]
-        if (
-            chain.is_bare
-            and self._set_range
-            and not (next_chain or self._traits.is_load(chain.amounts[0]))
-        ):
+        ends_set_range = chain.is_bare and self._set_range and not next_chain  # "last set 4"
+        if ends_set_range and not self._traits.is_load(chain.amounts[0]):
             return {"reps": chain.amounts[0]}
         if len(chain.amounts) == 1:
             # After a separator, "x8" is another set rather than a set count.
@@ -211,10 +208,8 @@ class GroupBuilder:
             neighbors = Neighbors({} if is_new_set else group.roles, next_chain, precedes_name)
             return {infer_lone_role(chain, neighbors, self._traits): chain.amounts[0]}
         follows_load = "load" in group.roles and not group.has_effort
-        is_scheme = (
-            chain.amounts[0].largest <= MAX_TRAILING_SETS
-            and chain.amounts[1].largest <= MAX_SCHEME_REPS
-        )
+        first, second = chain.amounts[:2]
+        is_scheme = first.largest <= MAX_TRAILING_SETS and second.largest <= MAX_SCHEME_REPS
         precedes_load = (
             next_chain is not None
             and (is_lone_load(next_chain) or (is_scheme and next_chain.is_bare))
@@ -253,7 +248,7 @@ def is_followed_by_name(following: list[Term]) -> bool:
     """Return whether `following` starts with the name of "30 push-ups" or "30 5kg curls"."""
     first = following[0] if following else None
     has_load = isinstance(first, Chain) and not first.preposition and is_lone_load(first)
-    return following[has_load : has_load + 1] in COUNT_MARKERS
+    return (following[1:2] if has_load else following[:1]) in COUNT_MARKERS
 
 
 def is_certain_load(chain: Chain) -> bool:

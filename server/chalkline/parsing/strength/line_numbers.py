@@ -6,6 +6,7 @@ from chalkline.parsing.strength.notation import HEAVY_LOAD, has_complete_set
 
 # "1 - ", "1: ", "1/ " or "#1 ", but not the "1 - 100" of a single at that load
 MARKED_NUMBER = re.compile(rf"(?:#(\d\d?) |(\d\d?)(?: - |[:/] ))(?!{HEAVY_LOAD} ?[a-z#]*$)(?=.*\d)")
+# "1 squat", but not "1 set"
 BARE_NUMBER = re.compile(
     r"(\d\d?) (?!sets?\b|reps?\b|x|arm|leg|board|plate|more|at |with )(?=[a-z])"
 )
@@ -18,7 +19,8 @@ def remove_line_numbers(lines: list[str]) -> list[str]:
         match = MARKED_NUMBER.match(line) or (has_complete_set(line) and BARE_NUMBER.match(line))
         if match:
             number = int(next(filter(None, match.groups())))
-            runs += [[]] if number == 1 else []
+            if number == 1:
+                runs.append([])
             if number == len(runs[-1]) + 1:
                 runs[-1].append((index, line[match.end() :]))
     contents = {index: content for run in runs if len(run) > 1 for index, content in run}

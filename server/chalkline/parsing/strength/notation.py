@@ -15,11 +15,12 @@ COMPLETE_SET = re.compile(
         (
             # 3x5, but not the 2x150g of a food or the 6x400m of a run
             rf"(?:\d{LOAD_UNIT}|\bbw|\bbar) ?(?:x|by|times) ?(?:bw|\d+(?![\d.]| ?{OTHER_UNIT}))",
+            # 100 for 5, but not for 5 minutes
             rf"\d{LOAD_UNIT} for (?:like |about |only |just )?\d+(?![\d:]| ?(?:min|h|day|week))",
             r"\bset of \d+ (?:reps )?(?:at|with|@) ?\d",
             rf"\d{LOAD_UNIT} for an? (?:\w+ )?(?:single|double|triple|set of \d)",
-            r"(?:\d ?(?:kgs?|lbs?)|[\d.]\d) \d\d?[,/]\d\d?\b",
-            r"\d ?@ ?\d+(?![\d:]| ?[ap]m)",
+            r"(?:\d ?(?:kgs?|lbs?)|[\d.]\d) \d\d?[,/]\d\d?\b",  # 80 8,8
+            r"\d ?@ ?\d+(?![\d:]| ?[ap]m)",  # 5 @ 100
             r"\d (?:\w+ )?(?:sets?|lots|series) of \d",
             r"\d (?:reps?|singles|doubles|triples) (?:at|with|of|@) ?\d",
         )
@@ -29,6 +30,7 @@ COUNT = re.compile(
     r"\d(?: \w+ | ?)(?:sets?|reps?|singles|doubles|triples)\b|\b(?:sets|reps) ?[:=]|^x ?\d"
 )
 REP_LIST = re.compile(r"\d\d?(?:(?:, ?|/)\d\d?)+")
+# "8, 8 and 6", but not the programme 5/3/1
 LONG_REP_LIST = re.compile(
     r"(?<![\d/.-])(?!5/3/1)\d\d?(?:(?:,? and |, ?|[/-])\d\d?){2,20}(?![\d/]|\.\d)"
 )

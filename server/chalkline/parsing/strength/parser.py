@@ -1,5 +1,6 @@
 import re
 
+from chalkline.core.units import WeightUnit
 from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogWorkout, SetValues
 from chalkline.parsing.context import ParseContext
@@ -25,6 +26,7 @@ from chalkline.parsing.strength.traits import get_traits
 from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, list_words
 
+DUMBBELL_SET = re.compile(r"\ds ?x ?\d\d")  # The "s" of "30s x 12" is not seconds.
 MAX_WORDS_WITHOUT_REPS = 7
 MIN_AMBIGUOUS_REPS = 8
 
@@ -33,16 +35,17 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
     traits = get_traits(topic.name, segment.head.text)
     selection = select_set_clauses(segment, traits.is_loaded, context)
     clauses = selection.clauses
-    groups = read_groups(clauses, segment, topic, traits, context)
-    inherit_planned_load(groups, segment, topic, traits, context)
+    groups = read_groups(clauses, segment.head, topic, traits, context.units)
+    inherit_planned_load(groups, segment, topic, traits, context.units)
     imply_reps(groups, traits)
     imply_single_reps(groups, topic.name, segment.head.sentence.text)
     sets = expand_groups(groups, traits, context.units)
     if not sets and segment.head.is_report:
-        sets = build_doubtful_sets(groups, segment.head.text, context)
+        sets = build_doubtful_sets(groups, segment.head.text, context.units)
     if not sets:
         return SegmentResult()
     is_circuit_item = len(sets) == 1 and "sets" not in groups[0].roles
+    lacks_load = traits.is_loaded and not any(item.load for item in sets)
     phrase = segment.head.text[topic.start : topic.end]
     command = LogWorkout(
         exercise=topic.name,
@@ -53,38 +56,33 @@ def parse_strength(segment: Segment, topic: Topic, context: ParseContext) -> Seg
         note=" ".join(dict.fromkeys(clause.sentence.text for clause in selection.comments)),
         doubt=find_wording_doubt(segment, topic, clauses, context)
         or find_sets_doubt(topic.name, groups, sets)
-        or (find_unread_load(segment, clauses, sets) if traits.is_loaded else None),
+        or (find_unread_load(segment, clauses) if lacks_load else None),
     )
     return SegmentResult([command], [*selection.comments, *clauses])
 
 
-def build_doubtful_sets(
-    groups: list[SetGroup], text: str, context: ParseContext
-) -> list[SetValues]:
+def build_doubtful_sets(groups: list[SetGroup], text: str, units: WeightUnit) -> list[SetValues]:
     """Return the set of "benched 100" or "bench 100x0", for which the coach asks about the reps."""
     if len(groups) != 1 or not has_digit(text) or len(list_words(text)) > MAX_WORDS_WITHOUT_REPS:
         return []
     match groups[0].roles:
         case {"load": load, "reps": reps} if reps.values == (0,):
-            return [SetValues(reps=0, load=load.largest, load_unit=load.unit or context.units)]
+            return [SetValues(reps=0, load=load.largest, load_unit=load.unit or units)]
         case {"load": load, **others} if not others and (load.unit or has_past_verb(text)):
-            return [SetValues(load=load.largest, load_unit=load.unit or context.units)]
+            return [SetValues(load=load.largest, load_unit=load.unit or units)]
     return []
 
 
 def read_groups(
-    clauses: list[Clause],
-    segment: Segment,
-    topic: Topic,
-    traits: ExerciseTraits,
-    context: ParseContext,
+    clauses: list[Clause], head: Clause, topic: Topic, traits: ExerciseTraits, units: WeightUnit
 ) -> list[SetGroup]:
-    text = build_set_text(clauses, segment.head, topic)
+    text = build_set_text(clauses, head, topic)
     if not has_digit(text):
         return []
     text = rewrite_sets(merge_sides(text, topic.name), traits)
-    is_timed = traits.is_timed or (traits.allows_duration and not re.search(r"\ds ?x ?\d\d", text))
-    terms = parse_terms(text, context.units, is_timed=is_timed and "lunge" not in topic.name)
+    has_dumbbells = "lunge" in topic.name or DUMBBELL_SET.search(text)
+    is_timed = traits.is_timed or (traits.allows_duration and not has_dumbbells)
+    terms = parse_terms(text, units, is_timed=is_timed)
     return revise_groups(build_groups(terms, traits), traits)
 
 
@@ -93,14 +91,14 @@ def inherit_planned_load(
     segment: Segment,
     topic: Topic,
     traits: ExerciseTraits,
-    context: ParseContext,
+    units: WeightUnit,
 ) -> None:
     """Give the reps of "was meant to be 5x5 at 100 but got 5,5,4" the planned load."""
     if not groups or any("load" in group.roles for group in groups):
         return
     first_figures = next(clause for clause in segment.clauses if has_digit(clause.text))
     if first_figures.modality in ("plan", "negation"):
-        planned_groups = read_groups([first_figures], segment, topic, traits, context)
+        planned_groups = read_groups([first_figures], segment.head, topic, traits, units)
         if planned_groups and "load" in planned_groups[-1].roles:
             groups[0].roles["load"] = planned_groups[-1].roles["load"]
 

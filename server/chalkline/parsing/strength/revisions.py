@@ -33,14 +33,14 @@ def revise_groups(groups: list[SetGroup], traits: ExerciseTraits) -> list[SetGro
 def join_load_lists(groups: list[SetGroup]) -> Iterator[SetGroup]:
     """Yield `groups` with each run of lone loads, such as "25kg, 30kg", as one list."""
     for is_lone_load, run in groupby(groups, key=has_only_load):
+        if not is_lone_load:
+            yield from run
+            continue
         first, *others = run
-        if is_lone_load:
-            first.markers = first.markers.union(*(group.markers for group in others))
-            values = tuple(
-                value for group in (first, *others) for value in group.roles["load"].values
-            )
-            first.roles["load"] = replace(first.roles["load"], values=values)
-        yield from [first] if is_lone_load else [first, *others]
+        values = [value for group in (first, *others) for value in group.roles["load"].values]
+        first.roles["load"] = replace(first.roles["load"], values=tuple(values))
+        first.markers.update(*(group.markers for group in others))
+        yield first
 
 
 def has_only_load(group: SetGroup) -> bool:
@@ -52,12 +52,8 @@ def share_closing_load(groups: list[SetGroup]) -> None:
     for group, previous in pairwise(reversed(groups)):
         is_same_line = "line_end" not in previous.markers
         is_scheme_pair = "sets" in group.roles and previous.roles.keys() == {"sets", "reps"}
-        if (
-            is_same_line
-            and is_scheme_pair
-            and "load" in group.roles
-            and "load" not in groups[0].roles
-        ):
+        is_load_last = "load" in group.roles and "load" not in groups[0].roles
+        if is_same_line and is_scheme_pair and is_load_last:
             previous.roles["load"] = group.roles["load"]
 
 

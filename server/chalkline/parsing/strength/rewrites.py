@@ -15,6 +15,7 @@ from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 START = r"(?<![\d./x-])"
 END = r"(?![\d/]|\.\d| ?x)"
 UNIT = r"(?: ?(?:kgs?|lbs?|#))"
+ANY_LOAD = rf"(?:(?<![\d.])[\d.]+{UNIT}|{LOAD})"
 TIMES = " ?x ?"
 REPS = r"(?:1?\d|20)"
 
@@ -27,11 +28,11 @@ REWRITES = compile_rewrites(
     # A range of reps before the sets made: "8-10 x 3: 50x10"
     (rf"{START}([3-9]-{REPS}|1[02]-1[25])(?: reps)?{TIMES}(\d)(?=[:;\n])", r"\2 sets of \1"),
     # A range of reps before the load: "3x8-10 100"
-    (rf"{START}(\d{TIMES}{REPS}-{REPS}) (?={LOAD}|[\d.]+{UNIT})", r"\1 @ "),
+    (rf"{START}(\d{TIMES}{REPS}-{REPS}) (?={ANY_LOAD})", r"\1 @ "),
     # A plus sign between sets adds no load: "8x60kg + 15x40kg"
     (rf"(x ?[\d.]+{UNIT}) ?\+ ?(?={REPS}{TIMES}[\d.]+{UNIT})", r"\1; "),
     # An attempt at a meet is a single.
-    (rf"\w+ attempt[ :;]+({LOAD}{UNIT}?)(?= *$|[,;]| \(\D)", r"\1 x 1"),
+    (rf"\b\w+ attempt[ :;]+({LOAD}{UNIT}?)(?= *$|[,;]| \(\D)", r"\1 x 1"),
     # A load and what it is made of: "2 plates (100 kg)", "100 (bar + 4x20)"
     (
         rf"[\d.]+{UNIT}? (?:plates?|(?:on )?(?:each|per|a) side) \(({LOAD}{UNIT}?)(?: total)?\)",
@@ -39,9 +40,11 @@ REWRITES = compile_rewrites(
     ),
     (rf"({LOAD}{UNIT}?) \([^()]{{0,12}}(?:plates?|bar \+|\+ bar)[^()]{{0,12}}\)", r"\1"),
     # "3/10" and "20 kg 3-10"
-    (rf"\A(\D*(?:[\d.]+{UNIT} )?)([2-5])[-/](8|1[025]|20){END}(?![,-]\d)", r"\1\2x\3"),
+    (rf"\A(\D*(?:{ANY_LOAD} )?)([2-5])[-/](8|1[025]|20){END}(?![,-]\d)", r"\1\2x\3"),
+    # "3s 8r"
+    (rf"\b(\d)s[ x]+({REPS})r\b", r"\1 sets x \2 reps"),
     # "100/5 x3" and "100/8x3"
-    (rf"({LOAD}{UNIT}?|\d{UNIT})/({REPS}(?= x)|[6-9]|1\d){TIMES}(\d){END}", r"\1 x \2 reps x \3"),
+    (rf"({ANY_LOAD})/({REPS}(?= x)|[6-9]|1\d){TIMES}(\d){END}", r"\1 x \2 reps x \3"),
     # "3/10/60", "3x10-60" and "10-60"
     (rf"{START}([1-5])/({REPS})/({LOAD}){END}", r"\1x\2 @ \3"),
     (rf"{START}(\d{TIMES}{REPS})[-/]({LOAD}){END}", r"\1 @ \2"),
@@ -54,12 +57,14 @@ REWRITES = compile_rewrites(
     # A pair of dumbbells after the scheme: "3x10 2x20kg"
     (rf"{START}(\d{TIMES}{REPS})(?: x)? 2{TIMES}(?=[\d.]+{UNIT}{END})", r"\1 @ "),
     # A rest after a complete set: "100x5x3 (90s)"
-    (rf"((?:{LOAD}|\d{UNIT})(?:{TIMES}\d\d?)+)[ ,;(]+(?:30|45|60|90|120|180)s\)?$", r"\1"),
+    (rf"({ANY_LOAD}(?: \d)?(?:{TIMES}\d\d?)+)[ ,;(]+(?:30|45|60|90|120|180)s\)?$", r"\1"),
 )
 BODYWEIGHT_REWRITES = compile_rewrites(
     # The lifter's own weight is no load: "80+10 x 8", "bw (80)", "+10 (90 total)".
     (rf"{START}(?:[5-9]\d|[12]\d\d)(?:\.\d)?{UNIT}? ?(?=\+ ?[\d.]+{UNIT}?{TIMES}\d)", "bw"),
     (rf"(?<=bw) ?\({LOAD}{UNIT}?\)|(?<=\+\d\d) \({LOAD} total\)", ""),
+    # Reps and their added load: "8, 5(+10)"
+    (rf"(?<= )({REPS})\((\+[\d.]+{UNIT}?)\)", r"; \2 x \1"),
     # With no load among them, spaced numbers are a list: "3 x max, got 11 9 7".
     (r"(?<=[a-wyz] )(\d\d?) (\d\d?) (\d\d?)$", r"\1,\2,\3"),
 )
@@ -85,8 +90,8 @@ REPEATED_SETS = (
 )
 DOTTED_LIST = re.compile(r"\b\d\d?(?:\.\d\d?){2,20}\b")  # 5.5.4
 # "15/12, 20/10", "15-12, 20-10" and "15(12) 20(10)"
-PAIR_LIST = re.compile(r"\D*(?:[\d.]+[-/(][\d.]+\)?(?:[,;\n] ?| |$)){2,}\D*")
-PAIR = re.compile(r"(?<=\d)[-/(]([\d.]+)\)?")
+PAIR_LIST = re.compile(r"\D*(?:[\d.]+[-/(:][\d.]+\)?(?:[,;\n] ?| |$)){2,}\D*")
+PAIR = re.compile(r"(?<=\d)[-/(:]([\d.]+)\)?")
 
 
 def rewrite_sets(text: str, traits: ExerciseTraits) -> str:

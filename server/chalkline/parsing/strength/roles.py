@@ -96,7 +96,8 @@ def order_pair(
     if first.is_list:
         return ("load", "reps") if traits.is_loaded else ("reps", "sets")
     if first.largest <= MAX_USUAL_SETS:
-        is_load = second.is_list and first.largest > MAX_TRAILING_SETS + (len(second.values) > 5)
+        # "8 x 12,10,9" has too few rep counts for 8 sets.
+        is_load = second.is_list and first.largest > max(MAX_TRAILING_SETS, len(second.values))
         return ("load", "reps") if is_load else ("sets", "reps")
     if traits.is_loaded or second.is_list or second.largest > MAX_TRAILING_SETS:
         return "load", "reps"
@@ -104,9 +105,8 @@ def order_pair(
 
 
 def order_triple(first: Amount, second: Amount, third: Amount) -> tuple[Role, ...]:
-    if second.is_fractional or second.largest > max(
-        MAX_USUAL_REPS, first.largest, 4 * third.largest
-    ):
+    max_middle_count = max(MAX_USUAL_REPS, first.largest, 4 * third.largest)
+    if second.is_fractional or second.largest > max_middle_count:
         first_role, third_role = order_around_load(first, third)
         return first_role, "load", third_role
     if third.is_fractional or (third.largest > first.largest and not first.is_fractional):

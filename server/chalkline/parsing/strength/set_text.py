@@ -14,6 +14,7 @@ from chalkline.parsing.text.words import list_words
 PLURAL = re.compile(r"(?<!s)s\b")
 COUNT_BEFORE_NAME = re.compile(r"\d ?(?!on |for )(?:[a-z-]+ ){0,2}$")
 SMALL_COUNT = re.compile(r"(?:[5-9]|[12]\d|30) ")
+SHORT_DATE = re.compile(r"[0-3]?\d/[0-3]?\d ")
 SET_FACTOR = re.compile(r"[2-9] ?x ")
 PROGRAM_SUFFIX = re.compile(r" (?:program|challenge|plan|app\b|(?:w|week|wk) ?\d(?!\w*$))")
 # The parts of a name that the grammar needs: the units of "2s paused bench", and a load.
@@ -47,8 +48,8 @@ def mask_name(text: str, topic: Topic) -> str:
 
 def has_heading_figures(before: str, after: str) -> bool:
     """Return whether `before` is like the start of "5x5 day 3: squat" or "100 dips challenge"."""
-    is_label = before.endswith(": ") and has_complete_set(after)
-    return is_label or PROGRAM_SUFFIX.match(after) is not None
+    is_label = (before.endswith(": ") or SHORT_DATE.fullmatch(before)) and has_complete_set(after)
+    return bool(is_label or PROGRAM_SUFFIX.match(after))
 
 
 def is_counted(before: str, name: str, after: str) -> bool:

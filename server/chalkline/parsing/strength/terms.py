@@ -29,7 +29,7 @@ MAX_PLATES_A_SIDE = 9
 MAX_REP_WORD_SETS = 15
 MAX_ADJECTIVES = 2
 # Up to these, the number is reps despite its unit: "5x5s", "4x8 dumbbell rollouts".
-MAX_SCHEME_REPS = {"PLURAL": 9, "DUMBBELLS": 15}
+MAX_REPS_BY_UNIT = {"PLURAL": 9, "DUMBBELLS": 15}
 # "100 push-ups in sets of 20" and "70 for all sets"
 UNIT_BREAK = re.compile(r"[§(:]|\b(?:in|for|on|the|all|each|per|with|my|this|that|a|no)\b")
 NUMBERS_BY_WORD = {
@@ -156,11 +156,8 @@ class TermBuilder(Transformer[Token, list[Term]]):
             return (Amount(values),)
         if unit.type == "MAX_REPS":
             return (read_sets_or_load(values),)
-        if (
-            numbers.type == "REP_COUNTS"
-            and not self._is_timed
-            and max(values) <= MAX_SCHEME_REPS.get(unit.type, 0)
-        ):
+        could_be_reps = numbers.type == "REP_COUNTS" and not self._is_timed
+        if could_be_reps and max(values) <= MAX_REPS_BY_UNIT.get(unit.type, 0):
             return (Amount(values),)
         # "45s" is a pair of dumbbells, unless the exercise is held for time.
         unit_type = "SECONDS" if unit.type == "PLURAL" and self._is_timed else unit.type
@@ -253,9 +250,8 @@ class TermBuilder(Transformer[Token, list[Term]]):
         gap = self._text[numbers.end_pos : unit.start_pos]
         if UNIT_BREAK.search(gap):
             return False
-        is_rep_count = numbers.type == "REP_COUNTS" and not self._text.startswith(
-            " of", unit.end_pos
-        )
+        has_object = self._text.startswith(" of", unit.end_pos)  # "for 3 hard sets of 5"
+        is_rep_count = numbers.type == "REP_COUNTS" and not has_object
         return len(list_words(gap)) <= (0 if is_rep_count else MAX_ADJECTIVES)
 
 

@@ -25,6 +25,7 @@ from chalkline.parsing.text.words import is_unknown_word, list_words
 NAME_WORD = re.compile(r"[^\W\d_]+(?:'[a-z]+)?")
 GENERIC_NAME = re.compile(r"press(?:es)?|(?:row|curl|extension|kickback|swing)s?|fl(?:ye?s?|ies)")
 EQUIPMENT_PLURAL = re.compile(r"(?:dumbbell|db|kettlebell|kb|band|cable|ring|pin|block)s")
+# "rowed 60 for 8"
 LOADED_ROWING = re.compile(
     r"\brow(?:ed|ing)\D{1,12}(?:\d.{0,12}\d ?(?:kg|lb)|\d{2,3} (?:for \d\d?(?:$|,| reps)|\d ?x))"
 )

@@ -86,6 +86,10 @@ def test_shares_figures_that_are_written_once(text):
         ("25 dips week 2", "dip 0x25"),
         ("Back and biceps: deadlift 150x2", "deadlift 150x2"),
         ("Push day: zorp press 35x9", "zorp press 35x9"),
+        ("Dips 9, 6(+15), 4(+25)", "dip 0x9 15x6 25x4"),
+        ("2x16kg cleans: 5, 7", "clean 16x5 16x7"),
+        ("KB front squat 2x20 1x6", "kettlebell front squat 20x6"),
+        ("10/3 bench 70kg 1x9", "bench press 70x9"),
         ("Lats 55x11", "lats 55x11"),
         ("rowed 65 for 7", "barbell row 65x7"),
     ],
@@ -169,3 +173,13 @@ def test_reads_sets_told_in_prose(text, expected):
 )
 def test_takes_no_ordinary_word_for_an_exercise(text):
     assert not any(command.sets[0].reps for command in list_log_commands(text))
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["squat 130x3 then -10% 2x6", "bench bar + 15 each side 3x9", "bench 2x15kg plates 3x9"],
+)
+def test_asks_about_a_load_that_needs_arithmetic(text):
+    [command] = list_log_commands(text)
+
+    assert command.doubt.kind == "unused_number"

@@ -87,7 +87,7 @@ def apply_legend(segment: Segment, roles: list[str]) -> None:
     groups = {role: rf"\{number}" for number, role in enumerate(roles, start=1)}
     counts = " x ".join(f"{groups[role]} {role}" for role in COUNTS_BY_ROLE if role in groups)
     load = "".join(f" at {group}" for role, group in groups.items() if role not in COUNTS_BY_ROLE)
-    rewrite_sets(segment, compile_product(*factors, separator="[x/]"), f"{counts}{load};")
+    relabel_products(segment, compile_product(*factors, separator="[x/]"), f"{counts}{load};")
 
 
 def label_pairs(segment: Segment, topic: Topic, conventions: Conventions) -> None:
@@ -95,13 +95,13 @@ def label_pairs(segment: Segment, topic: Topic, conventions: Conventions) -> Non
     text = join_clauses(segment.reports)
     has_only_light_pairs = is_loaded(segment) and not has_digit(LIGHT_PAIR.sub("", text))
     if conventions.is_load_last and has_only_light_pairs:
-        rewrite_sets(segment, LIGHT_PAIR, r"\1 reps at \2")
+        relabel_products(segment, LIGHT_PAIR, r"\1 reps at \2")
     elif not (conventions.is_load_first and exercise):
         return
     elif exercise.equipment == "bar" and exercise.is_compound:
-        rewrite_sets(segment, ADDED_LOAD_PAIR, r"+\1 x \2")
+        relabel_products(segment, ADDED_LOAD_PAIR, r"+\1 x \2")
     elif has_only_light_pairs and not exercise.is_compound and len(find_numbers(text)) == 2:
-        rewrite_sets(segment, LIGHT_PAIR, r"\2 reps at \1")
+        relabel_products(segment, LIGHT_PAIR, r"\2 reps at \1")
 
 
 def label_triples(segment: Segment, topic: Topic, conventions: Conventions) -> None:
@@ -110,13 +110,13 @@ def label_triples(segment: Segment, topic: Topic, conventions: Conventions) -> N
     if not is_loaded(segment):
         return
     if conventions.is_sets_first:
-        rewrite_sets(segment, ANY_TRIPLE, SETS_THEN_REPS)
+        relabel_products(segment, ANY_TRIPLE, SETS_THEN_REPS)
     elif conventions.is_sets_last:
-        rewrite_sets(segment, ANY_TRIPLE, REPS_THEN_SETS)
+        relabel_products(segment, ANY_TRIPLE, REPS_THEN_SETS)
     elif SPEED_WORK.search(segment.head.text):
-        rewrite_sets(segment, MANY_SETS_TRIPLE, REPS_THEN_SETS)
+        relabel_products(segment, MANY_SETS_TRIPLE, REPS_THEN_SETS)
     elif exercise and not exercise.is_compound:
-        rewrite_sets(segment, MANY_SETS_TRIPLE, SETS_THEN_REPS)
+        relabel_products(segment, MANY_SETS_TRIPLE, SETS_THEN_REPS)
 
 
 def label_lone_counts(segments: list[Segment]) -> None:
@@ -140,7 +140,7 @@ def is_loaded(segment: Segment) -> bool:
     return topic is not None and get_load_type(topic.name) == "external"
 
 
-def rewrite_sets(segment: Segment, pattern: re.Pattern[str], replacement: str) -> None:
+def relabel_products(segment: Segment, pattern: re.Pattern[str], replacement: str) -> None:
     """Rewrite only the text after each clause's topics, whose offsets must still hold."""
     for clause in segment.reports:
         start = max((topic.end for topic in clause.topics), default=0)

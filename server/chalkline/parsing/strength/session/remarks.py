@@ -24,6 +24,7 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.phrases import remove_span
 from chalkline.parsing.text.words import list_words
 
+# The text before the name in "sore from yesterday's squats"
 CAUSE = re.compile(
     r"\b(?:from|after|before|than|like|no|because of) "
     r"(?:(?:the|my|all|those|doing|heavy|[a-z]+'s) ){0,2}$"
@@ -60,10 +61,8 @@ def resume_exercises(segments: list[Segment]) -> None:
         elif not is_comment(head.sentence.text) or (is_cardio and has_digit(head.sentence.text)):
             exercise = None
         elif exercise:
-            later_clauses = segment.clauses[segment.clauses.index(head) + 1 :]
-            set_clauses = list(
-                dropwhile(lambda item: not has_set_notation(item.text), later_clauses)
-            )
+            remainder = segment.clauses[segment.clauses.index(head) + 1 :]
+            set_clauses = list(dropwhile(lambda item: not has_set_notation(item.text), remainder))
             del segment.clauses[len(segment.clauses) - len(set_clauses) :]
             exercise.clauses += set_clauses
 
@@ -138,9 +137,8 @@ def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segmen
     text = join_clauses(list_sentence_clauses(segment))
     is_reported = has_action(text) or is_past_action(text) or ": " in text
     adds_sets = announces_more(text) or (is_reported and has_complete_set(text))
-    return (
-        bool(reported_text) and has_digit(text) and (is_echo(text, reported_text) or not adds_sets)
-    )
+    is_new = adds_sets and not is_echo(text, reported_text)
+    return bool(reported_text) and has_digit(text) and not is_new
 
 
 def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> bool:
@@ -158,25 +156,24 @@ def is_passing_mention(segment: Segment, topic: Topic, previous: Segment) -> boo
     introduces_sets = head.text.endswith(":") or has_set_notation(head.sentence.text)
     if introduces_sets or has_action(head.text) or not is_sentence(head.text):
         return False
-    return previous.head.is_report and (is_title(previous) or refers_to(segment, topic, previous))
+    return previous.head.is_report and (is_same or is_title(previous))
 
 
 def completes_sets(segment: Segment, previous: Segment) -> bool:
     """Return whether one mention of an exercise has only its load, and the other only its reps."""
+    if segment.head.line_index != previous.head.line_index:
+        return False
     first, second = join_clauses(previous.reports), join_clauses(segment.reports)
     shapes = {(has_load(text), has_set_notation(text)) for text in (first, second)}
-    is_same_line = segment.head.line_index == previous.head.line_index
-    return is_same_line and shapes == {(True, False), (False, True)}
+    return shapes == {(True, False), (False, True)}
 
 
 def interrupts_set_lines(clause: Clause, segment: Segment) -> bool:
     """Return whether `clause` directly follows a line of sets under the title of `segment`."""
-    earlier = [item for item in segment.clauses if item.sentence is not clause.sentence]
-    sentence = clause.sentence if clause.sentence.text[0].isdigit() else None
-    sentence = sentence or (earlier[-1].sentence if earlier else None)
-    if sentence is None or clause.sentence.text.endswith(":"):
-        return False
+    sentence = clause.sentence
+    if not sentence.text[0].isdigit():
+        earlier = (item.sentence for item in reversed(segment.clauses))
+        sentence = next((item for item in earlier if item is not clause.sentence), sentence)
+    is_set_line = sentence is not segment.head.sentence and sentence.text[0].isdigit()
     is_same_paragraph = sentence.paragraph_index == clause.sentence.paragraph_index
-    return (
-        is_same_paragraph and sentence is not segment.head.sentence and sentence.text[0].isdigit()
-    )
+    return is_set_line and is_same_paragraph and not clause.sentence.text.endswith(":")

@@ -60,11 +60,8 @@ def apply_rounds_forward(
         if rounds and ends_inline_circuit(rounds, segment.head):
             rounds = None
         for clause in segment.clauses:
-            match = ROUNDS.search(clause.text)
-            if not match and (
-                opens_list(clause, segment, last_segment) or closes_list(clause, paragraph)
-            ):
-                match = BARE_ROUNDS.match(clause.text)
+            is_edge = opens_list(clause, segment, last_segment) or closes_list(clause, paragraph)
+            match = ROUNDS.search(clause.text) or (is_edge and BARE_ROUNDS.match(clause.text))
             if match:
                 rounds = extract_rounds(match, clause, segment)
             if clause is segment.head:

@@ -36,7 +36,7 @@ def share_figures(segments: list[Segment]) -> None:
 
 def share_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> None:
     head, topic = last.head, get_exercise_topic(last)
-    is_superset = " w" in head.separator
+    is_superset = " w" in head.separator  # "superset with", "ss w/"
     is_listed = is_superset or head.separator.strip(", ") in LIST_SEPARATORS
     names = [segment.head.topics[0].name for segment in listed_segments]
     if not topic or not is_listed or (topic.start and not is_superset):
@@ -88,8 +88,7 @@ def split_columns(row: str, name_separator: str) -> list[str]:
 
 
 def is_exercise_without_figures(segment: Segment) -> bool:
-    is_exercise = any(topic.kind == "strength" for topic in segment.head.topics)
-    return is_exercise and not has_digit(join_clauses(segment.clauses))
+    return bool(get_exercise_topic(segment)) and not has_digit(join_clauses(segment.clauses))
 
 
 def is_bare_name(segment: Segment) -> bool:
