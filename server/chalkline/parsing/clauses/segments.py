@@ -10,7 +10,7 @@ from chalkline.parsing.clauses.unknown_exercises import (
     find_unknown_exercise,
 )
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.strength.notation import has_set_notation
+from chalkline.parsing.strength.notation import has_load, has_set_notation
 from chalkline.parsing.strength.session.remarks import is_set_remark
 from chalkline.parsing.strength.session.rules import apply_session_rules
 from chalkline.parsing.strength.written_names import revise_exercise_name
@@ -110,7 +110,11 @@ def labels_load(clause: Clause, segment: Segment) -> bool:
     is_first_label = (
         awaits_load and clause.text.startswith("weight") and head.text != "good morning"
     )
-    return is_first_label or SET_LABEL.search(previous.text) is not None
+    # "bench 3x8 wt 80"
+    ends_scheme = (
+        clause.separator == " " and has_set_notation(head.text) and not has_load(head.text)
+    )
+    return is_first_label or ends_scheme or SET_LABEL.search(previous.sentence.text) is not None
 
 
 def take_leading_clauses(

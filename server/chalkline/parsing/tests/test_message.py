@@ -106,6 +106,9 @@ FRAGMENTS = [
         ("Check-in: slept 7h", [LogSleep]),
         ("eats: 2 eggs and toast", [LogMeal]),
         ("girl dinner: olives and brie", [LogMeal]),
+        ("bench 3x8 wt 80", [LogWorkout]),
+        ("bench\nreps: 10, 8\nweight: 60, 70", [LogWorkout]),
+        ("bench 100x5 weight 80", [LogWorkout, LogWeight]),
         ("flapjack, 300 cals", [LogMeal]),
         ("soup for lunch, while my wife and son had pizza", [LogMeal]),
         ("a hot dog and some baby carrots", [LogMeal]),
@@ -160,6 +163,7 @@ def test_dates_each_entry(text, expected_days_ago):
         "I usually sleep 7 hours",
         "weight up 2 lbs",
         "the pool is a 15 minute walk away",
+        "a burrito is easily 900 kcal",
         "gym costs 30 a month",
     ],
 )
