@@ -16,9 +16,8 @@ from chalkline.catalog.records import (
 )
 from chalkline.catalog.search import build_search_query
 from chalkline.catalog.vocabulary import load_food_word_set
-from chalkline.parsing.meals.brackets import NAME_KINDS
 from chalkline.parsing.meals.common_foods import Portion
-from chalkline.parsing.meals.lexicon import has_kind, is_ordinary_word
+from chalkline.parsing.meals.lexicon import NAME_KINDS, has_kind, is_ordinary_word
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.tokens import tokenize_line
 from chalkline.parsing.meals.vocabulary import FOOD_RULES, SOURCED_NAMES

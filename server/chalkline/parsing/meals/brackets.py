@@ -3,14 +3,11 @@
 from dataclasses import replace
 from itertools import takewhile
 
-from chalkline.parsing.meals.lexicon import Token, has_kind
+from chalkline.parsing.meals.lexicon import DETAIL_KINDS, NAME_KINDS, Token, has_kind
 
 COMMA = Token("COMMA", ",", ",")
 STOP = Token("STOP", ")", ")")
 MADE_OF = Token("MADE_OF", "(", "(")
-AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
-DETAIL_KINDS = (*AMOUNT_KINDS, "SIZE", "NUTRIENT", "EACH", "PER_100", "TIMES", "TOTAL")
-NAME_KINDS = ("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND")
 PROSE_KINDS = ("PLAIN", "ASIDE", "NEGATION", "COPULA", "SUBJECT")
 MIN_COMMENT_WORDS = 3
 

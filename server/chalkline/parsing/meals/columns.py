@@ -3,41 +3,41 @@
 from statistics import median
 from typing import NamedTuple
 
-from chalkline.parsing.meals.brackets import NAME_KINDS
-from chalkline.parsing.meals.lexicon import Token, has_kind
+from chalkline.parsing.meals.lexicon import NAME_KINDS, Token, has_kind
 from chalkline.parsing.meals.tokens import is_prose_word, parse_amount
 from chalkline.parsing.meals.vocabulary import NUTRIENTS
 
 # From this value, a bare number after a food is a weight or an energy, not a count.
 MIN_UNLABELED_FIGURE = 25
 MIN_COLUMN_LENGTH = 2
-MAX_COUNT = 12
+MAX_PIECE_COUNT = 12
 # How many tokens before or after a number can belong to its item.
-ITEM_REACH = 3
+ITEM_WINDOW = 3
 KCAL_LABEL = Token("NUTRIENT", "kcal", "kcal")
+POINT_KEYS = ("syn", "point")
 NAME_END_KINDS = (*NAME_KINDS, "PLAIN", "UNIT", "CLOSE", "MEAL", "TOTAL")
 DETACHING_KINDS = ("COLON", "OPEN")
 LIST_KINDS = ("COMMA", "STOP", "AND")
 
 
 class Cell(NamedTuple):
-    """The bare number at `position` in the `tokens` of a line."""
+    """The bare number at `token_index` in the `tokens` of a line."""
 
     tokens: list[Token]
-    position: int
+    token_index: int
 
     @property
     def value(self) -> float:
-        return parse_amount(self.tokens[self.position].text)
+        return parse_amount(self.tokens[self.token_index].text)
 
     @property
     def is_detached(self) -> bool:
-        return self.position == 0 or self.tokens[self.position - 1].kind in DETACHING_KINDS
+        return self.token_index == 0 or self.tokens[self.token_index - 1].kind in DETACHING_KINDS
 
     @property
     def follows_measure(self) -> bool:
-        end = max(0, self.position - 1)
-        return has_kind(self.tokens[max(0, end - ITEM_REACH) : end], "UNIT")
+        end = max(0, self.token_index - 1)
+        return has_kind(self.tokens[max(0, end - ITEM_WINDOW) : end], "UNIT")
 
 
 def label_number_column(lines: list[list[Token]], units: str) -> list[list[Token]]:
@@ -58,9 +58,10 @@ def label_number_column(lines: list[list[Token]], units: str) -> list[list[Token
 
 
 def counts_points(cells: list[Cell]) -> bool:
-    """Return whether small numbers are no counts, since one is zero or follows a measure."""
-    is_column = len(cells) >= MIN_COLUMN_LENGTH
-    return is_column and any(cell.value == 0 or cell.follows_measure for cell in cells)
+    """Return whether small numbers are named as points, or one is zero or follows a measure."""
+    is_named = any(cell.tokens[0].key in POINT_KEYS for cell in cells)
+    has_non_count = any(cell.value == 0 or cell.follows_measure for cell in cells)
+    return is_named or (has_non_count and len(cells) >= MIN_COLUMN_LENGTH)
 
 
 def states_calories(tokens: list[Token]) -> bool:
@@ -75,7 +76,7 @@ def find_item_numbers(tokens: list[Token]) -> set[int]:
     if indexes := {index for index in range(1, len(tokens)) if ends_item(tokens, index)}:
         return indexes
     is_heading = [token.kind for token in tokens[:2]] in (["NUMBER"], ["NUMBER", "COLON"])
-    return {0} if is_heading and parse_amount(tokens[0].text) > MAX_COUNT else set()
+    return {0} if is_heading and parse_amount(tokens[0].text) > MAX_PIECE_COUNT else set()
 
 
 def ends_item(tokens: list[Token], index: int) -> bool:
@@ -83,12 +84,13 @@ def ends_item(tokens: list[Token], index: int) -> bool:
     if number.kind != "NUMBER" or "/" in number.text:
         return False
     before = [token.kind for token in tokens[max(0, index - 2) : index]]
-    after = tokens[index + 1 : index + 1 + ITEM_REACH]
+    after = tokens[index + 1 : index + 1 + ITEM_WINDOW]
     if before[-1] not in (*NAME_END_KINDS, *DETACHING_KINDS) or before == ["NUTRIENT", "COLON"]:
         return False
     if has_kind(after[:1], "CLOSE"):
+        # The 2 of "eggs (2) - 140" is a count.
         has_own_figure = has_kind(after, "NUMBER") and not has_kind(after, *LIST_KINDS)
-        return not (has_own_figure and parse_amount(number.text) <= MAX_COUNT)  # "eggs (2) - 140"
+        return not (has_own_figure and parse_amount(number.text) <= MAX_PIECE_COUNT)
     return not after or after[0].kind in LIST_KINDS
 
 

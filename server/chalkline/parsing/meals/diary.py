@@ -4,10 +4,10 @@ from dataclasses import dataclass, field
 from itertools import pairwise
 
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.meals.brackets import AMOUNT_KINDS, STOP
+from chalkline.parsing.meals.brackets import STOP
 from chalkline.parsing.meals.columns import label_number_column, states_calories
 from chalkline.parsing.meals.evidence import reports_food
-from chalkline.parsing.meals.lexicon import Token, has_kind
+from chalkline.parsing.meals.lexicon import AMOUNT_KINDS, Token, has_kind
 from chalkline.parsing.meals.lines import read_sections
 from chalkline.parsing.meals.mentions import merge_mentions
 from chalkline.parsing.meals.sections import Section

@@ -174,7 +174,7 @@ def is_filling_measured(main: Phrase, ingredients: list[Phrase]) -> bool:
     groups = {phrase.group for phrase in ingredients}
     if not measured or not (get_dish_type(main).shell or "bread" in groups):
         return False
-    if " " in " ".join(token.key for token in main.name.tokens if token.kind == "FOOD"):
+    if " " in main.name.food_key:
         return any(is_named_in(phrase, main) for phrase in measured)
     return not groups.isdisjoint(MAIN_FILLING_GROUPS)
 

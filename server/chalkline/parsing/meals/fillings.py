@@ -3,22 +3,12 @@
 from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
 from chalkline.parsing.meals.dishes import SIDE_NAMES
 from chalkline.parsing.meals.lexicon import Token
-from chalkline.parsing.meals.names import FLAVOR_WORDS, is_flavor, split_food_names
+from chalkline.parsing.meals.names import FLAVOR_WORDS, is_flavor
 from chalkline.parsing.meals.phrases import Phrase
-from chalkline.parsing.meals.tokens import tokenize_line
 from chalkline.parsing.meals.words import is_plural
 
 FILLING_GROUPS = ("meat", "fish", "egg", "cheese", "vegetable", "legume", "nut", "seasoning")
 NAMING_GROUPS = (*FILLING_GROUPS, "potato", "sauce")
-
-
-def read_shells(phrases: list[Phrase]) -> None:
-    """Read the "wrap" of "120g chicken, 30g cheese, wrap" as a tortilla, not as a filled wrap."""
-    is_weighed = any(phrase.group in FILLING_GROUPS and phrase.amount.unit for phrase in phrases)
-    for phrase in phrases:
-        food_keys = [token.key for token in phrase.name.tokens if token.kind == "FOOD"]
-        if food_keys == ["wrap"] and (is_weighed or phrase.separator == "WITH"):
-            [phrase.name] = split_food_names(tokenize_line("tortilla wrap"))
 
 
 def join_fillings(phrases: list[Phrase]) -> list[Phrase]:
@@ -79,5 +69,5 @@ def can_fill_dish(phrase: Phrase) -> bool:
         and phrase.name.head.key not in SIDE_NAMES
         and phrase.group in NAMING_GROUPS
         and not (phrase.figures or is_plural(phrase.name.text))
-        and not any(amount.unit and amount.unit.is_exact for amount in phrase.amounts)
+        and not any(amount.is_exact for amount in phrase.amounts)
     )

@@ -6,8 +6,8 @@ from collections.abc import Sequence
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.meals import CorrectMeal, RepeatMeal
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.meals.brackets import AMOUNT_KINDS
 from chalkline.parsing.meals.items import build_food_phrase
+from chalkline.parsing.meals.lexicon import AMOUNT_KINDS
 from chalkline.parsing.meals.lines import read_segments
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases
 from chalkline.parsing.meals.vocabulary import MEAL_TYPES

@@ -39,6 +39,10 @@ class Amount:
     # Set for the "slices" of "apple slices", which is an amount only after a count.
     is_uncounted: bool = False
 
+    @property
+    def is_exact(self) -> bool:
+        return bool(self.unit and self.unit.is_exact and self.count is not None)
+
 
 @dataclass(frozen=True)
 class Figure:

@@ -64,14 +64,18 @@ def infer_amount(phrase: Phrase) -> Amount:
 
 def infer_count(phrase: Phrase, food: CommonFood) -> int | None:
     """Return the count that the name alone implies, or None for the usual portion."""
+    is_whole = phrase.name.tokens[0].key == "whole"
+    if is_whole and any(portion.unit == "whole" for portion in food.portions):
+        return 1
     if not food.piece_g or phrase.portion_factor < 1:
         return None
     is_served_in_pieces = is_plural(food.names[0])
     if has_plural_head(phrase):
         is_served_singly = food.portions[0].grams == food.piece_g and not is_served_in_pieces
-        return PLURAL_COUNT if is_served_singly and food.piece_g <= MAX_PLURAL_PIECE_G else None
-    is_one_piece = is_served_in_pieces or phrase.name.tokens[0].key == "whole"
-    return 1 if is_one_piece and food.piece_g >= MIN_SINGULAR_PIECE_G else None
+        # The "s" of a listed name, such as "barebells", is no plural.
+        is_several = is_served_singly and phrase.name.head.text not in food.names
+        return PLURAL_COUNT if is_several and food.piece_g <= MAX_PLURAL_PIECE_G else None
+    return 1 if (is_served_in_pieces or is_whole) and food.piece_g >= MIN_SINGULAR_PIECE_G else None
 
 
 def has_plural_head(phrase: Phrase) -> bool:

@@ -23,11 +23,15 @@ AMOUNT = rf"(?:\d+[ -])?\d/(?:1[026]|[2-8])(?!\d)|{NUMBER}(?:-{NUMBER})?"
 AMOUNT_PATTERN = re.compile(AMOUNT)
 PARTICIPLE = re.compile(r"\w{2,}[^e]ed")
 INFLECTION = re.compile(r"(\w{3,}?)(?:ed|ing|er|est|ly|ish)")
+# An abstract suffix, a letter three times over, or a contraction.
 NON_FOOD_FORM = re.compile(
     r"(?:\w{3}(?:ly|ing|ous|ful|less|ness|[ts]ions?|ments?|[ai]ble|ive|ity|[ae]nce|i[sz]e|ical)$)"
     r"|(\w)\1\1|'(?:t|re|ve|ll|d|m)$"
 )
 
+AMOUNT_KINDS = ("NUMBER", "FACTOR", "UNIT")
+DETAIL_KINDS = (*AMOUNT_KINDS, "SIZE", "NUTRIENT", "EACH", "PER_100", "TIMES", "TOTAL")
+NAME_KINDS = ("FOOD", "UNKNOWN", "DESCRIPTOR", "BRAND")
 KINDS_BY_KEY = {
     **dict.fromkeys(",/|•", "COMMA"),
     **dict.fromkeys(":=-", "COLON"),
@@ -69,11 +73,11 @@ def has_kind(tokens: list[Token], *kinds: str) -> bool:
 def is_listed_form(key: str, keys: Container[str]) -> bool:
     """Return whether `key` is in `keys`, or is a regular inflection of a word that is."""
     match = INFLECTION.fullmatch(key)
-    if key in keys or not match:
+    if not match:
         return key in keys
     stem = match[1]
     base = stem[:-1] if stem[-1] == stem[-2] else re.sub("i$", "y", stem)
-    return any(form in keys for form in (stem, f"{stem}e", base))
+    return any(form in keys for form in (key, stem, f"{stem}e", base))
 
 
 def is_ordinary_word(token: Token, food_words: Container[str]) -> bool:

@@ -6,10 +6,9 @@ from itertools import takewhile
 from chalkline.parsing.commands.base import Doubt
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.meals import evidence
-from chalkline.parsing.meals.brackets import DETAIL_KINDS, NAME_KINDS
 from chalkline.parsing.meals.doubts import CALORIE_CONFLICT, find_segment_doubt
 from chalkline.parsing.meals.items import label_trailing_number
-from chalkline.parsing.meals.lexicon import classify_word, has_kind
+from chalkline.parsing.meals.lexicon import DETAIL_KINDS, NAME_KINDS, classify_word, has_kind
 from chalkline.parsing.meals.names import FoodName
 from chalkline.parsing.meals.narrative import is_narration, select_reports, tag_prose_words
 from chalkline.parsing.meals.phrases import Phrase, parse_phrases

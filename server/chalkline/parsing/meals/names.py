@@ -43,6 +43,10 @@ class FoodName:
         return " ".join(token.text for token in self.tokens)
 
     @property
+    def food_key(self) -> str:
+        return " ".join(token.key for token in self.tokens if token.kind == "FOOD")
+
+    @property
     def group(self) -> str:
         return self.food.group if self.food else ""
 

@@ -3,8 +3,7 @@
 from dataclasses import replace
 from itertools import takewhile
 
-from chalkline.parsing.meals.brackets import AMOUNT_KINDS
-from chalkline.parsing.meals.lexicon import Token, has_kind, is_ordinary_word
+from chalkline.parsing.meals.lexicon import AMOUNT_KINDS, Token, has_kind, is_ordinary_word
 from chalkline.parsing.meals.segments import LINK_KINDS, Segment
 from chalkline.parsing.meals.tokens import is_prose_word
 from chalkline.parsing.meals.vocabulary import ROLES

@@ -4,19 +4,18 @@ from datetime import date
 
 from chalkline.parsing.commands.meals import LogMeal
 from chalkline.parsing.context import ParseContext
-from chalkline.parsing.meals import totals
+from chalkline.parsing.meals import senses, totals
 from chalkline.parsing.meals.diary import read_diary
 from chalkline.parsing.meals.dishes import combine_course, split_courses
 from chalkline.parsing.meals.doubts import find_meal_doubt
 from chalkline.parsing.meals.evidence import reports_food
-from chalkline.parsing.meals.fillings import join_fillings, read_shells
+from chalkline.parsing.meals.fillings import join_fillings
 from chalkline.parsing.meals.items import build_food_phrase
 from chalkline.parsing.meals.labels import drop_labels
 from chalkline.parsing.meals.lines import read_segments
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.recipes import link_recipes
 from chalkline.parsing.meals.sections import Section
-from chalkline.parsing.meals.senses import choose_salad_sense, choose_senses, is_british
 from chalkline.parsing.meals.toppings import reduce_toppings, share_measures
 from chalkline.parsing.result import ParseResult
 
@@ -34,12 +33,12 @@ def parse_meals(text: str, local_date: date | None, context: ParseContext) -> Pa
     diary = read_diary(lines, context)
     meals = diary.meals
     title_line_indexes = {index for index, line in enumerate(lines) if line.endswith(":")}
-    has_british_senses = bool(meals) and is_british(text, context.units)
+    has_british_senses = bool(meals) and senses.is_british(text, context.units)
     for meal in meals:
         for line in totals.split_lines(meal.phrases):
-            choose_senses(line, is_british=has_british_senses)
+            senses.choose_senses(line, is_british=has_british_senses)
         meal.phrases = combine_phrases(meal.phrases, title_line_indexes)
-        choose_salad_sense(meal.phrases)
+        senses.choose_salad_sense(meal.phrases)
     totals.share_figures(meals)
     if "kcal" in diary.day_totals:
         totaled = slice(diary.totaled_meal_count)
@@ -57,7 +56,7 @@ def combine_phrases(phrases: list[Phrase], title_line_indexes: set[int]) -> list
     phrases = join_fillings(totals.drop_subtotals(phrases))
     share_measures(phrases)
     phrases = link_recipes(phrases, title_line_indexes)
-    read_shells(phrases)
+    senses.choose_wrap_sense(phrases)
     for course in split_courses(phrases):
         reduce_toppings(course)
     courses = split_courses(drop_labels(phrases))

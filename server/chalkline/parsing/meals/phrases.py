@@ -15,8 +15,11 @@ from chalkline.parsing.meals.grammar import (
 from chalkline.parsing.meals.lexicon import Token, has_kind
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.segments import Segment
+from chalkline.parsing.meals.tokens import list_neighbors, parse_amount
 from chalkline.parsing.meals.vocabulary import UNITS
 
+# More than any real food has. It keeps the time linear and the figures finite.
+MAX_DETAIL_COUNT = 16
 MIN_WEIGHT_RATIO = 0.27
 BASE_PREPOSITIONS = ("on", "in", "over", "into", "onto", "atop", "on top of")
 
@@ -52,12 +55,19 @@ class Phrase:
         return bool(self.amount.unit) or self.amount.count not in (None, 1)
 
     def add_details(self, details: list[Amount | Figure]) -> None:
-        for detail in details:
+        for detail in details[:MAX_DETAIL_COUNT]:
             if isinstance(detail, Figure):
                 factor = (self.amount.count or detail.basis) / detail.basis if detail.basis else 1
                 self.figures.setdefault(detail.nutrient, detail.value * factor)
             elif is_own_amount(detail, self):
-                self.amounts.append(detail)
+                self.add_amount(detail)
+
+    def add_amount(self, amount: Amount) -> None:
+        if amount.is_multiplier and amount.count:
+            # It covers what precedes it: "500 ml lager x3", "cookie 200 kcal x2".
+            self.amounts = [replace(earlier, is_per_piece=True) for earlier in self.amounts]
+            self.figures = {name: value * amount.count for name, value in self.figures.items()}
+        self.amounts.append(amount)
 
 
 def is_own_amount(amount: Amount, phrase: Phrase) -> bool:
@@ -92,23 +102,18 @@ def merge_amounts(amounts: list[Amount]) -> Amount:
         return Amount(multiply_counts(counts) if counts else None, size=size)
     # Of two equally exact measures, the later one refines the earlier.
     measure = max(
-        reversed(measures), key=lambda amount: (is_exact(amount), amount.count is not None)
+        reversed(measures), key=lambda amount: (amount.is_exact, amount.count is not None)
     )
     count = 1 if measure.count is None else measure.count
-    if not is_exact(measure):
+    if not measure.is_exact:
         return Amount(count * multiply_counts(counts), measure.unit, size)
-    piece_counts = [other.count or 1 for other in amounts if not is_exact(other)]
-    return Amount(
-        count * multiply_counts(piece_counts) if measure.is_per_piece else count, measure.unit
-    )
-
-
-def is_exact(amount: Amount) -> bool:
-    return bool(amount.unit and amount.unit.is_exact and amount.count is not None)
+    piece_counts = [other.count or 1 for other in amounts if not other.is_exact]
+    piece_count = multiply_counts(piece_counts) if measure.is_per_piece else 1
+    return Amount(count * piece_count, measure.unit)
 
 
 def parse_phrases(segment: Segment) -> list[Phrase]:
-    names, gaps = split_at_names(parse_elements(segment.tokens))
+    names, gaps = split_at_names(parse_elements(drop_stray_numbers(segment.tokens)))
     groups = [[Phrase(name) for name in split_food_names(tokens)] for tokens in names or [[]]]
     groups[0][0].separator = segment.separator
     groups[0][0].is_underneath = segment.separator_key in BASE_PREPOSITIONS
@@ -120,15 +125,25 @@ def parse_phrases(segment: Segment) -> list[Phrase]:
         if index + 1 < len(groups) and not is_name_first and starts_next_phrase(gap, phrase):
             split_index -= 1
             add_leading_details(groups[index + 1], gap[split_index:])
-        if phrase.has_leading_figures and any(
-            isinstance(item, Figure) and item.nutrient == "kcal" for item in gap
-        ):
+        has_kcal = any(isinstance(item, Figure) and item.nutrient == "kcal" for item in gap)
+        if phrase.has_leading_figures and has_kcal:
             phrase.figures, phrase.has_leading_figures = {}, False  # "100 kcal packs (200 kcal)"
         phrase.add_details(gap[:split_index])
     phrases = [phrase for group in groups for phrase in group]
     for previous, phrase in pairwise(phrases):
         phrase.separator = "WITH" if previous.group == "dish" else "COMMA"  # "sandwich ham"
     return phrases
+
+
+def drop_stray_numbers(tokens: list[Token]) -> list[Token]:
+    """Drop a count that only plain words adjoin: the 4 of "toast b4 work" and "pie take 4"."""
+    return [
+        token
+        for previous, token, following in list_neighbors(tokens)
+        if (previous.kind, token.kind) != ("PLAIN", "NUMBER")
+        or following.kind not in ("PLAIN", "MEAL", "STOP")
+        or parse_amount(token.text) >= MIN_UNLABELED_FIGURE
+    ]
 
 
 def split_at_names(
@@ -154,7 +169,8 @@ def starts_next_phrase(gap: list[Amount | Figure], previous: Phrase) -> bool:
     """Return whether the end of `gap` is the next food's amount: "toast 2 eggs"."""
     if not gap or isinstance(gap[-1], Figure):
         return False
-    return len(gap) > 1 or bool(previous.amounts) or not is_exact(gap[-1])
+    can_follow_name = gap[-1].is_exact or gap[-1].is_multiplier
+    return len(gap) > 1 or bool(previous.amounts) or not can_follow_name
 
 
 def add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> None:
@@ -163,7 +179,7 @@ def add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> 
     phrase.has_leading_amount = bool(details)
     group[-1].has_leading_figures = any(isinstance(detail, Figure) for detail in details)
     match details:
-        case [Amount() as amount, Figure(basis=None) as figure, *rest] if not is_exact(amount):
+        case [Amount() as amount, Figure(basis=None) as figure, *rest] if not amount.is_exact:
             details = [amount, replace(figure, basis=1), *rest]  # "2 90 kcal bars"
     phrase.add_details(details)
     match phrase.amounts:

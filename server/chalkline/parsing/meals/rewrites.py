@@ -8,20 +8,34 @@ POINTS = r"(?:(?:ww |smart ?|pro ?)?points?(?: ?plus)?|syns?|pts|sp|pp)"
 TEA_DETAIL = r"\d* ?(?:k?cal|cup|mug|sugar|milk|splash|with|w/|$)"
 SNACK_TIME = r"(?:mid[ -]?(?:morning|afternoon)|late night|bedtime|(?:pre|post)[ -]?workout)"
 MEAL_NOUN = r"(?:meal|fuel|menu|eats|treat|toppings?|sides?|course|starter|filling)"
+MIXED_DISH = r"(?:sauce|pizza|chill?i|soup|ziti|salad|stew|curry|dh?al|pasta|lasagn[ae])\b"
 KCAL_LABEL = r"(?<!\d)(?<!\d )\b(?:k?cals?|calories)"
 
-# List markers, clock times, prices, numbered days and meals, and the points of slimming clubs.
+# Numbers that measure no food.
 OTHER_NUMBERS = (
+    # List markers, hashtags, "<3", prices and ratings
+    (r"#[a-z]\w*|<3+(?![\w.]| \w)|[$£€][\d.]+|(?<![\d/.])(?:[4-9](?:\.5)?|1[01])/10\b(?!/)", " "),
     (r"^\W*\d+[.)] |^[^\w(]+", ""),
-    (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b|[$£€][\d.]+", " "),
+    # Clock times: "7:30", "7pm", then "0730", "7.30" and "7h30" at the start, then "at 7"
+    (r"\b\d\d?:\d\d ?(?:[ap]m)?\b|\b\d\d?(?:\.\d\d)? ?[ap]m\b", " "),
     (r"^(?:0\d[0-5]\d|[01]?\d\.[0-5]\d ?[:-]|[12]\d[0-5][05](?= ?[:-]? \d))\s", ""),
+    (r"^(?:[5-9]|[012]\d)[.h][0-5]\d (?!oz|ounce|fl |g\b|gram|cup)", ""),
     (r"\b(?:at|around|by) \d\d?(?:ish)?(?=$|[,;:]|\.(?!\d)| (?:and|then|with|i)\b)", " "),
+    # A leading date that is no kitchen fraction: "8/1"
+    (r"^(?![1-3]/[2-8]\b|1/1[026]|[57]/8)[0-3]?\d/[0-3]?\d(?:/\d+)? ", ""),
+    # Numbered meals and days: "meal 2", "m2", "day 12", "w3d2", "2nd"
     (r"\b(?:m|(meal|snack) ?#?)\d(?= ?[:)-]|$)|^(?:m|meal ?#?)\d\b(?![./])", r"\1"),
-    (r"(?:^|(?<=, )|(?<=on ))(?:day|week) ?\d\d?\b|\bwhole ?30\b|\bomega[ -]?3\b", " "),
+    (r"(?:^|(?<=, )|(?<=on ))(?:day|week) ?\d\d?\b|\bw\d\d? ?d\d\b", " "),
+    (rf"\b(?:day|week|wk) ?\d\d?{ITEM_END}(?!\.\d)", " "),
     (r"(?<=/\d)(?:rd|th)s?\b|(?<!/)\b\d+(?:st|nd|rd|th)\b", ""),
+    (r"\bwhole ?30\b|\bomega[ -]?3\b", " "),
+    (r"(?<=[a-z] )(?<! x )4(?= (?:breakfast|lunch|dinner)$)", "for"),
+    # The points of slimming clubs
     (rf"\b\d\d?(?:\.\d)? ?{POINTS}\b|\(\d\d? ?pt\)|\b{POINTS} ?[:=] ?\d+", " "),
 )
+# Other spellings of the meal headings: "b:", "pre-workout:", "for tea", "my last meal was".
 HEADINGS = (
+    (r"(?<=[a-z]) (?<!vitamin )(?<!vit )(?=[lds]: )", ", "),
     (rf"{CLAUSE_START}(?:bf?|br|bk) ?[:=-] ", "breakfast: "),
     (rf"{CLAUSE_START}l[un]? ?[:=-] ", "lunch: "),
     (rf"{CLAUSE_START}(?:d|dn|din) ?[:=-] |^tea ?[:-] (?!{TEA_DETAIL})", "dinner: "),
@@ -41,6 +55,8 @@ ABBREVIATIONS = (
     (r"\bw/", " with "),
     (r"&|'n'", " and "),
     (r'(?<=\d)"', " inch "),
+    (r"(?<=[a-z]) ?\* ?(?=\d\b)", " x "),
+    (r"\bmargs\b", "margaritas"),
     (r"(?<=\w)-(?=[^\W\d])", " "),
 )
 AMOUNTS = (
@@ -63,9 +79,11 @@ CALORIES = (
     # "calories in: 1900", "intake: 1900", "lunch: 450"
     (r"\b(k?cal\w*) (?:consumed|eaten|in|taken in)(?= ?[:=-]? ?\d{3})", r"\1"),
     (rf"{KCAL_LABEL} ?[:=] ?(\d+)\b(?!\.\d| ?[-/]\d| ?(?:g\b|k?cal))", r"\1 kcal"),
-    (r"\b(?:intake|eaten|consumed) ?[:=-] ?(\d{3,4})$", r"\1 kcal"),
+    (r"\b(?:intake|eaten|consumed|ate)(?: about)?[ :=~-]+(\d{3,4})(?: today)?$", r"\1 kcal"),
     (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
     (r"\bfor (?:the (?:whole |entire )?day|today)\b|\b(?:daily|day'?s?) total", "grand total"),
+    # "520/42/48/16"
+    (r"(?<![\d/])(\d{3,4})/(\d{1,3})/(\d{1,3})/(\d{1,3})(?=\)?$)", r"\1 kcal \2p \3c \4f"),
     # "toast...90", and the "x2-180" that is no range
     (r"\.{2,} ?(?=\d+\b(?! ?(?!k?cal)[a-z]))", " - "),
     (r"(?<![\d.])(\d)-(?=\d{3}|\d\d ?k?cal)", r"\1 - "),
@@ -79,12 +97,13 @@ DESCRIPTIONS = (
     (r"\b[78]\d/[123]\d\b", " "),
     (r"(?<=\d) ?%(?: fat)?", "%"),
     (r"\b(?:[5-9]|1[025]) grain\b", "multigrain"),
-    (r"\b[345] (?=(?:cheese|bean) (?:\w+ )?(?:sauce|pizza|chill?i|soup|ziti)|spice\b)", ""),
+    (rf"\b[345] (?=(?:cheese|bean|lentil|meat) (?:\w+ )?{MIXED_DISH}|spice\b)", ""),
     (r"\b(?:double|triple) (?=choc)", ""),
     (r"\bno (?:sugar added|added sugar)\b", "unsweetened"),
     # Normalization turns "coke zero" and "zero sugar" into digits.
     (r"(?<=[a-z] )0(?![\d.]*[\d)]| ?(?:%|k?cal|[gpcf]\b))|\b0(?= sugar| soda)", "zero"),
 )
+# Wording that leaves a food or its count out: "big mac meal", "2 whites", "a glass of red".
 IMPLIED_FOODS = (
     (r"\b(?:bulletproof coffee|bpc)\b(?= +with| \()", "coffee"),
     (r"\b(?:bulletproof coffee|bpc)\b", "coffee, 1 tbsp butter, 1 tbsp coconut oil"),

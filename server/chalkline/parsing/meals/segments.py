@@ -3,9 +3,9 @@
 from dataclasses import dataclass, field
 from itertools import islice, takewhile
 
-from chalkline.parsing.meals.brackets import AMOUNT_KINDS, DETAIL_KINDS, NAME_KINDS, remove_brackets
+from chalkline.parsing.meals.brackets import remove_brackets
 from chalkline.parsing.meals.columns import states_calories
-from chalkline.parsing.meals.lexicon import Token, has_kind
+from chalkline.parsing.meals.lexicon import AMOUNT_KINDS, DETAIL_KINDS, NAME_KINDS, Token, has_kind
 from chalkline.parsing.meals.tokens import is_prose_word
 
 PUNCTUATION_KINDS = ("COMMA", "COLON", "STOP")

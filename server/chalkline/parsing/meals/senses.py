@@ -1,6 +1,6 @@
 """Chooses between the foods that one name can mean, such as British and American "chips"."""
 
-from chalkline.parsing.meals.common_foods import COMMON_FOODS_BY_KEY
+from chalkline.parsing.meals.fillings import FILLING_GROUPS
 from chalkline.parsing.meals.names import split_food_names
 from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.tokens import tokenize_line
@@ -20,9 +20,9 @@ SENSES_BY_COMPANION: dict[str, dict[str, str]] = {
     for key, row in FOOD_RULES["senses"].items()
 }
 PACKAGE_UNITS = ("bag", "pack", "handful", "oz")
-PORRIDGE = COMMON_FOODS_BY_KEY["porridge"]
-# No bowl of cooked porridge is this small, in grams and in cups.
-MAX_DRY_OAT_AMOUNTS = {"g": 100, "oz": 3, "cup": 0.6, "tbsp": 8, "scoop": 2}
+DRY_SENSES: dict[str, str] = FOOD_RULES["dry_cereals"]
+# No bowl of cooked cereal is this small.
+MAX_DRY_AMOUNTS = {"g": 100, "oz": 3, "cup": 0.6, "tbsp": 8, "scoop": 2}
 
 
 def is_british(text: str, units: str) -> bool:
@@ -44,14 +44,23 @@ def choose_salad_sense(phrases: list[Phrase]) -> None:
         [foods[0].name] = split_food_names(tokenize_line("dressed salad"))
 
 
+def choose_wrap_sense(phrases: list[Phrase]) -> None:
+    """Read the "wrap" of "120g chicken, 30g cheese, wrap" as a tortilla, not as a filled wrap."""
+    is_weighed = any(phrase.group in FILLING_GROUPS and phrase.amount.unit for phrase in phrases)
+    for phrase in phrases:
+        if phrase.name.food_key == "wrap" and (is_weighed or phrase.separator == "WITH"):
+            [phrase.name] = split_food_names(tokenize_line("tortilla wrap"))
+
+
 def find_sense(phrase: Phrase, companions: set[str], *, is_british: bool) -> str | None:
     amount = phrase.amount
     unit = amount.unit.name if amount.unit else ""
-    key = " ".join(token.key for token in phrase.name.tokens if token.kind == "FOOD")
+    key = phrase.name.food_key
     if phrase.figures:
         return None
-    if phrase.name.food is PORRIDGE and (amount.count or 1) <= MAX_DRY_OAT_AMOUNTS.get(unit, 0):
-        return "oats"
+    dry_sense = DRY_SENSES.get(phrase.name.food.keys[0]) if phrase.name.food else None
+    if dry_sense and (amount.count or 1) <= MAX_DRY_AMOUNTS.get(unit, 0):
+        return dry_sense
     if key not in BRITISH_SENSES or unit in PACKAGE_UNITS:
         return None
     senses = (sense for other, sense in SENSES_BY_COMPANION[key].items() if other in companions)

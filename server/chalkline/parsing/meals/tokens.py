@@ -24,6 +24,7 @@ TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|â€
 NON_FOOD_HEADS = vocabulary.read_names("non_food_heads")
 MODIFIER_KINDS = ("DESCRIPTOR", "BRAND", "UNKNOWN", "SIZE", "UNIT")
 LINK_KEYS = ("g", "gram", "mg", "count")
+ORDINAL_KEYS = ("third", "fourth", "sixth", "eighth")
 BOUNDARY = Token("STOP", "", "")
 
 
@@ -48,11 +49,16 @@ def tokenize_line(
     return tag_modifiers(tag_nutrients(tokens))
 
 
-def revise_kinds(tokens: list[Token]) -> list[Token]:
+def list_neighbors(tokens: list[Token]) -> list[tuple[Token, Token, Token]]:
+    """Return each of `tokens` between the previous and the following one."""
     padded = [BOUNDARY, *tokens, BOUNDARY]
+    return list(zip(padded, tokens, padded[2:], strict=False))
+
+
+def revise_kinds(tokens: list[Token]) -> list[Token]:
     return [
         replace(token, kind=kind) if (kind := find_kind(previous, token, following)) else token
-        for previous, token, following in zip(padded, tokens, padded[2:], strict=False)
+        for previous, token, following in list_neighbors(tokens)
     ]
 
 
@@ -61,15 +67,25 @@ def find_kind(previous: Token, token: Token, following: Token) -> str | None:
     match previous.kind, token.kind, following.kind:
         case _, "NUMBER" | "FACTOR", "QUANTITY_NOUN":
             return "ASIDE"  # "a bagel 2 hours ago"
+        case _, "FACTOR", _ if is_ordinal(previous, token, following):
+            return "FILLER"
         case _, "FOOD", _ if following.key in NON_FOOD_HEADS:
             return "PLAIN"
         case "FOOD", "PLAIN", _ if PARTICIPLE.fullmatch(token.text) and not is_prose_word(token):
             return "FILLER"  # "jam swirled in"
         case "NUMBER" | "FACTOR" | "BRAND" | "DESCRIPTOR" | "WITH", "MEAL", "FOOD" | "UNIT":
             return "DESCRIPTOR"  # "2 breakfast tacos"
+        case "FOOD", "MEAL", "FOOD" if token.key == "breakfast":
+            return "DESCRIPTOR"  # As a heading, it would precede the day's foods.
         case _, "NON_INTAKE" | "QUANTITY_NOUN", _:
             return "PLAIN"
     return find_verb_kind(previous, token, following)
+
+
+def is_ordinal(previous: Token, token: Token, following: Token) -> bool:
+    """Detect "my third coffee", unlike "a third cup" and "third of a pizza"."""
+    is_fraction = previous.kind in ("NUMBER", "FACTOR") or following.key == "of"
+    return token.key in ORDINAL_KEYS and not is_fraction
 
 
 def is_prose_word(token: Token) -> bool:

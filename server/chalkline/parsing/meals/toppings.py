@@ -2,7 +2,7 @@
 
 from itertools import pairwise
 
-from chalkline.parsing.meals.phrases import Phrase, is_exact
+from chalkline.parsing.meals.phrases import Phrase
 from chalkline.parsing.meals.vocabulary import FOOD_RULES
 from chalkline.parsing.meals.words import build_food_key
 
@@ -22,9 +22,8 @@ def reduce_toppings(course: list[Phrase]) -> None:
     if base is None or (base is not course[0] and not base.is_underneath):
         return
     limits = MAX_TOPPING_G[get_base(base)]
-    cup_count = (
-        (base.amount.count or 1) if base.group == "hot drink" and not is_exact(base.amount) else 1
-    )
+    is_in_cups = base.group == "hot drink" and not base.amount.is_exact
+    cup_count = (base.amount.count or 1) if is_in_cups else 1
     for phrase in course:
         food = phrase.name.food
         if food and food.group in limits and phrase is not base and not phrase.amounts:

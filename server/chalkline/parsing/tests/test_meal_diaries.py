@@ -25,6 +25,7 @@ def list_stated_kcal(text, units="lb"):
         ("250 - bagel\n90 - pear", [[250, 90]]),
         ("plums (2) - 60\nbagel - 250", [[60, 250]]),
         ("toast (2 slices) - calories: 160", [[160]]),
+        ("ate about 2400 today", [2400]),
         ("30g muesli = 110c", [[110]]),
         ("bagel, jam and a pear - 400 kcal", [[400]]),
         ("bagel and jam (300)\nsoup, roll (350)", [[300, 350]]),
@@ -154,6 +155,7 @@ def test_prose_gives_only_the_foods_that_were_eaten(text, expected):
         ("cola, salad", "lb", "dressed salad"),
         ("ham, salad", "lb", "salad"),
         ("45g porridge", "kg", "45 g oats"),
+        ("50g cream of rice", "kg", "50 g dry cream of rice"),
         ("250g porridge", "kg", "250 g porridge"),
     ],
 )

@@ -1,3 +1,4 @@
+import math
 from collections import Counter
 from datetime import date
 
@@ -38,6 +39,16 @@ CONTEXT = ParseContext(NOW)
         ("1 cup soup (2 pt), a pear (1 point)", ["1 cup soup", "1 pear"]),
         ("200ml oat milk (or 100ml cream)", ["200 ml oat milk"]),
         ("5 oz ground beef (beef burger)", ["5 oz ground beef"]),
+        ("330ml cider x 3", ["990 ml cider"]),
+        ("crumpet x2 jam", ["2 crumpet", "jam"]),
+        ("plums*3", ["3 plums"]),
+        ("whole pizza", ["1 whole pizza"]),
+        ("barebells", ["barebells"]),
+        ("4 bean salad", ["bean salad"]),
+        ("a third of a pizza", ["0.33 pizza"]),
+        ("my third coffee", ["coffee"]),
+        ("syns - twix (9)", ["twix"]),
+        ("2 margs", ["2 margaritas"]),
     ],
 )
 def test_amount_is_read(text, expected):
@@ -74,6 +85,9 @@ def test_amount_is_read(text, expected):
         ("90g tuna, 20g cheese, wrap", ["90 g tuna", "20 g cheese", "tortilla wrap"]),
         ("tuna wrap, 20g cheese", ["tuna wrap", "20 g cheese"]),
         ("omelette\n3 eggs\n30g cheese", ["3 eggs", "30 g cheese"]),
+        ("ham on a roll", ["ham", "1 roll"]),
+        ("b: oats l: soup", ["oats", "soup"]),
+        ("oat breakfast bake", ["oat breakfast bake"]),
         ("ham, onion and mushroom pizza", ["ham and onion and mushroom pizza"]),
     ],
 )
@@ -94,6 +108,27 @@ def test_self_correction_replaces_the_mistake(text, expected):
     assert describe_items(text) == expected
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "toast <3",
+        "toast 10/10",
+        "toast (day 12)",
+        "toast wk3",
+        "toast #mealprep",
+        "toast tbh",
+        "toast 4 lunch",
+        "ate toast b4 work",
+        "12.30 toast",
+        "7h30 toast",
+        "8/1 toast",
+        "w3d2 toast",
+    ],
+)
+def test_remark_or_timestamp_leaves_the_food_unchanged(text):
+    assert describe_items(text) == ["toast"]
+
+
 @pytest.mark.parametrize("text", ["bagel with butter: 340 kcal", "340 kcal - bagel, butter"])
 def test_figure_for_a_whole_line_gives_one_item(text):
     assert [item.stated for item in read_meals(text)[0].items] == [Nutrients(kcal=340)]
@@ -110,6 +145,8 @@ def test_chips_follow_the_users_dialect(units, expected):
         ("stew 1,200 kcal", Nutrients(kcal=1200)),
         ("3 cookies (100 cal each)", Nutrients(kcal=300)),
         ("200g stew, 120 kcal/100g", Nutrients(kcal=240)),
+        ("cookie 150 kcal x2", Nutrients(kcal=300)),
+        ("stew 520/30/55/18", Nutrients(kcal=520, protein_g=30, carbs_g=55, fat_g=18)),
         ("stew 2000kJ", Nutrients(kcal=478)),
         ("stew, 520 cals 20g protein", Nutrients(kcal=520, protein_g=20)),
         ("stew 30p/55c/18f", Nutrients(protein_g=30, carbs_g=55, fat_g=18)),
@@ -191,6 +228,12 @@ def test_correction_is_read(text, expected):
 
 def test_run_of_huge_counts_gives_a_finite_quantity():
     assert describe_items("999999999 " * 50 + "eggs") == ["1e+09 eggs"]
+
+
+def test_run_of_multipliers_gives_finite_calories():
+    [meal] = read_meals("egg 70 kcal" + " x9" * 400)
+
+    assert math.isfinite(meal.items[0].stated.kcal)
 
 
 def test_no_two_common_foods_share_a_name():
