@@ -14,7 +14,18 @@ CUES = FigureCues("cardio_cues.toml")
 PHASES = ("warm_up", "cool_down")
 LINK_WORDS = read_words("cardio_link_words.txt")
 SPLIT_LIST = re.compile(r"(?:\b\d\d?:\d\d(?:\.\d)?(?:,? and |, ?| ?[|/;] ?| - )){2,}\d\d?:\d\d")
-TIMESTAMP = re.compile(r"(?:0?[5-9]|1[0-2]):[0-5][05] (?:- |run|walk|swim|bike|ride)")
+TIME_OF_DAY = r"(?:[01]?\d|2[0-3]):[0-5]\d"
+ACTIVITY = r"(?:r[au]n|jog|walk|hike|sw[ai]m|bike|r[io]de|cycl|row)"
+# The ways in which the opening of a sentence shows that it is a time of day, and not a result.
+TIMESTAMP = re.compile(
+    rf"""
+    \[\d\d?:\d\d\]                                            # [18:40] 5k
+    | (?:0?[5-9]|1[0-2]):[0-5][05]\ (?:-\ |(?!row){ACTIVITY})  # 6:30 run, but not "8:00 row"
+    | {TIME_OF_DAY}\ (?:-\ )?{ACTIVITY}\w*\ \d                # 18:40 ran 5k
+    | {TIME_OF_DAY}\ (?:-\ )?\d[\w.\ @]{{1,12}}\ \d\d?:\d\d    # 18:40 5k in 24:10
+    """,
+    re.VERBOSE,
+)
 
 
 @dataclass(eq=False)
@@ -57,12 +68,14 @@ def list_efforts(clause: Clause, label: str = "") -> list[Effort]:
     efforts: list[Effort] = []
     previous_end = 0
     cue_text = label or ("after " if clause.separator == " after " else "")
+    has_timestamp = clause.separator == "\n" and TIMESTAMP.match(clause.sentence.text)
     for figure in parse_all_figures(text):
+        if has_timestamp and figure.start <= 1:
+            continue
         role = revise_role(CUES.find_role(text, figure, previous_end, cue_text), figure, clause)
         if not efforts:
-            efforts.append(
-                start_effort(clause, figure, role, clause.separator + label + text[: figure.start])
-            )
+            lead = clause.separator + label + text[: figure.start]
+            efforts.append(start_effort(clause, figure, role, lead))
         elif is_linked(efforts[-1], figure, role):
             extend_effort(efforts[-1], figure, role)
         else:
@@ -92,10 +105,9 @@ def is_linked(effort: Effort, figure: Figure, role: str | None) -> bool:
         or not has_only_words(gap, LINK_WORDS)
     ):
         return False
-    follows_timestamp = effort.role == "unrelated" and gap == " - "
     starts_breakdown = role in PHASES and gap.endswith(("(", ": "))
     is_excluded = role in ("unrelated", "part") and effort.figures.keys() != {"repeats"}
-    return not (follows_timestamp or starts_breakdown or is_excluded)
+    return not (starts_breakdown or is_excluded)
 
 
 def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
@@ -105,8 +117,6 @@ def revise_role(role: str | None, figure: Figure, clause: Clause) -> str | None:
         return "part"
     if clause.text == f"{text} in":
         return "part"  # "3 miles in, it rained"
-    if TIMESTAMP.match(sentence) and sentence.startswith(text):
-        return "unrelated"
     if f"day's {text}" in sentence and not clause.date_text.endswith("day's"):
         return "unrelated"  # "stiff after sunday's 20k"
     return None if role == "inner" and figure.kind in ("pace", "speed") else role

@@ -33,7 +33,9 @@ def infer_activity(session: Session, clauses: list[Clause], context: ParseContex
     # The mentions on the session's own date have already been judged.
     headings = [item for item in clauses if item.local_date != day and not has_digit(item.text)]
     candidates = [
-        *list_implied_activities(" ".join(clause.text for clause in session.clauses)),
+        *list_implied_activities(
+            " ".join(clause.text for clause in dict.fromkeys(session.clauses))
+        ),
         *(mention.name for clause in headings for mention in find_mentions(clause, context)),
         *list_implied_activities(" ".join(clause.text for clause in clauses)),
         *(USUAL_ACTIVITIES if get_speed(figures, None, context) else ()),

@@ -3,10 +3,7 @@
 from collections.abc import Container, Iterator
 from dataclasses import dataclass
 
-from chalkline.parsing.cardio.activities import (
-    Mention,
-    find_mentions,
-)
+from chalkline.parsing.cardio.activities import Mention, find_mentions
 from chalkline.parsing.cardio.efforts import CUES
 from chalkline.parsing.cardio.figures import parse_figures
 from chalkline.parsing.clauses.types import Clause

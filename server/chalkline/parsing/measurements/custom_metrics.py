@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from dataclasses import replace
 
 from chalkline.core.units import SECONDS_PER_HOUR
 from chalkline.parsing.clauses.prose import find_prose_doubt
@@ -9,6 +10,9 @@ from chalkline.parsing.clauses.types import Clause, Segment, SegmentResult, Topi
 from chalkline.parsing.commands.base import Command
 from chalkline.parsing.commands.entries import LogMetric
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.meals import is_food_text
+from chalkline.parsing.measurements.arithmetic import evaluate_amounts
+from chalkline.parsing.measurements.boundaries import COUNTED_NOUN
 from chalkline.parsing.measurements.figure_cues import FigureCues
 from chalkline.parsing.measurements.metric_values import (
     VALUE,
@@ -19,7 +23,6 @@ from chalkline.parsing.measurements.metric_values import (
     get_metric,
 )
 from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed_or_index
-from chalkline.parsing.measurements.weight_values import COUNTED_NOUN
 from chalkline.parsing.strength.notation import has_set_notation
 from chalkline.parsing.temporal.durations import find_durations
 from chalkline.parsing.text.numbers import has_digit
@@ -47,9 +50,10 @@ MAX_WORDS_TO_VALUE = 12
 
 def parse_metric(segment: Segment, topic: Topic, context: ParseContext) -> SegmentResult:
     head = segment.head
-    if CUES.find_role(head.text, topic) == "threshold" or has_set_notation(head.text):
-        return SegmentResult()
     metric = get_metric(topic.name, context)
+    is_exercise = metric.dimension != "volume" and has_set_notation(head.text)
+    if is_exercise or CUES.find_role(head.text, topic) == "threshold":
+        return SegmentResult()
     reports = [
         clause for clause in segment.reports if clause is head or continues_metric(clause, head)
     ]
@@ -85,20 +89,27 @@ def read_clause(
 ) -> list[Command]:
     if metric.key == "blood_pressure":
         return read_blood_pressure(clause, context)
-    reading = next(find_readings(blank_earlier_values(clause.text), name, metric), None)
-    if reading is None or measures_something_else(clause, name, metric, reading[0]):
+    text = clause.text
+    if metric.aggregation == "sum":
+        before, after = map(evaluate_amounts, (text[: name.start], text[name.start :]))
+        text = before + after
+        name = replace(name, start=len(before), end=len(before) + name.end - name.start)
+    reading = next(find_readings(blank_earlier_values(text), name, metric), None)
+    if reading is None or is_other_quantity(clause, name, metric, reading[0]):
         return []
+    if metric.key == "body_fat" and "%" not in text and is_food_text(text[name.end :], context):
+        return []  # "bf" is also breakfast.
     # "135/88 with a pulse of 72"
     pressures = read_blood_pressure(clause, context)[:2] if metric.key == "heart_rate" else []
     return [*pressures, build_command(metric, *reading, clause)]
 
 
-def measures_something_else(clause: Clause, name: Topic, metric: Metric, value: float) -> bool:
+def is_other_quantity(clause: Clause, name: Topic, metric: Metric, value: float) -> bool:
     """Detect a week's total, the temperature of the air and a heart rate during exercise."""
     if metric.aggregation == "sum":
         return CUES.has_phrase("other_period", clause.text)
     if metric.key == "temperature":
-        is_own = name.start == 0 or CUES.has_phrase("own_temperature", clause.text)
+        is_own = name.start == 0 or value % 1 or CUES.has_phrase("own_temperature", clause.text)
         return not is_own or CUES.has_phrase("weather", clause.sentence.text)
     if metric.key == "heart_rate":
         is_raised = value > MAX_RESTING_BPM and not is_terse(clause.text[name.end :])
@@ -139,7 +150,8 @@ def follows_name(
     """`is_stated` means that `value` follows a word such as "was" or "at"."""
     if not value.is_marked and metric.dimension != "own" and COUNTED_NOUN.match(text, value.end):
         return text.startswith(f" {metric.key}", value.end)
-    if metric.dimension == "volume" and not has_only_words(text[: name.start], COMMON_WORDS):
+    modifiers = text[: name.start].rpartition(":")[2]
+    if metric.dimension == "volume" and not has_only_words(modifiers, COMMON_WORDS):
         return False  # "coconut water 1l"
     if re.match(r"-10\b", text[value.end :]) or text[: value.start].endswith(("1-", "0-")):
         return False  # The scale of "mood (1-10): 7"

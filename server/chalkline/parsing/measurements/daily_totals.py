@@ -42,8 +42,9 @@ def find_total(readings: list[Reading]) -> Reading | None:
         return totals[-1]
     largest, *others = sorted(readings, key=lambda item: -item.command.value)
     clause, value = largest.clause, largest.command.value
-    is_part = CUES.has_phrase("part", f"{clause.separator}{clause.text} {clause.date_text}")
-    if is_part or largest.command.metric_key not in TRACKED_KEYS:
+    is_part = CUES.has_phrase("part", f"{clause.text} {clause.date_text}")
+    has_addition = CUES.has_phrase("addition", readings[-1].clause.sentence.text)
+    if is_part or has_addition or largest.command.metric_key not in TRACKED_KEYS:
         return None
     if all(is_close(value, item.command.value) for item in others):
         exact_readings = (item for item in readings if item.command.value % ROUNDING_UNIT)

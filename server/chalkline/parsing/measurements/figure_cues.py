@@ -17,6 +17,8 @@ HEDGES = read_words("hedge_words.txt")
 LAST_WORD = re.compile(r"[a-z']*$")
 ADJECTIVE = re.compile(r"\b(?:is|was|at|now|to|am|i'm|out) an? [a-z]+$")
 PUNCTUATION = ' :=~(.*`"-'
+RESTATEMENT_LINKS = ("(", "/", "or")
+LABELED_FIGURE = re.compile(r"[a-z :]{1,12}\d")
 LOOKBEHIND_LENGTH = 80
 
 
@@ -51,11 +53,10 @@ class FigureCues:
         """Return the role of `span`, after `label` or after a figure ending at `previous_end`."""
         before = text[previous_end : span.start] if previous_end else label + text[: span.start]
         before = before[-LOOKBEHIND_LENGTH:]
-        after = text[span.end :].lstrip(" -'.(")
         prefixes = list_unhedged_prefixes(before)
         for cues in self._roles:
-            is_adjacent = cues.after.match(after) or any(map(cues.before.search, prefixes))
-            if is_adjacent or cues.earlier.search(before):
+            is_preceded = any(map(cues.before.search, prefixes)) or cues.earlier.search(before)
+            if is_preceded or starts_with_cue(text[span.end :], cues.after):
                 return cues.role
         return None
 
@@ -65,12 +66,8 @@ class FigureCues:
         previous_end = 0
         for span in spans:
             role = self.find_role(text, span, previous_end, label)
-            is_restatement = roles and text[previous_end : span.start].strip() in (
-                "(",
-                "/",
-                "or",
-            )
-            roles.append(role or roles[-1] if is_restatement else role)
+            is_restatement = roles and text[previous_end : span.start].strip() in RESTATEMENT_LINKS
+            roles.append((role or roles[-1]) if is_restatement else role)
             previous_end = span.end
         return roles
 
@@ -81,6 +78,14 @@ class FigureCues:
         """Return the first phrase of the list called `name` that is in `text`."""
         match = self._phrases[name].search(text)
         return match[0] if match else None
+
+
+def starts_with_cue(text: str, cues: re.Pattern[str]) -> bool:
+    """In "80 (down 2)", the cue belongs to the figure in its parentheses, and does not count."""
+    words = text.lstrip(" -'.(")
+    match = cues.match(words)
+    is_aside = text.startswith(("(", " ("))
+    return match is not None and not (is_aside and LABELED_FIGURE.match(words, match.end()))
 
 
 def list_unhedged_prefixes(text: str) -> list[str]:

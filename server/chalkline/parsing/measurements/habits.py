@@ -6,6 +6,7 @@ from datetime import date
 from itertools import zip_longest
 
 from chalkline.core.text import normalize_key
+from chalkline.parsing.clauses.split import MARK
 from chalkline.parsing.clauses.types import Clause, SegmentResult, Topic
 from chalkline.parsing.commands.entries import LogHabit
 from chalkline.parsing.context import ParseContext
@@ -17,12 +18,12 @@ from chalkline.parsing.text.numbers import has_digit
 from chalkline.parsing.text.words import has_past_verb, is_unknown_word, list_words
 
 CUES = FigureCues("habit_cues.toml")
-MARK = r"\[(?:x|missed| )\]"
 DONE = re.compile(r"\[x\]|^(?:log|mark|check|tick)\b|[:=(-] ?(?:yes|yep|y|true)\b")
 MISSED = re.compile(
     r"\[(?:missed| )\]|\bnot done\b|[:=(-] ?(?:no|nope|n|missed|false)\W*$"
-    r"|\bas (?:skipped|missed)\b"
+    r"|\bas (?:skipped|missed)\b|^(?:\w+ ){1,2}(?:n|no|nope)$"
 )
+MISSED_LIST = re.compile(r"(?:i )?missed\b")
 VERDICT = re.compile(rf"{MARK}|missed|(?:not )?done|no|nope|yes|yep|check")
 DETAIL = re.compile(
     r"(?:about |for |day )?\d+ ?(?:m|min\w*|h|hrs?|hours?|g|mg|iu|pages"
@@ -44,11 +45,12 @@ NEW_HABIT_PATTERNS = [
         rf"did {NAME} habit",
         rf"{NAME} habit done",
         rf"practi[cs]ed {NAME}(?: (?:for )?\d+ ?min\w*)?",
-        rf"(?:did )?{NAME} (?:practice|lesson) done",
+        rf"(?:did )?{NAME} (?:practice|lesson) (?:done|\d+ ?min\w*)",
     )
 ]
-EMPTY_VALUE = re.compile(r":(?: -| 0(?: ?[a-z]+)?)?$")
+EMPTY_VALUE = re.compile(r"(?::|: -| 0(?: ?[a-z]+)?)$")
 OTHER_SUBJECT = re.compile(r"(?:the|my|a) (?:\w+ ){1,2}(?<! i )(?<! we )(?:\w+ed|read)")
+MAX_MENTIONS_IN_CLAUSE = 5
 MAX_WORDS_IN_BARE_MENTION = 4
 MAX_WORDS_IN_MISSED_MENTION = 6
 MAX_WORDS_IN_TERSE_SENTENCE = 12
@@ -59,6 +61,7 @@ def parse_habits(
 ) -> list[SegmentResult]:
     """Return one result for each habit and date, however often the note mentions it."""
     results: dict[tuple[str, date], SegmentResult] = {}
+    missed_sentence = None
     for clause, next_clause in zip_longest(clauses, clauses[1:]):
         if clause in read_clauses or clause.modality not in ("report", "negation"):
             continue
@@ -69,6 +72,10 @@ def parse_habits(
             continue  # The heading of a diary entry
         has_verdict = VERDICT.fullmatch(next_text) is not None
         text = f"{clause.text}: {next_text}" if has_verdict else clause.text
+        if clause.sentence is missed_sentence and is_list_item(clause) and not has_verdict:
+            text = f"missed {text}"  # "missed creatine and vitamins"
+        is_missed_list = clause.has_topic("habit") and MISSED_LIST.match(text)
+        missed_sentence = clause.sentence if is_missed_list else None
         if key := find_habit_key(clause, text, context):
             command = LogHabit(
                 habit_key=key, done=not is_missed(text), local_date=clause.local_date
@@ -79,6 +86,14 @@ def parse_habits(
     return list(results.values())
 
 
+def is_list_item(clause: Clause) -> bool:
+    """Return whether `clause` is only a name, such as "vitamins" but not "stretched"."""
+    name = re.sub(r" sessions?$", "", clause.text)
+    is_name = any((topic.start, topic.end) == (0, len(name)) for topic in clause.topics)
+    is_verb = has_past_verb(name) or name == "read"
+    return is_name and not is_verb and "but" not in clause.separator
+
+
 def is_missed(text: str) -> bool:
     is_terse = len(list_words(text)) <= MAX_WORDS_IN_MISSED_MENTION
     return bool(MISSED.search(text)) or (is_terse and "missed" in text)
@@ -86,8 +101,9 @@ def is_missed(text: str) -> bool:
 
 def find_habit_key(clause: Clause, text: str, context: ParseContext) -> str | None:
     """`text` is that of `clause`, with any "yes" or check mark that follows it."""
-    for topic in clause.topics:
-        if topic.kind == "habit" and (is_missed(text) or is_done(clause, text, topic, context)):
+    habit_topics = [topic for topic in clause.topics if topic.kind == "habit"]
+    for topic in habit_topics[:MAX_MENTIONS_IN_CLAUSE]:
+        if is_missed(text) or is_done(clause, text, topic, context):
             return topic.name
     return find_new_habit_key(text, context)
 

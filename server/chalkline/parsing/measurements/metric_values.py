@@ -7,6 +7,7 @@ from typing import cast
 
 from chalkline.core.entry_types import DailyAggregation
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.measurements.boundaries import NUMBER_START
 from chalkline.parsing.text.numbers import parse_number
 from chalkline.parsing.vocabulary import read_rows, split_cell
 
@@ -18,15 +19,17 @@ UNITS = {
 }
 DEFAULT_UNITS = {"percent": "%", "rate": "bpm", "interval": "ms", "hours": "h", "pressure": "mmHg"}
 SPELLINGS = "|".join(sorted({re.escape(spelling) for _, spelling in UNITS}, key=len, reverse=True))
+SPACED_STEP_COUNT = r"(?<!day )\d\d? \d{3}(?= steps)|(?:(?<=steps )|(?<=steps: ))\d\d? \d{3}"
+SCALE = r" ?(?:/|out of) ?(?P<scale>5|7|10|100)\b"
+# The "in" of "84 in the morning" is not inches.
+UNIT = rf"[ -]?(?P<unit>{SPELLINGS})(?<! in(?= (?:the|my|a|total|all)\b))"
 VALUE = (
-    r"(?<![\w/$£€])(?<!\d[.:])"
-    r"(?P<value>(?<!day )\d\d? \d{3}(?= steps)"
-    r"|(?:(?<=steps )|(?<=steps: ))\d\d? \d{3}|\d+(?:[.,]\d+)?)"
-    r"(?P<thousands> ?k\b| thousand)?(?:-?ish|\+)?"
-    r"(?: ?(?:/|out of) ?(?P<scale>5|7|10|100)\b"
-    rf"|[ -]?(?P<unit>{SPELLINGS})(?<! in(?= (?:the|my|a|total|all)\b)))?(?![\w/]|[.:,]\d)"
+    rf"{NUMBER_START}(?P<value>{SPACED_STEP_COUNT}|\d+(?:[.,]\d+)?)"
+    rf"(?P<thousands> ?k\b| thousand)?(?:-?ish|\+)?(?:{SCALE}|{UNIT})?"
+    r"(?:(?=steps)|(?![\w/]|[.:,]\d))"
 )
 VALUE_PATTERN = re.compile(VALUE)
+CM_PER_INCH = 2.54
 # No body temperature lies between the ranges in Celsius and in Fahrenheit.
 AIR_TEMPERATURES = (43, 94)
 
@@ -92,6 +95,8 @@ def convert_value(value: MetricValue, metric: Metric) -> tuple[float, str] | Non
         number = round(number * 1000)
     is_default = not value.spelling or metric.dimension == "own"
     unit = metric.default_unit if is_default else UNITS.get((metric.dimension, value.spelling))
+    if metric.dimension == "length" and not value.spelling:
+        unit = infer_length_unit(number, metric)
     if value.is_score and metric.dimension not in ("score", "own", "volume"):
         return None
     has_own_scale = metric.dimension == "score" and value.is_marked
@@ -100,3 +105,12 @@ def convert_value(value: MetricValue, metric: Metric) -> tuple[float, str] | Non
     )
     is_plausible = has_own_scale or metric.min_value <= number <= metric.max_value
     return (number, unit) if unit is not None and is_plausible and not is_weather else None
+
+
+def infer_length_unit(number: float, metric: Metric) -> str:
+    """Return the only plausible unit, or else the default. The bounds run from inches to cm."""
+    is_inches = number < metric.min_value * CM_PER_INCH
+    is_cm = number > metric.max_value / CM_PER_INCH
+    if is_inches == is_cm:
+        return metric.default_unit
+    return "in" if is_inches else "cm"

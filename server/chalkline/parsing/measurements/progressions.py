@@ -12,10 +12,10 @@ ARROW = re.compile(
     rf"(?=(?P<later>{NUMBER}))"
 )
 PAIR_WITH_CHANGE = re.compile(
-    rf"(?<![\d.:/])(?P<earlier>{NUMBER}){UNIT} ?/ ?"
+    rf"(?<![\d.:/])(?=\d\d)(?P<earlier>{NUMBER}){UNIT} ?/ ?"
     rf"(?=(?P<later>{NUMBER}){UNIT} \((?:(?:[-+]|down|up) ?(?P<change>{NUMBER})|no change|same))"
 )
-SIGN_OR_INDEX = re.compile(r"(?:(?:^|[ (:])[+-]|\+ |(?<!this )(?<!the )\b(?:day|week|wk) #?|#)$")
+SIGN_OR_INDEX = re.compile(r"(?:(?:^|[ (:])[+-]|\+ |(?<!this )(?<!the )\b(?:day|week|wk) ?#?|#)$")
 MAX_RELATIVE_CHANGE = 0.6
 
 

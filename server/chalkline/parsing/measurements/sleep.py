@@ -16,14 +16,11 @@ from chalkline.parsing.measurements.sleep_durations import (
     collect_amounts,
     find_unnamed_nights,
 )
-from chalkline.parsing.measurements.sleep_ranges import (
-    SleepRange,
-    list_events,
-    pair_events,
-)
+from chalkline.parsing.measurements.sleep_ranges import SleepRange, list_events, pair_events
 
 Reading = tuple[LogSleep, Clause]
 
+MIN_NIGHT_HOURS = 1.5
 MAX_RANGE_HOURS = 15
 RESTATEMENT_TOLERANCE_HOURS = 0.1
 
@@ -132,10 +129,12 @@ def build_range_command(ranges: list[SleepRange]) -> LogSleep:
     spans = [item.resolve_minutes() for item in ranges]
     hours = round(sum(length for _, length in spans) / MINUTES_PER_HOUR, 2)
     clause = ranges[-1].end.clause
+    min_hours = 0 if ranges[0].start.is_nap else MIN_NIGHT_HOURS  # "slept 6-7" is an estimate.
+    is_usual = min_hours <= hours <= MAX_RANGE_HOURS
     return LogSleep(
         hours=hours,
         start_time=time(*divmod(spans[0][0], MINUTES_PER_HOUR)),
         end_time=time(*divmod(sum(spans[-1]) % MINUTES_PER_DAY, MINUTES_PER_HOUR)),
         local_date=clause.local_date,
-        doubt=Doubt(kind="narrative", text=clause.text) if hours > MAX_RANGE_HOURS else None,
+        doubt=None if is_usual else Doubt(kind="narrative", text=clause.text),
     )

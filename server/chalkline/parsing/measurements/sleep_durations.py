@@ -7,6 +7,7 @@ from itertools import zip_longest
 
 from chalkline.core.units import MINUTES_PER_HOUR, SECONDS_PER_HOUR
 from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.measurements.boundaries import PLURAL_NOUN
 from chalkline.parsing.measurements.figure_cues import HEDGES, FigureCues
 from chalkline.parsing.measurements.labels import find_labels
 from chalkline.parsing.measurements.sleep_ranges import CONTINENTAL_RANGE, RANGE_GAP, SLEEP_WORDS
@@ -21,9 +22,14 @@ ESTIMATE = re.compile(
     rf"(?<![\d:.])({NUMBER})(?: ?[-/] ?| to | or )({NUMBER})(?= ?(?:hours|hrs|h|min\w*)\b)"
 )
 REWRITES = compile_rewrites(
+    # The index of "day 5 - 7 hours" is neither an estimate nor a count.
+    (r"^(?:day|night|week|wk) #?\d+ (?:- )?(?=\d)", ""),
     (r"\b(\d\d?):(\d\d) ?(?:hours|hrs?|h\b|(?=of sleep|a?sleep$))", r"\1h\2 "),
     (r"(?<![\dh] )\b(\d\d)m\b", r"\1min"),
     (r" more or less\b", ""),
+    (r"naps (?=[\d.]+ ?\w+ each)", "naps of "),
+    # "sleep 7h deep 1h10 rem 1h45", where each label precedes its figure
+    (r"^((?:sleep|slept):? \d[\w. ]{1,12}?) (?:deep|rem|light|awake):? \d.*\d ?[hm]?$", r"\1"),
     # "8 whole hours", "6 or so hours"
     (r"(?<=\d)(?: (?!less|fewer|more|extra|[ap]m|for|times|and)[a-z]+){1,2}(?= hours)", ""),
     (rf"({NUMBER}) more (?=hours)", r"another \1 "),
@@ -31,12 +37,11 @@ REWRITES = compile_rewrites(
 AMOUNT_LABEL = r"(?:(?:slept|sleep|nap|napped|total|duration|hours|hrs)[ :=~)-]*|^)"
 FILLERS = rf"(?:(?:{'|'.join(HEDGES)}|for|got|another) )*"
 HOURS = r"(?P<hours>\d\d?(?:[.,]\d\d?)?)(?::(?P<minutes>\d\d))?(?:ish)?(?![\w/%]|[.:,]\d)"
-OTHER_UNIT = r" ?(?:[ap]\.?m|out of|x|o'clock|[a-z]{3,}s)\b"
+OTHER_UNIT = rf" ?(?:[ap]\.?m|out of|x|o'clock|{PLURAL_NOUN})\b"
 RANGE_END = rf"{RANGE_GAP.pattern}(?:\d|noon|mid)"
 BARE_HOURS = re.compile(f"{AMOUNT_LABEL}{FILLERS}{HOURS}(?!{OTHER_UNIT}|{RANGE_END})")
 COUNT_BEFORE = re.compile(
-    r"(?<![\d.:])(?<!nap )(?<!day )(?<!night )"
-    r"([2-6]) ?(?:x ?|(?:naps|sessions|blocks|lots|chunks) of | )$"
+    r"(?<![\w.:/])(?<!nap )([2-6]) ?(?:x ?|(?:naps|sessions|blocks|lots|chunks) of | )$"
 )
 AMOUNT_NAME = re.compile("sle|nap")
 OBTAINED_HOURS = re.compile(
@@ -117,7 +122,9 @@ def resolve_role(amount: SleepAmount, head: Clause, *, is_direct: bool) -> str |
         return "total" if is_direct or is_terse or is_usual_night(amount) else None
     if amount.role is not None:
         return None if amount.role == "unrelated" else amount.role
-    if amount.clause.local_date < head.local_date and not is_last_night(amount.clause.date_text):
+    is_list_item = is_terse and amount.clause.line_index != head.line_index
+    is_earlier = amount.clause.local_date < head.local_date
+    if is_earlier and not (is_list_item or is_last_night(amount.clause.date_text)):
         return None
     if is_about_nap(head) and (is_direct or is_terse):
         return "nap"

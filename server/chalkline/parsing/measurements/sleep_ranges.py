@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from chalkline.core.units import MINUTES_PER_DAY, MINUTES_PER_HOUR
 from chalkline.parsing.clauses.tense import is_past_tense
 from chalkline.parsing.clauses.types import Clause
+from chalkline.parsing.measurements.boundaries import PLURAL_NOUN
 from chalkline.parsing.measurements.figure_cues import LOOKBEHIND_LENGTH, FigureCues
 from chalkline.parsing.measurements.labels import INDEX, find_labels
 from chalkline.parsing.temporal.clock_times import ClockTime, find_clock_times
@@ -21,14 +22,16 @@ RANGE_GAP = re.compile(
     r"(?:-+>?|~|to|'?till?|until|through(?: to)?|thru)"
     r" ?(?:(?:about|around|almost|nearly|just|after|before) |~)*"
 )
-NOT_A_TIME_AFTER = re.compile(
-    r"[ -]?(?:x|h|hr|hour|min|minute|or \d+ times|(?!this|was)[a-z]{2,}s)\b"
+NAME_AFTER_RANGE = re.compile(
+    rf"^([\d:.]+ ?(?:[ap]m)?{RANGE_GAP.pattern}[\d:.]+ ?(?:[ap]m)?) (a?sleep|slept|nap)\b"
 )
+NOT_A_TIME_AFTER = re.compile(rf"[ -]?(?:x|h|hr|hour|min|minute|or \d+ times|{PLURAL_NOUN})\b")
 # A number with no colon or "am" is a time of day only after one of these.
 TIME_PREPOSITION = re.compile(
     r"(?:\b(?:at|by|around|round|about|until|till?|from|since|before|after|past|near|nearly|almost"
     r"|to|like|was|bed|bedtime|up|woke|wake|slept|asleep|sleep|alarm|out|nap|napped)|^|[:@~(-]) ?$"
 )
+UNTIL = re.compile(r"\b(?:un)?till?\b")
 NAP = re.compile(r"nap\b|napp|siesta")
 START_ROLES = ("bed", "asleep")
 HALF_DAY_MINUTES = MINUTES_PER_DAY // 2
@@ -77,9 +80,7 @@ def list_events(clauses: list[Clause]) -> list[SleepEvent]:
     events: list[SleepEvent] = []
     lead = ""
     for clause in clauses:
-        is_late_start = clause.modality == "negation" and re.search(
-            r"\b(?:un)?till?\b", clause.text
-        )
+        is_late_start = clause.modality == "negation" and UNTIL.search(clause.text)
         # "went to bed early, around 9"
         label = lead if lead and has_only_words(clause.text, SLEEP_WORDS) else labels[clause]
         found = list(find_events(clause, label)) if clause.is_report or is_late_start else []
@@ -93,7 +94,7 @@ def list_events(clauses: list[Clause]) -> list[SleepEvent]:
 def find_events(clause: Clause, label: str) -> Iterator[SleepEvent]:
     text = CONTINENTAL_RANGE.sub(
         lambda match: f"{match[1]}:{match[2] or '00'}-{match[4]}:{match[5] or '00'}",
-        INDEX.sub(r"\1", clause.text),
+        NAME_AFTER_RANGE.sub(r"\2 \1", INDEX.sub(r"\1", clause.text)),
     )
     is_nap = NAP.search(label + text) is not None
     times = [item for item in find_clock_times(text) if not NOT_A_TIME_AFTER.match(text, item.end)]

@@ -29,6 +29,7 @@ from chalkline.parsing.text.words import is_unknown_word, list_words
 PRESSURE_WORD = re.compile("mmhg|reading|pulse|pressure|cuff")
 GLUCOSE_KEYS = ("blood_sugar", "blood_glucose")
 GLUCOSE_NOTATION = re.compile(r"mg/dl|mmol|fasting\D{1,25}(?:[6-9]\d|[1-3]\d\d)$")
+FAST_NOTATION = re.compile(r"fast(?:ed)?:? \d\d ?h\w*|\d\d[ -]?h\w* fast(?:ed| done)?")
 NEW_METRIC = re.compile(
     rf"(?P<verb>(?:track|log|record) )?(?:my )?(?P<label>[a-z][a-z ]{{1,30}}?)[ :=]+{VALUE}"
 )
@@ -58,6 +59,8 @@ def find_implied_key(clause: Clause, named_keys: set[str]) -> str | None:
         )
         is_pressure = "blood_pressure" in named_keys or PRESSURE_WORD.search(clause.sentence.text)
         return "blood_pressure" if is_pressure and not has_own_name else None
+    if FAST_NOTATION.fullmatch(text):
+        return "fasting"
     if not is_terse(text):
         return None
     if "bpm" in text and BLOOD_PRESSURE.search(clause.sentence.text):
@@ -71,22 +74,18 @@ def find_implied_key(clause: Clause, named_keys: set[str]) -> str | None:
 def read_new_metric(clause: Clause, context: ParseContext) -> list[Command]:
     """Read a metric that is in no vocabulary from its score, its unit or a "track ..."."""
     match = NEW_METRIC.fullmatch(clause.text)
-    if not match:
+    if not match or CUES.has_phrase("change", match["label"]):
         return []
-    is_sleep = match["label"] in ("sleep", "slept")
+    is_sleep = match["scale"] and match["label"] in ("sleep", "slept")
     label = "sleep quality" if is_sleep else match["label"]
     units = (UNITS.get((name, match["unit"])) for name in ("length", "rate", "concentration"))
     unit = next(filter(None, units), "")
     is_name = is_sleep or is_unknown_word(list_words(label)[-1])
-    if not is_name or not (match["scale"] or unit or match["verb"]):
-        return []
-    if is_food_text(clause.text, context):
+    is_marked = match["scale"] or unit or (match["verb"] and not clause.topics)
+    if not (is_name and is_marked) or is_food_text(clause.text, context):
         return []
     metric = Metric(
         normalize_key(label), label.capitalize(), "own", "avg" if match["scale"] else "last", ""
     )
-    return [
-        build_command(
-            metric, find_metric_values(clause.text)[-1].value, unit or match["unit"] or "", clause
-        )
-    ]
+    value = find_metric_values(clause.text)[-1].value
+    return [build_command(metric, value, unit or match["unit"] or "", clause)]

@@ -7,13 +7,10 @@ from dataclasses import dataclass
 from chalkline.core.units import WeightUnit, convert_to_kg
 from chalkline.parsing.clauses.types import Clause
 from chalkline.parsing.context import ParseContext
+from chalkline.parsing.measurements.boundaries import COUNTED_NOUN
 from chalkline.parsing.measurements.figure_cues import FigureCues
 from chalkline.parsing.measurements.progressions import blank_earlier_values, is_signed_or_index
-from chalkline.parsing.measurements.weight_values import (
-    COUNTED_NOUN,
-    WeightValue,
-    find_weight_values,
-)
+from chalkline.parsing.measurements.weight_values import WeightValue, find_weight_values
 from chalkline.parsing.strength.notation import has_set_notation
 from chalkline.parsing.text.words import has_only_words
 from chalkline.parsing.vocabulary import read_words
@@ -37,6 +34,7 @@ RANGE = re.compile(r"\d\d-\d\d")
 ATTRIBUTE = re.compile(r"a [\d.]+[ -](?:pound|kilo) [a-z]")  # "a 200 pound man"
 MIN_UNITLESS_VALUE = 15
 MIN_CONVERSION_RATIO = 2
+PLATE_INCREMENT = 1.25
 USUAL_RANGE_KG = (35, 200)
 POSSIBLE_RANGE_KG = (30, 320)
 
@@ -209,4 +207,13 @@ def has_evidence(
     if (weigh_in.is_stated and value.unit) or (is_introduced and value.is_scale_reading):
         return True
     is_usual = USUAL_RANGE_KG[0] <= weigh_in.value_kg <= USUAL_RANGE_KG[1]
-    return is_usual and ((is_alone and is_precise) or (has_cue and (is_alone or is_labeled)))
+    is_entry = (is_alone and is_precise) or precedes_remark(value, clause.text)
+    return is_usual and (is_entry or (has_cue and (is_alone or is_labeled)))
+
+
+def precedes_remark(value: WeightValue, text: str) -> bool:
+    """Detect "81.4kg felt great", but not "82.5kg felt great", which can be a load."""
+    is_weigh_in = value.is_scale_reading and value.value % PLATE_INCREMENT != 0
+    next_word = text[value.end :].lstrip().partition(" ")[0]
+    is_remark = next_word.startswith("#") or CUES.has_phrase("remark", next_word)
+    return value.start == 0 and is_weigh_in and is_remark

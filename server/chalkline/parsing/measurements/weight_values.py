@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 
 from chalkline.core.units import LB_PER_STONE, WeightUnit
+from chalkline.parsing.measurements.boundaries import NUMBER_START
 from chalkline.parsing.text.numbers import NUMBER, parse_number
 
 STONES = (
@@ -13,10 +14,9 @@ STONES = (
 )
 UNIT = r"[ -]?(?:(?P<kg>kg'?s?|kilo(?:gram(?:me)?)?s?|k)|(?P<lb>[li]b'?s?|pounds?|#))"
 VALUE = re.compile(
-    rf"(?<![\w/$£€])(?<!\d[.:])(?:{STONES}"
+    rf"{NUMBER_START}(?:{STONES}"
     rf"|(?P<value>\d+(?:[.,]\d+)?)(?:-?ish)?(?:{UNIT})?(?![\w/'\"]|[.:,]\d| ?%))"
 )
-COUNTED_NOUN = re.compile(r" (?!(?:this|was|yes|thanks|plus|its|seems|feels)\b)[a-z]{2,}s\b")
 
 
 @dataclass(frozen=True)

@@ -13,22 +13,32 @@ MONTHS = (
     *("july", "august", "september", "october", "november", "december"),
 )
 
-WEEKDAY = "|".join((*WEEKDAYS, "tues?", "weds", "thurs?", "thu", "fri"))
-# "sat" and "sun" are also ordinary words, so they need a preposition, a time of day or an entry.
-ENTRY_START = (
-    r" ?(?::|-(?![a-z]))|$"
-    r"| (?:[ap]m|long|easy|run|ran|\d+/\d|[\d.]+ ?(?:k|km|mi|miles?)\b)"
+WEEKDAY = "|".join((*WEEKDAYS, "mon", "tues?", "weds?", "thurs?", "thu", "fri"))
+ENTRY_NAME = (
+    "r[au]n|walk|bike|ride|sw[ai]m|hike|weight|bw|sleep|slept|steps|water|waist|mood|bp|rhr"
 )
-SHORT_WEEKDAY = (
-    r"(?:(?<=on )|(?<=last )|(?<=\()(?=...\))|(?=... (?:morning|afternoon|evening|night)))"
-    rf"(?:mon|wed|sat|sun)|^(?:mon|wed|(?:sat|sun)(?={ENTRY_START})|(?:tu|th|sa|su)(?=:|$))"
+NAMED_ENTRY = rf" (?:- )?(?:{ENTRY_NAME}):? \d"
+ENTRY_START = (
+    rf" ?(?::|-(?![a-z]))|$|{NAMED_ENTRY}"
+    r"| (?:[ap]m|long|easy|run|ran|\d+/\d|[\d.]+ ?(?:k|km|mi|miles?|kg|lbs?|steps)\b)"
+)
+# "sat" and "sun" are also ordinary words, so they need a preposition, a time of day or an entry.
+SHORT_WEEKDAY = "|".join(
+    (
+        r"(?:(?<=on )|(?<=last )|(?<=\()(?=...\)))(?:sat|sun)",
+        r"(?:sat|sun)(?= (?:morning|afternoon|evening|night))",
+        r"(?:(?<=\d )|(?<=\dk )|(?<=k[mg] )|(?<=miles )|(?<=steps ))(?:sat|sun)$",
+        rf"^(?:sat|sun)(?={ENTRY_START})",
+        r"^(?:tu|th|sa|su)(?=:|$)",
+    )
 )
 MONTH = "|".join((*MONTHS, "sept", *(month[:3] for month in MONTHS)))
 DAY = r"(?P<day>[0-3]?\d)(?:st|nd|rd|th)?"
+DAY_AND_MONTH = r"(?P<first>\d\d?)[/.](?P<second>\d\d?)"
 YEAR_NUMBER = r"(?P<year>(?:19|20)\d\d)"
 # The number of "3 jan 1950 kcal" is not a year.
 YEAR = rf"(?:,? {YEAR_NUMBER}(?! ?(?:k?cal|steps|(?:m|ml|g)\b)))?"
-WEEKDAY_PREFIX = rf"(?:on )?(?:(?:{WEEKDAY}|mon|wed|sat|sun),? )?(?:the )?"
+WEEKDAY_PREFIX = rf"(?:on )?(?:(?:{WEEKDAY}|sat|sun),? )?(?:the )?"
 RECENT_DAY_COUNT = 14
 
 
@@ -82,18 +92,22 @@ Resolver = Callable[[re.Match[str], date], date]
 NOTATIONS: tuple[tuple[str, Resolver], ...] = (
     (r"(?:the )?(?:day before yesterday|night before last)", lambda _, day: day - timedelta(2)),
     (
-        r"yesterday|yesturday|yday|yest|last (?:night|nite|evening)",
+        r"yesterday|yesturday|yday|yest|ystd|ystrdy|last (?:night|nite|evening)",
         lambda _, day: day - timedelta(1),
     ),
-    (r"today|tonight|this (?:morning|afternoon|evening|am)", lambda _, day: day),
+    (r"today|tonight|this (?:morning|afternoon|arvo|evening|eve|am)", lambda _, day: day),
     (
-        r"(?P<count>\d{1,3}|(?:a )?couple(?: of)?|a) (?P<unit>day|night|week)s? (?:ago|back)",
+        r"(?P<count>\d{1,3}|(?:a )?couple(?: of)?|a\b) ?(?P<unit>d|day|night|week)s? (?:ago|back)",
         resolve_days_ago,
     ),
-    (r"^(?P<first>\d\d?)[/.](?P<second>\d\d?)[/.](?:20)?(?P<year>\d\d)", resolve_numeric_date),
-    (r"(?:^(?=\S+:)|on (?=\S+$))(?P<first>\d\d?)/(?P<second>\d\d?)(?=:|$)", resolve_recent_date),
+    (
+        rf"(?:^|(?:on |(?<= ))(?=\S+$)){DAY_AND_MONTH}[/.](?:20)?(?P<year>\d\d)",
+        resolve_numeric_date,
+    ),
+    (rf"^(?=\d+/){DAY_AND_MONTH}(?=:|{NAMED_ENTRY})", resolve_recent_date),
+    (rf"on (?=\d+/){DAY_AND_MONTH}$", resolve_recent_date),
     (rf"{YEAR_NUMBER}[-/.](?P<month>\d\d)[-/.](?P<day>\d\d)", resolve_calendar_date),
-    (rf"{WEEKDAY_PREFIX}{DAY}[ -](?:of )?(?P<month>{MONTH}){YEAR}", resolve_calendar_date),
+    (rf"{WEEKDAY_PREFIX}{DAY}[ -]?(?:of )?(?P<month>{MONTH}){YEAR}", resolve_calendar_date),
     (rf"{WEEKDAY_PREFIX}(?P<month>{MONTH}) {DAY}{YEAR}(?! ?x|\.\d| miles)", resolve_calendar_date),
     (
         rf"(?:on )?(?:last |this past |this )?(?P<weekday>{WEEKDAY}|{SHORT_WEEKDAY})"
@@ -102,7 +116,7 @@ NOTATIONS: tuple[tuple[str, Resolver], ...] = (
     ),
 )
 PATTERNS = [
-    (re.compile(rf"(?<![\w.])(?<!pec )(?:{pattern})(?:'s|(?<=terday)s|(?<=today)s)?\b"), resolver)
+    (re.compile(rf"(?<![\w.'])(?<!pec )(?:{pattern})(?:'s|(?<=terday)s|(?<=today)s)?\b"), resolver)
     for pattern, resolver in NOTATIONS
 ]
 

@@ -8,11 +8,12 @@ from chalkline.parsing.text.numbers import NUMBER
 
 END = r"(?![a-wyz]|x[a-z])"
 HOURS = rf"[ -]?(?:hours?|hrs?|h){END}"
-MINUTES = rf"[ -]?(?:minutes?|mins?|mn){END}"
+MINUTES = rf"[ -]?(?:minutes?|mins?|mnt?s?){END}"
 SECONDS = rf"[ -]?(?:seconds?|secs?|s){END}"
 ROUGHLY = r"(?:[ -]?ish|\+|[ -]odd| or so)?"
 AND = r"(?:,(?= ))?(?: and| &)? ?"
-BARE_PART = r"\d\d(?![\d.:]| ?(?:k|km|mi|miles?|x|%)\b|[a-z/])"
+# The minutes of "7h30", or the seconds of "24 min 10".
+BARE_PART = r"[0-5]\d(?![\d.:a-z/]| ?%| (?:k|km|mi|miles?|x)\b)"
 
 # Lark terminals reuse this pattern, so it has no capturing group.
 DURATION = "|".join(
@@ -21,13 +22,14 @@ DURATION = "|".join(
         r"(?:(?:a )?quarter|3 quarters|[13]/4) (?:of )?(?:an )?hour",
         rf"(?:{NUMBER}{ROUGHLY}|\ban){HOURS}"
         rf"(?: and a half| and a quarter|{AND}\d\d?(?:{MINUTES}| ?m\b|m(?=\d))"
-        rf"(?:{AND}\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b))?",
+        rf"(?:{AND}\d\d?{SECONDS})?|{BARE_PART}| {BARE_PART}(?! [a-z]+s\b)"
+        r"| \d(?= in bed| asleep))?",
         rf"(?!(?:25|50)m )\d\d?m ?\d\d?(?:\.\d+)?{SECONDS}",
         rf"{NUMBER}{ROUGHLY}{MINUTES}(?:{AND}\d\d?(?:\.\d+)?{SECONDS}|{BARE_PART}| \d\d$)?",
         rf"{NUMBER}{SECONDS}",
     )
 )
-DURATION_PATTERN = re.compile(rf"(?<![\d.:])(?:{DURATION})")
+DURATION_PATTERN = re.compile(rf"(?<![\d.])(?<!\d:)(?:{DURATION})")
 PART = re.compile(rf"({NUMBER}|\ban\b){ROUGHLY}[ -]?([hms]?)")
 HOUR_FRACTIONS = {
     "3 quarters": 0.75,

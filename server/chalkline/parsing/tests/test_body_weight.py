@@ -20,6 +20,11 @@ def list_weights(text):
         ("scale says 69.9 (was 70.4 yesterday)", (69.9, "kg")),
         ("67.2kg with shoes on", (67.2, "kg")),
         ("68 this morning", (68, "kg")),
+        ("bw68.9", (68.9, "kg")),
+        ("weight 80 oops", (80, "kg")),
+        ("81.4kg felt great", (81.4, "kg")),
+        ("WI 11st 2", (156, "lb")),
+        ("weigh in: 91.2 (down 9 total)", (91.2, "kg")),
     ],
 )
 def test_reads_body_weight(text, expected):
@@ -73,6 +78,8 @@ def test_reads_a_weight_from_the_rest_of_the_note(text, expected):
         "my weight is between 70 and 72",
         "the suitcase weighed 36 kg",
         "I was a 120 kilo teenager",
+        "41.3kg suitcase",
+        "62.5kg felt heavy",
     ],
 )
 def test_logs_no_weight(text):

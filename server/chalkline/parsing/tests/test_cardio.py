@@ -35,6 +35,11 @@ def list_sets(text):
         ("hiked 2 hours, 600m elevation", ("hiking", None, 7200)),
         ("walked the dog for half an hour", ("walking", None, 1800)),
         ("swam 30 lengths of the 25m pool", ("swimming", 750, None)),
+        ("[07:15] bike 45 min", ("cycling", None, 2700)),
+        ("18:30 - swim 1500m", ("swimming", 1500, None)),
+        ("07:12 5k 24:10", ("running", 5000, 1450)),
+        ("10:00 rower", ("rowing", None, 600)),
+        ("row\nTime 30:00\nMeters 7,100", ("rowing", 7100, 1800)),
     ],
 )
 def test_reads_cardio(text, expected):

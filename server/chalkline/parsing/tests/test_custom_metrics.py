@@ -1,5 +1,6 @@
 import pytest
 
+from chalkline.parsing.commands.entries import LogMetric
 from chalkline.parsing.context import MetricDefinition
 from chalkline.parsing.tests.helpers import list_log_commands, parse_command, parse_text
 
@@ -20,6 +21,14 @@ def list_values(text):
         ("drank 2.5L of water", {"water": 2.5}),
         ("screen time 3h 30m", {"screen_time": 3.5}),
         ("tinnitus 4/10", {"tinnitus": 4}),
+        ("rhr54", {"resting_heart_rate": 54}),
+        ("8500steps", {"steps": 8500}),
+        ("steps 4100 oops", {"steps": 4100}),
+        ("week 2 waist 84", {"waist": 84}),
+        ("3 cigs", {"cigarettes": 3}),
+        ("7am temp 37.2", {"temperature": 37.2}),
+        ("18h fast", {"fasting": 18}),
+        ("mood 7/10 (up 3)", {"mood": 7}),
     ],
 )
 def test_reads_custom_metrics(text, expected):
@@ -78,7 +87,66 @@ def test_reads_a_value_with_no_name(text, expected):
         "temp 38, sunny",
         "my heart rate got up to 175 on the hills",
         "normal blood pressure is 120/80",
+        "total lost so far: 12cm",
+        "30 min fast",
     ],
 )
 def test_logs_no_metric(text):
     assert list_log_commands(text) == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("steps 8432/10000", 8432),
+        ("water 1.5/3L", 1.5),
+        ("6 of 8 glasses of water", 6),
+        ("1/2 gallon water", 0.5),
+        ("water 3x500ml", 1500),
+        ("water 500ml x3", 1500),
+        ("+500ml water", 500),
+        ("another 500ml water", 500),
+    ],
+)
+def test_evaluates_an_amount_of_several_numbers(text, expected):
+    assert parse_command(text).value == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("9000 steps today. Steps: 9000", [9000]),
+        ("hit 10k steps! 10,432 steps", [10432]),
+        ("almost 10k steps, 9850 steps", [9850]),
+        ("4000 steps this morning, 11000 steps total", [11000]),
+        ("5200 steps at lunch\nSteps: 11000", [11000]),
+        ("500ml water, 2l water total", [2]),
+    ],
+)
+def test_saves_a_daily_total_once(text, expected):
+    assert [value for _, value in list_values(text)] == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "3000 steps am, 3000 steps pm",
+        "3000 steps, then another 3000 steps",
+        "9000 steps yesterday, 9000 today",
+        "500ml water, 500ml water",
+    ],
+)
+def test_saves_each_amount_that_adds_up(text):
+    assert len(list_values(text)) == 2
+
+
+@pytest.mark.parametrize(
+    ("text", "units", "expected"),
+    [("waist 33", "kg", "in"), ("waist 84", "lb", "cm"), ("waist 60", "kg", "cm")],
+)
+def test_length_takes_its_only_plausible_unit(text, units, expected):
+    assert parse_command(text, units=units).unit == expected
+
+
+def test_bf_before_food_is_no_body_fat():
+    assert not any(isinstance(item, LogMetric) for item in list_log_commands("bf: 2 eggs"))

@@ -17,6 +17,14 @@ from chalkline.parsing.tests.helpers import NOW, parse_command
         ("ran 5k last evening", 1),
         ("sun was out so I ran 5k", 0),
         ("sat in the sauna", 0),
+        ("ran 5k sat", 4),
+        ("ran 5k mon", 2),
+        ("sun weight 80.2", 3),
+        ("8/3 weight 80.2", 2),
+        ("weight 80.1 3/8/27", 2),
+        ("8Mar 9000 steps", 2),
+        ("2d ago ran 5k", 2),
+        ("c'mon ran 5k", 0),
     ],
 )
 def test_reads_the_short_dates_of_a_log(text, expected):

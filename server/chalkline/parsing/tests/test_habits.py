@@ -13,6 +13,11 @@ from chalkline.parsing.tests.helpers import list_log_commands, parse_command, pa
         ("stretching ✅ reading ❌", {"stretching": True, "reading": False}),
         ("mark piano as done", {"piano": True}),
         ("stretched 10 min after my run", {"stretching": True}),
+        ("took my multivitamin", {"vitamins": True}),
+        ("log creatine 5g", {"creatine": True}),
+        ("meditation Y\nfloss N", {"meditation": True, "floss": False}),
+        ("missed creatine and vitamins", {"creatine": False, "vitamins": False}),
+        ("missed meditation, stretched", {"meditation": False, "stretching": True}),
     ],
 )
 def test_reads_habits(text, expected):
@@ -50,6 +55,7 @@ def test_reads_a_habit_from_the_words_around_it(text, expected):
         "thanks for reading!",
         "my yoga teacher moved away",
         "I read the label",
+        "meditation 0 min",
     ],
 )
 def test_logs_no_habit(text):

@@ -26,6 +26,14 @@ def list_hours(text):
         ("slept 7 hr 15 min", 7.25),
         ("nap 2-3pm", 1),
         ("30 minute nap", 0.5),
+        ("slept:7h", 7),
+        ("log sleep 7.5", 7.5),
+        ("11pm-6am sleep", 7),
+        ("slept 2 till 11 oops", 9),
+        ("sleep 7h 85%", 7),
+        ("day 5 - 7 hours sleep", 7),
+        ("week 3 7h sleep", 7),
+        ("2 naps 30 min each", 1),
     ],
 )
 def test_reads_sleep(text, expected_hours):
@@ -66,6 +74,10 @@ def test_pairs_bedtimes_and_wakings(text, expected):
         ("Slept 7 hours, nap 30 min. Total 7h30.", [7, 0.5]),
         ("Total sleep: 7h 12m\nDeep: 1h 20m\nAwake: 35m", [7.2]),
         ("Core | 23:00-03:00\nNap 1 | 08:00-08:30", [4, 0.5]),
+        ("sleep 7h12 (deep 1h10, rem 1h45)", [7.2]),
+        ("sleep 7h12 deep 1h10 rem 1h45", [7.2]),
+        ("6 hr 30 min asleep, 8 hr 4 in bed", [6.5]),
+        ("sleep\nMon 7h\nTue 6.5h\nWed 8h", [7, 6.5, 8]),
     ],
 )
 def test_counts_each_sleep_once(text, expected):
@@ -85,3 +97,7 @@ def test_counts_each_sleep_once(text, expected):
 )
 def test_logs_no_sleep(text):
     assert list_log_commands(text) == []
+
+
+def test_asks_about_a_range_that_can_be_an_estimate():
+    assert parse_command("slept 6-7").doubt is not None
