@@ -37,6 +37,7 @@ LEADING_WEIGHT = re.compile(r"[\d.]+ ?(?:kg|lb)s? ")
 OPENING_FIGURE = re.compile(r"(?:(?:i|did|done|an?) ){0,3}\d")
 HOUR_UNIT = re.compile(r"(?<=\d)hr")
 COUNTED_NOUNS = ("steps", "floors")
+FOLLOWING_COUNT = re.compile(r"(?:\W|was|were|is|are)*(?![\d.]+ ?(?:km|mi|k?cal))\d")
 MAX_GAP_LENGTH = 60
 
 
@@ -164,7 +165,7 @@ def find_cut_offset(before: str, after: str, owner: Topic, topic: Topic) -> int 
 
     figures = LEADING_FIGURES.search(before)
     can_take_figures = figures and is_complete(before[: figures.start()]) and topic.kind != "meal"
-    is_counted = topic.name in COUNTED_NOUNS and not re.match(r"(?:\W|was|were|is|are)*\d", after)
+    is_counted = topic.name in COUNTED_NOUNS and not FOLLOWING_COUNT.match(after)
     follows_figures = is_counted or OPENING_FIGURE.match(before) or not has_digit(after)
     if figures and can_take_figures and follows_figures:
         return len(figures[0])

@@ -109,6 +109,7 @@ FRAGMENTS = [
         ("bench 3x8 wt 80", [LogWorkout]),
         ("bench\nreps: 10, 8\nweight: 60, 70", [LogWorkout]),
         ("bench 100x5 weight 80", [LogWorkout, LogWeight]),
+        ("walk 10,000 steps 7.5km", [LogMetric, LogWorkout]),
         ("flapjack, 300 cals", [LogMeal]),
         ("soup for lunch, while my wife and son had pizza", [LogMeal]),
         ("a hot dog and some baby carrots", [LogMeal]),
