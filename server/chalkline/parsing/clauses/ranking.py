@@ -42,6 +42,7 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
         or (len(clause.topics) == 1 and has_set_notation(text))
     ]
     topics = [topic for topic in topics if not is_equipment(topic, topics[0], text)]
+    topics = [topic for topic in topics if not is_heading(topic, topics[-1], text)]
     if is_exercise_doubtful(text, topics, context):
         topics = [topic for topic in topics if topic.kind != "strength"]
 
@@ -53,6 +54,11 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
         return precedence, distance if topic.kind == "strength" else is_generic
 
     return sorted(topics, key=get_rank)
+
+
+def is_heading(topic: Topic, last: Topic, text: str) -> bool:
+    """Return whether `topic` only introduces the exercise `last`: "biceps: chins 10"."""
+    return last.kind == "strength" and topic.kind == "metric" and text[topic.end : last.start] == ": "
 
 
 def is_equipment(topic: Topic, first: Topic, text: str) -> bool:

@@ -11,6 +11,7 @@ from chalkline.parsing.clauses.unknown_exercises import (
 )
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.strength.notation import has_load, has_set_notation
+from chalkline.parsing.strength.session.conventions import is_loaded
 from chalkline.parsing.strength.session.remarks import is_set_remark
 from chalkline.parsing.strength.session.rules import apply_session_rules
 from chalkline.parsing.strength.written_names import revise_exercise_name
@@ -106,15 +107,12 @@ def is_set_style(topic: Topic, clause: Clause, head: Clause) -> bool:
 def labels_load(clause: Clause, segment: Segment) -> bool:
     """Return whether `clause` is the "weight: 60" of an exercise that is written as a form."""
     head, previous = segment.head, segment.clauses[-1]
-    awaits_load = previous is head and head.is_report and not has_digit(head.text)
-    is_first_label = (
-        awaits_load and clause.text.startswith("weight") and head.text != "good morning"
-    )
+    is_title = not has_digit(head.text) and head.text != "good morning"
     # "bench 3x8 wt 80"
-    ends_scheme = (
-        clause.separator == " " and has_set_notation(head.text) and not has_load(head.text)
-    )
-    return is_first_label or ends_scheme or SET_LABEL.search(previous.sentence.text) is not None
+    is_run_on = clause.separator == " " and is_loaded(segment) and not has_load(head.text)
+    awaits_load = previous is head and head.is_report and (is_title or is_run_on)
+    is_first_label = awaits_load and clause.text.startswith(("weight", "wt"))
+    return is_first_label or SET_LABEL.search(previous.sentence.text) is not None
 
 
 def take_leading_clauses(

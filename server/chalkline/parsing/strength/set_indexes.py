@@ -11,16 +11,16 @@ def drop_set_indexes(terms: list[Term]) -> list[Term]:
     # Warm-up sets before the first index have none.
     first_index = Chain((Amount((1,)),))
     start = terms.index(first_index) if first_index in terms else len(terms)
-    positions = [index for index in range(start, len(terms)) if isinstance(terms[index], Chain)]
+    chain_indexes = [index for index in range(start, len(terms)) if isinstance(terms[index], Chain)]
     for row_length in (2, 3):
-        index_positions = positions[::row_length]
+        row_starts = chain_indexes[::row_length]
         is_sequence = all(
-            terms[position] == Chain((Amount((number,)),))
-            for number, position in enumerate(index_positions, start=1)
+            terms[index] == Chain((Amount((number,)),))
+            for number, index in enumerate(row_starts, start=1)
         )
-        if is_sequence and len(positions) % row_length == 0:
-            others = [term for index, term in enumerate(terms) if index not in index_positions]
-            if len(positions) > 2 and gives_load_and_reps(others[start:], row_length - 1):
+        if is_sequence and len(chain_indexes) % row_length == 0:
+            others = [term for index, term in enumerate(terms) if index not in row_starts]
+            if len(chain_indexes) > 2 and gives_load_and_reps(others[start:], row_length - 1):
                 return others
     return terms
 

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from itertools import dropwhile
+from itertools import dropwhile, takewhile
 
 from chalkline.parsing.clauses.types import Topic
 from chalkline.parsing.context import ParseContext
@@ -34,8 +34,6 @@ COMBINATION = re.compile(
 )
 ASSISTED_EXERCISES = ("pull-up", "chin-up", "dip")
 ASSISTANCE = re.compile(r"(?<!no )(?<!without )\bassist(?:ance)?\b|[ (]-[\d.]+ ?(?:kg|lb)")
-# A heading or a time before a name: "push day:", "6pm".
-HEADING = re.compile(r"^.*(?:[:(]|\d\S*)")
 NAME_LINKS = frozenset(
     {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
 )
@@ -68,12 +66,16 @@ def find_combination(topic: Topic, text: str) -> Topic | None:
 def extend_generic_name(topic: Topic, text: str) -> Topic:
     """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
     is_generic = GENERIC_NAME.fullmatch(text, topic.start, topic.end)
-    words = list(dropwhile(is_filler, HEADING.sub("", text[: topic.start]).split()))
-    is_name = all(word.isalpha() and is_unknown_word(word) for word in words)
-    if not (is_generic and is_name and 0 < len(words) <= MAX_PREFIX_WORDS):
+    preceding_words = text[: topic.start].rpartition("(")[2].split()
+    words = list(takewhile(lambda word: word.isalpha() and is_coined(word), preceding_words[::-1]))
+    if not (is_generic and 0 < len(words) <= MAX_PREFIX_WORDS):
         return topic
-    start = text.rindex(words[0], 0, topic.start)
+    start = text.rindex(words[-1], 0, topic.start)
     return Topic("strength", text[start : topic.end], start, topic.end)
+
+
+def is_coined(word: str) -> bool:
+    return is_unknown_word(word) and not is_filler(word)
 
 
 def has_movement(name: str) -> bool:

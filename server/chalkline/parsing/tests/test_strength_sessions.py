@@ -18,6 +18,7 @@ def describe_session(text):
         "9 dips\n14 burpees\nRepeat 2 times",
         "2 RFT: 9 dips, 14 burpees",
         "2 x (9 dips + 14 burpees)",
+        "(9 dips, 14 burpees) x2",
         "2 rounds:\n\n9 dips\n\n14 burpees",
         "Circuit (2x)\nDips x 9\nBurpees x 14",
     ],
@@ -42,6 +43,25 @@ def test_applies_the_rounds_to_each_exercise(text):
 )
 def test_shares_figures_that_are_written_once(text):
     assert describe_session(text) == "squat 110x6 110x6; bench press 75x6 75x6"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "dips/chins 2x9",
+        "2x9 dips/chins",
+        "Dips / chins\n2x9",
+        "SS: dips/chins 9, 9",
+        "did dips and chins - 2x9",
+    ],
+)
+def test_shares_a_scheme_between_listed_exercises(text):
+    assert describe_session(text) == "dip 0x9 0x9; chin-up 0x9 0x9"
+
+
+@pytest.mark.parametrize("text", ["bench/row 3x9 70", "dips/chins 9/14 x3"])
+def test_saves_nothing_when_listed_exercises_cannot_be_paired_with_figures(text):
+    assert list_log_commands(text) == []
 
 
 @pytest.mark.parametrize(
@@ -73,7 +93,10 @@ def test_shares_figures_that_are_written_once(text):
         ("Ex 2: shrugs-13,9", "shrug 0x13 0x9"),
         ("Curl\nLeft arm: 6 kg at 11 reps", "biceps curl 6x11"),
         ("I began with 35 crunches", "crunch 0x35"),
-        ("Dips / chins\n1x9", "dip 0x9; chin-up 0x9"),
+        ("Biceps: chins 9, 7", "chin-up 0x9 0x7"),
+        ("Bench 1x9 wt 70", "bench press 70x9"),
+        ("Bench\nreps: 9, 7\nweight: 60, 70", "bench press 60x9 70x7"),
+        ("Dips 12, 9, 6pm", "dip 0x12 0x9"),
         ("Skull crushers - triceps\n30x11", "skull crusher 30x11"),
         ("squat 110x4 dead 150x2", "squat 110x4; deadlift 150x2"),
         ("Chins 1x7 with 15kg assistance", "assisted chin-up 15x7"),

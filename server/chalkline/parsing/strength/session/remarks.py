@@ -71,16 +71,18 @@ def is_set_remark(topic: Topic, clause: Clause, segment: Segment) -> bool:
     """Detect the topics of "100x5, hips were tight" and "100x5 - more of a good morning"."""
     if describes_title(topic, clause, segment.head) and is_title(segment):
         return True
-    previous = segment.clauses[-1]
-    other_words = list_extra_words(remove_span(clause.text, topic.start, topic.end))
     if topic.kind == "metric":
         is_body_part = singularize_word(topic.name) in BODY_PARTS
-        is_remark = bool(other_words) and not has_digit(clause.text)
-        return is_body_part and (is_remark or has_set_notation(clause.text))
+        return is_body_part and (has_set_notation(clause.text) or is_in_remark(topic, clause))
+    previous = segment.clauses[-1]
     is_in_set_line = previous is not segment.head and clause.sentence.text[0].isdigit()
     is_after_sets = is_in_set_line and previous.sentence is clause.sentence
-    is_under_title = not has_digit(segment.head.text)
-    return is_after_sets and is_under_title and bool(other_words) and not has_digit(clause.text)
+    return is_after_sets and not has_digit(segment.head.text) and is_in_remark(topic, clause)
+
+
+def is_in_remark(topic: Topic, clause: Clause) -> bool:
+    other_text = remove_span(clause.text, topic.start, topic.end)
+    return not has_digit(clause.text) and bool(list_extra_words(other_text))
 
 
 def is_title(segment: Segment) -> bool:

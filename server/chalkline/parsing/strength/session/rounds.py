@@ -24,6 +24,7 @@ BARE_ROUNDS = re.compile(
     rf"(?:(?:then|did|all|i) )*\(?(?:x ?{COUNT}|{COUNT} ?(?:x|times|sets))\)?"
     r"(?: (?:of|each|the|following|these|this|all))* ?(?::|$|(?=\(\d+ [a-z]))"
 )
+CLOSING_FACTOR = re.compile(r"\) ?x ?(\d)$")  # The end of "(10 dips, 5 chins) x 3"
 
 
 @dataclass(frozen=True)
@@ -61,12 +62,16 @@ def apply_rounds_forward(
             rounds = None
         for clause in segment.clauses:
             is_edge = opens_list(clause, segment, last_segment) or closes_list(clause, paragraph)
-            match = ROUNDS.search(clause.text) or (is_edge and BARE_ROUNDS.match(clause.text))
-            if match:
+            if match := find_rounds(clause.text, is_edge):
                 rounds = extract_rounds(match, clause, segment)
             if clause is segment.head:
                 segment.round_count = rounds.count if rounds else default_count
     return rounds
+
+
+def find_rounds(text: str, is_list_edge: bool) -> re.Match[str] | None:
+    match = ROUNDS.search(text) or (BARE_ROUNDS.match(text) if is_list_edge else None)
+    return match or (None if "(" in text else CLOSING_FACTOR.search(text))
 
 
 def extract_rounds(match: re.Match[str], clause: Clause, segment: Segment) -> Rounds:

@@ -13,10 +13,12 @@ from chalkline.parsing.strength.session.topics import get_exercise_topic
 from chalkline.parsing.text.numbers import has_digit
 
 SHARED_SCHEME = re.compile(r".{0,10}\d.{0,30} (?:each|both)(?: (?:at|with|@) ?[\w. ]+)?")
+SHARED_REPS = re.compile(r"[ :x]+([12]?\d(?:, ?[12]?\d)*)")  # "x10", "10, 8, 6"
 VALUE = r"(?<![\d.])[\d.]+(?: ?(?:kg|lb)s?)?"
 SLASHED_VALUES = re.compile(
     rf"(?P<before>[^/]*?)(?P<values>{VALUE}(?: ?/ ?{VALUE})+)(?P<after>[^/]*)"
 )
+LIST_OPENING = re.compile(r"(?:(?:did|ss|super[ -]?set(?:ted)?):? )*")
 LIST_SEPARATORS = ("and", "&", "+", "/")
 
 
@@ -39,6 +41,7 @@ def share_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> 
     is_superset = " w" in head.separator  # "superset with", "ss w/"
     is_listed = is_superset or head.separator.strip(", ") in LIST_SEPARATORS
     names = [segment.head.topics[0].name for segment in listed_segments]
+    figures = join_clauses(last.reports)[name_end:]
     if not topic or not is_listed or (topic.start and not is_superset):
         distribute_sets(listed_segments, last, name_end)
     elif distribute_columns([*listed_segments, last], name_end):
@@ -48,12 +51,14 @@ def share_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> 
         head.topics = [replace(topic, name=" + ".join([*names, topic.name]))]
         for segment in listed_segments:
             segment.head.text, segment.head.topics = "", []
-    elif scheme := find_lone_scheme(join_clauses(last.reports)[name_end:]):
+    elif scheme := find_lone_scheme(figures):
         append_scheme(listed_segments, scheme)
     elif is_superset:
         # The line is about its first exercise: "curls, superset with dips: 30x10".
         head.topics = [replace(topic, name=names[0])]
         listed_segments[0].head.text, listed_segments[0].head.topics = "", []
+    elif "/" in head.separator and (reps := SHARED_REPS.fullmatch(figures)):
+        append_scheme(listed_segments, reps[1])
     elif "/" in head.separator:
         head.topics = []  # The load of "bench/row 3x8 80" may belong to either.
 
@@ -93,7 +98,8 @@ def is_exercise_without_figures(segment: Segment) -> bool:
 
 def is_bare_name(segment: Segment) -> bool:
     topic = segment.head.topics[0]
-    return (topic.start, topic.end) == (0, len(segment.head.text))
+    text = segment.head.text
+    return topic.end == len(text) and LIST_OPENING.fullmatch(text, 0, topic.start) is not None
 
 
 def distribute_sets(listed_segments: list[Segment], last: Segment, name_end: int) -> None:

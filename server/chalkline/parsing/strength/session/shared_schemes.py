@@ -76,7 +76,9 @@ def share_leading_scheme(segment: Segment, later_segments: list[Segment]) -> Non
 
 
 def is_listed_after(clause: Clause, first: Clause) -> bool:
-    is_list_item = clause.separator.strip(", ") in ("", "and", "&") and not has_action(clause.text)
+    is_list_item = clause.separator.strip(", ") in ("", "and", "&", "/") and not has_action(
+        clause.text
+    )
     return clause.sentence is first.sentence and is_list_item and "some " not in clause.text
 
 
