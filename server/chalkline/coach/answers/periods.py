@@ -6,6 +6,7 @@ from chalkline.analytics.history import get_first_entry_date
 from chalkline.coach.context import CommandContext
 from chalkline.coach.errors import FuturePeriodError
 from chalkline.coach.formatting import (
+    format_count,
     format_date,
     format_full_day,
     format_month,
@@ -16,6 +17,8 @@ from chalkline.parsing.temporal.calendar import get_calendar_range
 
 MAX_ROLLING_LABEL_DAYS = 90
 MAX_YEAR_DAYS = 366
+MONTHS_PER_YEAR = 12
+MEAN_MONTH_DAYS = 365.25 / MONTHS_PER_YEAR
 
 
 def build_recent_period(day_count: int, today: date) -> Period:
@@ -87,6 +90,19 @@ def describe_searched_period(period: Period, date_range: DateRange, today: date)
 def get_range_label(date_range: DateRange, today: date) -> str:
     """Return the short form of a period that heads a chart."""
     if date_range.end == today:
-        return f"{date_range.day_count} days" if date_range.day_count > 1 else "Today"
+        return get_open_range_label(date_range)
     start, end = date_range.start, date_range.end
     return f"{start.day} {start:%b} to {end.day} {end:%b}"
+
+
+def get_open_range_label(date_range: DateRange) -> str:
+    """Label a long range in months if it is within a week of whole ones, else by its start."""
+    start, day_count = date_range.start, date_range.day_count
+    if day_count <= MAX_ROLLING_LABEL_DAYS:
+        return f"{day_count} days" if day_count > 1 else "Today"
+    month_count = round(day_count / MEAN_MONTH_DAYS)
+    if abs(day_count - month_count * MEAN_MONTH_DAYS) > DAYS_PER_WEEK:
+        is_over_a_year = day_count > MAX_YEAR_DAYS
+        return f"Since {start:%b %Y}" if is_over_a_year else f"Since {start.day} {start:%b}"
+    year_count, extra_month_count = divmod(month_count, MONTHS_PER_YEAR)
+    return f"{month_count} months" if extra_month_count else format_count(year_count, "year")
