@@ -44,6 +44,7 @@ export { OptionSheet, type SheetOption } from './overlays/OptionSheet';
 export { OverlayProvider } from './overlays/OverlayProvider';
 export { Sheet } from './overlays/Sheet';
 export { useToast } from './overlays/Toast';
+export { useToastClearance } from './overlays/toastClearance';
 export { useErrorToast } from './overlays/useErrorToast';
 export { useGuardedClose, useUnsavedChangesGuard } from './overlays/useUnsavedChangesGuard';
 export { Chip } from './selection/Chip';

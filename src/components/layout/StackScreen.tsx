@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import type { StackHeaderProps } from './StackHeader';
 import { StackHeader } from './StackHeader';
 import type { RefreshHandler } from './useRefreshControl';
 import { createThemedStyles, spacing } from '../../theme';
+import { useToastClearance } from '../overlays/toastClearance';
 
 interface StackScreenProps extends StackHeaderProps, PropsWithChildren {
   /** Stays at the bottom of the screen, and above the keyboard when that is open. */
@@ -29,6 +31,8 @@ export function StackScreen({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFocused = useIsFocused();
+  useToastClearance(isFocused && footer ? footerHeight : 0);
 
   return (
     <Screen>

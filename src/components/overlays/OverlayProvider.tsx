@@ -6,6 +6,7 @@ import { ConfirmContext, ConfirmDialog } from './ConfirmDialog';
 import { PortalHost } from './Portal';
 import type { ToastOptions } from './Toast';
 import { Toast, ToastContext } from './Toast';
+import { type ToastClearance, ToastClearanceContext } from './toastClearance';
 import { SummaryThemeProvider } from '../../theme';
 
 /**
@@ -14,6 +15,7 @@ import { SummaryThemeProvider } from '../../theme';
  */
 export function OverlayProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [clearances, setClearances] = useState<ToastClearance[]>([]);
   const [confirmRequest, setConfirmRequest] = useState<ConfirmRequest | null>(null);
 
   const requestConfirmation: Confirm = (options) =>
@@ -28,13 +30,15 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={setToast}>
       <ConfirmContext value={requestConfirmation}>
-        <PortalHost>
-          {children}
-          {confirmRequest && <ConfirmDialog {...confirmRequest} />}
-        </PortalHost>
+        <ToastClearanceContext value={setClearances}>
+          <PortalHost>
+            {children}
+            {confirmRequest && <ConfirmDialog {...confirmRequest} />}
+          </PortalHost>
+        </ToastClearanceContext>
         {toast && (
           <SummaryThemeProvider>
-            <Toast toast={toast} onDismiss={() => setToast(null)} />
+            <Toast toast={toast} clearances={clearances} onDismiss={() => setToast(null)} />
           </SummaryThemeProvider>
         )}
       </ConfirmContext>

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -19,6 +20,7 @@ import { Column, Row } from '../layout/Flex';
 import { useBottomInset } from '../layout/Screen';
 import { Text } from '../Text';
 import { Overlay } from './Overlay';
+import { useToastClearance } from './toastClearance';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
@@ -73,6 +75,8 @@ function SheetPanel({
   const bottomInset = useBottomInset();
   const bottomPadding = { paddingBottom: bottomInset };
   const { swipeGesture, swipeStyle } = useSwipeToDismiss(onClose);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footer ? footerHeight : 0);
 
   return (
     <KeyboardAvoidingView
@@ -118,7 +122,12 @@ function SheetPanel({
             {children}
           </ScrollView>
           {footer ? (
-            <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
+            <View
+              style={[styles.content, styles.footer, bottomPadding]}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
           ) : null}
         </Animated.View>
       </Animated.View>

@@ -9,12 +9,13 @@ import { Icon } from '../Icon';
 import { RiseIn } from '../layout/RiseIn';
 import { useBottomInset } from '../layout/Screen';
 import { Text } from '../Text';
+import type { ToastClearance } from './toastClearance';
 import { useOverlayContext } from './useOverlayContext';
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 6000;
-/** Clears the tab bar together with the composer or floating button above it. */
-const BOTTOM_OFFSET = 132;
+/** The keyboard covers the tab bar, and leaves at most the composer or a button to clear. */
+const MAX_KEYBOARD_DISTANCE = 84;
 
 export interface ToastOptions {
   message: string;
@@ -31,9 +32,17 @@ export function useToast(): ShowToast {
   return useOverlayContext(ToastContext);
 }
 
-export function Toast({ toast, onDismiss }: { toast: ToastOptions; onDismiss: () => void }) {
+interface ToastProps {
+  toast: ToastOptions;
+  clearances: ToastClearance[];
+  onDismiss: () => void;
+}
+
+export function Toast({ toast, clearances, onDismiss }: ToastProps) {
   const styles = useStyles();
-  const bottom = useBottomInset() + BOTTOM_OFFSET;
+  const bottomInset = useBottomInset();
+  const bottom = Math.max(bottomInset, ...clearances.map(({ height }) => height)) + spacing.gap;
+  const keyboardDistance = Math.min(bottom - bottomInset + spacing.gap, MAX_KEYBOARD_DISTANCE);
   const { message, tone, action } = toast;
   const handleTimeout = useEffectEvent(onDismiss);
 
@@ -46,7 +55,7 @@ export function Toast({ toast, onDismiss }: { toast: ToastOptions; onDismiss: ()
 
   return (
     <KeyboardStickyView
-      offset={{ opened: bottom / 2 }}
+      offset={{ opened: bottom - keyboardDistance }}
       pointerEvents="box-none"
       style={[styles.container, { bottom }]}
     >
