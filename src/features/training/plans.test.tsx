@@ -58,6 +58,19 @@ test('saves a new order and set count', async () => {
   );
 });
 
+test.each([
+  ['Increase Load, kg', { load: 62.5, loadUnit: 'kg' }],
+  ['Increase Sets', { sets: 4, load: 135, loadUnit: 'lb' }],
+])('for a user in kg, "%s" saves a step of 135 lb as %o', async (buttonName, expected) => {
+  const step = { exercise: 'squat', sets: 3, reps: 5, load: 135, loadUnit: 'lb' } as const;
+  trainingBackend.plans = [buildWorkoutPlan({ title: 'Legs', steps: [step] })];
+  await renderApp({ initialRoute: 'Train' });
+
+  await pressButtons(/^Legs/, 'Edit', /^Squat.*60 kg/, buttonName, 'Done', 'Save plan');
+
+  await waitFor(() => expect(trainingBackend.plans[0]?.steps).toMatchObject([expected]));
+});
+
 test('a failed save keeps the editor open and says why', async () => {
   storeLegsPlan();
   server.use(handleRoute('put', '/workout-plans/:id', () => buildErrorResponse(500)));

@@ -9,18 +9,19 @@ import {
   Text,
 } from '../../../components';
 import { t } from '../../../i18n';
-import { capitalizeFirst, capitalizeProperNouns } from '../../../lib';
+import { capitalizeFirst, capitalizeProperNouns, type WeightUnit } from '../../../lib';
 import { MAX_AMOUNTS, MAX_LOAD, MAX_REST_SEC, MAX_SET_COUNT } from '../limits';
 import { DEFAULT_AMOUNTS } from '../progression/buildSteps';
 import { AMOUNT_INCREMENTS, getLoadIncrement } from '../progression/loads';
 import { StepperCard } from '../StepperCard';
-import type { StepFormValues } from './planForm';
+import { getStepLoad, type StepFormValues } from './planForm';
 
 const MEASURES = ['reps', 'seconds'] as const;
 const REST_INCREMENT_SEC = 15;
 
 interface StepSheetProps {
   step: StepFormValues;
+  unit: WeightUnit;
   /** The exercise that follows in the plan, if any. */
   nextExercise: string | undefined;
   onChange: (step: StepFormValues) => void;
@@ -28,8 +29,16 @@ interface StepSheetProps {
   onClose: () => void;
 }
 
-export function StepSheet({ step, nextExercise, onChange, onRemove, onClose }: StepSheetProps) {
-  const { measure, loadUnit } = step;
+export function StepSheet({
+  step,
+  unit,
+  nextExercise,
+  onChange,
+  onRemove,
+  onClose,
+}: StepSheetProps) {
+  const { measure } = step;
+  const load = getStepLoad(step, unit);
   const updateStep = (changes: Partial<StepFormValues>) => onChange({ ...step, ...changes });
   const supersetLabel = t('training.editor.supersetWith', {
     exercise: capitalizeProperNouns(nextExercise ?? ''),
@@ -76,11 +85,13 @@ export function StepSheet({ step, nextExercise, onChange, onRemove, onClose }: S
         />
         <StepperCard
           isWide
-          label={t('training.load.external', { unit: loadUnit })}
-          value={step.load ?? 0}
-          step={getLoadIncrement('barbell', loadUnit, 0)}
+          label={t('training.load.external', { unit })}
+          value={load}
+          step={getLoadIncrement('barbell', unit, 0)}
           max={MAX_LOAD}
-          onChange={(load) => updateStep({ load: load || null })}
+          onChange={(value) =>
+            value !== load && updateStep({ load: value || null, loadUnit: unit })
+          }
         />
         <StepperCard
           isInteger

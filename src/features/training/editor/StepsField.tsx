@@ -44,7 +44,7 @@ export function StepsField({ steps, error, onChange }: StepsFieldProps) {
       <ListRow
         key={index}
         title={capitalizeFirst(exercise)}
-        subtitle={describeStep(step)}
+        subtitle={describeStep(step, context.unit)}
         onPress={() => setEditedIndex(index)}
         control={
           <ReorderButtons
@@ -76,6 +76,7 @@ export function StepsField({ steps, error, onChange }: StepsFieldProps) {
       {editedStep && (
         <StepSheet
           step={editedStep}
+          unit={context.unit}
           nextExercise={steps[editedIndex + 1]?.exercise}
           onChange={(changedStep) =>
             onChange(steps.map((step) => (step === editedStep ? changedStep : step)))

@@ -4,6 +4,7 @@ import type { WorkoutPlan, WorkoutPlanRequest } from '../../../api';
 import { t } from '../../../i18n';
 import { joinDetails, WEIGHT_UNITS, type WeightUnit } from '../../../lib';
 import { formatAmount, formatLoadNumber } from '../format';
+import { convertLoad } from '../progression/loads';
 import type { PlannedStep } from '../types';
 
 // The steppers keep every number within its limits.
@@ -82,11 +83,17 @@ export function toPlanRequest({ title, steps }: PlanFormValues): WorkoutPlanRequ
   };
 }
 
+/** Converts for display only: saving a converted load would restart the step's progression. */
+export function getStepLoad(step: StepFormValues, unit: WeightUnit): number {
+  return convertLoad(step.load ?? 0, step.loadUnit, unit);
+}
+
 /** "3 × 5 reps · 100 kg · 90 s rest" */
-export function describeStep(step: StepFormValues): string {
+export function describeStep(step: StepFormValues, unit: WeightUnit): string {
+  const load = getStepLoad(step, unit);
   return joinDetails(
     `${step.sets} × ${formatAmount(step.amount, step.measure)}`,
-    step.load !== null && step.load > 0 && `${formatLoadNumber(step.load)} ${step.loadUnit}`,
+    load > 0 && `${formatLoadNumber(load)} ${unit}`,
     step.isSupersetWithNext
       ? t('training.editor.supersetSummary')
       : t('training.editor.restSummary', { count: step.restSec }),
