@@ -1,5 +1,5 @@
 import { sendMessage } from '../support/chat';
-import { expect, test } from '../support/fixtures';
+import { expect, pressButton, test } from '../support/fixtures';
 
 test('launch and account error', async ({ page, signIn, captureScreen }) => {
   await signIn();
@@ -26,4 +26,18 @@ test('full storage', async ({ page, signIn, captureScreen }) => {
   await sendMessage(page, 'Weighed 81.4');
   await expect(page.getByRole('alert').first()).toBeVisible();
   await captureScreen('app-storage-full');
+});
+
+test('crash', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+  // React logs the render error, which would fail the test.
+  await page.evaluate(() => void (console.error = () => {}));
+  // The crash unmounts the dev overlay, which removes `swapTheme`.
+  const swapThemeHandle = await page.evaluateHandle(() => window.swapTheme);
+  await page.route('**/facts', (route) => route.fulfill({ json: { results: [null] } }));
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'What your coach remembers');
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await swapThemeHandle.evaluate((swapTheme) => void (window.swapTheme = swapTheme));
+  await captureScreen('app-crash');
 });

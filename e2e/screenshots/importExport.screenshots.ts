@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, pressButton, test } from '../support/fixtures';
 import { chooseFile, commitImport, openImportScreen, STRONG_HEADER } from '../support/imports';
+import { suspendRequests } from '../support/network';
 
 const JOB_URL_PATTERN = /\/imports\/[\w-]+$/;
 const LOADS = { 'Squat (Barbell)': 60, 'Bench Press (Barbell)': 40, 'Seated Row (Cable)': 30 };
@@ -94,4 +95,22 @@ test('exporting', async ({ page, context, signIn, captureScreen }) => {
   await context.setOffline(true);
   await pressButton(page, 'Export and share');
   await captureScreen('export-offline');
+});
+
+test('a past import, loading and failed', async ({ page, signIn, captureScreen }) => {
+  await signIn();
+  await openImportScreen(page);
+  await chooseFile(page, 'strong.csv', `${STRONG_HEADER}\n2024-03-02 18:00:00,A,Dip,1,0,8`);
+  await commitImport(page);
+  const abortRequests = await suspendRequests(page, JOB_URL_PATTERN);
+  // A stored response would be shown in place of the skeleton.
+  await page.addInitScript(() => indexedDB.deleteDatabase('chalkline'));
+  await page.reload();
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Import/);
+  await pressButton(page, /entry$/);
+  await captureScreen('import-job-loading');
+  abortRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('import-job-error');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, pressButton, test } from '../support/fixtures';
+import { suspendRequests } from '../support/network';
 
 const WIDGET_SETS = {
   Lines: [
@@ -148,4 +149,15 @@ test('loading and failure', async ({ page, context, signIn, captureScreen }) => 
   await captureScreen('progress-error');
   await context.setOffline(true);
   await captureScreen('progress-offline-uncached');
+});
+
+test('a chart, loading and failed', async ({ page, signIn, captureScreen }) => {
+  const abortRequests = await suspendRequests(page, /\/chart\?/);
+  await signIn({ history: 'demo' });
+  await openTab(page, 'Progress');
+  await pressButton(page, /^Trend weight/);
+  await captureScreen('progress-chart-loading');
+  abortRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('progress-chart-error');
 });

@@ -1,5 +1,6 @@
 import { sendMessage } from '../support/chat';
 import { pressButton, test } from '../support/fixtures';
+import { suspendRequests } from '../support/network';
 
 test('plan and appearance', async ({ page, createAccount, openApp, captureScreen }) => {
   const account = await createAccount();
@@ -42,4 +43,15 @@ test('settings while offline', async ({ page, context, signIn, captureScreen }) 
   await captureScreen('settings-offline');
   await pressButton(page, 'Sign out');
   await captureScreen('settings-sign-out');
+});
+
+test('the coach’s memory, loading and failed', async ({ page, signIn, captureScreen }) => {
+  const abortRequests = await suspendRequests(page, '**/facts');
+  await signIn();
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'What your coach remembers');
+  await captureScreen('settings-facts-loading');
+  abortRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen('settings-facts-error');
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { endSession } from '../api';
-import { Button, Column, EmptyState, Screen } from '../components';
+import { Column, EmptyState, Row, Screen, TextButton } from '../components';
 import { t } from '../i18n';
 import { useAppDispatch } from '../store/hooks';
 import { spacing } from '../theme';
@@ -26,11 +26,13 @@ export function ErrorScreen({ title, message, onRetry, onSignedOut }: ErrorScree
           message={message}
           action={{ label: t('common.retry'), onPress: onRetry }}
         />
-        <Button
-          label={t('errors.signInAgain')}
-          variant="secondary"
-          onPress={() => dispatch(endSession({ keepOutbox: true })).then(onSignedOut)}
-        />
+        <Row justify="center">
+          <TextButton
+            label={t('errors.signInAgain')}
+            size="large"
+            onPress={() => dispatch(endSession({ keepOutbox: true })).then(onSignedOut)}
+          />
+        </Row>
       </Column>
     </Screen>
   );

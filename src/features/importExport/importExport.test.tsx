@@ -127,7 +127,7 @@ test('an export while offline says why it failed', async () => {
   await pressButton('Export my data');
   await pressButton('Export and share');
 
-  expect(await screen.findByText(/You’re offline\. Check your connection/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Chalkline can’t be reached/)).toBeOnTheScreen();
 });
 
 test('signing out deletes downloaded exports', async () => {

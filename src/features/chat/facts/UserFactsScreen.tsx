@@ -22,8 +22,7 @@ export function UserFactsScreen() {
   const addAction = { label: t('chat.facts.add'), onPress: () => setSheet({}) };
 
   function renderContent() {
-    if (!facts && !error) return <ListSkeleton rowCount={3} />;
-    if (!facts) {
+    if (!facts && error) {
       return (
         <ErrorState
           title={t('chat.facts.loadError')}
@@ -33,7 +32,7 @@ export function UserFactsScreen() {
         />
       );
     }
-    if (facts.length === 0) {
+    if (facts?.length === 0) {
       return (
         <EmptyState
           icon="bookmark-outline"
@@ -46,11 +45,15 @@ export function UserFactsScreen() {
     return (
       <>
         <Text color="textSecondary">{t('chat.facts.description')}</Text>
-        <ListGroup>
-          {facts.map((fact) => (
-            <UserFactRow key={fact.id} fact={fact} onPress={() => setSheet({ fact })} />
-          ))}
-        </ListGroup>
+        {facts ? (
+          <ListGroup>
+            {facts.map((fact) => (
+              <UserFactRow key={fact.id} fact={fact} onPress={() => setSheet({ fact })} />
+            ))}
+          </ListGroup>
+        ) : (
+          <ListSkeleton rowCount={3} />
+        )}
       </>
     );
   }
