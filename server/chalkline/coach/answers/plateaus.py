@@ -3,7 +3,7 @@
 from dataclasses import dataclass, replace
 from datetime import timedelta
 
-from chalkline.analytics.exercises.plateaus import find_plateaus
+from chalkline.analytics.exercises.plateaus import find_plateaus, list_trained_exercises
 from chalkline.analytics.formulas.daily_values import DailyValues, aggregate_values, slice_values
 from chalkline.analytics.formulas.plateau import Plateau
 from chalkline.analytics.metrics.definitions import Metric
@@ -94,12 +94,13 @@ def explain_plateau(exercise: str, plateau: Plateau, context: CommandContext) ->
     during = DateRange(plateau.date_range.start + timedelta(days=1), plateau.date_range.end)
     history = DateRange(during.get_preceding().start, context.today)
     changes = list_factor_changes(exercise, during, context)
+    earlier_exercises = list_trained_exercises(context.user, during.get_preceding())
     length = emphasize_text(f"{plateau.session_count} sessions over {plateau.week_count} weeks")
     return Reply(
         [
             f"Your {exercise} has been flat for {length}, at an estimated 1RM of "
             f"{format_value(metric, plateau.best_value)}.",
-            summarize_changes(changes),
+            summarize_changes(changes, was_trained_before=exercise in earlier_exercises),
         ],
         [
             build_metric_chart_card(metric, history, context, is_plateau=True),
@@ -111,12 +112,15 @@ def explain_plateau(exercise: str, plateau: Plateau, context: CommandContext) ->
     )
 
 
-def summarize_changes(changes: list[FactorChange]) -> str:
+def summarize_changes(changes: list[FactorChange], *, was_trained_before: bool) -> str:
     """Name the first changes. The evidence rows hold them all, with their figures."""
     if not changes:
         return "Nothing else you logged changed much in that time."
     summary = format_list([change.describe() for change in changes[:MAX_NAMED_CHANGE_COUNT]])
-    return f"Compared with the weeks before, you’ve had {summary}."
+    has_training_change = any(change.metric.entry_kind == "workout" for change in changes)
+    is_steady = was_trained_before and not has_training_change
+    training = ", on about the same volume and frequency" if is_steady else ""
+    return f"Compared with the weeks before, you’ve had {summary}{training}."
 
 
 def list_factor_changes(
@@ -154,7 +158,8 @@ def suggest_deload(exercise: str, context: CommandContext) -> Reply:
     request = f"Make a plan called Lighter week: {exercise} 3x{top_set.reps} at {load}"
     return Reply(
         closing_sentences=[
-            f"Try one lighter week, 3 sets of {top_set.reps} at {load}, then build back up."
+            "If your next session doesn’t move it, "
+            f"try one lighter week, 3 sets of {top_set.reps} at {load}, then build back up."
         ],
         follow_ups=[FollowUp("Plan that week", request)],
     )

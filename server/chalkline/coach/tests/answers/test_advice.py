@@ -39,6 +39,10 @@ def test_plateau_answer_lists_only_what_changed(api_client, squat_plateau):
     assert rows == [("Less sleep", "Was 8 h a night", "6")]
 
 
+def test_plateau_answer_says_that_training_was_steady(api_client, squat_plateau):
+    assert "same volume and frequency" in get_answer(api_client, "Why has my squat stalled?")
+
+
 def test_plateau_follow_up_makes_a_lighter_plan(api_client, squat_plateau):
     follow_up = get_reply(api_client, "Why has my squat stalled?")["followUps"][0]
 

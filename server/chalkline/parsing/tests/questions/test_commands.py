@@ -3,7 +3,12 @@ from dataclasses import replace
 import pytest
 
 from chalkline.parsing.commands import progress, questions
-from chalkline.parsing.tests.questions.helpers import FRIDAY_CONTEXT, LAST_WEEK, parse_command
+from chalkline.parsing.tests.questions.helpers import (
+    FRIDAY_CONTEXT,
+    LAST_WEEK,
+    THIS_WEEK,
+    parse_command,
+)
 
 
 @pytest.mark.parametrize(
@@ -94,6 +99,7 @@ from chalkline.parsing.tests.questions.helpers import FRIDAY_CONTEXT, LAST_WEEK,
         ("calories left", questions.QueryGoal(metric_key="kcal")),
         ("When will I reach 78 kg?", questions.QueryTarget(target=78, unit="kg")),
         ("Why isn't my squat going up?", questions.ExplainPlateau(exercise="squat")),
+        ("Sum up my week so far", questions.ReviewPeriod(period=THIS_WEEK)),
         ("How did last week go?", questions.ReviewPeriod(period=LAST_WEEK)),
         ("What should I squat next?", questions.SuggestLift(exercise="squat")),
         (
