@@ -73,10 +73,8 @@ def find_mentions(clause: Clause, context: ParseContext) -> Iterator[Mention]:
         if topic.kind == "cardio" and (role := CUES.find_role(clause.text, topic)) != "idiom":
             is_generic = clause.text[topic.start : topic.end] in GENERIC_WORDS
             name = get_base_name(topic.name, context)
-            is_aside = (
-                ASIDE_START.search(clause.text, max(0, topic.start - 30), topic.start) is not None
-            )
-            yield Mention(name, role, is_generic or is_aside, topic.start, topic.end)
+            is_aside = ASIDE_START.search(clause.text[: topic.start][-LOOKBEHIND_LENGTH:])
+            yield Mention(name, role, is_generic or bool(is_aside), topic.start, topic.end)
     for match in EQUIPMENT.finditer(clause.text):
         yield Mention(str(match.lastgroup), None, match.lastgroup == "running", *match.span())
 

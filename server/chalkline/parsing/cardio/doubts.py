@@ -30,6 +30,5 @@ def has_impossible_speed(values: SetValues, limits: ActivityLimits) -> bool:
         return False
     is_sprint = values.duration_sec <= MAX_SPRINT_SEC
     max_speed = limits.max_speed_m_per_sec if is_sprint else limits.usual_max_speed_m_per_sec
-    return (
-        not limits.min_speed_m_per_sec / 2 <= values.distance_m / values.duration_sec <= max_speed
-    )
+    speed = values.distance_m / values.duration_sec
+    return not limits.min_speed_m_per_sec / 2 <= speed <= max_speed

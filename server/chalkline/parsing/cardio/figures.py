@@ -42,6 +42,7 @@ NAMED_DISTANCES_M = {
     "metric century": 100 * METERS_PER_KM,
     "century": 100 * METERS_PER_MILE,
 }
+# The groups are the number and unit of "/500m", and a kilometre unit. Any other match is a mile.
 PACE_DISTANCE = re.compile(
     r"(?:/|per) ?(\d+) ?([a-z]*)$|(km?s?|kilomet\w+)$|(?:mi|miles?|[/m]m|mpm)$"
 )
@@ -122,9 +123,8 @@ class FigureBuilder(Transformer[Token, Figure]):
 
     def clock_range(self, text: Token) -> Figure:
         start_minutes, end_minutes = map(parse_stopwatch_time, re.findall(r"\d+:\d+", text))
-        return Figure(
-            "duration", (end_minutes - start_minutes) % (MINUTES_PER_DAY / 2) * SECONDS_PER_MINUTE
-        )
+        elapsed_minutes = (end_minutes - start_minutes) % (MINUTES_PER_DAY / 2)
+        return Figure("duration", elapsed_minutes * SECONDS_PER_MINUTE)
 
     def speed(self, text: Token) -> Figure:
         unit_m = METERS_PER_KM if "k" in text else METERS_PER_MILE

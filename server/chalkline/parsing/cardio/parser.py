@@ -79,10 +79,8 @@ def repeat_circuit_item(parsed: SegmentResult, round_count: int) -> SegmentResul
     """Give the run of "3 rounds: 400m run, 10 dips" one set for each round."""
     match parsed.commands:
         case [LogWorkout(sets=[values]) as command] if round_count > 1:
-            is_short = (values.distance_m or 0) <= MAX_CIRCUIT_DISTANCE_M and (
-                values.duration_sec or 0
-            ) <= MAX_CIRCUIT_DURATION_SEC
-            if is_short:
+            distance_m, duration_sec = values.distance_m or 0, values.duration_sec or 0
+            if distance_m <= MAX_CIRCUIT_DISTANCE_M and duration_sec <= MAX_CIRCUIT_DURATION_SEC:
                 repeated_command = command.model_copy(update={"sets": [values] * round_count})
                 return SegmentResult([repeated_command], parsed.used_clauses)
     return parsed

@@ -51,9 +51,8 @@ def is_separate_session(effort: Effort, last: Effort) -> bool:
         return False
     is_entry = effort.is_named and effort.is_terse
     is_new_line = effort.clause.line_index != last.clause.line_index
-    is_parallel = is_timed_distance(last.figures) and list_words(effort.clause.text) == list_words(
-        last.clause.text
-    )
+    has_same_words = list_words(effort.clause.text) == list_words(last.clause.text)
+    is_parallel = has_same_words and is_timed_distance(last.figures)
     is_own_line = is_new_line and (is_parallel or effort.clause.text == last.clause.text)
     if is_entry and (effort.follows_other_activity or is_own_line):
         return True

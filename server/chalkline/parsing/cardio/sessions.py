@@ -85,12 +85,8 @@ def is_total(effort: Effort, session: Session) -> bool:
     """Detect a figure that is called a total, follows the cool-down or covers all the intervals."""
     if effort.role == "total":
         return True
-    if (
-        effort.is_phase
-        or effort.is_repeated
-        or effort.is_named
-        or relations.follows_in_sequence(effort)
-    ):
+    is_own_set = effort.is_phase or effort.is_repeated or effort.is_named
+    if is_own_set or relations.follows_in_sequence(effort):
         return False
     last = session.efforts[-1]
     covered_m = sum(get_amounts(item.figures).get("distance", 0) for item in session.efforts)
@@ -146,13 +142,12 @@ def is_missing_time(effort: Effort, session: Session, context: ParseContext) -> 
 
 def add_conflicting_effort(session: Session, effort: Effort) -> None:
     last = session.efforts[-1]
+    is_stray_time = effort.is_only_time and not effort.is_named
     if relations.completes_hours(effort, last):
         last.figures = effort.figures | sum_amounts([last.figures, effort.figures])
     elif session.last_part is None and relations.is_list_item(effort, last):
         session.efforts.append(effort)
-    elif not pair_amounts(effort.figures, last.figures) or (
-        effort.is_only_time and not effort.is_named
-    ):
+    elif is_stray_time or not pair_amounts(effort.figures, last.figures):
         session.clauses.pop()  # The reply quotes it as not understood.
     elif not is_larger(effort.figures, last.figures):
         session.last_part = effort

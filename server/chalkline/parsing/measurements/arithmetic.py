@@ -20,4 +20,4 @@ def evaluate_amounts(text: str) -> str:
     text = FRACTION.sub(lambda match: f"{int(match[1]) / int(match[2]):.2f}", text)
     text = AMOUNT_AND_TARGET.sub(r"\1", text)
     text = COUNT_AFTER_AMOUNT.sub(r"\2x\1", text)
-    return PRODUCT.sub(lambda match: f"{int(match[1]) * float(match[2]):g}", text)
+    return PRODUCT.sub(lambda match: f"{int(match[1]) * float(match[2]):.12g}", text)

@@ -92,8 +92,8 @@ def read_clause(
     text = clause.text
     if metric.aggregation == "sum":
         before, after = map(evaluate_amounts, (text[: name.start], text[name.start :]))
-        text = before + after
-        name = replace(name, start=len(before), end=len(before) + name.end - name.start)
+        text, shift = before + after, len(before) - name.start
+        name = replace(name, start=name.start + shift, end=name.end + shift)
     reading = next(find_readings(blank_earlier_values(text), name, metric), None)
     if reading is None or is_other_quantity(clause, name, metric, reading[0]):
         return []

@@ -31,7 +31,7 @@ VALUE = (
 VALUE_PATTERN = re.compile(VALUE)
 CM_PER_INCH = 2.54
 # No body temperature lies between the ranges in Celsius and in Fahrenheit.
-AIR_TEMPERATURES = (43, 94)
+MAX_CELSIUS, MIN_FAHRENHEIT = 43, 94
 
 
 @dataclass(frozen=True)
@@ -100,9 +100,7 @@ def convert_value(value: MetricValue, metric: Metric) -> tuple[float, str] | Non
     if value.is_score and metric.dimension not in ("score", "own", "volume"):
         return None
     has_own_scale = metric.dimension == "score" and value.is_marked
-    is_weather = (
-        metric.dimension == "temperature" and AIR_TEMPERATURES[0] < number < AIR_TEMPERATURES[1]
-    )
+    is_weather = metric.dimension == "temperature" and MAX_CELSIUS < number < MIN_FAHRENHEIT
     is_plausible = has_own_scale or metric.min_value <= number <= metric.max_value
     return (number, unit) if unit is not None and is_plausible and not is_weather else None
 

@@ -46,9 +46,16 @@ def parse_sleep(
         *(event.clause for event in events if event.clause.is_report),
         *(item for item in unread_clauses if item.is_report and is_heading(item)),
     ]
-    return [
-        SegmentResult([command], [*described_clauses, clause]) for command, clause in nights + naps
-    ]
+    return build_results(nights + naps, described_clauses)
+
+
+def build_results(readings: list[Reading], described_clauses: list[Clause]) -> list[SegmentResult]:
+    """Give each of `described_clauses` to the reading on its line, or else to the first one."""
+    results = [SegmentResult([command], [clause]) for command, clause in readings]
+    results_by_line = {result.used_clauses[0].line_index: result for result in results}
+    for clause in described_clauses if results else ():
+        results_by_line.get(clause.line_index, results[0]).used_clauses.insert(0, clause)
+    return results
 
 
 def is_heading(clause: Clause) -> bool:

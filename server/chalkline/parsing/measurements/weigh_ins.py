@@ -105,23 +105,17 @@ def read_subject(
 
 def describes_lifting(clause: Clause, values: list[WeightValue] | None) -> bool:
     """`values` is None for a clause that is already part of an entry."""
-    has_load = (
-        values is None or any(value.unit for value in values) or has_set_notation(clause.text)
-    )
-    is_exercise = clause.has_topic("strength") and has_load
+    has_unit = values is None or any(value.unit for value in values)
+    is_exercise = clause.has_topic("strength") and (has_unit or has_set_notation(clause.text))
     return is_exercise or CUES.has_phrase("lifting", clause.text)
 
 
 def find_only_unit(values: dict[Clause, list[WeightValue]]) -> WeightUnit | None:
-    numbers = [
-        value.value
-        for items in values.values()
-        for value in items
-        if value.value >= POSSIBLE_RANGE_KG[0]
-    ]
+    all_values = [value for items in values.values() for value in items]
+    numbers = [item.value for item in all_values if item.value >= POSSIBLE_RANGE_KG[0]]
     if numbers and max(numbers) > min(numbers) * MIN_CONVERSION_RATIO:
         return None  # "182, or 83 kg"
-    units = {value.unit for items in values.values() for value in items if value.unit}
+    units = {value.unit for value in all_values if value.unit}
     for clause in values:
         if label := UNIT_LABEL.search(clause.text):
             units.add("lb" if label[1] else "kg")
@@ -131,9 +125,8 @@ def find_only_unit(values: dict[Clause, list[WeightValue]]) -> WeightUnit | None
 def names_body_weight(clause: Clause, is_lifting: bool) -> bool:
     if not clause.has_topic("weight") or WEIGHED_OBJECT.search(clause.text):
         return False
-    return not is_lifting or bool(
-        CUES.has_phrase("body", clause.text) or WEIGHT_LABEL.match(clause.text)
-    )
+    is_explicit = CUES.has_phrase("body", clause.text) or WEIGHT_LABEL.match(clause.text)
+    return not is_lifting or bool(is_explicit)
 
 
 def find_weigh_ins(clause: Clause, label: str, subject: NoteSubject) -> Iterator[WeighIn]:

@@ -22,12 +22,13 @@ ENTRY_START = (
     rf" ?(?::|-(?![a-z]))|$|{NAMED_ENTRY}"
     r"| (?:[ap]m|long|easy|run|ran|\d+/\d|[\d.]+ ?(?:k|km|mi|miles?|kg|lbs?|steps)\b)"
 )
+AFTER_FIGURE = r"(?:(?<=\d )|(?<=\dk )|(?<=k[mg] )|(?<=miles )|(?<=steps ))"
 # "sat" and "sun" are also ordinary words, so they need a preposition, a time of day or an entry.
 SHORT_WEEKDAY = "|".join(
     (
         r"(?:(?<=on )|(?<=last )|(?<=\()(?=...\)))(?:sat|sun)",
         r"(?:sat|sun)(?= (?:morning|afternoon|evening|night))",
-        r"(?:(?<=\d )|(?<=\dk )|(?<=k[mg] )|(?<=miles )|(?<=steps ))(?:sat|sun)$",
+        rf"{AFTER_FIGURE}(?:sat|sun)$",
         rf"^(?:sat|sun)(?={ENTRY_START})",
         r"^(?:tu|th|sa|su)(?=:|$)",
     )
@@ -35,6 +36,8 @@ SHORT_WEEKDAY = "|".join(
 MONTH = "|".join((*MONTHS, "sept", *(month[:3] for month in MONTHS)))
 DAY = r"(?P<day>[0-3]?\d)(?:st|nd|rd|th)?"
 DAY_AND_MONTH = r"(?P<first>\d\d?)[/.](?P<second>\d\d?)"
+# Directly after a name, as in "dips 12/10/26", the numbers are reps.
+NUMERIC_DATE_START = rf"(?:^|(?:on |{AFTER_FIGURE})(?=\S+$))"
 YEAR_NUMBER = r"(?P<year>(?:19|20)\d\d)"
 # The number of "3 jan 1950 kcal" is not a year.
 YEAR = rf"(?:,? {YEAR_NUMBER}(?! ?(?:k?cal|steps|(?:m|ml|g)\b)))?"
@@ -49,7 +52,7 @@ class DateMatch:
     end: int
 
 
-def find_by_prefix(names: tuple[str, ...], text: str) -> int:
+def find_name_index(names: tuple[str, ...], text: str) -> int:
     return next(index for index, name in enumerate(names) if name.startswith(text[:3]))
 
 
@@ -59,13 +62,13 @@ def resolve_days_ago(match: re.Match[str], today: date) -> date:
 
 
 def resolve_weekday(match: re.Match[str], today: date) -> date:
-    days_ago = (today.weekday() - find_by_prefix(WEEKDAYS, match["weekday"])) % 7
+    days_ago = (today.weekday() - find_name_index(WEEKDAYS, match["weekday"])) % 7
     return today - timedelta(days=days_ago or (7 if "last" in match[0] else 0))
 
 
 def resolve_calendar_date(match: re.Match[str], today: date) -> date:
     month_text, day = match["month"], int(match["day"])
-    month = int(month_text) if month_text.isdigit() else find_by_prefix(MONTHS, month_text) + 1
+    month = int(month_text) if month_text.isdigit() else find_name_index(MONTHS, month_text) + 1
     latest_year = today.year - ((month, day) > (today.month, today.day))
     return date(int(match["year"] or latest_year), month, day)
 
@@ -101,7 +104,7 @@ NOTATIONS: tuple[tuple[str, Resolver], ...] = (
         resolve_days_ago,
     ),
     (
-        rf"(?:^|(?:on |(?<= ))(?=\S+$)){DAY_AND_MONTH}[/.](?:20)?(?P<year>\d\d)",
+        rf"{NUMERIC_DATE_START}{DAY_AND_MONTH}[/.](?:20)?(?P<year>\d\d)",
         resolve_numeric_date,
     ),
     (rf"^(?=\d+/){DAY_AND_MONTH}(?=:|{NAMED_ENTRY})", resolve_recent_date),
@@ -115,6 +118,7 @@ NOTATIONS: tuple[tuple[str, Resolver], ...] = (
         resolve_weekday,
     ),
 )
+# "pec dec 3" is a machine.
 PATTERNS = [
     (re.compile(rf"(?<![\w.'])(?<!pec )(?:{pattern})(?:'s|(?<=terday)s|(?<=today)s)?\b"), resolver)
     for pattern, resolver in NOTATIONS

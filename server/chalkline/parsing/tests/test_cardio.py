@@ -40,6 +40,8 @@ def list_sets(text):
         ("07:12 5k 24:10", ("running", 5000, 1450)),
         ("10:00 rower", ("rowing", None, 600)),
         ("row\nTime 30:00\nMeters 7,100", ("rowing", 7100, 1800)),
+        ("1 hour and 20 minutes of rowing", ("rowing", None, 4800)),
+        ("Went for a run. I had to walk a bit. 28 min", ("running", None, 1680)),
     ],
 )
 def test_reads_cardio(text, expected):
@@ -116,6 +118,10 @@ def test_joins_figures_across_sentences(text, expected):
         (
             "We rode 20km before breakfast.\n\nDistance: 87km\nTotal: 2340km",
             [("cycling", 87000, None)],
+        ),
+        (
+            "bike 20 min, run 10 min, 30 min in all",
+            [("cycling", None, 1200), ("running", None, 600)],
         ),
     ],
 )
@@ -197,6 +203,7 @@ def test_infers_the_activity(text, expected):
         ("did 7km", "narrative"),
         ("ran 7km in 11 minutes", "unusual_session"),
         ("Ran 5km. I ran 9km.", "unread_text"),
+        ("did 6 miles", "narrative"),
     ],
 )
 def test_asks_about_a_doubtful_session(text, expected):
@@ -212,6 +219,7 @@ def test_asks_about_a_doubtful_session(text, expected):
         "ran 60km this month",
         "my longest run is 18km",
         "the marathon is in 3 weeks",
+        "marathon photos",
     ],
 )
 def test_logs_no_session(text):

@@ -25,6 +25,7 @@ from chalkline.parsing.tests.helpers import NOW, parse_command
         ("8Mar 9000 steps", 2),
         ("2d ago ran 5k", 2),
         ("c'mon ran 5k", 0),
+        ("dips 12/10/26", 0),
     ],
 )
 def test_reads_the_short_dates_of_a_log(text, expected):

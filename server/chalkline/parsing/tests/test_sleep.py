@@ -78,6 +78,7 @@ def test_pairs_bedtimes_and_wakings(text, expected):
         ("sleep 7h12 deep 1h10 rem 1h45", [7.2]),
         ("6 hr 30 min asleep, 8 hr 4 in bed", [6.5]),
         ("sleep\nMon 7h\nTue 6.5h\nWed 8h", [7, 6.5, 8]),
+        ("nap 2h, total sleep 2h", [2]),
     ],
 )
 def test_counts_each_sleep_once(text, expected):
