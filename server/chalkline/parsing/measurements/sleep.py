@@ -1,6 +1,7 @@
 """Reads a note's nights and naps, counting each once however often it is described."""
 
 import math
+from collections import defaultdict
 from collections.abc import Container, Hashable, Iterator
 from datetime import time
 
@@ -50,11 +51,14 @@ def parse_sleep(
 
 
 def build_results(readings: list[Reading], described_clauses: list[Clause]) -> list[SegmentResult]:
-    """Give each of `described_clauses` to the reading on its line, or else to the first one."""
-    results = [SegmentResult([command], [clause]) for command, clause in readings]
-    results_by_line = {result.used_clauses[0].line_index: result for result in results}
-    for clause in described_clauses if results else ():
-        results_by_line.get(clause.line_index, results[0]).used_clauses.insert(0, clause)
+    """The first result accounts for all `described_clauses`, and the others for their own line."""
+    clauses_by_line = defaultdict(list)
+    for clause in described_clauses:
+        clauses_by_line[clause.line_index].append(clause)
+    results: list[SegmentResult] = []
+    for command, clause in readings:
+        related_clauses = clauses_by_line[clause.line_index] if results else described_clauses
+        results.append(SegmentResult([command], [*related_clauses, clause]))
     return results
 
 

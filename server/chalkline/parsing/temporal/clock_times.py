@@ -7,7 +7,7 @@ from chalkline.core.units import MINUTES_PER_DAY
 
 CLOCK_TIME = re.compile(
     r"""
-    (?:(?<![\w./])|(?<=[a-z]{3}))(?<!\d:)
+    (?:(?<![\w./])|(?<=[a-z]{3})(?=\d))(?<!\d:)
     (?:(?P<offset>half|quarter|(?:5|10|20|25)(?=\ past))\ (?P<direction>past\ |after\ |to\ )?)?
     (?:
         (?P<name>noon|midday|midnight)

@@ -1,5 +1,6 @@
 import pytest
 
+from chalkline.parsing.temporal.clock_times import find_clock_times
 from chalkline.parsing.tests.helpers import NOW, parse_command
 
 
@@ -30,3 +31,7 @@ from chalkline.parsing.tests.helpers import NOW, parse_command
 )
 def test_reads_the_short_dates_of_a_log(text, expected):
     assert (NOW.date() - parse_command(text).local_date).days == expected
+
+
+def test_afternoon_is_not_noon():
+    assert find_clock_times("this afternoon") == []
