@@ -47,9 +47,8 @@ KINDS_BY_KEY = {
 KNOWN_KEYS = frozenset(word for key in KINDS_BY_KEY for word in key.split())
 PROSE_KEYS = frozenset(map(build_food_key, read_words("meal_prose_words.txt")))
 PEOPLE = read_words("people.txt")
-PLAIN_KEYS = PROSE_KEYS.union(
-    map(build_food_key, COMMON_WORDS | PEOPLE | read_words("non_food_words.txt"))
-)
+NON_FOOD_WORDS = read_words("non_food_words.txt") | read_words("first_names.txt")
+PLAIN_KEYS = PROSE_KEYS.union(map(build_food_key, COMMON_WORDS | PEOPLE | NON_FOOD_WORDS))
 SPELLINGS = frozenset(
     WORD_PATTERN.findall(fold_text(" ".join(name for food in COMMON_FOODS for name in food.names)))
 ).union(vocabulary.UNITS, vocabulary.MEAL_TYPES.values(), ["calories"])

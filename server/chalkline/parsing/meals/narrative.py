@@ -54,13 +54,6 @@ def tag_prose_words(segments: list[Segment], food_words: frozenset[str]) -> None
             ]
 
 
-def is_prose_object(previous: list[Segment], segment: Segment) -> bool:
-    """Return whether the food of `segment` completes another verb: "brought in bagels"."""
-    is_object = segment.separator in ("WITH", "MADE_OF") and segment.separator_key != "with"
-    follows_prose = any(item.tokens[-1].kind == "PLAIN" for item in previous)
-    return is_object and follows_prose and segment.has("FOOD") and not segment.has(*AMOUNT_KINDS)
-
-
 def select_reports(segments: list[Segment]) -> list[Segment]:
     """Return `segments` without the remarks and their lists: "I love eggs, ham and toast"."""
     reports: list[Segment] = []
@@ -72,8 +65,6 @@ def select_reports(segments: list[Segment]) -> list[Segment]:
         is_in_remark &= is_linked and not segment.has("MEAL", "NUTRIENT")
         if is_remark(segment):
             is_in_remark = segment.has("REMARK") and segment.has("FOOD")
-        elif not has_reported_food and is_prose_object(reports[-1:], segment):
-            is_in_remark = True
         elif not is_in_remark:
             reports.append(segment)
             has_reported_food |= segment.has("FOOD", "MEAL")

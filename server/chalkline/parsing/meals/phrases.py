@@ -15,13 +15,15 @@ from chalkline.parsing.meals.grammar import (
 from chalkline.parsing.meals.lexicon import Token, has_kind
 from chalkline.parsing.meals.names import FoodName, split_food_names
 from chalkline.parsing.meals.segments import Segment
-from chalkline.parsing.meals.tokens import list_neighbors, parse_amount
+from chalkline.parsing.meals.tokens import list_neighbors
 from chalkline.parsing.meals.vocabulary import UNITS
 
 # More than any real food has. It keeps the time linear and the figures finite.
 MAX_DETAIL_COUNT = 16
 MIN_WEIGHT_RATIO = 0.27
 BASE_PREPOSITIONS = ("on", "in", "over", "into", "onto", "atop", "on top of")
+
+Detail = Amount | Figure
 
 
 @dataclass(eq=False)
@@ -54,7 +56,7 @@ class Phrase:
     def is_measured(self) -> bool:
         return bool(self.amount.unit) or self.amount.count not in (None, 1)
 
-    def add_details(self, details: list[Amount | Figure]) -> None:
+    def add_details(self, details: list[Detail]) -> None:
         for detail in details[:MAX_DETAIL_COUNT]:
             if isinstance(detail, Figure):
                 factor = (self.amount.count or detail.basis) / detail.basis if detail.basis else 1
@@ -113,7 +115,8 @@ def merge_amounts(amounts: list[Amount]) -> Amount:
 
 
 def parse_phrases(segment: Segment) -> list[Phrase]:
-    names, gaps = split_at_names(parse_elements(drop_stray_numbers(segment.tokens)))
+    tokens = [item[1] for item in list_neighbors(segment.tokens) if not is_stray_number(*item)]
+    names, gaps = split_at_names(parse_elements(tokens))
     groups = [[Phrase(name) for name in split_food_names(tokens)] for tokens in names or [[]]]
     groups[0][0].separator = segment.separator
     groups[0][0].is_underneath = segment.separator_key in BASE_PREPOSITIONS
@@ -135,23 +138,16 @@ def parse_phrases(segment: Segment) -> list[Phrase]:
     return phrases
 
 
-def drop_stray_numbers(tokens: list[Token]) -> list[Token]:
-    """Drop a count that only plain words adjoin: the 4 of "toast b4 work" and "pie take 4"."""
-    return [
-        token
-        for previous, token, following in list_neighbors(tokens)
-        if (previous.kind, token.kind) != ("PLAIN", "NUMBER")
-        or following.kind not in ("PLAIN", "MEAL", "STOP")
-        or parse_amount(token.text) >= MIN_UNLABELED_FIGURE
-    ]
+def is_stray_number(previous: Token, token: Token, following: Token) -> bool:
+    """Detect a count that only plain words adjoin: the 4 of "pie attempt 4"."""
+    is_isolated = previous.kind == "PLAIN" and following.kind in ("PLAIN", "MEAL", "STOP")
+    return is_isolated and token.text.isdigit() and int(token.text) < MIN_UNLABELED_FIGURE
 
 
-def split_at_names(
-    elements: list[Element],
-) -> tuple[list[list[Token]], list[list[Amount | Figure]]]:
+def split_at_names(elements: list[Element]) -> tuple[list[list[Token]], list[list[Detail]]]:
     """Return the names, and the amounts and figures before, between and after them."""
     names: list[list[Token]] = []
-    gaps: list[list[Amount | Figure]] = [[]]
+    gaps: list[list[Detail]] = [[]]
     descriptors: list[Token] = []
     for element in elements:
         if not isinstance(element, Name):
@@ -165,7 +161,7 @@ def split_at_names(
     return names, gaps
 
 
-def starts_next_phrase(gap: list[Amount | Figure], previous: Phrase) -> bool:
+def starts_next_phrase(gap: list[Detail], previous: Phrase) -> bool:
     """Return whether the end of `gap` is the next food's amount: "toast 2 eggs"."""
     if not gap or isinstance(gap[-1], Figure):
         return False
@@ -173,7 +169,7 @@ def starts_next_phrase(gap: list[Amount | Figure], previous: Phrase) -> bool:
     return len(gap) > 1 or bool(previous.amounts) or not can_follow_name
 
 
-def add_leading_details(group: list[Phrase], details: list[Amount | Figure]) -> None:
+def add_leading_details(group: list[Phrase], details: list[Detail]) -> None:
     # In "2 slices peanut butter toast", the amount counts the bread.
     phrase = group[-1] if group[-1].group == "bread" and group[0].group != "egg" else group[0]
     phrase.has_leading_amount = bool(details)

@@ -79,7 +79,7 @@ CALORIES = (
     # "calories in: 1900", "intake: 1900", "lunch: 450"
     (r"\b(k?cal\w*) (?:consumed|eaten|in|taken in)(?= ?[:=-]? ?\d{3})", r"\1"),
     (rf"{KCAL_LABEL} ?[:=] ?(\d+)\b(?!\.\d| ?[-/]\d| ?(?:g\b|k?cal))", r"\1 kcal"),
-    (r"\b(?:intake|eaten|consumed|ate)(?: about)?[ :=~-]+(\d{3,4})(?: today)?$", r"\1 kcal"),
+    (r"\b(?:intake|eaten|consumed|ate)(?: about)?[ :=~-]+([5-9]\d\d|\d{4})( today)?$", r"\1 kcal"),
     (r"\b((?:breakfast|lunch|dinner|snacks?)[ :=(~-]+[1-9]\d{2,3})(?= ?[),:;]|$)", r"\1 kcal"),
     (r"\bfor (?:the (?:whole |entire )?day|today)\b|\b(?:daily|day'?s?) total", "grand total"),
     # "520/42/48/16"
@@ -94,7 +94,7 @@ CALORIES = (
 DESCRIPTIONS = (
     (r"\b(?:9\d/(?:10|\d)|9\d ?%(?= lean)|5 ?%(?: fat)?(?= (?:beef|mince)))", " lean "),
     (r"(?:\d/\d|\d+%) less fat|\b9\d ?% (?:fat free|ff)\b", " light "),
-    (r"\b[78]\d/[123]\d\b", " "),
+    (r"\b(?:[78]\d/[123]\d|50/50)\b", " "),
     (r"(?<=\d) ?%(?: fat)?", "%"),
     (r"\b(?:[5-9]|1[025]) grain\b", "multigrain"),
     (rf"\b[345] (?=(?:cheese|bean|lentil|meat) (?:\w+ )?{MIXED_DISH}|spice\b)", ""),

@@ -16,12 +16,13 @@ from chalkline.parsing.meals.lexicon import (
     match_phrases,
 )
 from chalkline.parsing.meals.rewrites import expand_shorthand
-from chalkline.parsing.meals.verbs import find_verb_kind
 from chalkline.parsing.meals.words import build_food_key, normalize_words
 from chalkline.parsing.text.numbers import NUMBER
+from chalkline.parsing.text.words import has_past_verb
 
 TOKEN_PATTERN = re.compile(rf"{NUMBER}%|{AMOUNT}|[^\W\d_]+(?:'[a-z]+)?|[-,:=/|•+.;!?()\[\]@]")
 NON_FOOD_HEADS = vocabulary.read_names("non_food_heads")
+VERB_WORDS = {name: vocabulary.split_keys(text) for name, text in vocabulary.WORDS["verbs"].items()}
 MODIFIER_KINDS = ("DESCRIPTOR", "BRAND", "UNKNOWN", "SIZE", "UNIT")
 LINK_KEYS = ("g", "gram", "mg", "count")
 ORDINAL_KEYS = ("third", "fourth", "sixth", "eighth")
@@ -67,8 +68,8 @@ def find_kind(previous: Token, token: Token, following: Token) -> str | None:
     match previous.kind, token.kind, following.kind:
         case _, "NUMBER" | "FACTOR", "QUANTITY_NOUN":
             return "ASIDE"  # "a bagel 2 hours ago"
-        case _, "FACTOR", _ if is_ordinal(previous, token, following):
-            return "FILLER"
+        case "STOP" | "DEFINITE" | "HAVING", "FACTOR", _ if token.key in ORDINAL_KEYS:
+            return None if following.key == "of" else "FILLER"  # "my third coffee"
         case _, "FOOD", _ if following.key in NON_FOOD_HEADS:
             return "PLAIN"
         case "FOOD", "PLAIN", _ if PARTICIPLE.fullmatch(token.text) and not is_prose_word(token):
@@ -79,13 +80,12 @@ def find_kind(previous: Token, token: Token, following: Token) -> str | None:
             return "DESCRIPTOR"  # As a heading, it would precede the day's foods.
         case _, "NON_INTAKE" | "QUANTITY_NOUN", _:
             return "PLAIN"
-    return find_verb_kind(previous, token, following)
-
-
-def is_ordinal(previous: Token, token: Token, following: Token) -> bool:
-    """Detect "my third coffee", unlike "a third cup" and "third of a pizza"."""
-    is_fraction = previous.kind in ("NUMBER", "FACTOR") or following.key == "of"
-    return token.key in ORDINAL_KEYS and not is_fraction
+        case _, "EATING" | "HAVING", _ if previous.key in VERB_WORDS["other_subjects"]:
+            return "REMARK"
+        case "PLAIN", _, "NUMBER" | "FACTOR" | "FOOD" if token.key in VERB_WORDS["particles"]:
+            is_past = previous.key in VERB_WORDS["irregular"] or has_past_verb(previous.text)
+            return "HAVING" if is_past else None
+    return None
 
 
 def is_prose_word(token: Token) -> bool:

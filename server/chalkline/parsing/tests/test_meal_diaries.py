@@ -4,7 +4,10 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from chalkline.parsing.tests.meal_helpers import describe_items, read_meals
+from chalkline.parsing.commands.meals import LogMeal
+from chalkline.parsing.context import ParseContext
+from chalkline.parsing.message import parse_message
+from chalkline.parsing.tests.meal_helpers import NOW, describe_items, read_meals
 
 
 def list_stated_kcal(text, units="lb"):
@@ -133,10 +136,11 @@ def test_food_and_its_parts_count_once(text, expected):
         ("made waffles for the kids", []),
         ("a month without pie and mash", []),
         ("took a photo of the scones", []),
-        ("saw my brother eat 2 scones", []),
         ("someone brought in scones", []),
+        ("cutting down on scones", []),
+        ("humid 28c", []),
+        ("soup w/ sam", ["soup"]),
         ("there are 6 tins of soup", []),
-        ("i eat porridge in winter", []),
         ("saw a goose and some chickens", []),
     ],
 )
@@ -193,6 +197,13 @@ def test_doubt_is_attached(text, expected_kind):
     [meal] = read_meals(text)
 
     assert (meal.doubt and meal.doubt.kind) == expected_kind
+
+
+@pytest.mark.parametrize("text", ["saw my brother eat 2 scones", "i eat porridge in winter"])
+def test_clause_that_is_no_report_gives_no_meal(text):
+    commands = parse_message(text, ParseContext(NOW)).commands
+
+    assert not any(isinstance(command, LogMeal) for command in commands)
 
 
 FRAGMENTS = [

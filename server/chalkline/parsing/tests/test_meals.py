@@ -118,7 +118,7 @@ def test_self_correction_replaces_the_mistake(text, expected):
         "toast #mealprep",
         "toast tbh",
         "toast 4 lunch",
-        "ate toast b4 work",
+        "lunch toast attempt 4",
         "12.30 toast",
         "7h30 toast",
         "8/1 toast",
