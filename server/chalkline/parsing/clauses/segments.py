@@ -11,9 +11,9 @@ from chalkline.parsing.clauses.unknown_exercises import (
 )
 from chalkline.parsing.context import ParseContext
 from chalkline.parsing.strength.notation import has_load, has_set_notation
-from chalkline.parsing.strength.session.conventions import is_loaded
 from chalkline.parsing.strength.session.remarks import is_set_remark
 from chalkline.parsing.strength.session.rules import apply_session_rules
+from chalkline.parsing.strength.session.topics import is_loaded
 from chalkline.parsing.strength.written_names import revise_exercise_name
 from chalkline.parsing.text.numbers import has_digit
 

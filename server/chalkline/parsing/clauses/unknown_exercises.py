@@ -41,9 +41,7 @@ LABEL = re.compile(
     rf"(?:i |then |[12]h )?({'|'.join(NAMES_BY_LABEL)})"
     r"(?:[ :]+(?=\d|a (?:single|double|triple) (?:at|with))|:?$)"
 )
-BODY_PART_QUALIFIERS = frozenset(
-    {"upper", "lower", "low", "mid", "inner", "outer", "work", "stuff"}
-)
+BODY_PART_QUALIFIERS = {"upper", "lower", "low", "mid", "inner", "outer", "work", "stuff"}
 # Bands are added to a lift, and do not make it another.
 VARIATION_EQUIPMENT = {(word,) for word in EQUIPMENT_WORDS - {"band"}}
 COUNT_FIRST = re.compile(r"\d+ (?:x )?([a-z' -]+s)")

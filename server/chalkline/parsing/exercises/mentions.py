@@ -32,7 +32,8 @@ NAME_GAP = re.compile(r"[ (),_-]*|(?: (?:on|with|w/|using|the|a))+ ")
 INNER_LOAD = re.compile(r" [\d.]+ ?(?:kg|lb)s? ")  # "seated 14kg db curl"
 SHORT_DEADLIFT = re.compile(r"dead:? [\d.]+ ?(?:x|kg|lb)")  # Elsewhere, "dead" is an adjective.
 CONJUNCTION = re.compile(r" ?(?:and|n|&|\+) ?")
-DESCRIBING_WORDS = MODIFIERS | VARIATIONS | QUALIFIERS | BODY_PARTS
+REDUNDANT_WORDS = QUALIFIERS | BODY_PARTS
+DESCRIBING_WORDS = MODIFIERS | VARIATIONS | REDUNDANT_WORDS
 # Side by side, these are a list and not one name: "squat bench deadlift".
 POWERLIFTS = frozenset({"squat", "bench", "deadlift"})
 # Alone, each has a usual meaning, which any word before it replaces: "swiss bar press".
@@ -125,7 +126,7 @@ def match_words(words: list[ExerciseWord], text: str) -> ExerciseMention | None:
     exercise = match_variation(list_tokens(name_words))
     if exercise and exercise.load_type != "cardio":
         leading_words = list_leading_words(words[: start + 1], exercise, text)
-        tokens = [token for token in list_tokens(leading_words) if not is_redundant(token)]
+        tokens = [token for token in list_tokens(leading_words) if token not in REDUNDANT_WORDS]
         trailing_words = list_head_noun(words[end - 1 : end + 1], text)
         is_generic = set(list_tokens(name_words)) - MODIFIERS in GENERIC_NAMES
         exercise = match_variation([*tokens, *list_tokens(name_words)])
@@ -178,10 +179,6 @@ def list_head_noun(words: list[ExerciseWord], text: str) -> list[ExerciseWord]:
 def describes_exercise(tokens: tuple[str, ...], exercise: Exercise) -> bool:
     is_list = tokens[0] in POWERLIFTS and not POWERLIFTS.isdisjoint(exercise.name.split())
     return tokens[0] in DESCRIBING_WORDS and not is_list
-
-
-def is_redundant(token: str) -> bool:
-    return token in QUALIFIERS or token in BODY_PARTS
 
 
 def list_tokens(words: list[ExerciseWord]) -> list[str]:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
+from typing import get_args
 
 from chalkline.core.entry_types import SetType
 from chalkline.parsing.strength.lone_amounts import (
@@ -18,7 +19,7 @@ from chalkline.parsing.strength.roles import (
     Roles,
     assign_roles,
 )
-from chalkline.parsing.strength.set_indexes import drop_set_indexes, label_scheme_columns
+from chalkline.parsing.strength.set_indexes import drop_set_indexes
 from chalkline.parsing.strength.terms import (
     MAX_RPE,
     Amount,
@@ -30,12 +31,7 @@ from chalkline.parsing.strength.terms import (
     Term,
 )
 
-SET_TYPES: dict[str, SetType] = {
-    "warmup": "warmup",
-    "working": "working",
-    "drop": "drop",
-    "failure": "failure",
-}
+SET_TYPES: dict[str, SetType] = {name: name for name in get_args(SetType)}
 LINE_END = Marker("line_end")
 COUNT_MARKERS = ([Marker("counted_name")], [Marker("total")])
 LIST_BREAKS = frozenset({"total", "counted_name", "correction", "open_ended", "equals", "aside"})
@@ -82,7 +78,7 @@ def count_reps(group: SetGroup) -> float:
 
 def build_groups(terms: list[Term], traits: ExerciseTraits) -> list[SetGroup]:
     builder = GroupBuilder(traits)
-    for phrase in split_phrases(label_scheme_columns(drop_set_indexes(terms), traits), traits):
+    for phrase in split_phrases(drop_set_indexes(terms), traits):
         builder.add_phrase(phrase)
     groups = [group for group in builder.groups if group.roles]
     rep_max = next((term for term in terms if isinstance(term, RepMax)), None)

@@ -63,11 +63,10 @@ def infer_lone_role(chain: Chain, neighbors: Neighbors, traits: ExerciseTraits) 
     if amount.role:
         return amount.role
     is_counted = neighbors.precedes_counted_name and not traits.is_loaded  # "with 45 sit-ups"
-    if chain.preposition == "at" and (
-        is_counted or precedes_heavier_load(amount, neighbors.next_chain)
-    ):
-        return "reps"
-    if chain.preposition == "at" or amount.is_fractional:
+    if chain.preposition == "at":
+        is_reps = is_counted or precedes_heavier_load(amount, neighbors.next_chain)
+        return "reps" if is_reps else "load"
+    if amount.is_fractional:
         return "load"
     if chain.preposition == "times" and roles.keys() == {"reps"} and traits.is_load(amount):
         return "load"  # "doubles x 100, 110"

@@ -1,14 +1,12 @@
 """Rewrites rarer spellings of sets as those that the grammar reads."""
 
-import math
 import re
 from itertools import pairwise
 
-from chalkline.core.units import convert_to_kg
 from chalkline.parsing.strength.notation import HEAVY_LOAD as LOAD
 from chalkline.parsing.strength.notation import SETS_MADE, has_load
 from chalkline.parsing.strength.roles import ExerciseTraits
-from chalkline.parsing.text.normalize import CONVERSION_TOLERANCE
+from chalkline.parsing.text.normalize import drop_conversion
 from chalkline.parsing.text.numbers import find_numbers
 from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
 
@@ -18,6 +16,7 @@ UNIT = r"(?: ?(?:kgs?|lbs?|#))"
 ANY_LOAD = rf"(?:(?<![\d.])[\d.]+{UNIT}|{LOAD})"
 TIMES = " ?x ?"
 REPS = r"(?:1?\d|20)"
+REPS_AND_LOAD = rf"(?:[5-9]|[12]\d|30)[\s@]+(?:at )?(?:{ANY_LOAD}|bw)"
 
 REWRITES = compile_rewrites(
     # The noun that a list leaves out: "a set of 8 at 60, 2 of 6 at 70", "8 reps of 60, 6 of 70"
@@ -45,7 +44,8 @@ REWRITES = compile_rewrites(
     (rf"\b(\d)s[ x]+({REPS})r\b", r"\1 sets x \2 reps"),
     # "100/5 x3" and "100/8x3"
     (rf"({ANY_LOAD})/({REPS}(?= x)|[6-9]|1\d){TIMES}(\d){END}", r"\1 x \2 reps x \3"),
-    # "3/10/60", "3x10-60" and "10-60"
+    # "3 10 60", "3/10/60", "3x10-60" and "10-60"
+    (rf"\A(\D*\b[1-5])(?<!\bx \d)\s(?={REPS_AND_LOAD}\D*\Z)", r"\1 sets "),
     (rf"{START}([1-5])/({REPS})/({LOAD}){END}", r"\1x\2 @ \3"),
     (rf"{START}(\d{TIMES}{REPS})[-/]({LOAD}){END}", r"\1 @ \2"),
     (rf"{START}(?<!x )({REPS})-({LOAD}){END}(?!-| ?s)", r"\1 @ \2"),
@@ -75,7 +75,7 @@ PAIR_FACTOR = re.compile(rf"{START}2{TIMES}(?=[\d.]+(?:{UNIT}(?:{FOLLOWING_REPS}
 HOLD_REWRITES = compile_rewrites((r'(?<=\d)"', " sec"), (r"\b(\d)(?:'|m\b)(?! ?\d)", r"\1 min"))
 # "100x5 (220 lb)"
 CONVERTED_LOAD = re.compile(
-    rf"(?P<set>(?<![\d.])(?P<load>{LOAD}){UNIT}?(?:{TIMES}\d\d?){{0,2}})"
+    rf"(?P<weight>(?<![\d.])(?P<value>{LOAD}){UNIT}?(?:{TIMES}\d\d?){{0,2}})"
     rf" ?\((?P<converted>{LOAD}){UNIT}\)"
 )
 # "8x7x6"
@@ -108,12 +108,6 @@ def rewrite_sets(text: str, traits: ExerciseTraits) -> str:
     if traits.is_loaded and PAIR_LIST.fullmatch(text):
         return PAIR.sub(r"x\1", text)
     return apply_rewrites(text, HOLD_REWRITES if traits.is_timed else REWRITES)
-
-
-def drop_conversion(match: re.Match[str]) -> str:
-    smaller, larger = sorted((float(match["load"]), float(match["converted"])))
-    is_same = math.isclose(convert_to_kg(larger, "lb"), smaller, rel_tol=CONVERSION_TOLERANCE)
-    return match["set"] if is_same else match[0]
 
 
 def split_rep_list(match: re.Match[str]) -> str:

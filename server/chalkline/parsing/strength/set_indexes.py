@@ -1,8 +1,6 @@
-"""Columns of bare numbers, whose roles only their positions show."""
+"""Numbered sets, whose indexes only their positions tell from reps."""
 
-from dataclasses import replace
-
-from chalkline.parsing.strength.roles import MAX_TRAILING_SETS, ExerciseTraits
+from chalkline.parsing.strength.roles import MAX_TRAILING_SETS
 from chalkline.parsing.strength.terms import Amount, Chain, Term
 
 
@@ -31,18 +29,3 @@ def gives_load_and_reps(terms: list[Term], chain_count: int) -> bool:
     amounts = [amount for chain in chains for amount in chain.amounts]
     is_load_first = amounts[0].role is not None or amounts[0].largest > MAX_TRAILING_SETS
     return len(amounts) == 2 and is_load_first and not chains[0].preposition
-
-
-def label_scheme_columns(terms: list[Term], traits: ExerciseTraits) -> list[Term]:
-    """Read "3 10 60" as sets, reps and load."""
-    match [term for term in terms if isinstance(term, Chain)]:
-        case [Chain((sets,)) as first, Chain((reps,)) as second, Chain((load,))] if (
-            first.is_bare
-            and second.is_bare
-            and not (sets.is_list or reps.is_list or traits.is_load(reps))
-            and sets.largest <= MAX_TRAILING_SETS <= reps.largest
-            and (load.role == "load" or traits.is_load(load))
-        ):
-            labeled = Chain((replace(sets, role="sets"),))
-            return [labeled if term is first else term for term in terms]
-    return terms

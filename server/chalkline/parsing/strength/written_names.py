@@ -34,9 +34,7 @@ COMBINATION = re.compile(
 )
 ASSISTED_EXERCISES = ("pull-up", "chin-up", "dip")
 ASSISTANCE = re.compile(r"(?<!no )(?<!without )\bassist(?:ance)?\b|[ (]-[\d.]+ ?(?:kg|lb)")
-NAME_LINKS = frozenset(
-    {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
-)
+NAME_LINKS = {"to", "over", "the", "of", "on", "in", "with", "up", "down", "out", "-", "&"}
 MAX_NAME_WORDS = 5
 # With more words around it, an unknown word is part of a remark.
 MAX_SURROUNDING_WORDS = 5
@@ -52,7 +50,9 @@ def revise_exercise_name(topic: Topic, text: str) -> Topic:
         return topic
     if topic.name in ASSISTED_EXERCISES and ASSISTANCE.search(text):
         return replace(topic, name=f"assisted {topic.name}")
-    return find_combination(topic, text) or extend_generic_name(topic, text)
+    if GENERIC_NAME.fullmatch(text, topic.start, topic.end):
+        topic = extend_generic_name(topic, text)
+    return find_combination(topic, text) or topic
 
 
 def find_combination(topic: Topic, text: str) -> Topic | None:
@@ -65,17 +65,13 @@ def find_combination(topic: Topic, text: str) -> Topic | None:
 
 def extend_generic_name(topic: Topic, text: str) -> Topic:
     """Keep "katana extension" as written, where "extension" alone would be a leg extension."""
-    is_generic = GENERIC_NAME.fullmatch(text, topic.start, topic.end)
-    preceding_words = text[: topic.start].rpartition("(")[2].split()
-    words = list(takewhile(lambda word: word.isalpha() and is_coined(word), preceding_words[::-1]))
-    if not (is_generic and 0 < len(words) <= MAX_PREFIX_WORDS):
+    reversed_words = reversed(text[: topic.start].rpartition("(")[2].split())
+    words = list(takewhile(lambda word: word.isalpha() and is_unknown_word(word), reversed_words))
+    prefix = list(dropwhile(is_filler, reversed(words)))
+    if not 0 < len(prefix) <= MAX_PREFIX_WORDS:
         return topic
-    start = text.rindex(words[-1], 0, topic.start)
+    start = text.rindex(prefix[0], 0, topic.start)
     return Topic("strength", text[start : topic.end], start, topic.end)
-
-
-def is_coined(word: str) -> bool:
-    return is_unknown_word(word) and not is_filler(word)
 
 
 def has_movement(name: str) -> bool:

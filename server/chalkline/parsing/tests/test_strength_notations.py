@@ -26,6 +26,7 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command
         ("70kg 1x9 at 78kg bw", "70x9"),
         ("70kg 2x9 120s", "70x9 70x9"),
         ("2s 9r 70kg", "70x9 70x9"),
+        ("5,5 70kg", "70x5 70x5"),
         ("70 2/12", "70x12 70x12"),
         ("50:12 70:9", "50x12 70x9"),
         ("triples x 100, 110", "100x3 110x3"),

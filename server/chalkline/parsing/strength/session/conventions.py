@@ -8,9 +8,9 @@ from dataclasses import dataclass
 
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Segment, Topic
-from chalkline.parsing.exercises.names import get_exercise, get_load_type
+from chalkline.parsing.exercises.names import get_exercise
 from chalkline.parsing.strength.notation import HEAVY_LOAD, LOAD_UNIT
-from chalkline.parsing.strength.session.topics import get_exercise_topic
+from chalkline.parsing.strength.session.topics import get_exercise_topic, is_loaded
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 
 ANY_LOAD = rf"\d\d+(?:\.\d+)?{LOAD_UNIT}"
@@ -133,11 +133,6 @@ def read_lone_count(segment: Segment) -> int:
     topic = get_exercise_topic(segment)
     match = LONE_COUNT.fullmatch(join_clauses(segment.reports), topic.end) if topic else None
     return int(match[1]) if match else 0
-
-
-def is_loaded(segment: Segment) -> bool:
-    topic = get_exercise_topic(segment)
-    return topic is not None and get_load_type(topic.name) == "external"
 
 
 def relabel_products(segment: Segment, pattern: re.Pattern[str], replacement: str) -> None:

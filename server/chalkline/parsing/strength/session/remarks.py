@@ -110,10 +110,6 @@ def is_logged(segment: Segment) -> bool:
     return is_stated and has_sets and get_exercise_topic(segment) is not None
 
 
-def list_sentence_clauses(segment: Segment) -> list[Clause]:
-    return [clause for clause in segment.reports if clause.sentence is segment.head.sentence]
-
-
 def refers_to(segment: Segment, topic: Topic, other: Segment) -> bool:
     """Return whether `topic` names the exercise of `other`, as "squats" does a front squat."""
     other_topic = get_exercise_topic(other)
@@ -136,7 +132,7 @@ def comments_on_log(segment: Segment, topic: Topic, logged_segments: list[Segmen
         and refers_to(segment, topic, other)
         and not (is_sentence(other.head.text) and has_action(head.text))
     )
-    text = join_clauses(list_sentence_clauses(segment))
+    text = join_clauses(clause for clause in segment.reports if clause.sentence is head.sentence)
     is_reported = has_action(text) or is_past_action(text) or ": " in text
     adds_sets = announces_more(text) or (is_reported and has_complete_set(text))
     is_new = adds_sets and not is_echo(text, reported_text)

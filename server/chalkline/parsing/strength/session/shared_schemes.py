@@ -5,9 +5,8 @@ from itertools import takewhile
 
 from chalkline.parsing.clauses.split import join_clauses
 from chalkline.parsing.clauses.types import Clause, Segment
-from chalkline.parsing.exercises.names import get_load_type
 from chalkline.parsing.strength.notation import LOAD_WITH_UNIT, SET_WORDS, has_set_notation
-from chalkline.parsing.strength.session.topics import get_exercise_topic
+from chalkline.parsing.strength.session.topics import get_exercise_topic, is_loaded
 from chalkline.parsing.strength.wording import has_action, is_sentence, list_extra_words
 from chalkline.parsing.text.numbers import find_numbers, has_digit
 from chalkline.parsing.text.phrases import remove_span
@@ -99,7 +98,7 @@ def lacks_reps(segment: Segment, source: Clause) -> bool:
     text = f"{remove_span(head.text, topic.start, topic.end)} {join_clauses(details)}"
     if not has_digit(text):
         return not is_sentence(head.text)
-    is_bare_load = get_load_type(topic.name) == "external" and not LEADING_COUNT.match(head.text)
+    is_bare_load = is_loaded(segment) and not LEADING_COUNT.match(head.text)
     return len(find_numbers(text)) == 1 and (is_bare_load or bool(LOAD_WITH_UNIT.search(text)))
 
 
