@@ -24,6 +24,8 @@ ESTIMATE = re.compile(
 REWRITES = compile_rewrites(
     # The index of "day 5 - 7 hours" is neither an estimate nor a count.
     (r"^(?:day|night|week|wk) #?\d+ (?:- )?(?=\d)", ""),
+    # The time in "07:15 slept 8" is a timestamp.
+    (r"^\d\d?:\d\d (?=(?:sleep|slept):? \d)", ""),
     (r"\b(\d\d?):(\d\d) ?(?:hours|hrs?|h\b|(?=of sleep|a?sleep$))", r"\1h\2 "),
     (r"(?<![\dh] )\b(\d\d)m\b", r"\1min"),
     (r" more or less\b", ""),
@@ -150,7 +152,7 @@ def replace_estimate(match: re.Match[str]) -> str:
 
 def find_bare_amounts(clause: Clause, *, is_nap: bool) -> Iterator[SleepAmount]:
     """Yield the amount of "slept 7", "sleep: 6:30" or "nap 20"."""
-    if match := BARE_HOURS.search(clause.text):
+    if match := BARE_HOURS.search(apply_rewrites(clause.text, REWRITES)):
         value = parse_number(match["hours"]) + int(match["minutes"] or 0) / MINUTES_PER_HOUR
         hours = value / MINUTES_PER_HOUR if is_nap and value >= MIN_NAP_MINUTES else value
         is_bedtime = match["minutes"] and hours > MAX_CLOCK_FORMAT_HOURS  # "sleep: 23:30"

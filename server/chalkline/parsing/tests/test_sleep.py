@@ -27,6 +27,7 @@ def list_hours(text):
         ("nap 2-3pm", 1),
         ("30 minute nap", 0.5),
         ("slept:7h", 7),
+        ("07:15 slept 8", 8),
         ("log sleep 7.5", 7.5),
         ("11pm-6am sleep", 7),
         ("slept 2 till 11 oops", 9),
