@@ -58,7 +58,8 @@ def rank_topics(clause: Clause, context: ParseContext) -> list[Topic]:
 
 def is_heading(topic: Topic, last: Topic, text: str) -> bool:
     """Return whether `topic` only introduces the exercise `last`: "biceps: chins 10"."""
-    return last.kind == "strength" and topic.kind == "metric" and text[topic.end : last.start] == ": "
+    is_label = text[topic.end : last.start] == ": "
+    return is_label and topic.kind == "metric" and last.kind == "strength"
 
 
 def is_equipment(topic: Topic, first: Topic, text: str) -> bool:

@@ -16,7 +16,7 @@ UNIT = r"(?: ?(?:kgs?|lbs?|#))"
 ANY_LOAD = rf"(?:(?<![\d.])[\d.]+{UNIT}|{LOAD})"
 TIMES = " ?x ?"
 REPS = r"(?:1?\d|20)"
-REPS_AND_LOAD = rf"(?:[5-9]|[12]\d|30)[\s@]+(?:at )?(?:{ANY_LOAD}|bw)"
+REPS_AND_LOAD = rf"(?:[5-9]|[12]\d|30)[\s;@]+(?:at )?(?:{ANY_LOAD}|bw)"
 
 REWRITES = compile_rewrites(
     # The noun that a list leaves out: "a set of 8 at 60, 2 of 6 at 70", "8 reps of 60, 6 of 70"
