@@ -14,28 +14,14 @@ from chalkline.parsing.measurements.sleep_ranges import CONTINENTAL_RANGE, RANGE
 from chalkline.parsing.temporal.dates import is_last_night
 from chalkline.parsing.temporal.durations import find_durations
 from chalkline.parsing.text.numbers import NUMBER, has_digit, parse_number
-from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
+from chalkline.parsing.text.rewriting import apply_rewrites, load_rewrites
 from chalkline.parsing.text.words import has_only_words
 
 CUES = FigureCues("sleep_duration_cues.toml")
 ESTIMATE = re.compile(
     rf"(?<![\d:.])({NUMBER})(?: ?[-/] ?| to | or )({NUMBER})(?= ?(?:hours|hrs|h|min\w*)\b)"
 )
-REWRITES = compile_rewrites(
-    # The index of "day 5 - 7 hours" is neither an estimate nor a count.
-    (r"^(?:day|night|week|wk) #?\d+ (?:- )?(?=\d)", ""),
-    # The time in "07:15 slept 8" is a timestamp.
-    (r"^\d\d?:\d\d (?=(?:sleep|slept):? \d)", ""),
-    (r"\b(\d\d?):(\d\d) ?(?:hours|hrs?|h\b|(?=of sleep|a?sleep$))", r"\1h\2 "),
-    (r"(?<![\dh] )\b(\d\d)m\b", r"\1min"),
-    (r" more or less\b", ""),
-    (r"naps (?=[\d.]+ ?\w+ each)", "naps of "),
-    # "sleep 7h deep 1h10 rem 1h45", where each label precedes its figure
-    (r"^((?:sleep|slept):? \d[\w. ]{1,12}?) (?:deep|rem|light|awake):? \d.*\d ?[hm]?$", r"\1"),
-    # "8 whole hours", "6 or so hours"
-    (r"(?<=\d)(?: (?!less|fewer|more|extra|[ap]m|for|times|and)[a-z]+){1,2}(?= hours)", ""),
-    (rf"({NUMBER}) more (?=hours)", r"another \1 "),
-)
+REWRITES = load_rewrites("measurements", "sleep_durations")
 AMOUNT_LABEL = r"(?:(?:slept|sleep|nap|napped|total|duration|hours|hrs)[ :=~)-]*|^)"
 FILLERS = rf"(?:(?:{'|'.join(HEDGES)}|for|got|another) )*"
 HOURS = r"(?P<hours>\d\d?(?:[.,]\d\d?)?)(?::(?P<minutes>\d\d))?(?:ish)?(?![\w/%]|[.:,]\d)"

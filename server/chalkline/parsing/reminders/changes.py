@@ -10,6 +10,7 @@ from chalkline.parsing.reminders.creation import build_text
 from chalkline.parsing.reminders.draft import GAP, Draft
 from chalkline.parsing.reminders.schedules import take_schedule
 from chalkline.parsing.temporal.durations import DURATION, parse_duration
+from chalkline.parsing.text.rewriting import apply_rewrites, load_rewrites
 
 STATUS_VERBS: dict[Literal["pause", "resume", "cancel"], str] = {
     "resume": r"resume|unpause|restart|(?:re-?)?(?:enable|activate)|(?:turn|switch) (?:back )?on",
@@ -23,17 +24,11 @@ TARGET = r"(?P<before>(?:\S+ ){0,5}?)(?P<noun>reminders?|alarms?)\b(?P<after>.*)
 DETERMINERS = re.compile(
     r"\b(?:all|every|both|of|my|the|that|this|last|latest|for now|any ?more|instead|back)\b"
 )
-REWRITES = {
-    r"\b(?:stop|quit) reminding me\b": "cancel the reminder",
-    r"\b(?:don'?t|do not|no need to) remind me\b": "pause the reminder",
-    r"\b(turn|switch) (.+ reminders?\b.*?) ((?:back )?on|off)\W*$": r"\1 \3 \2",
-    r"\bremind me (.+) instead\b": r"move the reminder \1",
-}
+REWRITES = load_rewrites("reminders", "changes")
 
 
 def parse_change(text: str, context: ParseContext) -> ChangeReminderStatus | MoveReminder | None:
-    for pattern, replacement in REWRITES.items():
-        text = re.sub(pattern, replacement, text)
+    text = apply_rewrites(text, REWRITES)
     for action, verb in STATUS_VERBS.items():
         if match := re.fullmatch(rf"{OPENING}(?:{verb}) {TARGET}", text):
             subject = build_subject(f"{match['before']} {GAP} {match['after']}")

@@ -144,6 +144,7 @@ def test_chips_follow_the_users_dialect(units, expected):
     [
         ("stew 1,200 kcal", Nutrients(kcal=1200)),
         ("3 cookies (100 cal each)", Nutrients(kcal=300)),
+        ("half a muffin (450 cal whole)", Nutrients(kcal=225)),
         ("200g stew, 120 kcal/100g", Nutrients(kcal=240)),
         ("cookie 150 kcal x2", Nutrients(kcal=300)),
         ("stew 520/30/55/18", Nutrients(kcal=520, protein_g=30, carbs_g=55, fat_g=18)),
@@ -161,6 +162,7 @@ def test_stated_figures_are_read(text, expected):
     "text",
     [
         "B: eggs\nL: soup",
+        "bf 2 eggs\nlunch soup",
         "Breakfast\n- eggs\nLunch\n- soup",
         "eggs for breakfast and soup for lunch",
     ],
