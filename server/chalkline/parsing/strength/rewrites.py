@@ -45,7 +45,7 @@ REWRITES = compile_rewrites(
     # "100/5 x3" and "100/8x3"
     (rf"({ANY_LOAD})/({REPS}(?= x)|[6-9]|1\d){TIMES}(\d){END}", r"\1 x \2 reps x \3"),
     # "3 10 60", "3/10/60", "3x10-60" and "10-60"
-    (rf"\A(\D*\b[1-5])(?<!\bx \d)\s(?={REPS_AND_LOAD}\D*\Z)", r"\1 sets "),
+    (rf"\A(\D*\b[1-5])(?<!\bx \d);?\s(?={REPS_AND_LOAD}\D*\Z)", r"\1 sets "),
     (rf"{START}([1-5])/({REPS})/({LOAD}){END}", r"\1x\2 @ \3"),
     (rf"{START}(\d{TIMES}{REPS})[-/]({LOAD}){END}", r"\1 @ \2"),
     (rf"{START}(?<!x )({REPS})-({LOAD}){END}(?!-| ?s)", r"\1 @ \2"),

@@ -2,6 +2,8 @@
 
 import re
 
+from chalkline.parsing.exercises.names import get_load_type
+
 PAIR = re.compile(r"(?<![\d/.+])(1?\d|20) ?[/+] ?(\d\d?)(?![\d/+]|\.\d| ?kg| ?lb)")
 SIDE = r"(?:left|right|[lr])\b(?: arm| leg| side| hand)?\)?"
 LINK = r"(?: ?[,/+;\n] ?| and | )"
@@ -28,7 +30,8 @@ ONE_SIDED_NAME = re.compile(
 
 def merge_sides(text: str, exercise: str) -> str:
     """Return `text` with one number for each pair such as "8/8"."""
-    text = EQUAL_LOADS.sub(r"\1", text)
+    if get_load_type(exercise) != "bodyweight":  # "dips 10 +10kg" is reps and an added load.
+        text = EQUAL_LOADS.sub(r"\1", text)
     text = HALVED_REPS.sub(drop_half, text)
     for pattern in LABELED_PAIRS:
         text = pattern.sub(r"\1 reps", text)

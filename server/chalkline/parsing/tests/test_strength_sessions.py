@@ -113,6 +113,8 @@ def test_saves_nothing_when_listed_exercises_cannot_be_paired_with_figures(text)
         ("2x16kg cleans: 5, 7", "clean 16x5 16x7"),
         ("KB front squat 2x20 1x6", "kettlebell front squat 20x6"),
         ("10/3 bench 70kg 1x9", "bench press 70x9"),
+        ("Dips 10 +10kg", "dip 10x10"),
+        ("Dips 2 9 bw", "dip 0x9 0x9"),
         ("Lats 55x11", "lats 55x11"),
         ("rowed 65 for 7", "barbell row 65x7"),
     ],
