@@ -3,36 +3,10 @@
 import html
 import re
 
-from chalkline.parsing.text.rewriting import apply_rewrites, compile_rewrites
+from chalkline.parsing.text.rewriting import apply_rewrites, load_rewrites
 
 ENTITY = re.compile(r"&(?:[a-z\d]{2,8}|#\d{2,5});")
-MARKUP_REWRITES = compile_rewrites(
-    # HTML tags and comments, and ~~deleted text~~
-    (r"\r\n?|<br ?/?>|</(?:p|li|div|tr|h\d)>", "\n"),
-    (r"</?(?:a|b|i|u|p|em|strong|span|div|[uo]l|li|img|h\d)(?: [^<>]{0,300})?>", ""),
-    (r"<!--[^<>]{0,300}-->|~~[^~\n]{1,200}~~", ""),
-    # ![image](path), [link](path), [[wiki link]] and bare addresses
-    (r"!\[[^\[\]]{0,200}\]\([^()]{0,300}\)", ""),
-    (r"\[([^\[\]]{2,200})\]\([^()\s]{0,150}[/#][^()\s]{0,150}\)", r"\1"),
-    (r"\[\[(?:[^\[\]|]{1,100}\|)?([^\[\]|]{1,100})\]\]", r"\1"),
-    (r"<?\b(?:https?://|www\.)[^\s)]+", ""),
-    # :emoji: and emoticons
-    (r"\[?(?<![\w:]):[a-z][a-z_+-]{1,30}(?:(?: [a-z]+){0,2} emoji)?:(?!\w)\]?", ""),
-    (r"(?<!\S)(?:[:;=]-?[()DPp]+(?!\S)|<3+$)", ""),
-    # A closing quotation mark would be read as inches.
-    (r'^["“]([^"“”\n]+)["”]$', r"\1"),
-    # **bold**, `code`, escapes and _italics_
-    (r"\*{2,3}|_{2,3}|(?<![a-z])`+|`+(?![a-z])|\\(?=[-*_#.+~\[\]])", ""),
-    (r"(?<![\w*])([*_])(?=\w)([^*_\n]{1,100})(?<! )\1(?!\w)", r"\2"),
-    # Of "[8/1/2027, 07:42] Sam:" in a chat export, only the date is kept.
-    (r"^\[([\d/.-]{8,10}),? [\d:]{4,8}(?: [AP]M)?\](?: [A-Za-z]{1,20}:(?= [A-Za-z]))?", r"\1"),
-    # "#30daychallenge" has no figure.
-    (r"(?<!\S)#\d+[A-Za-z]{5,}\w*", ""),
-    # A closing line of hashtags
-    (r"\n(?:#[A-Za-z]\w* ?){1,20}\Z", ""),
-    # "weight:: 80" is a field in Obsidian.
-    (r"(?<=[a-z])::(?= )", ":"),
-)
+MARKUP_REWRITES = load_rewrites("text", "markup")
 
 # Editors wrap at 70 to 100 columns, so a wrapped line is at most one word shorter.
 WRAPPED_LENGTHS = range(55, 121)
