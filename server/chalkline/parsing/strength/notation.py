@@ -3,6 +3,7 @@
 import re
 from functools import lru_cache
 
+from chalkline.parsing.text.rewriting import load_fragments
 from chalkline.parsing.text.words import has_only_words
 from chalkline.parsing.vocabulary import read_words
 
@@ -34,11 +35,10 @@ REP_LIST = re.compile(r"\d\d?(?:(?:, ?|/)\d\d?)+")
 LONG_REP_LIST = re.compile(
     r"(?<![\d/.-])(?!5/3/1)\d\d?(?:(?:,? and |, ?|[/-])\d\d?){2,20}(?![\d/]|\.\d)"
 )
-# Too large for a rep count.
-HEAVY_LOAD = r"(?:\d{3}|3[1-9]|[4-9]\d)(?:\.\d+)?"
+FRAGMENTS = load_fragments("strength")
+HEAVY_LOAD = FRAGMENTS["HEAVY_LOAD"]
 LOAD_LIST = re.compile(rf"(?<![\d.]){HEAVY_LOAD}(?:#?(?:, ?|[/-]){HEAVY_LOAD}){{2}}")
-# "stopped after 3 sets"
-SETS_MADE = r"\b(?:only(?: [a-z]+){1,3}|(?:stopped|quit|called it) (?:after|at)) (\d) sets$"
+SETS_MADE = FRAGMENTS["SETS_MADE"]
 LOAD_WITH_UNIT = re.compile(r"\d ?(?:kg|kilo|lb|pound|#)")
 LOAD = re.compile(
     rf"(?<![\d.]){HEAVY_LOAD}(?![\d%]| ?(?:sec|min|deg))|\d ?(?:k|lb|#|pound|plate|s\b)|\d\.\d"

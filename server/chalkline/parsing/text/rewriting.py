@@ -57,11 +57,3 @@ def apply_rewrites(text: str, rewrites: Iterable[Rewrite]) -> str:
     for rewrite in rewrites:
         text = rewrite.pattern.sub(rewrite.replacement, text)
     return text
-
-
-def compile_rewrites(*rules: tuple[str, str]) -> list[Rewrite]:
-    """Compile pairs of a pattern and its replacement, with no example."""
-    return [
-        Rewrite("", "", re.compile(pattern, re.MULTILINE), replacement)
-        for pattern, replacement in rules
-    ]
