@@ -20,6 +20,7 @@ from chalkline.parsing.requests import (
     parse_request,
 )
 from chalkline.parsing.result import ParseResult
+from chalkline.parsing.stories import mark_story_entries
 from chalkline.parsing.text.normalize import normalize_text
 
 Part = Sentence | Command
@@ -74,7 +75,7 @@ def parse_message(text: str, context: ParseContext) -> ParseResult:
             else:
                 (closing_commands if note else result.commands).append(part)
     result.extend(parse_entries(note, context))
-    result.commands += closing_commands
+    result.commands = mark_story_entries(result.commands, note) + closing_commands
     return result
 
 
