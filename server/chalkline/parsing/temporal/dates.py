@@ -16,6 +16,7 @@ MONTHS = (
 WEEKDAY = "|".join((*WEEKDAYS, "mon", "tues?", "weds?", "thurs?", "thu", "fri"))
 ENTRY_NAME = (
     "r[au]n|walk|bike|ride|sw[ai]m|hike|weight|bw|sleep|slept|steps|water|waist|mood|bp|rhr"
+    "|bench(?: press)?|squats?|deadlifts?|ohp"
 )
 NAMED_ENTRY = rf" (?:- )?(?:{ENTRY_NAME}):? \d"
 ENTRY_START = (

@@ -22,6 +22,7 @@ from chalkline.parsing.tests.helpers import NOW, parse_command
         ("ran 5k mon", 2),
         ("sun weight 80.2", 3),
         ("8/3 weight 80.2", 2),
+        ("8/3 bench 80kg 3x8", 2),
         ("weight 80.1 3/8/27", 2),
         ("8Mar 9000 steps", 2),
         ("2d ago ran 5k", 2),
