@@ -1,3 +1,5 @@
+import { enableScreens } from 'react-native-screens';
+
 import { createBrowserServices } from './createBrowserServices';
 import { installDesktopInput } from './desktopInput';
 import { installPhoneFrame } from './phoneFrame';
@@ -29,6 +31,8 @@ function fireDueNotifications(push: FakePushService): void {
 /** Makes the page look and behave like a phone, and returns its services. */
 export function setUpPlatform(): Services {
   const services = createBrowserServices();
+  // Takes inactive tabs out of layout, which is the default on a phone.
+  enableScreens();
   installPhoneFrame();
   installDesktopInput();
   connectNetwork(services.network);

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Card, Text } from '../../../../components';
 import { type ChartData, LineChart } from '../../../../components/charts';
 import type { WeightEntry } from '../../../../entries';
@@ -16,9 +18,13 @@ interface RecentWeightsProps {
 
 /** Charts each day's first saved weigh-in, up to the date of the edited entry. */
 export function RecentWeights({ history, unit }: RecentWeightsProps) {
+  // Fixed at mount, so that a save does not redraw the chart of an editor that is closing.
+  const [initialHistory] = useState(history);
   const endDate = useEditedEntry().localDate;
   const startDate = addLocalDays(endDate, 1 - DAY_COUNT);
-  const entries = history.filter(({ localDate }) => localDate >= startDate && localDate <= endDate);
+  const entries = initialHistory.filter(
+    ({ localDate }) => localDate >= startDate && localDate <= endDate,
+  );
   const points = uniqueBy(entries.reverse(), ({ localDate }) => localDate).map((entry) => ({
     date: entry.localDate,
     value: getBodyWeight(entry.measurement, unit),
