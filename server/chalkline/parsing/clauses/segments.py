@@ -17,7 +17,9 @@ from chalkline.parsing.strength.session.topics import is_loaded
 from chalkline.parsing.strength.written_names import revise_exercise_name
 from chalkline.parsing.text.numbers import has_digit
 
-WEIGH_IN = re.compile(r"(?<![\d+])(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)")
+WEIGH_IN = re.compile(
+    r"(?<![\d+])(?<!\+ )(?:[4-9]\d|[1-9]\d\d)(?!\d|,\d\d|/)|\d ?st|scale|weigh(?!t)"
+)
 SET_LABEL = re.compile(r"\b(?:sets|reps|exercise) ?[:=]")
 REMARK = re.compile(r"\b(?:felt|feel|feels|my|was|were|are|very|all|nice|sore|tight|pretty)\b")
 STYLE_NAMES = re.compile(

@@ -53,6 +53,9 @@ UNSPLIT_SPANS = (
     r" after (?=\d sets$|\d sets[,.])",
     r"plates? (?:and|\+) (?=a |\d)",
     r", (?=(?:wide|close|neutral|reverse)[ -]grip ?(?:$|[,:]))",
+    # On its own, the figure of "flapjack, 310 kcal" would join the entry on the line above.
+    rf"^(?:[a-z'-]+ (?!{CONJUNCTION})){{0,6}}[a-z'-]+, "
+    r"(?=\d+ ?(?:k?cals?|calories|g|ml)\b(?! [a-z]))",
 )
 CLAUSE_BOUNDARY = re.compile(
     rf"(?P<unsplit>{'|'.join(UNSPLIT_SPANS)})|(?:{'|'.join(SEPARATORS)}) ?(?:{CONJUNCTION})*"

@@ -14,6 +14,8 @@ def list_weights(text):
         ("weight 66.3", (66.3, "kg")),
         ("66,3 kg", (66.3, "kg")),
         ("bw 149 lbs", (149, "lb")),
+        ("bulk update: 74.2 kg", (74.2, "kg")),
+        ("woke up 74.2kg", (74.2, "kg")),
         ("13st 2", (184, "lb")),
         ("down from 72 to 70", (70, "kg")),
         ("lost 1kg, weighed 69", (69, "kg")),

@@ -21,6 +21,10 @@ def test_every_name_and_alias_resolves_to_its_exercise():
     assert {phrase: resolve_exercise_name(phrase) for phrase in expected} == expected
 
 
+def test_reads_squash_as_a_sport_when_it_is_played():
+    assert parse_command("played squash for 25 min").exercise == "squash game"
+
+
 def test_every_exercise_has_a_known_load_type_and_equipment():
     assert {exercise.load_type for exercise in list_exercises()} == set(get_args(LoadType))
     assert {exercise.equipment for exercise in list_exercises()} == set(get_args(Equipment))

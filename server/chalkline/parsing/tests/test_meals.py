@@ -21,6 +21,8 @@ CONTEXT = ParseContext(NOW)
         ("milk, skimmed, 1 1/2 cups", ["1.5 cup milk skimmed"]),
         ("8 fl. oz. juice", ["8 fl oz juice"]),
         ("a cup and a half of rice", ["1.5 cup rice"]),
+        ("2 schooners of lager", ["2 schooner lager"]),
+        ("merienda: 2 plums huhu", ["2 plums"]),
         ("3x plums", ["3 plums"]),
         ("1 T oil, 2 t butter", ["1 tbsp oil", "2 tsp butter"]),
         ("half a dozen oysters", ["6 oysters"]),

@@ -46,6 +46,7 @@ def test_reads_a_hold_in_seconds(text):
         "OHP:\n45kg x 6\n\nChin ups:\n8",
         "OHP 45x6 | rows skipped | chins x8",
         "OHP, chins: 45x6, 1x8",
+        "| OHP | Chins |\n|---|---|\n| 45x6 | 1x8 |",
         "Exercise | Sets | Reps | Weight\nOHP | 1 | 6 | 45\nChins | 1 | 8 | -",
         "Lift,Kg,Reps,Notes\nOHP,45,6,2 to spare\nChins,,8,",
     ],
@@ -60,6 +61,20 @@ def test_line_with_only_a_modifier_is_a_variation_of_the_line_above():
     commands = parse_text("Squat 3x5 110\nfront 2x3 85").commands
 
     assert [command.exercise for command in commands] == ["squat", "front squat"]
+
+
+def test_leaves_calories_to_the_food_below_an_exercise():
+    _, meal = parse_text("row 50x8\nflapjack, 310 kcal").commands
+
+    assert meal == parse_command("flapjack, 310 kcal")
+
+
+def test_reads_added_load_after_a_comma():
+    assert format_sets(parse_command("chins, BW + 40 kg, 3 reps").sets) == "40x3"
+
+
+def test_does_not_read_the_verb_lay_as_a_food():
+    assert parse_command("squat 90x15. Lay on the mat for 5 minutes").exercise == "squat"
 
 
 def test_shares_a_scheme_between_exercises():

@@ -7,6 +7,9 @@ from chalkline.parsing.tests.helpers import format_sets, parse_command
     ("notation", "expected"),
     [
         ("100 kg for 5", "100x5"),
+        ("90 2x4, two stances", "90x4 90x4"),
+        ("90kg 2 of 6", "90x6 90x6"),
+        ("90x2 @ RPE 2-3", "90x2"),
         ("70 9,9,7", "70x9 70x9 70x7"),
         ("70x9,9,7", "70x9 70x9 70x7"),
         ("70 9/9/7", "70x9 70x9 70x7"),

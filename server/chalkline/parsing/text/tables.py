@@ -16,11 +16,19 @@ EMPTY_CELLS = ("", "-", "n/a")
 # With spaces between the columns, the words before the first number are one cell.
 SPACED_CELL = re.compile(r"^\D+(?= \d)|\S+")
 UNLABELED_ROW = re.compile(rf"\|? ?([^\d|]+)((?:\| ?{NUMBER} ?(?:kg|lb)?s? ?){{2,3}})\|?")
+# A header of names above rows in which every cell is a product: "squat | row\n90x5 | 60x8".
+PRODUCT_CELL = r" ?[\d.]{1,6}(?: ?(?:kg|lb)s?)?(?: ?x ?[\d.]{1,6}){1,2} ?"
+EXERCISE_COLUMNS = re.compile(
+    rf"^(?P<header>[a-z |-]{{3,200}})(?:\n{RULE.pattern})?"
+    rf"(?P<rows>(?:\n\|?{PRODUCT_CELL}(?:\|{PRODUCT_CELL})+\|?$)+)",
+    re.MULTILINE,
+)
 
 
 def flatten_tables(text: str) -> str:
     lines = []
     templates: list[str] = []
+    text = EXERCISE_COLUMNS.sub(transpose_columns, text)
     for line in remove_line_numbers(text.split("\n")):
         if header := read_header(line):
             templates = header
@@ -32,6 +40,14 @@ def flatten_tables(text: str) -> str:
             lines.append(join_unlabeled_row(line))
             templates = []
     return "\n".join(lines)
+
+
+def transpose_columns(table: re.Match[str]) -> str:
+    """Return one line for each column of `table`, unless its rows differ in length."""
+    rows = [split_delimited(line) for line in (table["header"] + table["rows"]).split("\n")]
+    if len(set(map(len, rows))) > 1:
+        return table[0]
+    return "\n".join(f"{name} {', '.join(cells)}" for name, *cells in zip(*rows, strict=True))
 
 
 def split_delimited(line: str) -> list[str]:
