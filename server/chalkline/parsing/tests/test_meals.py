@@ -184,6 +184,7 @@ def test_each_heading_starts_a_meal(text):
         "craving pizza",
         "bought eggs and milk",
         "burned 500 calories",
+        "rower 20 cal",
         "didn't eat the cake",
         "Lunch: none",
         "had a massage",
